@@ -1,0 +1,7 @@
+export { MAX_IMAGE_BYTES, processImage } from './image-decoder.js';
+export {
+  createImageVariants,
+  IMAGE_SIZES,
+  type ImageSize,
+} from './image-variants.js';
+export { createMediaStorage, type MediaStorage } from './media-storage.js';
