@@ -1,0 +1,114 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['src/**/*.test.{ts,tsx}', 'src/test/**'];
+
+/** Each layer of src/ may import from its own row and from the rows below it. */
+const LAYERS = [
+  ['navigation'],
+  ['features'],
+  ['api', 'offline', 'context', 'components', 'format'],
+  ['services', 'theme', 'i18n'],
+];
+
+const toolingImports = {
+  regex: '^(\\.\\./)+(dev|e2e|server)/',
+  message: 'src/ must not import from dev/, e2e/ or server/.',
+};
+const adapterImports = {
+  regex: '/services/native(/|$)',
+  message: 'Only index.js imports the native adapters. Call useServices().',
+};
+const testImports = {
+  regex: '^\\.\\.?/(.*/)?test/',
+  message: 'Only tests import from src/test/.',
+};
+
+function restrictImports(...patterns) {
+  return { 'no-restricted-imports': ['error', { patterns }] };
+}
+
+const layerConfigs = LAYERS.slice(1).map((directories, index) => {
+  const higherDirectories = LAYERS.slice(0, index + 1).flat();
+  return {
+    files: directories.map(directory => `src/${directory}/**`),
+    ignores: TEST_FILES,
+    rules: restrictImports(toolingImports, adapterImports, testImports, {
+      regex: `^(\\.\\./)+(${higherDirectories.join('|')})/`,
+      allowTypeImports: true,
+      message: `This layer must not import from ${higherDirectories.join(', ')}.`,
+    }),
+  };
+});
+
+export default defineConfig(
+  globalIgnores([
+    '.cache/',
+    'android/',
+    'ios/',
+    'server/',
+    'vendor/',
+    'coverage/',
+    'playwright-report/',
+    'test-results/',
+    'src/api/schema.generated.ts',
+  ]),
+  js.configs.recommended,
+  {
+    files: ['*.config.js', '.prettierrc.js'],
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { __dirname: 'readonly' },
+    },
+  },
+  {
+    files: ['**/*.{ts,mts,tsx}'],
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      // Metro resolves images through require().
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(png|webp)$'] },
+      ],
+    },
+  },
+  {
+    files: ['{src,dev}/**/*.{ts,tsx}'],
+    extends: [reactHooks.configs.flat.recommended],
+    rules: { 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', '__DEV__', 'process'],
+      ...restrictImports(toolingImports, adapterImports, testImports),
+    },
+  },
+  layerConfigs,
+  { files: TEST_FILES, rules: restrictImports(toolingImports) },
+  {
+    // Mocks, matchers and parsed responses are untyped.
+    files: [...TEST_FILES, 'e2e/**/*.spec.ts'],
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-unsafe-argument': 'off',
+      '@typescript-eslint/no-unsafe-assignment': 'off',
+      '@typescript-eslint/no-unsafe-call': 'off',
+      '@typescript-eslint/no-unsafe-member-access': 'off',
+      '@typescript-eslint/no-unsafe-return': 'off',
+      '@typescript-eslint/require-await': 'off',
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+);
