@@ -1,0 +1,116 @@
+import { DateTime } from 'luxon';
+import {
+  MINUTES_PER_DAY,
+  MINUTES_PER_WEEK,
+  type OpeningHours,
+  type WeeklyInterval,
+} from './weekly-hours.js';
+
+export interface LocalWeekTime {
+  /** 1 is Monday and 7 is Sunday. */
+  weekday: number;
+  /** `HH:MM` in the city's time zone. */
+  time: string;
+}
+
+export interface OpeningStatus {
+  state: 'open' | 'closed' | 'unknown';
+  /** The next closing or opening. Null when the hours are unknown or it never closes. */
+  nextChange: (LocalWeekTime & { daysAhead: number }) | null;
+}
+
+export interface DailyHours {
+  weekday: number;
+  /** Empty when closed. A period that ends after midnight belongs to the day it starts. */
+  periods: { opens: string; closes: string }[];
+}
+
+/** The position of `now` in `weeklyIntervals` for a city in `timeZone`. */
+export function getMinuteOfWeek(timeZone: string, now: Date): number {
+  const { weekday, hour, minute } = DateTime.fromJSDate(now, {
+    zone: timeZone,
+  });
+  return (weekday - 1) * MINUTES_PER_DAY + hour * 60 + minute;
+}
+
+export function getOpeningStatus(
+  hours: OpeningHours | null,
+  timeZone: string,
+  now: Date,
+): OpeningStatus {
+  if (!hours) {
+    return { state: 'unknown', nextChange: null };
+  }
+  const minute = getMinuteOfWeek(timeZone, now);
+  const isOpen = hours.weeklyIntervals.some(
+    ([start, end]) => start <= minute && minute < end,
+  );
+  const changeMinute = listChangeMinutes(hours.weeklyIntervals).find(
+    change => change > minute,
+  );
+  return {
+    state: isOpen ? 'open' : 'closed',
+    nextChange:
+      changeMinute === undefined
+        ? null
+        : {
+            weekday: (getDayIndex(changeMinute) % 7) + 1,
+            time: formatTime(changeMinute),
+            daysAhead: getDayIndex(changeMinute) - getDayIndex(minute),
+          },
+  };
+}
+
+/** The hours of Monday to Sunday, for display. A day open throughout is 00:00 to 24:00. */
+export function listDailyHours(hours: OpeningHours): DailyHours[] {
+  const intervalsByDay = Array.from({ length: 7 }, (_, dayIndex) => {
+    const midnight = dayIndex * MINUTES_PER_DAY;
+    return hours.weeklyIntervals
+      .map(([start, end]): WeeklyInterval => [
+        Math.max(start - midnight, 0),
+        Math.min(end - midnight, MINUTES_PER_DAY),
+      ])
+      .filter(([start, end]) => start < end);
+  });
+
+  intervalsByDay.forEach((intervals, dayIndex) => {
+    const evening = intervals.at(-1);
+    const nextDay = intervalsByDay[(dayIndex + 1) % 7] ?? [];
+    const night = nextDay[0];
+    if (
+      evening?.[1] === MINUTES_PER_DAY &&
+      night?.[0] === 0 &&
+      night[1] < evening[0]
+    ) {
+      evening[1] += night[1];
+      nextDay.shift();
+    }
+  });
+
+  return intervalsByDay.map((intervals, dayIndex) => ({
+    weekday: dayIndex + 1,
+    periods: intervals.map(([start, end]) => ({
+      opens: formatTime(start),
+      closes: end === MINUTES_PER_DAY ? '24:00' : formatTime(end),
+    })),
+  }));
+}
+
+/** The openings and closings of this week and the next, in order. */
+function listChangeMinutes(intervals: WeeklyInterval[]): number[] {
+  const boundaries = intervals.flat();
+  const isOpenAcrossWeeks =
+    boundaries[0] === 0 && boundaries.at(-1) === MINUTES_PER_WEEK;
+  const changes = isOpenAcrossWeeks ? boundaries.slice(1, -1) : boundaries;
+  return [...changes, ...changes.map(minute => minute + MINUTES_PER_WEEK)];
+}
+
+function getDayIndex(minuteOfWeek: number): number {
+  return Math.floor(minuteOfWeek / MINUTES_PER_DAY);
+}
+
+function formatTime(minuteOfWeek: number): string {
+  return [Math.floor(minuteOfWeek / 60) % 24, minuteOfWeek % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+}
