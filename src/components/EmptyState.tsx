@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing, type IllustrationName, type TintName } from '../theme';
+import { Button, type ButtonProps } from './Button';
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+export interface EmptyStateProps {
+  illustration: IllustrationName;
+  tint?: TintName;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  /** For a sheet or a part of a screen: a smaller illustration. */
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function EmptyState({ illustration, tint = 'peach', title, message, action, isCompact, style, children }: EmptyStateProps) {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  return (
+    <View style={[styles.container, style]}>
+      <Illustration name={illustration} tint={tint} size={isCompact || isShortWindow ? 96 : 160} style={styles.illustration} />
+      <Text role="heading" variant="section" align="center" style={styles.text}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textSecondary" align="center" style={styles.text}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  illustration: { marginBottom: spacing.md },
+  text: { maxWidth: 290 },
+  action: { minWidth: 200, marginTop: spacing.md },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '../theme';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  /** Keeps `label` as the accessible name only. */
+  isLabelHidden?: boolean;
+  isOptional?: boolean;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A label above any control, and its hint or error below. */
+export function Field({ label, isLabelHidden, isOptional, hint, error, style, children }: FieldProps) {
+  const { t } = useTranslation();
+  const message = error ?? hint;
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text variant="secondaryStrong">
+          {label}
+          {isOptional && (
+            <Text variant="secondary" color="textSecondary">
+              {` ${t('optional')}`}
+            </Text>
+          )}
+        </Text>
+      )}
+      {children}
+      {message ? (
+        <Text variant="secondary" color={error ? 'danger' : 'textSecondary'} role={error ? 'alert' : undefined} aria-live="polite">
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, CONTROL_HEIGHT, opacities, radii, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Pick<TouchableProps, 'style' | 'disabled' | 'role' | 'aria-checked' | 'aria-label' | 'testID'> {
+  title: string;
+  subtitle?: string;
+  /** Drawn in a tinted circle. For anything else use `leading`. */
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Defaults to a chevron on a pressable row; pass null for none. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, icon, leading, onPress, trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />, isDestructive = false, style, disabled, ...rowProps }: ListRowProps) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container onPress={onPress} disabled={disabled} {...rowProps} style={[styles.row, disabled && styles.disabled, style]}>
+      {icon && (
+        <View style={[styles.iconCircle, isDestructive && styles.destructiveCircle]}>
+          <Icon name={icon} size={18} color={isDestructive ? 'danger' : 'primaryText'} />
+        </View>
+      )}
+      {leading}
+      <View style={styles.text}>
+        <Text weight={subtitle ? 'semiBold' : 'medium'} color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: CONTROL_HEIGHT, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  disabled: { opacity: opacities.disabled },
+  iconCircle: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.primaryTint },
+  destructiveCircle: { backgroundColor: colors.dangerTint },
+  text: { flex: 1 },
+});

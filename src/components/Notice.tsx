@@ -1,0 +1,35 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const toneIcons = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+} as const;
+
+interface NoticeProps {
+  message: string;
+  tone?: keyof typeof toneIcons;
+  icon?: IconName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An inline message on a tint, such as a form's failure. */
+export function Notice({ message, tone = 'info', icon = toneIcons[tone], style }: NoticeProps) {
+  return (
+    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}>
+      <Icon name={icon} color={tone} />
+      <Text variant="secondary" color={tone} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: radii.image },
+  message: { flex: 1 },
+});

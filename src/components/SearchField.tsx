@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors } from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextField, type TextFieldProps } from './TextField';
+
+const MAX_QUERY_LENGTH = 80;
+
+interface SearchFieldProps extends TextFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/** `label` is the accessible name and the default placeholder. */
+export function SearchField({ boxStyle, ...fieldProps }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const { label, value, onChangeText } = fieldProps;
+  return (
+    <TextField
+      isLabelHidden
+      placeholder={label}
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={MAX_QUERY_LENGTH}
+      leading={<Icon name="search" color="textSecondary" />}
+      trailing={
+        value !== '' && (
+          <IconButton icon="close-circle" label={t('clearSearch')} color="textMuted" size={20} onPress={() => onChangeText('')} />
+        )
+      }
+      {...fieldProps}
+      boxStyle={[styles.box, boxStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { minHeight: 48, paddingRight: 2, backgroundColor: colors.card },
+});

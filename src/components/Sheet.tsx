@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '../theme';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SheetProps extends Omit<OverlayProps, 'position'> {
+  title?: string;
+  /** Stays in view while `children` scroll. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet inside a screen. For a sheet that is a route, see `SheetScreen`. */
+export function Sheet({ title, footer, children, ...overlayProps }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay position="bottom" {...overlayProps}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.sheet, { marginTop: insets.top + spacing.lg }]}>
+        <View style={styles.handleArea}>
+          <Touchable aria-label={t('close')} hitSlop={spacing.lg} onPress={overlayProps.onClose} style={styles.handle} />
+        </View>
+        {title ? (
+          <Text role="heading" variant="section" style={styles.title}>
+            {title}
+          </Text>
+        ) : null}
+        <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+          {/* Claims touches, or the modal's swipe gesture would stop the content from scrolling. */}
+          <View onStartShouldSetResponder={() => true} style={styles.content}>
+            {children}
+          </View>
+        </ScrollView>
+        {footer ? <View style={styles.content}>{footer}</View> : null}
+        <View style={{ height: Math.max(insets.bottom, spacing.sm) }} />
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.card },
+  handleArea: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.md },
+  handle: { width: 40, height: 5, borderRadius: radii.pill, backgroundColor: colors.border },
+  title: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,17 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { opacities } from '../theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A Pressable with the button role and the app's pressed state. */
+export function Touchable({ style, ...pressableProps }: TouchableProps) {
+  return (
+    <Pressable role="button" {...pressableProps} style={({ pressed }) => [style, pressed && styles.pressed]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+});

@@ -1,0 +1,41 @@
+import { i18n } from '../i18n';
+
+const DAY_MS = 86_400_000;
+const JUST_NOW_MS = 5 * 60_000;
+
+function getLocalDayNumber(date: Date): number {
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+}
+
+/** Describes how long ago `timestamp` was, in calendar days of the phone's time zone. */
+export function formatAge(timestamp: string | number, now = new Date()): string {
+  const date = new Date(timestamp);
+  if (now.getTime() - date.getTime() < JUST_NOW_MS) {
+    return i18n.t('age.now');
+  }
+  const dayCount = getLocalDayNumber(now) - getLocalDayNumber(date);
+  if (dayCount === 0) {
+    return i18n.t('age.today');
+  }
+  if (dayCount < 7) {
+    return i18n.t('age.days', { count: dayCount });
+  }
+  if (dayCount < 30) {
+    return i18n.t('age.weeks', { count: Math.floor(dayCount / 7) });
+  }
+  if (dayCount < 365) {
+    return i18n.t('age.months', { count: Math.floor(dayCount / 30) });
+  }
+  return i18n.t('age.years', { count: Math.floor(dayCount / 365) });
+}
+
+/** Gives "11:42" for a `timestamp` of today, and "3 Jan, 11:42" for an earlier one. */
+export function formatTimestamp(timestamp: string | number, now = new Date()): string {
+  const date = new Date(timestamp);
+  const isToday = getLocalDayNumber(date) === getLocalDayNumber(now);
+  return new Intl.DateTimeFormat('en-GB', {
+    ...(!isToday && { day: 'numeric', month: 'short' }),
+    hour: '2-digit',
+    minute: '2-digit',
+  }).format(date);
+}

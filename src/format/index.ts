@@ -1,0 +1,4 @@
+export * from './age';
+export * from './details';
+export * from './distance';
+export * from './price';

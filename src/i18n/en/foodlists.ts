@@ -1,0 +1,1 @@
+export const foodlists = {} as const;

@@ -1,0 +1,1 @@
+export const restaurants = {} as const;
