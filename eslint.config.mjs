@@ -98,6 +98,13 @@ export default defineConfig(
   layerConfigs,
   { files: TEST_FILES, rules: restrictImports(toolingImports) },
   {
+    // Playwright requires a fixture's first parameter to be an object pattern.
+    files: ['e2e/**'],
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     // Mocks, matchers and parsed responses are untyped.
     files: [...TEST_FILES, 'e2e/**/*.spec.ts'],
     rules: {

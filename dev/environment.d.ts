@@ -1,0 +1,4 @@
+interface ImportMeta {
+  /** Defined in vite.config.mts. */
+  env: { API_PORT: string };
+}
