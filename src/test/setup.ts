@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -13,5 +14,7 @@ jest.mock(
 );
 
 setUpTests();
+// React Native loads modules lazily, so a first render can outlast the default of 1 s.
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => AsyncStorage.clear());
