@@ -21,14 +21,23 @@ interface AvatarProps {
 /** A member's photo, else their food friend, else their initial. */
 export function Avatar({ user, size = 40, style }: AvatarProps) {
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }, style]}>
+    <View
+      aria-hidden
+      style={[styles.frame, { width: size, height: size }, style]}
+    >
       <AvatarFallback user={user} size={size} />
       {user?.photoUrl ? <MediaImage path={user.photoUrl} /> : null}
     </View>
   );
 }
 
-function AvatarFallback({ user, size }: { user: AvatarUser | null; size: number }) {
+function AvatarFallback({
+  user,
+  size,
+}: {
+  user: AvatarUser | null;
+  size: number;
+}) {
   if (user?.foodFriend) {
     const { illustration, tint } = foodFriendArtwork[user.foodFriend];
     return <Illustration name={illustration} tint={tint} size={size} />;
@@ -36,7 +45,12 @@ function AvatarFallback({ user, size }: { user: AvatarUser | null; size: number 
   if (user?.username) {
     const [initial] = user.username.toUpperCase();
     return (
-      <Text weight="bold" color="primaryText" allowFontScaling={false} style={{ fontSize: size * 0.42, lineHeight: size * 0.56 }}>
+      <Text
+        weight="bold"
+        color="primaryText"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.42, lineHeight: size * 0.56 }}
+      >
         {initial}
       </Text>
     );
@@ -45,5 +59,11 @@ function AvatarFallback({ user, size }: { user: AvatarUser | null; size: number 
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, overflow: 'hidden', backgroundColor: colors.primaryTint },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.primaryTint,
+  },
 });

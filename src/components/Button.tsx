@@ -1,5 +1,13 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, CONTROL_HEIGHT, MIN_TOUCH_SIZE, opacities, radii, spacing, type ColorName } from '../theme';
+import {
+  colors,
+  CONTROL_HEIGHT,
+  MIN_TOUCH_SIZE,
+  opacities,
+  radii,
+  spacing,
+  type ColorName,
+} from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -13,7 +21,10 @@ const variants = {
   text: { color: 'primaryText', background: null },
   textMuted: { color: 'textSecondary', background: null },
   textDanger: { color: 'danger', background: null },
-} as const satisfies Record<string, { color: ColorName; background: ColorName | null }>;
+} as const satisfies Record<
+  string,
+  { color: ColorName; background: ColorName | null }
+>;
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -24,7 +35,16 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isLoading?: boolean;
 }
 
-export function Button({ title, variant = 'primary', size = 'regular', icon, isLoading = false, disabled, style, ...touchableProps }: ButtonProps) {
+export function Button({
+  title,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isLoading = false,
+  disabled,
+  style,
+  ...touchableProps
+}: ButtonProps) {
   const { color, background } = variants[variant];
   return (
     <Touchable
@@ -34,15 +54,24 @@ export function Button({ title, variant = 'primary', size = 'regular', icon, isL
       style={[
         styles.button,
         size === 'small' && styles.small,
-        background ? { backgroundColor: colors[background] } : styles.borderless,
+        background
+          ? { backgroundColor: colors[background] }
+          : styles.borderless,
         variant === 'secondary' && styles.outlined,
         disabled && styles.disabled,
         style,
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isLoading && icon && <Icon name={icon} color={color} size={size === 'small' ? 18 : 20} />}
-      <Text variant={size === 'small' ? 'secondaryStrong' : 'bodyStrong'} color={color} align="center" style={styles.title}>
+      {!isLoading && icon && (
+        <Icon name={icon} color={color} size={size === 'small' ? 18 : 20} />
+      )}
+      <Text
+        variant={size === 'small' ? 'secondaryStrong' : 'bodyStrong'}
+        color={color}
+        align="center"
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touchable>
@@ -60,7 +89,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  small: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs, paddingHorizontal: spacing.md },
+  small: {
+    minHeight: MIN_TOUCH_SIZE,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+  },
   borderless: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.sm },
   outlined: { borderWidth: 1, borderColor: colors.border },
   disabled: { opacity: opacities.disabled },

@@ -16,5 +16,9 @@ export function Card({ onPress, style, ...viewProps }: CardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.card, borderRadius: radii.card, ...shadows.card },
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: radii.card,
+    ...shadows.card,
+  },
 });

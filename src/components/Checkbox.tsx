@@ -12,9 +12,21 @@ interface CheckboxProps {
   onValueChange: (value: boolean) => void;
 }
 
-export function Checkbox({ label, isLabelHidden, value, onValueChange }: CheckboxProps) {
+export function Checkbox({
+  label,
+  isLabelHidden,
+  value,
+  onValueChange,
+}: CheckboxProps) {
   return (
-    <Touchable role="checkbox" aria-label={label} aria-checked={value} hitSlop={10} onPress={() => onValueChange(!value)} style={styles.row}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      hitSlop={10}
+      onPress={() => onValueChange(!value)}
+      style={styles.row}
+    >
       <View style={[styles.box, value && styles.checked]}>
         {value && <Icon name="checkmark" size={18} color="textInverse" />}
       </View>
@@ -24,8 +36,21 @@ export function Checkbox({ label, isLabelHidden, value, onValueChange }: Checkbo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
-  box: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderRadius: 6, borderWidth: 1.5, borderColor: colors.textMuted },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  box: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    borderWidth: 1.5,
+    borderColor: colors.textMuted,
+  },
   checked: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flex: 1 },
 });

@@ -12,17 +12,35 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 }
 
 /** For a chip that toggles, also pass `role="checkbox"` or `role="radio"`. */
-export function Chip({ label, icon, trailingIcon, isSelected = false, style, ...touchableProps }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  isSelected = false,
+  style,
+  ...touchableProps
+}: ChipProps) {
   const color = isSelected ? 'primaryText' : 'text';
   return (
     <Touchable
       hitSlop={spacing.xs}
       aria-checked={touchableProps.role ? isSelected : undefined}
       {...touchableProps}
-      style={[styles.chip, isSelected && styles.selected, touchableProps.disabled && styles.disabled, style]}
+      style={[
+        styles.chip,
+        isSelected && styles.selected,
+        touchableProps.disabled && styles.disabled,
+        style,
+      ]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="secondary" weight={isSelected ? 'semiBold' : 'medium'} color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="secondary"
+        weight={isSelected ? 'semiBold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -43,7 +61,10 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 });

@@ -10,18 +10,39 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A tab's header with its title, the city switch, and `children` below them. */
-export function CityHeader({ title, children }: { title: string; children?: ReactNode }) {
+export function CityHeader({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const city = useCurrentCity();
   return (
     <GradientHeader>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="title" color="textInverse" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text
+          role="heading"
+          variant="title"
+          color="textInverse"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </Text>
-        <Touchable aria-label={t('changeCity', { city: city.name })} onPress={() => navigation.navigate('CityPicker')} style={styles.cityButton}>
-          <Text variant="bodyStrong" color="textInverse" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.cityName}>
+        <Touchable
+          aria-label={t('changeCity', { city: city.name })}
+          onPress={() => navigation.navigate('CityPicker')}
+          style={styles.cityButton}
+        >
+          <Text
+            variant="bodyStrong"
+            color="textInverse"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.cityName}
+          >
             {city.name}
           </Text>
           <Icon name="chevron-down" size={16} color="textInverse" />
@@ -33,7 +54,18 @@ export function CityHeader({ title, children }: { title: string; children?: Reac
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.lg },
-  cityButton: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs, minHeight: MIN_TOUCH_SIZE },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+  },
+  cityButton: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   cityName: { flexShrink: 1 },
 });

@@ -6,7 +6,10 @@ import { Button } from './Button';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
 
-interface ConfirmDialogProps extends Pick<OverlayProps, 'isVisible' | 'onHidden'> {
+interface ConfirmDialogProps extends Pick<
+  OverlayProps,
+  'isVisible' | 'onHidden'
+> {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -19,11 +22,26 @@ interface ConfirmDialogProps extends Pick<OverlayProps, 'isVisible' | 'onHidden'
   children?: ReactNode;
 }
 
-export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDestructive, isLoading, onConfirm, onCancel, children, ...overlayProps }: ConfirmDialogProps) {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isLoading,
+  onConfirm,
+  onCancel,
+  children,
+  ...overlayProps
+}: ConfirmDialogProps) {
   const { t } = useTranslation();
   return (
     <Overlay position="center" onClose={onCancel} {...overlayProps}>
-      <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
+      <ScrollView
+        bounces={false}
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
         <Text role="heading" variant="section" align="center">
           {title}
         </Text>
@@ -34,8 +52,17 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDes
         ) : null}
         {children}
         <View style={styles.buttons}>
-          <Button title={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} isLoading={isLoading} onPress={onConfirm} />
-          <Button title={cancelLabel ?? t('cancel')} variant="secondary" onPress={onCancel} />
+          <Button
+            title={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button
+            title={cancelLabel ?? t('cancel')}
+            variant="secondary"
+            onPress={onCancel}
+          />
         </View>
       </ScrollView>
     </Overlay>
@@ -43,7 +70,11 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDes
 }
 
 const styles = StyleSheet.create({
-  dialog: { flexGrow: 0, borderRadius: radii.sheet, backgroundColor: colors.card },
+  dialog: {
+    flexGrow: 0,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
   content: { gap: spacing.sm, padding: 20, paddingTop: spacing.xl },
   buttons: { gap: spacing.sm, marginTop: spacing.md },
 });

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { spacing, type IllustrationName, type TintName } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Illustration } from './Illustration';
@@ -19,11 +25,25 @@ export interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ illustration, tint = 'peach', title, message, action, isCompact, style, children }: EmptyStateProps) {
+export function EmptyState({
+  illustration,
+  tint = 'peach',
+  title,
+  message,
+  action,
+  isCompact,
+  style,
+  children,
+}: EmptyStateProps) {
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={[styles.container, style]}>
-      <Illustration name={illustration} tint={tint} size={isCompact || isShortWindow ? 96 : 160} style={styles.illustration} />
+      <Illustration
+        name={illustration}
+        tint={tint}
+        size={isCompact || isShortWindow ? 96 : 160}
+        style={styles.illustration}
+      />
       <Text role="heading" variant="section" align="center" style={styles.text}>
         {title}
       </Text>
@@ -39,7 +59,13 @@ export function EmptyState({ illustration, tint = 'peach', title, message, actio
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
   illustration: { marginBottom: spacing.md },
   text: { maxWidth: 290 },
   action: { minWidth: 200, marginTop: spacing.md },

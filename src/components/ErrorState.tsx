@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 
-interface ErrorStateProps extends Pick<EmptyStateProps, 'isCompact' | 'style' | 'children'> {
+interface ErrorStateProps extends Pick<
+  EmptyStateProps,
+  'isCompact' | 'style' | 'children'
+> {
   title?: string;
   /** The cause, in the user's words. */
   message: string;
@@ -9,14 +12,23 @@ interface ErrorStateProps extends Pick<EmptyStateProps, 'isCompact' | 'style' | 
   isRetrying?: boolean;
 }
 
-export function ErrorState({ title, onRetry, isRetrying, ...stateProps }: ErrorStateProps) {
+export function ErrorState({
+  title,
+  onRetry,
+  isRetrying,
+  ...stateProps
+}: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
       illustration="antenna"
       tint="blue"
       title={title ?? t('loadFailed')}
-      action={{ title: t('retry'), onPress: () => onRetry(), isLoading: isRetrying }}
+      action={{
+        title: t('retry'),
+        onPress: () => onRetry(),
+        isLoading: isRetrying,
+      }}
       {...stateProps}
     />
   );

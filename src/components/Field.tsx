@@ -17,7 +17,15 @@ export interface FieldProps {
 }
 
 /** A label above any control, and its hint or error below. */
-export function Field({ label, isLabelHidden, isOptional, hint, error, style, children }: FieldProps) {
+export function Field({
+  label,
+  isLabelHidden,
+  isOptional,
+  hint,
+  error,
+  style,
+  children,
+}: FieldProps) {
   const { t } = useTranslation();
   const message = error ?? hint;
   return (
@@ -34,7 +42,12 @@ export function Field({ label, isLabelHidden, isOptional, hint, error, style, ch
       )}
       {children}
       {message ? (
-        <Text variant="secondary" color={error ? 'danger' : 'textSecondary'} role={error ? 'alert' : undefined} aria-live="polite">
+        <Text
+          variant="secondary"
+          color={error ? 'danger' : 'textSecondary'}
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+        >
           {message}
         </Text>
       ) : null}

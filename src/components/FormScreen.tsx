@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -16,7 +23,14 @@ interface FormScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
-export function FormScreen({ footer, isDirty = false, isScrollable = true, contentStyle, children, ...headerProps }: FormScreenProps) {
+export function FormScreen({
+  footer,
+  isDirty = false,
+  isScrollable = true,
+  contentStyle,
+  children,
+  ...headerProps
+}: FormScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
@@ -24,7 +38,10 @@ export function FormScreen({ footer, isDirty = false, isScrollable = true, conte
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, contentStyle]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, contentStyle]}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -41,5 +58,11 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.card },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.screen },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 });

@@ -8,7 +8,10 @@ import { Gradient } from './Gradient';
 export function GradientHeader({ style, children, ...viewProps }: ViewProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Gradient {...viewProps} style={[styles.header, { paddingTop: insets.top + spacing.xs }, style]}>
+    <Gradient
+      {...viewProps}
+      style={[styles.header, { paddingTop: insets.top + spacing.xs }, style]}
+    >
       <FocusedStatusBar barStyle="light-content" />
       {children}
     </Gradient>

@@ -1,4 +1,7 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons/static';
 import type { StyleProp, TextStyle } from 'react-native';
 import { colors, type ColorName } from '../theme';
 
@@ -13,5 +16,13 @@ interface IconProps {
 
 /** Decorative: the control that contains it carries the accessible name. */
 export function Icon({ name, size = 20, color = 'text', style }: IconProps) {
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
+  );
 }

@@ -1,5 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { colors, MIN_TOUCH_SIZE, opacities, radii, shadows, type ColorName } from '../theme';
+import {
+  colors,
+  MIN_TOUCH_SIZE,
+  opacities,
+  radii,
+  shadows,
+  type ColorName,
+} from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -13,12 +20,25 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   size?: number;
 }
 
-export function IconButton({ icon, label, variant = 'plain', color = variant === 'overlay' ? 'textInverse' : 'text', size = 24, style, ...touchableProps }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  color = variant === 'overlay' ? 'textInverse' : 'text',
+  size = 24,
+  style,
+  ...touchableProps
+}: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
       {...touchableProps}
-      style={[styles.button, styles[variant], touchableProps.disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        touchableProps.disabled && styles.disabled,
+        style,
+      ]}
     >
       <Icon name={icon} color={color} size={size} />
     </Touchable>
@@ -26,7 +46,13 @@ export function IconButton({ icon, label, variant = 'plain', color = variant ===
 }
 
 const styles = StyleSheet.create({
-  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   plain: {},
   raised: { backgroundColor: colors.card, ...shadows.raised },
   overlay: { backgroundColor: colors.scrim },

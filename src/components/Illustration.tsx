@@ -1,5 +1,17 @@
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { illustrations, radii, tints, type IllustrationName, type TintName } from '../theme';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {
+  illustrations,
+  radii,
+  tints,
+  type IllustrationName,
+  type TintName,
+} from '../theme';
 
 const TINTED_IMAGE_SCALE = 0.64;
 
@@ -12,14 +24,29 @@ interface IllustrationProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Illustration({ name, size, tint, shape = 'circle', style }: IllustrationProps) {
+export function Illustration({
+  name,
+  size,
+  tint,
+  shape = 'circle',
+  style,
+}: IllustrationProps) {
   const imageSize = tint ? size * TINTED_IMAGE_SCALE : size;
   return (
     <View
       aria-hidden
-      style={[styles.frame, styles[shape], { width: size, height: size, backgroundColor: tint && tints[tint] }, style]}
+      style={[
+        styles.frame,
+        styles[shape],
+        { width: size, height: size, backgroundColor: tint && tints[tint] },
+        style,
+      ]}
     >
-      <Image source={illustrations[name]} fadeDuration={0} style={{ width: imageSize, height: imageSize }} />
+      <Image
+        source={illustrations[name]}
+        fadeDuration={0}
+        style={{ width: imageSize, height: imageSize }}
+      />
     </View>
   );
 }

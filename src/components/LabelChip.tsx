@@ -14,12 +14,19 @@ interface LabelChipProps {
 export function LabelChip({ label, spottedBy, onPress }: LabelChipProps) {
   const { t } = useTranslation();
   const username = spottedBy?.username ?? t('anonymousMember');
-  const tag = <Tag text={t(`labels.${label}`, { username })} {...labelStyles[label]} />;
+  const tag = (
+    <Tag text={t(`labels.${label}`, { username })} {...labelStyles[label]} />
+  );
   if (!onPress) {
     return tag;
   }
   return (
-    <Touchable onPress={onPress} accessibilityHint={t('labelHint')} hitSlop={11} style={styles.button}>
+    <Touchable
+      onPress={onPress}
+      accessibilityHint={t('labelHint')}
+      hitSlop={11}
+      style={styles.button}
+    >
       {tag}
     </Touchable>
   );

@@ -5,7 +5,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ListRowProps extends Pick<TouchableProps, 'style' | 'disabled' | 'role' | 'aria-checked' | 'aria-label' | 'testID'> {
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'style' | 'disabled' | 'role' | 'aria-checked' | 'aria-label' | 'testID'
+> {
   title: string;
   subtitle?: string;
   /** Drawn in a tinted circle. For anything else use `leading`. */
@@ -17,18 +20,45 @@ interface ListRowProps extends Pick<TouchableProps, 'style' | 'disabled' | 'role
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, leading, onPress, trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />, isDestructive = false, style, disabled, ...rowProps }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  onPress,
+  trailing = onPress && (
+    <Icon name="chevron-forward" size={18} color="textSecondary" />
+  ),
+  isDestructive = false,
+  style,
+  disabled,
+  ...rowProps
+}: ListRowProps) {
   const Container = onPress ? Touchable : View;
   return (
-    <Container onPress={onPress} disabled={disabled} {...rowProps} style={[styles.row, disabled && styles.disabled, style]}>
+    <Container
+      onPress={onPress}
+      disabled={disabled}
+      {...rowProps}
+      style={[styles.row, disabled && styles.disabled, style]}
+    >
       {icon && (
-        <View style={[styles.iconCircle, isDestructive && styles.destructiveCircle]}>
-          <Icon name={icon} size={18} color={isDestructive ? 'danger' : 'primaryText'} />
+        <View
+          style={[styles.iconCircle, isDestructive && styles.destructiveCircle]}
+        >
+          <Icon
+            name={icon}
+            size={18}
+            color={isDestructive ? 'danger' : 'primaryText'}
+          />
         </View>
       )}
       {leading}
       <View style={styles.text}>
-        <Text weight={subtitle ? 'semiBold' : 'medium'} color={isDestructive ? 'danger' : 'text'}>
+        <Text
+          weight={subtitle ? 'semiBold' : 'medium'}
+          color={isDestructive ? 'danger' : 'text'}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -43,9 +73,23 @@ export function ListRow({ title, subtitle, icon, leading, onPress, trailing = on
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: CONTROL_HEIGHT, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   disabled: { opacity: opacities.disabled },
-  iconCircle: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.primaryTint },
+  iconCircle: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryTint,
+  },
   destructiveCircle: { backgroundColor: colors.dangerTint },
   text: { flex: 1 },
 });

@@ -1,5 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { formatAge, formatDistance, joinDetails, type CurrencyFormat } from '../format';
+import {
+  formatAge,
+  formatDistance,
+  joinDetails,
+  type CurrencyFormat,
+} from '../format';
 import { spacing, type Category, type PriceLabel } from '../theme';
 import { Card } from './Card';
 import { LabelChip } from './LabelChip';
@@ -10,14 +15,31 @@ import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
 
 interface MealCardProps {
-  restaurant: { name: string; category: Category; thumbnailUrl?: string | null; distanceMeters?: number | null };
-  meal: { dishName: string; currentPrice: string; label: PriceLabel; spottedBy: { username: string } | null; observedAt?: string };
+  restaurant: {
+    name: string;
+    category: Category;
+    thumbnailUrl?: string | null;
+    distanceMeters?: number | null;
+  };
+  meal: {
+    dishName: string;
+    currentPrice: string;
+    label: PriceLabel;
+    spottedBy: { username: string } | null;
+    observedAt?: string;
+  };
   city: CurrencyFormat;
   onPress?: () => void;
   onLabelPress?: () => void;
 }
 
-export function MealCard({ restaurant, meal, city, onPress, onLabelPress }: MealCardProps) {
+export function MealCard({
+  restaurant,
+  meal,
+  city,
+  onPress,
+  onLabelPress,
+}: MealCardProps) {
   const isLargeText = useIsLargeText();
   const { distanceMeters } = restaurant;
   const Container = onPress ? PressableArea : View;
@@ -28,17 +50,33 @@ export function MealCard({ restaurant, meal, city, onPress, onLabelPress }: Meal
         <View style={styles.details}>
           <View accessible role={onPress && 'button'}>
             <View style={!isLargeText && styles.titleRow}>
-              <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2} style={styles.dishName}>
+              <Text
+                variant="bodyStrong"
+                numberOfLines={isLargeText ? 4 : 2}
+                style={styles.dishName}
+              >
                 {meal.dishName}
               </Text>
               <PriceText price={meal.currentPrice} city={city} />
             </View>
-            <Text variant="secondary" color="textSecondary" numberOfLines={isLargeText ? 3 : 2}>
-              {joinDetails(restaurant.name, typeof distanceMeters === 'number' && formatDistance(distanceMeters))}
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={isLargeText ? 3 : 2}
+            >
+              {joinDetails(
+                restaurant.name,
+                typeof distanceMeters === 'number' &&
+                  formatDistance(distanceMeters),
+              )}
             </Text>
           </View>
           <View style={styles.labelRow}>
-            <LabelChip label={meal.label} spottedBy={meal.spottedBy} onPress={onLabelPress} />
+            <LabelChip
+              label={meal.label}
+              spottedBy={meal.spottedBy}
+              onPress={onLabelPress}
+            />
             {meal.observedAt ? (
               <Text variant="caption" color="textMuted">
                 {formatAge(meal.observedAt)}
@@ -52,9 +90,24 @@ export function MealCard({ restaurant, meal, city, onPress, onLabelPress }: Meal
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', gap: spacing.md, padding: 10, paddingRight: 14 },
+  content: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: 10,
+    paddingRight: 14,
+  },
   details: { flex: 1, justifyContent: 'center', gap: 6 },
-  titleRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   dishName: { flexShrink: 1 },
-  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 });

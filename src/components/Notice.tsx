@@ -18,9 +18,18 @@ interface NoticeProps {
 }
 
 /** An inline message on a tint, such as a form's failure. */
-export function Notice({ message, tone = 'info', icon = toneIcons[tone], style }: NoticeProps) {
+export function Notice({
+  message,
+  tone = 'info',
+  icon = toneIcons[tone],
+  style,
+}: NoticeProps) {
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}>
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
+    >
       <Icon name={icon} color={tone} />
       <Text variant="secondary" color={tone} style={styles.message}>
         {message}
@@ -30,6 +39,12 @@ export function Notice({ message, tone = 'info', icon = toneIcons[tone], style }
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: radii.image },
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.image,
+  },
   message: { flex: 1 },
 });

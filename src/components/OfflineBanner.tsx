@@ -13,11 +13,24 @@ interface OfflineBannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function OfflineBanner({ updatedAt, message, style }: OfflineBannerProps) {
+export function OfflineBanner({
+  updatedAt,
+  message,
+  style,
+}: OfflineBannerProps) {
   const { t } = useTranslation();
-  const detail = message ?? (updatedAt ? t('offline.pricesAsOf', { time: formatTimestamp(updatedAt) }) : undefined);
+  const detail =
+    message ??
+    (updatedAt
+      ? t('offline.pricesAsOf', { time: formatTimestamp(updatedAt) })
+      : undefined);
   return (
-    <View accessible role="status" aria-live="polite" style={[styles.banner, style]}>
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, style]}
+    >
       <Icon name="cloud-offline" color="textInverse" />
       <Text variant="secondary" color="textInverse" style={styles.text}>
         <Text variant="secondaryStrong" color="textInverse">
@@ -30,6 +43,14 @@ export function OfflineBanner({ updatedAt, message, style }: OfflineBannerProps)
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: radii.image, backgroundColor: colors.text },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.image,
+    backgroundColor: colors.text,
+  },
   text: { flex: 1 },
 });

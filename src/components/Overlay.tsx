@@ -23,7 +23,14 @@ export interface OverlayProps {
 }
 
 /** The backdrop, animation and dismissal that sheets and dialogs share. */
-export function Overlay({ isVisible, onClose, onHidden, isInline = false, position, children }: OverlayProps) {
+export function Overlay({
+  isVisible,
+  onClose,
+  onHidden,
+  isInline = false,
+  position,
+  children,
+}: OverlayProps) {
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
   const isSheet = position === 'bottom';
@@ -45,8 +52,7 @@ export function Overlay({ isVisible, onClose, onHidden, isInline = false, positi
       propagateSwipe
       onSwipeComplete={onClose}
       onBackdropPress={onClose}
-      // null leaves the back button to the navigator, which knows the topmost route.
-      onBackButtonPress={isInline ? undefined : onClose}
+      onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
       onModalHide={() => onHidden?.()}
       style={styles[position]}

@@ -6,5 +6,7 @@ import { Touchable, type TouchableProps } from './Touchable';
  * is not one: give its main content `accessible role="button"` instead.
  */
 export function PressableArea(props: TouchableProps) {
-  return <Touchable accessible={false} role={undefined} tabIndex={-1} {...props} />;
+  return (
+    <Touchable accessible={false} role={undefined} tabIndex={-1} {...props} />
+  );
 }

@@ -11,13 +11,23 @@ interface PriceFieldProps extends TextFieldProps {
   isCompact?: boolean;
 }
 
-export function PriceField({ currency, isCompact = false, style, boxStyle, ...fieldProps }: PriceFieldProps) {
+export function PriceField({
+  currency,
+  isCompact = false,
+  style,
+  boxStyle,
+  ...fieldProps
+}: PriceFieldProps) {
   return (
     <TextField
       inputMode="decimal"
       autoCorrect={false}
       leading={
-        <Text aria-hidden variant={isCompact ? 'bodyStrong' : 'display'} color="textSecondary">
+        <Text
+          aria-hidden
+          variant={isCompact ? 'bodyStrong' : 'display'}
+          color="textSecondary"
+        >
           {getCurrencySymbol(currency)}
         </Text>
       }

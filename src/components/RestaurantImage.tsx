@@ -11,16 +11,34 @@ interface RestaurantImageProps {
 }
 
 /** The restaurant's photo, or its category's illustration on a tint. */
-export function RestaurantImage({ restaurant, size, style }: RestaurantImageProps) {
+export function RestaurantImage({
+  restaurant,
+  size,
+  style,
+}: RestaurantImageProps) {
   const { illustration, tint } = categoryArtwork[restaurant.category];
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size, backgroundColor: tints[tint] }, style]}>
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        { width: size, height: size, backgroundColor: tints[tint] },
+        style,
+      ]}
+    >
       <Illustration name={illustration} size={size * 0.66} />
-      {restaurant.thumbnailUrl ? <MediaImage path={restaurant.thumbnailUrl} /> : null}
+      {restaurant.thumbnailUrl ? (
+        <MediaImage path={restaurant.thumbnailUrl} />
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.image, overflow: 'hidden' },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.image,
+    overflow: 'hidden',
+  },
 });

@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTROL_HEIGHT, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme';
+import {
+  CONTROL_HEIGHT,
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -15,7 +20,12 @@ export interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
-export function ScreenHeader({ title, leading = 'back', onLeadingPress, trailing }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  leading = 'back',
+  onLeadingPress,
+  trailing,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -29,7 +39,13 @@ export function ScreenHeader({ title, leading = 'back', onLeadingPress, trailing
       />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="heading" align="center" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : null}
@@ -40,7 +56,12 @@ export function ScreenHeader({ title, leading = 'back', onLeadingPress, trailing
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: CONTROL_HEIGHT, paddingHorizontal: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: spacing.xs,
+  },
   title: { flex: 1 },
   trailing: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
 });

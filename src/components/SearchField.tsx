@@ -27,7 +27,13 @@ export function SearchField({ boxStyle, ...fieldProps }: SearchFieldProps) {
       leading={<Icon name="search" color="textSecondary" />}
       trailing={
         value !== '' && (
-          <IconButton icon="close-circle" label={t('clearSearch')} color="textMuted" size={20} onPress={() => onChangeText('')} />
+          <IconButton
+            icon="close-circle"
+            label={t('clearSearch')}
+            color="textMuted"
+            size={20}
+            onPress={() => onChangeText('')}
+          />
         )
       }
       {...fieldProps}

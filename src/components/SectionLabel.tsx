@@ -2,5 +2,7 @@ import { Text, type TextProps } from './Text';
 
 /** The small upper-case heading above a group of rows. */
 export function SectionLabel(props: TextProps) {
-  return <Text role="heading" variant="overline" color="textSecondary" {...props} />;
+  return (
+    <Text role="heading" variant="overline" color="textSecondary" {...props} />
+  );
 }

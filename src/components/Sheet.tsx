@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../theme';
 import { Overlay, type OverlayProps } from './Overlay';
@@ -14,14 +19,27 @@ export interface SheetProps extends Omit<OverlayProps, 'position'> {
 }
 
 /** A bottom sheet inside a screen. For a sheet that is a route, see `SheetScreen`. */
-export function Sheet({ title, footer, children, ...overlayProps }: SheetProps) {
+export function Sheet({
+  title,
+  footer,
+  children,
+  ...overlayProps
+}: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Overlay position="bottom" {...overlayProps}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.sheet, { marginTop: insets.top + spacing.lg }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.sheet, { marginTop: insets.top + spacing.lg }]}
+      >
         <View style={styles.handleArea}>
-          <Touchable aria-label={t('close')} hitSlop={spacing.lg} onPress={overlayProps.onClose} style={styles.handle} />
+          <Touchable
+            aria-label={t('close')}
+            hitSlop={spacing.lg}
+            onPress={overlayProps.onClose}
+            style={styles.handle}
+          />
         </View>
         {title ? (
           <Text role="heading" variant="section" style={styles.title}>
@@ -42,9 +60,28 @@ export function Sheet({ title, footer, children, ...overlayProps }: SheetProps) 
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.card },
-  handleArea: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.md },
-  handle: { width: 40, height: 5, borderRadius: radii.pill, backgroundColor: colors.border },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  handleArea: {
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  handle: {
+    width: 40,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   title: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { Sheet, type SheetProps } from './Sheet';
 
 /** The body of a route with `sheetScreenOptions`. Dismissing it goes back. */
-export function SheetScreen(props: Pick<SheetProps, 'title' | 'footer' | 'children'>) {
+export function SheetScreen(
+  props: Pick<SheetProps, 'title' | 'footer' | 'children'>,
+) {
   const navigation = useNavigation();
   const [isVisible, setIsVisible] = useState(true);
   return (
@@ -11,7 +13,10 @@ export function SheetScreen(props: Pick<SheetProps, 'title' | 'footer' | 'childr
       {...props}
       isInline
       isVisible={isVisible}
-      onClose={() => setIsVisible(false)}
+      // The sheet receives Android's back button even while another route covers it.
+      onClose={() =>
+        navigation.isFocused() ? setIsVisible(false) : navigation.goBack()
+      }
       onHidden={() => navigation.goBack()}
     />
   );

@@ -1,7 +1,19 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { colors, radii, spacing } from '../theme';
 
 interface SkeletonProps {
@@ -12,12 +24,24 @@ interface SkeletonProps {
 }
 
 /** One block of a loading placeholder. Put blocks in a `SkeletonGroup`. */
-export function Skeleton({ width = '100%', height = 14, radius = 7, style }: SkeletonProps) {
-  return <View style={[styles.block, { width, height, borderRadius: radius }, style]} />;
+export function Skeleton({
+  width = '100%',
+  height = 14,
+  radius = 7,
+  style,
+}: SkeletonProps) {
+  return (
+    <View
+      style={[styles.block, { width, height, borderRadius: radius }, style]}
+    />
+  );
 }
 
 /** Pulses its blocks together and is announced once, as "Loading". */
-export function SkeletonGroup({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
+export function SkeletonGroup({
+  style,
+  children,
+}: Pick<ViewProps, 'style' | 'children'>) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -25,14 +49,25 @@ export function SkeletonGroup({ style, children }: Pick<ViewProps, 'style' | 'ch
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={[style, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[style, pulseStyle]}
+    >
       {children}
     </Animated.View>
   );
 }
 
 /** The placeholder of a list whose rows have an image and two lines. */
-export function ListSkeleton({ rowCount = 5, imageSize = 48 }: { rowCount?: number; imageSize?: number }) {
+export function ListSkeleton({
+  rowCount = 5,
+  imageSize = 48,
+}: {
+  rowCount?: number;
+  imageSize?: number;
+}) {
   return (
     <SkeletonGroup style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (

@@ -1,4 +1,9 @@
-import { StyleSheet, Switch, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  Switch,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { colors } from '../theme';
 import { ListRow } from './ListRow';
 
@@ -11,14 +16,24 @@ interface SwitchRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SwitchRow({ title, subtitle, style, ...switchProps }: SwitchRowProps) {
+export function SwitchRow({
+  title,
+  subtitle,
+  style,
+  ...switchProps
+}: SwitchRowProps) {
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       style={[styles.row, style]}
       trailing={
-        <Switch aria-label={title} trackColor={{ false: colors.textMuted, true: colors.primary }} thumbColor={colors.card} {...switchProps} />
+        <Switch
+          aria-label={title}
+          trackColor={{ false: colors.textMuted, true: colors.primary }}
+          thumbColor={colors.card}
+          {...switchProps}
+        />
       }
     />
   );

@@ -11,11 +11,20 @@ interface TagProps {
 }
 
 /** A small static pill, such as "Official" or a vote count. */
-export function Tag({ text, icon, color = colors.primaryText, backgroundColor = colors.primaryTint }: TagProps) {
+export function Tag({
+  text,
+  icon,
+  color = colors.primaryText,
+  backgroundColor = colors.primaryTint,
+}: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor }]}>
       {icon && <Icon name={icon} size={13} style={{ color }} />}
-      <Text variant="captionStrong" numberOfLines={1} style={[styles.text, { color }]}>
+      <Text
+        variant="captionStrong"
+        numberOfLines={1}
+        style={[styles.text, { color }]}
+      >
         {text}
       </Text>
     </View>

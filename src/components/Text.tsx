@@ -1,5 +1,17 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-import { colors, fonts, MAX_FONT_SCALE, typography, type ColorName, type FontWeightName, type TextVariant } from '../theme';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import {
+  colors,
+  fonts,
+  MAX_FONT_SCALE,
+  typography,
+  type ColorName,
+  type FontWeightName,
+  type TextVariant,
+} from '../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -8,7 +20,14 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function Text({ variant = 'body', color = 'text', weight, align, style, ...textProps }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...textProps
+}: TextProps) {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}

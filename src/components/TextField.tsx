@@ -1,9 +1,25 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { colors, CONTROL_HEIGHT, fonts, MAX_FONT_SCALE, radii, spacing, typography } from '../theme';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import {
+  colors,
+  CONTROL_HEIGHT,
+  fonts,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+  typography,
+} from '../theme';
 import { Field, type FieldProps } from './Field';
 
-export interface TextFieldProps extends TextInputProps, Omit<FieldProps, 'children' | 'style'> {
+export interface TextFieldProps
+  extends TextInputProps, Omit<FieldProps, 'children' | 'style'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Styles the label, box and message together; `style` is the input's. */
@@ -12,11 +28,39 @@ export interface TextFieldProps extends TextInputProps, Omit<FieldProps, 'childr
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, isLabelHidden, isOptional, hint, error, leading, trailing, containerStyle, boxStyle, style, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  isLabelHidden,
+  isOptional,
+  hint,
+  error,
+  leading,
+  trailing,
+  containerStyle,
+  boxStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} isOptional={isOptional} hint={hint} error={error} style={containerStyle}>
-      <View style={[styles.box, boxStyle, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      isOptional={isOptional}
+      hint={hint}
+      error={error}
+      style={containerStyle}
+    >
+      <View
+        style={[
+          styles.box,
+          boxStyle,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
         {leading}
         <TextInput
           aria-label={label}
@@ -32,7 +76,11 @@ export function TextField({ label, isLabelHidden, isOptional, hint, error, leadi
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
         />
         {trailing}
       </View>
@@ -67,5 +115,9 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
 });

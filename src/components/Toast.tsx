@@ -6,12 +6,27 @@ import { colors, radii, shadows, spacing, typography } from '../theme';
 import { Icon } from './Icon';
 
 const tones = {
-  success: { icon: 'checkmark-circle', backgroundColor: colors.text, duration: 2500 },
-  info: { icon: 'information-circle', backgroundColor: colors.text, duration: 4500 },
-  error: { icon: 'alert-circle', backgroundColor: colors.danger, duration: 4500 },
+  success: {
+    icon: 'checkmark-circle',
+    backgroundColor: colors.text,
+    duration: 2500,
+  },
+  info: {
+    icon: 'information-circle',
+    backgroundColor: colors.text,
+    duration: 4500,
+  },
+  error: {
+    icon: 'alert-circle',
+    backgroundColor: colors.danger,
+    duration: 4500,
+  },
 } as const;
 
-export function showToast(message: string, tone: keyof typeof tones = 'success'): void {
+export function showToast(
+  message: string,
+  tone: keyof typeof tones = 'success',
+): void {
   const { icon, ...options } = tones[tone];
   showMessage({
     message,
@@ -25,18 +40,30 @@ export function showToast(message: string, tone: keyof typeof tones = 'success')
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const toast = (
-    <FlashMessage position="top" floating statusBarHeight={insets.top} style={styles.toast} titleStyle={styles.title} />
+    <FlashMessage
+      position="top"
+      floating
+      statusBarHeight={insets.top}
+      style={styles.toast}
+      titleStyle={styles.title}
+    />
   );
   // iOS presents modal routes above the root view, where they would cover the toast.
   return Platform.OS === 'ios' ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
   ) : (
     toast
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { alignItems: 'center', borderRadius: radii.control, ...shadows.raised },
+  toast: {
+    alignItems: 'center',
+    borderRadius: radii.control,
+    ...shadows.raised,
+  },
   icon: { marginRight: spacing.sm },
   title: { ...typography.secondaryStrong, color: colors.textInverse },
 });

@@ -1,4 +1,10 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { opacities } from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -8,7 +14,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** A Pressable with the button role and the app's pressed state. */
 export function Touchable({ style, ...pressableProps }: TouchableProps) {
   return (
-    <Pressable role="button" {...pressableProps} style={({ pressed }) => [style, pressed && styles.pressed]} />
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
   );
 }
 

@@ -1,4 +1,8 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -9,7 +13,9 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
   const [isConfirmed, setIsConfirmed] = useState(false);
 
   usePreventRemove(isDirty, ({ data: { action } }) => {

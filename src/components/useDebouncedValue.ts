@@ -3,7 +3,10 @@ import { useEffect, useState } from 'react';
 const TYPING_DELAY_MS = 200;
 
 /** Returns `value` once it has stayed the same for `delayMs`. */
-export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_DELAY_MS): Value {
+export function useDebouncedValue<Value>(
+  value: Value,
+  delayMs = TYPING_DELAY_MS,
+): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setDebouncedValue(value), delayMs);

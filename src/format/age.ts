@@ -8,7 +8,10 @@ function getLocalDayNumber(date: Date): number {
 }
 
 /** Describes how long ago `timestamp` was, in calendar days of the phone's time zone. */
-export function formatAge(timestamp: string | number, now = new Date()): string {
+export function formatAge(
+  timestamp: string | number,
+  now = new Date(),
+): string {
   const date = new Date(timestamp);
   if (now.getTime() - date.getTime() < JUST_NOW_MS) {
     return i18n.t('age.now');
@@ -30,7 +33,10 @@ export function formatAge(timestamp: string | number, now = new Date()): string 
 }
 
 /** Gives "11:42" for a `timestamp` of today, and "3 Jan, 11:42" for an earlier one. */
-export function formatTimestamp(timestamp: string | number, now = new Date()): string {
+export function formatTimestamp(
+  timestamp: string | number,
+  now = new Date(),
+): string {
   const date = new Date(timestamp);
   const isToday = getLocalDayNumber(date) === getLocalDayNumber(now);
   return new Intl.DateTimeFormat('en-GB', {

@@ -5,7 +5,9 @@ export interface CurrencyFormat {
 
 /** Currencies whose menus omit the minor unit: ₹120, not ₹120.00. */
 const WHOLE_UNIT_CURRENCIES = new Set(
-  'ARS BDT COP CZK DKK EGP HKD HUF IDR INR KES KHR LKR MXN NGN NOK NPR PHP PKR RUB SEK THB TRY TWD TZS UAH UZS'.split(' '),
+  'ARS BDT COP CZK DKK EGP HKD HUF IDR INR KES KHR LKR MXN NGN NOK NPR PHP PKR RUB SEK THB TRY TWD TZS UAH UZS'.split(
+    ' ',
+  ),
 );
 
 // Constructing an Intl.NumberFormat is slow on Hermes, and lists format a price per row.

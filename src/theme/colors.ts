@@ -42,11 +42,31 @@ export const tints = {
 export type TintName = keyof typeof tints;
 
 export const labelStyles = {
-  verified: { icon: 'checkmark-circle', color: colors.success, backgroundColor: colors.successTint },
-  spotted: { icon: 'eye', color: colors.info, backgroundColor: colors.infoTint },
-  from_restaurant: { icon: 'storefront', color: '#5B3BB5', backgroundColor: tints.violet },
-  needs_check: { icon: 'time', color: colors.warning, backgroundColor: colors.warningTint },
-  said_in_thread: { icon: 'chatbubbles', color: '#4A535C', backgroundColor: colors.divider },
+  verified: {
+    icon: 'checkmark-circle',
+    color: colors.success,
+    backgroundColor: colors.successTint,
+  },
+  spotted: {
+    icon: 'eye',
+    color: colors.info,
+    backgroundColor: colors.infoTint,
+  },
+  from_restaurant: {
+    icon: 'storefront',
+    color: '#5B3BB5',
+    backgroundColor: tints.violet,
+  },
+  needs_check: {
+    icon: 'time',
+    color: colors.warning,
+    backgroundColor: colors.warningTint,
+  },
+  said_in_thread: {
+    icon: 'chatbubbles',
+    color: '#4A535C',
+    backgroundColor: colors.divider,
+  },
 } as const;
 
 export type PriceLabel = keyof typeof labelStyles;

@@ -15,18 +15,54 @@ export const fonts = {
 export type FontWeightName = keyof typeof fonts;
 
 export const typography = {
-  display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
-  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
-  section: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
-  heading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
-  price: { fontFamily: fonts.extraBold, fontSize: 18, lineHeight: 22, letterSpacing: -0.2 },
+  display: {
+    fontFamily: fonts.bold,
+    fontSize: 28,
+    lineHeight: 34,
+    letterSpacing: -0.5,
+  },
+  title: {
+    fontFamily: fonts.bold,
+    fontSize: 24,
+    lineHeight: 30,
+    letterSpacing: -0.4,
+  },
+  section: {
+    fontFamily: fonts.bold,
+    fontSize: 20,
+    lineHeight: 26,
+    letterSpacing: -0.3,
+  },
+  heading: {
+    fontFamily: fonts.bold,
+    fontSize: 17,
+    lineHeight: 22,
+    letterSpacing: -0.2,
+  },
+  price: {
+    fontFamily: fonts.extraBold,
+    fontSize: 18,
+    lineHeight: 22,
+    letterSpacing: -0.2,
+  },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
-  bodyStrong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
+  bodyStrong: {
+    fontFamily: fonts.semiBold,
+    fontSize: 16,
+    lineHeight: 22,
+    letterSpacing: -0.1,
+  },
   secondary: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   secondaryStrong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
-  overline: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16, letterSpacing: 0.5, textTransform: 'uppercase' },
+  overline: {
+    fontFamily: fonts.bold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -14,7 +14,12 @@ export const common = {
   optional: '(optional)',
   clearSearch: 'Clear search',
   changeCity: 'Change city, now {{city}}',
-  tabs: { nearby: 'Near me', foodlists: 'Foodlists', search: 'Search', profile: 'Profile' },
+  tabs: {
+    nearby: 'Near me',
+    foodlists: 'Foodlists',
+    search: 'Search',
+    profile: 'Profile',
+  },
   labels: {
     verified: 'Verified',
     spotted: 'Spotted by {{username}}',
@@ -80,7 +85,8 @@ export const common = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Fairplate hit a problem. Anything waiting to send is safe on your phone.',
+    message:
+      'Fairplate hit a problem. Anything waiting to send is safe on your phone.',
     restart: 'Start again',
   },
 } as const;

@@ -1,0 +1,19 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import { AppProviders } from './AppProviders';
+import { CrashScreen } from './components/CrashScreen';
+import { Navigation } from './navigation/Navigation';
+import type { Services } from './services';
+
+export function App({ services }: { services: Services }) {
+  return (
+    <>
+      <StatusBar barStyle="dark-content" />
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <AppProviders services={services}>
+          <Navigation />
+        </AppProviders>
+      </ErrorBoundary>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function FoodlistsScreen() {
+  return null;
+}

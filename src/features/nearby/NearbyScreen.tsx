@@ -1,0 +1,3 @@
+export function NearbyScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function Realtime() {
+  return null;
+}

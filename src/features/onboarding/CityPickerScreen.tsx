@@ -1,0 +1,3 @@
+export function CityPickerScreen() {
+  return null;
+}

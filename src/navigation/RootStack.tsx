@@ -1,0 +1,52 @@
+import {
+  createNativeStackNavigator,
+  createNativeStackScreen,
+} from '@react-navigation/native-stack';
+import { authScreens } from '../features/auth/screens';
+import { foodlistsScreens } from '../features/foodlists/screens';
+import { menuScanScreens } from '../features/menu-scan/screens';
+import { moderationScreens } from '../features/moderation/screens';
+import { Realtime } from '../features/notifications/Realtime';
+import { notificationsScreens } from '../features/notifications/screens';
+import { OnboardingGate } from '../features/onboarding/OnboardingGate';
+import { onboardingScreens } from '../features/onboarding/screens';
+import { photosScreens } from '../features/photos/screens';
+import { pricesScreens } from '../features/prices/screens';
+import { profileScreens } from '../features/profile/screens';
+import { restaurantsScreens } from '../features/restaurants/screens';
+import { Tabs } from './Tabs';
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  // Inside the navigator, so that a notification can open its screen.
+  layout: ({ children }) => (
+    <>
+      {children}
+      <Realtime />
+    </>
+  ),
+  screens: {
+    Tabs: createNativeStackScreen({
+      screen: Tabs,
+      layout: ({ children }) => <OnboardingGate>{children}</OnboardingGate>,
+    }),
+    ...authScreens,
+    ...foodlistsScreens,
+    ...menuScanScreens,
+    ...moderationScreens,
+    ...notificationsScreens,
+    ...onboardingScreens,
+    ...photosScreens,
+    ...pricesScreens,
+    ...profileScreens,
+    ...restaurantsScreens,
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+// Types the route names and parameters of every useNavigation() call.
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RootNavigator extends RootStackType {}
+}
