@@ -1,9 +1,9 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { decodeJwt } from 'jose';
 import { describe, expect, it } from 'vitest';
-import { startAppleServer } from '../../../test/sign-in/apple-server.js';
-import { startUnresponsiveServer } from '../../../test/sign-in/loopback-server.js';
-import { createSigningKey } from '../../../test/sign-in/signing-key.js';
+import { startAppleServer } from '../../test/sign-in/apple-server.js';
+import { startUnresponsiveServer } from '../../test/sign-in/loopback-server.js';
+import { createSigningKey } from '../../test/sign-in/signing-key.js';
 import { createAppleProvider, type AppleOptions } from './apple.js';
 import { InvalidCredentialError, ProviderUnavailableError } from './errors.js';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { startUnresponsiveServer } from '../../../test/sign-in/loopback-server.js';
-import { startOpenIdServer } from '../../../test/sign-in/openid-server.js';
+import { startUnresponsiveServer } from '../../test/sign-in/loopback-server.js';
+import { startOpenIdServer } from '../../test/sign-in/openid-server.js';
 import { InvalidCredentialError, ProviderUnavailableError } from './errors.js';
 import { createGoogleProvider, type GoogleOptions } from './google.js';
 

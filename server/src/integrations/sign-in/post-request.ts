@@ -30,7 +30,7 @@ export async function sendPostRequest(
     };
   } catch (error) {
     throw new ProviderUnavailableError(
-      `POST ${url} failed: ${getErrorMessage(error)}`,
+      `POST to ${new URL(url).host} failed: ${getErrorMessage(error)}`,
     );
   }
 }

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { startUnresponsiveServer } from '../../../test/sign-in/loopback-server.js';
-import { startSmtpServer } from '../../../test/sign-in/smtp-server.js';
+import { startUnresponsiveServer } from '../../test/sign-in/loopback-server.js';
+import { startSmtpServer } from '../../test/sign-in/smtp-server.js';
 import { ProviderUnavailableError, RecipientRejectedError } from './errors.js';
 import { createSmtpCodeSender } from './smtp.js';
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { startUnresponsiveServer } from '../../../test/sign-in/loopback-server.js';
-import { startWhatsAppServer } from '../../../test/sign-in/whatsapp-server.js';
+import { startUnresponsiveServer } from '../../test/sign-in/loopback-server.js';
+import { startWhatsAppServer } from '../../test/sign-in/whatsapp-server.js';
 import { ProviderUnavailableError, RecipientRejectedError } from './errors.js';
 import { createWhatsAppCodeSender, type WhatsAppOptions } from './whatsapp.js';
 

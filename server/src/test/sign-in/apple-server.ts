@@ -1,7 +1,7 @@
 import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto';
 import express from 'express';
 import { jwtVerify, type JWTPayload } from 'jose';
-import type { AppleOptions } from '../../src/integrations/sign-in/apple.js';
+import type { AppleOptions } from '../../integrations/sign-in/apple.js';
 import { startHttpServer } from './loopback-server.js';
 import { createSigningKey } from './signing-key.js';
 

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import express from 'express';
 import type { JWTPayload } from 'jose';
 import { allowInsecureRequests } from 'openid-client';
-import type { GoogleOptions } from '../../src/integrations/sign-in/google.js';
+import type { GoogleOptions } from '../../integrations/sign-in/google.js';
 import { startHttpServer } from './loopback-server.js';
 import { createSigningKey } from './signing-key.js';
 

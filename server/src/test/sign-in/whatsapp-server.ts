@@ -1,5 +1,5 @@
 import express from 'express';
-import type { WhatsAppOptions } from '../../src/integrations/sign-in/whatsapp.js';
+import type { WhatsAppOptions } from '../../integrations/sign-in/whatsapp.js';
 import { startHttpServer } from './loopback-server.js';
 
 const ACCEPTED = { status: 200, body: { messages: [{ id: 'wamid.1' }] } };
