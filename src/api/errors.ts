@@ -1,0 +1,86 @@
+import type { AxiosError } from 'axios';
+import i18next from 'i18next';
+import { errors } from '../i18n/en/errors';
+
+/** The client's own code for a request that the API never answered. */
+export const OFFLINE_CODE = 'offline';
+export const UNKNOWN_CODE = 'unknown';
+
+const GATEWAY_STATUSES = [502, 503, 504];
+
+interface ErrorBody {
+  code: string;
+  message: string;
+  fieldErrors?: Record<string, string>;
+}
+
+/** The rejection of every failed API call. It holds no request headers, so it is safe to log. */
+export class ApiError extends Error {
+  readonly code: string;
+  /** Null if there was no response. */
+  readonly status: number | null;
+  readonly fieldErrors: Record<string, string>;
+  /** The whole response body, for errors that carry more fields. */
+  readonly body: unknown;
+
+  constructor(status: number | null, body: ErrorBody) {
+    super(body.message);
+    this.name = 'ApiError';
+    this.code = body.code;
+    this.status = status;
+    this.fieldErrors = body.fieldErrors ?? {};
+    this.body = body;
+  }
+}
+
+function isErrorBody(body: unknown): body is ErrorBody {
+  return (
+    typeof body === 'object' &&
+    body !== null &&
+    'code' in body &&
+    typeof body.code === 'string'
+  );
+}
+
+export function convertAxiosError({ response, message }: AxiosError): ApiError {
+  if (!response) {
+    return new ApiError(null, { code: OFFLINE_CODE, message });
+  }
+  if (isErrorBody(response.data)) {
+    return new ApiError(response.status, response.data);
+  }
+  // The API always sends an error body, so this response came from a proxy in front of it.
+  const isApiUnreachable = GATEWAY_STATUSES.includes(response.status);
+  return new ApiError(response.status, {
+    code: isApiUnreachable ? OFFLINE_CODE : UNKNOWN_CODE,
+    message,
+  });
+}
+
+export function getErrorCode(error: unknown): string {
+  return error instanceof ApiError ? error.code : UNKNOWN_CODE;
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return getErrorCode(error) === code;
+}
+
+export function isOfflineError(error: unknown): boolean {
+  return hasErrorCode(error, OFFLINE_CODE);
+}
+
+function isTranslatedCode(code: string): code is keyof typeof errors {
+  return Object.keys(errors).includes(code);
+}
+
+/** Returns the text that users see for an API error code. */
+export function getErrorCodeMessage(code: string): string {
+  return i18next.t(isTranslatedCode(code) ? code : UNKNOWN_CODE, {
+    ns: 'errors',
+  });
+}
+
+/** Returns the text that users see for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  return getErrorCodeMessage(getErrorCode(error));
+}

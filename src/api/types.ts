@@ -1,0 +1,40 @@
+import type { components, paths } from './schema.generated';
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+type JsonContent<Message> = Message extends {
+  content: { 'application/json': infer Body };
+}
+  ? Body
+  : never;
+
+/** A named schema of the OpenAPI file: `Schema<'City'>`. */
+export type Schema<Name extends keyof components['schemas']> =
+  components['schemas'][Name];
+
+/** The JSON body of an operation's 200 or 201 response: `ResponseBody<'/me', 'get'>`. */
+export type ResponseBody<
+  Path extends keyof paths,
+  Verb extends Method = 'get',
+> = paths[Path][Verb] extends { responses: infer Responses }
+  ? JsonContent<Responses[keyof Responses & (200 | 201)]>
+  : never;
+
+/** The JSON body of an operation's request: `RequestBody<'/price-reports', 'post'>`. */
+export type RequestBody<
+  Path extends keyof paths,
+  Verb extends Method = 'post',
+> = paths[Path][Verb] extends { requestBody?: infer Request }
+  ? JsonContent<Request>
+  : never;
+
+/** The query parameters of a GET operation: `QueryParams<'/nearby'>`. */
+export type QueryParams<Path extends keyof paths> = paths[Path]['get'] extends {
+  parameters: { query?: infer Query };
+}
+  ? NonNullable<Query>
+  : never;
+
+export type City = Schema<'City'>;
+export type Meal = Schema<'Meal'>;
+export type CurrentUser = ResponseBody<'/me'>;

@@ -1,0 +1,127 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { getSessionToken, setCredentials } from '../api/client';
+import {
+  currentUserQueryKey,
+  fetchCurrentUser,
+  revokeSession,
+} from '../api/session';
+import type { CurrentUser } from '../api/types';
+import { useServices } from './ServicesContext';
+import {
+  deleteSession,
+  readSession,
+  writeSessionUser,
+  type Session,
+} from './sessionStorage';
+
+interface SessionContextValue {
+  /** Null for a guest. */
+  user: CurrentUser | null;
+  /** Loads the token's member and stores the token. Rejects, changing nothing, on failure. */
+  signIn: (token: string) => Promise<void>;
+  /** Also works offline. Screens use `useSignOut`, which first warns about queued adds. */
+  signOut: () => Promise<void>;
+  /** Replaces the profile with one that the API returned. */
+  updateUser: (user: CurrentUser) => void;
+}
+
+const SessionContext = createContext<SessionContextValue | null>(null);
+
+/** Renders its children once the stored session has been read. */
+export function SessionProvider({ children }: { children: ReactNode }) {
+  const { secureStore } = useServices();
+  const queryClient = useQueryClient();
+  const [session, setSession] = useState<Session | null | undefined>();
+  const token = session?.token;
+
+  const endSession = useCallback(async () => {
+    setCredentials(null);
+    setSession(null);
+    await deleteSession(secureStore);
+  }, [secureStore]);
+
+  const startSession = useCallback(
+    (nextSession: Session) => {
+      setCredentials({ token: nextSession.token, onUnauthorized: endSession });
+      setSession(nextSession);
+    },
+    [endSession],
+  );
+
+  useEffect(() => {
+    readSession(secureStore).then(
+      stored => (stored ? startSession(stored) : setSession(null)),
+      // An unreadable keychain starts the app as a guest.
+      () => setSession(null),
+    );
+    return () => setCredentials(null);
+  }, [secureStore, startSession]);
+
+  const { data: fetchedUser, isFetched } = useQuery({
+    queryKey: currentUserQueryKey,
+    queryFn: token ? () => fetchCurrentUser(token) : skipToken,
+    meta: { persist: false },
+  });
+  const user = session ? (fetchedUser ?? session.user) : null;
+
+  useEffect(() => {
+    if (token && user) {
+      void writeSessionUser(token, user);
+    }
+  }, [token, user]);
+
+  const updateUser = useCallback(
+    (nextUser: CurrentUser) => {
+      queryClient.setQueryData(currentUserQueryKey, nextUser);
+    },
+    [queryClient],
+  );
+
+  const signIn = useCallback(
+    async (nextToken: string) => {
+      const nextUser = await fetchCurrentUser(nextToken);
+      await secureStore.setSessionToken(nextToken);
+      updateUser(nextUser);
+      startSession({ token: nextToken, user: nextUser });
+    },
+    [secureStore, startSession, updateUser],
+  );
+
+  const signOut = useCallback(async () => {
+    const currentToken = getSessionToken();
+    await endSession();
+    if (currentToken) {
+      // Offline, the token stays valid on the server, but no copy of it remains.
+      revokeSession(currentToken).catch(() => {});
+    }
+  }, [endSession]);
+
+  const value = useMemo(
+    () => ({ user, signIn, signOut, updateUser }),
+    [user, signIn, signOut, updateUser],
+  );
+
+  const isLoading =
+    session === undefined || (session !== null && !user && !isFetched);
+
+  return isLoading ? null : (
+    <SessionContext value={value}>{children}</SessionContext>
+  );
+}
+
+export function useSession(): SessionContextValue {
+  const session = useContext(SessionContext);
+  if (!session) {
+    throw new Error('useSession() was called outside SessionProvider.');
+  }
+  return session;
+}

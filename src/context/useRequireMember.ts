@@ -1,0 +1,40 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useSession } from './SessionContext';
+
+/** Chooses the sign-in screen's headline. */
+export type SignInReason =
+  'addPrice' | 'vote' | 'follow' | 'addPhoto' | 'report';
+
+/**
+ * Returns a function that runs `action` at once for a member. A guest goes to sign-in, and
+ * the action runs if they come back to this screen signed in. The action is the closure
+ * from before sign-in, so it must not read `user` from its render.
+ */
+export function useRequireMember() {
+  const navigation = useNavigation();
+  const isMember = useSession().user !== null;
+  const pendingAction = useRef<(() => void) | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      const action = pendingAction.current;
+      pendingAction.current = null;
+      if (isMember) {
+        action?.();
+      }
+    }, [isMember]),
+  );
+
+  return useCallback(
+    (action: () => void, reason?: SignInReason) => {
+      if (isMember) {
+        action();
+        return;
+      }
+      pendingAction.current = action;
+      navigation.navigate('SignIn', { reason });
+    },
+    [isMember, navigation],
+  );
+}

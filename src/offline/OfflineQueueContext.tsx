@@ -1,0 +1,101 @@
+import {
+  focusManager,
+  onlineManager,
+  useQueryClient,
+} from '@tanstack/react-query';
+import i18next from 'i18next';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import { getErrorCodeMessage, UNKNOWN_CODE } from '../api/errors';
+import { showToast } from '../components/showToast';
+import { useServices } from '../context/ServicesContext';
+import { useSession } from '../context/SessionContext';
+import { OfflineQueue } from './OfflineQueue';
+import { isVisibleEntry, isVoteFor } from './queueEntries';
+import type { QueuedMutation, SendResult, VotePayload } from './queueTypes';
+
+const OfflineQueueContext = createContext<OfflineQueue | null>(null);
+
+function showRejection({ payload, errorCode }: QueuedMutation): void {
+  const reason = getErrorCodeMessage(errorCode ?? UNKNOWN_CODE);
+  showToast(
+    i18next.t(`queue.rejected.${payload.kind}`, { ns: 'prices', reason }),
+    'error',
+  );
+}
+
+export function OfflineQueueProvider({ children }: { children: ReactNode }) {
+  const { fileStore, random } = useServices();
+  const queryClient = useQueryClient();
+  const accountId = useSession().user?.id;
+  const [queue] = useState(
+    () =>
+      new OfflineQueue({
+        fileStore,
+        random,
+        queryClient,
+        onBackgroundRejection: showRejection,
+      }),
+  );
+
+  // A layout effect, so the queue is open before a screen resumes an action after sign-in.
+  useLayoutEffect(() => {
+    if (accountId) {
+      void queue.open(accountId);
+      return () => queue.close();
+    }
+  }, [accountId, queue]);
+
+  useEffect(() => onlineManager.subscribe(() => queue.flush()), [queue]);
+  useEffect(() => focusManager.subscribe(() => queue.flush()), [queue]);
+
+  return <OfflineQueueContext value={queue}>{children}</OfflineQueueContext>;
+}
+
+/** The queue never changes identity, so using it causes no re-render. */
+export function useOfflineQueue(): OfflineQueue {
+  const queue = useContext(OfflineQueueContext);
+  if (!queue) {
+    throw new Error('useOfflineQueue() was called outside DataProvider.');
+  }
+  return queue;
+}
+
+/** The member's unsent entries, oldest first. */
+export function useQueuedMutations(): QueuedMutation[] {
+  const queue = useOfflineQueue();
+  const entries = useSyncExternalStore(queue.subscribe, queue.getEntries);
+  return useMemo(() => entries.filter(isVisibleEntry), [entries]);
+}
+
+/** What the server returned for an entry, once it is sent. */
+export function useSendResult(clientId: string): SendResult | undefined {
+  const queue = useOfflineQueue();
+  return useSyncExternalStore(queue.subscribe, () => queue.getResult(clientId));
+}
+
+/** The value of the unsent vote on a list item. Re-renders only when that value changes. */
+export function useQueuedVote(
+  listId: string,
+  restaurantId: string,
+): VotePayload['value'] | undefined {
+  const queue = useOfflineQueue();
+  return useSyncExternalStore(queue.subscribe, () => {
+    const payload = queue
+      .getEntries()
+      .find(
+        entry =>
+          entry.status !== 'rejected' &&
+          isVoteFor(entry.payload, { listId, restaurantId }),
+      )?.payload;
+    return payload?.kind === 'vote' ? payload.value : undefined;
+  });
+}

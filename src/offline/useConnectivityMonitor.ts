@@ -1,0 +1,37 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { apiClient } from '../api/client';
+import { setDeviceConnected } from '../api/connectivity';
+import { useServices } from '../context/ServicesContext';
+import { useIsOffline } from './useIsOffline';
+
+export const PROBE_INTERVAL_MS = 5_000;
+
+/** The client's interceptors record whether the API answered, so the result is unused. */
+function probeApi(): void {
+  apiClient.get('/health', { timeout: PROBE_INTERVAL_MS }).catch(() => {});
+}
+
+/** Tells React Query when the app is online and when it returns to the foreground. */
+export function useConnectivityMonitor(): void {
+  const { connectivity } = useServices();
+  const isOffline = useIsOffline();
+
+  useEffect(() => connectivity.subscribe(setDeviceConnected), [connectivity]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!isOffline) {
+      return;
+    }
+    const timer = setInterval(probeApi, PROBE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isOffline]);
+}
