@@ -15,7 +15,7 @@ import {
   type ReactNode,
 } from 'react';
 import { getErrorCodeMessage, UNKNOWN_CODE } from '../api/errors';
-import { showToast } from '../components/showToast';
+import { showToast } from '../components/Toast';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { OfflineQueue } from './OfflineQueue';
