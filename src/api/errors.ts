@@ -1,5 +1,5 @@
 import type { AxiosError } from 'axios';
-import i18next from 'i18next';
+import { i18n } from '../i18n';
 import { errors } from '../i18n/en/errors';
 
 /** The client's own code for a request that the API never answered. */
@@ -75,7 +75,7 @@ function isTranslatedCode(code: string): code is keyof typeof errors {
 
 /** Returns the text that users see for an API error code. */
 export function getErrorCodeMessage(code: string): string {
-  return i18next.t(isTranslatedCode(code) ? code : UNKNOWN_CODE, {
+  return i18n.t(isTranslatedCode(code) ? code : UNKNOWN_CODE, {
     ns: 'errors',
   });
 }

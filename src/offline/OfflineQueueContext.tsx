@@ -3,7 +3,7 @@ import {
   onlineManager,
   useQueryClient,
 } from '@tanstack/react-query';
-import i18next from 'i18next';
+import { i18n } from '../i18n';
 import {
   createContext,
   useContext,
@@ -27,7 +27,7 @@ const OfflineQueueContext = createContext<OfflineQueue | null>(null);
 function showRejection({ payload, errorCode }: QueuedMutation): void {
   const reason = getErrorCodeMessage(errorCode ?? UNKNOWN_CODE);
   showToast(
-    i18next.t(`queue.rejected.${payload.kind}`, { ns: 'prices', reason }),
+    i18n.t(`queue.rejected.${payload.kind}`, { ns: 'prices', reason }),
     'error',
   );
 }
