@@ -1,0 +1,160 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import type { FileStore, LocalPhoto } from '../services';
+import { apiClient } from './client';
+import { getRestaurantQueryKey, type RestaurantDetail } from './restaurants';
+import { currentUserQueryKey } from './session';
+import type { ResponseBody, Schema } from './types';
+
+export type Photo = Schema<'Photo'>;
+export type RestaurantPhoto = Schema<'RestaurantPhoto'>;
+export type PhotoCategory = RestaurantPhoto['category'];
+
+/** A full-size photo takes minutes on a weak signal. */
+const UPLOAD_TIMEOUT_MS = 180_000;
+const PRIVATE_IMAGE_GC_TIME_MS = 60_000;
+
+const profilePhotoQueryKey = ['profilePhoto'];
+
+interface RestaurantPhotoUpload {
+  photo: LocalPhoto;
+  category: PhotoCategory;
+  /** A repeated upload with the same `clientId` returns the first photo. */
+  clientId: string;
+  mealId?: string;
+  /** Receives the uploaded fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export async function uploadRestaurantPhoto(
+  fileStore: FileStore,
+  restaurantId: string,
+  { photo, category, clientId, mealId, onProgress }: RestaurantPhotoUpload,
+) {
+  const form = await fileStore.createPhotoForm(photo);
+  form.append('category', category);
+  form.append('clientId', clientId);
+  if (mealId) {
+    form.append('mealId', mealId);
+  }
+  const { data } = await apiClient.postForm<RestaurantPhoto>(
+    `/restaurants/${restaurantId}/photos`,
+    form,
+    {
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: event => onProgress?.(event.progress ?? 0),
+    },
+  );
+  return data;
+}
+
+export async function deletePhoto(photoId: string): Promise<void> {
+  await apiClient.delete(`/photos/${photoId}`);
+}
+
+export function useUploadRestaurantPhoto(
+  fileStore: FileStore,
+  restaurantId: string,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (upload: RestaurantPhotoUpload) =>
+      uploadRestaurantPhoto(fileStore, restaurantId, upload),
+    onSuccess: () =>
+      queryClient.invalidateQueries({
+        queryKey: getRestaurantQueryKey(restaurantId),
+      }),
+  });
+}
+
+export function useDeleteRestaurantPhoto(restaurantId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: deletePhoto,
+    onSuccess: (_, photoId) => {
+      queryClient.setQueryData<RestaurantDetail>(
+        getRestaurantQueryKey(restaurantId),
+        restaurant =>
+          restaurant && {
+            ...restaurant,
+            photos: restaurant.photos.filter(photo => photo.id !== photoId),
+          },
+      );
+      // The photo may be the restaurant's thumbnail in any list, and it earned Heat.
+      void queryClient.invalidateQueries();
+    },
+  });
+}
+
+/** The member's latest profile photo, whatever its review status, or null. */
+export function useProfilePhoto() {
+  return useQuery({
+    queryKey: profilePhotoQueryKey,
+    queryFn: async () => {
+      const { data } =
+        await apiClient.get<ResponseBody<'/me/photo'>>('/me/photo');
+      return data.photo;
+    },
+  });
+}
+
+export function useUploadProfilePhoto(fileStore: FileStore) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (photo: LocalPhoto) => {
+      const { data } = await apiClient.putForm<Photo>(
+        '/me/photo',
+        await fileStore.createPhotoForm(photo),
+        { timeout: UPLOAD_TIMEOUT_MS },
+      );
+      return data;
+    },
+    onSuccess: photo => queryClient.setQueryData(profilePhotoQueryKey, photo),
+  });
+}
+
+export function useDeleteProfilePhoto() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => apiClient.delete('/me/photo'),
+    onSuccess: () => {
+      queryClient.setQueryData(profilePhotoQueryKey, null);
+      return queryClient.invalidateQueries({ queryKey: currentUserQueryKey });
+    },
+  });
+}
+
+function readDataUri(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+/**
+ * Loads an image that only its owner may read, as a data URI. That keeps the file out of
+ * the system's image cache, which outlives the session. Idle while `path` is null.
+ */
+export function usePrivateImage(path: string | null) {
+  return useQuery({
+    queryKey: ['privateImage', path],
+    queryFn: path
+      ? async ({ signal }) => {
+          const { data } = await apiClient.get<Blob>(path, {
+            responseType: 'blob',
+            signal,
+          });
+          return readDataUri(data);
+        }
+      : skipToken,
+    staleTime: 'static',
+    gcTime: PRIVATE_IMAGE_GC_TIME_MS,
+    meta: { persist: false },
+  });
+}

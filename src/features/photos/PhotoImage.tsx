@@ -1,0 +1,27 @@
+import { Image, StyleSheet, type ImageProps } from 'react-native';
+import { resolveMediaUrl } from '../../api/client';
+import { usePrivateImage, type Photo } from '../../api/photos';
+
+interface PhotoImageProps extends Pick<ImageProps, 'resizeMode'> {
+  photo: Photo;
+  size?: 'thumbnail' | 'full';
+}
+
+/** Fills its parent with a photo of any review status. The parent names it. */
+export function PhotoImage({
+  photo,
+  size = 'thumbnail',
+  resizeMode,
+}: PhotoImageProps) {
+  const path = size === 'full' ? photo.url : photo.thumbnailUrl;
+  const isPublic = photo.status === 'approved';
+  const { data: privateUri } = usePrivateImage(isPublic ? null : path);
+  const uri = isPublic ? resolveMediaUrl(path) : privateUri;
+  return uri ? (
+    <Image
+      source={{ uri }}
+      resizeMode={resizeMode}
+      style={StyleSheet.absoluteFill}
+    />
+  ) : null;
+}

@@ -1,0 +1,89 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorCodeMessage } from '../../api/errors';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { showToast } from '../../components/Toast';
+import { useServices } from '../../context/ServicesContext';
+import type { LocalPhoto, PhotoSource } from '../../services';
+
+/** The API's limit, checked here to spare the upload. */
+const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+
+/**
+ * Gets a photo from the camera or the library and explains each failure. Render
+ * `photoPickerOverlays` once. `openPhotoPicker` asks for the source; `pickPhoto` takes it.
+ */
+export function usePhotoPicker(onPicked: (photo: LocalPhoto) => void) {
+  const { t } = useTranslation('photos');
+  const { photoPicker, links } = useServices();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const chosenSource = useRef<PhotoSource | null>(null);
+
+  async function pickPhoto(source: PhotoSource) {
+    const result = await photoPicker.pickPhoto(source);
+    switch (result.status) {
+      case 'picked':
+        if (result.photo.sizeBytes > MAX_PHOTO_BYTES) {
+          showToast(getErrorCodeMessage('photo_too_large'), 'error');
+        } else {
+          onPicked(result.photo);
+        }
+        break;
+      case 'cameraDenied':
+        setIsCameraDenied(true);
+        break;
+      case 'cameraUnavailable':
+      case 'failed':
+        showToast(t(`picker.${result.status}`), 'error');
+        break;
+    }
+  }
+
+  function openPhotoPicker() {
+    chosenSource.current = null;
+    setIsSheetVisible(true);
+  }
+
+  function chooseSource(source: PhotoSource) {
+    chosenSource.current = source;
+    setIsSheetVisible(false);
+  }
+
+  const photoPickerOverlays = (
+    <>
+      <Sheet
+        title={t('picker.title')}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onHidden={() => chosenSource.current && pickPhoto(chosenSource.current)}
+      >
+        <ListRow
+          icon="camera-outline"
+          title={t('picker.camera')}
+          onPress={() => chooseSource('camera')}
+        />
+        <ListRow
+          icon="images-outline"
+          title={t('picker.library')}
+          onPress={() => chooseSource('library')}
+        />
+      </Sheet>
+      <ConfirmDialog
+        isVisible={isCameraDenied}
+        title={t('cameraDenied.title')}
+        message={t('cameraDenied.message')}
+        confirmLabel={t('cameraDenied.openSettings')}
+        onConfirm={() => {
+          setIsCameraDenied(false);
+          void links.openSettings();
+        }}
+        onCancel={() => setIsCameraDenied(false)}
+      />
+    </>
+  );
+
+  return { openPhotoPicker, pickPhoto, photoPickerOverlays };
+}
