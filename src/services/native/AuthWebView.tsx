@@ -1,0 +1,40 @@
+import { WebView } from 'react-native-webview';
+import type { AuthWebViewProps } from '../signIn';
+
+/** The library hands any other scheme to the system and never asks the component. */
+const ORIGIN_ALLOWLIST = ['https://*', 'http://*', 'fairplate://*'];
+
+export function AuthWebView({
+  url,
+  redirectPrefix,
+  accessibilityLabel,
+  onRedirect,
+  onLoad,
+  onError,
+}: AuthWebViewProps) {
+  return (
+    <WebView
+      source={{ uri: url }}
+      accessibilityLabel={accessibilityLabel}
+      originWhitelist={ORIGIN_ALLOWLIST}
+      keyboardDisplayRequiresUserAction={false}
+      onShouldStartLoadWithRequest={request => {
+        const isRedirect = request.url.startsWith(redirectPrefix);
+        if (isRedirect) {
+          onRedirect(request.url);
+        }
+        return !isRedirect;
+      }}
+      onLoad={() => onLoad()}
+      onError={() => onError()}
+      onHttpError={({ nativeEvent }) => {
+        // A 4xx page is the form again, with its error message.
+        if (nativeEvent.statusCode >= 500) {
+          onError();
+        }
+      }}
+      onContentProcessDidTerminate={() => onError()}
+      onRenderProcessGone={() => onError()}
+    />
+  );
+}

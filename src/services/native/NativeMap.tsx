@@ -1,0 +1,122 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+import type { MapPin, MapProps } from '../map';
+import { getBounds } from './mapBounds';
+
+/** Half a pin and a margin, in points. The map adds it to `mapPadding`. */
+const FIT_PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+interface PinMarkerProps {
+  pin: MapPin;
+  isSelected: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function PinMarker({ pin, isSelected, onPress, children }: PinMarkerProps) {
+  // While it tracks changes, Android redraws the marker's bitmap continuously.
+  const [hasLayout, setHasLayout] = useState(false);
+  return (
+    <Marker
+      coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+      anchor={CENTER_ANCHOR}
+      zIndex={isSelected ? 1 : 0}
+      tracksViewChanges={!hasLayout}
+      accessibilityLabel={pin.accessibilityLabel}
+      onPress={onPress}
+    >
+      <View collapsable={false} onLayout={() => setHasLayout(true)}>
+        {children}
+      </View>
+    </Marker>
+  );
+}
+
+function PinnedMap({
+  pins,
+  renderPin,
+  selectedPinId,
+  onPinPress,
+  isInteractive,
+  padding,
+}: MapProps) {
+  const mapRef = useRef<MapView>(null);
+  const [isMapReady, setIsMapReady] = useState(false);
+  const [hasLayout, setHasLayout] = useState(false);
+  // Android ignores a camera change before the map is ready, and throws before layout.
+  const canMoveCamera = isMapReady && hasLayout;
+  const { south, north, west, east } = getBounds(pins);
+  const { lat, lng } = pins.find(pin => pin.id === selectedPinId) ?? {};
+
+  useEffect(() => {
+    if (canMoveCamera) {
+      mapRef.current?.fitToCoordinates(
+        [
+          { latitude: south, longitude: west },
+          { latitude: north, longitude: east },
+        ],
+        { edgePadding: FIT_PADDING, animated: false },
+      );
+    }
+  }, [canMoveCamera, south, north, west, east]);
+
+  useEffect(() => {
+    if (canMoveCamera && lat !== undefined && lng !== undefined) {
+      mapRef.current?.animateCamera({
+        center: { latitude: lat, longitude: lng },
+      });
+    }
+  }, [canMoveCamera, lat, lng]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={{
+        latitude: (south + north) / 2,
+        longitude: (west + east) / 2,
+        latitudeDelta: north - south,
+        longitudeDelta: east - west,
+      }}
+      mapPadding={{ top: 0, right: 0, bottom: 0, left: 0, ...padding }}
+      liteMode={!isInteractive}
+      userInterfaceStyle="light"
+      showsPointsOfInterests={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onMapReady={() => setIsMapReady(true)}
+      onLayout={() => setHasLayout(true)}
+    >
+      {pins.map((pin, index) => {
+        const isSelected = pin.id === selectedPinId;
+        return (
+          <PinMarker
+            // A marker is drawn once, so a change of its look needs a new marker.
+            key={`${pin.id}:${index}:${isSelected}`}
+            pin={pin}
+            isSelected={isSelected}
+            onPress={() => onPinPress?.(pin.id)}
+          >
+            {renderPin(pin, index, isSelected)}
+          </PinMarker>
+        );
+      })}
+    </MapView>
+  );
+}
+
+/** Apple Maps on iOS and Google Maps on Android. With no pins there is no region to show. */
+export function NativeMap(props: MapProps) {
+  return (
+    <View
+      style={props.style}
+      pointerEvents={props.isInteractive ? 'auto' : 'none'}
+    >
+      {props.pins.length > 0 && <PinnedMap {...props} />}
+    </View>
+  );
+}
