@@ -1,0 +1,1 @@
+DROP TABLE client_mutations, price_reports, meals;

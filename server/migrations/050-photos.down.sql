@@ -1,0 +1,2 @@
+DROP INDEX users_photo;
+DROP TABLE photos CASCADE;

@@ -1,0 +1,1 @@
+DROP TABLE votes, list_items, foodlists;

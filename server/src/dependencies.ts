@@ -1,0 +1,14 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.js';
+import type { MediaStorage } from './integrations/media/index.js';
+import type { TextRecognizer } from './integrations/ocr/index.js';
+import type { SignInIntegrations } from './integrations/sign-in/index.js';
+
+/** Everything that an entry point chooses and hands to the server. */
+export interface Dependencies {
+  config: Config;
+  logger: Logger;
+  signIn: SignInIntegrations;
+  mediaStorage: MediaStorage;
+  textRecognizer: TextRecognizer;
+}

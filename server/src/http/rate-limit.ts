@@ -1,0 +1,41 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { sequelize } from '../database/connection.js';
+import { ApiError } from './api-error.js';
+
+export class RateLimitError extends ApiError {
+  constructor(
+    limitName: string,
+    readonly retryAfterSeconds: number,
+  ) {
+    super(429, 'rate_limited', `Rate limit "${limitName}" exceeded; retry after ${retryAfterSeconds} seconds`);
+  }
+}
+
+export interface RateLimit {
+  /** Counts `points` against `key`, and throws a `RateLimitError` past the limit. Call it outside a transaction. */
+  consume(key: string, points?: number): Promise<void>;
+}
+
+/** A fixed-window limit, counted in PostgreSQL so that all processes share it. */
+export function defineRateLimit(options: { name: string; points: number; durationSeconds: number }): RateLimit {
+  const limiter = new RateLimiterPostgres({
+    storeClient: sequelize,
+    storeType: 'sequelize',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    keyPrefix: options.name,
+    points: options.points,
+    duration: options.durationSeconds,
+  });
+  return {
+    async consume(key, points = 1) {
+      try {
+        await limiter.consume(key, points);
+      } catch (error) {
+        throw error instanceof RateLimiterRes
+          ? new RateLimitError(options.name, Math.ceil(error.msBeforeNext / 1000))
+          : error;
+      }
+    },
+  };
+}

@@ -1,0 +1,109 @@
+import type { Request, Response } from 'express';
+import type { z } from 'zod';
+import type { Dependencies } from '../dependencies.js';
+import { findViewer, type Viewer } from '../modules/auth/sessions.js';
+import { ApiError } from './api-error.js';
+import type { RateLimit } from './rate-limit.js';
+import { readUploadedPhoto } from './upload.js';
+import { parseInput } from './validation.js';
+
+type Access = 'public' | 'member';
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+
+export interface RouteDescription {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** An OpenAPI path, such as `/restaurants/{id}`. */
+  path: string;
+  operationId: string;
+  summary: string;
+  access: Access;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** Makes the body multipart, with a file named `photo` beside the fields of `body`. */
+  hasPhoto?: boolean;
+  /** Counted per member, or per IP address for a guest. */
+  rateLimit?: RateLimit;
+  /** Without it, the route answers 204. */
+  response?: z.ZodType;
+  status?: number;
+}
+
+export interface Route extends RouteDescription {
+  handleRequest(request: Request, response: Response, dependencies: Dependencies): Promise<void>;
+}
+
+interface RouteContext<RouteAccess, Params, Query, Body, HasPhoto> {
+  viewer: RouteAccess extends 'member' ? Viewer : Viewer | null;
+  params: Parsed<Params>;
+  query: Parsed<Query>;
+  body: Parsed<Body>;
+  photo: HasPhoto extends true ? Buffer : undefined;
+  dependencies: Dependencies;
+  request: Request;
+  response: Response;
+}
+
+/** The member whose bearer token the request carries, or null for a guest. A token that is not valid is a 401. */
+export async function authenticateRequest(request: Request): Promise<Viewer | null> {
+  const { authorization } = request.headers;
+  if (authorization === undefined) {
+    return null;
+  }
+  const viewer = await findViewer(authorization.replace(/^Bearer /i, ''));
+  if (!viewer) {
+    throw new ApiError(401, 'unauthorized', 'The bearer token in the Authorization header is not a valid session');
+  }
+  return viewer;
+}
+
+/** One definition gives a route its validation, its handler's types and its OpenAPI entry. */
+export function defineRoute<
+  RouteAccess extends Access,
+  Params extends z.ZodObject | undefined = undefined,
+  Query extends z.ZodObject | undefined = undefined,
+  Body extends z.ZodType | undefined = undefined,
+  Result extends z.ZodType | undefined = undefined,
+  HasPhoto extends boolean = false,
+>(
+  definition: Pick<RouteDescription, 'method' | 'path' | 'operationId' | 'summary' | 'rateLimit' | 'status'> & {
+    access: RouteAccess;
+    params?: Params;
+    query?: Query;
+    body?: Body;
+    hasPhoto?: HasPhoto;
+    response?: Result;
+    handle: (
+      context: RouteContext<RouteAccess, Params, Query, Body, HasPhoto>,
+    ) => Promise<Result extends z.ZodType ? z.output<Result> : void> | Parsed<Result>;
+  },
+): Route {
+  return {
+    ...definition,
+    async handleRequest(request, response, dependencies) {
+      const viewer = await authenticateRequest(request);
+      if (!viewer && definition.access === 'member') {
+        throw new ApiError(401, 'unauthorized', 'This route needs a bearer token in the Authorization header');
+      }
+      await definition.rateLimit?.consume(viewer?.id ?? request.ip ?? '');
+      const photo = definition.hasPhoto ? await readUploadedPhoto(request, response) : undefined;
+      const context = {
+        viewer,
+        params: definition.params && parseInput(definition.params, request.params),
+        query: definition.query && parseInput(definition.query, request.query),
+        body: definition.body && parseInput(definition.body, request.body),
+        photo,
+        dependencies,
+        request,
+        response,
+        // The checks above establish the conditional types, which TypeScript cannot follow.
+      } as RouteContext<RouteAccess, Params, Query, Body, HasPhoto>;
+      const result = await definition.handle(context);
+      if (definition.response) {
+        response.status(definition.status ?? 200).json(result);
+      } else {
+        response.status(204).end();
+      }
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import { sequelize } from '../database/connection.js';
+import { defineIdColumn, defineSearchableColumn } from './columns.js';
+
+
+
+export class Foodlist extends Model<InferAttributes<Foodlist>, InferCreationAttributes<Foodlist>> {
+  declare id: CreationOptional<string>;
+  declare title: string;
+  declare searchText: CreationOptional<string>;
+  declare cityId: string;
+  declare ownerId: string | null;
+  declare official: CreationOptional<boolean>;
+  declare fromThread: CreationOptional<boolean>;
+  declare publishedAt: Date | null;
+  declare updatedAt: Date;
+}
+
+Foodlist.init(
+  {
+    id: defineIdColumn(),
+    title: defineSearchableColumn('title'),
+    searchText: DataTypes.TEXT,
+    cityId: DataTypes.TEXT,
+    ownerId: DataTypes.UUID,
+    official: DataTypes.BOOLEAN,
+    fromThread: DataTypes.BOOLEAN,
+    publishedAt: DataTypes.DATE,
+    updatedAt: DataTypes.DATE,
+  },
+  { sequelize, tableName: 'foodlists', timestamps: false },
+);

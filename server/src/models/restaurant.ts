@@ -1,0 +1,67 @@
+import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import { sequelize } from '../database/connection.js';
+import { defineIdColumn, defineSearchableColumn } from './columns.js';
+
+export const CATEGORIES = ['mexican', 'indian', 'noodles', 'pizza', 'burgers', 'chinese', 'japanese', 'italian', 'middle_eastern', 'barbecue', 'chicken', 'seafood', 'sandwiches', 'breakfast', 'cafe', 'bakery', 'vegetarian', 'home_cooking', 'other'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+export const RESTAURANT_STATUSES = ['pending', 'active', 'removed'] as const;
+export type RestaurantStatus = (typeof RESTAURANT_STATUSES)[number];
+
+export interface OpeningHours {
+  /** The hours in OpenStreetMap's `opening_hours` syntax. */
+  source: string;
+  /** Half-open intervals in minutes from Monday 00:00, in the city's time zone. */
+  weeklyIntervals: [startMinute: number, endMinute: number][];
+}
+
+export class Restaurant extends Model<InferAttributes<Restaurant>, InferCreationAttributes<Restaurant>> {
+  declare id: CreationOptional<string>;
+  declare cityId: string;
+  declare name: string;
+  declare searchText: CreationOptional<string>;
+  declare category: Category;
+  declare lat: number | null;
+  declare lng: number | null;
+  declare address: CreationOptional<string>;
+  declare phone: string | null;
+  declare whatsapp: string | null;
+  declare website: string | null;
+  declare menuUrl: string | null;
+  declare hours: OpeningHours | null;
+  declare externalPlaceId: string | null;
+  declare status: RestaurantStatus;
+  declare isSuspectedChain: CreationOptional<boolean>;
+  declare removalReason: 'chain' | 'duplicate' | 'closed' | 'other' | null;
+  declare mergedIntoId: string | null;
+  declare reviewedAt: Date | null;
+  declare createdBy: string | null;
+  declare createdAt: CreationOptional<Date>;
+}
+
+Restaurant.init(
+  {
+    id: defineIdColumn(),
+    cityId: DataTypes.TEXT,
+    name: defineSearchableColumn('name'),
+    searchText: DataTypes.TEXT,
+    category: DataTypes.TEXT,
+    lat: DataTypes.DOUBLE,
+    lng: DataTypes.DOUBLE,
+    address: { type: DataTypes.TEXT, defaultValue: '' },
+    phone: DataTypes.TEXT,
+    whatsapp: DataTypes.TEXT,
+    website: DataTypes.TEXT,
+    menuUrl: DataTypes.TEXT,
+    hours: DataTypes.JSONB,
+    externalPlaceId: DataTypes.TEXT,
+    status: DataTypes.TEXT,
+    isSuspectedChain: { type: DataTypes.BOOLEAN, defaultValue: false },
+    removalReason: DataTypes.TEXT,
+    mergedIntoId: DataTypes.UUID,
+    reviewedAt: DataTypes.DATE,
+    createdBy: DataTypes.UUID,
+    createdAt: DataTypes.DATE,
+  },
+  { sequelize, tableName: 'restaurants' },
+);

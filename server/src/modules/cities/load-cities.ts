@@ -1,0 +1,1 @@
+export async function loadCities(): Promise<void> {}

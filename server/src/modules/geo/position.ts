@@ -1,0 +1,33 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { z } from 'zod';
+import { createFieldError } from '../../http/api-error.js';
+import { parseNumberParameter } from '../../http/validation.js';
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+/** Spread into a query schema, and read with `readPosition`. */
+export const positionParameters = {
+  lat: parseNumberParameter(latitudeSchema).optional(),
+  lng: parseNumberParameter(longitudeSchema).optional(),
+};
+
+export function readPosition({ lat, lng }: Partial<Position>): Position | null {
+  if (lat !== undefined && lng !== undefined) {
+    return { lat, lng };
+  }
+  if (lat !== undefined || lng !== undefined) {
+    throw createFieldError('invalid_input', lat === undefined ? 'lat' : 'lng', 'lat and lng must be given together');
+  }
+  return null;
+}
+
+/** `position` as a `cube` that PostgreSQL computes once per query. `<->` between two gives metres. */
+export function selectPoint(position: Position | null): Sql {
+  return sql`(SELECT to_cartesian(${position?.lat ?? null}, ${position?.lng ?? null}))`;
+}

@@ -1,0 +1,92 @@
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import { z } from 'zod';
+import { selectRows } from '../../database/query.js';
+import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../http/pagination.js';
+import { listGridCells } from '../geo/grid.js';
+import { MEAL_COLUMNS } from '../prices/meal-response.js';
+import {
+  presentRestaurantSummary, selectCheapestMealId, selectRestaurantCardColumns, type RestaurantSummary, type RestaurantSummaryRow,
+} from '../summaries/restaurant-summary.js';
+import { appendRestaurantFilters, isInArea, RADIUS_METERS, type Scope } from './scope.js';
+
+// A literal, since PostgreSQL plans a bound limit as a tenth of all rows.
+const ROW_LIMIT = raw(String(PAGE_SIZE + 1));
+const priceCursorSchema = z.tuple([z.string().regex(/^\d{1,12}(\.\d{1,3})?$/), z.guid()]);
+const voteCursorSchema = z.tuple([z.string().regex(/^-\d{1,9}$/), z.guid()]);
+
+type Cursor = [rank: string, restaurantId: string] | undefined;
+
+/** Selects the rows of `summaries` that pass `condition`, by ascending `rank`, from `cursor` on. */
+function selectRanked(rank: Sql, condition: Sql, cursor: Cursor): Sql {
+  return sql`SELECT summaries.restaurant_id, ${rank} AS rank FROM restaurant_summaries summaries
+    WHERE ${condition} ${cursor ? sql`AND (${rank}, summaries.restaurant_id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    ORDER BY rank, restaurant_id LIMIT ${ROW_LIMIT}`;
+}
+
+/** Reads only the head of an index for each grid cell, so the cost does not grow with the number of restaurants. */
+function selectListedCandidates(scope: Scope, rank: Sql, rankCondition: Sql, cursor: Cursor): Sql {
+  const condition = sql`summaries.is_listed AND ${rankCondition} ${appendRestaurantFilters(scope.filters)} AND ${isInArea(scope)}`;
+  if (!scope.position) {
+    return selectRanked(rank, condition, cursor);
+  }
+  return sql`SELECT candidates.* FROM unnest((SELECT ${listGridCells(scope.position, RADIUS_METERS)}::int[])) cell,
+    LATERAL (${selectRanked(rank, sql`summaries.grid_cell = cell AND ${condition}`, cursor)}) candidates`;
+}
+
+async function listRankedPage(scope: Scope, candidates: Sql): Promise<Page<RestaurantSummary>> {
+  const mealId = scope.filters.verifiedOnly ? sql`summaries.verified_meal_id` : selectCheapestMealId(scope.viewer);
+  const rows = await selectRows<RestaurantSummaryRow & { rank: string }>(sql`
+    SELECT page.rank::text, ${selectRestaurantCardColumns(scope.position)}, ${MEAL_COLUMNS}
+    FROM (SELECT * FROM (${candidates}) candidates ORDER BY rank, restaurant_id LIMIT ${ROW_LIMIT}) page
+    JOIN restaurant_summaries summaries USING (restaurant_id)
+    JOIN restaurants ON restaurants.id = page.restaurant_id
+    LEFT JOIN meals ON meals.id = ${mealId}
+    ORDER BY page.rank, page.restaurant_id`);
+  return createPage(rows, row => presentRestaurantSummary(row, scope.viewer), row => [row.rank, row.restaurantId]);
+}
+
+function selectStoredPrice({ filters }: Scope): Sql {
+  return filters.verifiedOnly ? sql`summaries.verified_price` : sql`summaries.cheapest_price`;
+}
+
+/** The price on the viewer's card, which is not the stored one where a blocked member spotted that. */
+function selectVisiblePrice(scope: Scope): Sql {
+  return scope.filters.verifiedOnly || !scope.viewer?.blockedUserIds.length
+    ? selectStoredPrice(scope)
+    : sql`(SELECT current_price FROM meals visible WHERE visible.id = ${selectCheapestMealId(scope.viewer)})`;
+}
+
+function isPriceAccepted(price: Sql, { filters: { maxPrice } }: Scope): Sql {
+  return maxPrice === undefined ? sql`${price} IS NOT NULL` : sql`${price} <= ${maxPrice}`;
+}
+
+/** Cheap eats: each restaurant's cheapest meal that passes the filters, by ascending price. */
+export function listCheapestMeals(scope: Scope, encodedCursor?: string): Promise<Page<RestaurantSummary>> {
+  const cursor = decodeCursor(priceCursorSchema, encodedCursor);
+  const { viewer, cityId, filters } = scope;
+  const storedPrice = selectStoredPrice(scope);
+  if (!viewer) {
+    return listRankedPage(scope, selectListedCandidates(scope, storedPrice, isPriceAccepted(storedPrice, scope), cursor));
+  }
+  // Two kinds of row are the viewer's alone: those repriced by a block, and the viewer's own pending restaurants.
+  const isRepriced = sql`summaries.cheapest_spotted_by = ANY(${viewer.blockedUserIds}::uuid[])`;
+  const sharedCondition = sql`${isPriceAccepted(storedPrice, scope)} AND (${isRepriced}) IS NOT TRUE`;
+  const visiblePrice = selectVisiblePrice(scope);
+  const personalCondition = sql`(summaries.is_listed AND ${isRepriced} OR summaries.pending_author_id = ${viewer.id})
+    AND COALESCE(${isInArea(scope)}, summaries.city_id = ${cityId})
+    AND ${isPriceAccepted(visiblePrice, scope)} ${appendRestaurantFilters(filters)}`;
+  return listRankedPage(
+    scope,
+    sql`(${selectListedCandidates(scope, storedPrice, sharedCondition, cursor)})
+      UNION ALL (${selectRanked(visiblePrice, personalCondition, cursor)})`,
+  );
+}
+
+/** Local favourites: restaurants with more up-votes than down-votes, most first. */
+export function listTopVotedRestaurants(scope: Scope, encodedCursor?: string): Promise<Page<RestaurantSummary>> {
+  const cursor = decodeCursor(voteCursorSchema, encodedCursor);
+  const hasPriceFilter = scope.filters.verifiedOnly || scope.filters.maxPrice !== undefined;
+  const condition = sql`summaries.net_votes > 0
+    ${hasPriceFilter ? sql`AND ${isPriceAccepted(selectVisiblePrice(scope), scope)}` : empty}`;
+  return listRankedPage(scope, selectListedCandidates(scope, sql`-summaries.net_votes`, condition, cursor));
+}

@@ -1,0 +1,42 @@
+import { defineRoute, type Route } from '../../http/route.js';
+import { readPosition } from '../geo/position.js';
+import { getCityOverview, getNearby } from './get-nearby.js';
+import { listCheapestMeals, listTopVotedRestaurants } from './rankings.js';
+import { nearbyPageQuerySchema, nearbyQuerySchema, nearbySchema, summaryPageSchema } from './schemas.js';
+import { listUnpricedRestaurants } from './unpriced.js';
+
+function definePageRoute(path: string, summary: string, listPage: typeof listCheapestMeals): Route {
+  return defineRoute({
+    method: 'get',
+    path,
+    operationId: listPage.name,
+    summary,
+    access: 'public',
+    query: nearbyPageQuerySchema,
+    response: summaryPageSchema,
+    async handle({ viewer, query }) {
+      const page = await listPage({ viewer, cityId: query.cityId, position: readPosition(query), filters: query }, query.cursor);
+      if (page.items.length === 0) {
+        // Tells an unknown cityId, a 404, from an empty city without slowing the usual case.
+        await getCityOverview(query.cityId, null);
+      }
+      return page;
+    },
+  });
+}
+
+export const nearbyRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/nearby',
+    operationId: 'getNearby',
+    summary: 'Get the city and the first page of each Near me list',
+    access: 'public',
+    query: nearbyQuerySchema,
+    response: nearbySchema,
+    handle: ({ viewer, query }) => getNearby(query, viewer),
+  }),
+  definePageRoute('/nearby/meals', "List each restaurant's cheapest meal, by ascending price", listCheapestMeals),
+  definePageRoute('/nearby/restaurants', 'List restaurants by descending net votes', listTopVotedRestaurants),
+  definePageRoute('/nearby/unpriced', 'List restaurants that have no price, nearest first', listUnpricedRestaurants),
+];

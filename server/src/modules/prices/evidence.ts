@@ -1,0 +1,55 @@
+import type { PriceReport } from '../../models/price-report.js';
+
+/** What the label and Heat rules read of a price report. */
+export type Evidence = Pick<
+  PriceReport,
+  'id' | 'userId' | 'price' | 'source' | 'observedAt' | 'matchedReportIds' | 'isOverHeatLimit'
+>;
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+const PAIR_WINDOW_DAYS = 60;
+// Keeps the stored pairs linear in the number of reports of a popular dish.
+const MAX_PAIRS_PER_REPORT = 20;
+
+export function countWholeDays(start: Date, end: Date): number {
+  return Math.trunc((end.getTime() - start.getTime()) / DAY_MS);
+}
+
+export function isMemberReport(report: Pick<Evidence, 'source'>): boolean {
+  return report.source === 'user' || report.source === 'menu_scan';
+}
+
+/**
+ * The reports that `arrival` forms a pair with, oldest first. `blockedUserIds` are the members who block its author or
+ * whom its author blocks.
+ */
+export function findMatchingReports<Report extends Evidence>(
+  arrival: Pick<Evidence, 'userId' | 'price' | 'source' | 'observedAt'>,
+  reports: Report[],
+  blockedUserIds: string[],
+): Report[] {
+  if (!isMemberReport(arrival) || arrival.userId === null) {
+    return [];
+  }
+  const matches = reports.filter(
+    report =>
+      isMemberReport(report) &&
+      report.userId !== null &&
+      report.userId !== arrival.userId &&
+      !blockedUserIds.includes(report.userId) &&
+      report.price === arrival.price &&
+      Math.abs(countWholeDays(report.observedAt, arrival.observedAt)) <= PAIR_WINDOW_DAYS,
+  );
+  return matches.slice(-MAX_PAIRS_PER_REPORT);
+}
+
+/** The stored pairs whose two reports both still exist. */
+export function listPairs(reports: Evidence[]): [Evidence, Evidence][] {
+  const reportsById = new Map(reports.map(report => [report.id, report]));
+  return reports.flatMap(report =>
+    report.matchedReportIds.flatMap((id): [Evidence, Evidence][] => {
+      const match = reportsById.get(id);
+      return match ? [[match, report]] : [];
+    }),
+  );
+}

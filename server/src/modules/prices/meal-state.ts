@@ -1,0 +1,46 @@
+import type { Transaction } from 'sequelize';
+import sql from 'sql-template-tag';
+import { selectRows } from '../../database/query.js';
+import type { Meal } from '../../models/meal.js';
+import { PriceReport } from '../../models/price-report.js';
+import { findMatchingReports, type Evidence } from './evidence.js';
+import { deriveRewards } from './heat.js';
+import { deriveMealState } from './label.js';
+
+export function listMealReports(mealId: string, transaction: Transaction): Promise<PriceReport[]> {
+  return PriceReport.findAll({ where: { mealId }, order: [['receiptOrder', 'ASC']], transaction });
+}
+
+/** The reports that `arrival` pairs with, given the blocks that exist now. */
+export async function matchReport(
+  arrival: Pick<Evidence, 'userId' | 'price' | 'source' | 'observedAt'>,
+  reports: PriceReport[],
+  transaction: Transaction,
+): Promise<PriceReport[]> {
+  if (findMatchingReports(arrival, reports, []).length === 0) {
+    return [];
+  }
+  const blocks = await selectRows<{ userId: string }>(
+    sql`SELECT blocked_id AS "userId" FROM blocks WHERE blocker_id = ${arrival.userId}
+      UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${arrival.userId}`,
+    transaction,
+  );
+  return findMatchingReports(arrival, reports, blocks.map(block => block.userId));
+}
+
+/**
+ * Stores what `reports`, in order of receipt, say about `meal` and earn their authors. Unsaved rows are inserted, unchanged
+ * ones are skipped, and a meal with no reports is deleted. The caller holds the restaurant's lock.
+ */
+export async function saveMealState(meal: Meal, reports: PriceReport[], transaction: Transaction): Promise<void> {
+  const state = deriveMealState(reports, new Date());
+  if (!state) {
+    await meal.destroy({ transaction });
+    return;
+  }
+  await meal.set(state).save({ transaction });
+  const rewards = deriveRewards(reports);
+  for (const [index, report] of reports.entries()) {
+    await report.set({ ...rewards[index] }).save({ transaction });
+  }
+}

@@ -1,0 +1,82 @@
+import assert from 'node:assert';
+import { z } from 'zod';
+import { runInTransaction } from '../../database/connection.js';
+import { cursorParameterSchema, definePageSchema } from '../../http/pagination.js';
+import { defineRateLimit } from '../../http/rate-limit.js';
+import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/validation.js';
+import { createPriceReports } from './create-price-reports.js';
+import { deletePriceReport } from './edit-meals.js';
+import { listOwnPriceReports } from './list-own-price-reports.js';
+import { getPriceHistory } from './read-meals.js';
+import {
+  MAX_MENU_LINES, menuLinesBodySchema, menuLinesResultSchema, ownPriceReportSchema, priceHistorySchema,
+  priceReportBodySchema, priceReportResultSchema,
+} from './schemas.js';
+
+export const priceRateLimit = defineRateLimit({ name: 'prices', points: 3 * MAX_MENU_LINES, durationSeconds: 3600 });
+
+export const priceRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/price-reports',
+    operationId: 'createPriceReport',
+    summary: 'Report the price of a dish. A repeated clientId returns the first result.',
+    access: 'member',
+    rateLimit: priceRateLimit,
+    body: priceReportBodySchema,
+    response: priceReportResultSchema,
+    status: 201,
+    async handle({ viewer, body: { dishName, price, isSideOrDrink, ...submission } }) {
+      const lines = [{ dishName, price, isSideOrDrink }];
+      const [result] = await createPriceReports(viewer, { ...submission, source: 'user', lines });
+      assert(result);
+      return result;
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/price-reports/batch',
+    operationId: 'createMenuPriceReports',
+    summary: 'Save the reviewed lines of a menu scan, all or none',
+    access: 'member',
+    body: menuLinesBodySchema,
+    response: menuLinesResultSchema,
+    status: 201,
+    async handle({ viewer, body }) {
+      await priceRateLimit.consume(viewer.id, body.lines.length);
+      const items = await createPriceReports(viewer, { ...body, source: 'menu_scan' });
+      return { items, heatEarned: items.reduce((total, item) => total + item.heatEarned, 0) };
+    },
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/price-reports/{id}',
+    operationId: 'deletePriceReport',
+    summary: "Remove one of the member's own reports",
+    access: 'member',
+    params: idParamsSchema,
+    handle: ({ viewer, params }) =>
+      runInTransaction(transaction => deletePriceReport({ id: params.id, userId: viewer.id }, transaction)),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/price-reports',
+    operationId: 'listOwnPriceReports',
+    summary: "List the member's reports, newest first",
+    access: 'member',
+    query: z.object({ cursor: cursorParameterSchema }),
+    response: definePageSchema(ownPriceReportSchema),
+    handle: ({ viewer, query }) => listOwnPriceReports(viewer, query.cursor),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/meals/{id}',
+    operationId: 'getPriceHistory',
+    summary: 'Get a meal with the reports behind its label',
+    access: 'public',
+    params: idParamsSchema,
+    response: priceHistorySchema,
+    handle: ({ viewer, params }) => getPriceHistory(params.id, viewer),
+  }),
+];

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { normalizeSearchText } from '../../database/search-text.js';
+
+/** Collapses white space, and drops control characters and the invisible ones that pasting brings along. */
+export function cleanText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .replace(/[\p{Cc}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu, '')
+    .replace(/ +/g, ' ')
+    .trim();
+}
+
+/** One line of text that names something. */
+export function defineNameSchema(maxLength: number) {
+  return z
+    .string()
+    .overwrite(cleanText)
+    .min(1, { abort: true })
+    .max(maxLength, { abort: true })
+    .refine(name => normalizeSearchText(name) !== '', 'must contain a letter or a digit');
+}

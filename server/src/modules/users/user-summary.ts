@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { FOOD_FRIENDS, type User } from '../../models/user.js';
+import { getPhotoUrl } from '../photos/photo-urls.js';
+
+export const foodFriendSchema = z.enum(FOOD_FRIENDS).meta({ id: 'FoodFriend' });
+
+export const userSummarySchema = z
+  .object({
+    id: z.string(),
+    username: z.string(),
+    photoUrl: z.string().nullable(),
+    foodFriend: z.union([foodFriendSchema, z.null()]),
+  })
+  .meta({ id: 'UserSummary' });
+
+export type UserSummary = z.output<typeof userSummarySchema>;
+
+export function presentUserSummary(user: Pick<User, 'id' | 'username' | 'photoId' | 'foodFriend'>): UserSummary {
+  return {
+    id: user.id,
+    username: user.username,
+    photoUrl: user.photoId && getPhotoUrl(user.photoId, 'thumbnail'),
+    foodFriend: user.foodFriend,
+  };
+}

@@ -1,0 +1,20 @@
+import path from 'node:path';
+import express, { Router } from 'express';
+import type { Dependencies } from '../dependencies.js';
+import { createErrorHandler } from '../http/error-handler.js';
+import { createAdminRouter } from './admin/router.js';
+import { createLegalRouter } from './legal/router.js';
+import { renderPage } from './render.js';
+import { createSharedListRouter } from './shared-lists/router.js';
+import { createSignInRouter } from './sign-in/router.js';
+
+const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
+
+/** The server-rendered pages. Each router names its full paths. */
+export function createWebRouter(dependencies: Dependencies): Router {
+  return Router()
+    .use('/assets', express.static(path.join(SERVER_DIRECTORY, 'public'), { maxAge: '1h' }))
+    .use('/assets/inter', express.static(path.join(SERVER_DIRECTORY, 'node_modules/@fontsource-variable/inter'), { maxAge: '30d' }))
+    .use(createSignInRouter(dependencies), createLegalRouter(dependencies), createSharedListRouter(dependencies), createAdminRouter(dependencies))
+    .use(createErrorHandler((response, error) => renderPage(response, 'error', { status: error.status })));
+}
