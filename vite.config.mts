@@ -14,25 +14,27 @@ const extensions = [
 const moduleTypes = { '.js': 'jsx' } as const;
 
 /** Reanimated reads each worklet's closure from code that this Babel plugin adds. */
-const workletsPlugin = {
-  name: 'worklets',
-  transform: {
-    filter: {
-      id: /\.(js|tsx?)$/,
-      code: /['"]worklet['"]|react-native-(reanimated|gesture-handler)/,
+function createWorkletsPlugin(fileNamePattern: RegExp) {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {
+        id: fileNamePattern,
+        code: /['"]worklet['"]|react-native-(reanimated|gesture-handler)/,
+      },
+      async handler(source: string, filename: string) {
+        const result = await transformAsync(source, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          parserOpts: { plugins: ['jsx'] },
+          plugins: ['react-native-worklets/plugin'],
+        });
+        return result?.code;
+      },
     },
-    async handler(source: string, filename: string) {
-      const result = await transformAsync(source, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: ['react-native-worklets/plugin'],
-      });
-      return result?.code;
-    },
-  },
-};
+  };
+}
 
 export default defineConfig(({ mode }) => {
   const { PORT = DEFAULT_API_PORT } = loadEnv(mode, 'server', 'PORT');
@@ -47,13 +49,13 @@ export default defineConfig(({ mode }) => {
     root: 'dev',
     cacheDir: '../.cache/vite',
     clearScreen: false,
-    plugins: [react(), workletsPlugin],
+    plugins: [react(), createWorkletsPlugin(/\.(js|tsx?)$/)],
     define: { ...define, 'import.meta.env.API_PORT': JSON.stringify(PORT) },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {
       rolldownOptions: {
         moduleTypes,
-        plugins: [workletsPlugin],
+        plugins: [createWorkletsPlugin(/\.js$/)],
         resolve: { extensions },
         transform: { define },
       },

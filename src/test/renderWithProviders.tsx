@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CurrentUser } from '../api/types';
 import { AppProviders } from '../AppProviders';
+import { saveLocation, type StoredLocation } from '../context/locationStorage';
 import { writeSessionUser } from '../context/sessionStorage';
 import { createTestServices, type TestServices } from './createTestServices';
 import { mockApi, type MockRoutes } from './mockApi';
@@ -21,6 +22,10 @@ const Stack = createNativeStackNavigator();
 interface RenderOptions {
   /** The signed-in member. Omit for a guest. */
   user?: CurrentUser;
+  /** The selected city. Omit for an install that has not finished onboarding. */
+  city?: StoredLocation['city'];
+  /** Browses around this position instead of the whole of `city`. */
+  position?: StoredLocation['position'];
   api?: MockRoutes;
   services?: TestServices;
 }
@@ -35,12 +40,21 @@ function PreviousScreen() {
  */
 export async function renderWithProviders(
   element: ReactElement,
-  { user, api = {}, services = createTestServices() }: RenderOptions = {},
+  {
+    user,
+    city,
+    position = null,
+    api = {},
+    services = createTestServices(),
+  }: RenderOptions = {},
 ) {
   if (user) {
     await services.secureStore.setSessionToken(TEST_SESSION_TOKEN);
     await writeSessionUser(TEST_SESSION_TOKEN, user);
     mockApi({ 'GET /me': user });
+  }
+  if (city) {
+    await saveLocation({ city, position, prefersPosition: position !== null });
   }
   mockApi(api);
 
