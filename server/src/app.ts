@@ -1,5 +1,10 @@
 import compression from 'compression';
-import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
+import express, {
+  type Express,
+  type Request,
+  type RequestHandler,
+  type Response,
+} from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import type { Dependencies } from './dependencies.js';
@@ -12,7 +17,10 @@ import { routes } from './routes.js';
 import { createWebRouter } from './web/router.js';
 
 /** `extraHandlers` run before the app's own routes; development and the benchmark add theirs this way. */
-export function createApp(dependencies: Dependencies, extraHandlers: RequestHandler[] = []): Express {
+export function createApp(
+  dependencies: Dependencies,
+  extraHandlers: RequestHandler[] = [],
+): Express {
   const { config, logger } = dependencies;
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
@@ -23,13 +31,22 @@ export function createApp(dependencies: Dependencies, extraHandlers: RequestHand
       wrapSerializers: false,
       // Query strings and headers hold positions, codes and tokens, so neither is logged.
       serializers: {
-        req: (request: Request) => ({ method: request.method, path: request.originalUrl.split('?')[0] }),
+        req: (request: Request) => ({
+          method: request.method,
+          path: request.originalUrl.split('?')[0],
+        }),
         res: (response: Response) => ({ status: response.statusCode }),
         err: serializeError,
       },
     }),
     helmet({
-      contentSecurityPolicy: { directives: { upgradeInsecureRequests: config.publicUrl.startsWith('https:') ? [] : null } },
+      contentSecurityPolicy: {
+        directives: {
+          upgradeInsecureRequests: config.publicUrl.startsWith('https:')
+            ? []
+            : null,
+        },
+      },
     }),
     compression(),
     ...extraHandlers,
@@ -37,9 +54,15 @@ export function createApp(dependencies: Dependencies, extraHandlers: RequestHand
     createMediaRouter(dependencies),
     createWebRouter(dependencies),
     (request: Request) => {
-      throw new ApiError(404, 'route_not_found', `No route matches ${request.method} ${request.path}`);
+      throw new ApiError(
+        404,
+        'route_not_found',
+        `No route matches ${request.method} ${request.path}`,
+      );
     },
-    createErrorHandler((response, { code, message, fieldErrors }) => response.json({ code, message, fieldErrors })),
+    createErrorHandler((response, { code, message, fieldErrors }) =>
+      response.json({ code, message, fieldErrors }),
+    ),
   );
   return app;
 }

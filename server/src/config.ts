@@ -1,16 +1,17 @@
 import { z } from 'zod';
 
-const configSchema = z
-  .object({
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    PUBLIC_URL: z.url({ protocol: /^https?$/ }),
-    MEDIA_DIRECTORY: z.string().default('media'),
-    OPERATOR_NAME: z.string(),
-    CONTACT_EMAIL: z.email(),
-    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  });
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  MEDIA_DIRECTORY: z.string().default('media'),
+  OPERATOR_NAME: z.string(),
+  CONTACT_EMAIL: z.email(),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+});
 
 export interface Config {
   databaseUrl: string;
@@ -25,12 +26,23 @@ export interface Config {
 }
 
 /** Validates environment variables against `schema`. An empty variable counts as unset. */
-export function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: NodeJS.ProcessEnv): z.output<Schema> {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
-  const result = schema.safeParse(variables, { error: issue => (issue.input === undefined ? 'is not set' : undefined) });
+export function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const variables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+  const result = schema.safeParse(variables, {
+    error: issue => (issue.input === undefined ? 'is not set' : undefined),
+  });
   if (!result.success) {
-    const problems = result.error.issues.map(issue => `\n  ${issue.path.join('.')}: ${issue.message}`);
-    throw new Error(`Invalid settings in the environment or server/.env:${problems.join('')}`);
+    const problems = result.error.issues.map(
+      issue => `\n  ${issue.path.join('.')}: ${issue.message}`,
+    );
+    throw new Error(
+      `Invalid settings in the environment or server/.env:${problems.join('')}`,
+    );
   }
   return result.data;
 }
@@ -50,9 +62,12 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
 }
 
 /** The address that development, tests and commands use when `DATABASE_URL` is unset. */
-const LOCAL_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/fairplate';
+const LOCAL_DATABASE_URL =
+  'postgres://postgres:postgres@localhost:5432/fairplate';
 
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
-  const schema = z.object({ DATABASE_URL: configSchema.shape.DATABASE_URL.default(LOCAL_DATABASE_URL) });
+  const schema = z.object({
+    DATABASE_URL: configSchema.shape.DATABASE_URL.default(LOCAL_DATABASE_URL),
+  });
   return parseEnvironment(schema, environment).DATABASE_URL;
 }

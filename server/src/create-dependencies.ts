@@ -6,7 +6,9 @@ import { createSignInIntegrations } from './integrations/sign-in/index.js';
 import { createLogger } from './logger.js';
 
 /** The production integrations, configured from `environment`. */
-export function createDependencies(environment: NodeJS.ProcessEnv): Dependencies {
+export function createDependencies(
+  environment: NodeJS.ProcessEnv,
+): Dependencies {
   const config = readConfig(environment);
   return {
     config,

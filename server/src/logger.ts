@@ -5,6 +5,9 @@ export function serializeError(error: Error): object {
   return { type: error.name, message: error.message, stack: error.stack };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(
+  level: string,
+  destination?: DestinationStream,
+): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -9,7 +9,9 @@ await runCommand(async () => {
   await connectDatabase(dependencies.config.databaseUrl);
   const pendingMigrations = await createMigrator().pending();
   if (pendingMigrations.length > 0) {
-    throw new Error(`The database has ${pendingMigrations.length} pending migrations. Run "npm run migrate" first.`);
+    throw new Error(
+      `The database has ${pendingMigrations.length} pending migrations. Run "npm run migrate" first.`,
+    );
   }
   await runServer(dependencies);
 });

@@ -14,4 +14,19 @@ import { searchRoutes } from './modules/search/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 import { voteRoutes } from './modules/votes/routes.js';
 
-export const routes: Route[] = [...authRoutes, ...cityRoutes, ...foodlistRoutes, ...healthRoutes, ...menuScanRoutes, ...moderationRoutes, ...nearbyRoutes, ...notificationRoutes, ...photoRoutes, ...priceRoutes, ...restaurantRoutes, ...searchRoutes, ...userRoutes, ...voteRoutes, ];
+export const routes: Route[] = [
+  ...authRoutes,
+  ...cityRoutes,
+  ...foodlistRoutes,
+  ...healthRoutes,
+  ...menuScanRoutes,
+  ...moderationRoutes,
+  ...nearbyRoutes,
+  ...notificationRoutes,
+  ...photoRoutes,
+  ...priceRoutes,
+  ...restaurantRoutes,
+  ...searchRoutes,
+  ...userRoutes,
+  ...voteRoutes,
+];

@@ -10,9 +10,15 @@ import { startRealtime } from './modules/realtime/index.js';
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 /** Serves HTTP, sockets and jobs until SIGINT or SIGTERM, then finishes the work in progress and returns. */
-export async function runServer(dependencies: Dependencies, extraHandlers?: RequestHandler[]): Promise<void> {
+export async function runServer(
+  dependencies: Dependencies,
+  extraHandlers?: RequestHandler[],
+): Promise<void> {
   const { config, logger } = dependencies;
-  const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  const stopSignal = Promise.race([
+    once(process, 'SIGINT'),
+    once(process, 'SIGTERM'),
+  ]);
   const httpServer = createApp(dependencies, extraHandlers).listen(config.port);
   await once(httpServer, 'listening');
   const realtime = await startRealtime(httpServer, dependencies);
@@ -21,9 +27,19 @@ export async function runServer(dependencies: Dependencies, extraHandlers?: Requ
 
   await stopSignal;
   logger.info('server stopping');
-  setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+  setTimeout(
+    () => httpServer.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS,
+  ).unref();
   // A connection that finishes its request from now on closes at once instead of waiting for another.
   httpServer.keepAliveTimeout = 1;
-  await Promise.all([promisify(httpServer.close.bind(httpServer))(), realtime.stop(), jobs.stop()]);
-  await Promise.all([dependencies.textRecognizer.close(), disconnectDatabase()]);
+  await Promise.all([
+    promisify(httpServer.close.bind(httpServer))(),
+    realtime.stop(),
+    jobs.stop(),
+  ]);
+  await Promise.all([
+    dependencies.textRecognizer.close(),
+    disconnectDatabase(),
+  ]);
 }

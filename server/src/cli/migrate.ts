@@ -5,5 +5,7 @@ import { runDatabaseCommand } from './run-command.js';
 await runDatabaseCommand(async databaseUrl => {
   const migrationNames = await migrateDatabase(databaseUrl);
   await loadCities();
-  console.log(`The database is up to date. Migrations applied: ${migrationNames.join(', ') || 'none'}`);
+  console.log(
+    `The database is up to date. Migrations applied: ${migrationNames.join(', ') || 'none'}`,
+  );
 });

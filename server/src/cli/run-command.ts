@@ -11,7 +11,9 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
   }
 }
 
-export function runDatabaseCommand(command: (databaseUrl: string) => Promise<void>): Promise<void> {
+export function runDatabaseCommand(
+  command: (databaseUrl: string) => Promise<void>,
+): Promise<void> {
   return runCommand(async () => {
     const databaseUrl = readDatabaseUrl(process.env);
     await connectDatabase(databaseUrl);

@@ -1,5 +1,5 @@
 import { parse } from 'pg-connection-string';
-import { Sequelize, type Transaction } from 'sequelize';
+import { Sequelize, type Config, type Transaction } from 'sequelize';
 
 export const sequelize = new Sequelize({
   dialect: 'postgres',
@@ -7,15 +7,26 @@ export const sequelize = new Sequelize({
   define: { underscored: true, updatedAt: false },
   pool: { max: 10, acquire: 10_000, idle: 300_000 },
   // JIT compilation costs more than any query here takes.
-  dialectOptions: { connectionTimeoutMillis: 3_000, keepAlive: true, options: '-c jit=off' },
+  dialectOptions: {
+    connectionTimeoutMillis: 3_000,
+    keepAlive: true,
+    options: '-c jit=off',
+  },
 });
 
 /** Points the models at `databaseUrl` and checks the connection. Call once per process. */
 export async function connectDatabase(databaseUrl: string): Promise<void> {
   const { host, port, user, password, database, ssl } = parse(databaseUrl);
-  sequelize.beforeConnect(config => {
+  sequelize.addHook('beforeConnect', (config: Config) => {
     const dialectOptions = { ...config.dialectOptions, ssl };
-    Object.assign(config, { host, port: port || 5432, username: user, password, database, dialectOptions });
+    Object.assign(config, {
+      host,
+      port: port || 5432,
+      username: user,
+      password,
+      database,
+      dialectOptions,
+    });
   });
   try {
     await sequelize.authenticate();
@@ -28,14 +39,17 @@ export function disconnectDatabase(): Promise<void> {
   return sequelize.close();
 }
 
-export function runInTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+export function runInTransaction<Result>(
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
   return sequelize.transaction(operation);
 }
 
 export class DatabaseConnectionError extends Error {
   constructor(databaseUrl: string, cause: unknown) {
     const { user, host, port, database } = parse(databaseUrl);
-    const reason = (cause instanceof Error && cause.message) || 'connection refused';
+    const reason =
+      (cause instanceof Error && cause.message) || 'connection refused';
     super(
       `Cannot connect to PostgreSQL at postgres://${user}@${host}:${port || 5432}/${database} (${reason}). ` +
         'Start PostgreSQL, or set DATABASE_URL in the environment or in server/.env.',

@@ -10,7 +10,11 @@ interface JobOptions {
 }
 
 /** Adds a job for the task named `taskName`. Inside a transaction, the job exists only if that commits. */
-export async function enqueueJob(taskName: string, payload: object, options: JobOptions = {}): Promise<void> {
+export async function enqueueJob(
+  taskName: string,
+  payload: object,
+  options: JobOptions = {},
+): Promise<void> {
   await selectRows(
     sql`SELECT 1 FROM graphile_worker.add_job(${taskName}::text, ${JSON.stringify(payload)}::json,
       run_at => ${options.runAt ?? null}::timestamptz, job_key => ${options.jobKey ?? null}::text)`,

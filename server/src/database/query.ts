@@ -15,15 +15,26 @@ function getStatementName(text: string): string {
  * Runs bound SQL and returns its rows. Outside a transaction it runs as a prepared statement on Sequelize's pool, so
  * PostgreSQL reuses its plan. The text of `query` must therefore come from a finite set: bind lists as one array.
  */
-export async function selectRows<Row extends QueryResultRow>(query: Sql, transaction?: Transaction): Promise<Row[]> {
+export async function selectRows<Row extends QueryResultRow>(
+  query: Sql,
+  transaction?: Transaction,
+): Promise<Row[]> {
   const { text, values } = query;
   if (transaction) {
-    return sequelize.query<Row>(text, { bind: values, type: QueryTypes.SELECT, transaction });
+    return sequelize.query<Row>(text, {
+      bind: values,
+      type: QueryTypes.SELECT,
+      transaction,
+    });
   }
   // Sequelize types a connection as `object`; with the postgres dialect it is a pg client.
-  const client = (await sequelize.connectionManager.getConnection({ type: 'read' })) as ClientBase;
+  const client = (await sequelize.connectionManager.getConnection({
+    type: 'read',
+  })) as ClientBase;
   try {
-    return (await client.query<Row>({ name: getStatementName(text), text, values })).rows;
+    return (
+      await client.query<Row>({ name: getStatementName(text), text, values })
+    ).rows;
   } finally {
     sequelize.connectionManager.releaseConnection(client);
   }

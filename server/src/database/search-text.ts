@@ -1,6 +1,16 @@
 // Letters that Unicode does not decompose into a base letter and a mark.
 const LETTER_EQUIVALENTS: Record<string, string> = {
-  æ: 'ae', œ: 'oe', ß: 'ss', đ: 'd', ð: 'd', ø: 'o', ł: 'l', þ: 'th', ı: 'i', ħ: 'h', ς: 'σ',
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+  đ: 'd',
+  ð: 'd',
+  ø: 'o',
+  ł: 'l',
+  þ: 'th',
+  ı: 'i',
+  ħ: 'h',
+  ς: 'σ',
 };
 
 /**

@@ -20,10 +20,23 @@ export class ApiError extends Error {
   }
 }
 
-export function createNotFoundError(resourceName: string, id: string): ApiError {
-  return new ApiError(404, `${resourceName}_not_found`, `No ${resourceName} has id ${JSON.stringify(id)}`);
+export function createNotFoundError(
+  resourceName: string,
+  id: string,
+): ApiError {
+  return new ApiError(
+    404,
+    `${resourceName}_not_found`,
+    `No ${resourceName} has id ${JSON.stringify(id)}`,
+  );
 }
 
-export function createFieldError(code: string, fieldName: string, message: string): ApiError {
-  return new ApiError(422, code, `${fieldName}: ${message}`, { [fieldName]: message });
+export function createFieldError(
+  code: string,
+  fieldName: string,
+  message: string,
+): ApiError {
+  return new ApiError(422, code, `${fieldName}: ${message}`, {
+    [fieldName]: message,
+  });
 }

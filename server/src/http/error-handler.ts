@@ -23,17 +23,36 @@ export function toApiError(error: unknown): ApiError {
     return error;
   }
   // Express and its body parsers mark a malformed request with a 4xx status.
-  if (error instanceof Error && 'status' in error && typeof error.status === 'number' && error.status < 500) {
-    return new ApiError(error.status, error.status === 413 ? 'payload_too_large' : 'malformed_request', error.message);
+  if (
+    error instanceof Error &&
+    'status' in error &&
+    typeof error.status === 'number' &&
+    error.status < 500
+  ) {
+    return new ApiError(
+      error.status,
+      error.status === 413 ? 'payload_too_large' : 'malformed_request',
+      error.message,
+    );
   }
   if (error instanceof Error && isDatabaseUnavailable(error)) {
-    return new ApiError(503, 'service_unavailable', 'The database is unavailable; retry the request');
+    return new ApiError(
+      503,
+      'service_unavailable',
+      'The database is unavailable; retry the request',
+    );
   }
-  return new ApiError(500, 'internal_error', 'The server failed to handle the request');
+  return new ApiError(
+    500,
+    'internal_error',
+    'The server failed to handle the request',
+  );
 }
 
 /** Creates the last middleware of a router: it logs server faults and lets `sendError` write the body. */
-export function createErrorHandler(sendError: (response: Response, error: ApiError) => void): ErrorRequestHandler {
+export function createErrorHandler(
+  sendError: (response: Response, error: ApiError) => void,
+): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {
     if (response.headersSent) {
       next(error);

@@ -11,17 +11,29 @@ export interface Page<Item> {
 }
 
 export function definePageSchema<Item extends z.ZodType>(itemSchema: Item) {
-  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+  return z.object({
+    items: z.array(itemSchema),
+    nextCursor: z.string().nullable(),
+  });
 }
 
 /** Reads the sort key that `createPage` put in `cursor`, checked against a tuple of string schemas. */
-export function decodeCursor<Schema extends z.ZodType>(schema: Schema, cursor: string | undefined): z.output<Schema> | undefined {
+export function decodeCursor<Schema extends z.ZodType>(
+  schema: Schema,
+  cursor: string | undefined,
+): z.output<Schema> | undefined {
   if (cursor === undefined) {
     return undefined;
   }
-  const result = schema.safeParse(Buffer.from(cursor, 'base64url').toString().split('|'));
+  const result = schema.safeParse(
+    Buffer.from(cursor, 'base64url').toString().split('|'),
+  );
   if (!result.success) {
-    throw createFieldError('invalid_cursor', 'cursor', `${JSON.stringify(cursor)} is not a nextCursor of this list`);
+    throw createFieldError(
+      'invalid_cursor',
+      'cursor',
+      `${JSON.stringify(cursor)} is not a nextCursor of this list`,
+    );
   }
   return result.data;
 }
@@ -35,6 +47,8 @@ export function createPage<Row, Item>(
   const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     items: rows.slice(0, PAGE_SIZE).map(row => presentRow(row)),
-    nextCursor: lastRow ? Buffer.from(getSortKey(lastRow).join('|')).toString('base64url') : null,
+    nextCursor: lastRow
+      ? Buffer.from(getSortKey(lastRow).join('|')).toString('base64url')
+      : null,
   };
 }

@@ -7,7 +7,11 @@ export class RateLimitError extends ApiError {
     limitName: string,
     readonly retryAfterSeconds: number,
   ) {
-    super(429, 'rate_limited', `Rate limit "${limitName}" exceeded; retry after ${retryAfterSeconds} seconds`);
+    super(
+      429,
+      'rate_limited',
+      `Rate limit "${limitName}" exceeded; retry after ${retryAfterSeconds} seconds`,
+    );
   }
 }
 
@@ -17,7 +21,11 @@ export interface RateLimit {
 }
 
 /** A fixed-window limit, counted in PostgreSQL so that all processes share it. */
-export function defineRateLimit(options: { name: string; points: number; durationSeconds: number }): RateLimit {
+export function defineRateLimit(options: {
+  name: string;
+  points: number;
+  durationSeconds: number;
+}): RateLimit {
   const limiter = new RateLimiterPostgres({
     storeClient: sequelize,
     storeType: 'sequelize',
@@ -33,7 +41,10 @@ export function defineRateLimit(options: { name: string; points: number; duratio
         await limiter.consume(key, points);
       } catch (error) {
         throw error instanceof RateLimiterRes
-          ? new RateLimitError(options.name, Math.ceil(error.msBeforeNext / 1000))
+          ? new RateLimitError(
+              options.name,
+              Math.ceil(error.msBeforeNext / 1000),
+            )
           : error;
       }
     },

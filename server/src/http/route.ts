@@ -30,7 +30,11 @@ export interface RouteDescription {
 }
 
 export interface Route extends RouteDescription {
-  handleRequest(request: Request, response: Response, dependencies: Dependencies): Promise<void>;
+  handleRequest(
+    request: Request,
+    response: Response,
+    dependencies: Dependencies,
+  ): Promise<void>;
 }
 
 interface RouteContext<RouteAccess, Params, Query, Body, HasPhoto> {
@@ -45,14 +49,20 @@ interface RouteContext<RouteAccess, Params, Query, Body, HasPhoto> {
 }
 
 /** The member whose bearer token the request carries, or null for a guest. A token that is not valid is a 401. */
-export async function authenticateRequest(request: Request): Promise<Viewer | null> {
+export async function authenticateRequest(
+  request: Request,
+): Promise<Viewer | null> {
   const { authorization } = request.headers;
   if (authorization === undefined) {
     return null;
   }
   const viewer = await findViewer(authorization.replace(/^Bearer /i, ''));
   if (!viewer) {
-    throw new ApiError(401, 'unauthorized', 'The bearer token in the Authorization header is not a valid session');
+    throw new ApiError(
+      401,
+      'unauthorized',
+      'The bearer token in the Authorization header is not a valid session',
+    );
   }
   return viewer;
 }
@@ -66,7 +76,10 @@ export function defineRoute<
   Result extends z.ZodType | undefined = undefined,
   HasPhoto extends boolean = false,
 >(
-  definition: Pick<RouteDescription, 'method' | 'path' | 'operationId' | 'summary' | 'rateLimit' | 'status'> & {
+  definition: Pick<
+    RouteDescription,
+    'method' | 'path' | 'operationId' | 'summary' | 'rateLimit' | 'status'
+  > & {
     access: RouteAccess;
     params?: Params;
     query?: Query;
@@ -75,7 +88,9 @@ export function defineRoute<
     response?: Result;
     handle: (
       context: RouteContext<RouteAccess, Params, Query, Body, HasPhoto>,
-    ) => Promise<Result extends z.ZodType ? z.output<Result> : void> | Parsed<Result>;
+    ) =>
+      | Promise<Result extends z.ZodType ? z.output<Result> : void>
+      | Parsed<Result>;
   },
 ): Route {
   return {
@@ -83,13 +98,20 @@ export function defineRoute<
     async handleRequest(request, response, dependencies) {
       const viewer = await authenticateRequest(request);
       if (!viewer && definition.access === 'member') {
-        throw new ApiError(401, 'unauthorized', 'This route needs a bearer token in the Authorization header');
+        throw new ApiError(
+          401,
+          'unauthorized',
+          'This route needs a bearer token in the Authorization header',
+        );
       }
       await definition.rateLimit?.consume(viewer?.id ?? request.ip ?? '');
-      const photo = definition.hasPhoto ? await readUploadedPhoto(request, response) : undefined;
+      const photo = definition.hasPhoto
+        ? await readUploadedPhoto(request, response)
+        : undefined;
       const context = {
         viewer,
-        params: definition.params && parseInput(definition.params, request.params),
+        params:
+          definition.params && parseInput(definition.params, request.params),
         query: definition.query && parseInput(definition.query, request.query),
         body: definition.body && parseInput(definition.body, request.body),
         photo,

@@ -1,9 +1,16 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 
-
-
-export class Block extends Model<InferAttributes<Block>, InferCreationAttributes<Block>> {
+export class Block extends Model<
+  InferAttributes<Block>,
+  InferCreationAttributes<Block>
+> {
   declare blockerId: string;
   declare blockedId: string;
   declare createdAt: CreationOptional<Date>;

@@ -1,10 +1,17 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineSearchableColumn } from './columns.js';
 
-
-
-export class City extends Model<InferAttributes<City>, InferCreationAttributes<City>> {
+export class City extends Model<
+  InferAttributes<City>,
+  InferCreationAttributes<City>
+> {
   declare id: string;
   declare name: string;
   declare searchText: CreationOptional<string>;

@@ -1,12 +1,22 @@
-import { DataTypes, type Model, type ModelAttributeColumnOptions } from 'sequelize';
+import {
+  DataTypes,
+  type Model,
+  type ModelAttributeColumnOptions,
+} from 'sequelize';
 import { normalizeSearchText } from '../database/search-text.js';
 
 export function defineIdColumn(): ModelAttributeColumnOptions {
-  return { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 };
+  return {
+    type: DataTypes.UUID,
+    primaryKey: true,
+    defaultValue: DataTypes.UUIDV4,
+  };
 }
 
 /** A text column that keeps the model's `searchText` in step with it. */
-export function defineSearchableColumn(attributeName: string): ModelAttributeColumnOptions {
+export function defineSearchableColumn(
+  attributeName: string,
+): ModelAttributeColumnOptions {
   return {
     type: DataTypes.TEXT,
     set(this: Model, value: string) {

@@ -1,9 +1,16 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 
-
-
-export class Follow extends Model<InferAttributes<Follow>, InferCreationAttributes<Follow>> {
+export class Follow extends Model<
+  InferAttributes<Follow>,
+  InferCreationAttributes<Follow>
+> {
   declare followerId: string;
   declare targetType: 'user' | 'list';
   declare targetId: string;

@@ -1,10 +1,17 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn, defineSearchableColumn } from './columns.js';
 
-
-
-export class Foodlist extends Model<InferAttributes<Foodlist>, InferCreationAttributes<Foodlist>> {
+export class Foodlist extends Model<
+  InferAttributes<Foodlist>,
+  InferCreationAttributes<Foodlist>
+> {
   declare id: CreationOptional<string>;
   declare title: string;
   declare searchText: CreationOptional<string>;

@@ -1,9 +1,15 @@
-import { DataTypes, Model, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 
-
-
-export class ListItem extends Model<InferAttributes<ListItem>, InferCreationAttributes<ListItem>> {
+export class ListItem extends Model<
+  InferAttributes<ListItem>,
+  InferCreationAttributes<ListItem>
+> {
   declare listId: string;
   declare restaurantId: string;
   declare position: number;

@@ -1,13 +1,25 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn, defineSearchableColumn } from './columns.js';
 
-export const MEAL_LABELS = ['verified', 'spotted', 'from_restaurant', 'needs_check'] as const;
+export const MEAL_LABELS = [
+  'verified',
+  'spotted',
+  'from_restaurant',
+  'needs_check',
+] as const;
 export type MealLabel = (typeof MEAL_LABELS)[number];
 
-
-
-export class Meal extends Model<InferAttributes<Meal>, InferCreationAttributes<Meal>> {
+export class Meal extends Model<
+  InferAttributes<Meal>,
+  InferCreationAttributes<Meal>
+> {
   declare id: CreationOptional<string>;
   declare restaurantId: string;
   declare dishName: string;

@@ -1,13 +1,20 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn } from './columns.js';
 
 export const PHOTO_CATEGORIES = ['front', 'inside', 'menu', 'food'] as const;
 export type PhotoCategory = (typeof PHOTO_CATEGORIES)[number];
 
-
-
-export class Photo extends Model<InferAttributes<Photo>, InferCreationAttributes<Photo>> {
+export class Photo extends Model<
+  InferAttributes<Photo>,
+  InferCreationAttributes<Photo>
+> {
   declare id: CreationOptional<string>;
   declare restaurantId: string | null;
   declare userId: string;

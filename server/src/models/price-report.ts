@@ -1,13 +1,26 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn } from './columns.js';
 
-export const PRICE_SOURCES = ['user', 'menu_scan', 'website', 'owner', 'team'] as const;
+export const PRICE_SOURCES = [
+  'user',
+  'menu_scan',
+  'website',
+  'owner',
+  'team',
+] as const;
 export type PriceSource = (typeof PRICE_SOURCES)[number];
 
-
-
-export class PriceReport extends Model<InferAttributes<PriceReport>, InferCreationAttributes<PriceReport>> {
+export class PriceReport extends Model<
+  InferAttributes<PriceReport>,
+  InferCreationAttributes<PriceReport>
+> {
   declare id: CreationOptional<string>;
   declare receiptOrder: CreationOptional<string>;
   declare mealId: string;

@@ -1,13 +1,27 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn } from './columns.js';
 
-export const REPORT_TARGET_TYPES = ['photo', 'profile_photo', 'profile', 'list', 'restaurant', 'meal'] as const;
+export const REPORT_TARGET_TYPES = [
+  'photo',
+  'profile_photo',
+  'profile',
+  'list',
+  'restaurant',
+  'meal',
+] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
-
-
-export class Report extends Model<InferAttributes<Report>, InferCreationAttributes<Report>> {
+export class Report extends Model<
+  InferAttributes<Report>,
+  InferCreationAttributes<Report>
+> {
   declare id: CreationOptional<string>;
   declare reporterId: string | null;
   declare targetType: ReportTargetType;

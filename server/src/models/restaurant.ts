@@ -1,8 +1,34 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn, defineSearchableColumn } from './columns.js';
 
-export const CATEGORIES = ['mexican', 'indian', 'noodles', 'pizza', 'burgers', 'chinese', 'japanese', 'italian', 'middle_eastern', 'barbecue', 'chicken', 'seafood', 'sandwiches', 'breakfast', 'cafe', 'bakery', 'vegetarian', 'home_cooking', 'other'] as const;
+export const CATEGORIES = [
+  'mexican',
+  'indian',
+  'noodles',
+  'pizza',
+  'burgers',
+  'chinese',
+  'japanese',
+  'italian',
+  'middle_eastern',
+  'barbecue',
+  'chicken',
+  'seafood',
+  'sandwiches',
+  'breakfast',
+  'cafe',
+  'bakery',
+  'vegetarian',
+  'home_cooking',
+  'other',
+] as const;
 export type Category = (typeof CATEGORIES)[number];
 
 export const RESTAURANT_STATUSES = ['pending', 'active', 'removed'] as const;
@@ -15,7 +41,10 @@ export interface OpeningHours {
   weeklyIntervals: [startMinute: number, endMinute: number][];
 }
 
-export class Restaurant extends Model<InferAttributes<Restaurant>, InferCreationAttributes<Restaurant>> {
+export class Restaurant extends Model<
+  InferAttributes<Restaurant>,
+  InferCreationAttributes<Restaurant>
+> {
   declare id: CreationOptional<string>;
   declare cityId: string;
   declare name: string;

@@ -1,13 +1,29 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn } from './columns.js';
 
-export const FOOD_FRIENDS = ['avocado', 'taco', 'dumpling', 'noodles', 'pizza', 'croissant', 'sushi', 'chilli'] as const;
+export const FOOD_FRIENDS = [
+  'avocado',
+  'taco',
+  'dumpling',
+  'noodles',
+  'pizza',
+  'croissant',
+  'sushi',
+  'chilli',
+] as const;
 export type FoodFriend = (typeof FOOD_FRIENDS)[number];
 
-
-
-export class User extends Model<InferAttributes<User>, InferCreationAttributes<User>> {
+export class User extends Model<
+  InferAttributes<User>,
+  InferCreationAttributes<User>
+> {
   declare id: CreationOptional<string>;
   declare username: string;
   declare photoId: string | null;

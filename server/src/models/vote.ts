@@ -1,10 +1,17 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn } from './columns.js';
 
-
-
-export class Vote extends Model<InferAttributes<Vote>, InferCreationAttributes<Vote>> {
+export class Vote extends Model<
+  InferAttributes<Vote>,
+  InferCreationAttributes<Vote>
+> {
   declare id: CreationOptional<string>;
   declare userId: string;
   declare listId: string | null;

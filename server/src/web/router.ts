@@ -13,8 +13,26 @@ const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
 /** The server-rendered pages. Each router names its full paths. */
 export function createWebRouter(dependencies: Dependencies): Router {
   return Router()
-    .use('/assets', express.static(path.join(SERVER_DIRECTORY, 'public'), { maxAge: '1h' }))
-    .use('/assets/inter', express.static(path.join(SERVER_DIRECTORY, 'node_modules/@fontsource-variable/inter'), { maxAge: '30d' }))
-    .use(createSignInRouter(dependencies), createLegalRouter(dependencies), createSharedListRouter(dependencies), createAdminRouter(dependencies))
-    .use(createErrorHandler((response, error) => renderPage(response, 'error', { status: error.status })));
+    .use(
+      '/assets',
+      express.static(path.join(SERVER_DIRECTORY, 'public'), { maxAge: '1h' }),
+    )
+    .use(
+      '/assets/inter',
+      express.static(
+        path.join(SERVER_DIRECTORY, 'node_modules/@fontsource-variable/inter'),
+        { maxAge: '30d' },
+      ),
+    )
+    .use(
+      createSignInRouter(dependencies),
+      createLegalRouter(dependencies),
+      createSharedListRouter(dependencies),
+      createAdminRouter(dependencies),
+    )
+    .use(
+      createErrorHandler((response, error) =>
+        renderPage(response, 'error', { status: error.status }),
+      ),
+    );
 }

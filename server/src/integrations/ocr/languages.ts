@@ -14,14 +14,16 @@ const COUNTRY_CODES_BY_LANGUAGE = {
 
 /** Returns the Tesseract language code for an ISO 3166-1 alpha-2 `countryCode`. */
 export function getLanguage(countryCode: string): string {
-  const entry = Object.entries(COUNTRY_CODES_BY_LANGUAGE).find(([, countryCodes]) =>
-    countryCodes.split(' ').includes(countryCode),
+  const entry = Object.entries(COUNTRY_CODES_BY_LANGUAGE).find(
+    ([, countryCodes]) => countryCodes.split(' ').includes(countryCode),
   );
   return entry?.[0] ?? DEFAULT_LANGUAGE;
 }
 
 /** Returns the installed directory of the LSTM model. Without it, tesseract.js downloads one. */
 export function getLanguageDirectory(language: string): string {
-  const packageEntry = createRequire(import.meta.url).resolve(`@tesseract.js-data/${language}`);
+  const packageEntry = createRequire(import.meta.url).resolve(
+    `@tesseract.js-data/${language}`,
+  );
   return path.join(path.dirname(packageEntry), '4.0.0_best_int');
 }

@@ -16,18 +16,36 @@ export function selectGridCell(tableName: string): Sql {
 function listIndexes(minDegrees: number, maxDegrees: number): number[] {
   const firstIndex = Math.floor(minDegrees * CELLS_PER_DEGREE);
   const count = Math.floor(maxDegrees * CELLS_PER_DEGREE) - firstIndex + 1;
-  return Array.from({ length: Math.min(count, COLUMN_COUNT) }, (_, offset) => firstIndex + offset);
+  return Array.from(
+    { length: Math.min(count, COLUMN_COUNT) },
+    (_, offset) => firstIndex + offset,
+  );
 }
 
 /** The cells that cover the circle of `radiusMeters` around `center`. */
-export function listGridCells(center: Position, radiusMeters: number): number[] {
+export function listGridCells(
+  center: Position,
+  radiusMeters: number,
+): number[] {
   const angularRadius = radiusMeters / EARTH_RADIUS_METERS;
   const latitudeSpan = angularRadius * DEGREES_PER_RADIAN;
   const containsPole = Math.abs(center.lat) + latitudeSpan >= 90;
   const longitudeSpan = containsPole
     ? 180
-    : Math.asin(Math.sin(angularRadius) / Math.cos(center.lat / DEGREES_PER_RADIAN)) * DEGREES_PER_RADIAN;
-  const rows = listIndexes(Math.max(center.lat + 90 - latitudeSpan, 0), Math.min(center.lat + 90 + latitudeSpan, 180));
-  const columns = listIndexes(center.lng + 180 - longitudeSpan, center.lng + 180 + longitudeSpan);
-  return rows.flatMap(row => columns.map(column => row * COLUMN_COUNT + ((column + COLUMN_COUNT) % COLUMN_COUNT)));
+    : Math.asin(
+        Math.sin(angularRadius) / Math.cos(center.lat / DEGREES_PER_RADIAN),
+      ) * DEGREES_PER_RADIAN;
+  const rows = listIndexes(
+    Math.max(center.lat + 90 - latitudeSpan, 0),
+    Math.min(center.lat + 90 + latitudeSpan, 180),
+  );
+  const columns = listIndexes(
+    center.lng + 180 - longitudeSpan,
+    center.lng + 180 + longitudeSpan,
+  );
+  return rows.flatMap(row =>
+    columns.map(
+      column => row * COLUMN_COUNT + ((column + COLUMN_COUNT) % COLUMN_COUNT),
+    ),
+  );
 }

@@ -22,7 +22,11 @@ export function readPosition({ lat, lng }: Partial<Position>): Position | null {
     return { lat, lng };
   }
   if (lat !== undefined || lng !== undefined) {
-    throw createFieldError('invalid_input', lat === undefined ? 'lat' : 'lng', 'lat and lng must be given together');
+    throw createFieldError(
+      'invalid_input',
+      lat === undefined ? 'lat' : 'lng',
+      'lat and lng must be given together',
+    );
   }
   return null;
 }

@@ -15,10 +15,17 @@ interface CityOverview {
   samplePrices: number[];
 }
 
-export async function getCityOverview(cityId: string | undefined, position: Position | null): Promise<CityOverview> {
+export async function getCityOverview(
+  cityId: string | undefined,
+  position: Position | null,
+): Promise<CityOverview> {
   const selectedId = cityId ?? (position && selectCityIdAt(position));
   if (!selectedId) {
-    throw createFieldError('invalid_input', 'cityId', 'is required when lat and lng are absent');
+    throw createFieldError(
+      'invalid_input',
+      'cityId',
+      'is required when lat and lng are absent',
+    );
   }
   // Restaurant ids are random, so the first hundred in id order are a fair sample.
   const [overview] = await selectRows<CityOverview>(sql`
@@ -34,11 +41,17 @@ export async function getCityOverview(cityId: string | undefined, position: Posi
 }
 
 /** Everything on Near me's first page, so that the app needs one round trip. */
-export async function getNearby(query: NearbyQuery, viewer: Viewer | null): Promise<Nearby> {
+export async function getNearby(
+  query: NearbyQuery,
+  viewer: Viewer | null,
+): Promise<Nearby> {
   const position = readPosition(query);
   const { city, samplePrices } = await getCityOverview(query.cityId, position);
   const scope = { viewer, cityId: city.id, position, filters: query };
-  const [meals, favourites] = await Promise.all([listCheapestMeals(scope), listTopVotedRestaurants(scope)]);
+  const [meals, favourites] = await Promise.all([
+    listCheapestMeals(scope),
+    listTopVotedRestaurants(scope),
+  ]);
   return {
     city,
     meals,

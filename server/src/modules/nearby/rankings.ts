@@ -1,17 +1,34 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
-import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../http/pagination.js';
+import {
+  createPage,
+  decodeCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../http/pagination.js';
 import { listGridCells } from '../geo/grid.js';
 import { MEAL_COLUMNS } from '../prices/meal-response.js';
 import {
-  presentRestaurantSummary, selectCheapestMealId, selectRestaurantCardColumns, type RestaurantSummary, type RestaurantSummaryRow,
+  presentRestaurantSummary,
+  selectCheapestMealId,
+  selectRestaurantCardColumns,
+  type RestaurantSummary,
+  type RestaurantSummaryRow,
 } from '../summaries/restaurant-summary.js';
-import { appendRestaurantFilters, isInArea, RADIUS_METERS, type Scope } from './scope.js';
+import {
+  appendRestaurantFilters,
+  isInArea,
+  RADIUS_METERS,
+  type Scope,
+} from './scope.js';
 
 // A literal, since PostgreSQL plans a bound limit as a tenth of all rows.
 const ROW_LIMIT = raw(String(PAGE_SIZE + 1));
-const priceCursorSchema = z.tuple([z.string().regex(/^\d{1,12}(\.\d{1,3})?$/), z.guid()]);
+const priceCursorSchema = z.tuple([
+  z.string().regex(/^\d{1,12}(\.\d{1,3})?$/),
+  z.guid(),
+]);
 const voteCursorSchema = z.tuple([z.string().regex(/^-\d{1,9}$/), z.guid()]);
 
 type Cursor = [rank: string, restaurantId: string] | undefined;
@@ -24,7 +41,12 @@ function selectRanked(rank: Sql, condition: Sql, cursor: Cursor): Sql {
 }
 
 /** Reads only the head of an index for each grid cell, so the cost does not grow with the number of restaurants. */
-function selectListedCandidates(scope: Scope, rank: Sql, rankCondition: Sql, cursor: Cursor): Sql {
+function selectListedCandidates(
+  scope: Scope,
+  rank: Sql,
+  rankCondition: Sql,
+  cursor: Cursor,
+): Sql {
   const condition = sql`summaries.is_listed AND ${rankCondition} ${appendRestaurantFilters(scope.filters)} AND ${isInArea(scope)}`;
   if (!scope.position) {
     return selectRanked(rank, condition, cursor);
@@ -33,8 +55,13 @@ function selectListedCandidates(scope: Scope, rank: Sql, rankCondition: Sql, cur
     LATERAL (${selectRanked(rank, sql`summaries.grid_cell = cell AND ${condition}`, cursor)}) candidates`;
 }
 
-async function listRankedPage(scope: Scope, candidates: Sql): Promise<Page<RestaurantSummary>> {
-  const mealId = scope.filters.verifiedOnly ? sql`summaries.verified_meal_id` : selectCheapestMealId(scope.viewer);
+async function listRankedPage(
+  scope: Scope,
+  candidates: Sql,
+): Promise<Page<RestaurantSummary>> {
+  const mealId = scope.filters.verifiedOnly
+    ? sql`summaries.verified_meal_id`
+    : selectCheapestMealId(scope.viewer);
   const rows = await selectRows<RestaurantSummaryRow & { rank: string }>(sql`
     SELECT page.rank::text, ${selectRestaurantCardColumns(scope.position)}, ${MEAL_COLUMNS}
     FROM (SELECT * FROM (${candidates}) candidates ORDER BY rank, restaurant_id LIMIT ${ROW_LIMIT}) page
@@ -42,11 +69,17 @@ async function listRankedPage(scope: Scope, candidates: Sql): Promise<Page<Resta
     JOIN restaurants ON restaurants.id = page.restaurant_id
     LEFT JOIN meals ON meals.id = ${mealId}
     ORDER BY page.rank, page.restaurant_id`);
-  return createPage(rows, row => presentRestaurantSummary(row, scope.viewer), row => [row.rank, row.restaurantId]);
+  return createPage(
+    rows,
+    row => presentRestaurantSummary(row, scope.viewer),
+    row => [row.rank, row.restaurantId],
+  );
 }
 
 function selectStoredPrice({ filters }: Scope): Sql {
-  return filters.verifiedOnly ? sql`summaries.verified_price` : sql`summaries.cheapest_price`;
+  return filters.verifiedOnly
+    ? sql`summaries.verified_price`
+    : sql`summaries.cheapest_price`;
 }
 
 /** The price on the viewer's card, which is not the stored one where a blocked member spotted that. */
@@ -57,16 +90,29 @@ function selectVisiblePrice(scope: Scope): Sql {
 }
 
 function isPriceAccepted(price: Sql, { filters: { maxPrice } }: Scope): Sql {
-  return maxPrice === undefined ? sql`${price} IS NOT NULL` : sql`${price} <= ${maxPrice}`;
+  return maxPrice === undefined
+    ? sql`${price} IS NOT NULL`
+    : sql`${price} <= ${maxPrice}`;
 }
 
 /** Cheap eats: each restaurant's cheapest meal that passes the filters, by ascending price. */
-export function listCheapestMeals(scope: Scope, encodedCursor?: string): Promise<Page<RestaurantSummary>> {
+export function listCheapestMeals(
+  scope: Scope,
+  encodedCursor?: string,
+): Promise<Page<RestaurantSummary>> {
   const cursor = decodeCursor(priceCursorSchema, encodedCursor);
   const { viewer, cityId, filters } = scope;
   const storedPrice = selectStoredPrice(scope);
   if (!viewer) {
-    return listRankedPage(scope, selectListedCandidates(scope, storedPrice, isPriceAccepted(storedPrice, scope), cursor));
+    return listRankedPage(
+      scope,
+      selectListedCandidates(
+        scope,
+        storedPrice,
+        isPriceAccepted(storedPrice, scope),
+        cursor,
+      ),
+    );
   }
   // Two kinds of row are the viewer's alone: those repriced by a block, and the viewer's own pending restaurants.
   const isRepriced = sql`summaries.cheapest_spotted_by = ANY(${viewer.blockedUserIds}::uuid[])`;
@@ -83,10 +129,17 @@ export function listCheapestMeals(scope: Scope, encodedCursor?: string): Promise
 }
 
 /** Local favourites: restaurants with more up-votes than down-votes, most first. */
-export function listTopVotedRestaurants(scope: Scope, encodedCursor?: string): Promise<Page<RestaurantSummary>> {
+export function listTopVotedRestaurants(
+  scope: Scope,
+  encodedCursor?: string,
+): Promise<Page<RestaurantSummary>> {
   const cursor = decodeCursor(voteCursorSchema, encodedCursor);
-  const hasPriceFilter = scope.filters.verifiedOnly || scope.filters.maxPrice !== undefined;
+  const hasPriceFilter =
+    scope.filters.verifiedOnly || scope.filters.maxPrice !== undefined;
   const condition = sql`summaries.net_votes > 0
     ${hasPriceFilter ? sql`AND ${isPriceAccepted(selectVisiblePrice(scope), scope)}` : empty}`;
-  return listRankedPage(scope, selectListedCandidates(scope, sql`-summaries.net_votes`, condition, cursor));
+  return listRankedPage(
+    scope,
+    selectListedCandidates(scope, sql`-summaries.net_votes`, condition, cursor),
+  );
 }

@@ -2,10 +2,19 @@ import { defineRoute, type Route } from '../../http/route.js';
 import { readPosition } from '../geo/position.js';
 import { getCityOverview, getNearby } from './get-nearby.js';
 import { listCheapestMeals, listTopVotedRestaurants } from './rankings.js';
-import { nearbyPageQuerySchema, nearbyQuerySchema, nearbySchema, summaryPageSchema } from './schemas.js';
+import {
+  nearbyPageQuerySchema,
+  nearbyQuerySchema,
+  nearbySchema,
+  summaryPageSchema,
+} from './schemas.js';
 import { listUnpricedRestaurants } from './unpriced.js';
 
-function definePageRoute(path: string, summary: string, listPage: typeof listCheapestMeals): Route {
+function definePageRoute(
+  path: string,
+  summary: string,
+  listPage: typeof listCheapestMeals,
+): Route {
   return defineRoute({
     method: 'get',
     path,
@@ -15,7 +24,15 @@ function definePageRoute(path: string, summary: string, listPage: typeof listChe
     query: nearbyPageQuerySchema,
     response: summaryPageSchema,
     async handle({ viewer, query }) {
-      const page = await listPage({ viewer, cityId: query.cityId, position: readPosition(query), filters: query }, query.cursor);
+      const page = await listPage(
+        {
+          viewer,
+          cityId: query.cityId,
+          position: readPosition(query),
+          filters: query,
+        },
+        query.cursor,
+      );
       if (page.items.length === 0) {
         // Tells an unknown cityId, a 404, from an empty city without slowing the usual case.
         await getCityOverview(query.cityId, null);
@@ -36,7 +53,19 @@ export const nearbyRoutes = [
     response: nearbySchema,
     handle: ({ viewer, query }) => getNearby(query, viewer),
   }),
-  definePageRoute('/nearby/meals', "List each restaurant's cheapest meal, by ascending price", listCheapestMeals),
-  definePageRoute('/nearby/restaurants', 'List restaurants by descending net votes', listTopVotedRestaurants),
-  definePageRoute('/nearby/unpriced', 'List restaurants that have no price, nearest first', listUnpricedRestaurants),
+  definePageRoute(
+    '/nearby/meals',
+    "List each restaurant's cheapest meal, by ascending price",
+    listCheapestMeals,
+  ),
+  definePageRoute(
+    '/nearby/restaurants',
+    'List restaurants by descending net votes',
+    listTopVotedRestaurants,
+  ),
+  definePageRoute(
+    '/nearby/unpriced',
+    'List restaurants that have no price, nearest first',
+    listUnpricedRestaurants,
+  ),
 ];

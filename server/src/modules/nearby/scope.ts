@@ -28,7 +28,10 @@ function isOpenAt(time: Date): Sql {
 }
 
 /** The filters that concern the restaurant rather than its meal, each preceded by AND. */
-export function appendRestaurantFilters({ category, openNow }: NearbyFilters): Sql {
+export function appendRestaurantFilters({
+  category,
+  openNow,
+}: NearbyFilters): Sql {
   return sql`${category ? sql`AND summaries.category = ${category}` : empty}
     ${openNow ? sql`AND ${isOpenAt(new Date())}` : empty}`;
 }

@@ -1,24 +1,47 @@
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
-import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../http/pagination.js';
+import {
+  createPage,
+  decodeCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../http/pagination.js';
 import { selectPoint } from '../geo/position.js';
 import {
-  presentRestaurantCard, selectRestaurantCardColumns, type RestaurantCardRow, type RestaurantSummary,
+  presentRestaurantCard,
+  selectRestaurantCardColumns,
+  type RestaurantCardRow,
+  type RestaurantSummary,
 } from '../summaries/restaurant-summary.js';
-import { appendRestaurantFilters, isInArea, RADIUS_METERS, type Scope } from './scope.js';
+import {
+  appendRestaurantFilters,
+  isInArea,
+  RADIUS_METERS,
+  type Scope,
+} from './scope.js';
 
 // A nearest-first index scan cannot resume from a key, so the cursor is an offset.
-const cursorSchema = z.tuple([z.string().regex(/^\d{1,6}$/).transform(Number)]);
+const cursorSchema = z.tuple([
+  z
+    .string()
+    .regex(/^\d{1,6}$/)
+    .transform(Number),
+]);
 
 /** Restaurants that need a first price, nearest to the position or the city's centre first. */
-export async function listUnpricedRestaurants(scope: Scope, cursor?: string): Promise<Page<RestaurantSummary>> {
+export async function listUnpricedRestaurants(
+  scope: Scope,
+  cursor?: string,
+): Promise<Page<RestaurantSummary>> {
   const [offset] = decodeCursor(cursorSchema, cursor) ?? [0];
   const { viewer, cityId, position, filters } = scope;
   if (filters.verifiedOnly || filters.maxPrice !== undefined) {
     return { items: [], nextCursor: null };
   }
-  const center = position ? selectPoint(position) : sql`(SELECT to_cartesian(lat, lng) FROM cities WHERE id = ${cityId})`;
+  const center = position
+    ? selectPoint(position)
+    : sql`(SELECT to_cartesian(lat, lng) FROM cities WHERE id = ${cityId})`;
   const rows = await selectRows<RestaurantCardRow>(sql`
     SELECT ${selectRestaurantCardColumns(position)}
     FROM (
@@ -30,5 +53,9 @@ export async function listUnpricedRestaurants(scope: Scope, cursor?: string): Pr
     ) summaries
     JOIN restaurants ON restaurants.id = summaries.restaurant_id
     ORDER BY summaries.distance`);
-  return createPage(rows, row => ({ restaurant: presentRestaurantCard(row, viewer), meal: null }), () => [offset + PAGE_SIZE]);
+  return createPage(
+    rows,
+    row => ({ restaurant: presentRestaurantCard(row, viewer), meal: null }),
+    () => [offset + PAGE_SIZE],
+  );
 }

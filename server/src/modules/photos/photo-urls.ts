@@ -1,3 +1,6 @@
-export function getPhotoUrl(photoId: string, size: 'thumbnail' | 'full'): string {
+export function getPhotoUrl(
+  photoId: string,
+  size: 'thumbnail' | 'full',
+): string {
   return `/media/${photoId}/${size}.jpg`;
 }

@@ -8,7 +8,11 @@ import { assertInoffensiveText } from '../text/offensive-text.js';
 import { presentUserSummary } from '../users/user-summary.js';
 import { presentMeal, type MealRow } from './meal-response.js';
 import { parsePriceField } from './parse-price.js';
-import { recordPrices, type PriceLine, type RecordedPrice } from './record-prices.js';
+import {
+  recordPrices,
+  type PriceLine,
+  type RecordedPrice,
+} from './record-prices.js';
 import type { PriceReportResult } from './schemas.js';
 
 interface Submission {
@@ -27,27 +31,53 @@ interface StoredResult {
   matchedUserId: string | null;
 }
 
-function toStoredResult({ meal, report, matchedUserId }: RecordedPrice): StoredResult {
+function toStoredResult({
+  meal,
+  report,
+  matchedUserId,
+}: RecordedPrice): StoredResult {
   const { dishName, currentPrice, label, isSideOrDrink } = meal;
   return {
     id: report.id,
-    meal: { mealId: meal.id, dishName, currentPrice, label, isSideOrDrink, spottedById: meal.spottedBy, observedAt: meal.observedAt.toISOString() },
+    meal: {
+      mealId: meal.id,
+      dishName,
+      currentPrice,
+      label,
+      isSideOrDrink,
+      spottedById: meal.spottedBy,
+      observedAt: meal.observedAt.toISOString(),
+    },
     heatEarned: report.heat,
     matchedUserId,
   };
 }
 
-async function presentResults(results: StoredResult[], viewer: Viewer): Promise<PriceReportResult[]> {
+async function presentResults(
+  results: StoredResult[],
+  viewer: Viewer,
+): Promise<PriceReportResult[]> {
   const otherUserIds = results
     .flatMap(result => [result.meal.spottedById, result.matchedUserId])
-    .filter((id): id is string => id !== null && id !== viewer.id && !viewer.blockedUserIds.includes(id));
-  const otherUsers = otherUserIds.length > 0 ? await User.findAll({ where: { id: otherUserIds }, raw: true }) : [];
+    .filter(
+      (id): id is string =>
+        id !== null && id !== viewer.id && !viewer.blockedUserIds.includes(id),
+    );
+  const otherUsers =
+    otherUserIds.length > 0
+      ? await User.findAll({ where: { id: otherUserIds }, raw: true })
+      : [];
   return results.map(({ id, meal, heatEarned, matchedUserId }) => {
-    const spottedBy = [viewer, ...otherUsers].find(user => user.id === meal.spottedById);
+    const spottedBy = [viewer, ...otherUsers].find(
+      user => user.id === meal.spottedById,
+    );
     const matchedUser = otherUsers.find(user => user.id === matchedUserId);
     return {
       id,
-      meal: presentMeal({ ...meal, spottedByUsername: spottedBy?.username ?? null }),
+      meal: presentMeal({
+        ...meal,
+        spottedByUsername: spottedBy?.username ?? null,
+      }),
       heatEarned,
       matchedUser: matchedUser ? presentUserSummary(matchedUser) : null,
     };
@@ -56,26 +86,60 @@ async function presentResults(results: StoredResult[], viewer: Viewer): Promise<
 
 /** A phone's clock can be wrong, so the time is kept between the account's creation and now. */
 function clampObservedAt(observedAt: string | undefined, viewer: Viewer): Date {
-  const claimedTime = observedAt === undefined ? Infinity : Date.parse(observedAt);
-  return new Date(Math.min(Math.max(claimedTime, viewer.createdAt.getTime()), Date.now()));
+  const claimedTime =
+    observedAt === undefined ? Infinity : Date.parse(observedAt);
+  return new Date(
+    Math.min(Math.max(claimedTime, viewer.createdAt.getTime()), Date.now()),
+  );
 }
 
 /** Stores a member's prices, all or none, once per client id. */
-export async function createPriceReports(viewer: Viewer, submission: Submission): Promise<PriceReportResult[]> {
+export async function createPriceReports(
+  viewer: Viewer,
+  submission: Submission,
+): Promise<PriceReportResult[]> {
   const { clientId, restaurantId, source } = submission;
-  const { items } = await runOnce({ userId: viewer.id, operation: `prices:${source}`, clientId }, async transaction => {
-    const restaurant = await lockRestaurantForMember(restaurantId, viewer.id, transaction);
-    const dishKeys = submission.lines.map(line => normalizeSearchText(line.dishName));
-    const lines = submission.lines.map((line, index) => {
-      const fieldPrefix = source === 'menu_scan' ? `lines.${index}.` : '';
-      assertInoffensiveText(`${fieldPrefix}dishName`, line.dishName);
-      if (dishKeys.indexOf(normalizeSearchText(line.dishName)) < index) {
-        throw createFieldError('duplicate_dish', `${fieldPrefix}dishName`, `${JSON.stringify(line.dishName)} repeats an earlier line`);
-      }
-      return { ...line, price: parsePriceField(`${fieldPrefix}price`, line.price, restaurant.city) };
-    });
-    const origin = { source, userId: viewer.id, observedAt: clampObservedAt(submission.observedAt, viewer) };
-    return { items: (await recordPrices(restaurant, lines, origin, transaction)).map(toStoredResult) };
-  });
+  const { items } = await runOnce(
+    { userId: viewer.id, operation: `prices:${source}`, clientId },
+    async transaction => {
+      const restaurant = await lockRestaurantForMember(
+        restaurantId,
+        viewer.id,
+        transaction,
+      );
+      const dishKeys = submission.lines.map(line =>
+        normalizeSearchText(line.dishName),
+      );
+      const lines = submission.lines.map((line, index) => {
+        const fieldPrefix = source === 'menu_scan' ? `lines.${index}.` : '';
+        assertInoffensiveText(`${fieldPrefix}dishName`, line.dishName);
+        if (dishKeys.indexOf(normalizeSearchText(line.dishName)) < index) {
+          throw createFieldError(
+            'duplicate_dish',
+            `${fieldPrefix}dishName`,
+            `${JSON.stringify(line.dishName)} repeats an earlier line`,
+          );
+        }
+        return {
+          ...line,
+          price: parsePriceField(
+            `${fieldPrefix}price`,
+            line.price,
+            restaurant.city,
+          ),
+        };
+      });
+      const origin = {
+        source,
+        userId: viewer.id,
+        observedAt: clampObservedAt(submission.observedAt, viewer),
+      };
+      return {
+        items: (await recordPrices(restaurant, lines, origin, transaction)).map(
+          toStoredResult,
+        ),
+      };
+    },
+  );
   return presentResults(items, viewer);
 }

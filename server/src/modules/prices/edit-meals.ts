@@ -4,11 +4,17 @@ import { createNotFoundError } from '../../http/api-error.js';
 import { Meal } from '../../models/meal.js';
 import { Photo } from '../../models/photo.js';
 import { PriceReport } from '../../models/price-report.js';
-import { lockRestaurant, lockRestaurants } from '../summaries/lock-restaurant.js';
+import {
+  lockRestaurant,
+  lockRestaurants,
+} from '../summaries/lock-restaurant.js';
 import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
 import { listMealReports, matchReport, saveMealState } from './meal-state.js';
 
-async function getMeal(mealId: string, transaction: Transaction): Promise<Meal> {
+async function getMeal(
+  mealId: string,
+  transaction: Transaction,
+): Promise<Meal> {
   const meal = await Meal.findByPk(mealId, { transaction });
   if (!meal) {
     throw createNotFoundError('meal', mealId);
@@ -17,43 +23,75 @@ async function getMeal(mealId: string, transaction: Transaction): Promise<Meal> 
 }
 
 /** Locks the meal's restaurant, and returns the meal as it is under that lock. */
-async function lockMeal(mealId: string, transaction: Transaction): Promise<Meal> {
+async function lockMeal(
+  mealId: string,
+  transaction: Transaction,
+): Promise<Meal> {
   const { restaurantId } = await getMeal(mealId, transaction);
   await lockRestaurant(restaurantId, transaction);
   const meal = await getMeal(mealId, transaction);
-  return meal.restaurantId === restaurantId ? meal : lockMeal(mealId, transaction);
+  return meal.restaurantId === restaurantId
+    ? meal
+    : lockMeal(mealId, transaction);
 }
 
 /** Deletes a report and recomputes what depended on it. With `userId`, only that member's own report is found. */
-export async function deletePriceReport(where: { id: string; userId?: string }, transaction: Transaction): Promise<void> {
+export async function deletePriceReport(
+  where: { id: string; userId?: string },
+  transaction: Transaction,
+): Promise<void> {
   const report = await PriceReport.findOne({ where, transaction });
   if (!report) {
     throw createNotFoundError('price_report', where.id);
   }
   const meal = await lockMeal(report.mealId, transaction);
   await report.destroy({ transaction });
-  await saveMealState(meal, await listMealReports(meal.id, transaction), transaction);
+  await saveMealState(
+    meal,
+    await listMealReports(meal.id, transaction),
+    transaction,
+  );
   await refreshRestaurantSummaries([meal.restaurantId], transaction);
 }
 
 /** Deletes a meal with all its reports. */
-export async function deleteMeal(mealId: string, transaction: Transaction): Promise<void> {
+export async function deleteMeal(
+  mealId: string,
+  transaction: Transaction,
+): Promise<void> {
   const meal = await lockMeal(mealId, transaction);
   await meal.destroy({ transaction });
   await refreshRestaurantSummaries([meal.restaurantId], transaction);
 }
 
 /** Moves the reports and photos of `duplicate` to `target`, where each report pairs as if it had just arrived. */
-async function mergeMeal(duplicate: Meal, target: Meal, transaction: Transaction): Promise<void> {
+async function mergeMeal(
+  duplicate: Meal,
+  target: Meal,
+  transaction: Transaction,
+): Promise<void> {
   const targetReports = await listMealReports(target.id, transaction);
   for (const report of await listMealReports(duplicate.id, transaction)) {
     const matches = await matchReport(report, targetReports, transaction);
-    const matchedReportIds = [...report.matchedReportIds, ...matches.map(match => match.id)];
-    await report.update({ mealId: target.id, matchedReportIds }, { transaction });
+    const matchedReportIds = [
+      ...report.matchedReportIds,
+      ...matches.map(match => match.id),
+    ];
+    await report.update(
+      { mealId: target.id, matchedReportIds },
+      { transaction },
+    );
   }
-  await Photo.update({ mealId: target.id }, { where: { mealId: duplicate.id }, transaction });
+  await Photo.update(
+    { mealId: target.id },
+    { where: { mealId: duplicate.id }, transaction },
+  );
   await duplicate.destroy({ transaction });
-  await saveMealState(target, await listMealReports(target.id, transaction), transaction);
+  await saveMealState(
+    target,
+    await listMealReports(target.id, transaction),
+    transaction,
+  );
 }
 
 /** Applies the team's correction, and returns the meal that now has the name: an existing one absorbs this one. */
@@ -63,7 +101,10 @@ export async function correctMeal(
   transaction: Transaction,
 ): Promise<Meal> {
   const meal = await lockMeal(mealId, transaction);
-  const where = { restaurantId: meal.restaurantId, searchText: normalizeSearchText(correction.dishName) };
+  const where = {
+    restaurantId: meal.restaurantId,
+    searchText: normalizeSearchText(correction.dishName),
+  };
   const target = (await Meal.findOne({ where, transaction })) ?? meal;
   if (target.id !== meal.id) {
     await mergeMeal(meal, target, transaction);
@@ -74,11 +115,23 @@ export async function correctMeal(
 }
 
 /** Moves every meal of a duplicate restaurant to the surviving one, merging dishes of the same name. */
-export async function moveMeals(duplicateId: string, targetId: string, transaction: Transaction): Promise<void> {
+export async function moveMeals(
+  duplicateId: string,
+  targetId: string,
+  transaction: Transaction,
+): Promise<void> {
   await lockRestaurants([duplicateId, targetId], transaction);
-  for (const meal of await Meal.findAll({ where: { restaurantId: duplicateId }, transaction })) {
-    const target = await Meal.findOne({ where: { restaurantId: targetId, searchText: meal.searchText }, transaction });
-    await (target ? mergeMeal(meal, target, transaction) : meal.update({ restaurantId: targetId }, { transaction }));
+  for (const meal of await Meal.findAll({
+    where: { restaurantId: duplicateId },
+    transaction,
+  })) {
+    const target = await Meal.findOne({
+      where: { restaurantId: targetId, searchText: meal.searchText },
+      transaction,
+    });
+    await (target
+      ? mergeMeal(meal, target, transaction)
+      : meal.update({ restaurantId: targetId }, { transaction }));
   }
   await refreshRestaurantSummaries([duplicateId, targetId], transaction);
 }

@@ -3,7 +3,13 @@ import type { PriceReport } from '../../models/price-report.js';
 /** What the label and Heat rules read of a price report. */
 export type Evidence = Pick<
   PriceReport,
-  'id' | 'userId' | 'price' | 'source' | 'observedAt' | 'matchedReportIds' | 'isOverHeatLimit'
+  | 'id'
+  | 'userId'
+  | 'price'
+  | 'source'
+  | 'observedAt'
+  | 'matchedReportIds'
+  | 'isOverHeatLimit'
 >;
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -38,7 +44,8 @@ export function findMatchingReports<Report extends Evidence>(
       report.userId !== arrival.userId &&
       !blockedUserIds.includes(report.userId) &&
       report.price === arrival.price &&
-      Math.abs(countWholeDays(report.observedAt, arrival.observedAt)) <= PAIR_WINDOW_DAYS,
+      Math.abs(countWholeDays(report.observedAt, arrival.observedAt)) <=
+        PAIR_WINDOW_DAYS,
   );
   return matches.slice(-MAX_PAIRS_PER_REPORT);
 }

@@ -22,9 +22,16 @@ export async function expireVerifiedPrices(): Promise<number> {
     const restaurantIds = batch.map(meal => meal.restaurantId);
     await runInTransaction(async transaction => {
       await lockRestaurants(restaurantIds, transaction);
-      const where = { id: batch.map(meal => meal.id), restaurantId: restaurantIds };
+      const where = {
+        id: batch.map(meal => meal.id),
+        restaurantId: restaurantIds,
+      };
       for (const meal of await Meal.findAll({ where, transaction })) {
-        await saveMealState(meal, await listMealReports(meal.id, transaction), transaction);
+        await saveMealState(
+          meal,
+          await listMealReports(meal.id, transaction),
+          transaction,
+        );
       }
       await refreshRestaurantSummaries(restaurantIds, transaction);
     });

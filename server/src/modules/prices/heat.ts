@@ -17,7 +17,10 @@ function findVerifiedReports(reports: Evidence[]): Set<Evidence> {
   for (const report of reports.toReversed()) {
     if (report.source === 'team') {
       teamPrices.add(report.price);
-    } else if (isMemberReport(report) && (pairedReports.has(report) || teamPrices.has(report.price))) {
+    } else if (
+      isMemberReport(report) &&
+      (pairedReports.has(report) || teamPrices.has(report.price))
+    ) {
       firstReportsByPrice.set(report.price, report);
     }
   }
@@ -30,9 +33,11 @@ export function deriveRewards(reports: Evidence[]): ReportReward[] {
   const reportersByPrice = new Map<string, Set<string | null>>();
   return reports.map(report => {
     const earlierReporters = reportersByPrice.get(report.price) ?? new Set();
-    const isFirstByAuthor = isMemberReport(report) && !earlierReporters.has(report.userId);
+    const isFirstByAuthor =
+      isMemberReport(report) && !earlierReporters.has(report.userId);
     const isConfirmation = isFirstByAuthor && earlierReporters.size > 0;
-    const isNewPrice = isFirstByAuthor && !isConfirmation && !report.isOverHeatLimit;
+    const isNewPrice =
+      isFirstByAuthor && !isConfirmation && !report.isOverHeatLimit;
     reportersByPrice.set(report.price, earlierReporters.add(report.userId));
     const heat =
       (isNewPrice ? NEW_PRICE_HEAT : 0) +

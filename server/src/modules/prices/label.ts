@@ -1,40 +1,77 @@
 import type { Meal } from '../../models/meal.js';
-import { countWholeDays, isMemberReport, listPairs, type Evidence } from './evidence.js';
+import {
+  countWholeDays,
+  isMemberReport,
+  listPairs,
+  type Evidence,
+} from './evidence.js';
 
 export const VERIFIED_DAYS = 180;
 
-export type MealState = Pick<Meal, 'currentPrice' | 'label' | 'spottedBy' | 'verifiedAt' | 'observedAt'>;
+export type MealState = Pick<
+  Meal,
+  'currentPrice' | 'label' | 'spottedBy' | 'verifiedAt' | 'observedAt'
+>;
 
 /** The latest time at which the team or a pair verified the price that `currentReports` share. */
-function findVerifiedAt(currentReports: Evidence[], reports: Evidence[]): Date | null {
+function findVerifiedAt(
+  currentReports: Evidence[],
+  reports: Evidence[],
+): Date | null {
   const current = new Set(currentReports);
   const times = [
-    ...currentReports.filter(report => report.source === 'team').map(report => report.observedAt),
+    ...currentReports
+      .filter(report => report.source === 'team')
+      .map(report => report.observedAt),
     ...listPairs(reports)
       .filter(pair => pair.some(report => current.has(report)))
       .flatMap(pair => pair.map(report => report.observedAt)),
   ];
-  return times.reduce<Date | null>((latest, time) => (latest && latest > time ? latest : time), null);
+  return times.reduce<Date | null>(
+    (latest, time) => (latest && latest > time ? latest : time),
+    null,
+  );
 }
 
 /** A meal's price and label from its `reports`, which are in order of receipt. Null when there are none. */
-export function deriveMealState(reports: Evidence[], now: Date): MealState | null {
-  const timeline = reports.toSorted((first, second) => first.observedAt.getTime() - second.observedAt.getTime());
+export function deriveMealState(
+  reports: Evidence[],
+  now: Date,
+): MealState | null {
+  const timeline = reports.toSorted(
+    (first, second) => first.observedAt.getTime() - second.observedAt.getTime(),
+  );
   const newest = timeline.at(-1);
   if (!newest) {
     return null;
   }
   // The label describes the reports since the price last changed.
-  const currentReports = timeline.slice(timeline.findLastIndex(report => report.price !== newest.price) + 1);
+  const currentReports = timeline.slice(
+    timeline.findLastIndex(report => report.price !== newest.price) + 1,
+  );
   const verifiedAt = findVerifiedAt(currentReports, reports);
   const memberReport = currentReports.findLast(isMemberReport);
-  const state = { currentPrice: newest.price, observedAt: newest.observedAt, spottedBy: null, verifiedAt };
+  const state = {
+    currentPrice: newest.price,
+    observedAt: newest.observedAt,
+    spottedBy: null,
+    verifiedAt,
+  };
 
   if (verifiedAt && countWholeDays(verifiedAt, now) <= VERIFIED_DAYS) {
     return { ...state, label: 'verified' };
   }
-  if (memberReport && (!verifiedAt || countWholeDays(verifiedAt, memberReport.observedAt) > VERIFIED_DAYS)) {
-    return { ...state, label: 'spotted', spottedBy: memberReport.userId, verifiedAt: null };
+  if (
+    memberReport &&
+    (!verifiedAt ||
+      countWholeDays(verifiedAt, memberReport.observedAt) > VERIFIED_DAYS)
+  ) {
+    return {
+      ...state,
+      label: 'spotted',
+      spottedBy: memberReport.userId,
+      verifiedAt: null,
+    };
   }
   return { ...state, label: verifiedAt ? 'needs_check' : 'from_restaurant' };
 }

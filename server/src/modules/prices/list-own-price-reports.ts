@@ -1,34 +1,53 @@
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
-import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../http/pagination.js';
+import {
+  createPage,
+  decodeCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../http/pagination.js';
 import type { PriceReport } from '../../models/price-report.js';
 import type { Viewer } from '../auth/sessions.js';
-import { presentRestaurantCard, selectRestaurantCardColumns, type RestaurantCardRow } from '../summaries/restaurant-summary.js';
+import {
+  presentRestaurantCard,
+  selectRestaurantCardColumns,
+  type RestaurantCardRow,
+} from '../summaries/restaurant-summary.js';
 import { MEAL_COLUMNS, presentMeal, type MealRow } from './meal-response.js';
 import type { OwnPriceReport } from './schemas.js';
 
 const cursorSchema = z.tuple([z.string().regex(/^\d{1,18}$/)]);
 
-type Row = Pick<PriceReport, 'id' | 'receiptOrder' | 'price' | 'source' | 'heat'> &
+type Row = Pick<
+  PriceReport,
+  'id' | 'receiptOrder' | 'price' | 'source' | 'heat'
+> &
   MealRow &
   RestaurantCardRow & { reportedAt: Date; currency: string };
 
 function presentRow(row: Row, viewer: Viewer): OwnPriceReport {
-  const isSpottedByBlockedUser = viewer.blockedUserIds.some(id => id === row.spottedById);
+  const isSpottedByBlockedUser = viewer.blockedUserIds.some(
+    id => id === row.spottedById,
+  );
   return {
     id: row.id,
     price: row.price,
     source: row.source,
     observedAt: row.reportedAt.toISOString(),
     heat: row.heat,
-    meal: presentMeal(isSpottedByBlockedUser ? { ...row, spottedById: null } : row),
+    meal: presentMeal(
+      isSpottedByBlockedUser ? { ...row, spottedById: null } : row,
+    ),
     restaurant: presentRestaurantCard(row, viewer),
     currency: row.currency,
   };
 }
 
-export async function listOwnPriceReports(viewer: Viewer, cursor: string | undefined): Promise<Page<OwnPriceReport>> {
+export async function listOwnPriceReports(
+  viewer: Viewer,
+  cursor: string | undefined,
+): Promise<Page<OwnPriceReport>> {
   const [lastReceiptOrder] = decodeCursor(cursorSchema, cursor) ?? [];
   const rows = await selectRows<Row>(sql`
     SELECT reports.id, reports.receipt_order AS "receiptOrder", reports.price, reports.source, reports.heat,
@@ -39,5 +58,9 @@ export async function listOwnPriceReports(viewer: Viewer, cursor: string | undef
     JOIN restaurant_summaries summaries ON summaries.restaurant_id = restaurants.id
     WHERE reports.user_id = ${viewer.id} ${lastReceiptOrder ? sql`AND reports.receipt_order < ${lastReceiptOrder}` : empty}
     ORDER BY reports.receipt_order DESC LIMIT ${PAGE_SIZE + 1}`);
-  return createPage(rows, row => presentRow(row, viewer), row => [row.receiptOrder]);
+  return createPage(
+    rows,
+    row => presentRow(row, viewer),
+    row => [row.receiptOrder],
+  );
 }

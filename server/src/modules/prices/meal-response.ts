@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { MEAL_LABELS, type MealLabel } from '../../models/meal.js';
 import type { Viewer } from '../auth/sessions.js';
 
-export const labelSchema = z.enum([...MEAL_LABELS, 'said_in_thread']).meta({ id: 'Label' });
+export const labelSchema = z
+  .enum([...MEAL_LABELS, 'said_in_thread'])
+  .meta({ id: 'Label' });
 
 export const mealSchema = z
   .object({
@@ -50,7 +52,10 @@ export function presentMeal(row: MealRow): MealResponse {
     dishName: row.dishName,
     currentPrice: row.currentPrice,
     label: row.label,
-    spottedBy: row.spottedById && row.spottedByUsername ? { id: row.spottedById, username: row.spottedByUsername } : null,
+    spottedBy:
+      row.spottedById && row.spottedByUsername
+        ? { id: row.spottedById, username: row.spottedByUsername }
+        : null,
     isSideOrDrink: row.isSideOrDrink,
     observedAt: row.observedAt,
   };

@@ -7,8 +7,15 @@ import { findMatchingReports, type Evidence } from './evidence.js';
 import { deriveRewards } from './heat.js';
 import { deriveMealState } from './label.js';
 
-export function listMealReports(mealId: string, transaction: Transaction): Promise<PriceReport[]> {
-  return PriceReport.findAll({ where: { mealId }, order: [['receiptOrder', 'ASC']], transaction });
+export function listMealReports(
+  mealId: string,
+  transaction: Transaction,
+): Promise<PriceReport[]> {
+  return PriceReport.findAll({
+    where: { mealId },
+    order: [['receiptOrder', 'ASC']],
+    transaction,
+  });
 }
 
 /** The reports that `arrival` pairs with, given the blocks that exist now. */
@@ -25,14 +32,22 @@ export async function matchReport(
       UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${arrival.userId}`,
     transaction,
   );
-  return findMatchingReports(arrival, reports, blocks.map(block => block.userId));
+  return findMatchingReports(
+    arrival,
+    reports,
+    blocks.map(block => block.userId),
+  );
 }
 
 /**
  * Stores what `reports`, in order of receipt, say about `meal` and earn their authors. Unsaved rows are inserted, unchanged
  * ones are skipped, and a meal with no reports is deleted. The caller holds the restaurant's lock.
  */
-export async function saveMealState(meal: Meal, reports: PriceReport[], transaction: Transaction): Promise<void> {
+export async function saveMealState(
+  meal: Meal,
+  reports: PriceReport[],
+  transaction: Transaction,
+): Promise<void> {
   const state = deriveMealState(reports, new Date());
   if (!state) {
     await meal.destroy({ transaction });

@@ -4,14 +4,26 @@ import { createNotFoundError } from '../../http/api-error.js';
 import type { PriceReport } from '../../models/price-report.js';
 import type { Viewer } from '../auth/sessions.js';
 import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
-import { presentRestaurantCard, selectRestaurantCardColumns, type RestaurantCardRow } from '../summaries/restaurant-summary.js';
+import {
+  presentRestaurantCard,
+  selectRestaurantCardColumns,
+  type RestaurantCardRow,
+} from '../summaries/restaurant-summary.js';
 import { presentUserSummary } from '../users/user-summary.js';
-import { isMealVisible, MEAL_COLUMNS, presentMeal, type MealRow } from './meal-response.js';
+import {
+  isMealVisible,
+  MEAL_COLUMNS,
+  presentMeal,
+  type MealRow,
+} from './meal-response.js';
 import type { PriceHistory, RestaurantMeal } from './schemas.js';
 
 const MAX_HISTORY_LENGTH = 30;
 
-type HistoryRow = Pick<PriceReport, 'id' | 'price' | 'source' | 'observedAt' | 'isConfirmation'> & {
+type HistoryRow = Pick<
+  PriceReport,
+  'id' | 'price' | 'source' | 'observedAt' | 'isConfirmation'
+> & {
   user: Parameters<typeof presentUserSummary>[0] | null;
 };
 
@@ -24,7 +36,10 @@ function selectCanConfirm(viewer: Viewer | null): Sql {
 }
 
 /** The meals that `viewer` may see, cheapest first, with drinks and sides last. The caller checks the restaurant. */
-export async function listRestaurantMeals(restaurantId: string, viewer: Viewer | null): Promise<RestaurantMeal[]> {
+export async function listRestaurantMeals(
+  restaurantId: string,
+  viewer: Viewer | null,
+): Promise<RestaurantMeal[]> {
   const rows = await selectRows<MealRow & { canConfirm: boolean }>(sql`
     SELECT ${MEAL_COLUMNS}, ${selectCanConfirm(viewer)} AS "canConfirm"
     FROM meals WHERE restaurant_id = ${restaurantId} AND ${isMealVisible(viewer)}
@@ -32,9 +47,14 @@ export async function listRestaurantMeals(restaurantId: string, viewer: Viewer |
   return rows.map(row => ({ ...presentMeal(row), canConfirm: row.canConfirm }));
 }
 
-export async function getPriceHistory(mealId: string, viewer: Viewer | null): Promise<PriceHistory> {
+export async function getPriceHistory(
+  mealId: string,
+  viewer: Viewer | null,
+): Promise<PriceHistory> {
   const [[meal], reports] = await Promise.all([
-    selectRows<MealRow & RestaurantCardRow & { city: CityResponse; canConfirm: boolean }>(sql`
+    selectRows<
+      MealRow & RestaurantCardRow & { city: CityResponse; canConfirm: boolean }
+    >(sql`
       SELECT ${MEAL_COLUMNS}, ${selectRestaurantCardColumns(null)}, ${CITY_JSON} AS city,
         ${selectCanConfirm(viewer)} AS "canConfirm"
       FROM meals

@@ -38,7 +38,10 @@ async function recordPrice(
   transaction: Transaction,
 ): Promise<RecordedPrice> {
   const meal =
-    (await Meal.findOne({ where: { restaurantId, searchText: normalizeSearchText(dishName) }, transaction })) ??
+    (await Meal.findOne({
+      where: { restaurantId, searchText: normalizeSearchText(dishName) },
+      transaction,
+    })) ??
     Meal.build({
       restaurantId,
       dishName,
@@ -50,9 +53,20 @@ async function recordPrice(
   if (isSideOrDrink !== undefined && !meal.isEditedByTeam) {
     meal.isSideOrDrink = isSideOrDrink;
   }
-  const earlierReports = meal.isNewRecord ? [] : await listMealReports(meal.id, transaction);
-  const matches = await matchReport({ ...origin, price }, earlierReports, transaction);
-  const report = PriceReport.build({ ...origin, mealId: meal.id, price, matchedReportIds: matches.map(match => match.id) });
+  const earlierReports = meal.isNewRecord
+    ? []
+    : await listMealReports(meal.id, transaction);
+  const matches = await matchReport(
+    { ...origin, price },
+    earlierReports,
+    transaction,
+  );
+  const report = PriceReport.build({
+    ...origin,
+    mealId: meal.id,
+    price,
+    matchedReportIds: matches.map(match => match.id),
+  });
   await saveMealState(meal, [...earlierReports, report], transaction);
   return { meal, report, matchedUserId: matches.at(-1)?.userId ?? null };
 }
@@ -66,9 +80,19 @@ export async function recordPrices(
 ): Promise<RecordedPrice[]> {
   const recordedPrices: RecordedPrice[] = [];
   for (const line of lines) {
-    const newPriceCount = recordedPrices.filter(({ report }) => report.heat === NEW_PRICE_HEAT).length;
-    const isOverHeatLimit = origin.source === 'menu_scan' && newPriceCount >= MAX_REWARDED_NEW_PRICES;
-    recordedPrices.push(await recordPrice(restaurant.id, line, { ...origin, isOverHeatLimit }, transaction));
+    const newPriceCount = recordedPrices.filter(
+      ({ report }) => report.heat === NEW_PRICE_HEAT,
+    ).length;
+    const isOverHeatLimit =
+      origin.source === 'menu_scan' && newPriceCount >= MAX_REWARDED_NEW_PRICES;
+    recordedPrices.push(
+      await recordPrice(
+        restaurant.id,
+        line,
+        { ...origin, isOverHeatLimit },
+        transaction,
+      ),
+    );
   }
   await refreshRestaurantSummaries([restaurant.id], transaction);
   return recordedPrices;

@@ -1,7 +1,10 @@
 import assert from 'node:assert';
 import { z } from 'zod';
 import { runInTransaction } from '../../database/connection.js';
-import { cursorParameterSchema, definePageSchema } from '../../http/pagination.js';
+import {
+  cursorParameterSchema,
+  definePageSchema,
+} from '../../http/pagination.js';
 import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
@@ -10,26 +13,43 @@ import { deletePriceReport } from './edit-meals.js';
 import { listOwnPriceReports } from './list-own-price-reports.js';
 import { getPriceHistory } from './read-meals.js';
 import {
-  MAX_MENU_LINES, menuLinesBodySchema, menuLinesResultSchema, ownPriceReportSchema, priceHistorySchema,
-  priceReportBodySchema, priceReportResultSchema,
+  MAX_MENU_LINES,
+  menuLinesBodySchema,
+  menuLinesResultSchema,
+  ownPriceReportSchema,
+  priceHistorySchema,
+  priceReportBodySchema,
+  priceReportResultSchema,
 } from './schemas.js';
 
-export const priceRateLimit = defineRateLimit({ name: 'prices', points: 3 * MAX_MENU_LINES, durationSeconds: 3600 });
+export const priceRateLimit = defineRateLimit({
+  name: 'prices',
+  points: 3 * MAX_MENU_LINES,
+  durationSeconds: 3600,
+});
 
 export const priceRoutes = [
   defineRoute({
     method: 'post',
     path: '/price-reports',
     operationId: 'createPriceReport',
-    summary: 'Report the price of a dish. A repeated clientId returns the first result.',
+    summary:
+      'Report the price of a dish. A repeated clientId returns the first result.',
     access: 'member',
     rateLimit: priceRateLimit,
     body: priceReportBodySchema,
     response: priceReportResultSchema,
     status: 201,
-    async handle({ viewer, body: { dishName, price, isSideOrDrink, ...submission } }) {
+    async handle({
+      viewer,
+      body: { dishName, price, isSideOrDrink, ...submission },
+    }) {
       const lines = [{ dishName, price, isSideOrDrink }];
-      const [result] = await createPriceReports(viewer, { ...submission, source: 'user', lines });
+      const [result] = await createPriceReports(viewer, {
+        ...submission,
+        source: 'user',
+        lines,
+      });
       assert(result);
       return result;
     },
@@ -45,8 +65,14 @@ export const priceRoutes = [
     status: 201,
     async handle({ viewer, body }) {
       await priceRateLimit.consume(viewer.id, body.lines.length);
-      const items = await createPriceReports(viewer, { ...body, source: 'menu_scan' });
-      return { items, heatEarned: items.reduce((total, item) => total + item.heatEarned, 0) };
+      const items = await createPriceReports(viewer, {
+        ...body,
+        source: 'menu_scan',
+      });
+      return {
+        items,
+        heatEarned: items.reduce((total, item) => total + item.heatEarned, 0),
+      };
     },
   }),
   defineRoute({
@@ -57,7 +83,9 @@ export const priceRoutes = [
     access: 'member',
     params: idParamsSchema,
     handle: ({ viewer, params }) =>
-      runInTransaction(transaction => deletePriceReport({ id: params.id, userId: viewer.id }, transaction)),
+      runInTransaction(transaction =>
+        deletePriceReport({ id: params.id, userId: viewer.id }, transaction),
+      ),
   }),
   defineRoute({
     method: 'get',

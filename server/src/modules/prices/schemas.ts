@@ -14,7 +14,13 @@ export const dishNameSchema = defineNameSchema(80);
 
 const priceLineSchema = z.object({
   dishName: dishNameSchema,
-  price: z.string().max(30).meta({ description: "A decimal in the currency of the restaurant's city.", example: '8.50' }),
+  price: z
+    .string()
+    .max(30)
+    .meta({
+      description: "A decimal in the currency of the restaurant's city.",
+      example: '8.50',
+    }),
   isSideOrDrink: z.boolean().optional(),
 });
 
@@ -24,20 +30,36 @@ const submissionSchema = z.object({
   observedAt: z.iso.datetime({ offset: true }).optional(),
 });
 
-export const priceReportBodySchema = submissionSchema.extend(priceLineSchema.shape);
-export const menuLinesBodySchema = submissionSchema.extend({ lines: z.array(priceLineSchema).min(1).max(MAX_MENU_LINES) });
+export const priceReportBodySchema = submissionSchema.extend(
+  priceLineSchema.shape,
+);
+export const menuLinesBodySchema = submissionSchema.extend({
+  lines: z.array(priceLineSchema).min(1).max(MAX_MENU_LINES),
+});
 
 export const priceReportResultSchema = z
-  .object({ id: z.string(), meal: mealSchema, heatEarned: z.int(), matchedUser: z.union([userSummarySchema, z.null()]) })
+  .object({
+    id: z.string(),
+    meal: mealSchema,
+    heatEarned: z.int(),
+    matchedUser: z.union([userSummarySchema, z.null()]),
+  })
   .meta({ id: 'PriceReportResult' });
 
 export const menuLinesResultSchema = z
   .object({ items: z.array(priceReportResultSchema), heatEarned: z.int() })
   .meta({ id: 'MenuLinesResult' });
 
-export const restaurantMealSchema = mealSchema.extend({ canConfirm: z.boolean() }).meta({ id: 'RestaurantMeal' });
+export const restaurantMealSchema = mealSchema
+  .extend({ canConfirm: z.boolean() })
+  .meta({ id: 'RestaurantMeal' });
 
-const reportFields = { id: z.string(), price: z.string(), source: z.enum(PRICE_SOURCES), observedAt: z.iso.datetime() };
+const reportFields = {
+  id: z.string(),
+  price: z.string(),
+  source: z.enum(PRICE_SOURCES),
+  observedAt: z.iso.datetime(),
+};
 
 const priceHistoryEntrySchema = z
   .object({
@@ -54,12 +76,20 @@ export const priceHistorySchema = z
     restaurant: restaurantCardSchema,
     city: citySchema,
     canConfirm: z.boolean(),
-    reports: z.array(priceHistoryEntrySchema).meta({ description: 'The latest 30, newest first.' }),
+    reports: z
+      .array(priceHistoryEntrySchema)
+      .meta({ description: 'The latest 30, newest first.' }),
   })
   .meta({ id: 'PriceHistory' });
 
 export const ownPriceReportSchema = z
-  .object({ ...reportFields, heat: z.int(), meal: mealSchema, restaurant: restaurantCardSchema, currency: z.string() })
+  .object({
+    ...reportFields,
+    heat: z.int(),
+    meal: mealSchema,
+    restaurant: restaurantCardSchema,
+    currency: z.string(),
+  })
   .meta({ id: 'OwnPriceReport' });
 
 export type PriceReportResult = z.output<typeof priceReportResultSchema>;

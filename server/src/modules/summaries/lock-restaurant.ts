@@ -5,12 +5,18 @@ import { ApiError, createNotFoundError } from '../../http/api-error.js';
 import type { Restaurant } from '../../models/restaurant.js';
 import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
 
-export type LockedRestaurant = Pick<Restaurant, 'id' | 'name' | 'status' | 'createdBy' | 'mergedIntoId'> & {
+export type LockedRestaurant = Pick<
+  Restaurant,
+  'id' | 'name' | 'status' | 'createdBy' | 'mergedIntoId'
+> & {
   city: CityResponse;
 };
 
 /** Locks restaurants until `transaction` ends, in id order, so that two transactions cannot deadlock on them. */
-export function lockRestaurants(restaurantIds: string[], transaction: Transaction): Promise<LockedRestaurant[]> {
+export function lockRestaurants(
+  restaurantIds: string[],
+  transaction: Transaction,
+): Promise<LockedRestaurant[]> {
   return selectRows<LockedRestaurant>(
     sql`SELECT restaurants.id, restaurants.name, status, created_by AS "createdBy", merged_into_id AS "mergedIntoId",
         ${CITY_JSON} AS city
@@ -21,7 +27,10 @@ export function lockRestaurants(restaurantIds: string[], transaction: Transactio
 }
 
 /** Every write that feeds a restaurant's summary takes this lock first. */
-export async function lockRestaurant(restaurantId: string, transaction: Transaction): Promise<LockedRestaurant> {
+export async function lockRestaurant(
+  restaurantId: string,
+  transaction: Transaction,
+): Promise<LockedRestaurant> {
   const [restaurant] = await lockRestaurants([restaurantId], transaction);
   if (!restaurant) {
     throw createNotFoundError('restaurant', restaurantId);
@@ -40,10 +49,18 @@ export async function lockRestaurantForMember(
 ): Promise<LockedRestaurant> {
   const restaurant = await lockRestaurant(restaurantId, transaction);
   if (restaurant.mergedIntoId) {
-    return lockRestaurantForMember(restaurant.mergedIntoId, userId, transaction);
+    return lockRestaurantForMember(
+      restaurant.mergedIntoId,
+      userId,
+      transaction,
+    );
   }
   if (restaurant.status === 'removed') {
-    throw new ApiError(410, 'restaurant_removed', `Restaurant "${restaurantId}" has been removed`);
+    throw new ApiError(
+      410,
+      'restaurant_removed',
+      `Restaurant "${restaurantId}" has been removed`,
+    );
   }
   if (restaurant.status === 'pending' && restaurant.createdBy !== userId) {
     throw createNotFoundError('restaurant', restaurantId);

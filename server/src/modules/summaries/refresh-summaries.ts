@@ -4,16 +4,36 @@ import { selectRows } from '../../database/query.js';
 import { selectGridCell } from '../geo/grid.js';
 
 const COLUMN_NAMES = [
-  'city_id', 'currency', 'time_zone', 'category', 'is_listed', 'pending_author_id', 'position', 'grid_cell',
-  'open_minutes', 'meal_count', 'cheapest_meal_id', 'cheapest_price', 'cheapest_spotted_by', 'verified_meal_id',
-  'verified_price', 'net_votes', 'cover_photo_id', 'cover_photo_user_id',
+  'city_id',
+  'currency',
+  'time_zone',
+  'category',
+  'is_listed',
+  'pending_author_id',
+  'position',
+  'grid_cell',
+  'open_minutes',
+  'meal_count',
+  'cheapest_meal_id',
+  'cheapest_price',
+  'cheapest_spotted_by',
+  'verified_meal_id',
+  'verified_price',
+  'net_votes',
+  'cover_photo_id',
+  'cover_photo_user_id',
 ];
 const COLUMNS = raw(COLUMN_NAMES.join(', '));
-const OLD_VALUES = raw(COLUMN_NAMES.map(name => `restaurant_summaries.${name}`).join(', '));
+const OLD_VALUES = raw(
+  COLUMN_NAMES.map(name => `restaurant_summaries.${name}`).join(', '),
+);
 const NEW_VALUES = raw(COLUMN_NAMES.map(name => `EXCLUDED.${name}`).join(', '));
 
 /** Recomputes the summaries of restaurants that `transaction` has locked or created. Unchanged rows are not rewritten. */
-export async function refreshRestaurantSummaries(restaurantIds: string[], transaction: Transaction): Promise<void> {
+export async function refreshRestaurantSummaries(
+  restaurantIds: string[],
+  transaction: Transaction,
+): Promise<void> {
   await selectRows(
     sql`
     INSERT INTO restaurant_summaries (restaurant_id, ${COLUMNS})

@@ -1,10 +1,20 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
-import { CATEGORIES, RESTAURANT_STATUSES, type Category, type RestaurantStatus } from '../../models/restaurant.js';
+import {
+  CATEGORIES,
+  RESTAURANT_STATUSES,
+  type Category,
+  type RestaurantStatus,
+} from '../../models/restaurant.js';
 import type { Viewer } from '../auth/sessions.js';
 import { selectPoint, type Position } from '../geo/position.js';
 import { getPhotoUrl } from '../photos/photo-urls.js';
-import { isMealVisible, mealSchema, presentMeal, type MealRow } from '../prices/meal-response.js';
+import {
+  isMealVisible,
+  mealSchema,
+  presentMeal,
+  type MealRow,
+} from '../prices/meal-response.js';
 
 export const categorySchema = z.enum(CATEGORIES).meta({ id: 'Category' });
 
@@ -21,7 +31,10 @@ export const restaurantCardSchema = z
   .meta({ id: 'RestaurantCard' });
 
 export const restaurantSummarySchema = z
-  .object({ restaurant: restaurantCardSchema, meal: z.union([mealSchema, z.null()]) })
+  .object({
+    restaurant: restaurantCardSchema,
+    meal: z.union([mealSchema, z.null()]),
+  })
   .meta({ id: 'RestaurantSummary' });
 
 export type RestaurantCard = z.output<typeof restaurantCardSchema>;
@@ -38,7 +51,8 @@ export interface RestaurantCardRow {
   netVotes: number;
 }
 
-export type RestaurantSummaryRow = RestaurantCardRow & (MealRow | { mealId: null });
+export type RestaurantSummaryRow = RestaurantCardRow &
+  (MealRow | { mealId: null });
 
 /** The columns of a `RestaurantCardRow`, for a query that joins `restaurants` and `restaurant_summaries AS summaries`. */
 export function selectRestaurantCardColumns(position: Position | null): Sql {
@@ -58,19 +72,33 @@ export function selectCheapestMealId(viewer: Viewer | null): Sql {
   ) ELSE summaries.cheapest_meal_id END`;
 }
 
-export function presentRestaurantCard(row: RestaurantCardRow, viewer: Viewer | null): RestaurantCard {
-  const isCoverHidden = row.coverPhotoUserId !== null && viewer?.blockedUserIds.includes(row.coverPhotoUserId);
+export function presentRestaurantCard(
+  row: RestaurantCardRow,
+  viewer: Viewer | null,
+): RestaurantCard {
+  const isCoverHidden =
+    row.coverPhotoUserId !== null &&
+    viewer?.blockedUserIds.includes(row.coverPhotoUserId);
   return {
     id: row.restaurantId,
     name: row.restaurantName,
     category: row.category,
     status: row.status,
-    thumbnailUrl: row.coverPhotoId && !isCoverHidden ? getPhotoUrl(row.coverPhotoId, 'thumbnail') : null,
+    thumbnailUrl:
+      row.coverPhotoId && !isCoverHidden
+        ? getPhotoUrl(row.coverPhotoId, 'thumbnail')
+        : null,
     distanceMeters: row.distanceMeters,
     netVotes: row.netVotes,
   };
 }
 
-export function presentRestaurantSummary(row: RestaurantSummaryRow, viewer: Viewer | null): RestaurantSummary {
-  return { restaurant: presentRestaurantCard(row, viewer), meal: row.mealId === null ? null : presentMeal(row) };
+export function presentRestaurantSummary(
+  row: RestaurantSummaryRow,
+  viewer: Viewer | null,
+): RestaurantSummary {
+  return {
+    restaurant: presentRestaurantCard(row, viewer),
+    meal: row.mealId === null ? null : presentMeal(row),
+  };
 }

@@ -1,11 +1,19 @@
-import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
+import {
+  englishDataset,
+  englishRecommendedTransformers,
+  RegExpMatcher,
+} from 'obscenity';
 import { createFieldError } from '../../http/api-error.js';
 
-const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
+const matcher = new RegExpMatcher({
+  ...englishDataset.build(),
+  ...englishRecommendedTransformers,
+});
 
 // Most listed words also occur inside ordinary ones, as in "shiitake". These are refused even there.
 const SUBSTRING_WORDS = new Set(['fuck', 'bitch', 'whore']);
-const WORD_SUFFIX = /^(s|es|y|ty|er|ers|r|rs|ing|head|heads|hole|holes|face|got|gots)?$/;
+const WORD_SUFFIX =
+  /^(s|es|y|ty|er|ers|r|rs|ing|head|heads|hole|holes|face|got|gots)?$/;
 
 // Dishes, drinks and words of other languages that contain a listed word whole.
 const CULINARY_PHRASES =
@@ -18,16 +26,27 @@ export function isOffensiveText(text: string): boolean {
     .replace(CULINARY_PHRASES, ' ')
     .toLowerCase();
   return matcher.getAllMatches(candidate).some(match => {
-    const word = englishDataset.getPayloadWithPhraseMetadata(match).phraseMetadata?.originalWord ?? '';
-    const precedingLetters = /\p{L}*$/u.exec(candidate.slice(0, match.startIndex))?.[0] ?? '';
-    const followingLetters = /^\p{L}*/u.exec(candidate.slice(match.endIndex + 1))?.[0] ?? '';
+    const word =
+      englishDataset.getPayloadWithPhraseMetadata(match).phraseMetadata
+        ?.originalWord ?? '';
+    const precedingLetters =
+      /\p{L}*$/u.exec(candidate.slice(0, match.startIndex))?.[0] ?? '';
+    const followingLetters =
+      /^\p{L}*/u.exec(candidate.slice(match.endIndex + 1))?.[0] ?? '';
     const isSpelledOut = candidate.includes(word);
-    return (SUBSTRING_WORDS.has(word) && isSpelledOut) || (precedingLetters === '' && WORD_SUFFIX.test(followingLetters));
+    return (
+      (SUBSTRING_WORDS.has(word) && isSpelledOut) ||
+      (precedingLetters === '' && WORD_SUFFIX.test(followingLetters))
+    );
   });
 }
 
 export function assertInoffensiveText(fieldName: string, text: string): void {
   if (isOffensiveText(text)) {
-    throw createFieldError('offensive_text', fieldName, `${JSON.stringify(text)} contains an offensive word`);
+    throw createFieldError(
+      'offensive_text',
+      fieldName,
+      `${JSON.stringify(text)} contains an offensive word`,
+    );
   }
 }

@@ -18,5 +18,8 @@ export function defineNameSchema(maxLength: number) {
     .overwrite(cleanText)
     .min(1, { abort: true })
     .max(maxLength, { abort: true })
-    .refine(name => normalizeSearchText(name) !== '', 'must contain a letter or a digit');
+    .refine(
+      name => normalizeSearchText(name) !== '',
+      'must contain a letter or a digit',
+    );
 }

@@ -15,7 +15,9 @@ export const userSummarySchema = z
 
 export type UserSummary = z.output<typeof userSummarySchema>;
 
-export function presentUserSummary(user: Pick<User, 'id' | 'username' | 'photoId' | 'foodFriend'>): UserSummary {
+export function presentUserSummary(
+  user: Pick<User, 'id' | 'username' | 'photoId' | 'foodFriend'>,
+): UserSummary {
   return {
     id: user.id,
     username: user.username,

@@ -1,0 +1,371 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { Block } from '../../models/block.js';
+import { Meal } from '../../models/meal.js';
+import { PriceReport } from '../../models/price-report.js';
+import { useTestApp } from '../../test/app.js';
+import {
+  createCity,
+  createMember,
+  createPrice,
+  createRestaurant,
+  getDateDaysAgo,
+} from '../../test/factories.js';
+import { priceRateLimit } from './routes.js';
+
+const { request } = useTestApp();
+
+async function createScene() {
+  const city = await createCity();
+  return {
+    city,
+    restaurant: await createRestaurant(city),
+    maya: await createMember({ username: 'maya' }),
+    theo: await createMember({ username: 'theo' }),
+  };
+}
+
+function postPrice(
+  member: { token: string },
+  restaurant: { id: string },
+  body: object = {},
+) {
+  return request(member)
+    .post('/price-reports')
+    .send({
+      clientId: randomUUID(),
+      restaurantId: restaurant.id,
+      dishName: 'Pad Thai',
+      price: '8.50',
+      ...body,
+    });
+}
+
+function postMenu(
+  member: { token: string },
+  restaurant: { id: string },
+  lines: object[],
+) {
+  return request(member)
+    .post('/price-reports/batch')
+    .send({ clientId: randomUUID(), restaurantId: restaurant.id, lines });
+}
+
+describe('POST /price-reports', () => {
+  test('labels a first report as spotted by its author', async () => {
+    const { restaurant, maya } = await createScene();
+    const { body } = await postPrice(maya, restaurant).expect(201);
+    expect(body).toMatchObject({
+      heatEarned: 1,
+      meal: {
+        currentPrice: '8.50',
+        label: 'spotted',
+        spottedBy: { id: maya.id, username: 'maya' },
+      },
+    });
+  });
+
+  test('Acceptance check 1: a second member reporting the same price makes it verified', async () => {
+    const { restaurant, maya, theo } = await createScene();
+    await postPrice(maya, restaurant);
+    const { body } = await postPrice(theo, restaurant, { price: '8.5' });
+    expect(body).toMatchObject({
+      heatEarned: 2,
+      matchedUser: { username: 'maya' },
+      meal: { label: 'verified', spottedBy: null },
+    });
+  });
+
+  test.each([' pad  thai ', 'PAD THAI', 'Pad\u00a0Thaï'])(
+    'treats %j as the dish "Pad Thai"',
+    async dishName => {
+      const { restaurant, maya, theo } = await createScene();
+      await postPrice(maya, restaurant);
+      const { body } = await postPrice(theo, restaurant, { dishName });
+      expect(body.meal).toMatchObject({
+        dishName: 'Pad Thai',
+        label: 'verified',
+      });
+    },
+  );
+
+  test('forms no pair with a member who blocks the author', async () => {
+    const { restaurant, maya, theo } = await createScene();
+    await Block.create({ blockerId: maya.id, blockedId: theo.id });
+    await postPrice(maya, restaurant);
+    expect((await postPrice(theo, restaurant)).body.meal.label).toBe('spotted');
+  });
+
+  test('forms no pair with a member whom the author blocks', async () => {
+    const { restaurant, maya, theo } = await createScene();
+    await Block.create({ blockerId: theo.id, blockedId: maya.id });
+    await postPrice(maya, restaurant);
+    expect((await postPrice(theo, restaurant)).body.meal.label).toBe('spotted');
+  });
+
+  test('stores one report for twenty concurrent posts with one client id', async () => {
+    const { restaurant, maya } = await createScene();
+    const responses = await Promise.all(
+      Array.from({ length: 20 }, () =>
+        postPrice(maya, restaurant, { clientId: 'retried' }).expect(201),
+      ),
+    );
+    expect(new Set(responses.map(response => response.body.id)).size).toBe(1);
+    expect(await PriceReport.count()).toBe(1);
+  });
+
+  test('produces one verified meal when two members post a new dish at once', async () => {
+    const { restaurant, maya, theo } = await createScene();
+    await Promise.all([
+      postPrice(maya, restaurant),
+      postPrice(theo, restaurant),
+    ]);
+    expect(await Meal.findAll()).toMatchObject([{ label: 'verified' }]);
+  });
+
+  test('answers a retry with the first result', async () => {
+    const { restaurant, maya, theo } = await createScene();
+    const first = await postPrice(maya, restaurant, { clientId: 'retried' });
+    await postPrice(theo, restaurant);
+    expect(
+      (await postPrice(maya, restaurant, { clientId: 'retried' })).body,
+    ).toEqual(first.body);
+  });
+
+  test('recreates nothing when a retry arrives after the report was deleted', async () => {
+    const { restaurant, maya } = await createScene();
+    const { body } = await postPrice(maya, restaurant, { clientId: 'retried' });
+    await request(maya).delete(`/price-reports/${body.id}`).expect(204);
+    await postPrice(maya, restaurant, { clientId: 'retried' }).expect(201);
+    expect(await PriceReport.count()).toBe(0);
+  });
+
+  test('keeps the client ids of different members apart', async () => {
+    const { restaurant, maya, theo } = await createScene();
+    await postPrice(maya, restaurant, { clientId: 'same' });
+    await postPrice(theo, restaurant, { clientId: 'same' });
+    expect(await PriceReport.count()).toBe(2);
+  });
+
+  test('clamps a future observedAt to the time of receipt', async () => {
+    const { restaurant, maya } = await createScene();
+    const { body } = await postPrice(maya, restaurant, {
+      observedAt: '2999-01-01T00:00:00Z',
+    });
+    expect(Date.parse(body.meal.observedAt)).toBeLessThanOrEqual(Date.now());
+  });
+
+  test('clamps an early observedAt to the creation of the account', async () => {
+    const { restaurant, maya } = await createScene();
+    const { body } = await postPrice(maya, restaurant, {
+      observedAt: '1999-01-01T00:00:00Z',
+    });
+    expect(body.meal.observedAt).toBe(maya.createdAt.toISOString());
+  });
+
+  test("applies the price limit of the restaurant's city", async () => {
+    const jakarta = await createCity({
+      currency: 'IDR',
+      currencyDigits: 0,
+      maxPrice: '10000000',
+    });
+    const { body } = await postPrice(
+      await createMember(),
+      await createRestaurant(jakarta),
+      { price: '25000' },
+    );
+    expect(body.meal.currentPrice).toBe('25000');
+  });
+
+  test.each([
+    [{ price: '0' }, 'invalid_price', 'price'],
+    [{ price: '10000.01' }, 'price_over_limit', 'price'],
+    [{ price: 8.5 }, 'invalid_input', 'price'],
+    [{ dishName: '  ' }, 'invalid_input', 'dishName'],
+    [{ dishName: '???' }, 'invalid_input', 'dishName'],
+    [{ dishName: 'a'.repeat(81) }, 'invalid_input', 'dishName'],
+    [{ dishName: 'Shit sandwich' }, 'offensive_text', 'dishName'],
+  ])('refuses %j with %s', async (fields, code, fieldName) => {
+    const { restaurant, maya } = await createScene();
+    const { body } = await postPrice(maya, restaurant, fields).expect(422);
+    expect(body).toMatchObject({
+      code,
+      fieldErrors: { [fieldName]: expect.any(String) },
+    });
+  });
+
+  test("refuses another member's pending restaurant", async () => {
+    const { city, maya, theo } = await createScene();
+    const restaurant = await createRestaurant(city, {
+      status: 'pending',
+      createdBy: maya.id,
+    });
+    expect((await postPrice(theo, restaurant)).body.code).toBe(
+      'restaurant_not_found',
+    );
+  });
+
+  test('refuses a removed restaurant', async () => {
+    const { city, maya } = await createScene();
+    expect(
+      (
+        await postPrice(
+          maya,
+          await createRestaurant(city, { status: 'removed' }),
+        )
+      ).body.code,
+    ).toBe('restaurant_removed');
+  });
+
+  test('stores a price for a merged restaurant under the surviving one', async () => {
+    const { city, restaurant, maya } = await createScene();
+    await postPrice(
+      maya,
+      await createRestaurant(city, {
+        status: 'removed',
+        mergedIntoId: restaurant.id,
+      }),
+    );
+    expect(await Meal.findAll()).toMatchObject([
+      { restaurantId: restaurant.id },
+    ]);
+  });
+
+  test('answers 429 with Retry-After past the rate limit', async () => {
+    const { restaurant, maya } = await createScene();
+    await priceRateLimit.consume(maya.id, 600);
+    const response = await postPrice(maya, restaurant).expect(429);
+    expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
+  });
+});
+
+describe('POST /price-reports/batch', () => {
+  test('earns Heat for at most ten new prices', async () => {
+    const { restaurant, maya } = await createScene();
+    const lines = Array.from({ length: 12 }, (_, index) => ({
+      dishName: `Dish ${index}`,
+      price: '5',
+    }));
+    expect((await postMenu(maya, restaurant, lines)).body.heatEarned).toBe(10);
+  });
+
+  test('stores no line when one is invalid', async () => {
+    const { restaurant, maya } = await createScene();
+    await postMenu(maya, restaurant, [
+      { dishName: 'Tacos', price: '5' },
+      { dishName: 'Torta', price: '-1' },
+    ]).expect(422);
+    expect(await PriceReport.count()).toBe(0);
+  });
+
+  test('refuses two lines with one name', async () => {
+    const { restaurant, maya } = await createScene();
+    const { body } = await postMenu(maya, restaurant, [
+      { dishName: 'Tacos', price: '5' },
+      { dishName: 'TACOS', price: '6' },
+    ]);
+    expect(body).toMatchObject({
+      code: 'duplicate_dish',
+      fieldErrors: { 'lines.1.dishName': expect.any(String) },
+    });
+  });
+});
+
+describe('DELETE /price-reports/{id}', () => {
+  test('deletes a meal with its only report', async () => {
+    const { restaurant, maya } = await createScene();
+    const { report } = await createPrice(restaurant, { userId: maya.id });
+    await request(maya).delete(`/price-reports/${report.id}`).expect(204);
+    expect(await Meal.count()).toBe(0);
+  });
+
+  test('takes back the Heat that the report gave the other member', async () => {
+    const { restaurant, maya, theo } = await createScene();
+    await createPrice(restaurant, { userId: maya.id });
+    const { report } = await createPrice(restaurant, { userId: theo.id });
+    await request(theo).delete(`/price-reports/${report.id}`);
+    expect(await PriceReport.sum('heat', { where: { userId: maya.id } })).toBe(
+      1,
+    );
+  });
+
+  test("refuses another member's report", async () => {
+    const { restaurant, maya, theo } = await createScene();
+    const { report } = await createPrice(restaurant, { userId: maya.id });
+    expect(
+      (await request(theo).delete(`/price-reports/${report.id}`)).status,
+    ).toBe(404);
+  });
+});
+
+describe('GET /meals/{id}', () => {
+  test('lists the reports newest first', async () => {
+    const { restaurant, maya } = await createScene();
+    const { meal } = await createPrice(restaurant, { userId: maya.id });
+    await createPrice(restaurant, {
+      price: '6.00',
+      observedAt: getDateDaysAgo(90),
+    });
+    const { body } = await request().get(`/meals/${meal.id}`);
+    expect(body.reports).toMatchObject([
+      { price: '7.25', user: { username: 'maya' } },
+      { price: '6.00', source: 'website', user: null },
+    ]);
+  });
+
+  test('invites only other members to confirm a price', async () => {
+    const { restaurant, maya, theo } = await createScene();
+    const { meal } = await createPrice(restaurant, { userId: maya.id });
+    expect((await request(maya).get(`/meals/${meal.id}`)).body.canConfirm).toBe(
+      false,
+    );
+    expect((await request(theo).get(`/meals/${meal.id}`)).body.canConfirm).toBe(
+      true,
+    );
+  });
+
+  test('leaves a blocked member unnamed in the history', async () => {
+    const { restaurant, maya, theo } = await createScene();
+    await createPrice(restaurant, { userId: maya.id });
+    const { meal } = await createPrice(restaurant, { userId: theo.id });
+    await Block.create({ blockerId: theo.id, blockedId: maya.id });
+    const { body } = await request(theo).get(`/meals/${meal.id}`);
+    expect(body.reports).toMatchObject([
+      { user: { username: 'theo' } },
+      { user: null },
+    ]);
+  });
+
+  test('hides a meal that only a blocked member spotted', async () => {
+    const { restaurant, maya, theo } = await createScene();
+    const { meal } = await createPrice(restaurant, { userId: maya.id });
+    await Block.create({ blockerId: theo.id, blockedId: maya.id });
+    expect((await request(theo).get(`/meals/${meal.id}`)).status).toBe(404);
+  });
+
+  test('hides the meals of a pending restaurant from a guest', async () => {
+    const { city, maya } = await createScene();
+    const { meal } = await createPrice(
+      await createRestaurant(city, { status: 'pending', createdBy: maya.id }),
+      { userId: maya.id },
+    );
+    expect((await request().get(`/meals/${meal.id}`)).status).toBe(404);
+  });
+});
+
+test("GET /me/price-reports pages through the member's reports, newest first", async () => {
+  const { restaurant, maya } = await createScene();
+  const dishNames = Array.from({ length: 25 }, (_, index) => `Dish ${index}`);
+  await postMenu(
+    maya,
+    restaurant,
+    dishNames.map(dishName => ({ dishName, price: '5' })),
+  );
+  const first = await request(maya).get('/me/price-reports');
+  const second = await request(maya)
+    .get('/me/price-reports')
+    .query({ cursor: first.body.nextCursor });
+  expect(
+    [...first.body.items, ...second.body.items].map(item => item.meal.dishName),
+  ).toEqual(dishNames.toReversed());
+});

@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import supertest from 'supertest';
+import { afterAll, beforeAll } from 'vitest';
+import { createFakeSignIn } from '../../dev/sign-in/index.js';
+import { createApp } from '../app.js';
+import { readConfig } from '../config.js';
+import type { Dependencies } from '../dependencies.js';
+import { createMediaStorage } from '../integrations/media/index.js';
+import { createTextRecognizer } from '../integrations/ocr/index.js';
+import { createLogger } from '../logger.js';
+import { useTestDatabase } from './database.js';
+
+/** The settings that the production server requires, with a new media directory. */
+export function createTestEnvironment(databaseUrl: string) {
+  return {
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: 'https://fairplate.example',
+    MEDIA_DIRECTORY: mkdtempSync(path.join(tmpdir(), 'fairplate-media-')),
+    OPERATOR_NAME: 'Fairplate Ltd',
+    CONTACT_EMAIL: 'hello@fairplate.example',
+    LOG_LEVEL: 'error',
+  };
+}
+
+/** Serves the app on a database of its own for the test file. `request(member)` sends that member's token. */
+export function useTestApp(overrides: Partial<Dependencies> = {}) {
+  const config = readConfig(createTestEnvironment(useTestDatabase()));
+  const logger = createLogger(config.logLevel);
+  const fakeSignIn = createFakeSignIn({ publicUrl: config.publicUrl, logger });
+  const dependencies: Dependencies = {
+    config,
+    logger,
+    signIn: fakeSignIn.integrations,
+    mediaStorage: createMediaStorage(config.mediaDirectory),
+    textRecognizer: createTextRecognizer(),
+    ...overrides,
+  };
+  const httpServer = createServer(createApp(dependencies, [fakeSignIn.router]));
+  beforeAll(async () => {
+    await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+  });
+  afterAll(async () => {
+    httpServer.close();
+    await dependencies.textRecognizer.close();
+    rmSync(config.mediaDirectory, { recursive: true });
+  });
+
+  function request(member?: { token: string }) {
+    const agent = supertest.agent(httpServer);
+    return member ? agent.auth(member.token, { type: 'bearer' }) : agent;
+  }
+  return { dependencies, httpServer, request };
+}

@@ -1,0 +1,48 @@
+import { randomBytes } from 'node:crypto';
+import sql from 'sql-template-tag';
+import { afterAll, afterEach, beforeAll, inject, vi } from 'vitest';
+import {
+  createDatabaseIfAbsent,
+  dropDatabase,
+  getDatabaseName,
+} from '../../dev/databases.js';
+import {
+  connectDatabase,
+  disconnectDatabase,
+  sequelize,
+} from '../database/connection.js';
+import { selectRows } from '../database/query.js';
+
+async function emptyTables() {
+  const tables = await selectRows<{ name: string }>(
+    sql`SELECT quote_ident(tablename) AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`,
+  );
+  await sequelize.query(
+    `TRUNCATE graphile_worker._private_jobs, ${tables.map(table => table.name).join(', ')}`,
+  );
+}
+
+/** Gives the test file a migrated database of its own, emptied after each test, and returns its address. */
+export function useTestDatabase(): string {
+  const templateUrl = inject('templateDatabaseUrl');
+  const databaseUrl = `${templateUrl}_${randomBytes(4).toString('hex')}`;
+  beforeAll(async () => {
+    await createDatabaseIfAbsent(databaseUrl, getDatabaseName(templateUrl));
+    await connectDatabase(databaseUrl);
+  });
+  afterEach(async () => {
+    vi.useRealTimers();
+    await emptyTables();
+  });
+  afterAll(async () => {
+    await disconnectDatabase();
+    await dropDatabase(databaseUrl);
+  });
+  return databaseUrl;
+}
+
+/** Stops `Date` at `time` until the test ends. Timers keep running. */
+export function setCurrentTime(time: Date | string) {
+  vi.useFakeTimers({ toFake: ['Date'] });
+  vi.setSystemTime(time);
+}

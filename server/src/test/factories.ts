@@ -1,0 +1,102 @@
+import { randomBytes } from 'node:crypto';
+import type { CreationAttributes } from 'sequelize';
+import { runInTransaction } from '../database/connection.js';
+import { City } from '../models/city.js';
+import { Restaurant } from '../models/restaurant.js';
+import { User } from '../models/user.js';
+import { createSession } from '../modules/auth/sessions.js';
+import { DAY_MS } from '../modules/prices/evidence.js';
+import {
+  recordPrices,
+  type PriceLine,
+  type PriceOrigin,
+} from '../modules/prices/record-prices.js';
+import { lockRestaurant } from '../modules/summaries/lock-restaurant.js';
+import { refreshRestaurantSummaries } from '../modules/summaries/refresh-summaries.js';
+
+export function getDateDaysAgo(dayCount: number) {
+  return new Date(Date.now() - dayCount * DAY_MS);
+}
+
+export function createCity(attributes: Partial<CreationAttributes<City>> = {}) {
+  return City.create({
+    id: randomBytes(4).toString('hex'),
+    name: 'Austin',
+    region: 'Texas',
+    countryCode: 'US',
+    countryName: 'United States',
+    currency: 'USD',
+    currencyDigits: 2,
+    maxPrice: '10000',
+    timeZone: 'America/Chicago',
+    population: 950_000,
+    lat: 30.2672,
+    lng: -97.7431,
+    ...attributes,
+  });
+}
+
+/** A signed-in member whose account is a year old. */
+export async function createMember(
+  attributes: Partial<CreationAttributes<User>> = {},
+) {
+  const user = await User.create({
+    username: `member_${randomBytes(4).toString('hex')}`,
+    createdAt: getDateDaysAgo(365),
+    ...attributes,
+  });
+  return Object.assign(user, { token: await createSession(user.id) });
+}
+
+/** An active restaurant at the centre of `city`, with its summary. */
+export function createRestaurant(
+  city: City,
+  attributes: Partial<CreationAttributes<Restaurant>> = {},
+) {
+  return runInTransaction(async transaction => {
+    const restaurant = await Restaurant.create(
+      {
+        cityId: city.id,
+        name: 'Taquería Doña Luz',
+        category: 'mexican',
+        address: '14 Pecan Row',
+        lat: city.lat,
+        lng: city.lng,
+        status: 'active',
+        ...attributes,
+      },
+      { transaction },
+    );
+    await refreshRestaurantSummaries([restaurant.id], transaction);
+    return restaurant;
+  });
+}
+
+/** A price from the member `userId`, or from the restaurant's website when there is none. */
+export function createPrice(
+  restaurant: { id: string },
+  attributes: Partial<PriceLine & PriceOrigin> = {},
+) {
+  const {
+    dishName = 'Migas plate',
+    price = '7.25',
+    isSideOrDrink,
+    userId = null,
+    observedAt = new Date(),
+  } = attributes;
+  const origin = {
+    source: attributes.source ?? (userId ? 'user' : 'website'),
+    userId,
+    observedAt,
+  };
+  return runInTransaction(async transaction => {
+    const lockedRestaurant = await lockRestaurant(restaurant.id, transaction);
+    const [recordedPrice] = await recordPrices(
+      lockedRestaurant,
+      [{ dishName, price, isSideOrDrink }],
+      origin,
+      transaction,
+    );
+    return recordedPrice!;
+  });
+}
