@@ -1,1 +1,1 @@
-DROP TABLE cities;
+DROP TABLE city_names, cities;

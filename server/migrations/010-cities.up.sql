@@ -1,10 +1,11 @@
 CREATE TABLE cities (
   id text PRIMARY KEY,
   name text NOT NULL,
-  search_text text COLLATE "C" NOT NULL,
   region text,
   country_code text NOT NULL,
   country_name text NOT NULL,
+  -- The region and country as normalised words, which tell same-named cities apart in a search.
+  area_search_text text NOT NULL DEFAULT '',
   currency text NOT NULL,
   currency_digits smallint NOT NULL,
   max_price numeric NOT NULL,
@@ -14,3 +15,11 @@ CREATE TABLE cities (
   lng float8 NOT NULL
 );
 CREATE INDEX cities_position ON cities USING gist (to_cartesian(lat, lng));
+
+-- Every text by which a search finds a city. Written once, together with the cities, so it has no foreign key to slow that down.
+CREATE TABLE city_names (
+  search_text text COLLATE "C",
+  city_id text COLLATE "C",
+  weight integer NOT NULL,
+  PRIMARY KEY (search_text, city_id) INCLUDE (weight)
+);

@@ -1,12 +1,10 @@
 import {
   DataTypes,
   Model,
-  type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
-import { defineSearchableColumn } from './columns.js';
 
 export class City extends Model<
   InferAttributes<City>,
@@ -14,7 +12,6 @@ export class City extends Model<
 > {
   declare id: string;
   declare name: string;
-  declare searchText: CreationOptional<string>;
   declare region: string | null;
   declare countryCode: string;
   declare countryName: string;
@@ -30,8 +27,7 @@ export class City extends Model<
 City.init(
   {
     id: { type: DataTypes.TEXT, primaryKey: true },
-    name: defineSearchableColumn('name'),
-    searchText: DataTypes.TEXT,
+    name: DataTypes.TEXT,
     region: DataTypes.TEXT,
     countryCode: DataTypes.TEXT,
     countryName: DataTypes.TEXT,

@@ -1,0 +1,236 @@
+import type { DemoRestaurant } from './types.js';
+
+/** The last few are more than 5 km from the centre, so they show for the whole city only. */
+export const OUTER_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
+  {
+    name: 'Pupusería Las Tres Hermanas Salvadoreñas de Santa Ana',
+    category: 'home_cooking',
+    address: '2904 Mesquite Flats Road',
+    offsetMeters: [2900, -2100],
+    hours: 'We-Mo 08:00-20:00',
+    meals: [
+      ['Two pupusas revueltas', '5.95', 'verified'],
+      ['Yuca con chicharrón', '8.00', 'spotted'],
+    ],
+  },
+  {
+    name: 'La Milpa de Don Chuy',
+    category: 'mexican',
+    address: '1207 Armadillo Crossing',
+    offsetMeters: [-2400, -2300],
+    hours: 'Mo-Sa 07:00-15:00',
+    meals: [
+      ['Two bean and egg tacos', '4.95', 'verifiedLastMonth'],
+      ['Three tamales', '6.50', 'spotted'],
+    ],
+  },
+  {
+    name: 'Cocina Tía Chelo',
+    category: 'mexican',
+    address: '733 Cottonwood Loop',
+    offsetMeters: [3100, 1400],
+    hours: 'Mo-Fr 07:00-16:00',
+    meals: [
+      ['Two chorizo tacos', '5.25', 'spottedAfterRise'],
+      ['Chile relleno plate', '10.25', 'verified'],
+    ],
+  },
+  {
+    name: 'El Trompo Veloz',
+    category: 'mexican',
+    address: '58 Freight Depot Lane',
+    offsetMeters: [600, -3300],
+    hours: 'Tu-Su 19:00-04:00',
+    meals: [
+      ['Three street tacos', '6.00', 'spottedToday'],
+      ['Gringa', '7.00', 'scanned'],
+    ],
+  },
+  {
+    name: 'Dosa Junction',
+    category: 'indian',
+    address: '3310 Mockingbird Walk',
+    offsetMeters: [-1700, 2900],
+    hours: 'Mo-Su 08:00-21:00',
+    meals: [
+      ['Idli sambar', '6.49', 'verified'],
+      ['Mysore dosa', '8.99', 'website'],
+      ['Paneer curry with rice', '10.99', 'spotted'],
+    ],
+  },
+  {
+    name: 'Lahore Tandoor Hut',
+    category: 'indian',
+    address: '1902 Windmill Parkway',
+    offsetMeters: [1500, 3500],
+    hours: 'Mo-Su 12:00-24:00',
+    meals: [
+      ['Chana curry with naan', '7.99', 'verifiedLastMonth'],
+      ['Seekh kebab roll', '8.49', 'spotted'],
+    ],
+  },
+  {
+    name: 'Brick & Basil',
+    category: 'pizza',
+    address: '260 Quarry Hill',
+    offsetMeters: [-3000, 900],
+    hours: 'Mo-Su 11:00-22:00',
+    meals: [
+      ['Two cheese pizza slices', '6.00', 'verified'],
+      ['Spinach calzone', '10.50', 'website'],
+    ],
+  },
+  {
+    name: 'Sal’s Corner Slice',
+    category: 'pizza',
+    address: '71 Student Union Walk',
+    offsetMeters: [100, 2700],
+    hours: 'Mo-Su 11:00-03:00',
+    meals: [
+      ['Sicilian pizza square', '5.00', 'spotted'],
+      ['Baked ziti', '9.00', 'needsCheck'],
+    ],
+  },
+  {
+    name: 'Dot’s Griddle',
+    category: 'burgers',
+    address: '1444 Airfield Road',
+    offsetMeters: [2500, 2600],
+    hours: 'Mo-Sa 10:30-20:00',
+    meals: [
+      ['Onion burger', '5.85', 'teamChecked'],
+      ['Double burger basket', '10.25', 'verified'],
+    ],
+    sidesAndDrinks: [['Vanilla shake', '4.00', 'spotted']],
+  },
+  {
+    name: 'Sichuan Lantern 川灯',
+    category: 'chinese',
+    address: '905 Lantern Yard',
+    offsetMeters: [500, 4100],
+    hours: 'We-Mo 11:00-21:30',
+    meals: [
+      ['Mapo tofu with rice', '8.95', 'spotted'],
+      ['Beef noodle soup', '11.50', 'verified'],
+    ],
+  },
+  {
+    name: 'Sushi Hanamizuki',
+    category: 'japanese',
+    address: '16 Heron Landing',
+    offsetMeters: [-2700, -700],
+    hours: 'Tu-Su 12:00-21:00',
+    meals: [
+      ['Two salmon onigiri', '6.50', 'website'],
+      ['Lunch sushi set', '13.50', 'verifiedLastMonth'],
+    ],
+  },
+  {
+    name: 'Beirut Window',
+    category: 'middle_eastern',
+    address: '382 Student Union Walk',
+    offsetMeters: [-350, 3200],
+    hours: 'Mo-Sa 10:00-23:00',
+    meals: [
+      ['Za’atar manoushe', '5.50', 'verified'],
+      ['Falafel wrap', '6.75', 'spottedToday'],
+    ],
+  },
+  {
+    name: 'Big Earl’s Pit Stop',
+    category: 'barbecue',
+    address: '4100 Post Oak Trail',
+    offsetMeters: [3800, -1500],
+    hours: 'Th-Su 11:00-15:00',
+    meals: [
+      ['Pulled pork sandwich', '7.95', 'needsCheck'],
+      ['Rib plate', '16.50', 'owner'],
+    ],
+  },
+  {
+    name: 'Pollos Asados Don Beto',
+    category: 'chicken',
+    address: '2650 Mesquite Flats Road',
+    offsetMeters: [2200, -3200],
+    hours: 'Mo-Su 10:00-21:00',
+    meals: [
+      ['Quarter chicken with rice and beans', '7.50', 'verified'],
+      ['Half chicken', '11.00', 'verifiedLastMonth'],
+    ],
+  },
+  {
+    name: 'Ben’s Bagel Counter',
+    category: 'sandwiches',
+    address: '19 Sycamore Rise',
+    offsetMeters: [-1100, 1750],
+    hours: 'Mo-Su 06:30-14:00',
+    meals: [
+      ['Egg and cheese bagel', '5.45', 'spotted'],
+      ['Pastrami on rye', '11.75', 'verified'],
+    ],
+  },
+  {
+    name: 'Addis Hearth',
+    category: 'vegetarian',
+    address: '1580 Windmill Parkway',
+    offsetMeters: [1900, 3900],
+    hours: 'Tu-Su 11:30-21:00',
+    meals: [
+      ['Shiro with injera', '9.50', 'owner'],
+      ['Vegetable combination', '12.00', 'spotted'],
+    ],
+  },
+  {
+    name: 'Le Petit Bœuf',
+    category: 'other',
+    address: '8 Heron Landing',
+    offsetMeters: [-2500, -1500],
+    hours: 'Tu-Sa 17:30-22:00',
+  },
+  {
+    name: 'Gulf Breeze Fish Shack',
+    category: 'seafood',
+    address: '990 Old Ferry Road',
+    offsetMeters: [-1400, -3600],
+  },
+  {
+    name: 'Kolache Cottage',
+    category: 'bakery',
+    address: '245 Cottonwood Loop',
+    offsetMeters: [3400, 700],
+    hours: 'Mo-Sa 05:30-13:00',
+  },
+  {
+    name: 'Seoul Spoon 서울숟가락',
+    category: 'other',
+    address: '6120 Windmill Parkway',
+    offsetMeters: [2100, 6400],
+    hours: 'Mo-Sa 11:00-21:00',
+    meals: [
+      ['Kimbap', '6.95', 'spotted'],
+      ['Bibimbap', '10.95', 'verified'],
+    ],
+  },
+  {
+    name: 'Gorditas La Huasteca',
+    category: 'mexican',
+    address: '7305 Armadillo Crossing',
+    offsetMeters: [-2800, -6500],
+    hours: 'Mo-Su 07:00-14:00',
+    meals: [
+      ['Two gorditas', '5.50', 'verified'],
+      ['Huarache', '8.25', 'spotted'],
+    ],
+  },
+  {
+    name: 'Lakeview Biscuit Barn',
+    category: 'breakfast',
+    address: '52 Dam Overlook Drive',
+    offsetMeters: [-6200, 3100],
+    hours: 'Mo-Su 06:00-14:00',
+    meals: [
+      ['Biscuits and gravy', '5.75', 'verifiedLastMonth'],
+      ['Chicken-fried steak and eggs', '11.50', 'website'],
+    ],
+  },
+];

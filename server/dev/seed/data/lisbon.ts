@@ -1,0 +1,178 @@
+import type { DemoRestaurant } from './types.js';
+
+export const LISBON_RESTAURANTS: DemoRestaurant[] = [
+  {
+    name: 'Tasca da Dona Amélia',
+    category: 'home_cooking',
+    address: 'Rua das Andorinhas Azuis 12',
+    offsetMeters: [220, 180],
+    hours: 'Mo-Sa 12:00-15:00,19:00-22:30',
+    meals: [
+      ['Prato do dia', '7.50', 'verifiedAfterRise'],
+      ['Bacalhau à Brás', '9.00', 'verified'],
+      ['Bitoque', '8.50', 'spotted'],
+    ],
+    sidesAndDrinks: [
+      ['Caldo verde', '1.80', 'verified'],
+      ['Jarro de vinho da casa', '3.00', 'scanned'],
+    ],
+  },
+  {
+    name: 'O Cantinho do Zé Bifanas',
+    category: 'sandwiches',
+    address: 'Travessa do Eléctrico 3',
+    offsetMeters: [-380, -250],
+    hours: 'Mo-Sa 08:00-24:00',
+    meals: [
+      ['Bifana', '2.80', 'verified'],
+      ['Prego no pão', '3.90', 'spottedToday'],
+    ],
+    sidesAndDrinks: [['Imperial', '1.40', 'verifiedLastMonth']],
+  },
+  {
+    name: 'Pastelaria Flor do Miradouro',
+    category: 'bakery',
+    address: 'Largo das Glicínias 8',
+    offsetMeters: [450, -350],
+    hours: 'Mo-Su 07:00-20:00',
+    meals: [
+      ['Tosta mista', '3.20', 'verifiedLastMonth'],
+      ['Croissant misto', '3.40', 'spotted'],
+    ],
+    sidesAndDrinks: [
+      ['Pastel de nata', '1.20', 'verified'],
+      ['Bica', '0.80', 'teamChecked'],
+    ],
+  },
+  {
+    name: 'Churrasqueira Galo Vaidoso',
+    category: 'chicken',
+    address: 'Rua do Forno Velho 41',
+    offsetMeters: [100, 1200],
+    hours: 'Tu-Su 11:30-22:00',
+    meals: [
+      ['Meio frango com batatas', '6.50', 'verified'],
+      ['Entremeada grelhada', '7.00', 'needsCheck'],
+    ],
+  },
+  {
+    name: 'Marisqueira Maré de São João',
+    category: 'seafood',
+    address: 'Beco das Redes 5',
+    offsetMeters: [-1300, -700],
+    hours: 'Tu-Su 12:00-23:00',
+    meals: [
+      ['Sardinhas assadas', '9.50', 'spottedAfterRise'],
+      ['Amêijoas à Bulhão Pato', '13.00', 'website'],
+      ['Arroz de marisco', '14.50', 'owner'],
+    ],
+  },
+  {
+    name: 'Cozinha da Tia Djô',
+    category: 'home_cooking',
+    address: 'Calçada dos Mareantes 27',
+    offsetMeters: [-900, 500],
+    hours: 'Mo-Sa 12:00-22:00',
+    meals: [
+      ['Cachupa refogada', '7.00', 'teamChecked'],
+      ['Moamba de galinha', '9.50', 'spotted'],
+    ],
+  },
+  {
+    name: 'Sabores de Pangim',
+    category: 'indian',
+    address: 'Escadinhas do Açafrão 6',
+    offsetMeters: [60, 420],
+    hours: 'We-Mo 12:00-15:00,19:00-23:00',
+    meals: [
+      ['Veg thali', '7.90', 'verified'],
+      ['Caril de camarão', '11.00', 'verifiedLastMonth'],
+    ],
+    sidesAndDrinks: [['Chamuça', '1.30', 'spotted']],
+  },
+  {
+    name: 'Casa de Massas Senhor Wu',
+    category: 'noodles',
+    address: 'Rua dos Lampiões 19',
+    offsetMeters: [-120, 700],
+    hours: 'Mo-Su 11:00-23:00',
+    meals: [
+      ['Oito dumplings', '5.00', 'spotted'],
+      ['Sopa de noodles com vaca', '6.80', 'verified'],
+    ],
+  },
+  {
+    name: 'Kebab Estrela de Alepo',
+    category: 'middle_eastern',
+    address: 'Avenida das Tipuanas 102',
+    offsetMeters: [-200, 1700],
+    hours: '24/7',
+    meals: [
+      ['Falafel wrap', '4.50', 'verifiedLastMonth'],
+      ['Prato de kebab', '7.50', 'scanned'],
+    ],
+  },
+  {
+    name: 'Horta da Inês',
+    category: 'vegetarian',
+    address: 'Rua das Nespereiras 33',
+    offsetMeters: [-1600, 300],
+    hours: 'Mo-Fr 12:00-16:00',
+    meals: [
+      ['Sopa e salada', '6.00', 'owner'],
+      ['Feijoada de cogumelos', '8.50', 'verified'],
+    ],
+  },
+  {
+    name: 'Forno do Beco',
+    category: 'pizza',
+    address: 'Beco do Azulejo Partido 2',
+    offsetMeters: [600, 100],
+    hours: 'Tu-Su 18:00-01:00',
+    meals: [
+      ['Pizza margherita', '7.00', 'website'],
+      ['Pizza de chouriço', '8.50', 'spotted'],
+    ],
+  },
+  {
+    name: 'Hamburgueria do Ardina',
+    category: 'burgers',
+    address: 'Rua da Tipografia 58',
+    offsetMeters: [-1000, -150],
+    hours: 'Mo-Su 12:00-23:00',
+    meals: [['Burger clássico', '6.90', 'spottedAfterRise']],
+    sidesAndDrinks: [['Batatas fritas', '2.00', 'spotted']],
+  },
+  {
+    name: 'Leitaria Gaivota Branca',
+    category: 'cafe',
+    address: 'Praça dos Jacarandás 14',
+    offsetMeters: [-1800, 1500],
+    hours: 'Mo-Sa 07:30-19:00',
+    meals: [['Sopa e sandes', '4.20', 'needsCheck']],
+    sidesAndDrinks: [['Galão', '1.30', 'verified']],
+  },
+  {
+    name: 'Cantina Recreativa e Desportiva dos Amigos de São Cristóvão',
+    category: 'home_cooking',
+    address: 'Pátio das Cordoeiras 1',
+    offsetMeters: [350, 2400],
+    hours: 'Mo-Fr 12:00-14:30',
+    meals: [
+      ['Menu completo com sopa, prato, bebida e café', '8.00', 'verified'],
+    ],
+  },
+  {
+    name: 'Petiscos do Tó Mané',
+    category: 'other',
+    address: 'Rua do Estendal 9',
+    offsetMeters: [700, 650],
+  },
+  {
+    name: 'Sushi Caravela',
+    category: 'japanese',
+    address: 'Avenida das Tipuanas 240',
+    offsetMeters: [-350, 2900],
+    hours: 'Tu-Su 12:00-22:30',
+  },
+];

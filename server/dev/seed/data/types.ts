@@ -1,0 +1,32 @@
+import type { Category } from '../../../src/models/restaurant.js';
+import type { PriceHistoryName } from './price-histories.js';
+
+export type DemoMeal = [
+  dishName: string,
+  price: string,
+  history: PriceHistoryName,
+];
+
+/** Every name, street and price is invented. */
+export interface DemoRestaurant {
+  name: string;
+  category: Category;
+  address: string;
+  /** From the city's centre. */
+  offsetMeters: [east: number, north: number];
+  hours?: string;
+  meals?: DemoMeal[];
+  sidesAndDrinks?: DemoMeal[];
+}
+
+export interface DemoCity {
+  /** The GeoNames id. */
+  id: string;
+  /** Two digits complete a number that is reserved for fiction. Not every country reserves any. */
+  phonePrefix?: string;
+  /** The amount by which an earlier price in a history was lower. */
+  priceStep: number;
+  /** The members who live and report prices here. */
+  usernames: string[];
+  restaurants: DemoRestaurant[];
+}

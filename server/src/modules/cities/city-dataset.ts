@@ -1,0 +1,35 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { z } from 'zod';
+
+const DATASET_URL = new URL('../../../data/cities.json.gz', import.meta.url);
+
+const cityRecordSchema = z.object({
+  /** The GeoNames id. */
+  id: z.string(),
+  name: z.string(),
+  otherNames: z.array(z.string()),
+  region: z.string().nullable(),
+  /** Set where the code is in everyday use, such as TX. */
+  regionCode: z.string().nullable(),
+  countryCode: z.string(),
+  timeZone: z.string(),
+  population: z.number(),
+  lat: z.number(),
+  lng: z.number(),
+});
+
+export type CityRecord = z.infer<typeof cityRecordSchema>;
+
+/** Reads the extract of GeoNames (CC BY 4.0) that `npm run generate:cities` writes. */
+export async function readCityDataset(): Promise<CityRecord[]> {
+  const json = gunzipSync(await readFile(DATASET_URL)).toString();
+  return z.array(cityRecordSchema).parse(JSON.parse(json));
+}
+
+export function writeCityDataset(records: CityRecord[]): Promise<void> {
+  return writeFile(
+    DATASET_URL,
+    gzipSync(JSON.stringify(records), { level: 9 }),
+  );
+}
