@@ -54,3 +54,5 @@ CREATE TABLE reports (
 );
 CREATE INDEX reports_open ON reports (created_at) WHERE status = 'open';
 CREATE INDEX reports_reporter ON reports (reporter_id);
+CREATE INDEX reports_target ON reports (target_id);
+CREATE UNIQUE INDEX reports_open_once ON reports (reporter_id, target_type, target_id, reason) WHERE status = 'open';

@@ -1,3 +1,125 @@
-import type { Route } from '../../http/route.js';
+import { z } from 'zod';
+import { definePageSchema } from '../../http/pagination.js';
+import { defineRoute } from '../../http/route.js';
+import { newMemberSchema } from '../users/schemas.js';
+import { parsePhone, PHONE_COUNTRIES } from './addresses.js';
+import { listConfiguredProviders, requireProvider, signInRateLimit } from './providers.js';
+import {
+  codeDeliverySchema,
+  exchangeRequestSchema,
+  phoneCountrySchema,
+  phoneFieldsSchema,
+  secretSchema,
+  signInOptionsSchema,
+  signInResultSchema,
+} from './schemas.js';
+import { revokeSession } from './sessions.js';
+import { registerMember, signIn, signInWithApple } from './sign-in.js';
+import { consumeVerificationCode, sendVerificationCode, verificationCodeSchema } from './verification-codes.js';
+import { exchangeCode, resendEmailCode } from './web-sign-in.js';
 
-export const authRoutes: Route[] = [];
+export const authRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/auth/options',
+    operationId: 'getSignInOptions',
+    summary: "The configured sign-in providers and the operator's contact",
+    access: 'public',
+    response: signInOptionsSchema,
+    handle: ({ dependencies }) => ({
+      providers: listConfiguredProviders(dependencies.signIn),
+      contactEmail: dependencies.config.contactEmail,
+    }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/auth/phone-countries',
+    operationId: 'listPhoneCountries',
+    summary: 'Every country with its calling code, by name',
+    access: 'public',
+    response: definePageSchema(phoneCountrySchema),
+    handle: () => ({ items: PHONE_COUNTRIES, nextCursor: null }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/whatsapp/codes',
+    operationId: 'sendWhatsAppCode',
+    summary: 'Sends a sign-in code by WhatsApp',
+    access: 'public',
+    body: phoneFieldsSchema,
+    response: codeDeliverySchema.extend({ phone: z.string().meta({ description: 'The number in international form' }) }),
+    async handle({ body, dependencies, request }) {
+      const sender = requireProvider(dependencies.signIn, 'whatsapp');
+      const phone = parsePhone(body.phone, body.countryCode);
+      const delivery = await sendVerificationCode(sender, { address: phone.number, ipAddress: request.ip });
+      return { ...delivery, phone: phone.formatInternational() };
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/whatsapp',
+    operationId: 'signInWithWhatsApp',
+    summary: 'Signs in with a code sent by WhatsApp',
+    access: 'public',
+    body: phoneFieldsSchema.extend({ code: verificationCodeSchema }),
+    response: signInResultSchema,
+    async handle({ body, request }) {
+      const phone = parsePhone(body.phone, body.countryCode).number;
+      await consumeVerificationCode(body.code, { address: phone, ipAddress: request.ip });
+      return signIn({ provider: 'whatsapp', subject: phone, phone });
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/apple',
+    operationId: 'signInWithApple',
+    summary: 'Signs in with a Sign in with Apple credential',
+    access: 'public',
+    rateLimit: signInRateLimit,
+    body: z.object({ identityToken: secretSchema, authorizationCode: secretSchema, nonce: secretSchema }),
+    response: signInResultSchema,
+    handle: ({ body, dependencies }) => signInWithApple(requireProvider(dependencies.signIn, 'apple'), body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/exchange',
+    operationId: 'exchangeCode',
+    summary: "Signs in with the web sign-in's one-time code",
+    access: 'public',
+    rateLimit: signInRateLimit,
+    body: exchangeRequestSchema,
+    response: signInResultSchema,
+    handle: ({ body, dependencies, request }) => exchangeCode(body, { integrations: dependencies.signIn, ipAddress: request.ip }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/email/codes',
+    operationId: 'resendEmailCode',
+    summary: 'Emails a new code for a web sign-in that needs one',
+    access: 'public',
+    rateLimit: signInRateLimit,
+    body: exchangeRequestSchema.omit({ emailCode: true }),
+    response: codeDeliverySchema,
+    handle: ({ body, dependencies, request }) => resendEmailCode(body, { integrations: dependencies.signIn, ipAddress: request.ip }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/registrations',
+    operationId: 'registerMember',
+    summary: 'Creates the account after a first sign-in',
+    access: 'public',
+    rateLimit: signInRateLimit,
+    body: newMemberSchema.extend({ registrationToken: secretSchema }),
+    response: z.object({ token: z.string() }),
+    status: 201,
+    handle: async ({ body: { registrationToken, ...member } }) => ({ token: await registerMember(registrationToken, member) }),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/auth/session',
+    operationId: 'signOut',
+    summary: "Revokes the request's token",
+    access: 'member',
+    handle: ({ viewer }) => revokeSession(viewer.sessionId),
+  }),
+];

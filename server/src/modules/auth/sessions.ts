@@ -1,7 +1,8 @@
-import { createHash, randomBytes } from 'node:crypto';
+import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import { Session } from '../../models/session.js';
+import { generateSecret, hashToken } from './secrets.js';
 
 /** The member who makes a request. */
 export interface Viewer {
@@ -13,13 +14,9 @@ export interface Viewer {
   blockedUserIds: string[];
 }
 
-export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
-}
-
-export async function createSession(userId: string): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
-  await Session.create({ userId, tokenHash: hashToken(token) });
+export async function createSession(userId: string, transaction?: Transaction): Promise<string> {
+  const token = generateSecret();
+  await Session.create({ userId, tokenHash: hashToken(token) }, { transaction });
   return token;
 }
 
@@ -30,4 +27,12 @@ export async function findViewer(token: string): Promise<Viewer | null> {
     FROM sessions JOIN users ON users.id = sessions.user_id
     WHERE sessions.token_hash = ${hashToken(token)} AND users.banned_at IS NULL`);
   return viewer ?? null;
+}
+
+export async function revokeSession(sessionId: string): Promise<void> {
+  await Session.destroy({ where: { id: sessionId } });
+}
+
+export async function revokeMemberSessions(userId: string, transaction: Transaction): Promise<void> {
+  await Session.destroy({ where: { userId }, transaction });
 }

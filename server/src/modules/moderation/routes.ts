@@ -1,3 +1,54 @@
-import type { Route } from '../../http/route.js';
+import { z } from 'zod';
+import { cursorParameterSchema, definePageSchema } from '../../http/pagination.js';
+import { defineRateLimit } from '../../http/rate-limit.js';
+import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/validation.js';
+import { userSummarySchema } from '../users/user-summary.js';
+import { blockUser, listBlockedUsers, unblockUser } from './blocks.js';
+import { createReport } from './reports.js';
+import { newReportSchema } from './schemas.js';
 
-export const moderationRoutes: Route[] = [];
+const blockRateLimit = defineRateLimit({ name: 'blocks', points: 100, durationSeconds: 3600 });
+const reportRateLimit = defineRateLimit({ name: 'reports', points: 30, durationSeconds: 3600 });
+
+export const moderationRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/reports',
+    operationId: 'createReport',
+    summary: 'Reports a profile, photo, list, restaurant or price to the team',
+    access: 'member',
+    rateLimit: reportRateLimit,
+    body: newReportSchema,
+    handle: ({ viewer, body }) => createReport(viewer.id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/blocks',
+    operationId: 'listBlockedUsers',
+    summary: 'The members whom the viewer has blocked, by username',
+    access: 'member',
+    query: z.object({ cursor: cursorParameterSchema }),
+    response: definePageSchema(userSummarySchema),
+    handle: ({ viewer, query }) => listBlockedUsers(viewer, query.cursor),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/users/{id}/block',
+    operationId: 'blockUser',
+    summary: 'Blocks a member and ends follows both ways',
+    access: 'member',
+    rateLimit: blockRateLimit,
+    params: idParamsSchema,
+    handle: ({ viewer, params }) => blockUser(viewer, params.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/users/{id}/block',
+    operationId: 'unblockUser',
+    summary: 'Unblocks a member',
+    access: 'member',
+    params: idParamsSchema,
+    handle: ({ viewer, params }) => unblockUser(viewer, params.id),
+  }),
+];

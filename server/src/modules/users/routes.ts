@@ -1,3 +1,109 @@
-import type { Route } from '../../http/route.js';
+import { z } from 'zod';
+import { cursorParameterSchema, definePageSchema } from '../../http/pagination.js';
+import { defineRateLimit } from '../../http/rate-limit.js';
+import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/validation.js';
+import { followUser, selectFollowedUsers, selectFollowers, unfollowUser } from './follows.js';
+import { updateMember } from './members.js';
+import { getCurrentUser, getProfile } from './profiles.js';
+import { currentUserSchema, profileChangesSchema, profileSchema } from './schemas.js';
+import { selectUserPage } from './user-page.js';
+import { userSummarySchema } from './user-summary.js';
+import { getUsernameStatus, USERNAME_STATUSES, usernameSchema } from './usernames.js';
+import { assertProfileVisible } from './visibility.js';
 
-export const userRoutes: Route[] = [];
+const profileRateLimit = defineRateLimit({ name: 'profile-changes', points: 120, durationSeconds: 3600 });
+const followRateLimit = defineRateLimit({ name: 'user-follows', points: 200, durationSeconds: 3600 });
+
+export const userRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/me',
+    operationId: 'getCurrentUser',
+    summary: "The member's own profile and preferences",
+    access: 'member',
+    response: currentUserSchema,
+    handle: ({ viewer }) => getCurrentUser(viewer),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/me',
+    operationId: 'updateCurrentUser',
+    summary: 'Changes the fields that are present',
+    access: 'member',
+    rateLimit: profileRateLimit,
+    body: profileChangesSchema,
+    response: currentUserSchema,
+    async handle({ viewer, body }) {
+      await updateMember(viewer, body);
+      return getCurrentUser(viewer);
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/username-status',
+    operationId: 'getUsernameStatus',
+    summary: 'Whether a username can be chosen',
+    access: 'public',
+    query: z.object({ username: usernameSchema }),
+    response: z.object({ status: z.enum(USERNAME_STATUSES) }),
+    handle: async ({ viewer, query }) => ({ status: await getUsernameStatus(query.username, viewer?.id) }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/users/{id}',
+    operationId: 'getProfile',
+    summary: "A member's profile; not found after a block by either side, a ban or deletion",
+    access: 'public',
+    params: idParamsSchema,
+    response: profileSchema,
+    handle: ({ viewer, params }) => getProfile(params.id, viewer),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/users/{id}/followers',
+    operationId: 'listFollowers',
+    summary: "A member's followers, by username",
+    access: 'public',
+    params: idParamsSchema,
+    query: z.object({ cursor: cursorParameterSchema }),
+    response: definePageSchema(userSummarySchema),
+    async handle({ viewer, params, query }) {
+      await assertProfileVisible(params.id, viewer);
+      return selectUserPage(selectFollowers(params.id, viewer), query.cursor);
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/users/{id}/following',
+    operationId: 'listFollowedUsers',
+    summary: 'The members whom a member follows, by username',
+    access: 'public',
+    params: idParamsSchema,
+    query: z.object({ cursor: cursorParameterSchema }),
+    response: definePageSchema(userSummarySchema),
+    async handle({ viewer, params, query }) {
+      await assertProfileVisible(params.id, viewer);
+      return selectUserPage(selectFollowedUsers(params.id, viewer), query.cursor);
+    },
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/users/{id}/follow',
+    operationId: 'followUser',
+    summary: 'Follows a member',
+    access: 'member',
+    rateLimit: followRateLimit,
+    params: idParamsSchema,
+    handle: ({ viewer, params }) => followUser(viewer, params.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/users/{id}/follow',
+    operationId: 'unfollowUser',
+    summary: 'Stops following a member',
+    access: 'member',
+    params: idParamsSchema,
+    handle: ({ viewer, params }) => unfollowUser(viewer, params.id),
+  }),
+];

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { cityIdSchema } from '../cities/city-response.js';
+import { BADGE_IDS } from './badges.js';
+import { foodFriendSchema, userSummarySchema } from './user-summary.js';
+import { usernameSchema } from './usernames.js';
+
+const mapsAppSchema = z.enum(['apple', 'google']).nullable();
+
+export const badgeSchema = z
+  .object({ id: z.enum(BADGE_IDS), progress: z.int(), goal: z.int(), isEarned: z.boolean() })
+  .meta({ id: 'Badge' });
+
+const profileFields = {
+  ...userSummarySchema.shape,
+  cityName: z.string().nullable(),
+  heat: z.int(),
+  badges: z.array(badgeSchema).meta({ description: 'Every badge, earned or not' }),
+  followerCount: z.int(),
+  followingCount: z.int(),
+};
+
+export const profileSchema = z
+  .object({ ...profileFields, isFollowing: z.boolean().meta({ description: 'Whether the viewer follows this member' }) })
+  .meta({ id: 'Profile' });
+export type Profile = z.output<typeof profileSchema>;
+
+export const currentUserSchema = z
+  .object({ ...profileFields, cityId: z.string().nullable(), mapsApp: mapsAppSchema })
+  .meta({ id: 'CurrentUser' });
+export type CurrentUser = z.output<typeof currentUserSchema>;
+
+export const newMemberSchema = z.object({
+  username: usernameSchema,
+  cityId: cityIdSchema.optional(),
+  foodFriend: z.union([foodFriendSchema, z.null()]).optional(),
+});
+export type NewMember = z.output<typeof newMemberSchema>;
+
+export const profileChangesSchema = newMemberSchema.extend({ mapsApp: mapsAppSchema }).partial();
+export type ProfileChanges = z.output<typeof profileChangesSchema>;
