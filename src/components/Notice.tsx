@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const toneIcons = {
   success: 'checkmark-circle',
@@ -14,6 +15,7 @@ interface NoticeProps {
   message: string;
   tone?: keyof typeof toneIcons;
   icon?: IconName;
+  action?: { title: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +24,7 @@ export function Notice({
   message,
   tone = 'info',
   icon = toneIcons[tone],
+  action,
   style,
 }: NoticeProps) {
   return (
@@ -31,9 +34,27 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
       <Icon name={icon} color={tone} />
-      <Text variant="secondary" color={tone} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.message}>
+        <Text variant="secondary" color={tone}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            onPress={action.onPress}
+            hitSlop={spacing.md}
+            style={styles.action}
+          >
+            <Text
+              variant="secondary"
+              weight="bold"
+              color={tone}
+              style={styles.actionTitle}
+            >
+              {action.title}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -46,5 +67,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.image,
   },
-  message: { flex: 1 },
+  message: { flex: 1, gap: spacing.xs },
+  action: { alignSelf: 'flex-start' },
+  actionTitle: { textDecorationLine: 'underline' },
 });

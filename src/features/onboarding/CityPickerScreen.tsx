@@ -1,3 +1,155 @@
-export function CityPickerScreen() {
-  return null;
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import type { City } from '../../api/types';
+import { EmptyState } from '../../components/EmptyState';
+import { FormScreen } from '../../components/FormScreen';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { SearchField } from '../../components/SearchField';
+import { SectionLabel } from '../../components/SectionLabel';
+import { useDebouncedValue } from '../../components/useDebouncedValue';
+import { useSelectedLocation } from '../../context/LocationContext';
+import { useServices } from '../../context/ServicesContext';
+import { useAppForeground } from '../../context/useAppForeground';
+import { useRecentItems } from '../../context/useRecentItems';
+import type { LocationFailure } from '../../services';
+import { colors, spacing } from '../../theme';
+import { CityResults } from './CityResults';
+import { CityRow } from './CityRow';
+import { useSelectPosition } from './useSelectPosition';
+
+type CityPickerScreenProps = StaticScreenProps<
+  { failure?: LocationFailure } | undefined
+>;
+
+export function CityPickerScreen({ route }: CityPickerScreenProps) {
+  const { t } = useTranslation('onboarding');
+  const navigation = useNavigation();
+  const { location, links } = useServices();
+  const { mode, dispatchLocation } = useSelectedLocation();
+  const recentCities = useRecentItems<City>('recentCities.v1', city => city.id);
+  const positionSelection = useSelectPosition();
+  const [failure, setFailure] = useState(route.params?.failure);
+  const [text, setText] = useState('');
+  const query = useDebouncedValue(text.trim());
+
+  function selectCity(city: City) {
+    recentCities.addItem(city);
+    dispatchLocation({
+      type: 'citySelected',
+      city,
+      prefersPosition: failure === 'denied',
+    });
+    navigation.goBack();
+  }
+
+  function selectPosition() {
+    positionSelection.mutate(undefined, {
+      onSuccess: status =>
+        status === 'granted' ? navigation.goBack() : setFailure(status),
+    });
+  }
+
+  async function retryAfterSettings() {
+    if (
+      failure &&
+      !positionSelection.isPending &&
+      (await location.hasPermission())
+    ) {
+      selectPosition();
+    }
+  }
+  useAppForeground(() => void retryAfterSettings());
+
+  return (
+    <FormScreen
+      title={t('cityPicker.title')}
+      leading="close"
+      isScrollable={false}
+    >
+      <SearchField
+        label={t('cityPicker.searchLabel')}
+        value={text}
+        onChangeText={setText}
+        autoCapitalize="words"
+        editable={!positionSelection.isPending}
+        containerStyle={styles.field}
+      />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      >
+        {query ? (
+          <CityResults query={query} onSelect={selectCity} />
+        ) : (
+          <>
+            {failure && (
+              <Notice
+                tone="warning"
+                message={t(`cityPicker.failures.${failure}`)}
+                action={
+                  failure === 'denied'
+                    ? {
+                        title: t('cityPicker.openSettings'),
+                        onPress: () => void links.openSettings(),
+                      }
+                    : undefined
+                }
+                style={styles.notice}
+              />
+            )}
+            <ListRow
+              icon="navigate"
+              title={t('useLocation')}
+              subtitle={t('cityPicker.nearYou')}
+              disabled={positionSelection.isPending}
+              trailing={
+                positionSelection.isPending ? (
+                  <ActivityIndicator aria-hidden color={colors.primary} />
+                ) : (
+                  mode === 'position' && (
+                    <Icon name="checkmark" color="primaryText" />
+                  )
+                )
+              }
+              onPress={selectPosition}
+            />
+            {recentCities.items.length > 0 ? (
+              <SectionLabel style={styles.sectionLabel}>
+                {t('cityPicker.recent')}
+              </SectionLabel>
+            ) : (
+              <EmptyState
+                illustration="cityscape"
+                tint="blue"
+                title={t('cityPicker.promptTitle')}
+                message={t('cityPicker.promptMessage')}
+              />
+            )}
+            {recentCities.items.map(city => (
+              <CityRow key={city.id} city={city} onSelect={selectCity} />
+            ))}
+          </>
+        )}
+      </ScrollView>
+    </FormScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: spacing.screen, marginVertical: spacing.sm },
+  content: { flexGrow: 1, padding: spacing.xs },
+  notice: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  sectionLabel: {
+    marginHorizontal: spacing.md,
+    marginTop: spacing.lg,
+    marginBottom: spacing.xs,
+  },
+});

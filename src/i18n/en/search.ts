@@ -1,1 +1,23 @@
-export const search = {} as const;
+export const search = {
+  title: 'Search',
+  fieldLabel: 'Search places, dishes and lists',
+  placeholder: 'Places, dishes and lists',
+  recent: 'Recent',
+  clearRecent: 'Clear',
+  clearRecentLabel: 'Clear recent searches',
+  suggestions: 'What do you fancy?',
+  groups: { restaurants: 'Restaurants', dishes: 'Dishes', lists: 'Lists' },
+  showMore: 'Show {{count}} more',
+  prices_zero: 'no prices yet',
+  prices_one: '{{count}} price',
+  prices_other: '{{count}} prices',
+  pending: 'waiting for review',
+  places_one: '{{count}} place',
+  places_other: '{{count}} places',
+  official: 'Official',
+  noMatches: {
+    title: 'No matches in {{city}}',
+    message: 'Try another word, or tell us about a place we’re missing.',
+    action: 'Recommend a place',
+  },
+} as const;

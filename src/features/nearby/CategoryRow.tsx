@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gradient } from '../../components/Gradient';
+import { Illustration } from '../../components/Illustration';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useIsOffline } from '../../offline/useIsOffline';
+import {
+  CATEGORIES,
+  categoryArtwork,
+  colors,
+  MAX_BAR_FONT_SCALE,
+  opacities,
+  radii,
+  spacing,
+} from '../../theme';
+import type { FiltersProps } from './filters';
+
+/** `undefined` is All. */
+const OPTIONS = [
+  undefined,
+  ...CATEGORIES.filter(category => category !== 'other'),
+];
+/** How far the gradient continues upwards, so that pulling the list down opens no gap. */
+const OVERSCROLL_HEIGHT = 600;
+
+/** Continues the location bar's gradient, and scrolls away with the list. */
+export function CategoryRow({ filters, onChange }: FiltersProps) {
+  const { t } = useTranslation(['nearby', 'common']);
+  const isOffline = useIsOffline();
+
+  return (
+    <View>
+      <Gradient style={styles.background} />
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('filters.categories')}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.options}
+      >
+        {OPTIONS.map(category => {
+          const isSelected = category === filters.category;
+          const isDisabled = isOffline && category !== undefined && !isSelected;
+          return (
+            <Touchable
+              key={category ?? 'all'}
+              role="radio"
+              aria-checked={isSelected}
+              disabled={isDisabled}
+              onPress={() =>
+                onChange({
+                  ...filters,
+                  category: isSelected ? undefined : category,
+                })
+              }
+              style={[styles.option, isDisabled && styles.disabled]}
+            >
+              <View style={[styles.ring, isSelected && styles.selectedRing]}>
+                <Illustration
+                  name={categoryArtwork[category ?? 'other'].illustration}
+                  tint="peach"
+                  size={52}
+                  style={isSelected && styles.selectedCircle}
+                />
+              </View>
+              <Text
+                variant="captionStrong"
+                weight={isSelected ? 'extraBold' : 'semiBold'}
+                color="textInverse"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {category
+                  ? t(`common:categories.${category}`)
+                  : t('filters.all')}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    ...StyleSheet.absoluteFill,
+    top: -OVERSCROLL_HEIGHT,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
+  options: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  option: { alignItems: 'center', gap: 2 },
+  disabled: { opacity: opacities.disabled },
+  ring: {
+    padding: 2,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  selectedRing: { borderColor: colors.card },
+  selectedCircle: { backgroundColor: colors.card },
+});

@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RestaurantSummary } from '../../api/nearby';
+import type { City } from '../../api/types';
+import { Card } from '../../components/Card';
+import { LabelChip } from '../../components/LabelChip';
+import { PressableArea } from '../../components/PressableArea';
+import { PriceText } from '../../components/PriceText';
+import { RestaurantImage } from '../../components/RestaurantImage';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { useMealLinks } from '../../components/useMealLinks';
+import { formatDistance } from '../../format';
+import { colors, radii, spacing } from '../../theme';
+
+interface FavouriteCardProps extends RestaurantSummary {
+  city: City;
+  width: number;
+}
+
+export function FavouriteCard({
+  restaurant,
+  meal,
+  city,
+  width,
+}: FavouriteCardProps) {
+  const { t } = useTranslation(['nearby', 'common']);
+  const { onPress, onLabelPress } = useMealLinks(restaurant.id, meal?.id);
+  const overlayColors = {
+    color: colors.textInverse,
+    backgroundColor: colors.scrim,
+  };
+
+  return (
+    <Card style={[styles.card, { width }]}>
+      <PressableArea onPress={onPress}>
+        <RestaurantImage
+          restaurant={restaurant}
+          size={108}
+          style={styles.image}
+        />
+        <View style={styles.badges}>
+          <View
+            accessible
+            role="img"
+            aria-label={t('netVotes', { count: restaurant.netVotes })}
+          >
+            <Tag
+              icon="arrow-up"
+              text={String(restaurant.netVotes)}
+              {...overlayColors}
+            />
+          </View>
+          {restaurant.distanceMeters !== null && (
+            <Tag
+              text={formatDistance(restaurant.distanceMeters)}
+              {...overlayColors}
+            />
+          )}
+        </View>
+        <View style={styles.details}>
+          <View accessible role="button">
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {restaurant.name}
+            </Text>
+            <View style={styles.mealRow}>
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.dishName}
+              >
+                {meal?.dishName ??
+                  t(`common:categories.${restaurant.category}`)}
+              </Text>
+              {meal && (
+                <PriceText
+                  price={meal.currentPrice}
+                  city={city}
+                  variant="bodyStrong"
+                  weight="extraBold"
+                />
+              )}
+            </View>
+          </View>
+          {meal ? (
+            <LabelChip
+              label={meal.label}
+              spottedBy={meal.spottedBy}
+              onPress={onLabelPress}
+            />
+          ) : (
+            <Text variant="caption" color="textMuted">
+              {t('noPrices')}
+            </Text>
+          )}
+        </View>
+      </PressableArea>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  image: {
+    width: '100%',
+    borderRadius: 0,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  badges: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  details: { gap: 6, padding: spacing.md, paddingTop: 10 },
+  mealRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  dishName: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { spacing } from '../../theme';
+import { ADD_BUTTON_CLEARANCE } from './AddButton';
+import { FeedSkeleton } from './FeedSkeleton';
+import type { NearbyFeed } from './useNearbyFeed';
+
+export function FeedFooter({
+  feed: { query, loadMore },
+}: {
+  feed: NearbyFeed;
+}) {
+  const { t } = useTranslation(['nearby', 'common']);
+  return (
+    <View style={styles.footer}>
+      {query.isFetchingNextPage && <FeedSkeleton cardCount={2} />}
+      {query.isFetchNextPageError && !query.isFetching && (
+        <Notice
+          tone="warning"
+          message={t('pageFailed')}
+          action={{ title: t('common:retry'), onPress: loadMore }}
+          style={styles.notice}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingBottom: ADD_BUTTON_CLEARANCE },
+  notice: { marginHorizontal: spacing.screen, marginTop: spacing.sm },
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { NearbyOverview } from '../../api/nearby';
+import { EmptyState } from '../../components/EmptyState';
+import { useSelectedLocation } from '../../context/LocationContext';
+import { useRequireMember } from '../../context/useRequireMember';
+import { hasActiveFilter, type FiltersProps } from './filters';
+
+interface NoMealsProps extends FiltersProps {
+  overview: NearbyOverview;
+  /** True when other rows follow. */
+  isCompact?: boolean;
+}
+
+/** Explains why there are no cheap eats, and offers the way out. */
+export function NoMeals({
+  overview,
+  filters,
+  onChange,
+  isCompact,
+}: NoMealsProps) {
+  const { t } = useTranslation('nearby');
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+  const { mode, dispatchLocation } = useSelectedLocation();
+  const { city, cityHasPrices } = overview;
+
+  if (hasActiveFilter(filters)) {
+    return (
+      <EmptyState
+        isCompact
+        illustration="magnifier"
+        tint="blue"
+        title={t('noMatches.title')}
+        message={t('noMatches.message')}
+        action={{ title: t('filters.clear'), onPress: () => onChange({}) }}
+      />
+    );
+  }
+  if (mode === 'position' && cityHasPrices) {
+    return (
+      <EmptyState
+        isCompact={isCompact}
+        illustration="compass"
+        title={t('outOfRange.title')}
+        message={t('outOfRange.message', { city: city.name })}
+        action={{
+          title: t('outOfRange.action', { city: city.name }),
+          onPress: () =>
+            dispatchLocation({
+              type: 'citySelected',
+              city,
+              prefersPosition: false,
+            }),
+        }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      isCompact={isCompact}
+      illustration="plate"
+      title={t('empty.title')}
+      message={t('empty.message', { city: city.name })}
+      action={{
+        title: t('empty.action'),
+        onPress: () =>
+          requireMember(() => navigation.navigate('AddMeal', {}), 'addPrice'),
+      }}
+    />
+  );
+}
