@@ -1,12 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import type { RestaurantSummary } from '../api/nearby';
+import type { City } from '../api/types';
 
 /** A card opens its restaurant, and its label opens the price's history. */
-export function useMealLinks(restaurantId: string, mealId: string | undefined) {
+export function useMealLinks(
+  { restaurant, meal }: RestaurantSummary,
+  city: City,
+) {
   const navigation = useNavigation();
+  const restaurantId = restaurant.id;
   return {
     onPress: () => navigation.navigate('Restaurant', { restaurantId }),
-    onLabelPress: mealId
-      ? () => navigation.navigate('PriceHistory', { mealId, restaurantId })
-      : undefined,
+    onLabelPress: () => {
+      if (meal) {
+        navigation.navigate('PriceHistory', {
+          mealId: meal.id,
+          restaurantId,
+          summary: { restaurant, meal, city },
+        });
+      }
+    },
   };
 }

@@ -25,7 +25,7 @@ export function FavouriteCard({
   width,
 }: FavouriteCardProps) {
   const { t } = useTranslation(['nearby', 'common']);
-  const { onPress, onLabelPress } = useMealLinks(restaurant.id, meal?.id);
+  const { onPress, onLabelPress } = useMealLinks({ restaurant, meal }, city);
   const overlayColors = {
     color: colors.textInverse,
     backgroundColor: colors.scrim,

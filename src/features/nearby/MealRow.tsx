@@ -12,7 +12,7 @@ interface MealRowProps {
 }
 
 export const MealRow = memo(function MealRow(props: MealRowProps) {
-  const links = useMealLinks(props.restaurant.id, props.meal.id);
+  const links = useMealLinks(props, props.city);
   return (
     <View style={styles.row}>
       <MealCard {...props} {...links} />
