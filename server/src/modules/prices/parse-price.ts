@@ -17,7 +17,7 @@ export type PriceResult = { price: string } | { error: PriceError };
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 // A currency sign or a short code, such as "€", "R$", "Rs." or "USD", may stand on either side.
 const PRICE_PATTERN =
-  /^(?:[a-z]{0,2}\p{Sc}|[a-z]{1,3}\.?)? ?(?<sign>[-−])? ?(?<number>[.,]?\d[\d.,' ]*?)(?<thousands> ?k)? ?(?:[/.,]-|\/=)? ?(?:\p{Sc}|[\p{L}]{1,3}\.?)?$/u;
+  /^(?<leadingSign>[-−])?(?:[a-z]{0,2}\p{Sc}|[a-z]{1,3}\.?)? ?(?<sign>[-−])? ?(?<number>[.,]?\d[\d.,' ]*?)(?<thousands> ?k)? ?(?:[/.,]-|\/=)? ?(?:\p{Sc}|[\p{L}]{1,3}\.?)?$/u;
 const GROUPED_INTEGER_PATTERN =
   /^[1-9]\d{0,2}(?<separator>[.,' ])(?:\d{2,3}\k<separator>)*\d{3}$/;
 
@@ -71,7 +71,7 @@ export function parsePrice(
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();
-  const { sign, number, thousands } =
+  const { leadingSign, sign, number, thousands } =
     PRICE_PATTERN.exec(cleanedText)?.groups ?? {};
   if (number === undefined) {
     return { error: 'not_a_number' };
@@ -86,7 +86,7 @@ export function parsePrice(
     return { error: 'too_many_decimals' };
   }
   const minorUnits = BigInt(parts.integer + fraction.padEnd(decimalCount, '0'));
-  if (sign || minorUnits === 0n) {
+  if (leadingSign || sign || minorUnits === 0n) {
     return { error: 'not_positive' };
   }
   const digits = minorUnits.toString().padStart(currencyDigits + 1, '0');

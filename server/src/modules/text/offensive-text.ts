@@ -17,7 +17,7 @@ const WORD_SUFFIX =
 
 // Dishes, drinks and words of other languages that contain a listed word whole.
 const CULINARY_PHRASES =
-  /spotted dick|moby dick|cock.a.leekie|cock sauce|faggots? (and|&|with|in) |sex on the beach|porn ?star martini|\bcum\b|\bnegros?\b|\brape\b|\bfu[kc]\b|\bdicke?\b(?= \p{L})|\bshitt?o\b|\bass?am\b/giu;
+  /spotted dick|moby dick|cock.a.leekie|cock sauce|faggots? (and|&|with|in) |sex on the beach|porn ?star martini|\bcum\b|\bnegros?\b|\brape\b|\bfu[kc]\b|\bshitt?o\b|\bass?am\b/giu;
 
 /** Whether `text` holds an English obscenity or slur, in any common disguise. */
 export function isOffensiveText(text: string): boolean {
