@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme';
+
+const COLLECTION_NAMES = ['browse', 'saved'] as const;
+const TRACK_PADDING = 3;
+
+export type CollectionName = (typeof COLLECTION_NAMES)[number];
+
+interface CollectionTabsProps {
+  value: CollectionName;
+  onChange: (value: CollectionName) => void;
+}
+
+export function CollectionTabs({ value, onChange }: CollectionTabsProps) {
+  const { t } = useTranslation('foodlists');
+  return (
+    <View role="tablist" style={styles.track}>
+      {COLLECTION_NAMES.map(name => (
+        <Touchable
+          key={name}
+          role="tab"
+          aria-selected={name === value}
+          hitSlop={TRACK_PADDING}
+          onPress={() => onChange(name)}
+          style={[styles.tab, name === value && styles.selectedTab]}
+        >
+          <Text
+            variant="secondaryStrong"
+            color={name === value ? 'primaryText' : 'textInverse'}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {t(`collections.${name}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    padding: TRACK_PADDING,
+    borderRadius: radii.control,
+    backgroundColor: 'rgba(0, 0, 0, 0.18)',
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 38,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control - TRACK_PADDING,
+  },
+  selectedTab: { backgroundColor: colors.card },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Foodlist } from '../../api/foodlists';
+import { Button } from '../../components/Button';
+import { showToast } from '../../components/Toast';
+import { useServices } from '../../context/ServicesContext';
+import { spacing } from '../../theme';
+import { FoodlistFacts } from './FoodlistFacts';
+import { useToggleFollow } from './useToggleFollow';
+
+export function FoodlistActions({ list }: { list: Foodlist }) {
+  const { t } = useTranslation('foodlists');
+  const { links } = useServices();
+  const toggleFollow = useToggleFollow();
+
+  function shareList() {
+    const message = t('shareMessage', {
+      title: list.title,
+      url: list.shareUrl,
+    });
+    links
+      .openUrl(`https://wa.me/?text=${encodeURIComponent(message)}`)
+      .catch(() => showToast(t('shareFailed'), 'error'));
+  }
+
+  return (
+    <View style={styles.container}>
+      <FoodlistFacts list={list} />
+      <View style={styles.buttons}>
+        <Button
+          title={t(list.isFollowing ? 'following' : 'follow')}
+          icon={list.isFollowing ? 'bookmark' : 'bookmark-outline'}
+          variant={list.isFollowing ? 'tinted' : 'primary'}
+          size="small"
+          onPress={() => toggleFollow(list)}
+          style={styles.button}
+        />
+        <Button
+          title={t('share')}
+          icon="logo-whatsapp"
+          variant="secondary"
+          size="small"
+          onPress={shareList}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.md,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+});

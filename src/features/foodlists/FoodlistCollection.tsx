@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/errors';
+import type { FoodlistSummary } from '../../api/foodlists';
+import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { formatTimestamp } from '../../format';
+import { useIsOffline } from '../../offline/useIsOffline';
+import { colors, spacing } from '../../theme';
+import { FoodlistCard, FoodlistCardsSkeleton } from './FoodlistCard';
+import { useToggleFollow } from './useToggleFollow';
+
+interface FoodlistCollectionProps {
+  query: UseInfiniteQueryResult<FoodlistSummary[]>;
+  emptyState: EmptyStateProps;
+}
+
+/** A paged list of cards with its loading, empty, error and offline states. */
+export function FoodlistCollection({
+  query,
+  emptyState,
+}: FoodlistCollectionProps) {
+  const { t } = useTranslation('foodlists');
+  const isOffline = useIsOffline();
+  const toggleFollow = useToggleFollow();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshLists() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) {
+      void query.fetchNextPage();
+    }
+  }
+
+  function renderPlaceholder() {
+    if (query.data) {
+      return <EmptyState {...emptyState} />;
+    }
+    return query.error ? (
+      <ErrorState
+        message={getErrorMessage(query.error)}
+        onRetry={() => void query.refetch()}
+      />
+    ) : (
+      <FoodlistCardsSkeleton />
+    );
+  }
+
+  const banner = isOffline && query.data && (
+    <OfflineBanner
+      message={t('offlineLists', {
+        time: formatTimestamp(query.dataUpdatedAt),
+      })}
+      style={styles.banner}
+    />
+  );
+
+  if (!query.data?.length) {
+    return (
+      <ScrollView contentContainerStyle={[styles.content, styles.placeholder]}>
+        {banner}
+        {renderPlaceholder()}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={list => list.id}
+      renderItem={({ item }) => (
+        <FoodlistCard list={item} onToggleFollow={toggleFollow} />
+      )}
+      ListHeaderComponent={banner || null}
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : null
+      }
+      // A newly followed list is inserted at the top, where it must be visible.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={() => void refreshLists()}
+      onEndReached={loadNextPage}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  placeholder: { flexGrow: 1 },
+  banner: { marginHorizontal: spacing.screen, marginBottom: spacing.md },
+});

@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Foodlist, FoodlistItem } from '../../api/foodlists';
+import type { VoteValue } from '../../api/votes';
+import { Icon } from '../../components/Icon';
+import { LabelChip } from '../../components/LabelChip';
+import { PressableArea } from '../../components/PressableArea';
+import { PriceText } from '../../components/PriceText';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
+import { colors, spacing } from '../../theme';
+import { NumberedPin } from './NumberedPin';
+import { VoteControl } from './VoteControl';
+
+interface FoodlistRowProps {
+  listId: string;
+  city: Foodlist['city'];
+  item: FoodlistItem;
+  number: number;
+  isSelected: boolean;
+  onSelect: (restaurantId: string) => void;
+  onVote: (item: FoodlistItem, value: VoteValue) => void;
+}
+
+/** The first tap selects the row and its pin; a tap on the selected row opens the restaurant. */
+export const FoodlistRow = memo(function FoodlistRow({
+  listId,
+  city,
+  item,
+  number,
+  isSelected,
+  onSelect,
+  onVote,
+}: FoodlistRowProps) {
+  const { t } = useTranslation('foodlists');
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const { restaurant, price } = item;
+  const restaurantId = restaurant.id;
+  const openRestaurant = () =>
+    navigation.navigate('Restaurant', { restaurantId });
+
+  function explainPrice({
+    mealId,
+    amount,
+  }: NonNullable<FoodlistItem['price']>) {
+    if (mealId) {
+      navigation.navigate('PriceHistory', { mealId, restaurantId });
+    } else {
+      navigation.navigate('ThreadPrice', {
+        restaurantId,
+        restaurantName: restaurant.name,
+        price: amount,
+        currency: city.currency,
+      });
+    }
+  }
+
+  const voteControl = (
+    <VoteControl listId={listId} item={item} onVote={onVote} />
+  );
+  return (
+    <PressableArea
+      testID="foodlist-row"
+      onPress={isSelected ? openRestaurant : () => onSelect(restaurantId)}
+      style={[styles.row, isSelected && styles.selectedRow]}
+    >
+      <NumberedPin number={number} isSelected={isSelected} size={28} />
+      <View style={styles.details}>
+        <View
+          accessible
+          role="button"
+          accessibilityHint={t(isSelected ? 'openHint' : 'selectHint')}
+        >
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {restaurant.name}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {price?.dishName && `${price.dishName} · `}
+            {price ? (
+              <PriceText
+                price={price.amount}
+                city={city}
+                variant="secondary"
+                weight="bold"
+              />
+            ) : (
+              t('noPrice')
+            )}
+          </Text>
+        </View>
+        {price && (
+          <LabelChip
+            label={price.label}
+            spottedBy={price.spottedBy}
+            onPress={() => explainPrice(price)}
+          />
+        )}
+        {isSelected && (
+          <Touchable
+            onPress={openRestaurant}
+            hitSlop={{ bottom: spacing.md }}
+            style={styles.openButton}
+          >
+            <Text variant="secondaryStrong" color="primaryText">
+              {t('openPlace')}
+            </Text>
+            <Icon name="chevron-forward" size={14} color="primaryText" />
+          </Touchable>
+        )}
+        {isLargeText && voteControl}
+      </View>
+      {!isLargeText && voteControl}
+    </PressableArea>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.screen,
+    paddingRight: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  selectedRow: { backgroundColor: colors.background },
+  details: { flex: 1, gap: spacing.xs, marginLeft: spacing.md },
+  openButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 2,
+    paddingTop: spacing.xs,
+  },
+});
