@@ -1,0 +1,101 @@
+import { NativeModules, Platform } from 'react-native';
+import { createAppleSignInService } from './appleSignIn';
+
+// The library's own JavaScript runs, over a mock of this platform's native module.
+jest.mock('@invertase/react-native-apple-authentication', () => {
+  const reactNative = jest.requireActual('react-native');
+  Object.assign(
+    reactNative.NativeModules,
+    reactNative.Platform.select({
+      ios: {
+        RNAppleAuthModule: {
+          isSupported: true,
+          performRequest: jest.fn(),
+          addListener: jest.fn(),
+          removeListeners: jest.fn(),
+        },
+      },
+      android: {
+        RNAppleAuthModuleAndroid: {
+          isSupported: true,
+          configure: jest.fn(),
+          signIn: jest.fn(),
+          E_SIGNIN_CANCELLED_ERROR: 'E_SIGNIN_CANCELLED_ERROR',
+          Scope: { EMAIL: 'EMAIL' },
+        },
+      },
+    }),
+  );
+  return jest.requireActual('@invertase/react-native-apple-authentication');
+});
+
+function createNativeError(code: string, message: string) {
+  return Object.assign(new Error(message), { code });
+}
+
+const native =
+  Platform.OS === 'ios'
+    ? {
+        request: NativeModules.RNAppleAuthModule.performRequest,
+        response: {
+          user: '001234.abcd',
+          email: null,
+          identityToken: 'token',
+          authorizationCode: 'code',
+          nonce: 'nonce',
+        },
+        cancellation: createNativeError('1001', 'The operation was cancelled.'),
+        failure: createNativeError('1000', 'The operation failed.'),
+      }
+    : {
+        request: NativeModules.RNAppleAuthModuleAndroid.signIn,
+        response: { id_token: 'token', code: 'code', nonce: 'nonce' },
+        cancellation: createNativeError(
+          'EUNSPECIFIED',
+          'E_SIGNIN_CANCELLED_ERROR',
+        ),
+        failure: createNativeError('E_SIGNIN_FAILED_ERROR', 'state mismatch'),
+      };
+
+const redirectUri = 'https://api.example.test/sign-in/apple/callback';
+const service = createAppleSignInService({
+  servicesId: 'app.fairplate.web',
+  redirectUri,
+});
+
+test('returns the token, the code and the raw nonce', async () => {
+  native.request.mockResolvedValue(native.response);
+
+  expect(await service.requestCredential()).toEqual({
+    identityToken: 'token',
+    authorizationCode: 'code',
+    nonce: 'nonce',
+  });
+});
+
+test('resolves with null when the user cancels', async () => {
+  native.request.mockRejectedValue(native.cancellation);
+
+  expect(await service.requestCredential()).toBeNull();
+});
+
+test('rejects on any other failure', async () => {
+  native.request.mockRejectedValue(native.failure);
+
+  await expect(service.requestCredential()).rejects.toBe(native.failure);
+});
+
+test('rejects an incomplete response', async () => {
+  native.request.mockResolvedValue({ ...native.response, nonce: null });
+
+  await expect(service.requestCredential()).rejects.toThrow('lacks');
+});
+
+test('needs a Services ID on Android only', () => {
+  const { isSupported } = createAppleSignInService({
+    servicesId: undefined,
+    redirectUri,
+  });
+
+  expect(isSupported).toBe(Platform.OS === 'ios');
+});

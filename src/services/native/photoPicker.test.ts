@@ -1,0 +1,88 @@
+import { Platform } from 'react-native';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
+import { photoPicker } from './photoPicker';
+
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('react-native-permissions', () =>
+  jest.requireActual('react-native-permissions/mock'),
+);
+
+const ASSET = {
+  uri: 'file:///tmp/5B1C.jpg',
+  fileName: '5B1C.jpg',
+  type: Platform.OS === 'ios' ? 'image/jpg' : 'image/jpeg',
+  fileSize: 812_345,
+  width: 2560,
+  height: 1920,
+};
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(request).mockResolvedValue('granted');
+  jest.mocked(launchCamera).mockResolvedValue({ assets: [ASSET] });
+  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [ASSET] });
+});
+
+test.each(['camera', 'library'] as const)(
+  'returns a photo from the %s with a valid MIME type',
+  async source => {
+    expect(await photoPicker.pickPhoto(source)).toEqual({
+      status: 'picked',
+      photo: {
+        uri: 'file:///tmp/5B1C.jpg',
+        fileName: '5B1C.jpg',
+        mimeType: 'image/jpeg',
+        sizeBytes: 812_345,
+      },
+    });
+  },
+);
+
+test('opens the library without asking for permission', async () => {
+  await photoPicker.pickPhoto('library');
+
+  expect(request).not.toHaveBeenCalled();
+});
+
+test.each([
+  [{ didCancel: true }, 'cancelled'],
+  [{ errorCode: 'camera_unavailable' as const }, 'cameraUnavailable'],
+  [{ errorCode: 'others' as const, errorMessage: 'Activity error' }, 'failed'],
+  [{ assets: [] }, 'failed'],
+  [{ assets: [{ ...ASSET, fileSize: undefined }] }, 'failed'],
+])('maps the response %j to %s', async (response, status) => {
+  jest.mocked(launchCamera).mockResolvedValue(response);
+
+  expect(await photoPicker.pickPhoto('camera')).toEqual({ status });
+});
+
+test('reports failed when the library rejects', async () => {
+  jest.mocked(launchImageLibrary).mockRejectedValue(new Error('No activity'));
+
+  expect(await photoPicker.pickPhoto('library')).toEqual({ status: 'failed' });
+});
+
+if (Platform.OS === 'ios') {
+  test.each([
+    ['blocked', 'cameraDenied'],
+    ['unavailable', 'cameraUnavailable'],
+  ] as const)(
+    'does not open a camera whose permission is %s',
+    async (permissionStatus, status) => {
+      jest.mocked(request).mockResolvedValue(permissionStatus);
+
+      expect(await photoPicker.pickPhoto('camera')).toEqual({ status });
+      expect(launchCamera).not.toHaveBeenCalled();
+    },
+  );
+} else {
+  test('opens the camera without asking for permission', async () => {
+    await photoPicker.pickPhoto('camera');
+
+    expect(request).not.toHaveBeenCalled();
+  });
+}
