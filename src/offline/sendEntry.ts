@@ -7,16 +7,15 @@ import {
 } from '../api/prices';
 import type { Services } from '../services';
 import type {
-  ExistingRestaurant,
   MealPhotoPayload,
   MenuLinesPayload,
-  NewRestaurant,
   PriceReportPayload,
   QueuedMutation,
   QueuedPayload,
   RemovalPayload,
   SendResult,
 } from './queueTypes';
+import { saveRestaurantChoice } from './restaurantChoice';
 
 export interface SendDependencies extends Pick<
   Services,
@@ -33,30 +32,6 @@ export interface StepResult {
   photoId?: string;
 }
 
-async function sendNewRestaurant(
-  restaurant: NewRestaurant,
-): Promise<ExistingRestaurant> {
-  const { clientId, name, address, category, city, position } = restaurant;
-  const created = await createRestaurant({
-    clientId,
-    cityId: city.id,
-    name,
-    address,
-    category,
-    isIndependent: true,
-    ...position,
-  });
-  // For a duplicate, this is the restaurant that already existed.
-  return {
-    type: 'existing',
-    id: created.restaurant.id,
-    name: created.restaurant.name,
-    category: created.restaurant.category,
-    thumbnailUrl: created.restaurant.thumbnailUrl,
-    city,
-  };
-}
-
 async function sendPrices(
   { clientId, createdAt }: QueuedMutation,
   payload: PriceReportPayload | MenuLinesPayload,
@@ -64,7 +39,7 @@ async function sendPrices(
 ): Promise<StepResult> {
   const { restaurant } = payload;
   if (restaurant.type === 'new') {
-    const created = await sendNewRestaurant(restaurant);
+    const created = await saveRestaurantChoice(restaurant);
     return { nextPayload: { ...payload, restaurant: created } };
   }
   const request = {

@@ -1,0 +1,211 @@
+import { useImperativeHandle, useState, type Ref } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { City } from '../../../api/types';
+import { Button } from '../../../components/Button';
+import { Checkbox } from '../../../components/Checkbox';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Field } from '../../../components/Field';
+import { FormScreen } from '../../../components/FormScreen';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useServices } from '../../../context/ServicesContext';
+import type { RestaurantChoice } from '../../../offline/queueTypes';
+import {
+  createRestaurantChoice,
+  pickCityRules,
+} from '../../../offline/restaurantChoice';
+import type { Coordinates } from '../../../services';
+import { colors, radii, spacing, type Category } from '../../../theme';
+import { collapseWhitespace } from '../nameMatching';
+import { CategoryField } from './CategoryField';
+import { HereSwitch } from './HereSwitch';
+import { RequiredTextField } from './RequiredTextField';
+import { RestaurantRow } from './RestaurantRow';
+import { useRestaurantWarnings } from './useRestaurantWarnings';
+
+const MAX_NAME_LENGTH = 80;
+const MAX_ADDRESS_LENGTH = 200;
+
+export interface NewRestaurantValues {
+  name: string;
+  address: string;
+  position: Coordinates | null;
+  category: Category | null;
+  isIndependent: boolean;
+}
+
+export interface BackHandle {
+  goBack: () => void;
+}
+
+interface NewRestaurantFormProps {
+  city: City;
+  initialName: string;
+  onSelect: (restaurant: RestaurantChoice) => void;
+  onBack: () => void;
+  ref?: Ref<BackHandle>;
+}
+
+/** Sends nothing itself: the restaurant is created with whatever the member adds to it. */
+export function NewRestaurantForm({
+  city,
+  initialName,
+  onSelect,
+  onBack,
+  ref,
+}: NewRestaurantFormProps) {
+  const { t } = useTranslation(['prices', 'common']);
+  const { random } = useServices();
+  const [discardStep, setDiscardStep] = useState<'asking' | 'confirmed'>();
+  const { control, handleSubmit, setFocus, setValue, formState } =
+    useForm<NewRestaurantValues>({
+      defaultValues: {
+        name: initialName,
+        address: '',
+        position: null,
+        category: null,
+        isIndependent: false,
+      },
+    });
+  const [name, address, position] = useWatch({
+    control,
+    name: ['name', 'address', 'position'],
+  });
+  const { duplicate, isSuspectedChain } = useRestaurantWarnings(city, {
+    name,
+    address,
+    position,
+  });
+
+  const { isDirty } = formState;
+  const goBack = () => (isDirty ? setDiscardStep('asking') : onBack());
+  useImperativeHandle(ref, () => ({ goBack }));
+
+  const submit = handleSubmit(values =>
+    onSelect({
+      type: 'new',
+      clientId: random.createUuid(),
+      name: collapseWhitespace(values.name),
+      address: collapseWhitespace(values.address),
+      category: values.category ?? 'other',
+      position: values.position,
+      city: pickCityRules(city),
+    }),
+  );
+
+  return (
+    <FormScreen
+      title={t('newRestaurant.title')}
+      onLeadingPress={goBack}
+      isDirty={isDirty}
+      footer={
+        <>
+          <Controller
+            control={control}
+            name="isIndependent"
+            rules={{ required: t('newRestaurant.independentRequired') }}
+            render={({ field, fieldState }) => (
+              <Field
+                isLabelHidden
+                label={t('newRestaurant.independent')}
+                error={fieldState.error?.message}
+              >
+                <Checkbox
+                  label={t('newRestaurant.independent')}
+                  value={field.value}
+                  onValueChange={field.onChange}
+                />
+              </Field>
+            )}
+          />
+          <Button
+            title={t('newRestaurant.submit')}
+            onPress={() => void submit()}
+          />
+        </>
+      }
+    >
+      <Text variant="secondary" color="textSecondary">
+        {t('newRestaurant.introduction', { city: city.name })}
+      </Text>
+      <RequiredTextField
+        control={control}
+        name="name"
+        label={t('newRestaurant.name')}
+        requiredMessage={t('newRestaurant.nameRequired')}
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus={initialName === ''}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('address')}
+      />
+      {isSuspectedChain && (
+        <Notice tone="warning" message={t('newRestaurant.chainWarning')} />
+      )}
+      {duplicate && (
+        <View style={styles.duplicate}>
+          <Text
+            role="status"
+            variant="secondaryStrong"
+            color="info"
+            style={styles.duplicateTitle}
+          >
+            {t('newRestaurant.duplicateWarning')}
+          </Text>
+          <RestaurantRow
+            restaurant={duplicate}
+            trailing={
+              <Text variant="secondaryStrong" color="info">
+                {t('newRestaurant.useDuplicate')}
+              </Text>
+            }
+            onPress={() => onSelect(createRestaurantChoice(duplicate, city))}
+          />
+        </View>
+      )}
+      <RequiredTextField
+        control={control}
+        name="address"
+        label={t('newRestaurant.address')}
+        placeholder={t('newRestaurant.addressPlaceholder')}
+        requiredMessage={t('newRestaurant.addressRequired')}
+        maxLength={MAX_ADDRESS_LENGTH}
+        enterKeyHint="done"
+      />
+      <HereSwitch
+        position={position}
+        onChange={value => setValue('position', value)}
+      />
+      <Controller
+        control={control}
+        name="category"
+        render={({ field }) => (
+          <CategoryField value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <ConfirmDialog
+        isVisible={discardStep === 'asking'}
+        isDestructive
+        title={t('common:unsavedChanges.title')}
+        message={t('common:unsavedChanges.message')}
+        confirmLabel={t('common:discard')}
+        cancelLabel={t('common:unsavedChanges.keepEditing')}
+        onConfirm={() => setDiscardStep('confirmed')}
+        onCancel={() => setDiscardStep(undefined)}
+        onHidden={() => discardStep === 'confirmed' && onBack()}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  duplicate: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.infoTint,
+  },
+  duplicateTitle: { paddingHorizontal: spacing.screen },
+});

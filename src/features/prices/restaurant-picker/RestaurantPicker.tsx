@@ -1,0 +1,83 @@
+import { useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { FormScreen } from '../../../components/FormScreen';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { SearchField } from '../../../components/SearchField';
+import { useCurrentCity } from '../../../context/LocationContext';
+import type { RestaurantChoice } from '../../../offline/queueTypes';
+import { useIsOffline } from '../../../offline/useIsOffline';
+import { spacing } from '../../../theme';
+import { NewRestaurantForm, type BackHandle } from './NewRestaurantForm';
+import { RestaurantList } from './RestaurantList';
+
+interface RestaurantPickerProps {
+  title?: string;
+  onSelect: (restaurant: RestaurantChoice) => void;
+  /** Defaults to going back. */
+  onClose?: () => void;
+  /** Set while the new-restaurant form is open, for a modal that receives Android's back button. */
+  formRef?: Ref<BackHandle>;
+}
+
+/** A whole screen: the nearest restaurants, search, and a form for one that is missing. */
+export function RestaurantPicker({
+  title,
+  onSelect,
+  onClose,
+  formRef,
+}: RestaurantPickerProps) {
+  const { t } = useTranslation('prices');
+  const city = useCurrentCity();
+  const isOffline = useIsOffline();
+  const [query, setQuery] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+
+  if (isAdding) {
+    return (
+      <NewRestaurantForm
+        ref={formRef}
+        city={city}
+        initialName={query.trim()}
+        onSelect={onSelect}
+        onBack={() => setIsAdding(false)}
+      />
+    );
+  }
+
+  return (
+    <FormScreen
+      title={title ?? t('picker.title')}
+      leading="close"
+      onLeadingPress={onClose}
+      isScrollable={false}
+      footer={
+        <Button
+          title={t('picker.addNew')}
+          icon="add"
+          variant="tinted"
+          onPress={() => setIsAdding(true)}
+        />
+      }
+    >
+      <View style={styles.search}>
+        <SearchField
+          label={t('picker.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+        {isOffline && <OfflineBanner message={t('picker.offline')} />}
+      </View>
+      <RestaurantList city={city} query={query} onSelect={onSelect} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
+});

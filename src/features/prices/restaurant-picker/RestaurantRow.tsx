@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ListRow } from '../../../components/ListRow';
+import { RestaurantImage } from '../../../components/RestaurantImage';
+import { formatDistance, joinDetails } from '../../../format';
+import { spacing, type Category } from '../../../theme';
+
+interface RestaurantRowProps {
+  restaurant: {
+    name: string;
+    category: Category;
+    thumbnailUrl?: string | null;
+    address?: string | null;
+    distanceMeters?: number | null;
+  };
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function RestaurantRow({
+  restaurant,
+  trailing = null,
+  onPress,
+}: RestaurantRowProps) {
+  const { t } = useTranslation();
+  const { name, category, address, distanceMeters } = restaurant;
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinDetails(
+        typeof distanceMeters === 'number' && formatDistance(distanceMeters),
+        address || t(`categories.${category}`),
+      )}
+      leading={<RestaurantImage restaurant={restaurant} size={48} />}
+      trailing={trailing}
+      onPress={onPress}
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,14 @@
+import { useQueuedMutations } from '../../../offline/OfflineQueueContext';
+import type { NewRestaurant } from '../../../offline/queueTypes';
+
+/** New restaurants that are waiting to send, so that a second dish needs no second form. */
+export function useQueuedRestaurants(): NewRestaurant[] {
+  const restaurants = new Map<string, NewRestaurant>();
+  for (const { payload, status } of useQueuedMutations()) {
+    const restaurant = 'restaurant' in payload ? payload.restaurant : null;
+    if (restaurant?.type === 'new' && status !== 'rejected') {
+      restaurants.set(restaurant.clientId, restaurant);
+    }
+  }
+  return [...restaurants.values()];
+}

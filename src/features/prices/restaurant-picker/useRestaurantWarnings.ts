@@ -1,0 +1,53 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { checkRestaurant } from '../../../api/restaurants';
+import type { City } from '../../../api/types';
+import { useDebouncedValue } from '../../../components/useDebouncedValue';
+import type { Coordinates } from '../../../services';
+import { isSameName } from '../nameMatching';
+import { isWithinHereRadius, sortByDistance } from './distance';
+import { useNearestRestaurants } from './useNearestRestaurants';
+
+const CHECK_DELAY_MS = 400;
+
+interface RestaurantDraft {
+  name: string;
+  address: string;
+  position: Coordinates | null;
+}
+
+/** Looks for a duplicate and a chain's name as the member types. Offline, only for a duplicate. */
+export function useRestaurantWarnings(city: City, draft: RestaurantDraft) {
+  const name = useDebouncedValue(draft.name.trim(), CHECK_DELAY_MS);
+  const address = useDebouncedValue(draft.address.trim(), CHECK_DELAY_MS);
+  const params = {
+    cityId: city.id,
+    name,
+    address: address || undefined,
+    ...draft.position,
+  };
+  const { data } = useQuery({
+    queryKey: ['restaurantCheck', params],
+    queryFn: name ? ({ signal }) => checkRestaurant(params, signal) : skipToken,
+    // A warning stays while the address is typed, but not for another name.
+    placeholderData: (previous, previousQuery) => {
+      const previousParams = previousQuery?.queryKey[1];
+      return typeof previousParams === 'object' && previousParams.name === name
+        ? previous
+        : undefined;
+    },
+    gcTime: 0,
+    meta: { persist: false },
+  });
+
+  const namesakes = useNearestRestaurants().restaurants.filter(restaurant =>
+    isSameName(restaurant.name, name),
+  );
+  const cachedDuplicate = sortByDistance(namesakes, draft.position).find(
+    ({ distanceMeters }) =>
+      distanceMeters === null || isWithinHereRadius(distanceMeters),
+  );
+  return {
+    duplicate: data?.duplicate ?? cachedDuplicate,
+    isSuspectedChain: data?.isSuspectedChain ?? false,
+  };
+}
