@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { apiClient } from './client';
 import type { RequestBody, ResponseBody } from './types';
 
@@ -7,7 +12,7 @@ export type PriceHistory = ResponseBody<'/meals/{id}'>;
 type OwnPriceReportPage = ResponseBody<'/me/price-reports'>;
 export type OwnPriceReport = OwnPriceReportPage['items'][number];
 
-export const priceKeys = {
+const priceKeys = {
   history: (mealId: string) => ['priceHistory', mealId] as const,
   ownReports: ['ownPriceReports'] as const,
 };
@@ -58,5 +63,14 @@ export function useOwnPriceReports() {
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     select: data => data.pages.flatMap(page => page.items),
+  });
+}
+
+export function useDeletePriceReport() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: deletePriceReport,
+    // Labels and Heat change with it. The mutation stays pending until the lists show that.
+    onSuccess: () => queryClient.invalidateQueries(),
   });
 }

@@ -21,6 +21,12 @@ export const SUBMIT_TIMEOUT_MS = 4_000;
 
 const NO_ENTRIES: QueuedMutation[] = [];
 
+type PricesPayload = PriceReportPayload | MenuLinesPayload;
+
+function convertToRejection(error: unknown): SubmitOutcome {
+  return { status: 'rejected', error };
+}
+
 export interface QueueDependencies extends SendDependencies {
   /** Called for a rejection that no `submit` call was waiting for. */
   onBackgroundRejection: (entry: QueuedMutation) => void;
@@ -85,39 +91,30 @@ export class OfflineQueue {
   }
 
   /**
-   * Enqueues, then waits briefly for the server. An entry that is rejected in that time
-   * leaves the queue, because the caller's form still holds it.
+   * Enqueues, then waits briefly for the server. If the entry is rejected in that time, or
+   * cannot be persisted, it is not kept, because the caller's form still holds it.
    */
-  async submit(
-    payload: PriceReportPayload | MenuLinesPayload,
-    createdAt?: string,
-  ): Promise<SubmitOutcome> {
-    const { clientId } = await this.persist(payload, createdAt);
-    const timer = setTimeout(() => this.release(clientId), SUBMIT_TIMEOUT_MS);
-    const outcome = await new Promise<SubmitOutcome>(resolve => {
-      this.waiters.set(clientId, resolve);
-      this.flush();
-    });
-    clearTimeout(timer);
-    if (outcome.status === 'rejected') {
-      await this.discard(clientId);
-    }
-    return outcome;
+  submit(payload: PricesPayload): Promise<SubmitOutcome> {
+    return this.sendAndWait(payload).catch(convertToRejection);
   }
 
   /** Submits a corrected entry. The original is undone only once the correction is accepted. */
   async replace(
     original: QueuedMutation,
-    payload: PriceReportPayload | MenuLinesPayload,
+    payload: PricesPayload,
   ): Promise<SubmitOutcome> {
-    await this.getStore().updateEntry(original.clientId, entry =>
-      entry.status === 'pending' ? { ...entry, status: 'setAside' } : entry,
-    );
-    const outcome = await this.submit(payload, original.createdAt);
-    if (outcome.status !== 'rejected') {
-      await this.undo(original.clientId);
+    try {
+      await this.getStore().updateEntry(original.clientId, entry =>
+        entry.status === 'pending' ? { ...entry, status: 'setAside' } : entry,
+      );
+      const outcome = await this.sendAndWait(payload, original.createdAt);
+      if (outcome.status !== 'rejected') {
+        await this.undo(original.clientId);
+      }
+      return outcome;
+    } catch (error) {
+      return convertToRejection(error);
     }
-    return outcome;
   }
 
   async retry(clientId: string): Promise<void> {
@@ -159,6 +156,20 @@ export class OfflineQueue {
     return this.account.store;
   }
 
+  private async sendAndWait(payload: PricesPayload, createdAt?: string) {
+    const { clientId } = await this.persist(payload, createdAt);
+    const timer = setTimeout(() => this.release(clientId), SUBMIT_TIMEOUT_MS);
+    const outcome = await new Promise<SubmitOutcome>(resolve => {
+      this.waiters.set(clientId, resolve);
+      this.flush();
+    });
+    clearTimeout(timer);
+    if (outcome.status === 'rejected') {
+      await this.discard(clientId);
+    }
+    return outcome;
+  }
+
   private async persist(payload: MutationPayload, createdAt?: string) {
     const store = this.getStore();
     const entry = createEntry(
@@ -183,7 +194,8 @@ export class OfflineQueue {
 
   private handleStepSent(entry: QueuedMutation, { result }: StepResult) {
     if (result) {
-      this.settle({ clientId: entry.clientId, status: 'sent', result });
+      const { clientId } = entry;
+      this.settle(clientId, { status: 'sent', clientId, result });
     }
     if (entry.payload.kind !== 'vote') {
       // A price shows on most screens. Only the mounted queries are refetched.
@@ -193,19 +205,19 @@ export class OfflineQueue {
 
   private handleRejected(entry: QueuedMutation, error: unknown): void {
     if (this.waiters.has(entry.clientId)) {
-      this.settle({ clientId: entry.clientId, status: 'rejected', error });
+      this.settle(entry.clientId, convertToRejection(error));
     } else {
       this.dependencies.onBackgroundRejection(entry);
     }
   }
 
   private release(clientId: string): void {
-    this.settle({ clientId, status: 'waiting' });
+    this.settle(clientId, { status: 'waiting', clientId });
   }
 
-  private settle(outcome: SubmitOutcome): void {
-    this.waiters.get(outcome.clientId)?.(outcome);
-    this.waiters.delete(outcome.clientId);
+  private settle(clientId: string, outcome: SubmitOutcome): void {
+    this.waiters.get(clientId)?.(outcome);
+    this.waiters.delete(clientId);
   }
 
   private notify(): void {

@@ -20,7 +20,12 @@ import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { OfflineQueue } from './OfflineQueue';
 import { isVisibleEntry, isVoteFor } from './queueEntries';
-import type { QueuedMutation, SendResult, VotePayload } from './queueTypes';
+import type {
+  QueuedMutation,
+  SendResult,
+  VisibleEntry,
+  VotePayload,
+} from './queueTypes';
 
 const OfflineQueueContext = createContext<OfflineQueue | null>(null);
 
@@ -70,7 +75,7 @@ export function useOfflineQueue(): OfflineQueue {
 }
 
 /** The member's unsent entries, oldest first. */
-export function useQueuedMutations(): QueuedMutation[] {
+export function useQueuedMutations(): VisibleEntry[] {
   const queue = useOfflineQueue();
   const entries = useSyncExternalStore(queue.subscribe, queue.getEntries);
   return useMemo(() => entries.filter(isVisibleEntry), [entries]);

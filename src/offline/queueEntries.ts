@@ -1,6 +1,6 @@
 import { ApiError, getErrorCode } from '../api/errors';
 import type { LocalPhoto } from '../services';
-import type { QueuedMutation, QueuedPayload } from './queueTypes';
+import type { QueuedMutation, QueuedPayload, VisibleEntry } from './queueTypes';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 /** These 4xx statuses say nothing against the entry itself. */
@@ -59,8 +59,7 @@ export function isSavingPrices({ payload }: QueuedMutation): boolean {
   );
 }
 
-/** False for the queue's own clean-up after Undo and Discard. */
-export function isVisibleEntry(entry: QueuedMutation): boolean {
+export function isVisibleEntry(entry: QueuedMutation): entry is VisibleEntry {
   return !entry.isDiscarded && entry.payload.kind !== 'removal';
 }
 

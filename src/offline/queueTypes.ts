@@ -100,6 +100,9 @@ export interface QueuedMutation<Payload = QueuedPayload> {
   isDiscarded: boolean;
 }
 
+/** An entry that the member sees, as opposed to the queue's clean-up after Undo and Discard. */
+export type VisibleEntry = QueuedMutation<MutationPayload | MealPhotoPayload>;
+
 export interface SendResult {
   reportIds: string[];
   heatEarned: number;
@@ -109,8 +112,7 @@ export interface SendResult {
   photoId?: string;
 }
 
-export type SubmitOutcome = { clientId: string } & (
-  | { status: 'sent'; result: SendResult }
-  | { status: 'waiting' }
-  | { status: 'rejected'; error: unknown }
-);
+export type SubmitOutcome =
+  | { status: 'sent'; clientId: string; result: SendResult }
+  | { status: 'waiting'; clientId: string }
+  | { status: 'rejected'; error: unknown };

@@ -35,7 +35,7 @@ export async function saveRestaurantChoice(
     return choice;
   }
   const { clientId, name, address, category, city, position } = choice;
-  const { restaurant } = await createRestaurant({
+  const restaurant = await createRestaurant({
     clientId,
     cityId: city.id,
     name,

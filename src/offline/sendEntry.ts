@@ -1,10 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
+import { deletePhoto, uploadRestaurantPhoto } from '../api/photos';
 import {
   createPriceReport,
   createPriceReportBatch,
   deletePriceReport,
 } from '../api/prices';
+import { applyVoteResult, sendVote } from '../api/votes';
 import type { Services } from '../services';
 import type {
   MealPhotoPayload,
@@ -49,10 +51,11 @@ async function sendPrices(
   };
 
   if (payload.kind === 'menuLines') {
-    const { reportIds, heatEarned } = await createPriceReportBatch({
+    const { items, heatEarned } = await createPriceReportBatch({
       ...request,
       lines: payload.lines,
     });
+    const reportIds = items.map(item => item.id);
     return { nextPayload: null, result: { reportIds, heatEarned } };
   }
 
@@ -90,8 +93,8 @@ async function sendMealPhoto(
       message: `The queued photo ${photo.uri} does not exist.`,
     });
   }
-  const form = await fileStore.createPhotoForm(photo);
-  const uploaded = await uploadRestaurantPhoto(restaurant.id, form, {
+  const uploaded = await uploadRestaurantPhoto(fileStore, restaurant.id, {
+    photo,
     category: 'food',
     mealId,
     clientId: photoClientId,

@@ -47,7 +47,15 @@ const CURRENCY_ALIASES: Record<string, string[]> = {
 };
 
 /** A dot never groups thousands in these currencies, so `4.500` is not 4,500. */
-const DECIMAL_DOT_CURRENCIES = ['AUD', 'CAD', 'GBP', 'INR', 'NZD', 'SGD', 'USD'];
+const DECIMAL_DOT_CURRENCIES = [
+  'AUD',
+  'CAD',
+  'GBP',
+  'INR',
+  'NZD',
+  'SGD',
+  'USD',
+];
 
 /** Prefix, amount, thousands suffix, suffix. The dot of `Rs.` belongs to the prefix. */
 const PRICE_PATTERN =

@@ -13,7 +13,7 @@ export function CategoryField({ value, onChange }: CategoryFieldProps) {
   const { t } = useTranslation(['prices', 'common']);
   const label = t('newRestaurant.category');
   return (
-    <Field label={label}>
+    <Field label={label} isOptional>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {CATEGORIES.map(category => (
           <Chip

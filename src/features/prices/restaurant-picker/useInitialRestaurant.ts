@@ -36,7 +36,10 @@ export function useInitialRestaurant(restaurantId?: string): {
       : isWithinHereRadius(accuracy) && isWithinHereRadius(distanceMeters),
   );
   if (match && city) {
-    return { restaurant: createRestaurantChoice(match, city), isLoading: false };
+    return {
+      restaurant: createRestaurantChoice(match, city),
+      isLoading: false,
+    };
   }
   return {
     restaurant: null,

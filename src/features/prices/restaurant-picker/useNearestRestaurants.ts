@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { listRestaurants } from '../../../api/restaurants';
+import { listRestaurants } from '../../../api/restaurantLookup';
 import { useSelectedLocation } from '../../../context/LocationContext';
 import type { Coordinates } from '../../../services';
 import { getDistanceMeters, sortByDistance } from './distance';
@@ -23,7 +23,10 @@ export function useNearestRestaurants() {
     queryFn: city
       ? async ({ signal }) => ({
           position,
-          items: await listRestaurants({ cityId: city.id, ...position }, signal),
+          items: await listRestaurants(
+            { cityId: city.id, ...position },
+            signal,
+          ),
         })
       : skipToken,
     staleTime: STALE_TIME_MS,

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { listRestaurants } from '../../../api/restaurants';
+import { listRestaurants } from '../../../api/restaurantLookup';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import { useSelectedLocation } from '../../../context/LocationContext';
 import { matchesQuery } from '../nameMatching';

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { checkRestaurant } from '../../../api/restaurants';
+import { checkRestaurant } from '../../../api/restaurantLookup';
 import type { City } from '../../../api/types';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import type { Coordinates } from '../../../services';
@@ -26,15 +26,11 @@ export function useRestaurantWarnings(city: City, draft: RestaurantDraft) {
     ...draft.position,
   };
   const { data } = useQuery({
-    queryKey: ['restaurantCheck', params],
+    queryKey: ['restaurantCheck', name, params],
     queryFn: name ? ({ signal }) => checkRestaurant(params, signal) : skipToken,
     // A warning stays while the address is typed, but not for another name.
-    placeholderData: (previous, previousQuery) => {
-      const previousParams = previousQuery?.queryKey[1];
-      return typeof previousParams === 'object' && previousParams.name === name
-        ? previous
-        : undefined;
-    },
+    placeholderData: (previous, previousQuery) =>
+      previousQuery?.queryKey[1] === name ? previous : undefined,
     gcTime: 0,
     meta: { persist: false },
   });

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useQueuedMutations } from '../../offline/OfflineQueueContext';
+import { useIsOffline } from '../../offline/useIsOffline';
+import { spacing } from '../../theme';
+import { summarizeEntry } from './queue/describeEntry';
+
+/** Says what is waiting to send, and renders nothing if nothing is. */
+export function PendingQueueCard({ style }: { style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation('prices');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  // A first attempt online is over too soon to be worth moving the list for.
+  const entries = useQueuedMutations().filter(
+    entry =>
+      isOffline || entry.errorCode !== null || entry.status !== 'pending',
+  );
+  const failedEntries = entries.filter(entry => entry.status !== 'pending');
+  const hasFailed = failedEntries.length > 0;
+  const shownEntries = hasFailed ? failedEntries : entries;
+  const newestEntry = shownEntries[shownEntries.length - 1];
+  if (!newestEntry) {
+    return null;
+  }
+
+  const noun = shownEntries.every(entry => entry.payload.kind === 'priceReport')
+    ? 'meals'
+    : 'items';
+  return (
+    <Card
+      onPress={() => navigation.navigate('OfflineQueue')}
+      style={[styles.card, style]}
+    >
+      <Icon
+        name={hasFailed ? 'alert-circle' : 'cloud-upload-outline'}
+        color={hasFailed ? 'danger' : 'primaryText'}
+        size={24}
+      />
+      <View style={styles.text}>
+        <Text variant="secondaryStrong">
+          {t(`queue.card.${hasFailed ? 'failed' : 'waiting'}.${noun}`, {
+            count: shownEntries.length,
+          })}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {summarizeEntry(newestEntry)}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,120 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { FormScreen } from '../../../components/FormScreen';
+import { Notice } from '../../../components/Notice';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { useSelectedLocation } from '../../../context/LocationContext';
+import { useIsOffline } from '../../../offline/useIsOffline';
+import { RestaurantField } from '../restaurant-picker/RestaurantField';
+import { DishField } from './DishField';
+import { OutlierDialog } from './OutlierDialog';
+import { PaidPriceField } from './PaidPriceField';
+import { PhotoField } from './PhotoField';
+import { useAddMealForm, type AddMealParams } from './useAddMealForm';
+
+export function AddMealScreen({
+  route,
+}: StaticScreenProps<AddMealParams | undefined>) {
+  const { t } = useTranslation('prices');
+  const isOffline = useIsOffline();
+  const { city } = useSelectedLocation();
+  const params = route.params ?? {};
+  const {
+    form: { control, formState, setFocus },
+    isEditing,
+    restaurant,
+    isRestaurantLoading,
+    meals,
+    knownMeal,
+    isSideOrDrink,
+    outlier,
+    answerOutlier,
+    isSaving,
+    submit,
+  } = useAddMealForm(params);
+  const currencyRules = restaurant?.city ?? city;
+  // The keyboard opens at once only if no restaurant has to be chosen first.
+  const [shouldFocus] = useState(restaurant !== null && !isEditing);
+  const formError = formState.errors.root?.message;
+
+  return (
+    <FormScreen
+      title={t(`addMeal.${isEditing ? 'editTitle' : 'title'}`)}
+      leading="close"
+      isDirty={formState.isDirty && !isSaving}
+      footer={
+        <>
+          {formError && <Notice tone="danger" message={formError} />}
+          <Button
+            title={t('addMeal.save')}
+            isLoading={isSaving}
+            onPress={() => void submit()}
+          />
+        </>
+      }
+    >
+      {isOffline && <OfflineBanner message={t('addMeal.offline')} />}
+      <Controller
+        control={control}
+        name="restaurant"
+        rules={{
+          validate: value =>
+            (value ?? restaurant) !== null || t('restaurantField.required'),
+        }}
+        render={({ field, fieldState }) => (
+          <RestaurantField
+            value={restaurant}
+            onChange={field.onChange}
+            isLoading={isRestaurantLoading}
+            error={restaurant ? undefined : fieldState.error?.message}
+          />
+        )}
+      />
+      <DishField
+        control={control}
+        meals={meals}
+        autoFocus={shouldFocus && !params.dishName}
+        onDone={() => setFocus('price')}
+      />
+      {currencyRules && (
+        <PaidPriceField
+          control={control}
+          rules={currencyRules}
+          knownMeal={knownMeal}
+          autoFocus={shouldFocus && Boolean(params.dishName)}
+        />
+      )}
+      <Controller
+        control={control}
+        name="isSideOrDrink"
+        render={({ field }) => (
+          <SwitchRow
+            title={t('addMeal.sideOrDrink')}
+            subtitle={t('addMeal.sideOrDrinkHint')}
+            value={isSideOrDrink}
+            onValueChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="photo"
+        render={({ field }) => (
+          <PhotoField value={field.value} onChange={field.onChange} />
+        )}
+      />
+      {outlier && knownMeal && (
+        <OutlierDialog
+          price={outlier.price}
+          currentPrice={knownMeal.currentPrice}
+          city={outlier.restaurant.city}
+          onAnswer={answerOutlier}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { formatPrice, type CurrencyFormat } from '../../../format';
+
+interface OutlierDialogProps {
+  price: string;
+  currentPrice: string;
+  city: CurrencyFormat;
+  /** Called once the dialog has closed, when iOS can present the next screen or the keyboard. */
+  onAnswer: (isRight: boolean) => void;
+}
+
+/** "Is $85.00 right?" Opens when it mounts. */
+export function OutlierDialog({
+  price,
+  currentPrice,
+  city,
+  onAnswer,
+}: OutlierDialogProps) {
+  const { t } = useTranslation('prices');
+  const [isRight, setIsRight] = useState<boolean | null>(null);
+  const prices = {
+    price: formatPrice(price, city),
+    currentPrice: formatPrice(currentPrice, city),
+  };
+  return (
+    <ConfirmDialog
+      isVisible={isRight === null}
+      title={t('outlier.title', prices)}
+      message={t('outlier.message', prices)}
+      confirmLabel={t('outlier.confirm', prices)}
+      cancelLabel={t('outlier.cancel')}
+      onConfirm={() => setIsRight(true)}
+      onCancel={() => setIsRight(false)}
+      onHidden={() => onAnswer(isRight === true)}
+    />
+  );
+}

@@ -1,0 +1,164 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ApiError, getErrorMessage } from '../../../api/errors';
+import { useRestaurant } from '../../../api/restaurants';
+import { showToast } from '../../../components/Toast';
+import { useOfflineQueue } from '../../../offline/OfflineQueueContext';
+import type {
+  PriceReportPayload,
+  RestaurantChoice,
+} from '../../../offline/queueTypes';
+import type { LocalPhoto } from '../../../services';
+import { isPriceOutlier } from '../comparePrices';
+import { isSideOrDrinkName } from '../isSideOrDrinkName';
+import { collapseWhitespace, findMeal } from '../nameMatching';
+import { parsePrice } from '../parsePrice';
+import { useInitialRestaurant } from '../restaurant-picker/useInitialRestaurant';
+
+export type AddMealParams = {
+  restaurantId?: string;
+  restaurant?: RestaurantChoice;
+  dishName?: string;
+  /** The queue entry to correct. */
+  editedClientId?: string;
+};
+
+export interface AddMealValues {
+  /** Null until the member picks one; the preselected restaurant applies meanwhile. */
+  restaurant: RestaurantChoice | null;
+  dishName: string;
+  price: string;
+  /** Null until the member touches the switch; the dish's preset applies meanwhile. */
+  isSideOrDrink: boolean | null;
+  photo: LocalPhoto | null;
+}
+
+function getDefaultValues(
+  params: AddMealParams,
+  edited: PriceReportPayload | undefined,
+): AddMealValues {
+  return {
+    restaurant: edited?.restaurant ?? params.restaurant ?? null,
+    dishName: edited?.dishName ?? params.dishName ?? '',
+    price: edited?.price ?? '',
+    isSideOrDrink: edited?.isSideOrDrink ?? null,
+    photo: edited?.photo ?? null,
+  };
+}
+
+/** Names the field that the server's rejection is about, or `root` for the whole form. */
+function getRejectedField(error: unknown) {
+  const fieldErrors = error instanceof ApiError ? error.fieldErrors : {};
+  const fieldNames = Object.keys(fieldErrors).map(path =>
+    path.split('.').pop(),
+  );
+  const fields = ['dishName', 'price'] as const;
+  return fields.find(field => fieldNames.includes(field)) ?? 'root';
+}
+
+/** The Add meal form's values, what follows from them, and saving. */
+export function useAddMealForm(params: AddMealParams) {
+  const { t } = useTranslation('prices');
+  const navigation = useNavigation();
+  const queue = useOfflineQueue();
+  // Read once: the entry may be sent while the member is correcting it.
+  const [editedEntry] = useState(() =>
+    queue.getEntries().find(entry => entry.clientId === params.editedClientId),
+  );
+  const form = useForm<AddMealValues>({
+    defaultValues: getDefaultValues(
+      params,
+      editedEntry?.payload.kind === 'priceReport'
+        ? editedEntry.payload
+        : undefined,
+    ),
+  });
+  const [chosenRestaurant, dishName, chosenIsSideOrDrink] = useWatch({
+    control: form.control,
+    name: ['restaurant', 'dishName', 'isSideOrDrink'],
+  });
+
+  const initial = useInitialRestaurant(params.restaurantId);
+  const restaurant = chosenRestaurant ?? initial.restaurant;
+  const restaurantId =
+    restaurant?.type === 'existing' ? restaurant.id : undefined;
+  const meals = useRestaurant(restaurantId).data?.meals ?? [];
+  const knownMeal = findMeal(meals, dishName);
+  const isSideOrDrink =
+    chosenIsSideOrDrink ??
+    knownMeal?.isSideOrDrink ??
+    isSideOrDrinkName(dishName);
+
+  const [outlier, setOutlier] = useState<PriceReportPayload | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function savePayload(payload: PriceReportPayload) {
+    setIsSaving(true);
+    const outcome = await (editedEntry
+      ? queue.replace(editedEntry, payload)
+      : queue.submit(payload));
+    if (outcome.status === 'rejected') {
+      setIsSaving(false);
+      form.setError(
+        getRejectedField(outcome.error),
+        { message: getErrorMessage(outcome.error) },
+        { shouldFocus: true },
+      );
+    } else if (editedEntry) {
+      showToast(t(`addMeal.edited.${outcome.status}`));
+      navigation.goBack();
+    } else {
+      const { clientId } = outcome;
+      navigation.dispatch(
+        StackActions.replace('PriceSaved', { clientId, payload }),
+      );
+    }
+  }
+
+  const submit = form.handleSubmit(async values => {
+    const price = restaurant && parsePrice(values.price, restaurant.city).price;
+    if (!restaurant || !price) {
+      return;
+    }
+    Keyboard.dismiss();
+    const payload: PriceReportPayload = {
+      kind: 'priceReport',
+      restaurant,
+      dishName: collapseWhitespace(values.dishName),
+      price,
+      isSideOrDrink,
+      photo: values.photo,
+    };
+    if (knownMeal && isPriceOutlier(price, knownMeal.currentPrice)) {
+      setOutlier(payload);
+    } else {
+      await savePayload(payload);
+    }
+  });
+
+  function answerOutlier(isRight: boolean) {
+    setOutlier(null);
+    if (isRight && outlier) {
+      void savePayload(outlier);
+    } else {
+      form.setFocus('price');
+    }
+  }
+
+  return {
+    form,
+    isEditing: editedEntry !== undefined,
+    restaurant,
+    isRestaurantLoading: initial.isLoading,
+    meals,
+    knownMeal,
+    isSideOrDrink,
+    outlier,
+    answerOutlier,
+    isSaving,
+    submit,
+  };
+}

@@ -1,0 +1,44 @@
+import type { CreatedPriceReport } from '../../api/prices';
+import type {
+  PriceReportPayload,
+  QueuedMutation,
+} from '../../offline/queueTypes';
+import { isSamePrice } from './comparePrices';
+
+export type SavedVariant =
+  | 'verified'
+  | 'confirmed'
+  | 'spotted'
+  | 'superseded'
+  | 'waiting'
+  | 'retrying'
+  | 'failed';
+
+interface SavedState {
+  payload: PriceReportPayload;
+  report: CreatedPriceReport | undefined;
+  entry: QueuedMutation | undefined;
+  isOffline: boolean;
+}
+
+/** Chooses what the saved sheet says. It claims only what the server has confirmed. */
+export function getSavedVariant({
+  payload,
+  report,
+  entry,
+  isOffline,
+}: SavedState): SavedVariant {
+  if (!report) {
+    if (entry && entry.status !== 'pending') {
+      return 'failed';
+    }
+    return isOffline ? 'waiting' : 'retrying';
+  }
+  if (!isSamePrice(report.meal.currentPrice, payload.price)) {
+    return 'superseded';
+  }
+  if (report.meal.label === 'spotted') {
+    return 'spotted';
+  }
+  return report.matchedUser ? 'verified' : 'confirmed';
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { labelStyles, radii, spacing, type PriceLabel } from '../../../theme';
+
+interface LabelMeaningProps {
+  label: PriceLabel;
+  username?: string;
+  /** Replaces the label's general meaning with one that fits the evidence. */
+  variant?: 'verifiedByLocals' | 'verifiedByTeam' | 'spottedByViewer';
+}
+
+export function LabelMeaning({ label, username, variant }: LabelMeaningProps) {
+  const { t } = useTranslation(['prices', 'common']);
+  const { icon, color, backgroundColor } = labelStyles[label];
+  return (
+    <View accessible style={[styles.box, { backgroundColor }]}>
+      <View style={styles.titleRow}>
+        <Icon name={icon} size={18} style={{ color }} />
+        <Text weight="bold" style={[styles.title, { color }]}>
+          {t(`common:labels.${label}`, {
+            username: username ?? t('common:anonymousMember'),
+          })}
+        </Text>
+      </View>
+      <Text variant="secondary" style={{ color }}>
+        {t(`history.meanings.${variant ?? label}`)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,159 @@
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getErrorMessage, isOfflineError } from '../../../api/errors';
+import { usePriceHistory, type PriceHistory } from '../../../api/prices';
+import type { Meal } from '../../../api/types';
+import { Button } from '../../../components/Button';
+import { ErrorState } from '../../../components/ErrorState';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { SheetScreen } from '../../../components/SheetScreen';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { useSession } from '../../../context/SessionContext';
+import { useRequireMember } from '../../../context/useRequireMember';
+import { formatPrice } from '../../../format';
+import { useIsOffline } from '../../../offline/useIsOffline';
+import { spacing } from '../../../theme';
+import { isSamePrice } from '../comparePrices';
+import type { MealSummary } from '../useConfirmPrice';
+import { HistoryActions } from './HistoryActions';
+import { LabelMeaning } from './LabelMeaning';
+import { PriceHeading } from './PriceHeading';
+import { ReportList } from './ReportList';
+
+type Props = StaticScreenProps<{
+  mealId: string;
+  restaurantId: string;
+  /** What the opening screen shows, so that the sheet works at once, and offline. */
+  summary?: MealSummary;
+}>;
+
+function getVerifiedVariant({ meal, reports }: PriceHistory) {
+  const isTeamChecked = reports.some(
+    ({ source, price }) =>
+      source === 'team' && isSamePrice(price, meal.currentPrice),
+  );
+  return isTeamChecked ? 'verifiedByTeam' : 'verifiedByLocals';
+}
+
+function isSpottedBy(meal: Meal, userId: string): boolean {
+  return meal.label === 'spotted' && meal.spottedBy?.id === userId;
+}
+
+/** Without the history, a verified price may rest on the member's own report. */
+function inferCanConfirm({ meal }: MealSummary, userId: string | undefined) {
+  if (!userId) {
+    return true;
+  }
+  return (
+    meal.canConfirm ?? (meal.label !== 'verified' && !isSpottedBy(meal, userId))
+  );
+}
+
+/** "How we know": what a label means, and the reports behind it. */
+export function PriceHistorySheet({ route }: Props) {
+  const { mealId } = route.params;
+  const { t } = useTranslation('prices');
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+  const { user } = useSession();
+  const isOffline = useIsOffline();
+  const query = usePriceHistory(mealId);
+  const history = query.data;
+  const summary = history ?? route.params.summary;
+
+  const errorState = query.error && (
+    <ErrorState
+      isCompact
+      message={getErrorMessage(query.error)}
+      onRetry={() => void query.refetch()}
+      isRetrying={query.isFetching}
+    />
+  );
+  if (!summary) {
+    return (
+      <SheetScreen title={t('history.title')}>
+        {errorState ?? <ListSkeleton rowCount={4} imageSize={36} />}
+      </SheetScreen>
+    );
+  }
+
+  const { meal, restaurant, city } = summary;
+  const isOwnSpot = user !== null && isSpottedBy(meal, user.id);
+  const verifiedVariant =
+    history && meal.label === 'verified'
+      ? getVerifiedVariant(history)
+      : undefined;
+  const openReport = () =>
+    navigation.dispatch(
+      StackActions.replace('Report', { targetType: 'meal', targetId: mealId }),
+    );
+
+  function renderReports() {
+    if (history) {
+      return <ReportList history={history} />;
+    }
+    if (isOfflineError(query.error)) {
+      return <OfflineBanner message={t('history.offline')} />;
+    }
+    return errorState ?? <ListSkeleton rowCount={2} imageSize={36} />;
+  }
+
+  return (
+    <SheetScreen
+      footer={
+        <HistoryActions
+          summary={summary}
+          canConfirm={history?.canConfirm ?? inferCanConfirm(summary, user?.id)}
+        />
+      }
+    >
+      <PriceHeading
+        title={meal.dishName}
+        subtitle={restaurant.name}
+        price={formatPrice(meal.currentPrice, city)}
+      />
+      {history && isOffline && (
+        <OfflineBanner updatedAt={query.dataUpdatedAt} />
+      )}
+      <LabelMeaning
+        label={meal.label}
+        username={meal.spottedBy?.username}
+        variant={isOwnSpot ? 'spottedByViewer' : verifiedVariant}
+      />
+      <View>
+        <View style={styles.sectionRow}>
+          <SectionLabel>{t('history.title')}</SectionLabel>
+          {!isOwnSpot && !isOffline && (
+            <Button
+              title={t('history.report')}
+              icon="flag-outline"
+              variant="textMuted"
+              size="small"
+              onPress={() => requireMember(openReport, 'report')}
+              style={styles.report}
+            />
+          )}
+        </View>
+        {renderReports()}
+      </View>
+    </SheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 28,
+    marginBottom: spacing.xs,
+  },
+  report: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+});

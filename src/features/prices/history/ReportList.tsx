@@ -1,0 +1,50 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { PriceHistory } from '../../../api/prices';
+import { Button } from '../../../components/Button';
+import { isSamePrice } from '../comparePrices';
+import { ReportRow } from './ReportRow';
+
+const COLLAPSED_ROW_COUNT = 4;
+
+export function ReportList({ history }: { history: PriceHistory }) {
+  const { t } = useTranslation('prices');
+  const navigation = useNavigation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { reports, meal, city } = history;
+  const shownReports = isExpanded
+    ? reports
+    : reports.slice(0, COLLAPSED_ROW_COUNT);
+  const hiddenCount = reports.length - shownReports.length;
+
+  // A screen pushed above a sheet would be presented as another modal on iOS.
+  const openProfile = (userId: string) =>
+    navigation.dispatch(StackActions.replace('UserProfile', { userId }));
+
+  return (
+    <View>
+      {shownReports.map(report => {
+        const userId = report.isOwn ? undefined : report.user?.id;
+        return (
+          <ReportRow
+            key={report.id}
+            report={report}
+            city={city}
+            isCurrentPrice={isSamePrice(report.price, meal.currentPrice)}
+            onPress={userId ? () => openProfile(userId) : undefined}
+          />
+        );
+      })}
+      {hiddenCount > 0 && (
+        <Button
+          title={t('history.showMore', { count: hiddenCount })}
+          variant="text"
+          size="small"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { SheetScreen } from '../../../components/SheetScreen';
+import { useRequireMember } from '../../../context/useRequireMember';
+import { formatPrice, type CurrencyFormat } from '../../../format';
+import { LabelMeaning } from './LabelMeaning';
+import { PriceHeading } from './PriceHeading';
+
+type Props = StaticScreenProps<{
+  restaurantId: string;
+  restaurantName: string;
+  price: string;
+  city: CurrencyFormat;
+}>;
+
+/** A thread's price names no dish and has no reports, so there is nothing to confirm. */
+export function ThreadPriceSheet({ route }: Props) {
+  const { restaurantId, restaurantName, price, city } = route.params;
+  const { t } = useTranslation('prices');
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+  const openAddMeal = () =>
+    navigation.dispatch(StackActions.replace('AddMeal', { restaurantId }));
+
+  return (
+    <SheetScreen
+      footer={
+        <Button
+          title={t('thread.addPrice')}
+          icon="add"
+          onPress={() => requireMember(openAddMeal, 'addPrice')}
+        />
+      }
+    >
+      <PriceHeading
+        title={restaurantName}
+        subtitle={t('thread.subtitle')}
+        price={formatPrice(price, city)}
+      />
+      <LabelMeaning label="said_in_thread" />
+    </SheetScreen>
+  );
+}

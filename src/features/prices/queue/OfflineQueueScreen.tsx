@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../components/Button';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { EmptyState } from '../../../components/EmptyState';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import {
+  useOfflineQueue,
+  useQueuedMutations,
+} from '../../../offline/OfflineQueueContext';
+import type { VisibleEntry } from '../../../offline/queueTypes';
+import { useIsOffline } from '../../../offline/useIsOffline';
+import { colors, spacing } from '../../../theme';
+import { describeEntry, summarizeEntry } from './describeEntry';
+import { QueuedEntryCard } from './QueuedEntryCard';
+
+interface EntryActionsProps {
+  entry: VisibleEntry;
+  onDiscard: () => void;
+}
+
+function EntryActions({ entry, onDiscard }: EntryActionsProps) {
+  const { t } = useTranslation(['prices', 'common']);
+  const navigation = useNavigation();
+  const queue = useOfflineQueue();
+  const isOffline = useIsOffline();
+  const { clientId, status, errorCode, payload } = entry;
+  const { title } = describeEntry(entry);
+  const isDelayed = status === 'pending' && errorCode !== null && !isOffline;
+  const getButtonProps = (action: 'retry' | 'edit' | 'discard') =>
+    ({
+      title: t(`common:${action}`),
+      'aria-label': `${t(`common:${action}`)} ${title}`,
+      size: 'small',
+      style: styles.action,
+    }) as const;
+
+  return (
+    <View style={styles.actions}>
+      {(status === 'setAside' || isDelayed) && (
+        <Button
+          {...getButtonProps('retry')}
+          onPress={() => void queue.retry(clientId)}
+        />
+      )}
+      {(payload.kind === 'priceReport' || payload.kind === 'menuLines') && (
+        <Button
+          {...getButtonProps('edit')}
+          variant={status === 'rejected' ? 'primary' : 'secondary'}
+          onPress={() =>
+            navigation.navigate(
+              payload.kind === 'priceReport' ? 'AddMeal' : 'MenuScan',
+              { editedClientId: clientId },
+            )
+          }
+        />
+      )}
+      <Button
+        {...getButtonProps('discard')}
+        variant="secondary"
+        onPress={onDiscard}
+      />
+    </View>
+  );
+}
+
+export function OfflineQueueScreen() {
+  const { t } = useTranslation(['prices', 'common']);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const queue = useOfflineQueue();
+  const entries = useQueuedMutations();
+  const isOffline = useIsOffline();
+  const [selectedEntry, setSelectedEntry] = useState<VisibleEntry>();
+  const [isAsking, setIsAsking] = useState(false);
+
+  function discardEntry({ clientId, payload }: VisibleEntry) {
+    setIsAsking(false);
+    // Prices may have been sent while the dialog was open. A photo's price must stay.
+    void (payload.kind === 'mealPhoto'
+      ? queue.discard(clientId)
+      : queue.undo(clientId));
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader title={t('queue.title')} />
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
+      >
+        {entries.length === 0 && (
+          <EmptyState
+            illustration="check"
+            tint="green"
+            title={t('queue.emptyTitle')}
+            message={t('queue.emptyMessage')}
+            action={{
+              title: t('common:done'),
+              onPress: () => navigation.goBack(),
+            }}
+          />
+        )}
+        {entries.length > 0 && isOffline && (
+          <OfflineBanner message={t('queue.offline')} />
+        )}
+        {entries.map(entry => (
+          <QueuedEntryCard
+            key={entry.clientId}
+            entry={entry}
+            actions={
+              <EntryActions
+                entry={entry}
+                onDiscard={() => {
+                  setSelectedEntry(entry);
+                  setIsAsking(true);
+                }}
+              />
+            }
+          />
+        ))}
+      </ScrollView>
+      {selectedEntry && (
+        <ConfirmDialog
+          isVisible={isAsking}
+          isDestructive
+          title={t('queue.discardTitle')}
+          message={t('queue.discardMessage', {
+            summary: summarizeEntry(selectedEntry),
+          })}
+          confirmLabel={t('common:discard')}
+          cancelLabel={t('queue.keep')}
+          onConfirm={() => discardEntry(selectedEntry)}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  action: { flexGrow: 1, minWidth: 80 },
+});

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Illustration } from '../../../components/Illustration';
+import { Notice } from '../../../components/Notice';
+import { RestaurantImage } from '../../../components/RestaurantImage';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { formatAge } from '../../../format';
+import type { VisibleEntry } from '../../../offline/queueTypes';
+import { colors, spacing } from '../../../theme';
+import { PRICE_CARD_IMAGE_SIZE, PriceCard } from '../PriceCard';
+import { describeEntry, getEntryProblem } from './describeEntry';
+
+const KIND_ARTWORK = {
+  menuLines: { name: 'scroll', tint: 'yellow' },
+  mealPhoto: { name: 'camera', tint: 'blue' },
+  vote: { name: 'heart', tint: 'pink' },
+} as const;
+
+interface QueuedEntryCardProps {
+  entry: VisibleEntry;
+  actions?: ReactNode;
+}
+
+export function QueuedEntryCard({ entry, actions }: QueuedEntryCardProps) {
+  const { t } = useTranslation('prices');
+  const { payload } = entry;
+  const { title, restaurantName, price } = describeEntry(entry);
+  const problem = getEntryProblem(entry);
+
+  return (
+    <PriceCard
+      image={
+        payload.kind === 'priceReport' ? (
+          <RestaurantImage
+            restaurant={payload.restaurant}
+            size={PRICE_CARD_IMAGE_SIZE}
+          />
+        ) : (
+          <Illustration
+            {...KIND_ARTWORK[payload.kind]}
+            shape="square"
+            size={PRICE_CARD_IMAGE_SIZE}
+          />
+        )
+      }
+      title={title}
+      subtitle={restaurantName}
+      price={price}
+      status={
+        <View style={styles.status}>
+          {problem ? (
+            <Tag
+              text={t('queue.notSent')}
+              icon="alert-circle"
+              color={colors.danger}
+              backgroundColor={colors.dangerTint}
+            />
+          ) : (
+            <Tag text={t('queue.title')} icon="cloud-upload" />
+          )}
+          <Text variant="caption" color="textMuted">
+            {formatAge(entry.createdAt)}
+          </Text>
+        </View>
+      }
+      footer={
+        <>
+          {problem && <Notice tone="danger" message={problem} />}
+          {entry.errorCode === 'rate_limited' && (
+            <Notice tone="warning" message={t('queue.rateLimited')} />
+          )}
+          {actions}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,67 @@
+import { getErrorCodeMessage } from '../../../api/errors';
+import { formatPrice, joinDetails } from '../../../format';
+import { i18n } from '../../../i18n';
+import type { VisibleEntry } from '../../../offline/queueTypes';
+
+const t = i18n.getFixedT(null, 'prices');
+
+const VOTE_KEYS = { '1': 'up', '-1': 'down', '0': 'removed' } as const;
+
+interface EntryDescription {
+  title: string;
+  restaurantName: string;
+  price?: string;
+}
+
+export function describeEntry({ payload }: VisibleEntry): EntryDescription {
+  switch (payload.kind) {
+    case 'priceReport':
+      return {
+        title: payload.dishName,
+        restaurantName: payload.restaurant.name,
+        price: formatPrice(payload.price, payload.restaurant.city),
+      };
+    case 'menuLines':
+      return {
+        title: t('queue.menuLines', { count: payload.lines.length }),
+        restaurantName: payload.restaurant.name,
+      };
+    case 'mealPhoto':
+      return {
+        title: t('queue.mealPhoto', { dishName: payload.dishName }),
+        restaurantName: payload.restaurant.name,
+      };
+    case 'vote':
+      return {
+        title: t(`queue.vote.${VOTE_KEYS[payload.value]}`),
+        restaurantName: payload.restaurantName,
+      };
+  }
+}
+
+/** One line: "Falafel wrap · $6.00 at Olive & Thyme". */
+export function summarizeEntry(entry: VisibleEntry): string {
+  const { title, price, restaurantName } = describeEntry(entry);
+  return t('queue.summary', {
+    subject: joinDetails(title, price),
+    restaurantName,
+  });
+}
+
+/** Why the entry is no longer sent automatically, or null if it still is. */
+export function getEntryProblem({
+  status,
+  errorCode,
+  payload,
+}: VisibleEntry): string | null {
+  if (status === 'pending') {
+    return null;
+  }
+  const reason =
+    status === 'rejected' && errorCode
+      ? getErrorCodeMessage(errorCode)
+      : t('queue.setAsideReason');
+  return payload.kind === 'mealPhoto'
+    ? t('queue.rejected.mealPhoto', { reason })
+    : reason;
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useSession } from '../../context/SessionContext';
+import { useQueuedMutations } from '../../offline/OfflineQueueContext';
+
+/** Asks before signing out, with a warning if adds are unsent. Render `signOutDialog` once. */
+export function useSignOut() {
+  const { t } = useTranslation('prices');
+  const { signOut } = useSession();
+  const count = useQueuedMutations().length;
+  const [step, setStep] = useState<'asking' | 'confirmed'>();
+  const hasUnsentEntries = count > 0;
+
+  const signOutDialog = (
+    <ConfirmDialog
+      isVisible={step === 'asking'}
+      isDestructive={hasUnsentEntries}
+      title={
+        hasUnsentEntries
+          ? t('signOut.unsentTitle', { count })
+          : t('signOut.title')
+      }
+      message={
+        hasUnsentEntries
+          ? t('signOut.unsentMessage', { count })
+          : t('signOut.message')
+      }
+      confirmLabel={t(
+        `signOut.${hasUnsentEntries ? 'confirmAnyway' : 'confirm'}`,
+      )}
+      cancelLabel={t('signOut.cancel')}
+      onConfirm={() => setStep('confirmed')}
+      onCancel={() => setStep(undefined)}
+      // Signing out unmounts this dialog's screen, so it waits for the dialog to close.
+      onHidden={() => step === 'confirmed' && void signOut()}
+    />
+  );
+
+  return { requestSignOut: () => setStep('asking'), signOutDialog };
+}
