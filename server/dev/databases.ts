@@ -32,10 +32,11 @@ export async function queryServer(
   }
 }
 
+/** Returns whether it created the database. */
 export async function createDatabaseIfAbsent(
   databaseUrl: string,
   templateName = 'template0',
-): Promise<void> {
+): Promise<boolean> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await queryServer(
     databaseUrl,
@@ -48,6 +49,7 @@ export async function createDatabaseIfAbsent(
       `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
     );
   }
+  return rowCount === 0;
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
