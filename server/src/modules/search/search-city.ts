@@ -1,0 +1,49 @@
+import type { Viewer } from '../auth/sessions.js';
+import { getCity } from '../cities/get-city.js';
+import { findDishes, findLists, findRestaurants } from './result-groups.js';
+import type { SearchResults } from './schemas.js';
+import { parseTerms } from './terms.js';
+import { correctTypos, type SearchScope } from './word-index.js';
+
+/** With fewer results than this, the query may hold a typo, even one that some dish name shares. */
+const FEW_RESULTS_COUNT = 3;
+
+async function findResults(scope: SearchScope): Promise<SearchResults> {
+  const [restaurants, dishes, lists] = await Promise.all([findRestaurants(scope), findDishes(scope), findLists(scope)]);
+  return { restaurants, dishes, lists };
+}
+
+function countResults({ restaurants, dishes, lists }: SearchResults): number {
+  return restaurants.length + dishes.length + lists.length;
+}
+
+function concatUnique<Item>(first: Item[], second: Item[], getId: (item: Item) => string): Item[] {
+  return [...new Map([...first, ...second].map(item => [getId(item), item])).values()];
+}
+
+async function findResultsWithTypos(scope: SearchScope): Promise<SearchResults> {
+  const results = await findResults(scope);
+  if (countResults(results) >= FEW_RESULTS_COUNT) {
+    return results;
+  }
+  const terms = await correctTypos(scope);
+  if (terms.every((term, index) => term === scope.terms[index])) {
+    return results;
+  }
+  const correctedResults = await findResults({ ...scope, terms });
+  return {
+    restaurants: concatUnique(results.restaurants, correctedResults.restaurants, restaurant => restaurant.id),
+    dishes: concatUnique(results.dishes, correctedResults.dishes, dish => dish.meal.id),
+    lists: concatUnique(results.lists, correctedResults.lists, list => list.id),
+  };
+}
+
+export async function searchCity(cityId: string, query: string, viewer: Viewer | null): Promise<SearchResults> {
+  const terms = parseTerms(query);
+  const results = terms.length > 0 ? await findResultsWithTypos({ viewer, cityId, terms }) : { restaurants: [], dishes: [], lists: [] };
+  if (countResults(results) === 0) {
+    // Throws a 404 for an unknown cityId, without slowing a search that has results.
+    await getCity(cityId);
+  }
+  return results;
+}
