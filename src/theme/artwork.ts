@@ -33,6 +33,11 @@ export type Category = keyof typeof categoryArtwork;
 /** In display order. */
 export const CATEGORIES = Object.keys(categoryArtwork) as Category[];
 
+/** The categories worth browsing by. */
+export const FOOD_CATEGORIES = CATEGORIES.filter(
+  category => category !== 'other',
+);
+
 export const foodFriendArtwork = {
   avocado: { illustration: 'avocado', tint: 'green' },
   taco: { illustration: 'taco', tint: 'yellow' },

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsOffline } from '../../offline/useIsOffline';
 import {
-  CATEGORIES,
+  FOOD_CATEGORIES,
   categoryArtwork,
   colors,
   MAX_BAR_FONT_SCALE,
@@ -17,10 +17,7 @@ import {
 import type { FiltersProps } from './filters';
 
 /** `undefined` is All. */
-const OPTIONS = [
-  undefined,
-  ...CATEGORIES.filter(category => category !== 'other'),
-];
+const OPTIONS = [undefined, ...FOOD_CATEGORIES];
 /** How far the gradient continues upwards, so that pulling the list down opens no gap. */
 const OVERSCROLL_HEIGHT = 600;
 

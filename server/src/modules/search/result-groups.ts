@@ -1,7 +1,15 @@
 import sql, { raw } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
-import { MEAL_COLUMNS, presentMeal, type MealRow } from '../prices/meal-response.js';
-import { presentRestaurantCard, selectRestaurantCardColumns, type RestaurantCardRow } from '../summaries/restaurant-summary.js';
+import {
+  MEAL_COLUMNS,
+  presentMeal,
+  type MealRow,
+} from '../prices/meal-response.js';
+import {
+  presentRestaurantCard,
+  selectRestaurantCardColumns,
+  type RestaurantCardRow,
+} from '../summaries/restaurant-summary.js';
 import type { SearchResults } from './schemas.js';
 import { findCategory } from './terms.js';
 import { selectMatches, type SearchScope } from './word-index.js';
@@ -11,7 +19,9 @@ const MAX_DISH_COUNT = 20;
 const MAX_LIST_COUNT = 5;
 
 /** The closest names, with priced and popular restaurants first, and the cheapest of a category that the terms name. */
-export async function findRestaurants(scope: SearchScope): Promise<SearchResults['restaurants']> {
+export async function findRestaurants(
+  scope: SearchScope,
+): Promise<SearchResults['restaurants']> {
   const limit = raw(String(MAX_RESTAURANT_COUNT));
   const rows = await selectRows<RestaurantCardRow & { mealCount: number }>(sql`
     SELECT ${selectRestaurantCardColumns(null)}, summaries.meal_count AS "mealCount"
@@ -30,11 +40,16 @@ export async function findRestaurants(scope: SearchScope): Promise<SearchResults
     ORDER BY rank IS DISTINCT FROM ${scope.terms.join(' ').length}, rank IS NULL, is_partial,
       summaries.meal_count = 0, summaries.net_votes DESC, rank, target_id
     LIMIT ${limit}`);
-  return rows.map(row => ({ ...presentRestaurantCard(row, scope.viewer), mealCount: row.mealCount }));
+  return rows.map(row => ({
+    ...presentRestaurantCard(row, scope.viewer),
+    mealCount: row.mealCount,
+  }));
 }
 
 /** Cheapest first, with drinks and sides after meals. */
-export async function findDishes(scope: SearchScope): Promise<SearchResults['dishes']> {
+export async function findDishes(
+  scope: SearchScope,
+): Promise<SearchResults['dishes']> {
   const rows = await selectRows<RestaurantCardRow & MealRow>(sql`
     SELECT ${selectRestaurantCardColumns(null)}, ${MEAL_COLUMNS}
     FROM (${selectMatches(scope, 'dish', MAX_DISH_COUNT)}) matches
@@ -42,7 +57,10 @@ export async function findDishes(scope: SearchScope): Promise<SearchResults['dis
     JOIN restaurants ON restaurants.id = meals.restaurant_id
     JOIN restaurant_summaries summaries ON summaries.restaurant_id = meals.restaurant_id
     ORDER BY is_partial, rank, target_id`);
-  return rows.map(row => ({ restaurant: presentRestaurantCard(row, scope.viewer), meal: presentMeal(row) }));
+  return rows.map(row => ({
+    restaurant: presentRestaurantCard(row, scope.viewer),
+    meal: presentMeal(row),
+  }));
 }
 
 export function findLists(scope: SearchScope): Promise<SearchResults['lists']> {

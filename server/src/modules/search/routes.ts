@@ -11,6 +11,7 @@ export const searchRoutes: Route[] = [
     access: 'public',
     query: searchQuerySchema,
     response: searchResultsSchema,
-    handle: ({ viewer, query }) => searchCity(query.cityId, query.query, viewer),
+    handle: ({ viewer, query }) =>
+      searchCity(query.cityId, query.query, viewer),
   }),
 ];

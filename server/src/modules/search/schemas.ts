@@ -12,9 +12,20 @@ export const searchQuerySchema = z.object({
 
 export const searchResultsSchema = z
   .object({
-    restaurants: z.array(z.object({ ...restaurantCardSchema.shape, mealCount: z.int() })),
-    dishes: z.array(z.object({ restaurant: restaurantCardSchema, meal: mealSchema })),
-    lists: z.array(z.object({ id: z.string(), title: z.string(), official: z.boolean(), restaurantCount: z.int() })),
+    restaurants: z.array(
+      z.object({ ...restaurantCardSchema.shape, mealCount: z.int() }),
+    ),
+    dishes: z.array(
+      z.object({ restaurant: restaurantCardSchema, meal: mealSchema }),
+    ),
+    lists: z.array(
+      z.object({
+        id: z.string(),
+        title: z.string(),
+        official: z.boolean(),
+        restaurantCount: z.int(),
+      }),
+    ),
   })
   .meta({ id: 'SearchResults' });
 

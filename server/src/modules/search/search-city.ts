@@ -9,7 +9,11 @@ import { correctTypos, type SearchScope } from './word-index.js';
 const FEW_RESULTS_COUNT = 3;
 
 async function findResults(scope: SearchScope): Promise<SearchResults> {
-  const [restaurants, dishes, lists] = await Promise.all([findRestaurants(scope), findDishes(scope), findLists(scope)]);
+  const [restaurants, dishes, lists] = await Promise.all([
+    findRestaurants(scope),
+    findDishes(scope),
+    findLists(scope),
+  ]);
   return { restaurants, dishes, lists };
 }
 
@@ -17,11 +21,19 @@ function countResults({ restaurants, dishes, lists }: SearchResults): number {
   return restaurants.length + dishes.length + lists.length;
 }
 
-function concatUnique<Item>(first: Item[], second: Item[], getId: (item: Item) => string): Item[] {
-  return [...new Map([...first, ...second].map(item => [getId(item), item])).values()];
+function concatUnique<Item>(
+  first: Item[],
+  second: Item[],
+  getId: (item: Item) => string,
+): Item[] {
+  return [
+    ...new Map([...first, ...second].map(item => [getId(item), item])).values(),
+  ];
 }
 
-async function findResultsWithTypos(scope: SearchScope): Promise<SearchResults> {
+async function findResultsWithTypos(
+  scope: SearchScope,
+): Promise<SearchResults> {
   const results = await findResults(scope);
   if (countResults(results) >= FEW_RESULTS_COUNT) {
     return results;
@@ -32,15 +44,30 @@ async function findResultsWithTypos(scope: SearchScope): Promise<SearchResults> 
   }
   const correctedResults = await findResults({ ...scope, terms });
   return {
-    restaurants: concatUnique(results.restaurants, correctedResults.restaurants, restaurant => restaurant.id),
-    dishes: concatUnique(results.dishes, correctedResults.dishes, dish => dish.meal.id),
+    restaurants: concatUnique(
+      results.restaurants,
+      correctedResults.restaurants,
+      restaurant => restaurant.id,
+    ),
+    dishes: concatUnique(
+      results.dishes,
+      correctedResults.dishes,
+      dish => dish.meal.id,
+    ),
     lists: concatUnique(results.lists, correctedResults.lists, list => list.id),
   };
 }
 
-export async function searchCity(cityId: string, query: string, viewer: Viewer | null): Promise<SearchResults> {
+export async function searchCity(
+  cityId: string,
+  query: string,
+  viewer: Viewer | null,
+): Promise<SearchResults> {
   const terms = parseTerms(query);
-  const results = terms.length > 0 ? await findResultsWithTypos({ viewer, cityId, terms }) : { restaurants: [], dishes: [], lists: [] };
+  const results =
+    terms.length > 0
+      ? await findResultsWithTypos({ viewer, cityId, terms })
+      : { restaurants: [], dishes: [], lists: [] };
   if (countResults(results) === 0) {
     // Throws a 404 for an unknown cityId, without slowing a search that has results.
     await getCity(cityId);

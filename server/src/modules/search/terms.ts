@@ -8,7 +8,7 @@ const MIN_CATEGORY_PREFIX_LENGTH = 4;
 const UNSPACED_SCRIPT = /[\u0e00-\u0eff\u3040-\u30ff\u3400-\u9fff]/;
 
 /** Terms match as prefixes, so the singular finds both forms. */
-function removePluralEnding(word: string): string {
+export function removePluralEnding(word: string): string {
   return word.replace(/^(.{2,}(?:ch|sh|to))es$|^(.{2,}[^s])s$/, '$1$2');
 }
 
@@ -16,7 +16,9 @@ function removePluralEnding(word: string): string {
 export function parseTerms(query: string): string[] {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   const significantWords = words.filter(word => !STOP_WORDS.has(word));
-  return (significantWords.length > 0 ? significantWords : words).map(removePluralEnding);
+  return (significantWords.length > 0 ? significantWords : words).map(
+    removePluralEnding,
+  );
 }
 
 /** The words that match `term` whole, which rank above those that only start with it. */
@@ -34,5 +36,7 @@ export function findCategory(terms: string[]): Category | undefined {
   const prefix = terms.join('_');
   return prefix.length < MIN_CATEGORY_PREFIX_LENGTH
     ? undefined
-    : CATEGORIES.find(category => category !== 'other' && category.startsWith(prefix));
+    : CATEGORIES.find(
+        category => category !== 'other' && category.startsWith(prefix),
+      );
 }

@@ -1,7 +1,7 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import type { Viewer } from '../auth/sessions.js';
-import { listWholeWords, toLikePattern } from './terms.js';
+import { listWholeWords, removePluralEnding, toLikePattern } from './terms.js';
 
 /** A prefix that starts more of a city's words than this searches the first ones, in alphabetical order. */
 const MAX_WORD_COUNT = 32;
@@ -27,8 +27,14 @@ function startsWith(column: Sql, prefix: Sql): Sql {
  * Selects `target_id, is_partial, rank` of the best `limit` documents of `kind` that the viewer may see.
  * It reads at most `limit` index entries for each word that the longest term starts, and merges them.
  */
-export function selectMatches({ viewer, cityId, terms }: SearchScope, kind: 'restaurant' | 'dish' | 'list', limit: number): Sql {
-  const [longestTerm = '', ...otherTerms] = terms.toSorted((a, b) => b.length - a.length);
+export function selectMatches(
+  { viewer, cityId, terms }: SearchScope,
+  kind: 'restaurant' | 'dish' | 'list',
+  limit: number,
+): Sql {
+  const [longestTerm = '', ...otherTerms] = terms.toSorted(
+    (a, b) => b.length - a.length,
+  );
   const isInScope = sql`city_id = ${cityId} AND kind = ${kind}`;
   return sql`
     SELECT target_id, bool_and(words.word <> ALL (${listWholeWords(longestTerm)}::text[])) AS is_partial, rank
@@ -57,18 +63,21 @@ function countUses(cityId: string, wordCondition: Sql): Sql {
 }
 
 /** Replaces each rare or unknown term with the city's most common word that is one typo away, if there is one. */
-export async function correctTypos({ cityId, terms }: SearchScope): Promise<string[]> {
+export async function correctTypos({
+  cityId,
+  terms,
+}: SearchScope): Promise<string[]> {
   const rows = await selectRows<{ term: string }>(sql`
     SELECT coalesce((
       SELECT candidate FROM (
         SELECT DISTINCT word AS candidate FROM search_words
         WHERE length(term) >= ${MIN_CORRECTABLE_LENGTH} AND city_id = ${cityId}
-          AND list_typo_variants(word) && list_typo_variants(term)
+          AND list_typo_variants(word) && (list_typo_variants(term) || list_typo_variants(term || 's'))
       ) candidates, LATERAL ${countUses(cityId, sql`word = candidate`)} candidate_uses
       WHERE candidate_uses.count > ${CORRECTION_FACTOR} * ${countUses(cityId, startsWith(sql`word`, sql`term`))}
       ORDER BY candidate_uses.count DESC, candidate LIMIT 1
     ), term) AS term
     FROM unnest((SELECT ${terms}::text[])) WITH ORDINALITY AS terms (term, position)
     ORDER BY position`);
-  return rows.map(row => row.term);
+  return rows.map(row => removePluralEnding(row.term));
 }

@@ -1,0 +1,345 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { Block } from '../../models/block.js';
+import type { City } from '../../models/city.js';
+import { Foodlist } from '../../models/foodlist.js';
+import { ListItem } from '../../models/list-item.js';
+import { useTestApp } from '../../test/app.js';
+import {
+  createCity,
+  createMember,
+  createPrice,
+  createRestaurant,
+} from '../../test/factories.js';
+import type { SearchResults } from './schemas.js';
+
+const { request } = useTestApp();
+
+async function fetchResults(
+  city: City,
+  query: string,
+  member?: { token: string },
+): Promise<SearchResults> {
+  const response = await request(member)
+    .get('/search')
+    .query({ cityId: city.id, query })
+    .expect(200);
+  return response.body;
+}
+
+async function fetchRestaurantNames(
+  ...parameters: Parameters<typeof fetchResults>
+) {
+  return (await fetchResults(...parameters)).restaurants.map(
+    restaurant => restaurant.name,
+  );
+}
+
+async function fetchDishNames(...parameters: Parameters<typeof fetchResults>) {
+  return (await fetchResults(...parameters)).dishes.map(
+    dish => dish.meal.dishName,
+  );
+}
+
+async function createCityWithDishes(pricesByDishName: Record<string, string>) {
+  const city = await createCity();
+  const restaurant = await createRestaurant(city);
+  for (const [dishName, price] of Object.entries(pricesByDishName)) {
+    await createPrice(restaurant, { dishName, price });
+  }
+  return { city, restaurant };
+}
+
+function createList(city: City, attributes: Partial<Foodlist> = {}) {
+  const now = new Date();
+  return Foodlist.create({
+    cityId: city.id,
+    title: 'Where do you get phở?',
+    publishedAt: now,
+    updatedAt: now,
+    ...attributes,
+  });
+}
+
+test('groups the matches as restaurants, dishes and lists', async () => {
+  const city = await createCity();
+  const restaurant = await createRestaurant(city, { name: 'Phở Bà Năm' });
+  await createPrice(restaurant, { dishName: 'Beef phở', price: '9.00' });
+  const list = await createList(city);
+  await ListItem.create({
+    listId: list.id,
+    restaurantId: restaurant.id,
+    position: 1,
+  });
+
+  expect(await fetchResults(city, 'pho')).toMatchObject({
+    restaurants: [{ id: restaurant.id, name: 'Phở Bà Năm', mealCount: 1 }],
+    dishes: [
+      {
+        restaurant: { id: restaurant.id },
+        meal: {
+          dishName: 'Beef phở',
+          currentPrice: '9.00',
+          label: 'from_restaurant',
+        },
+      },
+    ],
+    lists: [
+      { id: list.id, title: 'Where do you get phở?', restaurantCount: 1 },
+    ],
+  });
+});
+
+describe('spelling', () => {
+  test.each([
+    ['PAD THAI', 'Pad Thai House'],
+    ['thai pad', 'Pad Thai House'],
+    ['dona', 'Taquería Doña Luz'],
+    ['taq lu', 'Taquería Doña Luz'],
+    ['bens', 'Ben’s'],
+    ["ben's", 'Bens'],
+    ['boeuf', 'Bœuf'],
+    ['dau', 'Đậu'],
+    ['chiken', 'Chicken'],
+    ['chickken', 'Chicken'],
+    ['chikcen', 'Chicken'],
+    ['xhicken', 'Chicken'],
+    ['fried chiken', 'Fried Chicken'],
+    ['nodles', 'Noodles'],
+    ['tacos', 'Taco Stand'],
+    ['fish and chips', 'Fish & Chips'],
+    ['the', 'The Heron'],
+    ['वड़ा', 'आनंद वड़ा पाव'],
+    ['пельмен', 'Пельменная'],
+    ['مطعم', 'مطعم الشام'],
+    ['牛肉', '兰州牛肉面'],
+    ['面', '兰州牛肉面'],
+    ['ラーメン 札幌', '味の札幌ラーメン'],
+    ['มันไก่', 'ข้าวมันไก่ประตูน้ำ'],
+    ['100%', '100% Vegan'],
+  ])('%s finds %s', async (query, name) => {
+    const city = await createCity();
+    await createRestaurant(city, { name, category: 'other' });
+
+    expect(await fetchRestaurantNames(city, query)).toEqual([name]);
+  });
+
+  test.each(['%', '_', 't%a', 'l_z', '\\', '', '   '])(
+    '%j is not a wildcard',
+    async query => {
+      const city = await createCity();
+      await createRestaurant(city, { name: 'Taquería Luz' });
+
+      expect(await fetchRestaurantNames(city, query)).toEqual([]);
+    },
+  );
+
+  test('a typo that one dish shares still finds the usual spelling', async () => {
+    const styles = ['Fried', 'Roast', 'Butter', 'Jerk', 'Lemon', 'Sesame'];
+    const { city } = await createCityWithDishes({
+      'Chiken wings': '9',
+      ...Object.fromEntries(styles.map(style => [`${style} chicken`, '8'])),
+    });
+
+    const dishNames = await fetchDishNames(city, 'chiken');
+
+    expect(dishNames[0]).toBe('Chiken wings');
+    expect(dishNames).toContain('Jerk chicken');
+  });
+
+  test('a correctly spelt word is not replaced by a similar one', async () => {
+    const { city } = await createCityWithDishes({
+      'Beef stew': '9',
+      Beer: '4',
+      'Root beer': '3',
+    });
+
+    expect(await fetchDishNames(city, 'beef')).toEqual(['Beef stew']);
+  });
+});
+
+describe('ranking', () => {
+  test('dishes come cheapest first', async () => {
+    const { city } = await createCityWithDishes({
+      'Fish taco': '10',
+      'Two tacos': '4.50',
+      'Taco plate': '9',
+    });
+
+    expect(await fetchDishNames(city, 'taco')).toEqual([
+      'Two tacos',
+      'Taco plate',
+      'Fish taco',
+    ]);
+  });
+
+  test('drinks and sides follow meals', async () => {
+    const { city, restaurant } = await createCityWithDishes({
+      'Mango curry': '9',
+    });
+    await createPrice(restaurant, {
+      dishName: 'Mango lassi',
+      price: '3',
+      isSideOrDrink: true,
+    });
+
+    expect(await fetchDishNames(city, 'mango')).toEqual([
+      'Mango curry',
+      'Mango lassi',
+    ]);
+  });
+
+  test('a whole word beats a cheaper dish that only starts with it', async () => {
+    const { city } = await createCityWithDishes({
+      'Phoenix roll': '5',
+      'Beef pho': '9',
+    });
+
+    expect(await fetchDishNames(city, 'pho')).toEqual([
+      'Beef pho',
+      'Phoenix roll',
+    ]);
+  });
+
+  test('the exact name comes first, then restaurants with prices', async () => {
+    const city = await createCity();
+    await createRestaurant(city, { name: 'Saigon Deli' });
+    await createPrice(await createRestaurant(city, { name: 'Saigon Corner' }));
+    await createRestaurant(city, { name: 'Saigon' });
+
+    expect(await fetchRestaurantNames(city, 'saigon')).toEqual([
+      'Saigon',
+      'Saigon Corner',
+      'Saigon Deli',
+    ]);
+  });
+
+  test("a category's restaurants follow those named after it", async () => {
+    const city = await createCity();
+    await createRestaurant(city, {
+      name: 'Olive & Thyme',
+      category: 'middle_eastern',
+    });
+    await createRestaurant(city, {
+      name: 'Middle Eastern Grill',
+      category: 'middle_eastern',
+    });
+    await createRestaurant(city, { name: 'Nonna Pia', category: 'pizza' });
+
+    expect(await fetchRestaurantNames(city, 'Middle Eastern')).toEqual([
+      'Middle Eastern Grill',
+      'Olive & Thyme',
+    ]);
+  });
+});
+
+describe('visibility', () => {
+  test('another city is not searched', async () => {
+    await createCityWithDishes({ 'Migas plate': '7' });
+
+    expect(await fetchDishNames(await createCity(), 'migas')).toEqual([]);
+  });
+
+  test('a pending restaurant and its dishes show to its author only', async () => {
+    const [city, author, other] = await Promise.all([
+      createCity(),
+      createMember(),
+      createMember(),
+    ]);
+    const restaurant = await createRestaurant(city, {
+      name: 'Migas House',
+      status: 'pending',
+      createdBy: author.id,
+    });
+    await createPrice(restaurant, {
+      dishName: 'Migas plate',
+      userId: author.id,
+    });
+
+    const noResults = { restaurants: [], dishes: [], lists: [] };
+    expect(await fetchResults(city, 'migas', author)).toMatchObject({
+      restaurants: [{ status: 'pending' }],
+      dishes: [{}],
+    });
+    expect(await fetchResults(city, 'migas', other)).toEqual(noResults);
+    expect(await fetchResults(city, 'migas')).toEqual(noResults);
+  });
+
+  test("a blocked member's dish is hidden until someone else confirms it", async () => {
+    const [city, viewer, blocked, other] = await Promise.all([
+      createCity(),
+      createMember(),
+      createMember(),
+      createMember(),
+    ]);
+    const restaurant = await createRestaurant(city);
+    await Block.create({ blockerId: viewer.id, blockedId: blocked.id });
+
+    await createPrice(restaurant, {
+      dishName: 'Migas plate',
+      userId: blocked.id,
+    });
+    expect(await fetchDishNames(city, 'migas', viewer)).toEqual([]);
+
+    await createPrice(restaurant, {
+      dishName: 'Migas plate',
+      userId: other.id,
+    });
+    expect(await fetchDishNames(city, 'migas', viewer)).toEqual([
+      'Migas plate',
+    ]);
+  });
+
+  test("a blocked member's list is hidden", async () => {
+    const [city, viewer, blocked] = await Promise.all([
+      createCity(),
+      createMember(),
+      createMember(),
+    ]);
+    await Block.create({ blockerId: viewer.id, blockedId: blocked.id });
+    await createList(city, { ownerId: blocked.id });
+
+    expect((await fetchResults(city, 'pho', viewer)).lists).toEqual([]);
+  });
+
+  test('a list shows once it is published', async () => {
+    const city = await createCity();
+    const list = await createList(city, { publishedAt: null });
+    expect((await fetchResults(city, 'pho')).lists).toEqual([]);
+
+    await list.update({ publishedAt: new Date() });
+    expect((await fetchResults(city, 'pho')).lists).toHaveLength(1);
+  });
+});
+
+describe('input', () => {
+  test('an unknown city is a 404', async () => {
+    await request()
+      .get('/search')
+      .query({ cityId: 'missing', query: 'pho' })
+      .expect(404);
+  });
+
+  test('a query of over 100 characters is a 422', async () => {
+    const city = await createCity();
+
+    await request()
+      .get('/search')
+      .query({ cityId: city.id, query: 'a'.repeat(101) })
+      .expect(422);
+  });
+
+  test('any printable query succeeds', async () => {
+    const { city } = await createCityWithDishes({ 'Migas plate': '7' });
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.string({ unit: 'grapheme', maxLength: 12 }),
+        async query => {
+          expect(await fetchResults(city, query)).toHaveProperty('dishes');
+        },
+      ),
+      { seed: 5, numRuns: 50 },
+    );
+  });
+});
