@@ -37,7 +37,9 @@ export async function expectDerivedDataToMatchSources() {
     const rankedMeals = restaurantMeals.filter(meal => !meal.isSideOrDrink);
     const latestVotes = new Map(
       votes
-        .filter(vote => vote.restaurantId === summary.restaurant_id)
+        .filter(
+          vote => vote.restaurantId === summary.restaurant_id && vote.value,
+        )
         .map(vote => [vote.userId, vote.value]),
     );
     expect(summary).toMatchObject({

@@ -24,7 +24,11 @@ type Row = Pick<
   'id' | 'receiptOrder' | 'price' | 'source' | 'heat'
 > &
   MealRow &
-  RestaurantCardRow & { reportedAt: Date; currency: string };
+  RestaurantCardRow & {
+    reportedAt: Date;
+    currency: string;
+    currencyDigits: number;
+  };
 
 function presentRow(row: Row, viewer: Viewer): OwnPriceReport {
   const isSpottedByBlockedUser = viewer.blockedUserIds.some(
@@ -41,6 +45,7 @@ function presentRow(row: Row, viewer: Viewer): OwnPriceReport {
     ),
     restaurant: presentRestaurantCard(row, viewer),
     currency: row.currency,
+    currencyDigits: row.currencyDigits,
   };
 }
 
@@ -51,11 +56,13 @@ export async function listOwnPriceReports(
   const [lastReceiptOrder] = decodeCursor(cursorSchema, cursor) ?? [];
   const rows = await selectRows<Row>(sql`
     SELECT reports.id, reports.receipt_order AS "receiptOrder", reports.price, reports.source, reports.heat,
-      reports.observed_at AS "reportedAt", summaries.currency, ${MEAL_COLUMNS}, ${selectRestaurantCardColumns(null)}
+      reports.observed_at AS "reportedAt", cities.currency, cities.currency_digits AS "currencyDigits",
+      ${MEAL_COLUMNS}, ${selectRestaurantCardColumns(null)}
     FROM price_reports reports
     JOIN meals ON meals.id = reports.meal_id
     JOIN restaurants ON restaurants.id = meals.restaurant_id
     JOIN restaurant_summaries summaries ON summaries.restaurant_id = restaurants.id
+    JOIN cities ON cities.id = restaurants.city_id
     WHERE reports.user_id = ${viewer.id} ${lastReceiptOrder ? sql`AND reports.receipt_order < ${lastReceiptOrder}` : empty}
     ORDER BY reports.receipt_order DESC LIMIT ${PAGE_SIZE + 1}`);
   return createPage(

@@ -14,13 +14,10 @@ export const dishNameSchema = defineNameSchema(80);
 
 const priceLineSchema = z.object({
   dishName: dishNameSchema,
-  price: z
-    .string()
-    .max(30)
-    .meta({
-      description: "A decimal in the currency of the restaurant's city.",
-      example: '8.50',
-    }),
+  price: z.string().max(30).meta({
+    description: "A decimal in the currency of the restaurant's city.",
+    example: '8.50',
+  }),
   isSideOrDrink: z.boolean().optional(),
 });
 
@@ -89,6 +86,7 @@ export const ownPriceReportSchema = z
     meal: mealSchema,
     restaurant: restaurantCardSchema,
     currency: z.string(),
+    currencyDigits: z.int(),
   })
   .meta({ id: 'OwnPriceReport' });
 

@@ -48,7 +48,7 @@ export async function refreshRestaurantSummaries(
       cheapest.id, cheapest.current_price, cheapest.spotted_by, verified.id, verified.current_price,
       (SELECT COALESCE(sum(value), 0) FROM (
         SELECT DISTINCT ON (user_id) value FROM votes
-        WHERE restaurant_id = restaurants.id ORDER BY user_id, created_at DESC
+        WHERE restaurant_id = restaurants.id AND value <> 0 ORDER BY user_id, created_at DESC, id
       ) latest_votes),
       cover.id, cover.user_id
     FROM restaurants
