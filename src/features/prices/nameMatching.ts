@@ -13,14 +13,15 @@ export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-/** Removes case, Latin accents, ligatures, apostrophes and extra spaces. */
+/** Removes case, Latin accents, ligatures and punctuation, as the server does to identify a dish. */
 export function normalizeName(name: string): string {
   return collapseWhitespace(
     name
       .normalize('NFKD')
       .toLowerCase()
       .replace(/[\u0300-\u036f'’‘`]/g, '')
-      .replace(/[æđıłøœß]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter),
+      .replace(/[æđıłøœß]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter)
+      .replace(/[^\p{L}\p{N}\p{M}]/gu, ' '),
   );
 }
 

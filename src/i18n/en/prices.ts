@@ -172,7 +172,6 @@ export const prices = {
       website: 'The restaurant’s website',
       owner: 'The restaurant’s owner',
       team: 'The Fairplate team checked it',
-      thread: 'A local food group’s post',
     },
     showMore_one: 'Show 1 earlier report',
     showMore_other: 'Show {{count}} earlier reports',

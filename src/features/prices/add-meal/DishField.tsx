@@ -5,7 +5,12 @@ import type { Meal } from '../../../api/types';
 import { Chip } from '../../../components/Chip';
 import { TextField } from '../../../components/TextField';
 import { spacing } from '../../../theme';
-import { collapseWhitespace, isSameName, matchesQuery } from '../nameMatching';
+import {
+  collapseWhitespace,
+  isSameName,
+  matchesQuery,
+  normalizeName,
+} from '../nameMatching';
 import type { AddMealValues } from './useAddMealForm';
 
 const MAX_DISH_NAME_LENGTH = 80;
@@ -28,12 +33,11 @@ export function DishField({
   const { t } = useTranslation('prices');
 
   function validateDishName(text: string) {
-    const { length } = Array.from(collapseWhitespace(text));
-    if (length === 0) {
+    if (normalizeName(text) === '') {
       return t('addMeal.dishRequired');
     }
     return (
-      length <= MAX_DISH_NAME_LENGTH ||
+      collapseWhitespace(text).length <= MAX_DISH_NAME_LENGTH ||
       t('addMeal.dishTooLong', { maxLength: MAX_DISH_NAME_LENGTH })
     );
   }

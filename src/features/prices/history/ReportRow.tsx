@@ -12,10 +12,9 @@ import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 const IMAGE_SIZE = 36;
 
 const SOURCE_ARTWORK = {
-  website: { name: 'shop', tint: 'violet' },
-  owner: { name: 'shop', tint: 'violet' },
+  website: { name: 'scroll', tint: 'violet' },
+  owner: { name: 'scroll', tint: 'violet' },
   team: { name: 'shield', tint: 'green' },
-  thread: { name: 'speech', tint: 'blue' },
 } as const;
 
 interface ReportRowProps {

@@ -72,7 +72,7 @@ export function RestaurantField({
           <RestaurantImage restaurant={value} size={IMAGE_SIZE} />
         ) : (
           <Illustration
-            name="shop"
+            name="pin"
             tint="peach"
             shape="square"
             size={IMAGE_SIZE}

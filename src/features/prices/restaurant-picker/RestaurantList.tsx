@@ -48,7 +48,7 @@ export function RestaurantList({ city, query, onSelect }: RestaurantListProps) {
     return (
       <EmptyState
         isCompact
-        illustration={isSearching ? 'magnifier' : 'shop'}
+        illustration={isSearching ? 'magnifier' : 'cityscape'}
         title={
           isSearching || error
             ? t('picker.noMatches')
