@@ -7,6 +7,7 @@ CREATE TABLE restaurants (
   lat float8,
   lng float8,
   address text NOT NULL DEFAULT '',
+  address_search_text text COLLATE "C" NOT NULL DEFAULT '',
   phone text,
   whatsapp text,
   website text,
@@ -24,5 +25,6 @@ CREATE TABLE restaurants (
   CHECK (status <> 'active' OR (lat IS NOT NULL AND lng IS NOT NULL))
 );
 CREATE INDEX restaurants_city ON restaurants (city_id, search_text);
+CREATE INDEX restaurants_name ON restaurants (search_text);
 CREATE INDEX restaurants_author ON restaurants (created_by) WHERE created_by IS NOT NULL;
 CREATE INDEX restaurants_pending ON restaurants (created_at) WHERE status = 'pending';

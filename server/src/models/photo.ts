@@ -11,6 +11,9 @@ import { defineIdColumn } from './columns.js';
 export const PHOTO_CATEGORIES = ['front', 'inside', 'menu', 'food'] as const;
 export type PhotoCategory = (typeof PHOTO_CATEGORIES)[number];
 
+export const PHOTO_STATUSES = ['pending', 'approved', 'rejected'] as const;
+export type PhotoStatus = (typeof PHOTO_STATUSES)[number];
+
 export class Photo extends Model<
   InferAttributes<Photo>,
   InferCreationAttributes<Photo>
@@ -20,7 +23,7 @@ export class Photo extends Model<
   declare userId: string;
   declare mealId: string | null;
   declare category: PhotoCategory | 'profile';
-  declare status: CreationOptional<'pending' | 'approved' | 'rejected'>;
+  declare status: CreationOptional<PhotoStatus>;
   declare createdAt: CreationOptional<Date>;
 }
 
@@ -31,7 +34,7 @@ Photo.init(
     userId: DataTypes.UUID,
     mealId: DataTypes.UUID,
     category: DataTypes.TEXT,
-    status: DataTypes.TEXT,
+    status: { type: DataTypes.TEXT, defaultValue: 'pending' },
     createdAt: DataTypes.DATE,
   },
   { sequelize, tableName: 'photos' },

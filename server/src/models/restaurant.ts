@@ -6,6 +6,7 @@ import {
   type InferCreationAttributes,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
+import { normalizeSearchText } from '../database/search-text.js';
 import { defineIdColumn, defineSearchableColumn } from './columns.js';
 
 export const CATEGORIES = [
@@ -34,6 +35,14 @@ export type Category = (typeof CATEGORIES)[number];
 export const RESTAURANT_STATUSES = ['pending', 'active', 'removed'] as const;
 export type RestaurantStatus = (typeof RESTAURANT_STATUSES)[number];
 
+export const REMOVAL_REASONS = [
+  'chain',
+  'duplicate',
+  'closed',
+  'other',
+] as const;
+export type RemovalReason = (typeof REMOVAL_REASONS)[number];
+
 export interface OpeningHours {
   /** The hours in OpenStreetMap's `opening_hours` syntax. */
   source: string;
@@ -53,6 +62,7 @@ export class Restaurant extends Model<
   declare lat: number | null;
   declare lng: number | null;
   declare address: CreationOptional<string>;
+  declare addressSearchText: CreationOptional<string>;
   declare phone: string | null;
   declare whatsapp: string | null;
   declare website: string | null;
@@ -61,7 +71,7 @@ export class Restaurant extends Model<
   declare externalPlaceId: string | null;
   declare status: RestaurantStatus;
   declare isSuspectedChain: CreationOptional<boolean>;
-  declare removalReason: 'chain' | 'duplicate' | 'closed' | 'other' | null;
+  declare removalReason: RemovalReason | null;
   declare mergedIntoId: string | null;
   declare reviewedAt: Date | null;
   declare createdBy: string | null;
@@ -77,7 +87,15 @@ Restaurant.init(
     category: DataTypes.TEXT,
     lat: DataTypes.DOUBLE,
     lng: DataTypes.DOUBLE,
-    address: { type: DataTypes.TEXT, defaultValue: '' },
+    address: {
+      type: DataTypes.TEXT,
+      defaultValue: '',
+      set(address: string) {
+        this.setDataValue('address', address);
+        this.setDataValue('addressSearchText', normalizeSearchText(address));
+      },
+    },
+    addressSearchText: { type: DataTypes.TEXT, defaultValue: '' },
     phone: DataTypes.TEXT,
     whatsapp: DataTypes.TEXT,
     website: DataTypes.TEXT,

@@ -3,8 +3,8 @@ import type decodeHeic from 'heic-decode';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import sharp, { type Sharp } from 'sharp';
+import { createFieldError } from '../../http/api-error.js';
 
-export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
 /** Admits the 50-megapixel phone cameras, which write up to 8192 × 6144. */
 export const MAX_IMAGE_PIXELS = 51_000_000;
 
@@ -14,15 +14,6 @@ const HEIC_WORKER_IDLE_TIMEOUT_MS = 10_000;
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const HEIC_SIGNATURE_PATTERN = /^ftyp(heic|heix|hevc|hevx|mif1|msf1)$/;
-
-export class InvalidImageError extends Error {
-  constructor(
-    readonly code: 'unsupported_image' | 'image_too_large',
-    message: string,
-  ) {
-    super(message);
-  }
-}
 
 const limitConcurrency = pLimit(MAX_CONCURRENT_IMAGES);
 
@@ -44,16 +35,18 @@ function detectFormat(upload: Buffer): 'jpeg' | 'heic' {
   if (HEIC_SIGNATURE_PATTERN.test(upload.toString('latin1', 4, 12))) {
     return 'heic';
   }
-  throw new InvalidImageError(
+  throw createFieldError(
     'unsupported_image',
-    'photo must be a JPEG or HEIC image',
+    'photo',
+    'must be a JPEG or HEIC image',
   );
 }
 
 function rejectCorruptImage(): never {
-  throw new InvalidImageError(
+  throw createFieldError(
     'unsupported_image',
-    'photo is truncated or corrupt and cannot be decoded',
+    'photo',
+    'is truncated or corrupt and cannot be decoded',
   );
 }
 
@@ -62,9 +55,10 @@ async function assertPixelLimit(upload: Buffer) {
     .metadata()
     .catch(rejectCorruptImage);
   if (width * height > MAX_IMAGE_PIXELS) {
-    throw new InvalidImageError(
+    throw createFieldError(
       'image_too_large',
-      `photo is ${width}x${height} pixels; the limit is ${MAX_IMAGE_PIXELS} pixels`,
+      'photo',
+      `is ${width}x${height} pixels; the limit is ${MAX_IMAGE_PIXELS} pixels`,
     );
   }
 }
@@ -92,7 +86,7 @@ async function openJpeg(upload: Buffer): Promise<Sharp> {
  * Identifies `upload` by its content, checks the pixel limit, and passes the
  * upright image to `transform`, which runs within the concurrency limit.
  *
- * @throws InvalidImageError if `upload` is not a valid JPEG or HEIC image.
+ * @throws ApiError (422) if `upload` is not a valid JPEG or HEIC image.
  */
 export async function processImage<Result>(
   upload: Buffer,

@@ -1,4 +1,4 @@
-export { MAX_IMAGE_BYTES, processImage } from './image-decoder.js';
+export { processImage } from './image-decoder.js';
 export {
   createImageVariants,
   IMAGE_SIZES,

@@ -1,6 +1,5 @@
-export function getPhotoUrl(
-  photoId: string,
-  size: 'thumbnail' | 'full',
-): string {
+import type { ImageSize } from '../../integrations/media/index.js';
+
+export function getPhotoUrl(photoId: string, size: ImageSize): string {
   return `/media/${photoId}/${size}.jpg`;
 }

@@ -1,0 +1,128 @@
+import type { Transaction } from 'sequelize';
+import sql, { type Sql } from 'sql-template-tag';
+import { ApiError, createNotFoundError } from '../../http/api-error.js';
+import type { MediaStorage } from '../../integrations/media/index.js';
+import { Meal } from '../../models/meal.js';
+import { Photo, type PhotoCategory } from '../../models/photo.js';
+import type { Viewer } from '../auth/sessions.js';
+import { runOnce } from '../client-mutations/run-once.js';
+import { lockRestaurantForMember } from '../summaries/lock-restaurant.js';
+import { storePhotoFiles } from './photo-files.js';
+import { presentPhoto, type RestaurantPhoto } from './schemas.js';
+
+/** Per member and restaurant. Rejected photos do not count. */
+export const MAX_PHOTOS_PER_MEMBER = 5;
+const MAX_LISTED_PHOTOS = 40;
+
+export type RestaurantPhotoRow = Omit<RestaurantPhoto, 'url' | 'thumbnailUrl'>;
+
+interface PhotoSubmission {
+  restaurantId: string;
+  upload: Buffer;
+  category: PhotoCategory;
+  mealId?: string;
+  clientId?: string;
+}
+
+export function presentRestaurantPhoto(
+  row: RestaurantPhotoRow,
+): RestaurantPhoto {
+  const { category, author, createdAt } = row;
+  return {
+    ...presentPhoto(row),
+    category,
+    author,
+    createdAt: new Date(createdAt).toISOString(),
+  };
+}
+
+/** Exact under concurrent uploads, because `transaction` holds the restaurant's lock. */
+async function assertBelowPhotoLimit(
+  restaurantId: string,
+  userId: string,
+  transaction: Transaction,
+): Promise<void> {
+  const photoCount = await Photo.count({
+    where: { restaurantId, userId, status: ['pending', 'approved'] },
+    transaction,
+  });
+  if (photoCount >= MAX_PHOTOS_PER_MEMBER) {
+    throw new ApiError(
+      422,
+      'photo_limit_reached',
+      `Limit of ${MAX_PHOTOS_PER_MEMBER} photos reached`,
+    );
+  }
+}
+
+/** Stores a pending photo, once per client id. */
+export async function addRestaurantPhoto(
+  author: RestaurantPhoto['author'],
+  { restaurantId, upload, category, mealId, clientId }: PhotoSubmission,
+  mediaStorage: MediaStorage,
+): Promise<RestaurantPhoto> {
+  const userId = author.id;
+  const stored = await storePhotoFiles(upload, mediaStorage, photoId =>
+    runOnce(
+      { userId, operation: 'photo', clientId: clientId ?? photoId },
+      async transaction => {
+        const restaurant = await lockRestaurantForMember(
+          restaurantId,
+          userId,
+          transaction,
+        );
+        await assertBelowPhotoLimit(restaurant.id, userId, transaction);
+        if (
+          mealId &&
+          !(await Meal.count({
+            where: { id: mealId, restaurantId: restaurant.id },
+            transaction,
+          }))
+        ) {
+          throw createNotFoundError('meal', mealId);
+        }
+        const { status, createdAt } = await Photo.create(
+          {
+            id: photoId,
+            restaurantId: restaurant.id,
+            userId,
+            mealId,
+            category,
+          },
+          { transaction },
+        );
+        return {
+          id: photoId,
+          status,
+          category,
+          createdAt: createdAt.toISOString(),
+        };
+      },
+    ),
+  );
+  return presentRestaurantPhoto({
+    ...stored,
+    author: { id: userId, username: author.username },
+  });
+}
+
+/**
+ * The `RestaurantPhotoRow`s that `viewer` may see, as an array, for a query that joins `restaurant_summaries AS
+ * summaries`. The order is the viewer's pending photos, the cover, the rest with menus after the others, and the viewer's
+ * rejected photos. The limit never drops the viewer's own, which they may want to delete.
+ */
+export function selectRestaurantPhotos(viewer: Viewer | null): Sql {
+  const viewerId = viewer?.id ?? null;
+  return sql`ARRAY(
+    SELECT json_build_object('id', photos.id, 'status', status, 'category', photos.category, 'createdAt', photos.created_at,
+      'author', (SELECT json_build_object('id', id, 'username', username) FROM users WHERE id = user_id))
+    FROM (
+      SELECT * FROM photos
+      WHERE restaurant_id = summaries.restaurant_id AND (status = 'approved' OR user_id = ${viewerId})
+        AND user_id <> ALL(${viewer?.blockedUserIds ?? []}::uuid[])
+      ORDER BY (user_id = ${viewerId} OR id = summaries.cover_photo_id) IS TRUE DESC, status = 'rejected', created_at DESC
+      LIMIT ${MAX_LISTED_PHOTOS}
+    ) photos
+    ORDER BY status = 'rejected', status = 'approved', photos.id IS DISTINCT FROM summaries.cover_photo_id,
+      photos.category = 'menu', photos.created_at DESC)`;
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import {
+  PHOTO_CATEGORIES,
+  PHOTO_STATUSES,
+  type Photo,
+} from '../../models/photo.js';
+import { getPhotoUrl } from './photo-urls.js';
+
+export const photoCategorySchema = z.enum(PHOTO_CATEGORIES);
+
+const photoFields = {
+  id: z.string(),
+  url: z.string(),
+  thumbnailUrl: z.string(),
+  status: z.enum(PHOTO_STATUSES),
+};
+
+export const photoSchema = z.object(photoFields).meta({ id: 'Photo' });
+
+export const restaurantPhotoSchema = z
+  .object({
+    ...photoFields,
+    category: photoCategorySchema,
+    author: z.object({ id: z.string(), username: z.string() }),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({ id: 'RestaurantPhoto' });
+
+export type PhotoResponse = z.output<typeof photoSchema>;
+export type RestaurantPhoto = z.output<typeof restaurantPhotoSchema>;
+
+export function presentPhoto({
+  id,
+  status,
+}: Pick<Photo, 'id' | 'status'>): PhotoResponse {
+  return {
+    id,
+    url: getPhotoUrl(id, 'full'),
+    thumbnailUrl: getPhotoUrl(id, 'thumbnail'),
+    status,
+  };
+}

@@ -1,0 +1,127 @@
+import type { Transaction } from 'sequelize';
+import sql from 'sql-template-tag';
+import { selectRows } from '../../database/query.js';
+import { normalizeSearchText } from '../../database/search-text.js';
+import { createNotFoundError } from '../../http/api-error.js';
+import { Restaurant } from '../../models/restaurant.js';
+import type { Viewer } from '../auth/sessions.js';
+import { isSuspectedChain } from '../chains/suspected-chains.js';
+import type { CityResponse } from '../cities/city-response.js';
+import { getCity } from '../cities/get-city.js';
+import { runOnce } from '../client-mutations/run-once.js';
+import { readPosition, selectPoint, type Position } from '../geo/position.js';
+import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import { geocodeAddress } from './geocode-address.js';
+import {
+  presentListItem,
+  RESTAURANT_TABLES,
+  selectListItemColumns,
+  type ListItemRow,
+} from './list-item.js';
+import { resolveRestaurantCity } from './restaurant-city.js';
+import type { NewRestaurant } from './schemas.js';
+
+const DUPLICATE_RADIUS_METERS = 100;
+
+interface RestaurantDraft extends Partial<Position> {
+  cityId: string;
+  name: string;
+  address?: string;
+}
+
+interface LocatedDraft {
+  name: string;
+  address: string;
+  city: CityResponse;
+  /** Null if the moderator has to set it. */
+  position: Position | null;
+}
+
+async function locateDraft(draft: RestaurantDraft): Promise<LocatedDraft> {
+  const { cityId, name, address = '' } = draft;
+  const chosenCity = await getCity(cityId);
+  const position =
+    readPosition(draft) ?? (await geocodeAddress(address, cityId));
+  const city = position
+    ? await resolveRestaurantCity(position, chosenCity)
+    : chosenCity;
+  return { name, address, city, position };
+}
+
+/** A restaurant that `viewer` can see, with the same name, within 100 m or at the same address. */
+async function findDuplicate(
+  { name, address, city, position }: LocatedDraft,
+  viewer: Viewer,
+  transaction?: Transaction,
+): Promise<ListItemRow | undefined> {
+  const point = selectPoint(position);
+  const [duplicate] = await selectRows<ListItemRow>(
+    sql`SELECT ${selectListItemColumns(position)} FROM ${RESTAURANT_TABLES}
+      WHERE restaurants.search_text = ${normalizeSearchText(name)} AND summaries.currency = ${city.currency}
+        AND (summaries.is_listed OR summaries.pending_author_id = ${viewer.id})
+        AND (summaries.position <-> ${point} <= ${DUPLICATE_RADIUS_METERS}
+          OR (restaurants.city_id = ${city.id} AND address_search_text = ${normalizeSearchText(address) || null}))
+      ORDER BY summaries.is_listed DESC, "distanceMeters" LIMIT 1`,
+    transaction,
+  );
+  return duplicate;
+}
+
+/** The warnings that the form shows before saving. */
+export async function checkRestaurantDraft(
+  draft: RestaurantDraft,
+  viewer: Viewer,
+) {
+  const locatedDraft = await locateDraft(draft);
+  const duplicate = await findDuplicate(locatedDraft, viewer);
+  return {
+    duplicate: duplicate ? presentListItem(duplicate, viewer) : null,
+    isSuspectedChain: isSuspectedChain(draft.name, locatedDraft.city),
+  };
+}
+
+/** Adds a pending restaurant, once per client id. A duplicate gives the existing one, so that a queued price is still saved. */
+export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
+  const draft = await locateDraft(input);
+  const isChain = isSuspectedChain(draft.name, draft.city);
+  const { restaurantId, isDuplicate } = await runOnce(
+    { userId: viewer.id, operation: 'restaurant', clientId: input.clientId },
+    async transaction => {
+      // Concurrent submissions of one name take turns, so the later one finds the earlier.
+      await selectRows(
+        sql`SELECT pg_advisory_xact_lock(hashtext(${`restaurant:${normalizeSearchText(draft.name)}`}))`,
+        transaction,
+      );
+      const duplicate = await findDuplicate(draft, viewer, transaction);
+      if (duplicate) {
+        return { restaurantId: duplicate.restaurantId, isDuplicate: true };
+      }
+      const { id } = await Restaurant.create(
+        {
+          cityId: draft.city.id,
+          name: draft.name,
+          address: draft.address,
+          category: input.category,
+          ...draft.position,
+          status: 'pending',
+          isSuspectedChain: isChain,
+          createdBy: viewer.id,
+        },
+        { transaction },
+      );
+      await refreshRestaurantSummaries([id], transaction);
+      return { restaurantId: id, isDuplicate: false };
+    },
+  );
+  const [row] = await selectRows<ListItemRow>(
+    sql`SELECT ${selectListItemColumns(null)} FROM ${RESTAURANT_TABLES} WHERE restaurants.id = ${restaurantId}`,
+  );
+  if (!row) {
+    throw createNotFoundError('restaurant', restaurantId);
+  }
+  return {
+    ...presentListItem(row, viewer),
+    isDuplicate,
+    isSuspectedChain: isChain,
+  };
+}

@@ -1,0 +1,60 @@
+import sql from 'sql-template-tag';
+import { selectRows } from '../../database/query.js';
+import type { Position } from '../geo/position.js';
+import {
+  listUnabbreviatedWords,
+  parseStreetAddress,
+} from './street-address.js';
+
+/** About 500 m. Addresses further apart may be on two streets of one name, or around a bend. */
+const MAX_SPREAD_DEGREES = 0.0045;
+
+function areClose(first: Position, second: Position): boolean {
+  const eastward =
+    (first.lng - second.lng) * Math.cos((first.lat * Math.PI) / 180);
+  return Math.hypot(first.lat - second.lat, eastward) <= MAX_SPREAD_DEGREES;
+}
+
+/**
+ * Locates `address` from the listed restaurants on its street: at one with the same house number, or else between the
+ * nearest lower and higher numbers. Returns null rather than guess.
+ */
+export async function geocodeAddress(
+  address: string,
+  cityId: string,
+): Promise<Position | null> {
+  const target = parseStreetAddress(address);
+  if (!target) {
+    return null;
+  }
+  const rows = await selectRows<Position & { address: string }>(sql`
+    SELECT address, lat, lng FROM restaurants
+    WHERE city_id = ${cityId} AND status = 'active'
+      AND address_search_text LIKE ALL(${listUnabbreviatedWords(target).map(word => `%${word}%`)}::text[])`);
+  const neighbours = rows
+    .flatMap(({ address, lat, lng }) => {
+      const parsed = parseStreetAddress(address);
+      return parsed?.streetWords.join() === target.streetWords.join()
+        ? [{ houseNumber: parsed.houseNumber, lat, lng }]
+        : [];
+    })
+    .sort((first, second) => first.houseNumber - second.houseNumber);
+
+  // With several entries at the target's number, these are the last and the first of them.
+  const lower = neighbours.findLast(
+    ({ houseNumber }) => houseNumber <= target.houseNumber,
+  );
+  const higher = neighbours.find(
+    ({ houseNumber }) => houseNumber >= target.houseNumber,
+  );
+  if (!lower || !higher || !areClose(lower, higher)) {
+    return null;
+  }
+  const fraction =
+    (target.houseNumber - lower.houseNumber) /
+    (higher.houseNumber - lower.houseNumber || 1);
+  return {
+    lat: lower.lat + (higher.lat - lower.lat) * fraction,
+    lng: lower.lng + (higher.lng - lower.lng) * fraction,
+  };
+}

@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import { cursorParameterSchema } from '../../http/pagination.js';
+import { REMOVAL_REASONS } from '../../models/restaurant.js';
+import { cityIdSchema, citySchema } from '../cities/city-response.js';
+import { clientIdSchema } from '../client-mutations/run-once.js';
+import {
+  latitudeSchema,
+  longitudeSchema,
+  positionParameters,
+} from '../geo/position.js';
+import { restaurantPhotoSchema } from '../photos/schemas.js';
+import { restaurantMealSchema } from '../prices/schemas.js';
+import {
+  categorySchema,
+  restaurantCardSchema,
+} from '../summaries/restaurant-summary.js';
+import { defineNameSchema } from '../text/schemas.js';
+
+const MAX_NAME_LENGTH = 80;
+const MAX_ADDRESS_LENGTH = 200;
+
+const weekdaySchema = z.int().describe('1 is Monday and 7 is Sunday');
+const clockTimeSchema = z.string().describe("HH:MM in the city's time zone");
+
+const openingHoursSchema = z
+  .object({
+    isOpen: z.boolean(),
+    nextChange: z
+      .object({
+        weekday: weekdaySchema,
+        time: clockTimeSchema,
+        daysAhead: z.int(),
+      })
+      .nullable(),
+    today: weekdaySchema,
+    days: z.array(
+      z.object({
+        weekday: weekdaySchema,
+        periods: z.array(
+          z.object({ opens: clockTimeSchema, closes: clockTimeSchema }),
+        ),
+      }),
+    ),
+  })
+  .meta({ id: 'OpeningHours' });
+
+const listItemFields = {
+  ...restaurantCardSchema.shape,
+  address: z.string().describe('Empty when unknown'),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+};
+
+const removalFields = {
+  removalReason: z.union([z.enum(REMOVAL_REASONS), z.null()]),
+  mergedIntoId: z.string().nullable(),
+};
+
+export const restaurantListItemSchema = z
+  .object(listItemFields)
+  .meta({ id: 'RestaurantListItem' });
+
+export const restaurantDetailSchema = z
+  .object({
+    ...listItemFields,
+    ...removalFields,
+    city: citySchema,
+    phone: z.string().nullable(),
+    whatsapp: z.string().nullable(),
+    website: z.string().nullable(),
+    menuUrl: z.string().nullable(),
+    hours: z.union([openingHoursSchema, z.null()]),
+    isFromOpenStreetMap: z.boolean(),
+    isRecommended: z.boolean(),
+    isPhotoLimitReached: z.boolean(),
+    meals: z.array(restaurantMealSchema),
+    photos: z.array(restaurantPhotoSchema),
+  })
+  .meta({ id: 'RestaurantDetail' });
+
+export const listRestaurantsQuerySchema = z.object({
+  cityId: cityIdSchema,
+  query: z.string().max(100).optional(),
+  ...positionParameters,
+  cursor: cursorParameterSchema,
+});
+
+export const checkRestaurantQuerySchema = z.object({
+  cityId: cityIdSchema,
+  name: defineNameSchema(MAX_NAME_LENGTH),
+  address: z.string().max(MAX_ADDRESS_LENGTH).optional(),
+  ...positionParameters,
+});
+
+export const restaurantWarningsSchema = z.object({
+  duplicate: z.union([restaurantListItemSchema, z.null()]),
+  isSuspectedChain: z.boolean(),
+});
+
+export const newRestaurantSchema = z.object({
+  clientId: clientIdSchema,
+  cityId: cityIdSchema,
+  name: defineNameSchema(MAX_NAME_LENGTH),
+  address: defineNameSchema(MAX_ADDRESS_LENGTH),
+  category: categorySchema,
+  isIndependent: z.literal(true),
+  lat: latitudeSchema.optional(),
+  lng: longitudeSchema.optional(),
+});
+
+export const createdRestaurantSchema = z.object({
+  ...listItemFields,
+  isDuplicate: z.boolean(),
+  isSuspectedChain: z.boolean(),
+});
+
+export const recommendationSchema = z
+  .object({
+    restaurant: restaurantListItemSchema,
+    ...removalFields,
+    isAuthor: z.boolean().describe('Whether the member added the restaurant'),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({ id: 'Recommendation' });
+
+export type RestaurantListItem = z.output<typeof restaurantListItemSchema>;
+export type RestaurantDetail = z.output<typeof restaurantDetailSchema>;
+export type NewRestaurant = z.output<typeof newRestaurantSchema>;
+export type Recommendation = z.output<typeof recommendationSchema>;
