@@ -1,7 +1,5 @@
 import { normalizeSearchText } from '../../database/search-text.js';
 
-const IGNORED_WORDS = new Set(['the', 'and', 'n']);
-
 /** Separates a branch from the name in "Costa - Airport", "Costa (Airport)" and "Costa #12". */
 const BRANCH_SEPARATOR = /\s[-–—]\s|[(#@|,]/;
 
@@ -20,8 +18,10 @@ export function listPrefixKeys(name: string): string[] {
   return words.map((_, index) => words.slice(0, index + 1).join(''));
 }
 
+/** "&" and "’n’" read as "and", and "the" is dropped. */
 function listWords(name: string): string[] {
-  return normalizeSearchText(name)
+  return normalizeSearchText(name.replaceAll('&', ' and '))
     .split(' ')
-    .filter(word => word !== '' && !IGNORED_WORDS.has(word));
+    .filter(word => word !== '' && word !== 'the')
+    .map(word => (word === 'n' ? 'and' : word));
 }

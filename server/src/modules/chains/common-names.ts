@@ -16,10 +16,17 @@ const COMMON_NAMES = `
   Speedway, Sphinx, Stand, Sumo, Taro, Thyme, Tonkotsu, Tortilla, Toscana, Twisters, Udon, Vincent,
   Wasabi, Waves, Wolf, Works, Yolk`;
 
+/** What mappers enter when they do not know the name, often at many sites. */
+const GENERIC_NAMES = `
+  Bakery, Bar, Bistro, Buffet, Burger, Cafe, Cafeteria, Caffè, Canteen, Cantina, Chai, Dhaba, Diner,
+  Döner, Grill, Hotel, Imbiss, Kebab, Kiosk, Lanchonete, Osteria, Pastelaria, Pizza, Pizzeria,
+  Restaurant, Restaurante, Ristorante, Snack Bar, Sushi, Tacos, Taqueria, Taverna, Tea, Trattoria,
+  Warung`;
+
 /**
  * Brands named with ordinary words or personal names. Independent restaurants often start
  * their names with these, so "Costa" is suspected but "Costa Brava" is not.
  */
 export const COMMON_NAME_KEYS: ReadonlySet<string> = new Set(
-  COMMON_NAMES.split(',').map(getChainKey),
+  `${COMMON_NAMES},${GENERIC_NAMES}`.split(',').map(getChainKey),
 );

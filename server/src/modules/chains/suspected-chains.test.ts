@@ -26,6 +26,8 @@ describe('isSuspectedChain', () => {
 
   test.each([
     'Costa Brava',
+    'El Sombrero',
+    'Pizza Lupo',
     "Jack's Fish Shack",
     'Empire Diner',
     'Subwayside Deli',
@@ -71,6 +73,25 @@ describe('createChainDetector', () => {
 
   test("suspects a local chain's name followed by more words", () => {
     expect(createDetector(fourSpellings)('El Maguey Azul Cantina')).toBe(true);
+  });
+
+  test('suspects a local chain with a mistyped vowel', () => {
+    expect(createDetector(fourSpellings)('El Maguay Azul')).toBe(true);
+  });
+
+  test('does not suspect a name that starts with a generic name found at four sites', () => {
+    expect(createDetector(Array<string>(4).fill('Cafe'))('Cafe Amélia')).toBe(
+      false,
+    );
+  });
+
+  test('suspects a name that another restaurant declares as its brand', () => {
+    const branch = {
+      ...austin,
+      name: 'Grackle Cup East',
+      brand: 'Grackle Cup',
+    };
+    expect(createChainDetector([branch], austin)('Grackle Cup')).toBe(true);
   });
 
   test('does not suspect one name at three sites', () => {

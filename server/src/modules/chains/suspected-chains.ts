@@ -1,3 +1,5 @@
+import { isSameSite } from '../geo/distance.js';
+import type { Position } from '../geo/position.js';
 import chainBrands from './chain-brands.json' with { type: 'json' };
 import {
   getChainKey,
@@ -7,15 +9,9 @@ import {
 import { COMMON_NAME_KEYS } from './common-names.js';
 
 /** One name at this many sites in a city is treated as a chain. */
-export const MIN_CHAIN_SITE_COUNT = 4;
+const MIN_CHAIN_SITE_COUNT = 4;
 
-/** Entries within about 100 m of each other, such as a building and its entrance, are one site. */
-const SITE_TOLERANCE_DEGREES = 0.001;
-
-interface Position {
-  lat: number;
-  lng: number;
-}
+const MIN_MASKED_KEY_LENGTH = 7;
 
 type CityLocation = Position & { countryCode: string };
 
@@ -39,15 +35,15 @@ export function isSuspectedChain(name: string, city: CityLocation): boolean {
 
 /**
  * Returns a check that also knows the local chains among a city's `restaurants`: the names
- * found at MIN_CHAIN_SITE_COUNT or more sites, which no brand index lists.
+ * found at MIN_CHAIN_SITE_COUNT or more sites, and the brands that any of them declares.
  */
 export function createChainDetector(
-  restaurants: (Position & { name: string })[],
+  restaurants: (Position & { name: string; brand?: string })[],
   city: CityLocation,
 ): (name: string) => boolean {
   const sitesByKey = new Map<string, Position[]>();
   for (const restaurant of restaurants) {
-    const key = getKeyWithoutBranch(restaurant.name);
+    const key = maskVowels(getKeyWithoutBranch(restaurant.name));
     const sites = sitesByKey.get(key) ?? [];
     if (
       sites.length < MIN_CHAIN_SITE_COUNT &&
@@ -56,10 +52,21 @@ export function createChainDetector(
       sitesByKey.set(key, [...sites, restaurant]);
     }
   }
+  const brandKeys = new Set(
+    restaurants.map(({ brand = '' }) => getChainKey(brand)),
+  );
   const isLocalChainKey = (key: string) =>
-    sitesByKey.get(key)?.length === MIN_CHAIN_SITE_COUNT;
+    brandKeys.has(key) ||
+    sitesByKey.get(maskVowels(key))?.length === MIN_CHAIN_SITE_COUNT;
   return name =>
     isSuspectedChain(name, city) || matchesChainName(name, isLocalChainKey);
+}
+
+/** Lets a mistyped "El Nopel" count as "El Nopal". Short names differ by too little for that. */
+function maskVowels(key: string): string {
+  return key.length < MIN_MASKED_KEY_LENGTH
+    ? key
+    : key.replace(/[aeiou]/g, '_');
 }
 
 function matchesChainName(
@@ -85,11 +92,4 @@ function isInArea(
         lng >= bounds.west &&
         lng <= bounds.east
     : area === 'world' || area === countryCode;
-}
-
-function isSameSite(left: Position, right: Position): boolean {
-  return (
-    Math.hypot(left.lat - right.lat, left.lng - right.lng) <
-    SITE_TOLERANCE_DEGREES
-  );
 }

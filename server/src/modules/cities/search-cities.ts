@@ -49,13 +49,12 @@ async function rankCities(
   offset: number,
 ): Promise<CityResponse[]> {
   const rows = await selectRows<{ city: CityResponse }>(
-    sql`SELECT ${CITY_JSON} AS city
+    sql`SELECT (SELECT ${CITY_JSON} FROM cities WHERE id = city_id COLLATE "default") AS city
       FROM (
         SELECT city_id, max(weight) AS weight FROM (${matches}) matches
         GROUP BY city_id ORDER BY weight DESC, city_id LIMIT ${PAGE_SIZE + 1} OFFSET ${offset}
       ) ranked
-      JOIN cities ON cities.id = ranked.city_id COLLATE "default"
-      ORDER BY ranked.weight DESC, ranked.city_id`,
+      ORDER BY weight DESC, city_id`,
   );
   return rows.map(row => row.city);
 }

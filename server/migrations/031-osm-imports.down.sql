@@ -1,0 +1,1 @@
+DROP TABLE osm_imports;

@@ -1,0 +1,147 @@
+import { describe, expect, test } from 'vitest';
+import { City } from '../../models/city.js';
+import { useTestApp } from '../../test/app.js';
+import { createRestaurant } from '../../test/factories.js';
+import type { CityRecord } from './city-dataset.js';
+import { insertCities } from './load-cities.js';
+
+const { request } = useTestApp();
+
+function buildRecord(
+  id: string,
+  name: string,
+  population: number,
+  attributes: Partial<CityRecord> = {},
+): CityRecord {
+  const defaults = {
+    otherNames: [],
+    region: 'Texas',
+    regionCode: 'TX',
+    countryCode: 'US',
+    timeZone: 'America/Chicago',
+    lat: 30,
+    lng: -97,
+  };
+  return { id, name, population, ...defaults, ...attributes };
+}
+
+const RECORDS = [
+  buildRecord('austin-mn', 'Austin', 25_000, {
+    region: 'Minnesota',
+    regionCode: 'MN',
+  }),
+  buildRecord('austin-tx', 'Austin', 950_000),
+  buildRecord('paris-fr', 'Paris', 2_000_000, {
+    region: 'Île-de-France',
+    regionCode: null,
+    countryCode: 'FR',
+  }),
+  buildRecord('paris-tx', 'Paris', 25_000),
+  buildRecord('sao-paulo', 'São Paulo', 10_000_000),
+  buildRecord('st-louis', 'St. Louis', 300_000),
+  buildRecord('mumbai', 'Mumbai', 12_000_000, {
+    otherNames: ['Bombay', 'मुंबई'],
+  }),
+  buildRecord('bath', 'Bath', 90_000),
+  buildRecord('bathinda', 'Bathinda', 280_000),
+];
+
+async function searchIds(query: string) {
+  const { body } = await request().get('/cities').query({ query }).expect(200);
+  return body.items.map((city: { id: string }) => city.id);
+}
+
+describe('GET /cities', () => {
+  test.each([
+    ['the start of a name, largest first', 'aus', ['austin-tx', 'austin-mn']],
+    ['a name without its accents', ' SAO  paulo ', ['sao-paulo']],
+    ['a later word', 'paulo', ['sao-paulo']],
+    ['"saint" for "St."', 'saint louis', ['st-louis']],
+    ['a former name', 'Bombay', ['mumbai']],
+    ['a name in another script', 'मुंबई', ['mumbai']],
+    [
+      'a full name before a larger city that starts with it',
+      'bath',
+      ['bath', 'bathinda'],
+    ],
+    ['a name and the start of its region', 'austin minn', ['austin-mn']],
+    ['a name and its region code', 'Paris, TX, USA', ['paris-tx']],
+    ['a name and its country', 'paris france', ['paris-fr']],
+    ['a name with swapped letters', 'mubmai', ['mumbai']],
+    ['a name with a missing letter', 'mumai', ['mumbai']],
+    ['a name with an extra letter', 'mummbai', ['mumbai']],
+    ['a name with a wrong letter', 'numbai', ['mumbai']],
+    ['nothing for an unknown name', 'zzzzzz', []],
+    ['nothing for a wildcard', '%', []],
+  ])('finds %s', async (_description, query, expectedIds) => {
+    await insertCities(RECORDS);
+    expect(await searchIds(query)).toEqual(expectedIds);
+  });
+
+  test('lists the cities with a listed restaurant when the query is empty', async () => {
+    await insertCities(RECORDS);
+    const statuses = [
+      ['bath', 'active'],
+      ['bath', 'active'],
+      ['mumbai', 'active'],
+      ['paris-fr', 'pending'],
+    ] as const;
+    for (const [cityId, status] of statuses) {
+      await createRestaurant(
+        await City.findByPk(cityId, { rejectOnEmpty: true }),
+        { status },
+      );
+    }
+    expect(await searchIds('')).toEqual(['mumbai', 'bath']);
+  });
+
+  test('pages through all matches', async () => {
+    await insertCities(
+      Array.from({ length: 22 }, (_, index) =>
+        buildRecord(`city-${index}`, 'Springfield', 1_000 - index),
+      ),
+    );
+    const firstPage = await request().get('/cities').query({ query: 'spring' });
+    const secondPage = await request()
+      .get('/cities')
+      .query({ query: 'spring', cursor: firstPage.body.nextCursor });
+    expect(firstPage.body.items).toHaveLength(20);
+    expect(secondPage.body).toMatchObject({
+      items: [{ id: 'city-20' }, { id: 'city-21' }],
+      nextCursor: null,
+    });
+  });
+
+  test('refuses a query of more than 100 characters', async () => {
+    const { body } = await request()
+      .get('/cities')
+      .query({ query: 'a'.repeat(101) })
+      .expect(422);
+    expect(body.fieldErrors).toHaveProperty('query');
+  });
+});
+
+describe('GET /cities/{id}', () => {
+  test('returns the city with its country and currency', async () => {
+    await insertCities(RECORDS);
+    const { body } = await request().get('/cities/austin-tx').expect(200);
+    expect(body).toEqual({
+      id: 'austin-tx',
+      name: 'Austin',
+      region: 'Texas',
+      countryCode: 'US',
+      countryName: 'United States',
+      currency: 'USD',
+      currencyDigits: 2,
+      maxPrice: '10000',
+      timeZone: 'America/Chicago',
+      lat: 30,
+      lng: -97,
+    });
+  });
+
+  test('answers 404 for an unknown id', async () => {
+    const { body } = await request().get('/cities/0').expect(404);
+    expect(body.code).toBe('city_not_found');
+  });
+});

@@ -1,0 +1,232 @@
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import type { City } from '../../models/city.js';
+import { Restaurant } from '../../models/restaurant.js';
+import { useTestApp } from '../../test/app.js';
+import {
+  createCity,
+  createPrice,
+  createRestaurant,
+} from '../../test/factories.js';
+import { importRestaurants } from './import-restaurants.js';
+import type { OsmElement, Tags } from './osm-file.js';
+
+const { request } = useTestApp();
+
+let austin: City;
+beforeEach(async () => {
+  austin = await createCity({ id: 'austin' });
+});
+
+/** Consecutive ids are about 200 m apart. */
+function buildNode(id: number, tags: Tags = {}): OsmElement {
+  return {
+    id: `node/${id}`,
+    position: { lat: austin.lat + id * 0.002, lng: austin.lng },
+    tags: { amenity: 'restaurant', name: 'Cocina Chelo', ...tags },
+  };
+}
+
+function runImport(elements: OsmElement[], cityId = austin.id) {
+  return importRestaurants(cityId, elements, vi.fn());
+}
+
+function getOnlyRestaurant() {
+  return Restaurant.findOne({ rejectOnEmpty: true });
+}
+
+describe('a first import', () => {
+  test('stores the details of a restaurant', async () => {
+    await runImport([
+      buildNode(1, {
+        cuisine: 'mexican',
+        phone: '512 555 0100',
+        opening_hours: 'Mo 09:00-17:00',
+      }),
+    ]);
+    expect(await getOnlyRestaurant()).toMatchObject({
+      externalPlaceId: 'osm:node/1',
+      cityId: 'austin',
+      status: 'active',
+      name: 'Cocina Chelo',
+      searchText: 'cocina chelo',
+      category: 'mexican',
+      phone: '+15125550100',
+      hours: { weeklyIntervals: [[540, 1020]] },
+    });
+  });
+
+  test('a meal at an imported restaurant appears in Near me', async () => {
+    await runImport([buildNode(1)]);
+    await createPrice(await getOnlyRestaurant());
+    const { body } = await request()
+      .get('/nearby/meals')
+      .query({ cityId: austin.id });
+    expect(body.items).toMatchObject([
+      { restaurant: { name: 'Cocina Chelo' } },
+    ]);
+  });
+
+  test('counts each skipped entry by its reason', async () => {
+    const counts = await runImport([
+      buildNode(1),
+      buildNode(1),
+      { ...buildNode(1, { name: 'COCINA CHELO' }), id: 'way/1' },
+      buildNode(2, { name: undefined }),
+      buildNode(3, { name: 'Grackle Cup', brand: 'Grackle Cup' }),
+      buildNode(4, { amenity: 'bar' }),
+      buildNode(5, { access: 'private' }),
+      { ...buildNode(6), position: null },
+      buildNode(1_000),
+    ]);
+    expect(counts).toEqual({
+      listed: 1,
+      duplicate: 2,
+      unnamed: 1,
+      brandedChain: 1,
+      otherAmenity: 1,
+      notOpenToPublic: 1,
+      noPosition: 1,
+      outsideCity: 1,
+    });
+    expect(await Restaurant.count()).toBe(1);
+  });
+
+  test("holds an untagged brand's branch for review", async () => {
+    await runImport([buildNode(1, { name: 'Mc Donalds Riverside' })]);
+    expect(await getOnlyRestaurant()).toMatchObject({
+      status: 'pending',
+      isSuspectedChain: true,
+    });
+  });
+
+  test('holds one name at four sites, and that name with more words, for review', async () => {
+    const elements = [
+      ...[1, 2, 3, 4].map(id => buildNode(id)),
+      buildNode(5, { name: 'Cocina Chelo Express' }),
+    ];
+    expect(await runImport(elements)).toEqual({ suspectedChain: 5 });
+  });
+
+  test('does not duplicate a restaurant that a member added', async () => {
+    await createRestaurant(austin, { name: 'Cocina Chelo' });
+    expect(await runImport([buildNode(0)])).toEqual({ duplicate: 1 });
+  });
+
+  test('two concurrent imports store a restaurant once', async () => {
+    const counts = await Promise.all([
+      runImport([buildNode(1)]),
+      runImport([buildNode(1)]),
+    ]);
+    expect(counts).toEqual(
+      expect.arrayContaining([{ listed: 1 }, { unchanged: 1 }]),
+    );
+  });
+});
+
+describe('a repeated import', () => {
+  test.each([
+    ['with', 'node/1'],
+    ['without', null],
+  ])('leaves an entry %s an id unchanged', async (_description, id) => {
+    const element = { ...buildNode(1, { opening_hours: '24/7' }), id };
+    await runImport([element]);
+    expect(await runImport([element])).toEqual({ unchanged: 1 });
+  });
+
+  test('updates a renamed restaurant', async () => {
+    await runImport([buildNode(1)]);
+    expect(await runImport([buildNode(1, { name: 'Cocina Rosa' })])).toEqual({
+      updated: 1,
+    });
+    expect(await Restaurant.findAll()).toMatchObject([
+      { name: 'Cocina Rosa', searchText: 'cocina rosa' },
+    ]);
+  });
+
+  test("keeps a moderator's edit and updates the other fields", async () => {
+    await runImport([buildNode(1, { website: 'spam.example' })]);
+    await (
+      await getOnlyRestaurant()
+    ).update({ website: null, reviewedAt: new Date() });
+    await runImport([
+      buildNode(1, { website: 'more-spam.example', phone: '512 555 0100' }),
+    ]);
+    expect(await getOnlyRestaurant()).toMatchObject({
+      website: null,
+      phone: '+15125550100',
+    });
+  });
+
+  test.each([
+    ['an approved suspected chain', 'Subway Deli', 'active'],
+    ['a removed restaurant', 'Cocina Chelo', 'removed'],
+  ] as const)('keeps the status of %s', async (_description, name, status) => {
+    await runImport([buildNode(1, { name })]);
+    await (
+      await getOnlyRestaurant()
+    ).update({ status, reviewedAt: new Date() });
+    await runImport([buildNode(1, { name, cuisine: 'sandwich' })]);
+    expect(await getOnlyRestaurant()).toMatchObject({
+      status,
+      category: 'sandwiches',
+    });
+  });
+
+  test('does not bring back a removed restaurant that was redrawn with a new id', async () => {
+    await runImport([buildNode(1)]);
+    await (
+      await getOnlyRestaurant()
+    ).update({ status: 'removed', reviewedAt: new Date() });
+    expect(await runImport([{ ...buildNode(1), id: 'way/9' }])).toEqual({
+      duplicate: 1,
+    });
+  });
+
+  test('holds a listed restaurant for review once it is tagged with a brand', async () => {
+    await runImport([buildNode(1)]);
+    await runImport([buildNode(1, { brand: 'Cocina Chelo' })]);
+    expect(await getOnlyRestaurant()).toMatchObject({
+      status: 'pending',
+      isSuspectedChain: true,
+    });
+  });
+
+  test("keeps a restaurant in its first city when a neighbour's extract overlaps", async () => {
+    const roundRock = await createCity({
+      name: 'Round Rock',
+      lat: 30.51,
+      population: 120_000,
+    });
+    await runImport([buildNode(1)]);
+    await runImport([buildNode(1, { cuisine: 'mexican' })], roundRock.id);
+    expect(await Restaurant.findAll()).toMatchObject([
+      { cityId: austin.id, category: 'mexican' },
+    ]);
+  });
+});
+
+describe('the wrong city', () => {
+  test("an unknown id gets the ids of the cities near the file's entries", async () => {
+    await expect(runImport([buildNode(1)], '12345')).rejects.toThrow(
+      /No city has the id "12345"[^]*Austin, Texas, United States \(austin\)/,
+    );
+  });
+
+  test('a distant city is refused', async () => {
+    const boise = await createCity({ name: 'Boise', lat: 43.6, lng: -116.2 });
+    await expect(runImport([buildNode(1)], boise.id)).rejects.toThrow(
+      /more than 100 km[^]*\(austin\)/,
+    );
+  });
+
+  test("a borough among a larger city's restaurants is refused", async () => {
+    await createRestaurant(austin);
+    const borough = await createCity({
+      name: 'East Austin',
+      population: 20_000,
+    });
+    await expect(runImport([buildNode(1)], borough.id)).rejects.toThrow(
+      'Import with --city austin',
+    );
+  });
+});

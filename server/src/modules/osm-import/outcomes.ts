@@ -1,0 +1,36 @@
+/** What an import can do with an entry, in the order and words of its report. */
+export const OUTCOME_DESCRIPTIONS = {
+  listed: 'added and listed',
+  suspectedChain: 'held for review as a suspected chain',
+  updated: 'updated',
+  unchanged: 'unchanged',
+  brandedChain: 'skipped: tagged with a brand',
+  unnamed: 'skipped: no name',
+  duplicate: 'skipped: same name within 100 m of another',
+  notOpenToPublic: 'skipped: private or disused',
+  noPosition: 'skipped: no coordinates (query with "out center")',
+  outsideCity: 'skipped: more than 100 km from the city',
+  otherAmenity: 'skipped: not a restaurant, cafe or fast food',
+};
+
+export type Outcome = keyof typeof OUTCOME_DESCRIPTIONS;
+export type OutcomeCounts = Partial<Record<Outcome, number>>;
+
+export function countOutcomes(outcomes: Outcome[]): OutcomeCounts {
+  const counts: OutcomeCounts = {};
+  for (const outcome of outcomes) {
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}
+
+export function formatOutcomeCounts(counts: OutcomeCounts): string {
+  const countsByOutcome = new Map(Object.entries(counts));
+  return Object.entries(OUTCOME_DESCRIPTIONS)
+    .filter(([outcome]) => countsByOutcome.has(outcome))
+    .map(
+      ([outcome, description]) =>
+        `${String(countsByOutcome.get(outcome)).padStart(7)}  ${description}`,
+    )
+    .join('\n');
+}

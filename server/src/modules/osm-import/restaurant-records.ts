@@ -1,0 +1,79 @@
+import type { Transaction } from 'sequelize';
+import sql from 'sql-template-tag';
+import { selectRows } from '../../database/query.js';
+import { Restaurant } from '../../models/restaurant.js';
+import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import type { RestaurantRecord } from './plan-import.js';
+
+/**
+ * Locks and returns the city's restaurants, and those that an overlapping extract already gave to another city.
+ * Imports run one at a time, so that two cannot add the same restaurant.
+ */
+export async function lockRestaurantRecords(
+  cityId: string,
+  externalPlaceIds: string[],
+  transaction: Transaction,
+): Promise<RestaurantRecord[]> {
+  await selectRows(
+    sql`SELECT pg_advisory_xact_lock(hashtext('osm-import'))`,
+    transaction,
+  );
+  return selectRows<RestaurantRecord>(
+    sql`SELECT id, city_id AS "cityId", external_place_id AS "externalPlaceId", status,
+        is_suspected_chain AS "isSuspectedChain", reviewed_at IS NOT NULL AS "isReviewed",
+        json_build_object(
+          'name', name, 'lat', lat, 'lng', lng, 'category', category, 'address', address, 'phone', phone,
+          'whatsapp', whatsapp, 'website', website, 'menuUrl', menu_url, 'hours', hours) AS fields,
+        osm_imports.fields AS "importedFields"
+      FROM restaurants LEFT JOIN osm_imports ON restaurant_id = id
+      WHERE (city_id = ${cityId} AND lat IS NOT NULL) OR external_place_id = ANY(${externalPlaceIds}::text[])
+      ORDER BY id FOR NO KEY UPDATE OF restaurants`,
+    transaction,
+  );
+}
+
+export async function saveRestaurantRecords(
+  records: RestaurantRecord[],
+  transaction: Transaction,
+): Promise<void> {
+  await Restaurant.bulkCreate(
+    records.map(
+      ({ id, cityId, externalPlaceId, status, isSuspectedChain, fields }) => ({
+        id,
+        cityId,
+        externalPlaceId,
+        status,
+        isSuspectedChain,
+        ...fields,
+      }),
+    ),
+    {
+      conflictAttributes: ['id'],
+      updateOnDuplicate: [
+        'status',
+        'isSuspectedChain',
+        'name',
+        'searchText',
+        'lat',
+        'lng',
+        'category',
+        'address',
+        'phone',
+        'whatsapp',
+        'website',
+        'menuUrl',
+        'hours',
+      ],
+      returning: false,
+      transaction,
+    },
+  );
+  const ids = records.map(record => record.id);
+  await selectRows(
+    sql`INSERT INTO osm_imports (restaurant_id, fields)
+      SELECT * FROM unnest(${ids}::uuid[], ${records.map(record => JSON.stringify(record.importedFields))}::jsonb[])
+      ON CONFLICT (restaurant_id) DO UPDATE SET fields = EXCLUDED.fields`,
+    transaction,
+  );
+  await refreshRestaurantSummaries(ids, transaction);
+}
