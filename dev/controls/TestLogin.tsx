@@ -24,7 +24,7 @@ function useLastLoggedCode(): LoggedCode | null {
 
 export function TestLogin({ onSignIn }: { onSignIn: () => void }) {
   const [username, setUsername] = useState('maya');
-  const [errorMessage, setErrorMessage] = useState('');
+  const [statusMessage, setStatusMessage] = useState('');
   const loggedCode = useLastLoggedCode();
 
   async function signIn() {
@@ -33,10 +33,10 @@ export function TestLogin({ onSignIn }: { onSignIn: () => void }) {
         username,
       });
       updateDeviceState({ sessionToken: token });
-      setErrorMessage('');
+      setStatusMessage(`Signed in as ${username}`);
       onSignIn();
     } catch (error) {
-      setErrorMessage(String(error));
+      setStatusMessage(String(error));
     }
   }
 
@@ -52,7 +52,7 @@ export function TestLogin({ onSignIn }: { onSignIn: () => void }) {
         </label>
         <button className="primary">Sign in</button>
       </form>
-      {errorMessage && <p role="alert">{errorMessage}</p>}
+      {statusMessage && <p role="status">{statusMessage}</p>}
       <dl>
         <dt>Last sign-in code</dt>
         <dd>

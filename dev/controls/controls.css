@@ -122,7 +122,6 @@ footer button {
   }
 }
 
-[role='alert'] {
-  color: #c62828;
+[role='status'] {
   overflow-wrap: anywhere;
 }
