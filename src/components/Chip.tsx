@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: 36,
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 11,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -36,7 +36,12 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   return (
-    <Overlay position="center" onClose={onCancel} {...overlayProps}>
+    <Overlay
+      position="center"
+      label={title}
+      onClose={onCancel}
+      {...overlayProps}
+    >
       <ScrollView
         bounces={false}
         style={styles.dialog}

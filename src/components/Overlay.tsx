@@ -19,6 +19,8 @@ export interface OverlayProps {
   /** Renders in place instead of in a native modal, for a route that is already one. */
   isInline?: boolean;
   position: 'bottom' | 'center';
+  /** The accessible name. */
+  label: string;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Overlay({
   onHidden,
   isInline = false,
   position,
+  label,
   children,
 }: OverlayProps) {
   const frame = useSafeAreaFrame();
@@ -38,6 +41,9 @@ export function Overlay({
   return (
     <Modal
       isVisible={isVisible}
+      aria-label={label}
+      // A native modal supplies the dialog role itself.
+      role={isInline ? 'dialog' : 'group'}
       coverScreen={!isInline}
       statusBarTranslucent
       deviceHeight={frame.height}

@@ -12,7 +12,7 @@ import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface SheetProps extends Omit<OverlayProps, 'position'> {
+export interface SheetProps extends Omit<OverlayProps, 'position' | 'label'> {
   title?: string;
   /** Stays in view while `children` scroll. */
   footer?: ReactNode;
@@ -28,7 +28,7 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay position="bottom" {...overlayProps}>
+    <Overlay position="bottom" label={title ?? t('sheet')} {...overlayProps}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.sheet, { marginTop: insets.top + spacing.lg }]}

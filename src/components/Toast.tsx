@@ -1,9 +1,9 @@
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import { colors, radii, shadows, spacing, typography } from '../theme';
 import { Icon } from './Icon';
+import { WindowOverlay } from './WindowOverlay';
 
 const tones = {
   success: {
@@ -39,22 +39,16 @@ export function showToast(
 /** Mounted once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  const toast = (
-    <FlashMessage
-      position="top"
-      floating
-      statusBarHeight={insets.top}
-      style={styles.toast}
-      titleStyle={styles.title}
-    />
-  );
-  // iOS presents modal routes above the root view, where they would cover the toast.
-  return Platform.OS === 'ios' ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {toast}
-    </FullWindowOverlay>
-  ) : (
-    toast
+  return (
+    <WindowOverlay>
+      <FlashMessage
+        position="top"
+        floating
+        statusBarHeight={insets.top}
+        style={styles.toast}
+        titleStyle={styles.title}
+      />
+    </WindowOverlay>
   );
 }
 

@@ -8,6 +8,7 @@ import {
 } from '../../context/LocationContext';
 import { formatTimestamp } from '../../format';
 import { useIsOffline } from '../../offline/useIsOffline';
+import { PendingQueueCard } from '../prices/PendingQueueCard';
 import type { NearbyFeed } from './useNearbyFeed';
 
 /** Says why the list may be out of date, and what is waiting to be sent. */
@@ -46,6 +47,7 @@ export function FeedNotices({
           }}
         />
       )}
+      <PendingQueueCard />
     </>
   );
 }

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   bar: { marginHorizontal: -spacing.screen },
   // The vertical padding holds the chips' hit slop, which a scroll view would clip.
   chips: {
-    gap: spacing.sm,
+    gap: 6,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.xs,
   },

@@ -3,6 +3,7 @@ import {
   useCurrentCity,
   useSelectedLocation,
 } from '../../context/LocationContext';
+import { RestaurantPrefetch } from '../prices/restaurant-picker/RestaurantPrefetch';
 import { AddButton } from './AddButton';
 import { LocationBar } from './LocationBar';
 import { NearbyList } from './NearbyList';
@@ -16,6 +17,7 @@ export function NearbyScreen() {
       {/* A new area starts at the top with no filters: a maximum price belongs to one currency. */}
       <NearbyList key={`${mode}:${city.id}`} />
       <AddButton />
+      <RestaurantPrefetch />
     </View>
   );
 }

@@ -39,15 +39,17 @@ export function createFeedRows(pages: NearbyPage[]): FeedRow[] {
   const restaurantRows = createRestaurantRows(pages);
   const mealRows = restaurantRows.filter(row => row.type === 'meal');
   const favourites = pages[0]?.overview?.favourites.items ?? [];
+  const leadingCount =
+    favourites.length > 0 ? LEADING_MEAL_COUNT : mealRows.length;
   const rows = [
-    ...createSection('cheapEats', mealRows.slice(0, LEADING_MEAL_COUNT)),
+    ...createSection('cheapEats', mealRows.slice(0, leadingCount)),
     ...createSection(
       'favourites',
       favourites.length > 0
         ? [{ type: 'favourites', key: 'favourites', favourites }]
         : [],
     ),
-    ...createSection('moreCheapEats', mealRows.slice(LEADING_MEAL_COUNT)),
+    ...createSection('moreCheapEats', mealRows.slice(leadingCount)),
     ...createSection(
       'unpriced',
       restaurantRows.filter(row => row.type === 'unpriced'),

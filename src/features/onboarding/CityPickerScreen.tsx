@@ -6,13 +6,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import type { City } from '../../api/types';
-import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/FormScreen';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
-import { SectionLabel } from '../../components/SectionLabel';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { useSelectedLocation } from '../../context/LocationContext';
 import { useServices } from '../../context/ServicesContext';
@@ -21,7 +19,7 @@ import { useRecentItems } from '../../context/useRecentItems';
 import type { LocationFailure } from '../../services';
 import { colors, spacing } from '../../theme';
 import { CityResults } from './CityResults';
-import { CityRow } from './CityRow';
+import { CitySuggestions } from './CitySuggestions';
 import { useSelectPosition } from './useSelectPosition';
 
 type CityPickerScreenProps = StaticScreenProps<
@@ -121,21 +119,10 @@ export function CityPickerScreen({ route }: CityPickerScreenProps) {
               }
               onPress={selectPosition}
             />
-            {recentCities.items.length > 0 ? (
-              <SectionLabel style={styles.sectionLabel}>
-                {t('cityPicker.recent')}
-              </SectionLabel>
-            ) : (
-              <EmptyState
-                illustration="cityscape"
-                tint="blue"
-                title={t('cityPicker.promptTitle')}
-                message={t('cityPicker.promptMessage')}
-              />
-            )}
-            {recentCities.items.map(city => (
-              <CityRow key={city.id} city={city} onSelect={selectCity} />
-            ))}
+            <CitySuggestions
+              recentCities={recentCities.items}
+              onSelect={selectCity}
+            />
           </>
         )}
       </ScrollView>
@@ -147,9 +134,4 @@ const styles = StyleSheet.create({
   field: { marginHorizontal: spacing.screen, marginVertical: spacing.sm },
   content: { flexGrow: 1, padding: spacing.xs },
   notice: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
-  sectionLabel: {
-    marginHorizontal: spacing.md,
-    marginTop: spacing.lg,
-    marginBottom: spacing.xs,
-  },
 });

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   scene: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.lg,
     paddingBottom: spacing.sm,
   },
   foodRow: {

@@ -10,6 +10,7 @@ export const common = {
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
+  sheet: 'Details',
   loading: 'Loading',
   optional: '(optional)',
   clearSearch: 'Clear search',

@@ -17,6 +17,7 @@ export const onboarding = {
     searchLabel: 'Search for a city',
     nearYou: 'Cheap eats within 5 km of you',
     recent: 'Recent',
+    listed: 'On Fairplate',
     promptTitle: 'Where are you eating?',
     promptMessage: 'Type the name of any town or city in the world.',
     noMatchesTitle: 'No city called “{{query}}”',

@@ -1,0 +1,88 @@
+import { DEMO_POSITIONS, expect, test } from './fixtures';
+
+test('Acceptance check 3: denying location shows the city picker, and Near me lists the chosen city', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp({ location: 'denied' });
+
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(
+    page.getByRole('heading', { name: 'Pick a city' }),
+  ).toBeVisible();
+  await page.getByLabel('Search for a city').fill('lisb');
+  await page.getByRole('button', { name: /^Lisbon .*Portugal/ }).click();
+
+  await expect(
+    page.getByRole('button', { name: 'Lisbon Whole city' }),
+  ).toBeVisible();
+  await expect(page.getByTestId('meal-card').first()).toContainText('€');
+});
+
+test('Acceptance check 4: an empty city shows the empty message and the + button', async ({
+  app,
+  page,
+}) => {
+  await app.openApp({ city: 'Boise' });
+
+  await expect(
+    page.getByText('Nothing here yet — add the first meal'),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Add a meal, menu or place' }),
+  ).toBeVisible();
+});
+
+test('scrolling pages on to the restaurants that need a first price', async ({
+  app,
+  page,
+}) => {
+  await app.openApp();
+  await page.getByTestId('meal-card').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(
+      page.getByRole('button', { name: 'Add a price at Little Pho House' }),
+    ).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
+
+test('a cold start offline in another city shows the last prices, then catches up', async ({
+  app,
+  page,
+}) => {
+  await app.openApp();
+  await page.waitForFunction(() =>
+    localStorage.getItem('queryCache')?.includes('Two al pastor tacos'),
+  );
+
+  await app.setDevice({ network: 'offline', position: DEMO_POSITIONS.Lisbon });
+  await app.restartApp();
+  await expect(page.getByText('You’re offline.')).toBeVisible();
+  await expect(page.getByTestId('meal-card').first()).toContainText('$');
+
+  await app.goOnline();
+  await expect(page.getByText('Within 5 km · Lisbon')).toBeVisible();
+  await expect(page.getByTestId('meal-card').first()).toContainText('€');
+});
+
+test("a member's chosen city is restored after a reinstall", async ({
+  app,
+  api,
+  page,
+}) => {
+  const member = await api.createMember();
+  await app.openApp({ member });
+  await page.getByRole('button', { name: /^Near you/ }).click();
+  await page.getByRole('button', { name: /^Mumbai/ }).click();
+  await expect
+    .poll(() => api.fetchJson('GET', '/me', { member }))
+    .toMatchObject({ cityName: 'Mumbai' });
+
+  await app.launchApp({ member });
+
+  await expect(
+    page.getByRole('button', { name: 'Mumbai Whole city' }),
+  ).toBeVisible();
+});

@@ -1,0 +1,284 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import {
+  createCity,
+  createNearby,
+  createRestaurantCard,
+  createSummary,
+  createSummaryPage,
+} from '../../test/factories/nearby';
+import { createErrorResponse, getRequests, mockApi } from '../../test/mockApi';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { NearbyScreen } from './NearbyScreen';
+
+const city = createCity();
+
+function renderNearby(nearby: object = createNearby()) {
+  return renderWithProviders(<NearbyScreen />, {
+    city,
+    api: { 'GET /nearby': nearby },
+  });
+}
+
+function createSummaries(count: number) {
+  return Array.from({ length: count }, (_, index) =>
+    createSummary({ dishName: `Dish ${index}` }),
+  );
+}
+
+function scrollTo(y: number) {
+  fireEvent.scroll(screen.getByTestId('nearby-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { width: 400, height: 60_000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+}
+
+describe('cheap eats', () => {
+  test('a card shows the dish, price, restaurant, distance, label and age', async () => {
+    const summary = createSummary(
+      { label: 'spotted', spottedBy: { id: '1', username: 'maya' } },
+      { distanceMeters: 404 },
+    );
+    await renderNearby(createNearby({ meals: createSummaryPage([summary]) }));
+
+    expect(await screen.findByTestId('meal-card')).toHaveTextContent(
+      /Two al pastor tacos\$4\.50Taquería Doña Luz · 400 m.Spotted by mayaJust now/,
+    );
+  });
+
+  test('a card opens its restaurant', async () => {
+    const summary = createSummary();
+    const { onNavigate } = await renderNearby(
+      createNearby({ meals: createSummaryPage([summary]) }),
+    );
+
+    fireEvent.press(await screen.findByText('Two al pastor tacos'));
+
+    expect(onNavigate).toHaveBeenCalledWith('Restaurant', {
+      restaurantId: summary.restaurant.id,
+    });
+  });
+
+  test('a label opens the price history', async () => {
+    const summary = createSummary();
+    const { onNavigate } = await renderNearby(
+      createNearby({ meals: createSummaryPage([summary]) }),
+    );
+
+    fireEvent.press(await screen.findByText('Verified'));
+
+    expect(onNavigate.mock.calls).toEqual([
+      ['PriceHistory', expect.objectContaining({ mealId: summary.meal.id })],
+    ]);
+  });
+
+  test('local favourites follow the three cheapest meals', async () => {
+    const favourites = createSummaryPage([
+      createSummary({ dishName: 'Beef phở' }),
+    ]);
+    await renderNearby(
+      createNearby({
+        meals: createSummaryPage(createSummaries(4)),
+        favourites,
+      }),
+    );
+
+    await screen.findByText('Beef phở');
+
+    expect(screen.getByTestId('nearby-list')).toHaveTextContent(
+      /Cheap eats.*Dish 2.*Local favourites.*Beef phở.*More cheap eats.*Dish 3/,
+    );
+  });
+
+  test('the + button asks a guest to sign in', async () => {
+    const { onNavigate } = await renderNearby();
+    await screen.findByTestId('meal-card');
+
+    fireEvent.press(
+      screen.getByRole('button', { name: 'Add a meal, menu or place' }),
+    );
+
+    expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'addPrice' });
+  });
+});
+
+describe('paging', () => {
+  const firstPage = createNearby({
+    meals: createSummaryPage([createSummary()], 'page-2'),
+    unpriced: null,
+  });
+
+  test('further meals load, then restaurants that need a price', async () => {
+    mockApi({
+      'GET /nearby/meals': createSummaryPage([
+        createSummary({ dishName: 'Pozole' }),
+      ]),
+      'GET /nearby/unpriced': createSummaryPage([
+        {
+          restaurant: createRestaurantCard({ name: 'Little Pho House' }),
+          meal: null,
+        },
+      ]),
+    });
+    await renderNearby(firstPage);
+
+    expect(
+      await screen.findByRole('button', {
+        name: 'Add a price at Little Pho House',
+      }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Pozole')).toBeOnTheScreen();
+    expect(getRequests('GET /nearby/meals')).toMatchObject([
+      { params: { cityId: city.id, cursor: 'page-2' } },
+    ]);
+  });
+
+  test('a restaurant that is on two pages shows once', async () => {
+    const repriced = {
+      ...firstPage.meals.items[0]!,
+      meal: createSummary({ dishName: 'Pozole' }).meal,
+    };
+    mockApi({
+      'GET /nearby/meals': createSummaryPage([repriced]),
+      'GET /nearby/unpriced': createSummaryPage(),
+    });
+    await renderNearby(firstPage);
+
+    await screen.findByText('Pozole');
+
+    expect(screen.getAllByTestId('meal-card')).toHaveLength(1);
+  });
+
+  test('a failed page keeps the list and can be retried', async () => {
+    mockApi({
+      'GET /nearby/meals': createErrorResponse(429, 'rate_limited'),
+      'GET /nearby/unpriced': createSummaryPage(),
+    });
+    await renderNearby(firstPage);
+    await screen.findByText('We couldn’t load any more.');
+
+    mockApi({
+      'GET /nearby/meals': createSummaryPage([
+        createSummary({ dishName: 'Pozole' }),
+      ]),
+    });
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Pozole')).toBeOnTheScreen();
+    expect(screen.getByText('Two al pastor tacos')).toBeOnTheScreen();
+  });
+
+  test('scrolling through 500 rows mounts a bounded number of cards', async () => {
+    await renderNearby(
+      createNearby({ meals: createSummaryPage(createSummaries(500)) }),
+    );
+    await screen.findByText('Dish 0');
+
+    for (let y = 5000; y <= 50_000; y += 5000) {
+      scrollTo(y);
+      expect(screen.getAllByTestId('meal-card').length).toBeLessThan(30);
+    }
+
+    expect(await screen.findByText('Dish 499')).toBeOnTheScreen();
+  });
+});
+
+describe('filters', () => {
+  test('every filter is sent to the server', async () => {
+    await renderNearby();
+    await screen.findByTestId('meal-card');
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Pizza' }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Verified only' }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Open now' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Max price' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Up to $10' }));
+
+    await waitFor(() =>
+      expect(getRequests('GET /nearby').at(-1)?.params).toEqual({
+        cityId: city.id,
+        category: 'pizza',
+        verifiedOnly: true,
+        openNow: true,
+        maxPrice: '10.00',
+      }),
+    );
+  });
+
+  test('a filter with no matches offers to clear it', async () => {
+    await renderNearby();
+    await screen.findByTestId('meal-card');
+    mockApi({ 'GET /nearby': createNearby({ meals: createSummaryPage() }) });
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Open now' }));
+    fireEvent.press(
+      await screen.findByRole('button', { name: 'Clear filters' }),
+    );
+
+    expect(await screen.findByText('Two al pastor tacos')).toBeOnTheScreen();
+  });
+});
+
+describe('states', () => {
+  test('a skeleton shows until the first response', async () => {
+    await renderNearby(new Promise(() => {}));
+
+    expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  test('a city with only unpriced restaurants asks for the first meal above them', async () => {
+    const unpriced = createSummaryPage([
+      { restaurant: createRestaurantCard(), meal: null },
+    ]);
+    await renderNearby(
+      createNearby({
+        meals: createSummaryPage(),
+        unpriced,
+        cityHasPrices: false,
+      }),
+    );
+
+    expect(await screen.findByText('Need a first price')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Nothing here yet — add the first meal'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a failed load can be retried', async () => {
+    await renderNearby(createErrorResponse(503, 'service_unavailable'));
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+    mockApi({ 'GET /nearby': createNearby() });
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByText('Two al pastor tacos')).toBeOnTheScreen();
+  });
+
+  test('pulling down shows new prices', async () => {
+    await renderNearby();
+    await screen.findByText('$4.50');
+    mockApi({
+      'GET /nearby': createNearby({
+        meals: createSummaryPage([createSummary({ currentPrice: '5.00' })]),
+      }),
+    });
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('$5.00')).toBeOnTheScreen();
+  });
+
+  test('a failed refresh keeps the rows and says so', async () => {
+    await renderNearby();
+    await screen.findByText('$4.50');
+    mockApi({ 'GET /nearby': createErrorResponse(503, 'service_unavailable') });
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText(/We couldn’t refresh/)).toBeOnTheScreen();
+    expect(screen.getByText('$4.50')).toBeOnTheScreen();
+  });
+});

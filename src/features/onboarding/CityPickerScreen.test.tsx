@@ -1,0 +1,103 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { loadLocation } from '../../context/locationStorage';
+import type { LocationFailure } from '../../services';
+import { TEST_POSITION } from '../../test/createTestServices';
+import { createCity, createNearby } from '../../test/factories/nearby';
+import { mockApi, NETWORK_ERROR, type MockRequest } from '../../test/mockApi';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { returnToForeground } from '../../test/returnToForeground';
+import { CityPickerScreen } from './CityPickerScreen';
+
+const portlands = [
+  createCity({ id: '1', name: 'Portland', region: 'Oregon' }),
+  createCity({ id: '2', name: 'Portland', region: 'Maine' }),
+];
+
+function answerCities({ params }: MockRequest) {
+  return {
+    items: { '': [createCity()], port: portlands }[String(params.query)] ?? [],
+    nextCursor: null,
+  };
+}
+
+async function renderPicker(failure?: LocationFailure) {
+  const result = await renderWithProviders(
+    <CityPickerScreen route={{ params: { failure } }} />,
+    {
+      api: { 'GET /cities': answerCities, 'GET /nearby': createNearby() },
+    },
+  );
+  await screen.findByText('Austin');
+  return result;
+}
+
+function typeQuery(query: string) {
+  fireEvent.changeText(screen.getByLabelText('Search for a city'), query);
+}
+
+test('cities of one name are told apart, and the choice is remembered', async () => {
+  await renderPicker();
+
+  typeQuery(' port ');
+  fireEvent.press(await screen.findByText('Maine, United States'));
+
+  await waitFor(async () =>
+    expect(await loadLocation()).toEqual({
+      city: portlands[1],
+      position: null,
+      prefersPosition: false,
+    }),
+  );
+  expect(screen.queryByText('Pick a city')).toBeNull();
+});
+
+test('a chosen city is listed as recent next time', async () => {
+  await renderPicker();
+  typeQuery('port');
+  fireEvent.press(await screen.findByText('Maine, United States'));
+  screen.unmount();
+
+  await renderPicker();
+
+  expect(await screen.findByText('Maine, United States')).toBeOnTheScreen();
+});
+
+test('a query with no city says so', async () => {
+  await renderPicker();
+
+  typeQuery('qqq');
+
+  expect(await screen.findByText('No city called “qqq”')).toBeOnTheScreen();
+});
+
+test('a failed search offers Retry', async () => {
+  await renderPicker();
+  mockApi({ 'GET /cities': NETWORK_ERROR });
+
+  typeQuery('port');
+
+  expect(
+    await screen.findByRole('button', { name: 'Retry' }),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['denied', /isn’t allowed to use your location/],
+  ['unavailable', /Location is switched off/],
+  ['timeout', /couldn’t find where you are/],
+] as const)('the reason %s is explained', async (failure, expected) => {
+  await renderPicker(failure);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('allowing location in Settings switches to it on return', async () => {
+  const { services } = await renderPicker('denied');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+  await returnToForeground();
+
+  expect(services.links.openSettings).toHaveBeenCalled();
+  await waitFor(() => expect(screen.queryByText('Pick a city')).toBeNull());
+  expect(await loadLocation()).toMatchObject({ position: TEST_POSITION });
+});

@@ -1,0 +1,64 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Text } from '../../components/Text';
+import { TEST_POSITION } from '../../test/createTestServices';
+import { createCity, createNearby } from '../../test/factories/nearby';
+import { NETWORK_ERROR } from '../../test/mockApi';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { OnboardingGate } from './OnboardingGate';
+
+function renderGate(options?: Parameters<typeof renderWithProviders>[1]) {
+  return renderWithProviders(
+    <OnboardingGate>
+      <Text>Tabs</Text>
+    </OnboardingGate>,
+    options,
+  );
+}
+
+function pressUseLocation() {
+  fireEvent.press(screen.getByRole('button', { name: 'Use my location' }));
+}
+
+test('a remembered city skips onboarding', async () => {
+  await renderGate({ city: createCity() });
+
+  expect(screen.getByText('Tabs')).toBeOnTheScreen();
+});
+
+test('an approximate position ends onboarding', async () => {
+  const { services } = await renderGate({
+    api: { 'GET /nearby': createNearby() },
+  });
+  services.location.getCurrentPosition.mockResolvedValue({
+    status: 'granted',
+    position: TEST_POSITION,
+    accuracyMeters: 3000,
+  });
+
+  pressUseLocation();
+
+  expect(await screen.findByText('Tabs')).toBeOnTheScreen();
+});
+
+test.each(['denied', 'unavailable', 'timeout'] as const)(
+  '%s leads to the city picker with that reason',
+  async failure => {
+    const { services, onNavigate } = await renderGate();
+    services.location.getCurrentPosition.mockResolvedValue({ status: failure });
+
+    pressUseLocation();
+
+    await waitFor(() =>
+      expect(onNavigate).toHaveBeenCalledWith('CityPicker', { failure }),
+    );
+  },
+);
+
+test('offline, onboarding stays and says why', async () => {
+  await renderGate({ api: { 'GET /nearby': NETWORK_ERROR } });
+
+  pressUseLocation();
+
+  expect(await screen.findByText(/offline|connection/)).toBeOnTheScreen();
+  expect(screen.queryByText('Tabs')).toBeNull();
+});
