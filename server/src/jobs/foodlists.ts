@@ -1,3 +1,43 @@
+import { z } from 'zod';
+import {
+  deleteExpiredListNotifications,
+  DELIVER_NOTIFICATIONS_JOB,
+  deliverNotifications,
+} from '../modules/notifications/delivery.js';
+import {
+  listChangeSchema,
+  NOTIFY_LIST_FOLLOWERS_JOB,
+  NOTIFY_UPVOTE_JOB,
+  notifyListFollowers,
+  notifyUpvote,
+  upvoteSchema,
+} from '../modules/notifications/triggers.js';
+import { removeVotedOutItems } from '../modules/votes/removal.js';
 import type { Job } from './job.js';
 
-export const foodlistJobs: Job[] = [];
+const recipientSchema = z.object({ userId: z.string() });
+
+export const foodlistJobs: Job[] = [
+  {
+    name: NOTIFY_LIST_FOLLOWERS_JOB,
+    run: payload => notifyListFollowers(listChangeSchema.parse(payload)),
+  },
+  {
+    name: NOTIFY_UPVOTE_JOB,
+    run: payload => notifyUpvote(upvoteSchema.parse(payload)),
+  },
+  {
+    name: DELIVER_NOTIFICATIONS_JOB,
+    run: payload => deliverNotifications(recipientSchema.parse(payload).userId),
+  },
+  {
+    name: 'remove_voted_out_items',
+    schedule: '20 3 * * *',
+    run: removeVotedOutItems,
+  },
+  {
+    name: 'delete_expired_list_notifications',
+    schedule: '25 3 * * *',
+    run: deleteExpiredListNotifications,
+  },
+];

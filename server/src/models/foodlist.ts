@@ -19,6 +19,7 @@ export class Foodlist extends Model<
   declare ownerId: string | null;
   declare official: CreationOptional<boolean>;
   declare fromThread: CreationOptional<boolean>;
+  declare followerCount: CreationOptional<number>;
   declare publishedAt: Date | null;
   declare updatedAt: Date;
 }
@@ -32,6 +33,7 @@ Foodlist.init(
     ownerId: DataTypes.UUID,
     official: DataTypes.BOOLEAN,
     fromThread: DataTypes.BOOLEAN,
+    followerCount: DataTypes.INTEGER,
     publishedAt: DataTypes.DATE,
     updatedAt: DataTypes.DATE,
   },

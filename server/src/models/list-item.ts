@@ -1,6 +1,7 @@
 import {
   DataTypes,
   Model,
+  type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
 } from 'sequelize';
@@ -13,7 +14,13 @@ export class ListItem extends Model<
   declare listId: string;
   declare restaurantId: string;
   declare position: number;
+  declare dishName: string | null;
+  declare dishSearchText: string | null;
   declare threadPrice: string | null;
+  declare upvoteCount: CreationOptional<number>;
+  declare downvoteCount: CreationOptional<number>;
+  declare removedAt: Date | null;
+  declare restoredAt: Date | null;
 }
 
 ListItem.init(
@@ -21,7 +28,13 @@ ListItem.init(
     listId: { type: DataTypes.UUID, primaryKey: true },
     restaurantId: { type: DataTypes.UUID, primaryKey: true },
     position: DataTypes.INTEGER,
+    dishName: DataTypes.TEXT,
+    dishSearchText: DataTypes.TEXT,
     threadPrice: DataTypes.DECIMAL,
+    upvoteCount: DataTypes.INTEGER,
+    downvoteCount: DataTypes.INTEGER,
+    removedAt: DataTypes.DATE,
+    restoredAt: DataTypes.DATE,
   },
   { sequelize, tableName: 'list_items', timestamps: false },
 );

@@ -8,6 +8,9 @@ import {
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn } from './columns.js';
 
+/** 0 is a withdrawn vote. */
+export type VoteValue = 1 | -1 | 0;
+
 export class Vote extends Model<
   InferAttributes<Vote>,
   InferCreationAttributes<Vote>
@@ -16,7 +19,7 @@ export class Vote extends Model<
   declare userId: string;
   declare listId: string | null;
   declare restaurantId: string;
-  declare value: 1 | -1;
+  declare value: VoteValue;
   declare createdAt: CreationOptional<Date>;
 }
 

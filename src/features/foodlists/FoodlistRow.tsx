@@ -38,26 +38,12 @@ export const FoodlistRow = memo(function FoodlistRow({
   const { t } = useTranslation('foodlists');
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const { restaurant, price } = item;
+  const { restaurant, meal, thread } = item;
+  const price = thread?.price ?? meal?.currentPrice;
+  const dishName = thread?.dishName ?? meal?.dishName;
   const restaurantId = restaurant.id;
   const openRestaurant = () =>
     navigation.navigate('Restaurant', { restaurantId });
-
-  function explainPrice({
-    mealId,
-    amount,
-  }: NonNullable<FoodlistItem['price']>) {
-    if (mealId) {
-      navigation.navigate('PriceHistory', { mealId, restaurantId });
-    } else {
-      navigation.navigate('ThreadPrice', {
-        restaurantId,
-        restaurantName: restaurant.name,
-        price: amount,
-        currency: city.currency,
-      });
-    }
-  }
 
   const voteControl = (
     <VoteControl listId={listId} item={item} onVote={onVote} />
@@ -79,10 +65,10 @@ export const FoodlistRow = memo(function FoodlistRow({
             {restaurant.name}
           </Text>
           <Text variant="secondary" color="textSecondary">
-            {price?.dishName && `${price.dishName} · `}
+            {dishName && `${dishName} · `}
             {price ? (
               <PriceText
-                price={price.amount}
+                price={price}
                 city={city}
                 variant="secondary"
                 weight="bold"
@@ -92,11 +78,34 @@ export const FoodlistRow = memo(function FoodlistRow({
             )}
           </Text>
         </View>
-        {price && (
+        {thread && (
           <LabelChip
-            label={price.label}
-            spottedBy={price.spottedBy}
-            onPress={() => explainPrice(price)}
+            label="said_in_thread"
+            onPress={() =>
+              navigation.navigate('ThreadPrice', {
+                restaurantId,
+                restaurantName: restaurant.name,
+                price: thread.price,
+                city,
+              })
+            }
+          />
+        )}
+        {meal && (
+          <LabelChip
+            label={meal.label}
+            spottedBy={meal.spottedBy}
+            onPress={() =>
+              navigation.navigate('PriceHistory', {
+                mealId: meal.id,
+                restaurantId,
+                summary: {
+                  restaurant: { ...restaurant, thumbnailUrl: null },
+                  meal,
+                  city,
+                },
+              })
+            }
           />
         )}
         {isSelected && (

@@ -1,3 +1,82 @@
-import type { Route } from '../../http/route.js';
+import { z } from 'zod';
+import {
+  cursorParameterSchema,
+  definePageSchema,
+} from '../../http/pagination.js';
+import { defineRateLimit } from '../../http/rate-limit.js';
+import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/validation.js';
+import { cityIdSchema } from '../cities/city-response.js';
+import { followFoodlist, unfollowFoodlists } from './follows.js';
+import {
+  getFoodlist,
+  listCityFoodlists,
+  listSavedFoodlists,
+} from './read-foodlists.js';
+import { foodlistSchema, foodlistSummarySchema } from './schemas.js';
 
-export const foodlistRoutes: Route[] = [];
+const foodlistPageSchema = definePageSchema(foodlistSummarySchema);
+const followRateLimit = defineRateLimit({
+  name: 'list_follows',
+  points: 120,
+  durationSeconds: 600,
+});
+
+export const foodlistRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/foodlists',
+    operationId: 'listCityFoodlists',
+    summary: "List a city's Foodlists, newest first.",
+    access: 'public',
+    query: z.object({ cityId: cityIdSchema, cursor: cursorParameterSchema }),
+    response: foodlistPageSchema,
+    handle: ({ query, viewer, dependencies: { config } }) =>
+      listCityFoodlists(query.cityId, query.cursor, {
+        viewer,
+        publicUrl: config.publicUrl,
+      }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/foodlists',
+    operationId: 'listSavedFoodlists',
+    summary:
+      'List the followed Foodlists of every city, most recently followed first.',
+    access: 'member',
+    query: z.object({ cursor: cursorParameterSchema }),
+    response: foodlistPageSchema,
+    handle: ({ query, viewer, dependencies: { config } }) =>
+      listSavedFoodlists(query.cursor, { viewer, publicUrl: config.publicUrl }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/foodlists/{id}',
+    operationId: 'getFoodlist',
+    summary: 'Get a Foodlist with its restaurants, prices and votes.',
+    access: 'public',
+    params: idParamsSchema,
+    response: foodlistSchema,
+    handle: ({ params, viewer, dependencies: { config } }) =>
+      getFoodlist(params.id, { viewer, publicUrl: config.publicUrl }),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/foodlists/{id}/follow',
+    operationId: 'followFoodlist',
+    summary: 'Follow a Foodlist.',
+    access: 'member',
+    rateLimit: followRateLimit,
+    params: idParamsSchema,
+    handle: ({ params, viewer }) => followFoodlist(viewer.id, params.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/foodlists/{id}/follow',
+    operationId: 'unfollowFoodlist',
+    summary: 'Stop following a Foodlist.',
+    access: 'member',
+    params: idParamsSchema,
+    handle: ({ params, viewer }) => unfollowFoodlists(viewer.id, [params.id]),
+  }),
+];

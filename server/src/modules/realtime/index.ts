@@ -1,9 +1,121 @@
+import { EventEmitter, once } from 'node:events';
 import type { Server } from 'node:http';
+import { WebSocketServer } from 'ws';
 import type { Dependencies } from '../../dependencies.js';
+import { Session } from '../../models/session.js';
+import { redeliverMissedNotifications } from '../notifications/delivery.js';
+import { listenForCommands } from './command-listener.js';
+import type { RealtimeCommand, SocketFilter } from './events.js';
+import { CLOSE_CODES, MemberSocket } from './member-socket.js';
 
+export const HEARTBEAT_INTERVAL_MS = 25_000;
+/** `closeTimeout` bounds how long an unresponsive client can delay a shutdown. */
+const SOCKET_OPTIONS = {
+  path: '/realtime',
+  maxPayload: 1024,
+  closeTimeout: 2_000,
+};
+
+/** Serves the WebSocket at `/realtime`, and relays to it the commands that any process publishes. */
 export async function startRealtime(
-  _httpServer: Server,
-  _dependencies: Dependencies,
+  httpServer: Server,
+  { config, logger }: Dependencies,
 ): Promise<{ stop(): Promise<void> }> {
-  return { stop: async () => {} };
+  const sockets = new Set<MemberSocket>();
+
+  function findSockets({ userId, sessionId }: SocketFilter): MemberSocket[] {
+    return [...sockets].filter(
+      ({ viewer }) =>
+        viewer &&
+        (!userId || viewer.id === userId) &&
+        (!sessionId || viewer.sessionId === sessionId),
+    );
+  }
+
+  function runCommand(command: RealtimeCommand): void {
+    for (const socket of findSockets(command.filter)) {
+      if (command.action === 'send') {
+        socket.sendEvent(command.event);
+      } else {
+        socket.close(CLOSE_CODES.unauthorized);
+      }
+    }
+  }
+
+  /** Covers a session whose `close` command this process did not receive. */
+  async function closeRevokedSockets(): Promise<void> {
+    const sessionIds = [...sockets].flatMap(
+      ({ viewer }) => viewer?.sessionId ?? [],
+    );
+    const sessions = await Session.findAll({
+      attributes: ['id'],
+      where: { id: sessionIds },
+      raw: true,
+    });
+    const validIds = new Set(sessions.map(session => session.id));
+    for (const sessionId of sessionIds.filter(id => !validIds.has(id))) {
+      runCommand({ action: 'close', filter: { sessionId } });
+    }
+  }
+
+  async function recoverMissedCommands(): Promise<void> {
+    await closeRevokedSockets();
+    runCommand({ action: 'send', filter: {}, event: { type: 'resync' } });
+    for (const userId of new Set(
+      [...sockets].flatMap(({ viewer }) => viewer?.id ?? []),
+    )) {
+      await redeliverMissedNotifications(userId);
+    }
+  }
+
+  function closeAllSockets(code: number): void {
+    sockets.forEach(socket => socket.close(code));
+  }
+
+  const stopController = new AbortController();
+  const listenerEvents = new EventEmitter();
+  const listener = listenForCommands(
+    {
+      databaseUrl: config.databaseUrl,
+      logger,
+      onCommand: runCommand,
+      onListening: () => listenerEvents.emit('listening'),
+    },
+    stopController.signal,
+  );
+  await once(listenerEvents, 'listening');
+  listenerEvents.on('listening', () => {
+    recoverMissedCommands().catch((error: unknown) => {
+      logger.warn({ err: error }, 'realtime recovery failed');
+      // Each client then recovers by reconnecting.
+      closeAllSockets(CLOSE_CODES.tryAgainLater);
+    });
+  });
+
+  const socketServer = new WebSocketServer({
+    server: httpServer,
+    ...SOCKET_OPTIONS,
+  });
+  socketServer.on('connection', webSocket => {
+    const socket = new MemberSocket(webSocket, logger);
+    sockets.add(socket);
+    webSocket.on('close', () => sockets.delete(socket));
+  });
+
+  const heartbeatTimer = setInterval(() => {
+    findSockets({}).forEach(socket => socket.sendHeartbeat());
+    closeRevokedSockets().catch((error: unknown) =>
+      logger.warn({ err: error }, 'socket session check failed'),
+    );
+  }, HEARTBEAT_INTERVAL_MS);
+
+  return {
+    async stop() {
+      clearInterval(heartbeatTimer);
+      stopController.abort();
+      socketServer.close();
+      closeAllSockets(CLOSE_CODES.goingAway);
+      await Promise.all([listener, once(socketServer, 'close')]);
+    },
+  };
 }

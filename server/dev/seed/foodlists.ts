@@ -1,0 +1,77 @@
+import { runInTransaction } from '../../src/database/connection.js';
+import { Restaurant } from '../../src/models/restaurant.js';
+import { Vote } from '../../src/models/vote.js';
+import {
+  createFoodlist,
+  publishFoodlist,
+} from '../../src/modules/foodlists/edit-foodlists.js';
+import { addListItem } from '../../src/modules/foodlists/edit-items.js';
+import { followFoodlist } from '../../src/modules/foodlists/follows.js';
+import { refreshRestaurantSummaries } from '../../src/modules/summaries/refresh-summaries.js';
+import { recountListVotes } from '../../src/modules/votes/vote-counts.js';
+import { DEMO_FOODLISTS, type DemoFoodlist } from './foodlist-data.js';
+import { getDateDaysAgo } from './members.js';
+
+interface SeedOptions {
+  cityId: string;
+  memberIds: string[];
+}
+
+/** Inserts the votes directly, because casting them would notify the demo members hundreds of times. */
+function seedVotes(
+  listId: string,
+  restaurantId: string,
+  netVotes: number,
+  memberIds: string[],
+): Promise<void> {
+  const downvoteCount = netVotes % 2;
+  const votes = memberIds
+    .slice(0, netVotes + 2 * downvoteCount)
+    .map((userId, index) => ({
+      userId,
+      listId,
+      restaurantId,
+      value: index < netVotes + downvoteCount ? (1 as const) : (-1 as const),
+      createdAt: getDateDaysAgo(index + 1),
+    }));
+  return runInTransaction(async transaction => {
+    await Vote.bulkCreate(votes, { transaction });
+    await recountListVotes([restaurantId], transaction);
+    await refreshRestaurantSummaries([restaurantId], transaction);
+  });
+}
+
+async function seedFoodlist(
+  { title, fromThread = false, followerCount, items }: DemoFoodlist,
+  { cityId, memberIds }: SeedOptions,
+): Promise<void> {
+  const list = await createFoodlist({
+    title,
+    cityId,
+    fromThread,
+    official: !fromThread,
+    ownerId: null,
+  });
+  for (const [name, netVotes, dishName = null, threadPrice = null] of items) {
+    const restaurant = await Restaurant.findOne({
+      where: { cityId, name },
+      rejectOnEmpty: new Error(
+        `Demo list "${title}" names the unknown restaurant "${name}"`,
+      ),
+    });
+    await addListItem(list.id, restaurant.id, { dishName, threadPrice });
+    await seedVotes(list.id, restaurant.id, netVotes, memberIds);
+  }
+  await publishFoodlist(list.id);
+  for (const memberId of memberIds.slice(0, followerCount)) {
+    await followFoodlist(memberId, list.id);
+  }
+}
+
+/** Adds a demo city's Official and thread lists, with votes and followers from `memberIds`. */
+export async function seedFoodlists(options: SeedOptions): Promise<void> {
+  // Browse shows the newest list first.
+  for (const demoList of (DEMO_FOODLISTS[options.cityId] ?? []).toReversed()) {
+    await seedFoodlist(demoList, options);
+  }
+}

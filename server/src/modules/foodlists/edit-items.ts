@@ -1,0 +1,234 @@
+import type { Transaction } from 'sequelize';
+import sql from 'sql-template-tag';
+import { z } from 'zod';
+import { selectRows } from '../../database/query.js';
+import { normalizeSearchText } from '../../database/search-text.js';
+import {
+  ApiError,
+  createFieldError,
+  createNotFoundError,
+} from '../../http/api-error.js';
+import type { Foodlist } from '../../models/foodlist.js';
+import { ListItem } from '../../models/list-item.js';
+import type { RestaurantStatus } from '../../models/restaurant.js';
+import { parsePriceField, type PriceRules } from '../prices/parse-price.js';
+import { lockRestaurant } from '../summaries/lock-restaurant.js';
+import { defineNameSchema } from '../text/schemas.js';
+import { selectEligibleDownvoteCount } from '../votes/removal.js';
+import { recountListVotes } from '../votes/vote-counts.js';
+import { editFoodlist } from './edit-foodlists.js';
+import { announceListChange } from './list-changes.js';
+
+export const MAX_LIST_ITEM_COUNT = 50;
+
+export const listItemFieldsSchema = z.object({
+  /** The dish that the thread priced, or the restaurant's meal to show in place of its cheapest. */
+  dishName: defineNameSchema(80).nullable(),
+  /** As typed. Only for a list from a thread. */
+  threadPrice: z.string().max(40).nullable(),
+});
+
+type ListItemFields = z.output<typeof listItemFieldsSchema>;
+
+export interface EditableItem extends Pick<
+  ListItem,
+  | 'restaurantId'
+  | 'dishName'
+  | 'threadPrice'
+  | 'upvoteCount'
+  | 'downvoteCount'
+  | 'removedAt'
+> {
+  restaurantName: string;
+  restaurantStatus: RestaurantStatus;
+  address: string;
+  eligibleDownvoteCount: number;
+}
+
+/** Every item of a list in order, those that members cannot see included. */
+export function listEditableItems(listId: string): Promise<EditableItem[]> {
+  return selectRows<EditableItem>(sql`
+    SELECT restaurant_id AS "restaurantId", name AS "restaurantName", status AS "restaurantStatus", address,
+      dish_name AS "dishName", thread_price AS "threadPrice", upvote_count AS "upvoteCount",
+      downvote_count AS "downvoteCount", ${selectEligibleDownvoteCount(new Date())} AS "eligibleDownvoteCount",
+      removed_at AS "removedAt"
+    FROM list_items JOIN restaurants ON restaurants.id = restaurant_id
+    WHERE list_id = ${listId} ORDER BY position, restaurant_id`);
+}
+
+function listItemsInOrder(
+  listId: string,
+  transaction: Transaction,
+): Promise<ListItem[]> {
+  return ListItem.findAll({
+    where: { listId },
+    order: ['position', 'restaurantId'],
+    transaction,
+  });
+}
+
+async function getItem(
+  listId: string,
+  restaurantId: string,
+  transaction: Transaction,
+): Promise<ListItem> {
+  const item = await ListItem.findOne({
+    where: { listId, restaurantId },
+    transaction,
+    lock: true,
+  });
+  if (!item) {
+    throw createNotFoundError('list_item', restaurantId);
+  }
+  return item;
+}
+
+function convertItemFields(
+  { dishName, threadPrice }: ListItemFields,
+  list: Foodlist,
+  rules: PriceRules,
+) {
+  if (threadPrice !== null && !list.fromThread) {
+    throw createFieldError(
+      'invalid_input',
+      'threadPrice',
+      'is only allowed on a list from a thread',
+    );
+  }
+  return {
+    dishName,
+    dishSearchText: dishName && normalizeSearchText(dishName),
+    threadPrice:
+      threadPrice === null
+        ? null
+        : parsePriceField('threadPrice', threadPrice, rules),
+  };
+}
+
+/** Appends an active restaurant of the list's city. */
+export function addListItem(
+  listId: string,
+  restaurantId: string,
+  fields: ListItemFields,
+): Promise<void> {
+  return editFoodlist(listId, async (list, transaction) => {
+    const { status, city } = await lockRestaurant(restaurantId, transaction);
+    const items = await listItemsInOrder(listId, transaction);
+    if (status !== 'active' || city.id !== list.cityId) {
+      throw createFieldError(
+        'restaurant_not_listable',
+        'restaurantId',
+        `"${restaurantId}" is not an active restaurant of city "${list.cityId}"`,
+      );
+    }
+    if (items.some(item => item.restaurantId === restaurantId)) {
+      throw createFieldError(
+        'duplicate_list_item',
+        'restaurantId',
+        `"${restaurantId}" is already on the list`,
+      );
+    }
+    if (items.length >= MAX_LIST_ITEM_COUNT) {
+      throw new ApiError(
+        422,
+        'foodlist_full',
+        `Foodlist "${listId}" already has ${MAX_LIST_ITEM_COUNT} restaurants`,
+      );
+    }
+    const position = (items.at(-1)?.position ?? 0) + 1;
+    await ListItem.create(
+      {
+        listId,
+        restaurantId,
+        position,
+        ...convertItemFields(fields, list, city),
+      },
+      { transaction },
+    );
+    // The restaurant keeps its votes if it was on this list before.
+    await recountListVotes([restaurantId], transaction);
+    await announceListChange(
+      listId,
+      { haveRestaurantsChanged: true },
+      transaction,
+    );
+  });
+}
+
+export function updateListItem(
+  listId: string,
+  restaurantId: string,
+  fields: ListItemFields,
+): Promise<void> {
+  return editFoodlist(listId, async (list, transaction) => {
+    const { city } = await lockRestaurant(restaurantId, transaction);
+    const item = await getItem(listId, restaurantId, transaction);
+    await item.update(convertItemFields(fields, list, city), { transaction });
+    await announceListChange(
+      listId,
+      { haveRestaurantsChanged: false },
+      transaction,
+    );
+  });
+}
+
+export function deleteListItem(
+  listId: string,
+  restaurantId: string,
+): Promise<void> {
+  return editFoodlist(listId, async (_list, transaction) => {
+    await lockRestaurant(restaurantId, transaction);
+    const item = await getItem(listId, restaurantId, transaction);
+    await item.destroy({ transaction });
+    await announceListChange(
+      listId,
+      { haveRestaurantsChanged: item.removedAt === null },
+      transaction,
+    );
+  });
+}
+
+/** Moves an item to the zero-based `index` among all of the list's items. An index past either end means that end. */
+export function moveListItem(
+  listId: string,
+  restaurantId: string,
+  index: number,
+): Promise<void> {
+  return editFoodlist(listId, async (_list, transaction) => {
+    const movedItem = await getItem(listId, restaurantId, transaction);
+    const otherItems = (await listItemsInOrder(listId, transaction)).filter(
+      item => item.restaurantId !== restaurantId,
+    );
+    for (const [itemIndex, item] of otherItems
+      .toSpliced(Math.max(index, 0), 0, movedItem)
+      .entries()) {
+      await item.update({ position: itemIndex + 1 }, { transaction });
+    }
+    await announceListChange(
+      listId,
+      { haveRestaurantsChanged: false },
+      transaction,
+    );
+  });
+}
+
+/** Returns a restaurant that down-votes removed. Only later down-votes can remove it again. */
+export function restoreListItem(
+  listId: string,
+  restaurantId: string,
+): Promise<void> {
+  return editFoodlist(listId, async (_list, transaction) => {
+    const item = await getItem(listId, restaurantId, transaction);
+    if (item.removedAt) {
+      await item.update(
+        { removedAt: null, restoredAt: new Date() },
+        { transaction },
+      );
+      await announceListChange(
+        listId,
+        { haveRestaurantsChanged: true },
+        transaction,
+      );
+    }
+  });
+}

@@ -1,0 +1,40 @@
+import type { Transaction } from 'sequelize';
+import sql from 'sql-template-tag';
+import { selectRows } from '../../database/query.js';
+import { createNotFoundError } from '../../http/api-error.js';
+
+/** Following a list twice changes nothing. */
+export async function followFoodlist(
+  userId: string,
+  listId: string,
+): Promise<void> {
+  const lists = await selectRows(sql`
+    WITH list AS (
+      SELECT id FROM foodlists WHERE id = ${listId} AND published_at IS NOT NULL
+    ), inserted AS (
+      INSERT INTO follows (follower_id, target_type, target_id, created_at)
+      SELECT users.id, 'list', list.id, ${new Date()} FROM list, users WHERE users.id = ${userId} FOR KEY SHARE OF users
+      ON CONFLICT DO NOTHING RETURNING target_id
+    ), counted AS (
+      UPDATE foodlists SET follower_count = follower_count + 1 FROM inserted WHERE id = target_id
+    )
+    SELECT id FROM list`);
+  if (lists.length === 0) {
+    throw createNotFoundError('foodlist', listId);
+  }
+}
+
+export async function unfollowFoodlists(
+  userId: string,
+  listIds: string[],
+  transaction?: Transaction,
+): Promise<void> {
+  await selectRows(
+    sql`WITH deleted AS (
+        DELETE FROM follows WHERE follower_id = ${userId} AND target_type = 'list' AND target_id = ANY(${listIds}::uuid[])
+        RETURNING target_id
+      )
+      UPDATE foodlists SET follower_count = follower_count - 1 FROM deleted WHERE id = target_id`,
+    transaction,
+  );
+}

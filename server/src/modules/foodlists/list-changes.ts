@@ -1,0 +1,56 @@
+import type { Transaction } from 'sequelize';
+import { enqueueJob } from '../../database/enqueue-job.js';
+import { Foodlist } from '../../models/foodlist.js';
+import { ListItem } from '../../models/list-item.js';
+import { NOTIFY_LIST_FOLLOWERS_JOB } from '../notifications/triggers.js';
+import { publishEvent } from '../realtime/events.js';
+
+/**
+ * Records that a list changed and tells open apps to refetch it. Followers are notified only if its restaurants changed.
+ * Call it after writing the items: every transaction locks item rows before their list's row.
+ */
+export async function announceListChange(
+  listId: string,
+  { haveRestaurantsChanged }: { haveRestaurantsChanged: boolean },
+  transaction: Transaction,
+): Promise<void> {
+  const changedAt = new Date();
+  const [, [list]] = await Foodlist.update(
+    { updatedAt: changedAt },
+    { where: { id: listId }, returning: true, transaction },
+  );
+  if (!list?.publishedAt) {
+    return;
+  }
+  await publishEvent(
+    {},
+    { type: 'list_changed', listId, cityId: list.cityId },
+    transaction,
+  );
+  if (haveRestaurantsChanged) {
+    await enqueueJob(
+      NOTIFY_LIST_FOLLOWERS_JOB,
+      { listId, changedAt },
+      { transaction },
+    );
+  }
+}
+
+/** Call when a restaurant stops or resumes being active, which changes every list that has it. */
+export async function announceRestaurantStatusChange(
+  restaurantId: string,
+  transaction: Transaction,
+): Promise<void> {
+  const items = await ListItem.findAll({
+    where: { restaurantId, removedAt: null },
+    order: ['listId'],
+    transaction,
+  });
+  for (const { listId } of items) {
+    await announceListChange(
+      listId,
+      { haveRestaurantsChanged: true },
+      transaction,
+    );
+  }
+}

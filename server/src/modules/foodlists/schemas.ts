@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { citySchema } from '../cities/city-response.js';
+import { mealSchema } from '../prices/meal-response.js';
+import { categorySchema } from '../summaries/restaurant-summary.js';
+import { voteValueSchema } from '../votes/schemas.js';
+
+const sharedFields = {
+  id: z.string(),
+  title: z.string(),
+  official: z.boolean(),
+  fromThread: z.boolean(),
+  shareUrl: z.string(),
+  itemCount: z.int(),
+  followerCount: z.int(),
+  isFollowing: z.boolean(),
+  updatedAt: z.iso.datetime(),
+};
+
+const pinSchema = z.object({
+  id: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});
+
+export const foodlistSummarySchema = z
+  .object({
+    ...sharedFields,
+    city: citySchema.pick({ id: true, name: true }),
+    pins: z.array(pinSchema),
+  })
+  .meta({ id: 'FoodlistSummary' });
+
+const foodlistItemSchema = z
+  .object({
+    restaurant: pinSchema.extend({
+      name: z.string(),
+      category: categorySchema,
+      address: z.string(),
+    }),
+    meal: z.union([mealSchema, z.null()]),
+    thread: z
+      .object({ price: z.string(), dishName: z.string().nullable() })
+      .nullable()
+      .meta({
+        description: 'What the thread said. When it is set, meal is null.',
+      }),
+    netVotes: z.int(),
+    myVote: voteValueSchema,
+  })
+  .meta({ id: 'FoodlistItem' });
+
+export const foodlistSchema = z
+  .object({
+    ...sharedFields,
+    city: citySchema,
+    items: z.array(foodlistItemSchema),
+  })
+  .meta({ id: 'Foodlist' });
+
+export type FoodlistSummary = z.output<typeof foodlistSummarySchema>;
+export type FoodlistItem = z.output<typeof foodlistItemSchema>;
+export type FoodlistResponse = z.output<typeof foodlistSchema>;

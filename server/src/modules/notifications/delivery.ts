@@ -1,0 +1,159 @@
+import { Op, type Transaction } from 'sequelize';
+import sql from 'sql-template-tag';
+import { runInTransaction } from '../../database/connection.js';
+import { enqueueJob } from '../../database/enqueue-job.js';
+import { selectRows } from '../../database/query.js';
+import { Notification } from '../../models/notification.js';
+import { User } from '../../models/user.js';
+import { DAY_MS } from '../prices/evidence.js';
+import { publishEvent, type NotificationContent } from '../realtime/events.js';
+import { getQuietHoursEnd } from './quiet-hours.js';
+
+export const DELIVER_NOTIFICATIONS_JOB = 'deliver_notifications';
+
+const DAILY_NOTIFICATION_CAP = 3;
+/** A missed notification that is older than this is no longer news. */
+const MISSED_MAX_AGE_MS = 7 * DAY_MS;
+
+interface WaitingNotification {
+  id: string;
+  /** Null if the member would no longer get it: its toggle is off, or its list or restaurant is gone. */
+  content: NotificationContent | null;
+}
+
+/** Serialises deliveries to one member, which makes the cap hold for concurrent triggers. */
+function lockRecipient(
+  userId: string,
+  transaction: Transaction,
+): Promise<User | null> {
+  return User.findByPk(userId, {
+    transaction,
+    lock: transaction.LOCK.NO_KEY_UPDATE,
+  });
+}
+
+function listWaitingNotifications(
+  user: User,
+  transaction: Transaction,
+): Promise<WaitingNotification[]> {
+  return selectRows<WaitingNotification>(
+    sql`SELECT notifications.id, CASE
+        WHEN type = 'list_changed' AND ${user.notifyListChanges} THEN (
+          SELECT json_build_object('id', notifications.id, 'type', type, 'listId', ref_id, 'listTitle', title)
+          FROM foodlists JOIN follows ON (follower_id, target_type, target_id) = (user_id, 'list', foodlists.id)
+          WHERE foodlists.id = ref_id AND published_at IS NOT NULL)
+        WHEN type = 'upvote' AND ${user.notifyUpvotes} THEN (
+          SELECT json_build_object('id', notifications.id, 'type', type, 'restaurantId', ref_id, 'restaurantName', name)
+          FROM restaurants WHERE restaurants.id = ref_id AND status = 'active')
+      END AS content
+      FROM notifications WHERE user_id = ${user.id} AND sent_at IS NULL AND dropped_at IS NULL
+      ORDER BY created_at, id`,
+    transaction,
+  );
+}
+
+async function deliverWaitingNotifications(
+  user: User,
+  transaction: Transaction,
+): Promise<void> {
+  const notifications = await listWaitingNotifications(user, transaction);
+  if (notifications.length === 0) {
+    return;
+  }
+  const now = new Date();
+  const userId = user.id;
+
+  const queuedUntil = getQuietHoursEnd(user, now);
+  if (queuedUntil) {
+    await Notification.update(
+      { queuedUntil },
+      { where: { id: notifications.map(({ id }) => id) }, transaction },
+    );
+    await enqueueJob(
+      DELIVER_NOTIFICATIONS_JOB,
+      { userId },
+      {
+        transaction,
+        runAt: queuedUntil,
+        jobKey: `${DELIVER_NOTIFICATIONS_JOB}:${userId}`,
+      },
+    );
+    return;
+  }
+
+  let sentCount = await Notification.count({
+    where: {
+      userId,
+      droppedAt: null,
+      sentAt: { [Op.gt]: new Date(now.getTime() - DAY_MS) },
+    },
+    transaction,
+  });
+  for (const { id, content } of notifications) {
+    if (content && sentCount < DAILY_NOTIFICATION_CAP) {
+      sentCount += 1;
+      await Notification.update(
+        { sentAt: now, queuedUntil: null },
+        { where: { id }, transaction },
+      );
+      await publishEvent(
+        { userId },
+        { type: 'notification', notification: content },
+        transaction,
+      );
+    } else {
+      await Notification.update(
+        { droppedAt: now, queuedUntil: null },
+        { where: { id }, transaction },
+      );
+    }
+  }
+}
+
+/** Sends the member's waiting notifications up to the cap and drops the rest. In quiet hours it queues them all. */
+export function deliverNotifications(userId: string): Promise<void> {
+  return runInTransaction(async transaction => {
+    const user = await lockRecipient(userId, transaction);
+    if (user) {
+      await deliverWaitingNotifications(user, transaction);
+    }
+  });
+}
+
+/** Delivers again what no phone acknowledged. Quiet hours and the cap apply as of now, when the member sees it. */
+export function redeliverMissedNotifications(userId: string): Promise<void> {
+  return runInTransaction(async transaction => {
+    const user = await lockRecipient(userId, transaction);
+    if (user) {
+      const sentAt = { [Op.gt]: new Date(Date.now() - MISSED_MAX_AGE_MS) };
+      await Notification.update(
+        { sentAt: null },
+        {
+          where: { userId, sentAt, receivedAt: null, droppedAt: null },
+          transaction,
+        },
+      );
+      await deliverWaitingNotifications(user, transaction);
+    }
+  });
+}
+
+export async function acknowledgeNotification(
+  notificationId: string,
+): Promise<void> {
+  await Notification.update(
+    { receivedAt: new Date() },
+    { where: { id: notificationId } },
+  );
+}
+
+/** Up-vote rows stay, because they record which voters a member has heard about. */
+export async function deleteExpiredListNotifications(): Promise<void> {
+  const cutoff = { [Op.lt]: new Date(Date.now() - MISSED_MAX_AGE_MS) };
+  await Notification.destroy({
+    where: {
+      type: 'list_changed',
+      [Op.or]: [{ sentAt: cutoff }, { droppedAt: cutoff }],
+    },
+  });
+}

@@ -1,0 +1,78 @@
+import type { Transaction } from 'sequelize';
+import sql, { type Sql } from 'sql-template-tag';
+import { runInTransaction } from '../../database/connection.js';
+import { selectRows } from '../../database/query.js';
+import { ListItem } from '../../models/list-item.js';
+import { announceListChange } from '../foodlists/list-changes.js';
+import { DAY_MS } from '../prices/evidence.js';
+import { lockRestaurant } from '../summaries/lock-restaurant.js';
+
+const MIN_DOWNVOTE_COUNT = 5;
+const MIN_ACCOUNT_AGE_MS = 7 * DAY_MS;
+
+export interface VoteCounts {
+  upvoteCount: number;
+  downvoteCount: number;
+}
+
+interface ItemKey {
+  listId: string;
+  restaurantId: string;
+}
+
+export function meetsRemovalThreshold({
+  upvoteCount,
+  downvoteCount,
+}: VoteCounts): boolean {
+  return downvoteCount >= MIN_DOWNVOTE_COUNT && downvoteCount > upvoteCount;
+}
+
+/** How many down-votes count toward removal at `now`, for a query that joins `list_items`. */
+export function selectEligibleDownvoteCount(now: Date): Sql {
+  return sql`(
+    SELECT count(*)::int FROM votes JOIN users ON users.id = votes.user_id
+    WHERE votes.restaurant_id = list_items.restaurant_id AND votes.list_id = list_items.list_id AND value = -1
+      AND users.created_at <= ${new Date(now.getTime() - MIN_ACCOUNT_AGE_MS)} AND users.banned_at IS NULL
+      AND votes.created_at > COALESCE(list_items.restored_at, '-infinity')
+  )`;
+}
+
+/** Removes the item if its eligible down-votes meet the threshold. `transaction` has locked the restaurant. */
+export async function applyRemovalRule(
+  { listId, restaurantId }: ItemKey,
+  transaction: Transaction,
+): Promise<boolean> {
+  const now = new Date();
+  const [eligibleCounts] = await selectRows<VoteCounts>(
+    sql`SELECT upvote_count AS "upvoteCount", ${selectEligibleDownvoteCount(now)} AS "downvoteCount" FROM list_items
+      WHERE list_id = ${listId} AND restaurant_id = ${restaurantId} AND removed_at IS NULL`,
+    transaction,
+  );
+  if (!eligibleCounts || !meetsRemovalThreshold(eligibleCounts)) {
+    return false;
+  }
+  await ListItem.update(
+    { removedAt: now },
+    { where: { listId, restaurantId }, transaction },
+  );
+  await announceListChange(
+    listId,
+    { haveRestaurantsChanged: true },
+    transaction,
+  );
+  return true;
+}
+
+/** Applies the rule to down-votes whose accounts have become old enough since they were cast. */
+export async function removeVotedOutItems(): Promise<void> {
+  const items = await selectRows<ItemKey & VoteCounts>(sql`
+    SELECT list_id AS "listId", restaurant_id AS "restaurantId", upvote_count AS "upvoteCount",
+      downvote_count AS "downvoteCount"
+    FROM list_items WHERE removed_at IS NULL AND downvote_count >= ${MIN_DOWNVOTE_COUNT}`);
+  for (const item of items.filter(meetsRemovalThreshold)) {
+    await runInTransaction(async transaction => {
+      await lockRestaurant(item.restaurantId, transaction);
+      await applyRemovalRule(item, transaction);
+    });
+  }
+}

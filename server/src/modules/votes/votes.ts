@@ -1,0 +1,114 @@
+import type { Transaction } from 'sequelize';
+import sql from 'sql-template-tag';
+import { enqueueJob } from '../../database/enqueue-job.js';
+import { selectRows } from '../../database/query.js';
+import { createNotFoundError } from '../../http/api-error.js';
+import type { VoteValue } from '../../models/vote.js';
+import { NOTIFY_UPVOTE_JOB } from '../notifications/triggers.js';
+import { lockRestaurantForMember } from '../summaries/lock-restaurant.js';
+import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import {
+  applyRemovalRule,
+  meetsRemovalThreshold,
+  type VoteCounts,
+} from './removal.js';
+import type { VoteResult } from './schemas.js';
+
+interface VoteInput {
+  userId: string;
+  /** Null for a recommendation. */
+  listId: string | null;
+  restaurantId: string;
+  value: VoteValue;
+  /** Defaults to now. A vote that is older than the member's stored one changes nothing. */
+  votedAt?: Date;
+}
+
+interface VoteChange {
+  /** The surviving restaurant, if the requested one was merged into it. */
+  restaurantId: string;
+  previousValue: VoteValue;
+  currentValue: VoteValue;
+}
+
+/** Stores a member's one vote on a restaurant for `listId`. For a list's vote use `castListVote`, which keeps its counts. */
+export async function castVote(
+  {
+    userId,
+    listId,
+    restaurantId: requestedId,
+    value,
+    votedAt = new Date(),
+  }: VoteInput,
+  transaction: Transaction,
+): Promise<VoteChange> {
+  const { id: restaurantId } = await lockRestaurantForMember(
+    requestedId,
+    userId,
+    transaction,
+  );
+  const [stored] = await selectRows<{
+    previousValue: VoteValue | null;
+    savedValue: VoteValue | null;
+  }>(
+    sql`WITH saved AS (
+        INSERT INTO votes (user_id, list_id, restaurant_id, value, created_at)
+        VALUES (${userId}, ${listId}, ${restaurantId}, ${value}, ${votedAt})
+        ON CONFLICT (restaurant_id, user_id, list_id) DO UPDATE SET value = EXCLUDED.value, created_at = EXCLUDED.created_at
+        WHERE EXCLUDED.created_at >= votes.created_at RETURNING value
+      )
+      SELECT (SELECT value FROM saved) AS "savedValue", (
+        SELECT value FROM votes
+        WHERE restaurant_id = ${restaurantId} AND user_id = ${userId} AND list_id IS NOT DISTINCT FROM ${listId}
+      ) AS "previousValue"`,
+    transaction,
+  );
+  const previousValue = stored?.previousValue ?? 0;
+  const currentValue = stored?.savedValue ?? previousValue;
+  await refreshRestaurantSummaries([restaurantId], transaction);
+  if (currentValue === 1 && previousValue !== 1) {
+    await enqueueJob(
+      NOTIFY_UPVOTE_JOB,
+      { voterId: userId, listId, restaurantId },
+      { transaction },
+    );
+  }
+  return { restaurantId, previousValue, currentValue };
+}
+
+/** Votes on an item of a published list, and applies the removal rule. */
+export async function castListVote(
+  input: VoteInput & { listId: string },
+  transaction: Transaction,
+): Promise<VoteResult> {
+  const { listId } = input;
+  const { restaurantId, previousValue, currentValue } = await castVote(
+    input,
+    transaction,
+  );
+  const getCountChange = (value: VoteValue) =>
+    Number(currentValue === value) - Number(previousValue === value);
+  const [counts] = await selectRows<VoteCounts>(
+    sql`UPDATE list_items
+      SET upvote_count = upvote_count + ${getCountChange(1)}, downvote_count = downvote_count + ${getCountChange(-1)}
+      FROM foodlists
+      WHERE list_id = ${listId} AND restaurant_id = ${restaurantId} AND removed_at IS NULL
+        AND foodlists.id = list_id AND published_at IS NOT NULL
+      RETURNING upvote_count AS "upvoteCount", downvote_count AS "downvoteCount"`,
+    transaction,
+  );
+  if (!counts) {
+    throw createNotFoundError('list_item', `${listId}/${restaurantId}`);
+  }
+  // Eligible down-votes are a subset of all down-votes, so most votes need no further query.
+  const isRemoved =
+    meetsRemovalThreshold(counts) &&
+    (await applyRemovalRule({ listId, restaurantId }, transaction));
+  return {
+    listId,
+    restaurantId,
+    netVotes: counts.upvoteCount - counts.downvoteCount,
+    myVote: currentValue,
+    isRemoved,
+  };
+}
