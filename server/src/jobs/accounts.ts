@@ -1,4 +1,7 @@
-import { appleGrantSchema, REVOKE_APPLE_GRANT_JOB } from '../modules/auth/identities.js';
+import {
+  appleGrantSchema,
+  REVOKE_APPLE_GRANT_JOB,
+} from '../modules/auth/identities.js';
 import { deleteExpiredTokens } from '../modules/auth/one-time-tokens.js';
 import { requireProvider } from '../modules/auth/providers.js';
 import { deleteExpiredVerificationCodes } from '../modules/auth/verification-codes.js';
@@ -8,11 +11,15 @@ export const accountJobs: Job[] = [
   {
     // A job, so that an outage at Apple delays the revocation and not the account's deletion.
     name: REVOKE_APPLE_GRANT_JOB,
-    run: (payload, { signIn }) => requireProvider(signIn, 'apple').revokeGrant(appleGrantSchema.parse(payload)),
+    run: (payload, { signIn }) =>
+      requireProvider(signIn, 'apple').revokeGrant(
+        appleGrantSchema.parse(payload),
+      ),
   },
   {
     name: 'delete-expired-sign-ins',
     schedule: '17 * * * *',
-    run: () => Promise.all([deleteExpiredTokens(), deleteExpiredVerificationCodes()]),
+    run: () =>
+      Promise.all([deleteExpiredTokens(), deleteExpiredVerificationCodes()]),
   },
 ];

@@ -1,11 +1,20 @@
-import { DataTypes, Model, type CreationOptional, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import type { AppleGrant } from '../integrations/sign-in/types.js';
 
 export const PROVIDERS = ['apple', 'google', 'whatsapp', 'email'] as const;
 export type Provider = (typeof PROVIDERS)[number];
 
-export class Identity extends Model<InferAttributes<Identity>, InferCreationAttributes<Identity>> {
+export class Identity extends Model<
+  InferAttributes<Identity>,
+  InferCreationAttributes<Identity>
+> {
   declare provider: Provider;
   declare subject: string;
   declare userId: string;

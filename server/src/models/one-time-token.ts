@@ -1,7 +1,15 @@
-import { DataTypes, Model, type InferAttributes, type InferCreationAttributes } from 'sequelize';
+import {
+  DataTypes,
+  Model,
+  type InferAttributes,
+  type InferCreationAttributes,
+} from 'sequelize';
 import { sequelize } from '../database/connection.js';
 
-export class OneTimeToken extends Model<InferAttributes<OneTimeToken>, InferCreationAttributes<OneTimeToken>> {
+export class OneTimeToken extends Model<
+  InferAttributes<OneTimeToken>,
+  InferCreationAttributes<OneTimeToken>
+> {
   declare tokenHash: string;
   declare purpose: string;
   declare payload: unknown;

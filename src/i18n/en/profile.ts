@@ -1,1 +1,170 @@
-export const profile = {} as const;
+export const profile = {
+  explorer: 'Explorer',
+  explorerInCity: 'Explorer in {{city}}',
+  foodFriend: 'Food friend',
+  foodFriendLabel: 'Food friend: {{name}}',
+  offline: 'This is the profile as last loaded.',
+  stats: {
+    heat: 'Heat',
+    followers: 'Followers',
+    following: 'Following',
+    label: '{{name}}: {{value}}',
+  },
+  heat: {
+    title: 'How Heat works',
+    introduction:
+      'Heat shows how much someone has helped their neighbours eat well for less.',
+    sources: {
+      newPrice: 'Add a new price',
+      confirmation: 'Confirm someone else’s price',
+      verified: 'Your price becomes Verified',
+      photo: 'Your photo is approved',
+      restaurant: 'A place you added is approved',
+    },
+    points: '+{{points}}',
+    limits:
+      'One menu earns at most 10 for its new prices. Repeating your own price earns nothing.',
+  },
+  badges: {
+    title: 'Badges',
+    names: {
+      first_spot: 'First spot',
+      price_checker: 'Price checker',
+      menu_reader: 'Menu reader',
+      local_legend: 'Local legend',
+    },
+    goals: {
+      first_spot: 'Add a first price',
+      price_checker: 'Confirm 10 prices',
+      menu_reader: 'Snap and save a menu',
+      local_legend: 'Reach 250 Heat',
+    },
+    earned: 'Earned',
+    progress: '{{progress}} of {{goal}}',
+    label: '{{name}}: {{status}}',
+  },
+  menu: {
+    title: 'Account',
+    myPrices: 'My prices',
+    myRecommendations: 'My recommendations',
+    notifications: 'Notifications',
+    signOut: 'Sign out',
+  },
+  guest: {
+    title: 'Hello, neighbour',
+    subtitle: 'You’re looking around as a guest',
+    pitch: 'Become an Explorer',
+    benefits: {
+      prices: {
+        title: 'Spot prices',
+        message: 'Add what you paid, with your name on it.',
+      },
+      lists: {
+        title: 'Save Foodlists',
+        message: 'Follow lists and vote for the places you love.',
+      },
+      heat: {
+        title: 'Earn Heat and badges',
+        message: 'Every price you add or confirm counts.',
+      },
+    },
+    signIn: 'Sign in',
+  },
+  edit: {
+    title: 'Edit profile',
+    saved: 'Profile saved',
+    city: 'City',
+    chooseCity: 'Choose a city',
+    mapsApp: 'Open directions in',
+    mapsApps: { apple: 'Apple Maps', google: 'Google Maps', ask: 'Ask me' },
+    addPhoto: 'Add photo',
+    changePhoto: 'Change photo',
+    removePhoto: 'Remove photo',
+    removePhotoTitle: 'Remove your photo?',
+    removePhotoMessage: 'Your food friend or initial will show instead.',
+    photoPending:
+      'Our team checks every photo. Others will see yours once it’s approved.',
+    photoRejected:
+      'This photo wasn’t approved, so others can’t see it. Try another.',
+  },
+  other: {
+    follow: 'Follow',
+    following: 'Following',
+    safety: 'Safety',
+    reportProfile: 'Report profile',
+    reportPhoto: 'Report profile photo',
+    notFoundTitle: 'Profile not found',
+    notFoundMessage:
+      'This account may have been deleted, or it isn’t available to you.',
+    goBack: 'Go back',
+  },
+  followLists: {
+    followers: {
+      title: 'No followers yet',
+      message: 'People follow the locals whose prices they trust.',
+    },
+    following: {
+      title: 'Not following anyone yet',
+      message:
+        'Tap a name in a price’s history to meet the local who spotted it.',
+    },
+  },
+  about: {
+    title: 'About',
+    tagline:
+      'What meals cost at local, family-run places, and how each price is known. Never chains.',
+    labelsTitle: 'What the labels mean',
+    labels: {
+      verified:
+        'Two independent locals reported the same price, or our team checked it. It isn’t a guarantee.',
+      spotted:
+        'One person reported the price. It’s a tip that awaits a second check.',
+      from_restaurant:
+        'From the restaurant’s website or its owner. No local has checked it yet.',
+      needs_check: 'It was verified before, but not in the last 180 days.',
+      said_in_thread:
+        'What people wrote in a local food group’s post. It’s unchecked.',
+    },
+    helpTitle: 'Help and legal',
+    contact: 'Contact us',
+    terms: 'Terms',
+    privacy: 'Privacy policy',
+    creditsTitle: 'Credits',
+    credits: {
+      openStreetMap: {
+        title: 'Restaurant data',
+        source: '© OpenStreetMap contributors, under the ODbL',
+      },
+      geoNames: {
+        title: 'Cities',
+        source: 'Adapted from GeoNames, under CC BY 4.0',
+      },
+      fluentEmoji: {
+        title: 'Illustrations',
+        source: 'Fluent Emoji by Microsoft, under the MIT licence',
+      },
+      ionicons: {
+        title: 'Icons',
+        source: 'Ionicons by Ionic, under the MIT licence',
+      },
+      inter: {
+        title: 'Typeface',
+        source: 'Inter by Rasmus Andersson, under the SIL Open Font Licence',
+      },
+    },
+  },
+  deletion: {
+    title: 'Delete account',
+    headline: 'This can’t be undone',
+    deletedTitle: 'Deleted for good',
+    deleted:
+      'Your profile, sign-in details, photos, votes, follows, Heat and badges, and anything still waiting to send.',
+    keptTitle: 'Kept, without your name',
+    kept: 'The prices and places you added, and your reports to our team. Prices will read “Spotted by a local”.',
+    label: 'Type {{word}} to confirm',
+    mismatch: 'Type {{word}} to delete your account.',
+    word: 'DELETE',
+    submit: 'Delete my account',
+    done: 'Your account has been deleted.',
+  },
+} as const;

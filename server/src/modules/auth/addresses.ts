@@ -10,11 +10,17 @@ import examples from 'libphonenumber-js/mobile/examples';
 import { z } from 'zod';
 import { createFieldError } from '../../http/api-error.js';
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email({ pattern: z.regexes.html5Email }).regex(/@.+\./));
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email({ pattern: z.regexes.html5Email }).regex(/@.+\./));
 
 /** Reads a number as people type or paste it. `countryCode` applies when it has no calling code. */
 export function parsePhone(text: string, countryCode?: string): PhoneNumber {
-  const defaultCountry = countryCode && isSupportedCountry(countryCode) ? countryCode : undefined;
+  const defaultCountry =
+    countryCode && isSupportedCountry(countryCode) ? countryCode : undefined;
   const spellings = [
     text,
     // "00" is the international prefix in most countries, though not in every selected one.
@@ -26,7 +32,11 @@ export function parsePhone(text: string, countryCode?: string): PhoneNumber {
     .map(spelling => parsePhoneNumberFromString(spelling, defaultCountry))
     .find(candidate => candidate?.isValid());
   if (!phone) {
-    throw createFieldError('invalid_phone', 'phone', `${JSON.stringify(text)} is not a phone number in ${defaultCountry ?? 'international form'}`);
+    throw createFieldError(
+      'invalid_phone',
+      'phone',
+      `${JSON.stringify(text)} is not a phone number in ${defaultCountry ?? 'international form'}`,
+    );
   }
   return phone;
 }
@@ -38,6 +48,7 @@ export const PHONE_COUNTRIES = getCountries()
     countryCode,
     name: countryNames.of(countryCode) ?? countryCode,
     callingCode: `+${getCountryCallingCode(countryCode)}`,
-    exampleNumber: getExampleNumber(countryCode, examples)?.formatNational() ?? '',
+    exampleNumber:
+      getExampleNumber(countryCode, examples)?.formatNational() ?? '',
   }))
   .sort((first, second) => first.name.localeCompare(second.name, 'en-GB'));

@@ -3,6 +3,12 @@ import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 
 /** Serialises transactions on `key` where no row exists yet to lock. */
-export async function acquireAdvisoryLock(key: string, transaction: Transaction): Promise<void> {
-  await selectRows(sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`, transaction);
+export async function acquireAdvisoryLock(
+  key: string,
+  transaction: Transaction,
+): Promise<void> {
+  await selectRows(
+    sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
+    transaction,
+  );
 }

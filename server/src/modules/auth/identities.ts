@@ -7,7 +7,10 @@ import { acquireAdvisoryLock } from './advisory-lock.js';
 
 export const REVOKE_APPLE_GRANT_JOB = 'revoke-apple-grant';
 
-export const appleGrantSchema = z.object({ clientId: z.string(), refreshToken: z.string() });
+export const appleGrantSchema = z.object({
+  clientId: z.string(),
+  refreshToken: z.string(),
+});
 
 /** Who signed in. `email` is present only when proven, since it links accounts. */
 export const identityClaimsSchema = z.object({
@@ -19,32 +22,57 @@ export const identityClaimsSchema = z.object({
 });
 export type IdentityClaims = z.output<typeof identityClaimsSchema>;
 
-export function findIdentity({ provider, subject }: IdentityClaims, transaction?: Transaction): Promise<Identity | null> {
+export function findIdentity(
+  { provider, subject }: IdentityClaims,
+  transaction?: Transaction,
+): Promise<Identity | null> {
   return Identity.findOne({ where: { provider, subject }, transaction });
 }
 
 /** `email` must be lowercase, and proven by the caller before it grants access. */
-export async function findUserIdByEmail(email: string, transaction?: Transaction): Promise<string | undefined> {
-  const identity = await Identity.findOne({ where: { email }, order: [['createdAt', 'ASC']], transaction });
+export async function findUserIdByEmail(
+  email: string,
+  transaction?: Transaction,
+): Promise<string | undefined> {
+  const identity = await Identity.findOne({
+    where: { email },
+    order: [['createdAt', 'ASC']],
+    transaction,
+  });
   return identity?.userId;
 }
 
 /** The account that `claims` lead to. Locks them, so that concurrent first sign-ins create one account. */
-export async function matchAccount(claims: IdentityClaims, transaction: Transaction): Promise<string | undefined> {
-  await acquireAdvisoryLock(`identities:${claims.email ?? claims.subject}`, transaction);
+export async function matchAccount(
+  claims: IdentityClaims,
+  transaction: Transaction,
+): Promise<string | undefined> {
+  await acquireAdvisoryLock(
+    `identities:${claims.email ?? claims.subject}`,
+    transaction,
+  );
   const identity = await findIdentity(claims, transaction);
   if (identity) {
     return identity.userId;
   }
-  return claims.email ? findUserIdByEmail(claims.email, transaction) : undefined;
+  return claims.email
+    ? findUserIdByEmail(claims.email, transaction)
+    : undefined;
 }
 
-export async function saveIdentity(userId: string, claims: IdentityClaims, transaction?: Transaction): Promise<void> {
+export async function saveIdentity(
+  userId: string,
+  claims: IdentityClaims,
+  transaction?: Transaction,
+): Promise<void> {
   await Identity.upsert({ ...claims, userId }, { transaction });
 }
 
 /** Deletes a member's identities and unfinished sign-ins, and queues the revocation of their Apple tokens. */
-export async function deleteMemberIdentities(userId: string, transaction: Transaction): Promise<void> {
+export async function deleteMemberIdentities(
+  userId: string,
+  transaction: Transaction,
+): Promise<void> {
   const identities = await Identity.findAll({ where: { userId }, transaction });
   const subjects = identities.map(identity => identity.subject);
   const emails = identities.flatMap(identity => identity.email ?? []);

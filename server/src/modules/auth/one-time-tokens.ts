@@ -19,14 +19,26 @@ export function defineTokenStore<Payload>(options: {
   payloadSchema: z.ZodType<Payload>;
 }): TokenStore<Payload> {
   const { purpose, lifetimeMinutes, payloadSchema } = options;
-  const matchToken = (token: string) => ({ tokenHash: hashToken(token), purpose, expiresAt: { [Op.gt]: new Date() } });
-  const createExpiredError = () => new ApiError(422, 'sign_in_expired', `The ${purpose} token is unknown, used or expired`);
+  const matchToken = (token: string) => ({
+    tokenHash: hashToken(token),
+    purpose,
+    expiresAt: { [Op.gt]: new Date() },
+  });
+  const createExpiredError = () =>
+    new ApiError(
+      422,
+      'sign_in_expired',
+      `The ${purpose} token is unknown, used or expired`,
+    );
 
   return {
     async createToken(payload, transaction) {
       const token = generateSecret();
       const expiresAt = new Date(Date.now() + lifetimeMinutes * 60_000);
-      await OneTimeToken.create({ tokenHash: hashToken(token), purpose, payload, expiresAt }, { transaction });
+      await OneTimeToken.create(
+        { tokenHash: hashToken(token), purpose, payload, expiresAt },
+        { transaction },
+      );
       return token;
     },
     async readToken(token) {
@@ -37,7 +49,12 @@ export function defineTokenStore<Payload>(options: {
       return payloadSchema.parse(record.payload);
     },
     async consumeToken(token, transaction) {
-      if ((await OneTimeToken.destroy({ where: matchToken(token), transaction })) === 0) {
+      if (
+        (await OneTimeToken.destroy({
+          where: matchToken(token),
+          transaction,
+        })) === 0
+      ) {
         throw createExpiredError();
       }
     },
@@ -45,5 +62,7 @@ export function defineTokenStore<Payload>(options: {
 }
 
 export async function deleteExpiredTokens(): Promise<void> {
-  await OneTimeToken.destroy({ where: { expiresAt: { [Op.lte]: new Date() } } });
+  await OneTimeToken.destroy({
+    where: { expiresAt: { [Op.lte]: new Date() } },
+  });
 }

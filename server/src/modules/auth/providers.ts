@@ -1,12 +1,22 @@
 import { ApiError } from '../../http/api-error.js';
 import { defineRateLimit } from '../../http/rate-limit.js';
-import { InvalidCredentialError, ProviderUnavailableError, RecipientRejectedError } from '../../integrations/sign-in/errors.js';
+import {
+  InvalidCredentialError,
+  ProviderUnavailableError,
+  RecipientRejectedError,
+} from '../../integrations/sign-in/errors.js';
 import type { SignInIntegrations } from '../../integrations/sign-in/index.js';
 import { PROVIDERS, type Provider } from '../../models/identity.js';
 
-export const signInRateLimit = defineRateLimit({ name: 'sign-in', points: 300, durationSeconds: 600 });
+export const signInRateLimit = defineRateLimit({
+  name: 'sign-in',
+  points: 300,
+  durationSeconds: 600,
+});
 
-export function listConfiguredProviders(integrations: SignInIntegrations): Provider[] {
+export function listConfiguredProviders(
+  integrations: SignInIntegrations,
+): Provider[] {
   return PROVIDERS.filter(provider => integrations[provider]);
 }
 
@@ -16,7 +26,11 @@ export function requireProvider<Name extends Provider>(
 ): NonNullable<SignInIntegrations[Name]> {
   const integration = integrations[provider];
   if (!integration) {
-    throw new ApiError(404, 'provider_not_configured', `Sign-in provider "${provider}" is not configured`);
+    throw new ApiError(
+      404,
+      'provider_not_configured',
+      `Sign-in provider "${provider}" is not configured`,
+    );
   }
   return integration;
 }

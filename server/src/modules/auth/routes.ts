@@ -3,7 +3,11 @@ import { definePageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { newMemberSchema } from '../users/schemas.js';
 import { parsePhone, PHONE_COUNTRIES } from './addresses.js';
-import { listConfiguredProviders, requireProvider, signInRateLimit } from './providers.js';
+import {
+  listConfiguredProviders,
+  requireProvider,
+  signInRateLimit,
+} from './providers.js';
 import {
   codeDeliverySchema,
   exchangeRequestSchema,
@@ -15,7 +19,11 @@ import {
 } from './schemas.js';
 import { revokeSession } from './sessions.js';
 import { registerMember, signIn, signInWithApple } from './sign-in.js';
-import { consumeVerificationCode, sendVerificationCode, verificationCodeSchema } from './verification-codes.js';
+import {
+  consumeVerificationCode,
+  sendVerificationCode,
+  verificationCodeSchema,
+} from './verification-codes.js';
 import { exchangeCode, resendEmailCode } from './web-sign-in.js';
 
 export const authRoutes = [
@@ -47,11 +55,18 @@ export const authRoutes = [
     summary: 'Sends a sign-in code by WhatsApp',
     access: 'public',
     body: phoneFieldsSchema,
-    response: codeDeliverySchema.extend({ phone: z.string().meta({ description: 'The number in international form' }) }),
+    response: codeDeliverySchema.extend({
+      phone: z
+        .string()
+        .meta({ description: 'The number in international form' }),
+    }),
     async handle({ body, dependencies, request }) {
       const sender = requireProvider(dependencies.signIn, 'whatsapp');
       const phone = parsePhone(body.phone, body.countryCode);
-      const delivery = await sendVerificationCode(sender, { address: phone.number, ipAddress: request.ip });
+      const delivery = await sendVerificationCode(sender, {
+        address: phone.number,
+        ipAddress: request.ip,
+      });
       return { ...delivery, phone: phone.formatInternational() };
     },
   }),
@@ -65,7 +80,10 @@ export const authRoutes = [
     response: signInResultSchema,
     async handle({ body, request }) {
       const phone = parsePhone(body.phone, body.countryCode).number;
-      await consumeVerificationCode(body.code, { address: phone, ipAddress: request.ip });
+      await consumeVerificationCode(body.code, {
+        address: phone,
+        ipAddress: request.ip,
+      });
       return signIn({ provider: 'whatsapp', subject: phone, phone });
     },
   }),
@@ -76,9 +94,14 @@ export const authRoutes = [
     summary: 'Signs in with a Sign in with Apple credential',
     access: 'public',
     rateLimit: signInRateLimit,
-    body: z.object({ identityToken: secretSchema, authorizationCode: secretSchema, nonce: secretSchema }),
+    body: z.object({
+      identityToken: secretSchema,
+      authorizationCode: secretSchema,
+      nonce: secretSchema,
+    }),
     response: signInResultSchema,
-    handle: ({ body, dependencies }) => signInWithApple(requireProvider(dependencies.signIn, 'apple'), body),
+    handle: ({ body, dependencies }) =>
+      signInWithApple(requireProvider(dependencies.signIn, 'apple'), body),
   }),
   defineRoute({
     method: 'post',
@@ -89,7 +112,11 @@ export const authRoutes = [
     rateLimit: signInRateLimit,
     body: exchangeRequestSchema,
     response: signInResultSchema,
-    handle: ({ body, dependencies, request }) => exchangeCode(body, { integrations: dependencies.signIn, ipAddress: request.ip }),
+    handle: ({ body, dependencies, request }) =>
+      exchangeCode(body, {
+        integrations: dependencies.signIn,
+        ipAddress: request.ip,
+      }),
   }),
   defineRoute({
     method: 'post',
@@ -100,7 +127,11 @@ export const authRoutes = [
     rateLimit: signInRateLimit,
     body: exchangeRequestSchema.omit({ emailCode: true }),
     response: codeDeliverySchema,
-    handle: ({ body, dependencies, request }) => resendEmailCode(body, { integrations: dependencies.signIn, ipAddress: request.ip }),
+    handle: ({ body, dependencies, request }) =>
+      resendEmailCode(body, {
+        integrations: dependencies.signIn,
+        ipAddress: request.ip,
+      }),
   }),
   defineRoute({
     method: 'post',
@@ -112,7 +143,9 @@ export const authRoutes = [
     body: newMemberSchema.extend({ registrationToken: secretSchema }),
     response: z.object({ token: z.string() }),
     status: 201,
-    handle: async ({ body: { registrationToken, ...member } }) => ({ token: await registerMember(registrationToken, member) }),
+    handle: async ({ body: { registrationToken, ...member } }) => ({
+      token: await registerMember(registrationToken, member),
+    }),
   }),
   defineRoute({
     method: 'delete',

@@ -9,12 +9,22 @@ export const signInOptionsSchema = z
   .meta({ id: 'SignInOptions' });
 
 export const phoneCountrySchema = z
-  .object({ countryCode: z.string(), name: z.string(), callingCode: z.string(), exampleNumber: z.string() })
+  .object({
+    countryCode: z.string(),
+    name: z.string(),
+    callingCode: z.string(),
+    exampleNumber: z.string(),
+  })
   .meta({ id: 'PhoneCountry' });
 
 export const phoneFieldsSchema = z.object({
   phone: z.string().max(40),
-  countryCode: z.string().length(2).toUpperCase().optional().meta({ description: 'Applies when phone has no calling code' }),
+  countryCode: z
+    .string()
+    .length(2)
+    .toUpperCase()
+    .optional()
+    .meta({ description: 'Applies when phone has no calling code' }),
 });
 
 export const codeDeliverySchema = z.object({ resendAfterSeconds: z.int() });
@@ -29,7 +39,10 @@ export type ExchangeRequest = z.output<typeof exchangeRequestSchema>;
 export const signInResultSchema = z
   .discriminatedUnion('status', [
     z.object({ status: z.literal('signed_in'), token: z.string() }),
-    z.object({ status: z.literal('username_required'), registrationToken: z.string() }),
+    z.object({
+      status: z.literal('username_required'),
+      registrationToken: z.string(),
+    }),
     z.object({ status: z.literal('email_code_required'), email: z.string() }),
   ])
   .meta({ id: 'SignInResult' });

@@ -14,9 +14,15 @@ export interface Viewer {
   blockedUserIds: string[];
 }
 
-export async function createSession(userId: string, transaction?: Transaction): Promise<string> {
+export async function createSession(
+  userId: string,
+  transaction?: Transaction,
+): Promise<string> {
   const token = generateSecret();
-  await Session.create({ userId, tokenHash: hashToken(token) }, { transaction });
+  await Session.create(
+    { userId, tokenHash: hashToken(token) },
+    { transaction },
+  );
   return token;
 }
 
@@ -33,6 +39,9 @@ export async function revokeSession(sessionId: string): Promise<void> {
   await Session.destroy({ where: { id: sessionId } });
 }
 
-export async function revokeMemberSessions(userId: string, transaction: Transaction): Promise<void> {
+export async function revokeMemberSessions(
+  userId: string,
+  transaction: Transaction,
+): Promise<void> {
   await Session.destroy({ where: { userId }, transaction });
 }

@@ -2,11 +2,19 @@ import type { Transaction } from 'sequelize';
 import { z } from 'zod';
 import { runInTransaction } from '../../database/connection.js';
 import { ApiError } from '../../http/api-error.js';
-import type { AppleCredential, AppleProvider } from '../../integrations/sign-in/types.js';
+import type {
+  AppleCredential,
+  AppleProvider,
+} from '../../integrations/sign-in/types.js';
 import { User } from '../../models/user.js';
 import { createMember } from '../users/members.js';
 import type { NewMember } from '../users/schemas.js';
-import { identityClaimsSchema, matchAccount, saveIdentity, type IdentityClaims } from './identities.js';
+import {
+  identityClaimsSchema,
+  matchAccount,
+  saveIdentity,
+  type IdentityClaims,
+} from './identities.js';
 import { defineTokenStore } from './one-time-tokens.js';
 import { throwProviderError } from './providers.js';
 import type { SignInResult } from './schemas.js';
@@ -23,14 +31,28 @@ export function signIn(claims: IdentityClaims): Promise<SignInResult> {
   return runInTransaction(async transaction => {
     const userId = await matchAccount(claims, transaction);
     if (userId) {
-      return { status: 'signed_in', token: await startSession(userId, claims, transaction) };
+      return {
+        status: 'signed_in',
+        token: await startSession(userId, claims, transaction),
+      };
     }
-    return { status: 'username_required', registrationToken: await registrationTokens.createToken({ claims }, transaction) };
+    return {
+      status: 'username_required',
+      registrationToken: await registrationTokens.createToken(
+        { claims },
+        transaction,
+      ),
+    };
   });
 }
 
-export async function signInWithApple(apple: AppleProvider, credential: AppleCredential): Promise<SignInResult> {
-  const account = await apple.verifyCredential(credential).catch(throwProviderError);
+export async function signInWithApple(
+  apple: AppleProvider,
+  credential: AppleCredential,
+): Promise<SignInResult> {
+  const account = await apple
+    .verifyCredential(credential)
+    .catch(throwProviderError);
   return signIn({
     provider: 'apple',
     subject: account.subject,
@@ -40,21 +62,37 @@ export async function signInWithApple(apple: AppleProvider, credential: AppleCre
 }
 
 /** Creates the account and returns its session token. A refused username leaves `registrationToken` usable. */
-export async function registerMember(registrationToken: string, member: NewMember): Promise<string> {
+export async function registerMember(
+  registrationToken: string,
+  member: NewMember,
+): Promise<string> {
   const { claims } = await registrationTokens.readToken(registrationToken);
   return runInTransaction(async transaction => {
     await registrationTokens.consumeToken(registrationToken, transaction);
     // The same person can have registered on another phone since the token was issued.
-    const userId = (await matchAccount(claims, transaction)) ?? (await createMember(member, transaction)).id;
+    const userId =
+      (await matchAccount(claims, transaction)) ??
+      (await createMember(member, transaction)).id;
     return startSession(userId, claims, transaction);
   });
 }
 
-async function startSession(userId: string, claims: IdentityClaims, transaction: Transaction): Promise<string> {
+async function startSession(
+  userId: string,
+  claims: IdentityClaims,
+  transaction: Transaction,
+): Promise<string> {
   // The lock makes a concurrent ban or deletion wait, so that it also removes this session.
-  const user = await User.findByPk(userId, { transaction, lock: transaction.LOCK.SHARE });
+  const user = await User.findByPk(userId, {
+    transaction,
+    lock: transaction.LOCK.SHARE,
+  });
   if (!user) {
-    throw new ApiError(422, 'sign_in_expired', `User ${userId} was deleted during the sign-in`);
+    throw new ApiError(
+      422,
+      'sign_in_expired',
+      `User ${userId} was deleted during the sign-in`,
+    );
   }
   if (user.bannedAt) {
     throw new ApiError(403, 'account_banned', `User ${userId} is banned`);

@@ -21,12 +21,23 @@ const MAX_CODES_PER_HOUR = 5;
 const MAX_WRONG_GUESSES_PER_DAY = 20;
 
 // Mobile carriers put many customers behind one IP address, so these are wider than the limits per address.
-const sendRateLimit = defineRateLimit({ name: 'code-sends', points: 40, durationSeconds: 3600 });
-const guessRateLimit = defineRateLimit({ name: 'code-guesses', points: 120, durationSeconds: 3600 });
+const sendRateLimit = defineRateLimit({
+  name: 'code-sends',
+  points: 40,
+  durationSeconds: 3600,
+});
+const guessRateLimit = defineRateLimit({
+  name: 'code-guesses',
+  points: 120,
+  durationSeconds: 3600,
+});
 
 const deriveKey = promisify<string, string, number, Buffer>(scrypt);
 
-export const verificationCodeSchema = z.string().trim().regex(/^\d{6}$/, 'must be 6 digits');
+export const verificationCodeSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/, 'must be 6 digits');
 
 interface CodeRequest {
   /** A lowercase email address or an E.164 phone number. */
@@ -51,25 +62,51 @@ export async function sendVerificationCode(
     const recentCodes = await lockRecentCodes(address, transaction);
     assertGuessesRemain(recentCodes);
     const [latest] = recentCodes;
-    if (latest && latest.status !== 'used' && getAgeMs(latest) < RESEND_INTERVAL_MS) {
+    if (
+      latest &&
+      latest.status !== 'used' &&
+      getAgeMs(latest) < RESEND_INTERVAL_MS
+    ) {
       return latest;
     }
-    if (recentCodes.filter(recent => getAgeMs(recent) < HOUR_MS).length >= MAX_CODES_PER_HOUR) {
-      throw new ApiError(429, 'too_many_codes', `The address has had ${MAX_CODES_PER_HOUR} codes in the last hour`);
+    if (
+      recentCodes.filter(recent => getAgeMs(recent) < HOUR_MS).length >=
+      MAX_CODES_PER_HOUR
+    ) {
+      throw new ApiError(
+        429,
+        'too_many_codes',
+        `The address has had ${MAX_CODES_PER_HOUR} codes in the last hour`,
+      );
     }
-    return VerificationCode.create({ id, addressHash: hashToken(address), codeHash, status: 'sending' }, { transaction });
+    return VerificationCode.create(
+      { id, addressHash: hashToken(address), codeHash, status: 'sending' },
+      { transaction },
+    );
   });
 
   if (record.id === id) {
     await deliverCode(record, () => sender.sendCode(address, code));
   } else if (record.status === 'sending') {
-    throw new ApiError(429, 'code_being_sent', 'Another request is still sending a code to the address');
+    throw new ApiError(
+      429,
+      'code_being_sent',
+      'Another request is still sending a code to the address',
+    );
   }
-  return { resendAfterSeconds: Math.max(0, Math.ceil((RESEND_INTERVAL_MS - getAgeMs(record)) / 1000)) };
+  return {
+    resendAfterSeconds: Math.max(
+      0,
+      Math.ceil((RESEND_INTERVAL_MS - getAgeMs(record)) / 1000),
+    ),
+  };
 }
 
 /** Uses up the newest code sent to `address`, or throws the reason that `code` is refused. */
-export async function consumeVerificationCode(code: string, { address, ipAddress = '' }: CodeRequest): Promise<void> {
+export async function consumeVerificationCode(
+  code: string,
+  { address, ipAddress = '' }: CodeRequest,
+): Promise<void> {
   await guessRateLimit.consume(ipAddress);
   // A wrong guess throws only after the commit, or its count would roll back.
   const record = await runInTransaction(async transaction => {
@@ -77,20 +114,38 @@ export async function consumeVerificationCode(code: string, { address, ipAddress
     assertGuessesRemain(recentCodes);
     const latest = recentCodes.find(recent => recent.status !== 'sending');
     if (latest?.status !== 'sent' || getAgeMs(latest) >= CODE_LIFETIME_MS) {
-      throw new ApiError(422, 'code_expired', 'The address has no unused code from the last 10 minutes');
+      throw new ApiError(
+        422,
+        'code_expired',
+        'The address has no unused code from the last 10 minutes',
+      );
     }
     assertAttemptsRemain(latest);
-    const isCorrect = timingSafeEqual(await hashCode(code, latest.id), Buffer.from(latest.codeHash, 'hex'));
-    return latest.update(isCorrect ? { status: 'used' } : { wrongGuessCount: latest.wrongGuessCount + 1 }, { transaction });
+    const isCorrect = timingSafeEqual(
+      await hashCode(code, latest.id),
+      Buffer.from(latest.codeHash, 'hex'),
+    );
+    return latest.update(
+      isCorrect
+        ? { status: 'used' }
+        : { wrongGuessCount: latest.wrongGuessCount + 1 },
+      { transaction },
+    );
   });
   if (record.status !== 'used') {
     assertAttemptsRemain(record);
-    throw new ApiError(422, 'wrong_code', `The code is wrong (attempt ${record.wrongGuessCount} of ${MAX_GUESSES_PER_CODE})`);
+    throw new ApiError(
+      422,
+      'wrong_code',
+      `The code is wrong (attempt ${record.wrongGuessCount} of ${MAX_GUESSES_PER_CODE})`,
+    );
   }
 }
 
 export async function deleteExpiredVerificationCodes(): Promise<void> {
-  await VerificationCode.destroy({ where: { createdAt: { [Op.lte]: new Date(Date.now() - RETENTION_MS) } } });
+  await VerificationCode.destroy({
+    where: { createdAt: { [Op.lte]: new Date(Date.now() - RETENTION_MS) } },
+  });
 }
 
 /** A million possible codes would fall at once to a fast hash, so this one is slow. */
@@ -103,17 +158,26 @@ function getAgeMs(record: VerificationCode): number {
 }
 
 /** The address's codes, newest first, under a lock that makes its limits hold for concurrent requests. */
-async function lockRecentCodes(address: string, transaction: Transaction): Promise<VerificationCode[]> {
+async function lockRecentCodes(
+  address: string,
+  transaction: Transaction,
+): Promise<VerificationCode[]> {
   const addressHash = hashToken(address);
   await acquireAdvisoryLock(`verification-codes:${addressHash}`, transaction);
   return VerificationCode.findAll({
-    where: { addressHash, createdAt: { [Op.gt]: new Date(Date.now() - RETENTION_MS) } },
+    where: {
+      addressHash,
+      createdAt: { [Op.gt]: new Date(Date.now() - RETENTION_MS) },
+    },
     order: [['issueOrder', 'DESC']],
     transaction,
   });
 }
 
-async function deliverCode(record: VerificationCode, send: () => Promise<void>): Promise<void> {
+async function deliverCode(
+  record: VerificationCode,
+  send: () => Promise<void>,
+): Promise<void> {
   try {
     await send();
   } catch (error) {
@@ -124,14 +188,25 @@ async function deliverCode(record: VerificationCode, send: () => Promise<void>):
 }
 
 function assertGuessesRemain(recentCodes: VerificationCode[]): void {
-  const wrongGuessCount = recentCodes.reduce((sum, recent) => sum + recent.wrongGuessCount, 0);
+  const wrongGuessCount = recentCodes.reduce(
+    (sum, recent) => sum + recent.wrongGuessCount,
+    0,
+  );
   if (wrongGuessCount >= MAX_WRONG_GUESSES_PER_DAY) {
-    throw new ApiError(429, 'address_locked', `The address has had ${wrongGuessCount} wrong guesses in 24 hours`);
+    throw new ApiError(
+      429,
+      'address_locked',
+      `The address has had ${wrongGuessCount} wrong guesses in 24 hours`,
+    );
   }
 }
 
 function assertAttemptsRemain(record: VerificationCode): void {
   if (record.wrongGuessCount >= MAX_GUESSES_PER_CODE) {
-    throw new ApiError(429, 'too_many_attempts', `The code has had ${MAX_GUESSES_PER_CODE} wrong guesses; request a new one`);
+    throw new ApiError(
+      429,
+      'too_many_attempts',
+      `The code has had ${MAX_GUESSES_PER_CODE} wrong guesses; request a new one`,
+    );
   }
 }

@@ -2,13 +2,20 @@ import { z } from 'zod';
 import { ApiError } from '../../http/api-error.js';
 import type { SignInIntegrations } from '../../integrations/sign-in/index.js';
 import type { GoogleAccount } from '../../integrations/sign-in/types.js';
-import { findIdentity, identityClaimsSchema, type IdentityClaims } from './identities.js';
+import {
+  findIdentity,
+  identityClaimsSchema,
+  type IdentityClaims,
+} from './identities.js';
 import { defineTokenStore } from './one-time-tokens.js';
 import { requireProvider, throwProviderError } from './providers.js';
 import type { ExchangeRequest, SignInResult } from './schemas.js';
 import { generateSecret, hashToken } from './secrets.js';
 import { signIn } from './sign-in.js';
-import { consumeVerificationCode, sendVerificationCode } from './verification-codes.js';
+import {
+  consumeVerificationCode,
+  sendVerificationCode,
+} from './verification-codes.js';
 
 /** What the app opens the web sign-in with: an S256 PKCE challenge, and a state to recognise the redirect by. */
 export const appRequestSchema = z.object({
@@ -17,9 +24,17 @@ export const appRequestSchema = z.object({
 });
 export type AppRequest = z.output<typeof appRequestSchema>;
 
-const googleAuthorizationSchema = z.object({ appRequest: appRequestSchema, nonce: z.string(), codeVerifier: z.string() });
+const googleAuthorizationSchema = z.object({
+  appRequest: appRequestSchema,
+  nonce: z.string(),
+  codeVerifier: z.string(),
+});
 
-const googleStates = defineTokenStore({ purpose: 'google', lifetimeMinutes: 10, payloadSchema: googleAuthorizationSchema });
+const googleStates = defineTokenStore({
+  purpose: 'google',
+  lifetimeMinutes: 10,
+  payloadSchema: googleAuthorizationSchema,
+});
 
 const exchangeCodes = defineTokenStore({
   purpose: 'exchange',
@@ -38,16 +53,30 @@ interface RequestContext {
 }
 
 /** Emails a code to `email` and returns the exchange code for the app. */
-export function startEmailSignIn(email: string, { codeChallenge }: AppRequest, context: RequestContext): Promise<string> {
-  return requireEmailProof(email, { provider: 'email', subject: email }, codeChallenge, context);
+export function startEmailSignIn(
+  email: string,
+  { codeChallenge }: AppRequest,
+  context: RequestContext,
+): Promise<string> {
+  return requireEmailProof(
+    email,
+    { provider: 'email', subject: email },
+    codeChallenge,
+    context,
+  );
 }
 
 /** Returns the address of Google's consent page. */
-export async function startGoogleSignIn(appRequest: AppRequest, { integrations }: RequestContext): Promise<string> {
+export async function startGoogleSignIn(
+  appRequest: AppRequest,
+  { integrations }: RequestContext,
+): Promise<string> {
   const google = requireProvider(integrations, 'google');
   const secrets = { nonce: generateSecret(), codeVerifier: generateSecret() };
   const state = await googleStates.createToken({ appRequest, ...secrets });
-  return google.createAuthorizationUrl({ state, ...secrets }).catch(throwProviderError);
+  return google
+    .createAuthorizationUrl({ state, ...secrets })
+    .catch(throwProviderError);
 }
 
 /** Uses up the `state` of Google's callback, and returns what `startGoogleSignIn` stored under it. */
@@ -65,12 +94,20 @@ export async function finishGoogleSignIn(
 ): Promise<string> {
   const { integrations } = context;
   const { codeChallenge } = appRequest;
-  const account = await requireProvider(integrations, 'google').verifyCallback(parameters, checks).catch(throwProviderError);
+  const account = await requireProvider(integrations, 'google')
+    .verifyCallback(parameters, checks)
+    .catch(throwProviderError);
   const email = account.email?.toLowerCase();
-  const claims: IdentityClaims = { provider: 'google', subject: account.subject };
+  const claims: IdentityClaims = {
+    provider: 'google',
+    subject: account.subject,
+  };
 
   if (isEmailProvenByGoogle(account)) {
-    return exchangeCodes.createToken({ codeChallenge, claims: { ...claims, email } });
+    return exchangeCodes.createToken({
+      codeChallenge,
+      claims: { ...claims, email },
+    });
   }
   if (email && integrations.email && !(await findIdentity(claims))) {
     return requireEmailProof(email, claims, codeChallenge, context);
@@ -79,30 +116,54 @@ export async function finishGoogleSignIn(
   return exchangeCodes.createToken({ codeChallenge, claims });
 }
 
-export async function exchangeCode(request: ExchangeRequest, { ipAddress }: RequestContext): Promise<SignInResult> {
+export async function exchangeCode(
+  request: ExchangeRequest,
+  { ipAddress }: RequestContext,
+): Promise<SignInResult> {
   const { claims, unprovenEmail } = await readExchangeCode(request);
   if (unprovenEmail) {
     if (!request.emailCode) {
       return { status: 'email_code_required', email: unprovenEmail };
     }
-    await consumeVerificationCode(request.emailCode, { address: unprovenEmail, ipAddress });
+    await consumeVerificationCode(request.emailCode, {
+      address: unprovenEmail,
+      ipAddress,
+    });
   }
   await exchangeCodes.consumeToken(request.code);
   return signIn({ ...claims, email: unprovenEmail ?? claims.email });
 }
 
-export async function resendEmailCode(request: ExchangeRequest, { integrations, ipAddress }: RequestContext) {
+export async function resendEmailCode(
+  request: ExchangeRequest,
+  { integrations, ipAddress }: RequestContext,
+) {
   const { unprovenEmail } = await readExchangeCode(request);
   if (!unprovenEmail) {
-    throw new ApiError(422, 'email_code_not_required', 'code can be exchanged without an emailCode');
+    throw new ApiError(
+      422,
+      'email_code_not_required',
+      'code can be exchanged without an emailCode',
+    );
   }
-  return sendVerificationCode(requireProvider(integrations, 'email'), { address: unprovenEmail, ipAddress });
+  return sendVerificationCode(requireProvider(integrations, 'email'), {
+    address: unprovenEmail,
+    ipAddress,
+  });
 }
 
 /** Google vouches only for mailboxes that it hosts. Any other address can have changed hands since Google checked it. */
-function isEmailProvenByGoogle({ email, isEmailVerified, hostedDomain }: GoogleAccount): boolean {
+function isEmailProvenByGoogle({
+  email,
+  isEmailVerified,
+  hostedDomain,
+}: GoogleAccount): boolean {
   const domain = email?.toLowerCase().split('@').at(-1);
-  return isEmailVerified && domain !== undefined && (domain === 'gmail.com' || domain === hostedDomain?.toLowerCase());
+  return (
+    isEmailVerified &&
+    domain !== undefined &&
+    (domain === 'gmail.com' || domain === hostedDomain?.toLowerCase())
+  );
 }
 
 async function requireEmailProof(
@@ -111,14 +172,25 @@ async function requireEmailProof(
   codeChallenge: string,
   { integrations, ipAddress }: RequestContext,
 ): Promise<string> {
-  await sendVerificationCode(requireProvider(integrations, 'email'), { address: email, ipAddress });
-  return exchangeCodes.createToken({ codeChallenge, claims, unprovenEmail: email });
+  await sendVerificationCode(requireProvider(integrations, 'email'), {
+    address: email,
+    ipAddress,
+  });
+  return exchangeCodes.createToken({
+    codeChallenge,
+    claims,
+    unprovenEmail: email,
+  });
 }
 
 async function readExchangeCode({ code, codeVerifier }: ExchangeRequest) {
   const payload = await exchangeCodes.readToken(code);
   if (hashToken(codeVerifier) !== payload.codeChallenge) {
-    throw new ApiError(422, 'invalid_credential', 'codeVerifier does not match the codeChallenge that code was issued for');
+    throw new ApiError(
+      422,
+      'invalid_credential',
+      'codeVerifier does not match the codeChallenge that code was issued for',
+    );
   }
   return payload;
 }

@@ -12,16 +12,31 @@ import type { UserSummary } from '../users/user-summary.js';
 export function blockUser(viewer: Viewer, userId: string): Promise<void> {
   return runInTransaction(async transaction => {
     await lockUserPair(viewer, userId, transaction);
-    await Block.upsert({ blockerId: viewer.id, blockedId: userId }, { transaction });
+    await Block.upsert(
+      { blockerId: viewer.id, blockedId: userId },
+      { transaction },
+    );
     const pair = [viewer.id, userId];
-    await Follow.destroy({ where: { targetType: 'user', followerId: pair, targetId: pair }, transaction });
+    await Follow.destroy({
+      where: { targetType: 'user', followerId: pair, targetId: pair },
+      transaction,
+    });
   });
 }
 
-export async function unblockUser(viewer: Viewer, userId: string): Promise<void> {
+export async function unblockUser(
+  viewer: Viewer,
+  userId: string,
+): Promise<void> {
   await Block.destroy({ where: { blockerId: viewer.id, blockedId: userId } });
 }
 
-export function listBlockedUsers(viewer: Viewer, cursor: string | undefined): Promise<Page<UserSummary>> {
-  return selectUserPage(sql`SELECT * FROM users WHERE id = ANY(${viewer.blockedUserIds}::uuid[])`, cursor);
+export function listBlockedUsers(
+  viewer: Viewer,
+  cursor: string | undefined,
+): Promise<Page<UserSummary>> {
+  return selectUserPage(
+    sql`SELECT * FROM users WHERE id = ANY(${viewer.blockedUserIds}::uuid[])`,
+    cursor,
+  );
 }

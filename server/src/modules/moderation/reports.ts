@@ -8,17 +8,25 @@ import { Restaurant } from '../../models/restaurant.js';
 import { User } from '../../models/user.js';
 import type { NewReport } from './schemas.js';
 
-const TARGET_COUNTERS: Record<ReportTargetType, (id: string) => Promise<number>> = {
+const TARGET_COUNTERS: Record<
+  ReportTargetType,
+  (id: string) => Promise<number>
+> = {
   profile: id => User.count({ where: { id } }),
-  profile_photo: id => User.count({ where: { id, photoId: { [Op.not]: null } } }),
+  profile_photo: id =>
+    User.count({ where: { id, photoId: { [Op.not]: null } } }),
   photo: id => Photo.count({ where: { id, status: 'approved' } }),
-  list: id => Foodlist.count({ where: { id, publishedAt: { [Op.not]: null } } }),
+  list: id =>
+    Foodlist.count({ where: { id, publishedAt: { [Op.not]: null } } }),
   restaurant: id => Restaurant.count({ where: { id } }),
   meal: id => Meal.count({ where: { id } }),
 };
 
 /** Files a report for the team. Repeating one that is still open adds nothing. */
-export async function createReport(reporterId: string, report: NewReport): Promise<void> {
+export async function createReport(
+  reporterId: string,
+  report: NewReport,
+): Promise<void> {
   if ((await TARGET_COUNTERS[report.targetType](report.targetId)) === 0) {
     throw createNotFoundError('report_target', report.targetId);
   }
@@ -26,7 +34,17 @@ export async function createReport(reporterId: string, report: NewReport): Promi
 }
 
 /** Deletes the reports about a member's profile and photos, which leave nothing to review once those are gone. */
-export async function deleteReportsAboutMember(userId: string, transaction: Transaction): Promise<void> {
-  const photos = await Photo.findAll({ attributes: ['id'], where: { userId }, transaction });
-  await Report.destroy({ where: { targetId: [userId, ...photos.map(photo => photo.id)] }, transaction });
+export async function deleteReportsAboutMember(
+  userId: string,
+  transaction: Transaction,
+): Promise<void> {
+  const photos = await Photo.findAll({
+    attributes: ['id'],
+    where: { userId },
+    transaction,
+  });
+  await Report.destroy({
+    where: { targetId: [userId, ...photos.map(photo => photo.id)] },
+    transaction,
+  });
 }

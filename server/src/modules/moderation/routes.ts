@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import { cursorParameterSchema, definePageSchema } from '../../http/pagination.js';
+import {
+  cursorParameterSchema,
+  definePageSchema,
+} from '../../http/pagination.js';
 import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
@@ -8,8 +11,16 @@ import { blockUser, listBlockedUsers, unblockUser } from './blocks.js';
 import { createReport } from './reports.js';
 import { newReportSchema } from './schemas.js';
 
-const blockRateLimit = defineRateLimit({ name: 'blocks', points: 100, durationSeconds: 3600 });
-const reportRateLimit = defineRateLimit({ name: 'reports', points: 30, durationSeconds: 3600 });
+const blockRateLimit = defineRateLimit({
+  name: 'blocks',
+  points: 100,
+  durationSeconds: 3600,
+});
+const reportRateLimit = defineRateLimit({
+  name: 'reports',
+  points: 30,
+  durationSeconds: 3600,
+});
 
 export const moderationRoutes = [
   defineRoute({

@@ -11,10 +11,18 @@ export interface Contributions {
   menuLineCount: number;
 }
 
-export const BADGE_IDS = ['first_spot', 'price_checker', 'menu_reader', 'local_legend'] as const;
+export const BADGE_IDS = [
+  'first_spot',
+  'price_checker',
+  'menu_reader',
+  'local_legend',
+] as const;
 type BadgeId = (typeof BADGE_IDS)[number];
 
-const BADGE_RULES: Record<BadgeId, { measure: keyof Contributions; goal: number }> = {
+const BADGE_RULES: Record<
+  BadgeId,
+  { measure: keyof Contributions; goal: number }
+> = {
   first_spot: { measure: 'priceCount', goal: 1 },
   price_checker: { measure: 'confirmationCount', goal: 10 },
   menu_reader: { measure: 'menuLineCount', goal: 1 },
@@ -22,7 +30,9 @@ const BADGE_RULES: Record<BadgeId, { measure: keyof Contributions; goal: number 
 };
 
 /** Heat is derived on each read, so that undoing a price or removing a photo needs no second write. */
-export async function countContributions(userId: string): Promise<Contributions> {
+export async function countContributions(
+  userId: string,
+): Promise<Contributions> {
   const [contributions] = await selectRows<Contributions>(sql`
     SELECT
       (coalesce(sum(heat), 0)

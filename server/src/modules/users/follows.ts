@@ -10,7 +10,10 @@ export function selectFollowers(userId: string, viewer: Viewer | null): Sql {
     WHERE target_type = 'user' AND target_id = ${userId} AND ${isProfileVisible(viewer)}`;
 }
 
-export function selectFollowedUsers(userId: string, viewer: Viewer | null): Sql {
+export function selectFollowedUsers(
+  userId: string,
+  viewer: Viewer | null,
+): Sql {
   return sql`SELECT users.* FROM follows JOIN users ON users.id = follows.target_id
     WHERE target_type = 'user' AND follower_id = ${userId} AND ${isProfileVisible(viewer)}`;
 }
@@ -19,10 +22,18 @@ export function followUser(viewer: Viewer, userId: string): Promise<void> {
   return runInTransaction(async transaction => {
     await lockUserPair(viewer, userId, transaction);
     await assertProfileVisible(userId, viewer, transaction);
-    await Follow.upsert({ followerId: viewer.id, targetType: 'user', targetId: userId }, { transaction });
+    await Follow.upsert(
+      { followerId: viewer.id, targetType: 'user', targetId: userId },
+      { transaction },
+    );
   });
 }
 
-export async function unfollowUser(viewer: Viewer, userId: string): Promise<void> {
-  await Follow.destroy({ where: { followerId: viewer.id, targetType: 'user', targetId: userId } });
+export async function unfollowUser(
+  viewer: Viewer,
+  userId: string,
+): Promise<void> {
+  await Follow.destroy({
+    where: { followerId: viewer.id, targetType: 'user', targetId: userId },
+  });
 }

@@ -4,9 +4,17 @@ import { User } from '../../models/user.js';
 import type { Viewer } from '../auth/sessions.js';
 
 /** Orders a follow against a block or a deletion of either member. Locks in id order, which rules out a deadlock. */
-export async function lockUserPair(viewer: Viewer, userId: string, transaction: Transaction): Promise<void> {
+export async function lockUserPair(
+  viewer: Viewer,
+  userId: string,
+  transaction: Transaction,
+): Promise<void> {
   if (userId === viewer.id) {
-    throw createFieldError('own_account', 'id', `${userId} is the viewer's own account`);
+    throw createFieldError(
+      'own_account',
+      'id',
+      `${userId} is the viewer's own account`,
+    );
   }
   const users = await User.findAll({
     attributes: ['id'],

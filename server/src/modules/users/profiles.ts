@@ -9,10 +9,19 @@ import type { CurrentUser, Profile } from './schemas.js';
 import { presentUserSummary } from './user-summary.js';
 import { isProfileVisible } from './visibility.js';
 
-type ProfileRow = Pick<User, 'id' | 'username' | 'photoId' | 'foodFriend' | 'cityId' | 'mapsApp'> &
-  Pick<Profile, 'cityName' | 'followerCount' | 'followingCount' | 'isFollowing'>;
+type ProfileRow = Pick<
+  User,
+  'id' | 'username' | 'photoId' | 'foodFriend' | 'cityId' | 'mapsApp'
+> &
+  Pick<
+    Profile,
+    'cityName' | 'followerCount' | 'followingCount' | 'isFollowing'
+  >;
 
-async function getProfileRow(userId: string, viewer: Viewer | null): Promise<ProfileRow> {
+async function getProfileRow(
+  userId: string,
+  viewer: Viewer | null,
+): Promise<ProfileRow> {
   const [row] = await selectRows<ProfileRow>(sql`
     SELECT users.id, username, photo_id AS "photoId", food_friend AS "foodFriend", city_id AS "cityId",
       maps_app AS "mapsApp", cities.name AS "cityName",
@@ -41,12 +50,19 @@ async function presentPublicFields(row: ProfileRow) {
   };
 }
 
-export async function getProfile(userId: string, viewer: Viewer | null): Promise<Profile> {
+export async function getProfile(
+  userId: string,
+  viewer: Viewer | null,
+): Promise<Profile> {
   const row = await getProfileRow(userId, viewer);
   return { ...(await presentPublicFields(row)), isFollowing: row.isFollowing };
 }
 
 export async function getCurrentUser(viewer: Viewer): Promise<CurrentUser> {
   const row = await getProfileRow(viewer.id, viewer);
-  return { ...(await presentPublicFields(row)), cityId: row.cityId, mapsApp: row.mapsApp };
+  return {
+    ...(await presentPublicFields(row)),
+    cityId: row.cityId,
+    mapsApp: row.mapsApp,
+  };
 }

@@ -1,19 +1,43 @@
 import { z } from 'zod';
-import { cursorParameterSchema, definePageSchema } from '../../http/pagination.js';
+import {
+  cursorParameterSchema,
+  definePageSchema,
+} from '../../http/pagination.js';
 import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
-import { followUser, selectFollowedUsers, selectFollowers, unfollowUser } from './follows.js';
+import {
+  followUser,
+  selectFollowedUsers,
+  selectFollowers,
+  unfollowUser,
+} from './follows.js';
 import { updateMember } from './members.js';
 import { getCurrentUser, getProfile } from './profiles.js';
-import { currentUserSchema, profileChangesSchema, profileSchema } from './schemas.js';
+import {
+  currentUserSchema,
+  profileChangesSchema,
+  profileSchema,
+} from './schemas.js';
 import { selectUserPage } from './user-page.js';
 import { userSummarySchema } from './user-summary.js';
-import { getUsernameStatus, USERNAME_STATUSES, usernameSchema } from './usernames.js';
+import {
+  getUsernameStatus,
+  USERNAME_STATUSES,
+  usernameSchema,
+} from './usernames.js';
 import { assertProfileVisible } from './visibility.js';
 
-const profileRateLimit = defineRateLimit({ name: 'profile-changes', points: 120, durationSeconds: 3600 });
-const followRateLimit = defineRateLimit({ name: 'user-follows', points: 200, durationSeconds: 3600 });
+const profileRateLimit = defineRateLimit({
+  name: 'profile-changes',
+  points: 120,
+  durationSeconds: 3600,
+});
+const followRateLimit = defineRateLimit({
+  name: 'user-follows',
+  points: 200,
+  durationSeconds: 3600,
+});
 
 export const userRoutes = [
   defineRoute({
@@ -47,13 +71,16 @@ export const userRoutes = [
     access: 'public',
     query: z.object({ username: usernameSchema }),
     response: z.object({ status: z.enum(USERNAME_STATUSES) }),
-    handle: async ({ viewer, query }) => ({ status: await getUsernameStatus(query.username, viewer?.id) }),
+    handle: async ({ viewer, query }) => ({
+      status: await getUsernameStatus(query.username, viewer?.id),
+    }),
   }),
   defineRoute({
     method: 'get',
     path: '/users/{id}',
     operationId: 'getProfile',
-    summary: "A member's profile; not found after a block by either side, a ban or deletion",
+    summary:
+      "A member's profile; not found after a block by either side, a ban or deletion",
     access: 'public',
     params: idParamsSchema,
     response: profileSchema,
@@ -84,7 +111,10 @@ export const userRoutes = [
     response: definePageSchema(userSummarySchema),
     async handle({ viewer, params, query }) {
       await assertProfileVisible(params.id, viewer);
-      return selectUserPage(selectFollowedUsers(params.id, viewer), query.cursor);
+      return selectUserPage(
+        selectFollowedUsers(params.id, viewer),
+        query.cursor,
+      );
     },
   }),
   defineRoute({

@@ -7,25 +7,41 @@ import { usernameSchema } from './usernames.js';
 const mapsAppSchema = z.enum(['apple', 'google']).nullable();
 
 export const badgeSchema = z
-  .object({ id: z.enum(BADGE_IDS), progress: z.int(), goal: z.int(), isEarned: z.boolean() })
+  .object({
+    id: z.enum(BADGE_IDS),
+    progress: z.int(),
+    goal: z.int(),
+    isEarned: z.boolean(),
+  })
   .meta({ id: 'Badge' });
 
 const profileFields = {
   ...userSummarySchema.shape,
   cityName: z.string().nullable(),
   heat: z.int(),
-  badges: z.array(badgeSchema).meta({ description: 'Every badge, earned or not' }),
+  badges: z
+    .array(badgeSchema)
+    .meta({ description: 'Every badge, earned or not' }),
   followerCount: z.int(),
   followingCount: z.int(),
 };
 
 export const profileSchema = z
-  .object({ ...profileFields, isFollowing: z.boolean().meta({ description: 'Whether the viewer follows this member' }) })
+  .object({
+    ...profileFields,
+    isFollowing: z
+      .boolean()
+      .meta({ description: 'Whether the viewer follows this member' }),
+  })
   .meta({ id: 'Profile' });
 export type Profile = z.output<typeof profileSchema>;
 
 export const currentUserSchema = z
-  .object({ ...profileFields, cityId: z.string().nullable(), mapsApp: mapsAppSchema })
+  .object({
+    ...profileFields,
+    cityId: z.string().nullable(),
+    mapsApp: mapsAppSchema,
+  })
   .meta({ id: 'CurrentUser' });
 export type CurrentUser = z.output<typeof currentUserSchema>;
 
@@ -36,5 +52,7 @@ export const newMemberSchema = z.object({
 });
 export type NewMember = z.output<typeof newMemberSchema>;
 
-export const profileChangesSchema = newMemberSchema.extend({ mapsApp: mapsAppSchema }).partial();
+export const profileChangesSchema = newMemberSchema
+  .extend({ mapsApp: mapsAppSchema })
+  .partial();
 export type ProfileChanges = z.output<typeof profileChangesSchema>;

@@ -15,19 +15,29 @@ export const usernameSchema = z
 export const USERNAME_STATUSES = ['available', 'taken', 'not_allowed'] as const;
 
 // These would read as the service itself, or as the "a local" of a deleted member.
-const RESERVED_USERNAME = /fairplate|^(admin|administrator|moderator|official|support|team|alocal|you)\d*$/;
+const RESERVED_USERNAME =
+  /fairplate|^(admin|administrator|moderator|official|support|team|alocal|you)\d*$/;
 
 function isUsernameAllowed(username: string): boolean {
   const characters = username.toLowerCase().replace(/[_.]/g, '');
-  return characters !== '' && !RESERVED_USERNAME.test(characters) && !isOffensiveText(username.replace(/[_.]/g, ' '));
+  return (
+    characters !== '' &&
+    !RESERVED_USERNAME.test(characters) &&
+    !isOffensiveText(username.replace(/[_.]/g, ' '))
+  );
 }
 
 export function findUserByUsername(username: string): Promise<User | null> {
-  return User.findOne({ where: where(fn('lower', col('username')), username.toLowerCase()) });
+  return User.findOne({
+    where: where(fn('lower', col('username')), username.toLowerCase()),
+  });
 }
 
 /** A member's own username, in any case, is available to them. */
-export async function getUsernameStatus(username: string, viewerId?: string): Promise<(typeof USERNAME_STATUSES)[number]> {
+export async function getUsernameStatus(
+  username: string,
+  viewerId?: string,
+): Promise<(typeof USERNAME_STATUSES)[number]> {
   if (!isUsernameAllowed(username)) {
     return 'not_allowed';
   }
@@ -36,15 +46,26 @@ export async function getUsernameStatus(username: string, viewerId?: string): Pr
 }
 
 /** Runs `save`, which writes `username`. The unique index decides between concurrent claims. */
-export async function claimUsername<Result>(username: string, save: () => Promise<Result>): Promise<Result> {
+export async function claimUsername<Result>(
+  username: string,
+  save: () => Promise<Result>,
+): Promise<Result> {
   if (!isUsernameAllowed(username)) {
-    throw createFieldError('username_not_allowed', 'username', `${JSON.stringify(username)} is reserved or offensive`);
+    throw createFieldError(
+      'username_not_allowed',
+      'username',
+      `${JSON.stringify(username)} is reserved or offensive`,
+    );
   }
   try {
     return await save();
   } catch (error) {
     throw error instanceof UniqueConstraintError
-      ? createFieldError('username_taken', 'username', `${JSON.stringify(username)} belongs to another member`)
+      ? createFieldError(
+          'username_taken',
+          'username',
+          `${JSON.stringify(username)} belongs to another member`,
+        )
       : error;
   }
 }

@@ -12,8 +12,15 @@ export function isProfileVisible(viewer: Viewer | null): Sql {
     WHERE (blocker_id = ${viewerId} AND blocked_id = users.id) OR (blocker_id = users.id AND blocked_id = ${viewerId}))`;
 }
 
-export async function assertProfileVisible(userId: string, viewer: Viewer | null, transaction?: Transaction): Promise<void> {
-  const rows = await selectRows(sql`SELECT 1 FROM users WHERE id = ${userId} AND ${isProfileVisible(viewer)}`, transaction);
+export async function assertProfileVisible(
+  userId: string,
+  viewer: Viewer | null,
+  transaction?: Transaction,
+): Promise<void> {
+  const rows = await selectRows(
+    sql`SELECT 1 FROM users WHERE id = ${userId} AND ${isProfileVisible(viewer)}`,
+    transaction,
+  );
   if (rows.length === 0) {
     throw createNotFoundError('user', userId);
   }

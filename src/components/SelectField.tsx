@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii } from '../theme';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+
+interface SelectFieldProps {
+  label: string;
+  /** The current choice, or a prompt to make one. */
+  value: string;
+  leading?: ReactNode;
+  onPress: () => void;
+}
+
+/** A field whose value is chosen on another screen. */
+export function SelectField({
+  label,
+  value,
+  leading,
+  onPress,
+}: SelectFieldProps) {
+  return (
+    <Field label={label}>
+      <ListRow
+        title={value}
+        aria-label={`${label}: ${value}`}
+        leading={leading}
+        trailing={<Icon name="chevron-down" size={18} color="textSecondary" />}
+        onPress={onPress}
+        style={styles.box}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+});

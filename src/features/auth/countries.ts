@@ -1,0 +1,42 @@
+import type { PhoneCountry } from '../../api/auth';
+
+const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+
+export function getFlagEmoji(countryCode: string): string {
+  return String.fromCodePoint(
+    ...[...countryCode].map(
+      letter => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
+    ),
+  );
+}
+
+function normalizeName(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’.]/g, '')
+    .toLowerCase()
+    .trim();
+}
+
+/** Matches a calling code ("44", "+44", "0044"), or a name or ISO code, with names that start with `query` first. */
+export function filterCountries(
+  countries: PhoneCountry[],
+  query: string,
+): PhoneCountry[] {
+  const digits = /^\s*(?:\+|00)?\s*(\d*)\s*$/.exec(query)?.[1];
+  if (digits !== undefined) {
+    return countries.filter(country =>
+      country.callingCode.startsWith(`+${digits}`),
+    );
+  }
+  const text = normalizeName(query);
+  const isLeadingMatch = ({ name, countryCode }: PhoneCountry) =>
+    normalizeName(name).startsWith(text) || countryCode.toLowerCase() === text;
+  return [
+    ...countries.filter(isLeadingMatch),
+    ...countries.filter(
+      country =>
+        !isLeadingMatch(country) && normalizeName(country.name).includes(text),
+    ),
+  ];
+}

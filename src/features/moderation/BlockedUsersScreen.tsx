@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../api/errors';
+import { useBlockedUsers, useSetBlocked } from '../../api/moderation';
+import type { UserSummary } from '../../api/users';
+import { Button } from '../../components/Button';
+import { showToast } from '../../components/Toast';
+import { UserListLayout, UserRow } from '../profile/UserListLayout';
+
+export function BlockedUsersScreen() {
+  const { t } = useTranslation('moderation');
+  return (
+    <UserListLayout
+      title={t('blockedUsers.title')}
+      users={useBlockedUsers()}
+      emptyState={{
+        illustration: 'shield',
+        tint: 'blue',
+        title: t('blockedUsers.emptyTitle'),
+        message: t('blockedUsers.emptyMessage'),
+      }}
+      // The key stops a recycled row from keeping another member's request state.
+      renderUser={user => (
+        <UserRow
+          user={user}
+          trailing={<UnblockButton key={user.id} user={user} />}
+        />
+      )}
+    />
+  );
+}
+
+function UnblockButton({ user: { id, username } }: { user: UserSummary }) {
+  const { t } = useTranslation('moderation');
+  const setBlocked = useSetBlocked(id);
+  return (
+    <Button
+      title={t('blockedUsers.unblock')}
+      aria-label={t('blockedUsers.unblockLabel', { username })}
+      variant="tinted"
+      size="small"
+      isLoading={setBlocked.isPending}
+      onPress={() =>
+        setBlocked.mutate(false, {
+          onSuccess: () => showToast(t('blockedUsers.unblocked', { username })),
+          onError: error => showToast(getErrorMessage(error), 'error'),
+        })
+      }
+    />
+  );
+}

@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  FormProvider,
+  useController,
+  useForm,
+  useWatch,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CurrentUser } from '../../api/types';
+import { useUpdateProfile } from '../../api/users';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Field } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { SelectField } from '../../components/SelectField';
+import { showToast } from '../../components/Toast';
+import { spacing } from '../../theme';
+import { FoodFriendField } from '../auth/FoodFriendField';
+import {
+  normalizeUsername,
+  showSaveError,
+  UsernameField,
+} from '../auth/UsernameField';
+import { MemberOnly } from './MemberOnly';
+import { ProfilePhotoField } from './ProfilePhotoField';
+
+type ProfileForm = Pick<CurrentUser, 'username' | 'foodFriend' | 'mapsApp'>;
+
+const MAPS_APPS = ['apple', 'google', null] as const;
+
+export function EditProfileScreen() {
+  return <MemberOnly>{user => <EditProfileForm user={user} />}</MemberOnly>;
+}
+
+function EditProfileForm({ user }: { user: CurrentUser }) {
+  const { t } = useTranslation(['profile', 'common']);
+  const navigation = useNavigation();
+  const update = useUpdateProfile();
+  const form = useForm<ProfileForm>({
+    defaultValues: {
+      username: user.username,
+      foodFriend: user.foodFriend,
+      mapsApp: user.mapsApp,
+    },
+  });
+  const { errors, isDirty } = form.formState;
+  const foodFriend = useWatch({ control: form.control, name: 'foodFriend' });
+
+  const submit = form.handleSubmit(values =>
+    update.mutate(
+      { ...values, username: normalizeUsername(values.username) },
+      {
+        onSuccess: () => {
+          showToast(t('edit.saved'));
+          navigation.goBack();
+        },
+        onError: error => showSaveError(error, form.setError),
+      },
+    ),
+  );
+
+  return (
+    <FormScreen
+      title={t('edit.title')}
+      leading="close"
+      isDirty={isDirty && !update.isPending && !update.isSuccess}
+      contentStyle={styles.content}
+      footer={
+        <>
+          {errors.root?.message && (
+            <Notice tone="danger" message={errors.root.message} />
+          )}
+          <Button
+            title={t('common:save')}
+            isLoading={update.isPending}
+            onPress={() => void submit()}
+          />
+        </>
+      }
+    >
+      <ProfilePhotoField user={{ ...user, foodFriend }} />
+      <FormProvider {...form}>
+        <UsernameField />
+        <SelectField
+          label={t('edit.city')}
+          value={user.cityName ?? t('edit.chooseCity')}
+          leading={<Icon name="location-outline" color="primaryText" />}
+          onPress={() => navigation.navigate('CityPicker')}
+        />
+        <FoodFriendField />
+        <MapsAppField />
+      </FormProvider>
+    </FormScreen>
+  );
+}
+
+function MapsAppField() {
+  const { t } = useTranslation('profile');
+  const {
+    field: { value, onChange },
+  } = useController<ProfileForm, 'mapsApp'>({ name: 'mapsApp' });
+  return (
+    <Field label={t('edit.mapsApp')}>
+      <View
+        role="radiogroup"
+        aria-label={t('edit.mapsApp')}
+        style={styles.chips}
+      >
+        {MAPS_APPS.map(mapsApp => (
+          <Chip
+            key={mapsApp ?? 'ask'}
+            role="radio"
+            label={t(`edit.mapsApps.${mapsApp ?? 'ask'}`)}
+            isSelected={mapsApp === value}
+            onPress={() => onChange(mapsApp)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 20, paddingTop: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

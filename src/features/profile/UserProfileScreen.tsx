@@ -1,0 +1,165 @@
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getErrorMessage, hasErrorCode } from '../../api/errors';
+import { useProfile, useSetFollowing, type Profile } from '../../api/users';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { FormScreen } from '../../components/FormScreen';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { showToast } from '../../components/Toast';
+import { useSession } from '../../context/SessionContext';
+import { useRequireMember } from '../../context/useRequireMember';
+import { CONTROL_HEIGHT, radii, spacing } from '../../theme';
+import { BlockRow } from '../moderation/BlockRow';
+import { MemberProfile } from './MemberProfile';
+import { Section } from './Section';
+
+export function UserProfileScreen({
+  route,
+}: StaticScreenProps<{ userId: string }>) {
+  const { t } = useTranslation(['profile', 'common']);
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const {
+    data: profile,
+    error,
+    isFetching,
+    refetch,
+  } = useProfile(route.params.userId);
+  const goBack = () => navigation.goBack();
+
+  if (hasErrorCode(error, 'user_not_found')) {
+    return (
+      <FormScreen>
+        <EmptyState
+          illustration="magnifier"
+          title={t('other.notFoundTitle')}
+          message={t('other.notFoundMessage')}
+          action={{ title: t('other.goBack'), onPress: goBack }}
+        />
+      </FormScreen>
+    );
+  }
+  if (!profile) {
+    return (
+      <FormScreen>
+        {error ? (
+          <ErrorState
+            message={getErrorMessage(error)}
+            isRetrying={isFetching}
+            onRetry={() => void refetch()}
+          />
+        ) : (
+          <ProfileSkeleton />
+        )}
+      </FormScreen>
+    );
+  }
+
+  const isOwnProfile = profile.id === user?.id;
+  return (
+    <MemberProfile
+      profile={profile}
+      topBar={
+        <IconButton
+          icon="chevron-back"
+          label={t('common:back')}
+          color="textInverse"
+          size={26}
+          onPress={goBack}
+          style={styles.back}
+        />
+      }
+      action={
+        isOwnProfile ? (
+          <Button
+            title={t('edit.title')}
+            variant="secondary"
+            icon="create-outline"
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        ) : (
+          <FollowButton profile={profile} />
+        )
+      }
+    >
+      {!isOwnProfile && <SafetySection profile={profile} />}
+    </MemberProfile>
+  );
+}
+
+function FollowButton({ profile: { id, isFollowing } }: { profile: Profile }) {
+  const { t } = useTranslation('profile');
+  const requireMember = useRequireMember();
+  const setFollowing = useSetFollowing(id);
+
+  function toggleFollowing() {
+    setFollowing.mutate(!isFollowing, {
+      onError: error => showToast(getErrorMessage(error), 'error'),
+    });
+  }
+
+  return (
+    <Button
+      title={isFollowing ? t('other.following') : t('other.follow')}
+      icon={isFollowing ? 'checkmark' : 'person-add-outline'}
+      variant={isFollowing ? 'secondary' : 'primary'}
+      onPress={() => requireMember(toggleFollowing, 'follow')}
+    />
+  );
+}
+
+function SafetySection({ profile }: { profile: Profile }) {
+  const { t } = useTranslation('profile');
+  const navigation = useNavigation();
+  const openReport = (targetType: 'profile' | 'profile_photo') =>
+    navigation.navigate('Report', { targetType, targetId: profile.id });
+  return (
+    <Section title={t('other.safety')}>
+      <ListRow
+        icon="flag-outline"
+        title={t('other.reportProfile')}
+        onPress={() => openReport('profile')}
+      />
+      {profile.photoUrl !== null && (
+        <ListRow
+          icon="image-outline"
+          title={t('other.reportPhoto')}
+          onPress={() => openReport('profile_photo')}
+        />
+      )}
+      <BlockRow user={profile} onBlocked={() => navigation.goBack()} />
+    </Section>
+  );
+}
+
+function ProfileSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <View style={styles.skeletonHeader}>
+        <Skeleton width={78} height={78} radius={radii.pill} />
+        <Skeleton width="45%" height={24} />
+      </View>
+      <Skeleton height={66} radius={radii.card} />
+      <Skeleton height={CONTROL_HEIGHT} radius={radii.control} />
+      <Skeleton height={104} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { margin: spacing.xs },
+  skeleton: { gap: spacing.lg },
+  skeletonHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+});
