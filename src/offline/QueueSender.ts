@@ -2,11 +2,11 @@ import { onlineManager } from '@tanstack/react-query';
 import {
   createEntry,
   isRejection,
-  isSavingPrices,
+  isRemovableStep,
   recordFailure,
 } from './queueEntries';
 import type { QueueStore } from './QueueStore';
-import type { QueuedMutation } from './queueTypes';
+import type { QueuedMutation, QueuedPayload } from './queueTypes';
 import { sendEntry, type SendDependencies, type StepResult } from './sendEntry';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
@@ -22,12 +22,15 @@ export interface SenderListener {
 /** `entry` is read after the response, as the member may have discarded it meanwhile. */
 function advanceEntry(
   entry: QueuedMutation,
-  { nextPayload, result }: StepResult,
+  { nextPayload, result, photoId }: StepResult,
 ): QueuedMutation | null {
-  const payload =
-    entry.isDiscarded && result
-      ? { kind: 'removal' as const, reportIds: result.reportIds, photoId: null }
-      : nextPayload;
+  const payload: QueuedPayload | null = entry.isDiscarded
+    ? {
+        kind: 'removal',
+        reportIds: result?.reportIds ?? [],
+        photoId: photoId ?? null,
+      }
+    : nextPayload;
   return payload && createEntry(entry.clientId, payload, entry.createdAt);
 }
 
@@ -68,16 +71,23 @@ export class QueueSender {
     this.clearRetryTimer();
   }
 
+  /** Photos go last, because on a weak signal one upload can take minutes. */
   private findNext(): QueuedMutation | undefined {
-    return this.isStopped || !onlineManager.isOnline()
-      ? undefined
-      : this.store.entries.find(entry => entry.status === 'pending');
+    if (this.isStopped || !onlineManager.isOnline()) {
+      return undefined;
+    }
+    const pending = this.store.entries.filter(
+      entry => entry.status === 'pending',
+    );
+    return (
+      pending.find(entry => entry.payload.kind !== 'mealPhoto') ?? pending[0]
+    );
   }
 
   /** Rejects if the entry must be retried before any later one is sent. */
   private async sendStep(entry: QueuedMutation): Promise<void> {
     const { clientId } = entry;
-    if (isSavingPrices(entry) && !entry.isPossiblySaved) {
+    if (isRemovableStep(entry) && !entry.isPossiblySaved) {
       // Persisted before the request leaves. The loop then reads the entry again.
       return this.store.updateEntry(clientId, current => ({
         ...current,

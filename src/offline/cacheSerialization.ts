@@ -4,7 +4,8 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 export const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 /** Android cannot read a stored value over about 2 MB, and a character takes up to 3 bytes. */
 export const CACHE_MAX_LENGTH = 600_000;
-const MAX_PAGE_COUNT = 3;
+/** What an offline cold start and an offline Add meal need. These are dropped last. */
+const PRIORITY_KEYS: unknown[] = ['nearby', 'nearestRestaurants'];
 
 type StoredQuery = DehydratedState['queries'][number];
 
@@ -12,11 +13,12 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
+/** Every restored page is refetched in turn at launch, so only the first is kept. */
 function truncatePages(data: unknown): unknown {
   return isInfiniteData(data)
     ? {
-        pages: data.pages.slice(0, MAX_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+        pages: data.pages.slice(0, 1),
+        pageParams: data.pageParams.slice(0, 1),
       }
     : data;
 }
@@ -37,6 +39,10 @@ function convertToStoredQuery(query: StoredQuery): StoredQuery {
   };
 }
 
+function getPriority({ queryKey }: StoredQuery): number {
+  return PRIORITY_KEYS.includes(queryKey[0]) ? 1 : 0;
+}
+
 function replaceQueries(
   client: PersistedClient,
   queries: StoredQuery[],
@@ -48,7 +54,11 @@ function replaceQueries(
 export function serializeCache(client: PersistedClient): string {
   const candidates = client.clientState.queries
     .map(convertToStoredQuery)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+    .sort(
+      (a, b) =>
+        getPriority(b) - getPriority(a) ||
+        b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    );
   const queries: StoredQuery[] = [];
   let totalLength = 0;
   for (const query of candidates) {

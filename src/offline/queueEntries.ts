@@ -51,12 +51,9 @@ export function getPhoto(payload: QueuedPayload): LocalPhoto | null {
   return 'photo' in payload ? payload.photo : null;
 }
 
-/** True if the entry's next request is the one that saves its prices. */
-export function isSavingPrices({ payload }: QueuedMutation): boolean {
-  return (
-    (payload.kind === 'priceReport' || payload.kind === 'menuLines') &&
-    payload.restaurant.type === 'existing'
-  );
+/** True if the entry's next request saves prices or a photo, which Discard must then delete. */
+export function isRemovableStep({ payload }: QueuedMutation): boolean {
+  return 'restaurant' in payload && payload.restaurant.type === 'existing';
 }
 
 export function isVisibleEntry(entry: QueuedMutation): entry is VisibleEntry {

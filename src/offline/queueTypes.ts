@@ -94,9 +94,9 @@ export interface QueuedMutation<Payload = QueuedPayload> {
   status: 'pending' | 'rejected' | 'setAside';
   errorCode: string | null;
   serverErrorCount: number;
-  /** A request with the prices left the phone, so the server may have saved them. */
+  /** Its request left the phone, so the server may have saved its prices or photo. */
   isPossiblySaved: boolean;
-  /** Discarded while possibly saved: it is replayed to learn its report ids, then removed. */
+  /** Discarded while possibly saved: it is replayed to learn its ids, then removed. */
   isDiscarded: boolean;
 }
 

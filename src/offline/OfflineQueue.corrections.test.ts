@@ -1,0 +1,142 @@
+import { setDeviceConnected } from '../api/connectivity';
+import {
+  createPricePayload,
+  createPriceReportResult,
+} from '../test/factories/queue';
+import {
+  createErrorResponse,
+  getRequests,
+  mockApi,
+  NETWORK_ERROR,
+} from '../test/mockApi';
+import {
+  advanceTime,
+  getSentDishNames,
+  POST_PRICE,
+  setUpQueueTests,
+} from '../test/queueHarness';
+
+const { openQueue } = setUpQueueTests();
+
+const DELETE_REPORT = 'DELETE /price-reports/report-1';
+
+beforeEach(() => mockApi({ [DELETE_REPORT]: null }));
+
+describe('undo', () => {
+  test('an entry that never left the phone causes no request', async () => {
+    const { queue, reconnect } = await openQueue();
+    setDeviceConnected(false);
+    const clientId = await queue.enqueue(createPricePayload());
+
+    await queue.undo(clientId);
+    await reconnect();
+
+    expect(getSentDishNames()).toEqual([]);
+  });
+
+  test('a sent report is deleted, even if Undo was tapped offline before a restart', async () => {
+    const { queue } = await openQueue();
+    const clientId = await queue.enqueue(createPricePayload());
+    await advanceTime();
+    setDeviceConnected(false);
+
+    await queue.undo(clientId);
+    queue.close();
+    await (await openQueue()).reconnect();
+
+    expect(getRequests(DELETE_REPORT)).toHaveLength(1);
+  });
+
+  test('a report whose response was lost is found by its client id and deleted', async () => {
+    const { queue, reconnect } = await openQueue();
+    mockApi({ [POST_PRICE]: NETWORK_ERROR });
+    const clientId = await queue.enqueue(createPricePayload());
+    await advanceTime();
+
+    await queue.undo(clientId);
+    mockApi({ [POST_PRICE]: createPriceReportResult() });
+    await reconnect();
+
+    expect(getRequests(POST_PRICE)[1]?.body).toMatchObject({ clientId });
+    expect(getRequests(DELETE_REPORT)).toHaveLength(1);
+    expect(queue.getEntries()).toEqual([]);
+  });
+
+  test('a report that is in flight is deleted once it is saved', async () => {
+    const { queue } = await openQueue();
+    mockApi({
+      [POST_PRICE]: () =>
+        new Promise(resolve =>
+          setTimeout(resolve, 100, createPriceReportResult()),
+        ),
+    });
+    const clientId = await queue.enqueue(createPricePayload());
+    await advanceTime(50);
+
+    await queue.undo(clientId);
+    await advanceTime(50);
+
+    expect(getRequests(DELETE_REPORT)).toHaveLength(1);
+  });
+
+  test('a report that is already deleted counts as removed', async () => {
+    const { queue, onBackgroundRejection } = await openQueue();
+    mockApi({
+      [DELETE_REPORT]: createErrorResponse(404, 'price_report_not_found'),
+    });
+    const clientId = await queue.enqueue(createPricePayload());
+    await advanceTime();
+
+    await queue.undo(clientId);
+    await advanceTime();
+
+    expect(queue.getEntries()).toEqual([]);
+    expect(onBackgroundRejection).not.toHaveBeenCalled();
+  });
+});
+
+describe('replace', () => {
+  const correction = createPricePayload({ dishName: 'Corrected' });
+
+  async function openQueueWithEntry() {
+    const opened = await openQueue();
+    setDeviceConnected(false);
+    await opened.queue.enqueue(createPricePayload({ dishName: 'Original' }));
+    return { ...opened, original: opened.queue.getEntries()[0]! };
+  }
+
+  test('sends only the correction, with the original’s time', async () => {
+    const { queue, original, reconnect } = await openQueueWithEntry();
+    await advanceTime(60_000);
+
+    await queue.replace(original, correction);
+    await reconnect();
+
+    expect(getRequests(POST_PRICE)).toMatchObject([
+      { body: { dishName: 'Corrected', observedAt: original.createdAt } },
+    ]);
+  });
+
+  test('keeps the original if the correction is rejected', async () => {
+    const { queue, original } = await openQueueWithEntry();
+    setDeviceConnected(true);
+    mockApi({ [POST_PRICE]: createErrorResponse(422, 'offensive_text') });
+
+    await queue.replace(original, correction);
+
+    expect(queue.getEntries()).toMatchObject([
+      { payload: { dishName: 'Original' } },
+    ]);
+  });
+
+  test('deletes the original if it was sent while being edited', async () => {
+    const { queue, original, reconnect } = await openQueueWithEntry();
+    await reconnect();
+    mockApi({ [POST_PRICE]: createPriceReportResult({ id: 'report-2' }) });
+
+    await queue.replace(original, correction);
+    await advanceTime();
+
+    expect(getRequests(DELETE_REPORT)).toHaveLength(1);
+  });
+});

@@ -1,0 +1,91 @@
+import { dehydrate, QueryClient } from '@tanstack/react-query';
+import {
+  CACHE_MAX_AGE_MS,
+  CACHE_MAX_LENGTH,
+  deserializeCache,
+  serializeCache,
+} from './cacheSerialization';
+
+interface CachedRead {
+  key: string;
+  data: unknown;
+  ageMs?: number;
+}
+
+function serializeReads(reads: CachedRead[]): string {
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity } },
+  });
+  for (const { key, data, ageMs = 0 } of reads) {
+    queryClient.setQueryData([key], data, { updatedAt: Date.now() - ageMs });
+  }
+  return serializeCache({
+    buster: '',
+    timestamp: Date.now(),
+    clientState: dehydrate(queryClient),
+  });
+}
+
+function restoreReads(reads: CachedRead[]) {
+  const { queries } = deserializeCache(serializeReads(reads)).clientState;
+  return Object.fromEntries(
+    queries.map(({ queryKey, state }) => [queryKey[0], state.data]),
+  );
+}
+
+const HALF_OF_LIMIT = 'x'.repeat(CACHE_MAX_LENGTH / 2);
+
+test('a full cache of three-byte characters stays under Android’s 2 MB limit', () => {
+  const reads = Array.from({ length: 300 }, (_, index) => ({
+    key: `restaurant-${index}`,
+    data: '麺'.repeat(10_000),
+  }));
+
+  const json = serializeReads(reads);
+
+  expect(new Blob([json]).size).toBeLessThan(2_000_000);
+});
+
+test('the oldest reads are dropped first', () => {
+  const restored = restoreReads([
+    { key: 'older', data: HALF_OF_LIMIT, ageMs: 2000 },
+    { key: 'newer', data: HALF_OF_LIMIT, ageMs: 1000 },
+  ]);
+
+  expect(Object.keys(restored)).toEqual(['newer']);
+});
+
+test('Near me is kept ahead of newer reads', () => {
+  const restored = restoreReads([
+    { key: 'nearby', data: HALF_OF_LIMIT, ageMs: 2000 },
+    { key: 'restaurant', data: HALF_OF_LIMIT, ageMs: 1000 },
+  ]);
+
+  expect(Object.keys(restored)).toEqual(['nearby']);
+});
+
+test('one oversized read does not push out the rest', () => {
+  const restored = restoreReads([
+    { key: 'oversized', data: 'x'.repeat(CACHE_MAX_LENGTH) },
+    { key: 'small', data: 'menu', ageMs: 1000 },
+  ]);
+
+  expect(restored).toEqual({ small: 'menu' });
+});
+
+test('each read expires 30 days after its own fetch', () => {
+  const restored = restoreReads([
+    { key: 'recent', data: 1, ageMs: CACHE_MAX_AGE_MS - 60_000 },
+    { key: 'expired', data: 2, ageMs: CACHE_MAX_AGE_MS + 60_000 },
+  ]);
+
+  expect(restored).toEqual({ recent: 1 });
+});
+
+test('a paged list keeps its first page', () => {
+  const data = { pages: ['first', 'second'], pageParams: [null, 'cursor'] };
+
+  expect(restoreReads([{ key: 'list', data }])).toEqual({
+    list: { pages: ['first'], pageParams: [null] },
+  });
+});

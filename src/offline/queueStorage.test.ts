@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setDeviceConnected } from '../api/connectivity';
+import {
+  createPricePayload,
+  EXISTING_RESTAURANT,
+} from '../test/factories/queue';
+import { getRequests, mockApi } from '../test/mockApi';
+import { POST_PRICE, setUpQueueTests } from '../test/queueHarness';
+import queueVersion1 from './fixtures/queue-v1.json';
+
+const { openQueue } = setUpQueueTests();
+
+// The key is part of the stored format, so it is spelled out here.
+const STORAGE_KEY = 'offlineQueue:user-1';
+
+// Phones hold queues that earlier releases wrote. Never edit this fixture; add another.
+test('a queue in format version 1 opens and is sent', async () => {
+  const VOTE_ROUTE = 'PUT /foodlists/list-1/items/restaurant-1/vote';
+  const PHOTO_ROUTE = 'POST /restaurants/restaurant-1/photos';
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(queueVersion1));
+  mockApi({
+    'POST /restaurants': EXISTING_RESTAURANT,
+    'POST /price-reports/batch': { items: [], heatEarned: 0 },
+    'DELETE /price-reports/report-9': null,
+    [VOTE_ROUTE]: {},
+    [PHOTO_ROUTE]: { id: 'photo-1' },
+  });
+
+  const { queue } = await openQueue();
+
+  const observedAt = '2027-01-10T12:00:00.000Z';
+  expect(getRequests('POST /restaurants')).toMatchObject([
+    { body: { clientId: 'new-restaurant', cityId: '4671654', lat: 30.27 } },
+  ]);
+  expect(getRequests(POST_PRICE)).toMatchObject([
+    { body: { clientId: 'price', price: '7.25', observedAt } },
+  ]);
+  expect(getRequests('POST /price-reports/batch')).toMatchObject([
+    { body: { clientId: 'menu', lines: [{ dishName: 'Mint tea' }] } },
+  ]);
+  expect(getRequests(VOTE_ROUTE)).toMatchObject([
+    { body: { clientId: 'vote', value: -1, votedAt: observedAt } },
+  ]);
+  expect(getRequests(PHOTO_ROUTE)).toHaveLength(1);
+  expect(getRequests('DELETE /price-reports/report-9')).toHaveLength(1);
+  expect(queue.getEntries()).toMatchObject([{ clientId: 'rejected' }]);
+});
+
+test.each([
+  ['truncated', '{"version":1,"entr'],
+  ['from a later format', '{"version":2,"entries":[{}]}'],
+])(
+  'a queue that is %s is kept aside, and adding still works',
+  async (_, json) => {
+    await AsyncStorage.setItem(STORAGE_KEY, json);
+    const { queue } = await openQueue();
+
+    const outcome = await queue.submit(createPricePayload());
+
+    expect(outcome.status).toBe('sent');
+    expect(await AsyncStorage.getItem(`${STORAGE_KEY}:unreadable`)).toBe(json);
+  },
+);
+
+test('concurrent adds are all stored, in call order', async () => {
+  const dishNames = Array.from({ length: 20 }, (_, index) => `Dish ${index}`);
+  setDeviceConnected(false);
+  const { queue } = await openQueue();
+
+  await Promise.all(
+    dishNames.map(dishName => queue.enqueue(createPricePayload({ dishName }))),
+  );
+
+  expect((await openQueue()).queue.getEntries()).toMatchObject(
+    dishNames.map(dishName => ({ payload: { dishName } })),
+  );
+});

@@ -1,0 +1,80 @@
+import type { CreatedPriceReport } from '../../api/prices';
+import type {
+  ExistingRestaurant,
+  NewRestaurant,
+  PriceReportPayload,
+  VotePayload,
+} from '../../offline/queueTypes';
+
+const city = {
+  id: '4671654',
+  currency: 'USD',
+  currencyDigits: 2,
+  maxPrice: '10000',
+};
+
+export const EXISTING_RESTAURANT: ExistingRestaurant = {
+  type: 'existing',
+  id: 'restaurant-1',
+  name: 'Olive & Thyme',
+  category: 'middle_eastern',
+  thumbnailUrl: null,
+  city,
+};
+
+export const NEW_RESTAURANT: NewRestaurant = {
+  type: 'new',
+  clientId: 'restaurant-client-id',
+  name: 'Basement Dumplings',
+  category: 'chinese',
+  address: '12 Cellar Lane',
+  position: null,
+  city,
+};
+
+export function createPricePayload(
+  overrides: Partial<PriceReportPayload> = {},
+): PriceReportPayload {
+  return {
+    kind: 'priceReport',
+    restaurant: EXISTING_RESTAURANT,
+    dishName: 'Falafel wrap',
+    price: '6',
+    isSideOrDrink: false,
+    photo: null,
+    ...overrides,
+  };
+}
+
+export function createVotePayload(
+  overrides: Partial<VotePayload> = {},
+): VotePayload {
+  return {
+    kind: 'vote',
+    listId: 'list-1',
+    restaurantId: EXISTING_RESTAURANT.id,
+    restaurantName: EXISTING_RESTAURANT.name,
+    value: 1,
+    ...overrides,
+  };
+}
+
+export function createPriceReportResult(
+  overrides: Partial<CreatedPriceReport> = {},
+): CreatedPriceReport {
+  return {
+    id: 'report-1',
+    meal: {
+      id: 'meal-1',
+      dishName: 'Falafel wrap',
+      currentPrice: '6.00',
+      label: 'spotted',
+      spottedBy: { id: 'user-1', username: 'sam_eats' },
+      isSideOrDrink: false,
+      observedAt: new Date().toISOString(),
+    },
+    heatEarned: 1,
+    matchedUser: null,
+    ...overrides,
+  };
+}
