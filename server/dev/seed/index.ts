@@ -1,18 +1,29 @@
 import type { Dependencies } from '../../src/dependencies.js';
 import { getCity } from '../../src/modules/cities/get-city.js';
-import { DEMO_CITIES } from './data/cities.js';
-import { seedMembers, seedTeamMember } from './members.js';
+import { AUSTIN, DEMO_CITIES } from './data/cities.js';
+import { seedFollows, seedMembers, seedTeamMember } from './members.js';
+import { seedPhotos } from './photos.js';
 import { seedRestaurants } from './restaurants.js';
+import { seedReviewQueues } from './review-queues.js';
 
-/** Fills an empty database, whose cities are loaded, with invented members, restaurants and prices. */
+/** Fills a database that has only its cities with invented members, restaurants, prices and Foodlists. */
 export async function seedDemoData(
-  _dependencies: Dependencies,
-  _options: { photoDirectory?: string },
+  { mediaStorage }: Dependencies,
+  { photoDirectory }: { photoDirectory?: string },
 ): Promise<void> {
   await seedTeamMember();
-  for (const demoCity of DEMO_CITIES) {
-    const city = await getCity(demoCity.id);
-    const members = await seedMembers(city, demoCity.usernames);
-    await seedRestaurants(demoCity, city, members);
-  }
+  await Promise.all(
+    DEMO_CITIES.map(async demoCity => {
+      const city = await getCity(demoCity.id);
+      const members = await seedMembers(city, demoCity.usernames);
+      await seedFollows(members);
+      const restaurants = await seedRestaurants(demoCity, city, members);
+      if (photoDirectory) {
+        await seedPhotos(photoDirectory, restaurants, members, mediaStorage);
+      }
+      if (demoCity === AUSTIN) {
+        await seedReviewQueues(city, members, mediaStorage);
+      }
+    }),
+  );
 }

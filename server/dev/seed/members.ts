@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { FOOD_FRIENDS, User } from '../../src/models/user.js';
-import { DAY_MS } from '../../src/modules/prices/evidence.js';
+import type { Viewer } from '../../src/modules/auth/sessions.js';
 import type { CityResponse } from '../../src/modules/cities/city-response.js';
+import { DAY_MS } from '../../src/modules/prices/evidence.js';
+import { followUser } from '../../src/modules/users/follows.js';
 
 /** Older than any demo price. */
 const ACCOUNT_AGE_DAYS = 400;
@@ -9,12 +12,21 @@ export function getDateDaysAgo(dayCount: number): Date {
   return new Date(Date.now() - dayCount * DAY_MS);
 }
 
+/** The member at `index`, wrapping around. */
+export function pickMember(members: Viewer[], index: number): Viewer {
+  const member = members.at(index % members.length);
+  if (!member) {
+    throw new Error('members is empty');
+  }
+  return member;
+}
+
 /** Every ninth member has no food friend, and so shows an initial. */
-export function seedMembers(
+export async function seedMembers(
   city: CityResponse,
   usernames: string[],
-): Promise<User[]> {
-  return User.bulkCreate(
+): Promise<Viewer[]> {
+  const users = await User.bulkCreate(
     usernames.map((username, index) => ({
       username,
       cityId: city.id,
@@ -23,10 +35,28 @@ export function seedMembers(
       createdAt: getDateDaysAgo(ACCOUNT_AGE_DAYS + index),
     })),
   );
+  return users.map(({ id, username, createdAt }) => ({
+    id,
+    username,
+    createdAt,
+    sessionId: randomUUID(),
+    blockedUserIds: [],
+  }));
 }
 
-export function seedTeamMember(): Promise<User> {
-  return User.create({
+/** Everyone follows the city's first member, who follows every other one back. */
+export async function seedFollows(members: Viewer[]): Promise<void> {
+  const firstMember = pickMember(members, 0);
+  for (const [index, member] of members.slice(1).entries()) {
+    await followUser(member, firstMember.id);
+    if (index % 2 === 0) {
+      await followUser(firstMember, member.id);
+    }
+  }
+}
+
+export async function seedTeamMember(): Promise<void> {
+  await User.create({
     username: 'fairplate_team',
     role: 'team',
     createdAt: getDateDaysAgo(ACCOUNT_AGE_DAYS),

@@ -1,83 +1,78 @@
-import type { CreationAttributes, Transaction } from 'sequelize';
 import { runInTransaction } from '../../src/database/connection.js';
 import { normalizeSearchText } from '../../src/database/search-text.js';
 import { Restaurant } from '../../src/models/restaurant.js';
-import type { User } from '../../src/models/user.js';
+import type { Viewer } from '../../src/modules/auth/sessions.js';
 import type { CityResponse } from '../../src/modules/cities/city-response.js';
+import type { Position } from '../../src/modules/geo/position.js';
 import { parseOpeningHours } from '../../src/modules/opening-hours/parse-opening-hours.js';
-import { recordPrices } from '../../src/modules/prices/record-prices.js';
-import { lockRestaurant } from '../../src/modules/summaries/lock-restaurant.js';
+import { createRecommendation } from '../../src/modules/restaurants/recommendations.js';
 import { refreshRestaurantSummaries } from '../../src/modules/summaries/refresh-summaries.js';
-import { PRICE_HISTORIES, type DemoReport } from './data/price-histories.js';
 import type { DemoCity, DemoRestaurant } from './data/types.js';
-import { getDateDaysAgo } from './members.js';
+import { seedPrices } from './prices.js';
 
 const METERS_PER_DEGREE = 111_195;
 
-/** Stays below the size of the connection pool. */
-const CONCURRENT_RESTAURANT_COUNT = 4;
+export type SeededRestaurant = DemoRestaurant & { id: string };
 
 export async function seedRestaurants(
   demoCity: DemoCity,
   city: CityResponse,
-  members: User[],
-): Promise<void> {
-  const entries = demoCity.restaurants.entries();
-  async function seedRemainingRestaurants() {
-    for (const [index, demoRestaurant] of entries) {
-      // Each restaurant's reports start with another member, and the first members are the most active.
-      const firstIndex = index % 2 === 0 ? (index / 2) % members.length : 0;
-      const reporters = [
-        ...members.slice(firstIndex),
-        ...members.slice(0, firstIndex),
-      ];
-      await runInTransaction(async transaction => {
-        const { id } = await Restaurant.create(
-          {
-            ...getRestaurantAttributes(demoRestaurant, city),
-            ...getContacts(demoRestaurant.name, index, demoCity),
-            status: 'active',
-          },
-          { transaction },
-        );
-        await refreshRestaurantSummaries([id], transaction);
-        await seedPrices(
-          id,
-          demoRestaurant,
-          { reporters, priceStep: demoCity.priceStep },
-          transaction,
-        );
-      });
+  members: Viewer[],
+): Promise<SeededRestaurant[]> {
+  const seededRestaurants: SeededRestaurant[] = [];
+  for (const [index, restaurant] of demoCity.restaurants.entries()) {
+    const {
+      name,
+      category,
+      address,
+      hours,
+      offsetMeters,
+      recommendationCount = 0,
+    } = restaurant;
+    const id = await runInTransaction(async transaction => {
+      const { id } = await Restaurant.create(
+        {
+          cityId: city.id,
+          name,
+          category,
+          address,
+          hours: hours ? parseOpeningHours(hours) : null,
+          status: 'active',
+          ...getOffsetPosition(city, offsetMeters),
+          ...getContacts(name, index, demoCity),
+        },
+        { transaction },
+      );
+      await refreshRestaurantSummaries([id], transaction);
+      return id;
+    });
+    // The first members start at every other restaurant, which makes them the most active.
+    const firstMemberIndex = index % 2 === 0 ? index / 2 : 0;
+    await seedPrices(id, restaurant, {
+      members,
+      firstMemberIndex,
+      priceStep: demoCity.priceStep,
+    });
+    for (const member of members.toReversed().slice(0, recommendationCount)) {
+      await createRecommendation(id, member);
     }
+    seededRestaurants.push({ ...restaurant, id });
   }
-  await Promise.all(
-    Array.from(
-      { length: CONCURRENT_RESTAURANT_COUNT },
-      seedRemainingRestaurants,
-    ),
-  );
+  return seededRestaurants;
 }
 
-export function getRestaurantAttributes(
-  {
-    name,
-    category,
-    address,
-    hours,
-    offsetMeters: [east, north],
-  }: DemoRestaurant,
-  city: CityResponse,
-): Omit<CreationAttributes<Restaurant>, 'status'> {
+export function getOffsetPosition(
+  { lat, lng }: Position,
+  [east, north]: DemoRestaurant['offsetMeters'],
+): Position {
   return {
-    cityId: city.id,
-    name,
-    category,
-    address,
-    lat: city.lat + north / METERS_PER_DEGREE,
-    lng:
-      city.lng +
-      east / (METERS_PER_DEGREE * Math.cos((city.lat * Math.PI) / 180)),
-    hours: hours ? parseOpeningHours(hours) : null,
+    lat: Number((lat + north / METERS_PER_DEGREE).toFixed(6)),
+    lng: Number(
+      (
+        lng +
+        east / (METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180))
+      ).toFixed(6),
+    ),
   };
 }
 
@@ -94,39 +89,4 @@ function getContacts(name: string, index: number, { phonePrefix }: DemoCity) {
     website: index % 2 === 0 ? `https://${subdomain}.example.com/` : null,
     menuUrl: index % 4 === 0 ? `https://${subdomain}.example.com/menu` : null,
   };
-}
-
-async function seedPrices(
-  restaurantId: string,
-  { meals = [], sidesAndDrinks = [] }: DemoRestaurant,
-  { reporters, priceStep }: { reporters: User[]; priceStep: number },
-  transaction: Transaction,
-): Promise<void> {
-  const restaurant = await lockRestaurant(restaurantId, transaction);
-  for (const [mealIndex, [dishName, currentPrice, historyName]] of [
-    ...meals,
-    ...sidesAndDrinks,
-  ].entries()) {
-    const reports: DemoReport[] = PRICE_HISTORIES[historyName];
-    let reporterIndex = mealIndex;
-    for (const { source, daysAgo, stepsLower = 0 } of reports) {
-      const price = (Number(currentPrice) - stepsLower * priceStep).toFixed(
-        restaurant.city.currencyDigits,
-      );
-      const isByMember = source === 'user' || source === 'menu_scan';
-      const reporter = isByMember
-        ? reporters[reporterIndex++ % reporters.length]
-        : undefined;
-      await recordPrices(
-        restaurant,
-        [{ dishName, price, isSideOrDrink: mealIndex >= meals.length }],
-        {
-          source,
-          userId: reporter?.id ?? null,
-          observedAt: getDateDaysAgo(daysAgo),
-        },
-        transaction,
-      );
-    }
-  }
 }

@@ -6,6 +6,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     category: 'mexican',
     address: '14 Pecan Row',
     offsetMeters: [320, 240],
+    recommendationCount: 13,
     hours: 'Mo-Su 07:00-22:00',
     meals: [
       ['Two al pastor tacos', '4.50', 'verifiedAfterRise'],
@@ -24,6 +25,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     category: 'sandwiches',
     address: '208 Grackle Street',
     offsetMeters: [-720, 960],
+    recommendationCount: 5,
     hours: 'Mo-Sa 10:00-20:00',
     meals: [
       ['Pork bánh mì', '5.75', 'spottedToday'],
@@ -40,6 +42,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     category: 'middle_eastern',
     address: '61 Limestone Lane',
     offsetMeters: [540, -720],
+    recommendationCount: 3,
     hours: 'Mo-Su 11:00-21:30',
     meals: [
       ['Falafel plate', '6.00', 'website'],
@@ -66,6 +69,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     category: 'noodles',
     address: '1130 Bluebonnet Bend',
     offsetMeters: [1100, 1250],
+    recommendationCount: 18,
     hours: 'We-Mo 09:00-21:00',
     meals: [
       ['Beef phở', '9.00', 'verifiedAfterRise'],
@@ -80,6 +84,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     category: 'indian',
     address: '77 Mockingbird Walk',
     offsetMeters: [-1300, 620],
+    recommendationCount: 15,
     hours: 'Tu-Su 11:00-14:30,17:30-21:30',
     meals: [
       ['Veg thali', '8.50', 'owner'],
@@ -135,6 +140,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     category: 'chinese',
     address: '18 Lantern Yard',
     offsetMeters: [760, 1900],
+    recommendationCount: 8,
     hours: 'Mo-Su 11:00-22:00',
     meals: [
       ['Eight pork and chive dumplings', '6.95', 'verified'],
@@ -148,6 +154,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     category: 'barbecue',
     address: '2201 Post Oak Trail',
     offsetMeters: [2300, -900],
+    recommendationCount: 10,
     hours: 'We-Su 11:00-16:00',
     meals: [
       ['Chopped brisket sandwich', '8.95', 'verifiedAfterRise'],
@@ -161,6 +168,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     category: 'noodles',
     address: '640 Bluebonnet Bend',
     offsetMeters: [900, 700],
+    recommendationCount: 2,
     hours: 'Mo-Sa 10:30-20:30',
   },
   {
@@ -194,6 +202,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     category: 'home_cooking',
     address: '1715 Chinaberry Street',
     offsetMeters: [1750, 1100],
+    recommendationCount: 6,
     hours: 'Tu-Sa 11:00-19:00; Su 12:00-16:00',
     meals: [
       ['Red beans and rice', '7.00', 'teamChecked'],

@@ -6,6 +6,7 @@ export const LISBON_RESTAURANTS: DemoRestaurant[] = [
     category: 'home_cooking',
     address: 'Rua das Andorinhas Azuis 12',
     offsetMeters: [220, 180],
+    recommendationCount: 9,
     hours: 'Mo-Sa 12:00-15:00,19:00-22:30',
     meals: [
       ['Prato do dia', '7.50', 'verifiedAfterRise'],
@@ -34,6 +35,7 @@ export const LISBON_RESTAURANTS: DemoRestaurant[] = [
     category: 'bakery',
     address: 'Largo das Glicínias 8',
     offsetMeters: [450, -350],
+    recommendationCount: 3,
     hours: 'Mo-Su 07:00-20:00',
     meals: [
       ['Tosta mista', '3.20', 'verifiedLastMonth'],
@@ -49,6 +51,7 @@ export const LISBON_RESTAURANTS: DemoRestaurant[] = [
     category: 'chicken',
     address: 'Rua do Forno Velho 41',
     offsetMeters: [100, 1200],
+    recommendationCount: 6,
     hours: 'Tu-Su 11:30-22:00',
     meals: [
       ['Meio frango com batatas', '6.50', 'verified'],
@@ -83,6 +86,7 @@ export const LISBON_RESTAURANTS: DemoRestaurant[] = [
     category: 'indian',
     address: 'Escadinhas do Açafrão 6',
     offsetMeters: [60, 420],
+    recommendationCount: 4,
     hours: 'We-Mo 12:00-15:00,19:00-23:00',
     meals: [
       ['Veg thali', '7.90', 'verified'],

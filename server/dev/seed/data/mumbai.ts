@@ -6,6 +6,7 @@ export const MUMBAI_RESTAURANTS: DemoRestaurant[] = [
     category: 'home_cooking',
     address: '4 Gulmohar Galli',
     offsetMeters: [250, 300],
+    recommendationCount: 7,
     hours: 'Mo-Sa 08:00-15:00,18:00-22:00',
     meals: [
       ['Poli bhaji', '60', 'verifiedAfterRise'],
@@ -19,6 +20,7 @@ export const MUMBAI_RESTAURANTS: DemoRestaurant[] = [
     category: 'indian',
     address: '21 Champa Cross Lane',
     offsetMeters: [-600, 450],
+    recommendationCount: 9,
     hours: 'Mo-Su 06:30-22:30',
     meals: [
       ['Idli sambar', '50', 'verified'],
@@ -62,6 +64,7 @@ export const MUMBAI_RESTAURANTS: DemoRestaurant[] = [
     category: 'indian',
     address: '137 Attar Bazaar Road',
     offsetMeters: [1300, 600],
+    recommendationCount: 5,
     hours: 'Mo-Su 12:00-01:00',
     meals: [
       ['Egg biryani', '130', 'spotted'],
@@ -74,6 +77,7 @@ export const MUMBAI_RESTAURANTS: DemoRestaurant[] = [
     category: 'seafood',
     address: '9 Koli Jetty Road',
     offsetMeters: [-2200, 300],
+    recommendationCount: 3,
     hours: 'Tu-Su 11:30-15:30,19:00-23:00',
     meals: [
       ['Bombil fry with bhakri', '190', 'spottedAfterRise'],

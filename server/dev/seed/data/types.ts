@@ -14,6 +14,7 @@ export interface DemoRestaurant {
   address: string;
   /** From the city's centre. */
   offsetMeters: [east: number, north: number];
+  recommendationCount?: number;
   hours?: string;
   meals?: DemoMeal[];
   sidesAndDrinks?: DemoMeal[];

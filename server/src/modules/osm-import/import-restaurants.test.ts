@@ -143,6 +143,12 @@ describe('a repeated import', () => {
     ]);
   });
 
+  test('keeps the address searchable when it changes', async () => {
+    await runImport([buildNode(1)]);
+    await runImport([buildNode(1, { 'addr:street': 'Pecan Row' })]);
+    expect((await getOnlyRestaurant()).addressSearchText).toBe('pecan row');
+  });
+
   test("keeps a moderator's edit and updates the other fields", async () => {
     await runImport([buildNode(1, { website: 'spam.example' })]);
     await (

@@ -58,6 +58,7 @@ export async function saveRestaurantRecords(
         'lng',
         'category',
         'address',
+        'addressSearchText',
         'phone',
         'whatsapp',
         'website',
