@@ -6,6 +6,9 @@ const MAX_SERVER_ERROR_COUNT = 5;
 /** These 4xx statuses say nothing against the entry itself. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
+/** Unlike an outage, these may affect one entry alone. 507 is full photo storage. */
+const ENTRY_FAULT_STATUSES: (number | null)[] = [500, 507];
+
 export function createEntry(
   clientId: string,
   payload: QueuedPayload,
@@ -89,8 +92,8 @@ export function recordFailure(
   if (isRejection(error)) {
     return { ...entry, errorCode, status: 'rejected', isPossiblySaved: false };
   }
-  // An outage affects every entry alike, but a 500 or a local fault may be this entry's alone.
-  const isEntryFault = !(error instanceof ApiError) || error.status === 500;
+  const isEntryFault =
+    !(error instanceof ApiError) || ENTRY_FAULT_STATUSES.includes(error.status);
   const serverErrorCount = entry.serverErrorCount + (isEntryFault ? 1 : 0);
   const status =
     serverErrorCount >= MAX_SERVER_ERROR_COUNT ? 'setAside' : entry.status;

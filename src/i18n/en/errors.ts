@@ -13,6 +13,8 @@ export const errors = {
   city_not_found: 'We couldn’t find that city.',
   restaurant_not_found: 'This place isn’t listed any more.',
   restaurant_removed: 'This place isn’t listed any more.',
+  position_outside_city:
+    'You seem to be far from this city. Switch off “I’m here now”.',
   meal_not_found: 'This price has been removed.',
   price_report_not_found: 'This price has already been removed.',
   foodlist_not_found: 'This list isn’t available any more.',
@@ -20,8 +22,9 @@ export const errors = {
   user_not_found: 'This profile isn’t available.',
   photo_limit_reached: 'Limit of 5 photos reached',
   photo_too_large: 'That photo is over 10 MB. Choose a smaller one.',
-  image_too_large: 'That photo has too many pixels. Choose a smaller one.',
+  image_too_large: 'That photo is over 51 megapixels. Choose a smaller one.',
   unsupported_image: 'We couldn’t read that photo. Use a JPEG or HEIC.',
   photo_not_found: 'This photo has been removed.',
+  media_storage_failed: 'We can’t store photos right now. Try again later.',
   photo_missing: 'The photo is no longer on this phone.',
 } as const;

@@ -70,7 +70,10 @@ export function AddMealScreen({
             value={restaurant}
             onChange={field.onChange}
             isLoading={isRestaurantLoading}
-            error={restaurant ? undefined : fieldState.error?.message}
+            // A preselection that arrives late answers the missing-restaurant error.
+            error={
+              restaurant && !field.value ? undefined : fieldState.error?.message
+            }
           />
         )}
       />

@@ -49,14 +49,20 @@ function getDefaultValues(
   };
 }
 
+/** The form field for each request field, including those of a new restaurant. */
+const FORM_FIELDS: Record<string, keyof AddMealValues | undefined> = {
+  dishName: 'dishName',
+  price: 'price',
+  name: 'restaurant',
+  address: 'restaurant',
+  lat: 'restaurant',
+};
+
 /** Names the field that the server's rejection is about, or `root` for the whole form. */
 function getRejectedField(error: unknown) {
-  const fieldErrors = error instanceof ApiError ? error.fieldErrors : {};
-  const fieldNames = Object.keys(fieldErrors).map(path =>
-    path.split('.').pop(),
-  );
-  const fields = ['dishName', 'price'] as const;
-  return fields.find(field => fieldNames.includes(field)) ?? 'root';
+  const [requestField = ''] =
+    error instanceof ApiError ? Object.keys(error.fieldErrors) : [];
+  return FORM_FIELDS[requestField] ?? 'root';
 }
 
 /** The Add meal form's values, what follows from them, and saving. */

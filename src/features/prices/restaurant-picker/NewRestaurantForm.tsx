@@ -11,7 +11,10 @@ import { FormScreen } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../context/ServicesContext';
-import type { RestaurantChoice } from '../../../offline/queueTypes';
+import type {
+  NewRestaurant,
+  RestaurantChoice,
+} from '../../../offline/queueTypes';
 import {
   createRestaurantChoice,
   pickCityRules,
@@ -43,6 +46,8 @@ export interface BackHandle {
 interface NewRestaurantFormProps {
   city: City;
   initialName: string;
+  /** A new restaurant that the member entered earlier, to correct. */
+  draft?: NewRestaurant;
   onSelect: (restaurant: RestaurantChoice) => void;
   onBack: () => void;
   ref?: Ref<BackHandle>;
@@ -52,6 +57,7 @@ interface NewRestaurantFormProps {
 export function NewRestaurantForm({
   city,
   initialName,
+  draft,
   onSelect,
   onBack,
   ref,
@@ -62,11 +68,11 @@ export function NewRestaurantForm({
   const { control, handleSubmit, setFocus, setValue, formState } =
     useForm<NewRestaurantValues>({
       defaultValues: {
-        name: initialName,
-        address: '',
-        position: null,
-        category: null,
-        isIndependent: false,
+        name: draft?.name ?? initialName,
+        address: draft?.address ?? '',
+        position: draft?.position ?? null,
+        category: draft?.category ?? null,
+        isIndependent: draft !== undefined,
       },
     });
   const [name, address, position] = useWatch({
@@ -136,7 +142,7 @@ export function NewRestaurantForm({
         label={t('newRestaurant.name')}
         requiredMessage={t('newRestaurant.nameRequired')}
         maxLength={MAX_NAME_LENGTH}
-        autoFocus={initialName === ''}
+        autoFocus={!draft && initialName === ''}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('address')}

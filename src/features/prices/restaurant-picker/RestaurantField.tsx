@@ -108,6 +108,7 @@ export function RestaurantField({
       >
         <RestaurantPicker
           formRef={formRef}
+          draft={value?.type === 'new' ? value : undefined}
           onClose={closePicker}
           onSelect={restaurant => {
             closePicker();

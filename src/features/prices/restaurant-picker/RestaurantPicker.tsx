@@ -6,7 +6,10 @@ import { FormScreen } from '../../../components/FormScreen';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { SearchField } from '../../../components/SearchField';
 import { useCurrentCity } from '../../../context/LocationContext';
-import type { RestaurantChoice } from '../../../offline/queueTypes';
+import type {
+  NewRestaurant,
+  RestaurantChoice,
+} from '../../../offline/queueTypes';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { spacing } from '../../../theme';
 import { NewRestaurantForm, type BackHandle } from './NewRestaurantForm';
@@ -14,6 +17,8 @@ import { RestaurantList } from './RestaurantList';
 
 interface RestaurantPickerProps {
   title?: string;
+  /** Opens on the form, to correct this new restaurant. */
+  draft?: NewRestaurant;
   onSelect: (restaurant: RestaurantChoice) => void;
   /** Defaults to going back. */
   onClose?: () => void;
@@ -24,6 +29,7 @@ interface RestaurantPickerProps {
 /** A whole screen: the nearest restaurants, search, and a form for one that is missing. */
 export function RestaurantPicker({
   title,
+  draft,
   onSelect,
   onClose,
   formRef,
@@ -32,7 +38,7 @@ export function RestaurantPicker({
   const city = useCurrentCity();
   const isOffline = useIsOffline();
   const [query, setQuery] = useState('');
-  const [isAdding, setIsAdding] = useState(false);
+  const [isAdding, setIsAdding] = useState(draft !== undefined);
 
   if (isAdding) {
     return (
@@ -40,6 +46,7 @@ export function RestaurantPicker({
         ref={formRef}
         city={city}
         initialName={query.trim()}
+        draft={query.trim() === '' ? draft : undefined}
         onSelect={onSelect}
         onBack={() => setIsAdding(false)}
       />

@@ -1,24 +1,12 @@
 import type { Coordinates } from '../../../services';
-
-const EARTH_RADIUS_METERS = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import { getDistanceMeters } from '../../../services/distance';
 
 /** How close a restaurant, and how accurate a position, must be to count as "here". */
-export const HERE_RADIUS_METERS = 100;
+const HERE_RADIUS_METERS = 100;
 
 interface Locatable {
   lat: number | null;
   lng: number | null;
-}
-
-/** The haversine distance. */
-export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
-  const halfChordSquared =
-    Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
-    Math.cos(from.lat * RADIANS_PER_DEGREE) *
-      Math.cos(to.lat * RADIANS_PER_DEGREE) *
-      Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
-  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(halfChordSquared));
 }
 
 /** Measures on the phone, because a cached list may have been fetched somewhere else. */

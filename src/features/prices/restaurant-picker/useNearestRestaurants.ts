@@ -3,7 +3,8 @@ import { useEffect, useMemo } from 'react';
 import { listRestaurants } from '../../../api/restaurantLookup';
 import { useSelectedLocation } from '../../../context/LocationContext';
 import type { Coordinates } from '../../../services';
-import { getDistanceMeters, sortByDistance } from './distance';
+import { getDistanceMeters } from '../../../services/distance';
+import { sortByDistance } from './distance';
 
 const STALE_TIME_MS = 10 * 60_000;
 const REFETCH_DISTANCE_METERS = 250;
@@ -44,7 +45,3 @@ export function useNearestRestaurants() {
   );
   return { restaurants, isPending: isPending && city !== null, error, refetch };
 }
-
-export type PickerRestaurant = ReturnType<
-  typeof useNearestRestaurants
->['restaurants'][number];
