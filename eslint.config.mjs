@@ -82,6 +82,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['*.config.*'], extends: [typescript.configs.disableTypeChecked] },
   {
     files: ['{src,dev}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],

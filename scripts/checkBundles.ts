@@ -14,7 +14,7 @@ const DEV_CODE_PATTERN =
 function buildBundle(platform: string): string {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   // Like the native builds, this leaves minification to Hermes.
-  const options = `--platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundlePath}`;
+  const options = `--platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundlePath} --assets-dest ${OUTPUT_DIRECTORY}/${platform}`;
   execFileSync('react-native', ['bundle', ...options.split(' ')], {
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -6,7 +6,7 @@ interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Choice<Value>({
+export function Choice<const Value>({
   label,
   options,
   value,

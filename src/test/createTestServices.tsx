@@ -110,6 +110,19 @@ function mockResult<Method extends (...parameters: never[]) => unknown>(
   );
 }
 
+function createTestAppleSignIn() {
+  return {
+    isSupported: true,
+    requestCredential: mockResult<Services['appleSignIn']['requestCredential']>(
+      {
+        identityToken: 'identity-token',
+        authorizationCode: 'authorization-code',
+        nonce: 'nonce',
+      },
+    ),
+  };
+}
+
 /** A phone on which everything succeeds. Override a method with `mockResolvedValue`. */
 export function createTestServices() {
   return {
@@ -136,16 +149,7 @@ export function createTestServices() {
       openUrl: jest.fn(async (_url: string) => {}),
       openSettings: jest.fn(async () => {}),
     },
-    appleSignIn: {
-      isSupported: true as boolean,
-      requestCredential: mockResult<
-        Services['appleSignIn']['requestCredential']
-      >({
-        identityToken: 'identity-token',
-        authorizationCode: 'authorization-code',
-        nonce: 'nonce',
-      }),
-    },
+    appleSignIn: createTestAppleSignIn(),
     authBrowser: {
       openSession: mockResult<Services['authBrowser']['openSession']>(null),
     },
