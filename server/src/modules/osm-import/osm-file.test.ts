@@ -39,6 +39,12 @@ describe('Overpass JSON', () => {
     ).toMatchObject([{ position: null }]);
   });
 
+  test('refuses an unknown element type', () => {
+    expect(() =>
+      parseDocument({ elements: [{ type: 'Node', id: 1 }] }),
+    ).toThrow('elements[0].type is "Node"');
+  });
+
   test('refuses the partial result of a query that timed out', () => {
     expect(() =>
       parseDocument({ elements: [], remark: 'runtime error: Query timed out' }),

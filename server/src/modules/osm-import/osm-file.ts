@@ -34,7 +34,7 @@ const tagsSchema = z
   });
 
 const overpassElementSchema = z.object({
-  type: z.string(),
+  type: z.enum(['node', 'way', 'relation', 'area', 'count']),
   id: z.int(),
   lat: latitudeSchema.optional(),
   lon: longitudeSchema.optional(),
