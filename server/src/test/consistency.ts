@@ -51,7 +51,7 @@ export async function expectDerivedDataToMatchSources() {
       verified_price: findLowestPrice(
         rankedMeals.filter(meal => meal.label === 'verified'),
       ),
-      net_votes: [...latestVotes.values()].reduce(
+      net_votes: [...latestVotes.values()].reduce<number>(
         (total, value) => total + value,
         0,
       ),

@@ -2,6 +2,7 @@ import { normalizeSearchText } from '../../database/search-text.js';
 import { createFieldError } from '../../http/api-error.js';
 import { User } from '../../models/user.js';
 import type { Viewer } from '../auth/sessions.js';
+import { clampClientTime } from '../client-mutations/client-time.js';
 import { runOnce } from '../client-mutations/run-once.js';
 import { lockRestaurantForMember } from '../summaries/lock-restaurant.js';
 import { assertInoffensiveText } from '../text/offensive-text.js';
@@ -84,15 +85,6 @@ async function presentResults(
   });
 }
 
-/** A phone's clock can be wrong, so the time is kept between the account's creation and now. */
-function clampObservedAt(observedAt: string | undefined, viewer: Viewer): Date {
-  const claimedTime =
-    observedAt === undefined ? Infinity : Date.parse(observedAt);
-  return new Date(
-    Math.min(Math.max(claimedTime, viewer.createdAt.getTime()), Date.now()),
-  );
-}
-
 /** Stores a member's prices, all or none, once per client id. */
 export async function createPriceReports(
   viewer: Viewer,
@@ -132,7 +124,7 @@ export async function createPriceReports(
       const origin = {
         source,
         userId: viewer.id,
-        observedAt: clampObservedAt(submission.observedAt, viewer),
+        observedAt: clampClientTime(submission.observedAt, viewer),
       };
       return {
         items: (await recordPrices(restaurant, lines, origin, transaction)).map(

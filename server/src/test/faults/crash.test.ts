@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test, vi } from 'vitest';
+import { ListItem } from '../../models/list-item.js';
+import { PriceReport } from '../../models/price-report.js';
+import { Vote } from '../../models/vote.js';
+import { expectDerivedDataToMatchSources } from '../consistency.js';
+import { useTestDatabase } from '../database.js';
+import { createMember } from '../factories.js';
+import { startProductionServer } from '../server-process.js';
+import { createListedRestaurants } from './scene.js';
+
+const databaseUrl = useTestDatabase();
+const TIMEOUT_MS = 240_000;
+
+function sendUntilStored(
+  url: string,
+  method: string,
+  token: string,
+  fields: object,
+) {
+  const body = JSON.stringify({ clientId: randomUUID(), ...fields });
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'application/json',
+  };
+  return vi.waitFor(
+    async () => {
+      const response = await fetch(url, { method, headers, body });
+      expect(response.ok, await response.text()).toBe(true);
+    },
+    { timeout: TIMEOUT_MS, interval: 1_000 },
+  );
+}
+
+test(
+  '1,000 concurrent adds and votes are each stored once when the server is killed among them',
+  { timeout: TIMEOUT_MS },
+  async () => {
+    const { list, restaurants } = await createListedRestaurants(10);
+    const members = await Promise.all(
+      Array.from({ length: 50 }, () => createMember()),
+    );
+    const server = await startProductionServer(databaseUrl);
+    const requests = members.flatMap(({ token }, memberIndex) =>
+      restaurants.flatMap(({ id }) => [
+        sendUntilStored(`${server.origin}/price-reports`, 'POST', token, {
+          restaurantId: id,
+          dishName: `Dish ${memberIndex % 7}`,
+          price: String(5 + (memberIndex % 3)),
+        }),
+        sendUntilStored(
+          `${server.origin}/foodlists/${list.id}/items/${id}/vote`,
+          'PUT',
+          token,
+          { value: 1 },
+        ),
+      ]),
+    );
+
+    await Promise.race(requests);
+    await server.stop('SIGKILL');
+    const storedCountAtKill =
+      (await PriceReport.count()) + (await Vote.count());
+    await startProductionServer(databaseUrl, {
+      PORT: String(server.port),
+      LOG_LEVEL: 'silent',
+    });
+    await Promise.all(requests);
+
+    expect(storedCountAtKill).toBeLessThan(1000);
+    expect([
+      await PriceReport.count(),
+      await Vote.count(),
+      await ListItem.sum('upvoteCount'),
+    ]).toEqual([500, 500, 500]);
+    await expectDerivedDataToMatchSources();
+  },
+);

@@ -1,0 +1,85 @@
+import { spawnSync } from 'node:child_process';
+import sql from 'sql-template-tag';
+import { expect, test, vi } from 'vitest';
+import { runInTransaction } from '../../database/connection.js';
+import { selectRows } from '../../database/query.js';
+import { lockRestaurant } from '../../modules/summaries/lock-restaurant.js';
+import { createTestEnvironment } from '../app.js';
+import { setCurrentTime, useTestDatabase } from '../database.js';
+import {
+  createCity,
+  createMember,
+  createPrice,
+  createRestaurant,
+  getDateDaysAgo,
+} from '../factories.js';
+import { startProductionServer } from '../server-process.js';
+
+const databaseUrl = useTestDatabase();
+const POLLING = { timeout: 30_000 };
+
+test('SIGTERM lets a request in progress finish, then exits with status 0', async () => {
+  const restaurant = await createRestaurant(await createCity());
+  const { token } = await createMember();
+  const server = await startProductionServer(databaseUrl);
+  const { response, exitCode } = await runInTransaction(async transaction => {
+    await lockRestaurant(restaurant.id, transaction);
+    const blockedResponse = fetch(`${server.origin}/price-reports`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${token}`,
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify({
+        clientId: 'first',
+        restaurantId: restaurant.id,
+        dishName: 'Tacos',
+        price: '5',
+      }),
+    });
+    const waitingQuery = sql`SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+    await expect.poll(() => selectRows(waitingQuery), POLLING).toHaveLength(1);
+    const exit = server.stop();
+    await vi.waitFor(
+      () => expect(fetch(`${server.origin}/health`)).rejects.toThrow(),
+      POLLING,
+    );
+    return { response: blockedResponse, exitCode: exit };
+  });
+  expect([(await response).status, await exitCode]).toEqual([201, 0]);
+});
+
+test('a nightly run that was missed during downtime happens at the next start', async () => {
+  const restaurant = await createRestaurant(await createCity());
+  setCurrentTime(getDateDaysAgo(190));
+  const { meal } = await createPrice(restaurant, { source: 'team' });
+  vi.useRealTimers();
+  const lastRun = getDateDaysAgo(9);
+  await selectRows(sql`INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution)
+    VALUES ('expire_verified_prices', ${lastRun}, ${lastRun})
+    ON CONFLICT (identifier) DO UPDATE SET known_since = ${lastRun}, last_execution = ${lastRun}`);
+  await Promise.all([
+    startProductionServer(databaseUrl),
+    startProductionServer(databaseUrl),
+  ]);
+  await expect
+    .poll(async () => (await meal.reload()).label, POLLING)
+    .toBe('needs_check');
+});
+
+test('a refused database login names the address, without its password, and the setting', () => {
+  const url = Object.assign(new URL(databaseUrl), {
+    username: 'unknown_role',
+    password: 'secret',
+  });
+  const { stderr } = spawnSync(
+    process.execPath,
+    ['--import', 'tsx', 'src/main.ts'],
+    { env: createTestEnvironment(url.href), encoding: 'utf8' },
+  );
+  expect(stderr).toMatch(
+    new RegExp(
+      `^Cannot connect to PostgreSQL at postgres://unknown_role@${url.hostname}.*DATABASE_URL`,
+    ),
+  );
+});
