@@ -16,11 +16,12 @@ export function useSignInActions(navigation: StepNavigation) {
       await signIn(result.token);
     } else if (result.status === 'username_required') {
       // The code is used up, so Back must not return to it.
-      navigation.dispatch(({ routes }) =>
+      navigation.dispatch(state =>
         CommonActions.reset({
-          index: 1,
+          ...state,
+index: 1,
           routes: [
-            ...routes.slice(0, 1),
+            ...state.routes.slice(0, 1),
             {
               name: 'Username',
               params: { registrationToken: result.registrationToken },

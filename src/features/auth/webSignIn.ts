@@ -4,6 +4,9 @@ import type { ExchangeGrant } from '../../api/auth';
 import { ApiError } from '../../api/errors';
 import type { Services } from '../../services';
 
+// Hermes provides it, but React Native's types omit it.
+declare function btoa(binaryText: string): string;
+
 export const REDIRECT_PREFIX = 'fairplate://auth/callback';
 
 export interface WebSignInRequest {

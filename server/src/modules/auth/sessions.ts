@@ -2,6 +2,7 @@ import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import { Session } from '../../models/session.js';
+import { closeSockets } from '../realtime/events.js';
 import { generateSecret, hashToken } from './secrets.js';
 
 /** The member who makes a request. */
@@ -37,6 +38,7 @@ export async function findViewer(token: string): Promise<Viewer | null> {
 
 export async function revokeSession(sessionId: string): Promise<void> {
   await Session.destroy({ where: { id: sessionId } });
+  await closeSockets({ sessionId });
 }
 
 export async function revokeMemberSessions(
@@ -44,4 +46,5 @@ export async function revokeMemberSessions(
   transaction: Transaction,
 ): Promise<void> {
   await Session.destroy({ where: { userId }, transaction });
+  await closeSockets({ userId }, transaction);
 }

@@ -6,6 +6,7 @@ import {
 import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
+import { deleteAccount } from './delete-account.js';
 import {
   followUser,
   selectFollowedUsers,
@@ -62,6 +63,14 @@ export const userRoutes = [
       await updateMember(viewer, body);
       return getCurrentUser(viewer);
     },
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/me',
+    operationId: 'deleteAccount',
+    summary: 'Deletes the account; its prices, restaurants and reports stay, anonymised',
+    access: 'member',
+    handle: ({ viewer, dependencies }) => deleteAccount(viewer.id, dependencies.mediaStorage),
   }),
   defineRoute({
     method: 'get',

@@ -81,7 +81,7 @@ export function createSignInRouter({
   router.get('/sign-in/email', (request, response) => {
     requireProvider(integrations, 'email');
     parseInput(appRequestSchema, request.query);
-    renderPage(response, 'sign-in-email', { email: '' });
+    renderPage(response, 'sign-in/email', { email: '' });
   });
 
   router.post(
@@ -98,7 +98,7 @@ export function createSignInRouter({
         redirectToApp(response, appRequest, { code });
       } catch (error) {
         // The status stays 200: after a 5xx the app's WebView replaces the page, and with it the typed address.
-        renderPage(response, 'sign-in-email', {
+        renderPage(response, 'sign-in/email', {
           email,
           errorCode: recordFailure(request, error).code,
         });
