@@ -1,0 +1,173 @@
+import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../database/connection.js';
+import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
+import { useTestDatabase } from '../../test/database.js';
+import {
+  createCity,
+  createMember,
+  createRestaurant,
+} from '../../test/factories.js';
+import {
+  createDraftList,
+  createListedRestaurant,
+  createPublishedList,
+  createVote,
+  createVotes,
+  NO_ITEM_FIELDS,
+} from '../../test/foodlist-factories.js';
+import { publishFoodlist, updateFoodlist } from './edit-foodlists.js';
+import {
+  addListItem,
+  deleteListItem,
+  moveListItem,
+  updateListItem,
+} from './edit-items.js';
+import { followFoodlist } from './follows.js';
+import { deleteMemberVotesAndFollows } from './member-data.js';
+import { moveListItemsAndVotes } from './merge-restaurants.js';
+import { getFoodlist } from './read-foodlists.js';
+
+useTestDatabase();
+
+function getList(list: { id: string }) {
+  return getFoodlist(list.id, { viewer: null, publicUrl: '' });
+}
+
+describe('editing a list', () => {
+  it('refuses to publish a list with no restaurants', async () => {
+    const list = await createDraftList(await createCity());
+
+    await expect(publishFoodlist(list.id)).rejects.toMatchObject({
+      code: 'foodlist_empty',
+    });
+  });
+
+  it.each([
+    [-1, ['B', 'A', 'C']],
+    [0, ['B', 'A', 'C']],
+    [2, ['A', 'C', 'B']],
+    [9, ['A', 'C', 'B']],
+  ])('moves the middle item to index %i', async (index, expected) => {
+    const city = await createCity();
+    const restaurants = await Promise.all(
+      ['A', 'B', 'C'].map(name => createRestaurant(city, { name })),
+    );
+    const list = await createPublishedList(city, restaurants);
+
+    await moveListItem(list.id, restaurants[1]!.id, index);
+
+    expect(
+      (await getList(list)).items.map(item => item.restaurant.name),
+    ).toEqual(expected);
+  });
+
+  it('refuses a restaurant that is already on the list', async () => {
+    const { list, restaurant } = await createListedRestaurant();
+
+    await expect(
+      addListItem(list.id, restaurant.id, NO_ITEM_FIELDS),
+    ).rejects.toMatchObject({ code: 'duplicate_list_item' });
+  });
+
+  it('refuses a restaurant of another city', async () => {
+    const { list } = await createListedRestaurant();
+    const other = await createRestaurant(await createCity());
+
+    await expect(
+      addListItem(list.id, other.id, NO_ITEM_FIELDS),
+    ).rejects.toMatchObject({ code: 'restaurant_not_listable' });
+  });
+
+  it('refuses a thread price on a list that is not from a thread', async () => {
+    const { list, restaurant } = await createListedRestaurant();
+
+    await expect(
+      updateListItem(list.id, restaurant.id, {
+        dishName: null,
+        threadPrice: '5',
+      }),
+    ).rejects.toThrow('threadPrice');
+  });
+
+  it('keeps fromThread while an item has a thread price', async () => {
+    const { list, restaurant } = await createListedRestaurant({
+      listFields: { fromThread: true },
+    });
+    await updateListItem(list.id, restaurant.id, {
+      dishName: null,
+      threadPrice: '5',
+    });
+
+    await expect(
+      updateFoodlist(list.id, {
+        title: 'Tacos',
+        official: true,
+        fromThread: false,
+      }),
+    ).rejects.toMatchObject({ code: 'foodlist_has_thread_prices' });
+  });
+
+  it('restores the votes of a restaurant that is added again', async () => {
+    const { list, restaurant, item } = await createListedRestaurant();
+    await createVotes(item, { count: 2, value: 1 });
+    await deleteListItem(list.id, restaurant.id);
+
+    await addListItem(list.id, restaurant.id, NO_ITEM_FIELDS);
+
+    expect((await getList(list)).items).toMatchObject([{ netVotes: 2 }]);
+  });
+});
+
+describe('deleteMemberVotesAndFollows', () => {
+  it('corrects the vote, follower and Local favourites counts', async () => {
+    const { list, item } = await createListedRestaurant();
+    const deletedMember = await createMember();
+    for (const member of [deletedMember, await createMember()]) {
+      await createVote(item, member, 1);
+      await followFoodlist(member.id, list.id);
+    }
+
+    await runInTransaction(transaction =>
+      deleteMemberVotesAndFollows(deletedMember.id, transaction),
+    );
+
+    expect(await getList(list)).toMatchObject({
+      followerCount: 1,
+      items: [{ netVotes: 1 }],
+    });
+    await expectDerivedDataToMatchSources();
+  });
+});
+
+describe('moveListItemsAndVotes', () => {
+  it('puts the surviving restaurant in place of the duplicate, with its votes', async () => {
+    const { city, list, item } = await createListedRestaurant();
+    const survivor = await createRestaurant(city);
+    await createVotes(item, { count: 2, value: 1 });
+
+    await runInTransaction(transaction =>
+      moveListItemsAndVotes(item.restaurantId, survivor.id, transaction),
+    );
+
+    expect((await getList(list)).items).toMatchObject([
+      { restaurant: { id: survivor.id }, netVotes: 2 },
+    ]);
+  });
+
+  it("keeps a member's later vote when both restaurants are on the list", async () => {
+    const { city, list, item } = await createListedRestaurant();
+    const survivor = await createRestaurant(city);
+    await addListItem(list.id, survivor.id, NO_ITEM_FIELDS);
+    const member = await createMember();
+    await createVote({ ...item, restaurantId: survivor.id }, member, -1);
+    await createVote(item, member, 1);
+
+    await runInTransaction(transaction =>
+      moveListItemsAndVotes(item.restaurantId, survivor.id, transaction),
+    );
+
+    expect((await getList(list)).items).toMatchObject([
+      { restaurant: { id: survivor.id }, netVotes: 1 },
+    ]);
+  });
+});

@@ -1,0 +1,51 @@
+import { describe, expect, it } from 'vitest';
+import { useTestApp } from '../../test/app.js';
+import { createMember } from '../../test/factories.js';
+
+const { request } = useTestApp();
+const PATH = '/me/notification-settings';
+
+describe(PATH, () => {
+  it('defaults to both toggles on and quiet hours from 22:00 to 08:00', async () => {
+    const response = await request(await createMember())
+      .get(PATH)
+      .expect(200);
+
+    expect(response.body).toEqual({
+      notifyListChanges: true,
+      notifyUpvotes: true,
+      quietStart: '22:00',
+      quietEnd: '08:00',
+      timeZone: 'UTC',
+    });
+  });
+
+  it.each([
+    {},
+    { notifyUpvotes: false },
+    { quietEnd: '06:30', timeZone: 'Asia/Calcutta' },
+  ])('changes only %j', async changes => {
+    const member = await createMember();
+    const before = (await request(member).get(PATH)).body;
+
+    await request(member).patch(PATH).send(changes).expect(200);
+
+    expect((await request(member).get(PATH)).body).toEqual({
+      ...before,
+      ...changes,
+    });
+  });
+
+  it.each([
+    ['quietStart', '24:00'],
+    ['quietEnd', '8am'],
+    ['timeZone', 'Mars/Olympus'],
+  ])('refuses %s %j', async (field, value) => {
+    const response = await request(await createMember())
+      .patch(PATH)
+      .send({ [field]: value })
+      .expect(422);
+
+    expect(response.body.fieldErrors).toHaveProperty(field);
+  });
+});

@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { Vote } from '../../models/vote.js';
+import { useTestApp } from '../../test/app.js';
+import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
+import {
+  createMember,
+  createRestaurant,
+  getDateDaysAgo,
+} from '../../test/factories.js';
+import {
+  createListedRestaurant,
+  createPublishedList,
+  createVote,
+} from '../../test/foodlist-factories.js';
+import { unpublishFoodlist } from '../foodlists/edit-foodlists.js';
+
+const { request } = useTestApp();
+
+async function setUpVoting() {
+  const listed = await createListedRestaurant();
+  const member = await createMember();
+  const path = `/foodlists/${listed.list.id}/items/${listed.restaurant.id}/vote`;
+  return {
+    ...listed,
+    member,
+    path,
+    sendVote: (body: object, voter = member) =>
+      request(voter)
+        .put(path)
+        .send({ clientId: randomUUID(), ...body }),
+    getItem: async () =>
+      (await request(member).get(`/foodlists/${listed.list.id}`)).body.items[0],
+  };
+}
+
+describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
+  it('stores a vote and returns the new count', async () => {
+    const { sendVote, getItem, item } = await setUpVoting();
+
+    const response = await sendVote({ value: 1 }).expect(200);
+
+    expect(response.body).toEqual({
+      ...item,
+      netVotes: 1,
+      myVote: 1,
+      isRemoved: false,
+    });
+    expect(await getItem()).toMatchObject({ netVotes: 1, myVote: 1 });
+  });
+
+  it.each([
+    [[1, 1], 1],
+    [[1, -1], -1],
+    [[-1, 0], 0],
+    [[1, 0, 1], 1],
+  ])(
+    'keeps one vote per member after the values %j',
+    async (values, expected) => {
+      const { sendVote, getItem } = await setUpVoting();
+
+      for (const value of values) {
+        await sendVote({ value }).expect(200);
+      }
+
+      expect(await getItem()).toMatchObject({
+        netVotes: expected,
+        myVote: expected,
+      });
+      expect(await Vote.count()).toBe(1);
+    },
+  );
+
+  it('ignores a retry that arrives after a later vote', async () => {
+    const { sendVote, getItem } = await setUpVoting();
+    await sendVote({ clientId: 'first', value: 1 });
+    await sendVote({ clientId: 'second', value: -1 });
+
+    await sendVote({ clientId: 'first', value: 1 }).expect(200);
+
+    expect(await getItem()).toMatchObject({ netVotes: -1, myVote: -1 });
+  });
+
+  it.each([-1, 0])(
+    'keeps the later tap %i when an earlier tap arrives after it',
+    async value => {
+      const { sendVote } = await setUpVoting();
+      await sendVote({ value, votedAt: getDateDaysAgo(1) });
+
+      const response = await sendVote({ value: 1, votedAt: getDateDaysAgo(2) });
+
+      expect(response.body).toMatchObject({ netVotes: value, myVote: value });
+    },
+  );
+
+  it('lets a vote replace one from a phone whose clock is ahead', async () => {
+    const { sendVote } = await setUpVoting();
+    await sendVote({ value: 1, votedAt: getDateDaysAgo(-30) });
+
+    expect((await sendVote({ value: -1 })).body.myVote).toBe(-1);
+  });
+
+  it('keeps the counts right under concurrent votes', async () => {
+    const { sendVote, getItem } = await setUpVoting();
+    const members = await Promise.all(
+      Array.from({ length: 8 }, () =>
+        createMember({ createdAt: getDateDaysAgo(1) }),
+      ),
+    );
+
+    await Promise.all(
+      members.flatMap(member =>
+        [1, -1, 0, 1].map(value => sendVote({ value }, member).expect(200)),
+      ),
+    );
+
+    expect((await getItem()).netVotes).toBe(await Vote.sum('value'));
+    await expectDerivedDataToMatchSources();
+  });
+
+  it('counts a member once in Local favourites, however many lists they vote on', async () => {
+    const { sendVote, city, restaurant, member } = await setUpVoting();
+    const otherList = await createPublishedList(city, [restaurant]);
+    await createVote(
+      { listId: otherList.id, restaurantId: restaurant.id },
+      member,
+      1,
+    );
+    await sendVote({ value: 1 });
+
+    const response = await request()
+      .get('/nearby/restaurants')
+      .query({ cityId: city.id });
+
+    expect(response.body.items).toMatchObject([
+      { restaurant: { id: restaurant.id, netVotes: 1 } },
+    ]);
+  });
+
+  it('refuses a guest', async () => {
+    const { path } = await setUpVoting();
+
+    await request().put(path).send({ clientId: 'a', value: 1 }).expect(401);
+  });
+
+  it.each([2, 0.5, '1', null])('refuses the value %j', async value => {
+    const { sendVote } = await setUpVoting();
+
+    expect(
+      (await sendVote({ value }).expect(422)).body.fieldErrors,
+    ).toHaveProperty('value');
+  });
+
+  it('stores nothing for a restaurant that is not on the list', async () => {
+    const { city, list, member } = await setUpVoting();
+    const other = await createRestaurant(city);
+
+    const response = await request(member)
+      .put(`/foodlists/${list.id}/items/${other.id}/vote`)
+      .send({ clientId: 'a', value: 1 });
+
+    expect(response.body.code).toBe('list_item_not_found');
+    expect(await Vote.count()).toBe(0);
+  });
+
+  it('answers 404 for an unknown list', async () => {
+    const { restaurant, member } = await setUpVoting();
+
+    await request(member)
+      .put(`/foodlists/${randomUUID()}/items/${restaurant.id}/vote`)
+      .send({ clientId: 'a', value: 1 })
+      .expect(404);
+  });
+
+  it('answers 404 for an unpublished list', async () => {
+    const { sendVote, list } = await setUpVoting();
+    await unpublishFoodlist(list.id);
+
+    await sendVote({ value: 1 }).expect(404);
+  });
+});

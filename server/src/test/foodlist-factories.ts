@@ -1,0 +1,85 @@
+import { runInTransaction } from '../database/connection.js';
+import type { City } from '../models/city.js';
+import type { VoteValue } from '../models/vote.js';
+import {
+  createFoodlist,
+  publishFoodlist,
+} from '../modules/foodlists/edit-foodlists.js';
+import { addListItem } from '../modules/foodlists/edit-items.js';
+import { castListVote } from '../modules/votes/votes.js';
+import {
+  createCity,
+  createMember,
+  createRestaurant,
+  getDateDaysAgo,
+} from './factories.js';
+
+export const NO_ITEM_FIELDS = { dishName: null, threadPrice: null };
+
+export function createDraftList(city: City, fields = {}) {
+  return createFoodlist({
+    title: 'Best tacos',
+    cityId: city.id,
+    official: true,
+    fromThread: false,
+    ownerId: null,
+    ...fields,
+  });
+}
+
+export async function createPublishedList(
+  city: City,
+  restaurants: { id: string }[],
+  fields = {},
+) {
+  const list = await createDraftList(city, fields);
+  for (const restaurant of restaurants) {
+    await addListItem(list.id, restaurant.id, NO_ITEM_FIELDS);
+  }
+  await publishFoodlist(list.id);
+  return list;
+}
+
+/** A city with one restaurant on one published list. `item` identifies that list item. */
+export async function createListedRestaurant({
+  listFields = {},
+  restaurantFields = {},
+} = {}) {
+  const city = await createCity();
+  const restaurant = await createRestaurant(city, restaurantFields);
+  const list = await createPublishedList(city, [restaurant], listFields);
+  return {
+    city,
+    restaurant,
+    list,
+    item: { listId: list.id, restaurantId: restaurant.id },
+  };
+}
+
+export function createVote(
+  item: { listId: string; restaurantId: string },
+  member: { id: string },
+  value: VoteValue,
+) {
+  return runInTransaction(transaction =>
+    castListVote({ ...item, userId: member.id, value }, transaction),
+  );
+}
+
+/** Casts `count` votes, each from a new member. */
+export async function createVotes(
+  item: { listId: string; restaurantId: string },
+  {
+    count,
+    value,
+    accountAgeDays = 30,
+  }: { count: number; value: VoteValue; accountAgeDays?: number },
+) {
+  for (let index = 0; index < count; index++) {
+    await createVote(
+      item,
+      await createMember({ createdAt: getDateDaysAgo(accountAgeDays) }),
+      value,
+    );
+  }
+}
