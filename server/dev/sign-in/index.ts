@@ -29,12 +29,12 @@ export function createFakeSignIn({
   router.get('/dev/codes', (request, response) => {
     const { address } = addressSchema.parse(request.query);
     const sentCode = codeSender.findLatestCode(address);
-    if (sentCode) {
-      response.json(sentCode);
+    if (sentCode || address === undefined) {
+      response.json(sentCode ?? null);
     } else {
       response.status(404).json({
         code: 'not_found',
-        message: `No code has been sent to ${address ?? 'any address'}`,
+        message: `No code has been sent to ${address}`,
       });
     }
   });

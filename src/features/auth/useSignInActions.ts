@@ -19,7 +19,7 @@ export function useSignInActions(navigation: StepNavigation) {
       navigation.dispatch(state =>
         CommonActions.reset({
           ...state,
-index: 1,
+          index: 1,
           routes: [
             ...state.routes.slice(0, 1),
             {

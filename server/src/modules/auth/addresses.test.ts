@@ -23,27 +23,37 @@ describe('parsePhone', () => {
     ['5125550123', undefined],
     ['5125550123', 'ZZ'],
   ])('refuses %j in %s', (text, countryCode) => {
-    expect(() => parsePhone(text, countryCode)).toThrow('is not a phone number');
+    expect(() => parsePhone(text, countryCode)).toThrow(
+      'is not a phone number',
+    );
   });
 
   it('accepts the example number of every country', () => {
     for (const { exampleNumber, countryCode, callingCode } of PHONE_COUNTRIES) {
-      expect(parsePhone(exampleNumber, countryCode).number.startsWith(callingCode)).toBe(true);
+      expect(
+        parsePhone(exampleNumber, countryCode).number.startsWith(callingCode),
+      ).toBe(true);
     }
   });
 
   it('reads its own international form back, or refuses with an ApiError', () => {
     const typedText = fc.stringMatching(/^\+?[\d ()-]{8,16}$/);
     fc.assert(
-      fc.property(typedText, fc.constantFrom(...PHONE_COUNTRIES), (text, { countryCode }) => {
-        let phone;
-        try {
-          phone = parsePhone(text, countryCode);
-        } catch (error) {
-          return error instanceof ApiError;
-        }
-        return parsePhone(phone.formatInternational()).number === phone.number;
-      }),
+      fc.property(
+        typedText,
+        fc.constantFrom(...PHONE_COUNTRIES),
+        (text, { countryCode }) => {
+          let phone;
+          try {
+            phone = parsePhone(text, countryCode);
+          } catch (error) {
+            return error instanceof ApiError;
+          }
+          return (
+            parsePhone(phone.formatInternational()).number === phone.number
+          );
+        },
+      ),
       { seed: 4, numRuns: 2000 },
     );
   });
@@ -57,7 +67,12 @@ describe('emailSchema', () => {
     expect(emailSchema.parse(text)).toBe(expected);
   });
 
-  it.each(['ana', 'ana@gmail', 'a@x.test, b@x.test', 'a@x.test\r\nBcc: b@x.test'])('refuses %j', text => {
+  it.each([
+    'ana',
+    'ana@gmail',
+    'a@x.test, b@x.test',
+    'a@x.test\r\nBcc: b@x.test',
+  ])('refuses %j', text => {
     expect(emailSchema.safeParse(text).success).toBe(false);
   });
 });

@@ -5,7 +5,11 @@ import { createWhatsAppCodeSender } from '../../integrations/sign-in/whatsapp.js
 import { OneTimeToken } from '../../models/one-time-token.js';
 import { VerificationCode } from '../../models/verification-code.js';
 import { useTestApp } from '../../test/app.js';
-import { createAppRequest, createSignInFlows, EMAIL } from '../../test/sign-in/flows.js';
+import {
+  createAppRequest,
+  createSignInFlows,
+  EMAIL,
+} from '../../test/sign-in/flows.js';
 import { startUnresponsiveServer } from '../../test/sign-in/loopback-server.js';
 import { startWhatsAppServer } from '../../test/sign-in/whatsapp-server.js';
 
@@ -13,13 +17,24 @@ const { request, dependencies } = useTestApp();
 const { sendWhatsAppCode } = createSignInFlows(request);
 
 function configureProviders(integrations: SignInIntegrations) {
-  Object.assign(dependencies.signIn, { apple: undefined, google: undefined, email: undefined, whatsapp: undefined }, integrations);
+  Object.assign(
+    dependencies.signIn,
+    {
+      apple: undefined,
+      google: undefined,
+      email: undefined,
+      whatsapp: undefined,
+    },
+    integrations,
+  );
 }
 
 async function configureUnresponsiveWhatsApp() {
   const { options } = await startWhatsAppServer();
   const apiUrl = `http://${await startUnresponsiveServer()}`;
-  configureProviders({ whatsapp: createWhatsAppCodeSender({ ...options, apiUrl, timeoutMs: 50 }) });
+  configureProviders({
+    whatsapp: createWhatsAppCodeSender({ ...options, apiUrl, timeoutMs: 50 }),
+  });
 }
 
 it('answers 503 and keeps no code when WhatsApp times out', async () => {
@@ -27,7 +42,10 @@ it('answers 503 and keeps no code when WhatsApp times out', async () => {
 
   const response = await sendWhatsAppCode().expect(503);
 
-  expect(response.body).toEqual({ code: 'provider_unavailable', message: expect.stringContaining('timeout') });
+  expect(response.body).toEqual({
+    code: 'provider_unavailable',
+    message: expect.stringContaining('timeout'),
+  });
   expect(await VerificationCode.count()).toBe(0);
 });
 
@@ -44,23 +62,39 @@ it('sends at once when WhatsApp recovers', async () => {
 
 it('shows the form again with the address, and keeps no row, when SMTP times out', async () => {
   const url = `smtp://${await startUnresponsiveServer()}`;
-  configureProviders({ email: createSmtpCodeSender({ url, from: 'codes@fairplate.test', timeoutMs: 50 }) });
+  configureProviders({
+    email: createSmtpCodeSender({
+      url,
+      from: 'codes@fairplate.test',
+      timeoutMs: 50,
+    }),
+  });
 
-  const response = await request().post('/sign-in/email').query(createAppRequest().query).type('form').send({ email: EMAIL });
+  const response = await request()
+    .post('/sign-in/email')
+    .query(createAppRequest().query)
+    .type('form')
+    .send({ email: EMAIL });
 
   expect(response.text).toContain('We couldn’t send the email just now');
   expect(response.text).toContain(`value="${EMAIL}"`);
-  expect([await VerificationCode.count(), await OneTimeToken.count()]).toEqual([0, 0]);
+  expect([await VerificationCode.count(), await OneTimeToken.count()]).toEqual([
+    0, 0,
+  ]);
 });
 
 it('offers only the configured providers', async () => {
   await configureUnresponsiveWhatsApp();
 
-  expect((await request().get('/auth/options')).body.providers).toEqual(['whatsapp']);
+  expect((await request().get('/auth/options')).body.providers).toEqual([
+    'whatsapp',
+  ]);
 });
 
 it('refuses a provider that is not configured', async () => {
   configureProviders({});
 
-  expect((await sendWhatsAppCode().expect(404)).body.code).toBe('provider_not_configured');
+  expect((await sendWhatsAppCode().expect(404)).body.code).toBe(
+    'provider_not_configured',
+  );
 });

@@ -7,17 +7,24 @@ import { useTestApp } from '../../test/app.js';
 import { createCity, createMember } from '../../test/factories.js';
 import { startAppleServer } from '../../test/sign-in/apple-server.js';
 import { listTablesContaining } from '../../test/sign-in/database-text.js';
-import { advanceTime, createSignInFlows, EMAIL } from '../../test/sign-in/flows.js';
+import {
+  advanceTime,
+  createSignInFlows,
+  EMAIL,
+} from '../../test/sign-in/flows.js';
 import { banUser, unbanUser } from '../users/members.js';
 import { createSession } from './sessions.js';
 
 const { request, dependencies } = useTestApp();
-const { signInWithWhatsApp, signInWithEmail, register, getUsername } = createSignInFlows(request);
+const { signInWithWhatsApp, signInWithEmail, register, getUsername } =
+  createSignInFlows(request);
 
 async function signInWithApple(claims: JWTPayload) {
   const server = await startAppleServer();
   dependencies.signIn.apple = createAppleProvider(server.options);
-  return request().post('/auth/apple').send(await server.createCredential(claims));
+  return request()
+    .post('/auth/apple')
+    .send(await server.createCredential(claims));
 }
 
 describe('registration', () => {
@@ -28,13 +35,26 @@ describe('registration', () => {
     expect(await User.count()).toBe(0);
   });
 
-  it("stores the city, its time zone and the food friend", async () => {
+  it('stores the city, its time zone and the food friend', async () => {
     const city = await createCity();
     const { registrationToken } = (await signInWithWhatsApp()).body;
 
-    await request().post('/auth/registrations').send({ registrationToken, username: ' Ana_Eats ', cityId: city.id, foodFriend: 'taco' }).expect(201);
+    await request()
+      .post('/auth/registrations')
+      .send({
+        registrationToken,
+        username: ' Ana_Eats ',
+        cityId: city.id,
+        foodFriend: 'taco',
+      })
+      .expect(201);
 
-    expect(await User.findOne()).toMatchObject({ username: 'Ana_Eats', cityId: city.id, timeZone: 'America/Chicago', foodFriend: 'taco' });
+    expect(await User.findOne()).toMatchObject({
+      username: 'Ana_Eats',
+      cityId: city.id,
+      timeZone: 'America/Chicago',
+      foodFriend: 'taco',
+    });
   });
 
   it('lets a newcomer try again after a taken username', async () => {
@@ -48,15 +68,21 @@ describe('registration', () => {
   it('gives a username to one of two concurrent newcomers', async () => {
     const signIns = [await signInWithWhatsApp(), await signInWithEmail()];
 
-    const responses = await Promise.all(signIns.map(signIn => register(signIn, 'maya')));
+    const responses = await Promise.all(
+      signIns.map(signIn => register(signIn, 'maya')),
+    );
 
-    expect(responses.map(response => response.status).sort()).toEqual([201, 422]);
+    expect(responses.map(response => response.status).sort()).toEqual([
+      201, 422,
+    ]);
   });
 
   it('accepts a registration token once, even concurrently', async () => {
     const signIn = await signInWithWhatsApp();
 
-    const responses = await Promise.all(['ana1', 'ana2', 'ana3'].map(username => register(signIn, username)));
+    const responses = await Promise.all(
+      ['ana1', 'ana2', 'ana3'].map(username => register(signIn, username)),
+    );
 
     expect(responses.filter(response => response.ok)).toHaveLength(1);
   });
@@ -70,9 +96,15 @@ describe('registration', () => {
 
   it('creates one account when one email registers through two providers at once', async () => {
     const byEmail = await signInWithEmail();
-    const byApple = await signInWithApple({ email: EMAIL, email_verified: true });
+    const byApple = await signInWithApple({
+      email: EMAIL,
+      email_verified: true,
+    });
 
-    await Promise.all([register(byEmail, 'ana1').expect(201), register(byApple, 'ana2').expect(201)]);
+    await Promise.all([
+      register(byEmail, 'ana1').expect(201),
+      register(byApple, 'ana2').expect(201),
+    ]);
 
     expect(await User.count()).toBe(1);
   });
@@ -88,31 +120,47 @@ describe('account matching', () => {
   it('reaches the same account however the email is capitalised', async () => {
     await register(await signInWithEmail());
 
-    expect(await getUsername(await signInWithEmail(' Ana@Example.TEST '))).toBe('ana_eats');
+    expect(await getUsername(await signInWithEmail(' Ana@Example.TEST '))).toBe(
+      'ana_eats',
+    );
   });
 
-  it("links Apple to the account of its verified email", async () => {
+  it('links Apple to the account of its verified email', async () => {
     await register(await signInWithEmail());
 
-    expect(await getUsername(await signInWithApple({ email: 'ANA@example.test', email_verified: 'true' }))).toBe('ana_eats');
+    expect(
+      await getUsername(
+        await signInWithApple({
+          email: 'ANA@example.test',
+          email_verified: 'true',
+        }),
+      ),
+    ).toBe('ana_eats');
   });
 
-  it("links nothing by an email that Apple has not verified", async () => {
+  it('links nothing by an email that Apple has not verified', async () => {
     await register(await signInWithEmail());
 
-    const response = await signInWithApple({ email: EMAIL, email_verified: 'false' });
+    const response = await signInWithApple({
+      email: EMAIL,
+      email_verified: 'false',
+    });
 
     expect(response.body.status).toBe('username_required');
   });
 
   it("does not let an unverified Apple email capture its owner's later sign-in", async () => {
-    await register(await signInWithApple({ email: EMAIL, email_verified: false }));
+    await register(
+      await signInWithApple({ email: EMAIL, email_verified: false }),
+    );
 
     expect((await signInWithEmail()).body.status).toBe('username_required');
   });
 
   it('knows an Apple account by its subject when the token has no email', async () => {
-    await register(await signInWithApple({ email: EMAIL, email_verified: true }));
+    await register(
+      await signInWithApple({ email: EMAIL, email_verified: true }),
+    );
 
     expect(await getUsername(await signInWithApple({}))).toBe('ana_eats');
     expect(await Identity.findOne()).toMatchObject({ email: EMAIL });
@@ -121,7 +169,10 @@ describe('account matching', () => {
   it('refuses an Apple token for another app', async () => {
     const response = await signInWithApple({ aud: 'app.other' });
 
-    expect([response.status, response.body.code]).toEqual([422, 'invalid_credential']);
+    expect([response.status, response.body.code]).toEqual([
+      422,
+      'invalid_credential',
+    ]);
   });
 });
 

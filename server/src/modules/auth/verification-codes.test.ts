@@ -3,11 +3,22 @@ import { VerificationCode } from '../../models/verification-code.js';
 import { useTestApp } from '../../test/app.js';
 import { setCurrentTime } from '../../test/database.js';
 import { listTablesContaining } from '../../test/sign-in/database-text.js';
-import { advanceTime, createSignInFlows, getWrongCode, PHONE } from '../../test/sign-in/flows.js';
+import {
+  advanceTime,
+  createSignInFlows,
+  getWrongCode,
+  PHONE,
+} from '../../test/sign-in/flows.js';
 import { deleteExpiredVerificationCodes } from './verification-codes.js';
 
 const { request, dependencies } = useTestApp();
-const { readCode, sendWhatsAppCode, submitWhatsAppCode, signInWithWhatsApp, register } = createSignInFlows(request);
+const {
+  readCode,
+  sendWhatsAppCode,
+  submitWhatsAppCode,
+  signInWithWhatsApp,
+  register,
+} = createSignInFlows(request);
 
 beforeEach(() => setCurrentTime(new Date()));
 
@@ -16,12 +27,17 @@ async function sendAndReadCode() {
   return readCode(PHONE);
 }
 
-function repeatConcurrently<Result>(count: number, operation: () => PromiseLike<Result>) {
+function repeatConcurrently<Result>(
+  count: number,
+  operation: () => PromiseLike<Result>,
+) {
   return Promise.all(Array.from({ length: count }, operation));
 }
 
 async function guessWrongly(code: string, count: number) {
-  const responses = await repeatConcurrently(count, () => submitWhatsAppCode(getWrongCode(code)));
+  const responses = await repeatConcurrently(count, () =>
+    submitWhatsAppCode(getWrongCode(code)),
+  );
   return responses.map(response => response.body.code);
 }
 
@@ -34,9 +50,14 @@ async function useUpDailyGuesses() {
 
 describe('sending', () => {
   it('sends 6 digits to the E.164 number and returns it formatted', async () => {
-    const response = await request().post('/auth/whatsapp/codes').send({ phone: '(512) 555-0123', countryCode: 'US' });
+    const response = await request()
+      .post('/auth/whatsapp/codes')
+      .send({ phone: '(512) 555-0123', countryCode: 'US' });
 
-    expect(response.body).toEqual({ phone: '+1 512 555 0123', resendAfterSeconds: 30 });
+    expect(response.body).toEqual({
+      phone: '+1 512 555 0123',
+      resendAfterSeconds: 30,
+    });
     expect(await readCode(PHONE)).toMatch(/^\d{6}$/);
   });
 
@@ -54,7 +75,10 @@ describe('sending', () => {
     const forMember = await sendWhatsAppCode();
     const forStranger = await sendWhatsAppCode('+15125550199');
 
-    expect(forMember.body).toEqual({ ...forStranger.body, phone: '+1 512 555 0123' });
+    expect(forMember.body).toEqual({
+      ...forStranger.body,
+      phone: '+1 512 555 0123',
+    });
   });
 
   it('sends nothing more within 30 seconds, and says how long remains', async () => {
@@ -82,17 +106,26 @@ describe('sending', () => {
       advanceTime({ minutes: 1 });
     }
 
-    expect((await sendWhatsAppCode().expect(429)).body.code).toBe('too_many_codes');
+    expect((await sendWhatsAppCode().expect(429)).body.code).toBe(
+      'too_many_codes',
+    );
     advanceTime({ minutes: 55 });
     await sendWhatsAppCode().expect(200);
   });
 
   it('limits one IP address across addresses', async () => {
-    const phones = Array.from({ length: 41 }, (_, index) => `+1512555${1000 + index}`);
+    const phones = Array.from(
+      { length: 41 },
+      (_, index) => `+1512555${1000 + index}`,
+    );
 
-    const responses = await Promise.all(phones.map(phone => sendWhatsAppCode(phone)));
+    const responses = await Promise.all(
+      phones.map(phone => sendWhatsAppCode(phone)),
+    );
 
-    expect(responses.filter(response => response.body.code === 'rate_limited')).toHaveLength(1);
+    expect(
+      responses.filter(response => response.body.code === 'rate_limited'),
+    ).toHaveLength(1);
   });
 });
 
@@ -108,7 +141,9 @@ describe('guessing', () => {
     const code = await sendAndReadCode();
     await guessWrongly(code, 5);
 
-    expect((await submitWhatsAppCode(code)).body.code).toBe('too_many_attempts');
+    expect((await submitWhatsAppCode(code)).body.code).toBe(
+      'too_many_attempts',
+    );
   });
 
   it('compares only 5 of 20 concurrent guesses', async () => {
@@ -121,7 +156,9 @@ describe('guessing', () => {
   it('accepts a code once, even concurrently', async () => {
     const code = await sendAndReadCode();
 
-    const responses = await repeatConcurrently(8, () => submitWhatsAppCode(code));
+    const responses = await repeatConcurrently(8, () =>
+      submitWhatsAppCode(code),
+    );
 
     expect(responses.filter(response => response.ok)).toHaveLength(1);
   });
@@ -149,7 +186,9 @@ describe('guessing', () => {
   });
 
   it("refuses another address's code", async () => {
-    await submitWhatsAppCode(await sendAndReadCode(), '+15125550199').expect(422);
+    await submitWhatsAppCode(await sendAndReadCode(), '+15125550199').expect(
+      422,
+    );
   });
 
   it('locks an address after 20 wrong guesses', async () => {

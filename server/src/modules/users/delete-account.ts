@@ -17,7 +17,10 @@ import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
  * Deletes a member in one transaction. Foreign keys do the rest: they delete blocks, notifications and client ids, and
  * take the member's id off price reports, meals, restaurants and moderation reports.
  */
-export function deleteAccount(userId: string, mediaStorage: MediaStorage): Promise<void> {
+export function deleteAccount(
+  userId: string,
+  mediaStorage: MediaStorage,
+): Promise<void> {
   return runInTransaction(async transaction => {
     // From here on, no other transaction can add a row that refers to the member.
     await User.findByPk(userId, { lock: transaction.LOCK.UPDATE, transaction });
@@ -28,7 +31,10 @@ export function deleteAccount(userId: string, mediaStorage: MediaStorage): Promi
     await deleteReportsAboutMember(userId, transaction);
     await deleteMemberPhotos(userId, mediaStorage, transaction);
     await deleteMemberVotesAndFollows(userId, transaction);
-    await Follow.destroy({ where: { targetType: 'user', targetId: userId }, transaction });
+    await Follow.destroy({
+      where: { targetType: 'user', targetId: userId },
+      transaction,
+    });
     await deleteMemberIdentities(userId, transaction);
     await revokeMemberSessions(userId, transaction);
     await User.destroy({ where: { id: userId }, transaction });
@@ -38,7 +44,10 @@ export function deleteAccount(userId: string, mediaStorage: MediaStorage): Promi
 }
 
 /** The restaurants whose summaries can include the member's prices, votes, photos or authorship. */
-async function listAffectedRestaurantIds(userId: string, transaction: Transaction): Promise<string[]> {
+async function listAffectedRestaurantIds(
+  userId: string,
+  transaction: Transaction,
+): Promise<string[]> {
   const rows = await selectRows<{ id: string }>(
     sql`SELECT id FROM restaurants WHERE created_by = ${userId}
       UNION SELECT restaurant_id FROM meals JOIN price_reports ON meal_id = meals.id WHERE user_id = ${userId}

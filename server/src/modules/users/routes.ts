@@ -68,9 +68,11 @@ export const userRoutes = [
     method: 'delete',
     path: '/me',
     operationId: 'deleteAccount',
-    summary: 'Deletes the account; its prices, restaurants and reports stay, anonymised',
+    summary:
+      'Deletes the account; its prices, restaurants and reports stay, anonymised',
     access: 'member',
-    handle: ({ viewer, dependencies }) => deleteAccount(viewer.id, dependencies.mediaStorage),
+    handle: ({ viewer, dependencies }) =>
+      deleteAccount(viewer.id, dependencies.mediaStorage),
   }),
   defineRoute({
     method: 'get',

@@ -8,7 +8,9 @@ export async function listTablesContaining(text: string) {
     WHERE schemaname IN ('public', 'graphile_worker') ORDER BY name`);
   const matchingNames = [];
   for (const { name } of tables) {
-    const rows = await selectRows(sql`SELECT 1 FROM ${raw(name)} item WHERE strpos(lower(item::text), lower(${text})) > 0`);
+    const rows = await selectRows(
+      sql`SELECT 1 FROM ${raw(name)} item WHERE strpos(lower(item::text), lower(${text})) > 0`,
+    );
     if (rows.length > 0) {
       matchingNames.push(name);
     }

@@ -16,7 +16,10 @@ export function getWrongCode(code: string) {
 /** What the app holds when it opens the web sign-in. */
 export function createAppRequest() {
   const codeVerifier = generateSecret();
-  return { codeVerifier, query: { codeChallenge: hashToken(codeVerifier), state: generateSecret() } };
+  return {
+    codeVerifier,
+    query: { codeChallenge: hashToken(codeVerifier), state: generateSecret() },
+  };
 }
 
 export function getRedirectParameters(response: supertest.Response) {
@@ -24,7 +27,9 @@ export function getRedirectParameters(response: supertest.Response) {
 }
 
 /** The app's side of each sign-in, against the logging code senders. */
-export function createSignInFlows(request: (member?: { token: string }) => supertest.Agent) {
+export function createSignInFlows(
+  request: (member?: { token: string }) => supertest.Agent,
+) {
   async function readCode(address: string): Promise<string> {
     return (await request().get('/dev/codes').query({ address })).body.code;
   }
@@ -44,7 +49,12 @@ export function createSignInFlows(request: (member?: { token: string }) => super
 
   async function startEmailSignIn(email = EMAIL) {
     const { codeVerifier, query } = createAppRequest();
-    const response = await request().post('/sign-in/email').query(query).type('form').send({ email }).expect(303);
+    const response = await request()
+      .post('/sign-in/email')
+      .query(query)
+      .type('form')
+      .send({ email })
+      .expect(303);
     return { code: getRedirectParameters(response).code, codeVerifier };
   }
 
@@ -54,11 +64,16 @@ export function createSignInFlows(request: (member?: { token: string }) => super
 
   async function signInWithEmail(email = EMAIL) {
     const grant = await startEmailSignIn(email);
-    return exchange({ ...grant, emailCode: await readCode(email.trim().toLowerCase()) });
+    return exchange({
+      ...grant,
+      emailCode: await readCode(email.trim().toLowerCase()),
+    });
   }
 
   function register({ body }: supertest.Response, username = 'ana_eats') {
-    return request().post('/auth/registrations').send({ registrationToken: body.registrationToken, username });
+    return request()
+      .post('/auth/registrations')
+      .send({ registrationToken: body.registrationToken, username });
   }
 
   /** The username of the session in a sign-in or registration response. */
@@ -66,5 +81,15 @@ export function createSignInFlows(request: (member?: { token: string }) => super
     return (await request(body).get('/me').expect(200)).body.username;
   }
 
-  return { readCode, sendWhatsAppCode, submitWhatsAppCode, signInWithWhatsApp, startEmailSignIn, exchange, signInWithEmail, register, getUsername };
+  return {
+    readCode,
+    sendWhatsAppCode,
+    submitWhatsAppCode,
+    signInWithWhatsApp,
+    startEmailSignIn,
+    exchange,
+    signInWithEmail,
+    register,
+    getUsername,
+  };
 }

@@ -6,7 +6,7 @@ const { request } = useTestApp();
 it.each([
   ['/terms', 'Terms'],
   ['/privacy', 'Privacy policy'],
-])("%s names the operator and links to their contact", async (path, title) => {
+])('%s names the operator and links to their contact', async (path, title) => {
   const { text } = await request().get(path).expect(200);
 
   expect(text).toContain(`<h1>${title}</h1>`);

@@ -5,16 +5,34 @@ import { createGoogleProvider } from '../../integrations/sign-in/google.js';
 import { Identity } from '../../models/identity.js';
 import { generateSecret } from '../../modules/auth/secrets.js';
 import { useTestApp } from '../../test/app.js';
-import { advanceTime, createAppRequest, createSignInFlows, EMAIL, getRedirectParameters, getWrongCode } from '../../test/sign-in/flows.js';
+import {
+  advanceTime,
+  createAppRequest,
+  createSignInFlows,
+  EMAIL,
+  getRedirectParameters,
+  getWrongCode,
+} from '../../test/sign-in/flows.js';
 import { startOpenIdServer } from '../../test/sign-in/openid-server.js';
 
 const { request, dependencies } = useTestApp();
-const { readCode, startEmailSignIn, exchange, signInWithEmail, register, getUsername } = createSignInFlows(request);
+const {
+  readCode,
+  startEmailSignIn,
+  exchange,
+  signInWithEmail,
+  register,
+  getUsername,
+} = createSignInFlows(request);
 
 const GMAIL_ACCOUNT = { email: 'ana@gmail.com', email_verified: true };
 
 function submitEmailForm(query: object, email: string) {
-  return request().post('/sign-in/email').query(query).type('form').send({ email });
+  return request()
+    .post('/sign-in/email')
+    .query(query)
+    .type('form')
+    .send({ email });
 }
 
 /** Goes through Google's consent page, up to the request that returns from it. */
@@ -23,7 +41,13 @@ async function consentAtGoogle(claims: JWTPayload = GMAIL_ACCOUNT) {
   dependencies.signIn.google = createGoogleProvider(server.options);
   const { codeVerifier, query } = createAppRequest();
   const start = await request().get('/sign-in/google').query(query).expect(303);
-  return { codeVerifier, state: query.state, callback: Object.fromEntries(server.authorize(start.get('Location')!, claims)) };
+  return {
+    codeVerifier,
+    state: query.state,
+    callback: Object.fromEntries(
+      server.authorize(start.get('Location')!, claims),
+    ),
+  };
 }
 
 function returnFromGoogle(callback: object) {
@@ -32,22 +56,36 @@ function returnFromGoogle(callback: object) {
 
 async function getGoogleGrant(claims?: JWTPayload) {
   const { codeVerifier, callback } = await consentAtGoogle(claims);
-  return { code: getRedirectParameters(await returnFromGoogle(callback)).code, codeVerifier };
+  return {
+    code: getRedirectParameters(await returnFromGoogle(callback)).code,
+    codeVerifier,
+  };
 }
 
 describe('the email page', () => {
   it("lets its form end on the app's scheme", async () => {
-    const response = await request().get('/sign-in/email').query(createAppRequest().query).expect(200);
+    const response = await request()
+      .get('/sign-in/email')
+      .query(createAppRequest().query)
+      .expect(200);
 
-    expect(response.get('Content-Security-Policy')).toContain("form-action 'self' fairplate:");
+    expect(response.get('Content-Security-Policy')).toContain(
+      "form-action 'self' fairplate:",
+    );
   });
 
   it('refuses a request with no PKCE challenge', async () => {
-    await request().get('/sign-in/email').query({ state: generateSecret() }).expect(422);
+    await request()
+      .get('/sign-in/email')
+      .query({ state: generateSecret() })
+      .expect(422);
   });
 
   it('shows an invalid address again, as text, with the reason', async () => {
-    const response = await submitEmailForm(createAppRequest().query, '"><b>ana');
+    const response = await submitEmailForm(
+      createAppRequest().query,
+      '"><b>ana',
+    );
 
     expect(response.text).toContain('value="&quot;&gt;&lt;b&gt;ana"');
     expect(response.text).toContain('Enter a full email address');
@@ -57,15 +95,25 @@ describe('the email page', () => {
     const { query } = createAppRequest();
     const target = 'https://elsewhere.test';
 
-    const response = await submitEmailForm({ ...query, redirect_uri: target, redirectUri: target }, EMAIL).set('Referer', target);
+    const response = await submitEmailForm(
+      { ...query, redirect_uri: target, redirectUri: target },
+      EMAIL,
+    ).set('Referer', target);
 
-    expect(response.get('Location')).toMatch(new RegExp(`^fairplate://auth/callback\\?code=[\\w-]{43}&state=${query.state}$`));
+    expect(response.get('Location')).toMatch(
+      new RegExp(
+        `^fairplate://auth/callback\\?code=[\\w-]{43}&state=${query.state}$`,
+      ),
+    );
   });
 
   it('refuses a state that could add to the redirect', async () => {
     const { query } = createAppRequest();
 
-    await submitEmailForm({ ...query, state: `${query.state}&code=other` }, EMAIL).expect(422);
+    await submitEmailForm(
+      { ...query, state: `${query.state}&code=other` },
+      EMAIL,
+    ).expect(422);
   });
 });
 
@@ -75,14 +123,20 @@ describe('POST /auth/exchange', () => {
 
     const response = await exchange(await startEmailSignIn());
 
-    expect(response.body).toEqual({ status: 'email_code_required', email: EMAIL });
+    expect(response.body).toEqual({
+      status: 'email_code_required',
+      email: EMAIL,
+    });
   });
 
   it('stays usable after a wrong email code', async () => {
     const grant = await startEmailSignIn();
     const emailCode = await readCode(EMAIL);
 
-    expect((await exchange({ ...grant, emailCode: getWrongCode(emailCode) })).body.code).toBe('wrong_code');
+    expect(
+      (await exchange({ ...grant, emailCode: getWrongCode(emailCode) })).body
+        .code,
+    ).toBe('wrong_code');
     await exchange({ ...grant, emailCode }).expect(200);
   });
 
@@ -90,7 +144,10 @@ describe('POST /auth/exchange', () => {
     const grant = await startEmailSignIn('owner@example.test');
     await startEmailSignIn('other@example.test');
 
-    await exchange({ ...grant, emailCode: await readCode('other@example.test') }).expect(422);
+    await exchange({
+      ...grant,
+      emailCode: await readCode('other@example.test'),
+    }).expect(422);
   });
 
   it('accepts a resent email code', async () => {
@@ -100,11 +157,16 @@ describe('POST /auth/exchange', () => {
 
     await request().post('/auth/email/codes').send(grant).expect(200);
 
-    await exchange({ ...grant, emailCode: sendCode.mock.lastCall![1] }).expect(200);
+    await exchange({ ...grant, emailCode: sendCode.mock.lastCall![1] }).expect(
+      200,
+    );
   });
 
   it('refuses a wrong PKCE verifier', async () => {
-    const response = await exchange({ ...(await getGoogleGrant()), codeVerifier: generateSecret() });
+    const response = await exchange({
+      ...(await getGoogleGrant()),
+      codeVerifier: generateSecret(),
+    });
 
     expect(response.body.code).toBe('invalid_credential');
   });
@@ -112,7 +174,9 @@ describe('POST /auth/exchange', () => {
   it('accepts a code once, even concurrently', async () => {
     const grant = await getGoogleGrant();
 
-    const responses = await Promise.all(Array.from({ length: 8 }, () => exchange(grant)));
+    const responses = await Promise.all(
+      Array.from({ length: 8 }, () => exchange(grant)),
+    );
 
     expect(responses.filter(response => response.ok)).toHaveLength(1);
   });
@@ -127,30 +191,44 @@ describe('POST /auth/exchange', () => {
   it('issues codes that cannot serve as registration tokens', async () => {
     const { code } = await startEmailSignIn();
 
-    await request().post('/auth/registrations').send({ registrationToken: code, username: 'ana_eats' }).expect(422);
+    await request()
+      .post('/auth/registrations')
+      .send({ registrationToken: code, username: 'ana_eats' })
+      .expect(422);
   });
 });
 
 describe('Google', () => {
   it.each([
     ['a gmail.com address', GMAIL_ACCOUNT],
-    ['an address of its hosted domain', { email: EMAIL, email_verified: true, hd: 'example.test' }],
+    [
+      'an address of its hosted domain',
+      { email: EMAIL, email_verified: true, hd: 'example.test' },
+    ],
   ])('links by %s', async (_name, claims) => {
     await register(await signInWithEmail(claims.email));
 
-    expect(await getUsername(await exchange(await getGoogleGrant(claims)))).toBe('ana_eats');
+    expect(
+      await getUsername(await exchange(await getGoogleGrant(claims))),
+    ).toBe('ana_eats');
   });
 
   it.each([
     ['outside Gmail', { email: EMAIL, email_verified: true }],
-    ['of another domain than hd', { email: EMAIL, email_verified: true, hd: 'other.test' }],
+    [
+      'of another domain than hd',
+      { email: EMAIL, email_verified: true, hd: 'other.test' },
+    ],
     ['that is not verified', { ...GMAIL_ACCOUNT, email_verified: false }],
   ])('links nothing by an address %s', async (_name, claims) => {
     await register(await signInWithEmail(claims.email));
 
     const response = await exchange(await getGoogleGrant(claims));
 
-    expect(response.body).toEqual({ status: 'email_code_required', email: claims.email });
+    expect(response.body).toEqual({
+      status: 'email_code_required',
+      email: claims.email,
+    });
     expect(await Identity.count({ where: { provider: 'google' } })).toBe(0);
   });
 
@@ -160,7 +238,9 @@ describe('Google', () => {
     const grant = await getGoogleGrant(claims);
     await exchange({ ...grant, emailCode: await readCode(EMAIL) }).expect(200);
 
-    expect(await getUsername(await exchange(await getGoogleGrant(claims)))).toBe('ana_eats');
+    expect(
+      await getUsername(await exchange(await getGoogleGrant(claims))),
+    ).toBe('ana_eats');
   });
 
   it('gives an address outside Gmail an account of its own when email is not configured', async () => {
@@ -169,29 +249,47 @@ describe('Google', () => {
     dependencies.signIn.email = undefined;
     onTestFinished(() => void Object.assign(dependencies.signIn, { email }));
 
-    const signIn = await exchange(await getGoogleGrant({ email: EMAIL, email_verified: true }));
+    const signIn = await exchange(
+      await getGoogleGrant({ email: EMAIL, email_verified: true }),
+    );
 
-    expect(await getUsername(await register(signIn, 'someone_else'))).toBe('someone_else');
+    expect(await getUsername(await register(signIn, 'someone_else'))).toBe(
+      'someone_else',
+    );
   });
 
   it('tells the app that the user cancelled', async () => {
     const { state, callback } = await consentAtGoogle();
 
-    const response = await returnFromGoogle({ state: callback.state, error: 'access_denied' });
+    const response = await returnFromGoogle({
+      state: callback.state,
+      error: 'access_denied',
+    });
 
-    expect(getRedirectParameters(response)).toEqual({ error: 'cancelled', state });
+    expect(getRedirectParameters(response)).toEqual({
+      error: 'cancelled',
+      state,
+    });
   });
 
   it('tells the app that the ID token was refused', async () => {
     const { state, callback } = await consentAtGoogle({ nonce: 'other' });
 
-    expect(getRedirectParameters(await returnFromGoogle(callback))).toEqual({ error: 'invalid_credential', state });
+    expect(getRedirectParameters(await returnFromGoogle(callback))).toEqual({
+      error: 'invalid_credential',
+      state,
+    });
   });
 
   it('tells the app about an outage', async () => {
-    vi.spyOn(dependencies.signIn.google!, 'createAuthorizationUrl').mockRejectedValue(new ProviderUnavailableError('timed out'));
+    vi.spyOn(
+      dependencies.signIn.google!,
+      'createAuthorizationUrl',
+    ).mockRejectedValue(new ProviderUnavailableError('timed out'));
 
-    const response = await request().get('/sign-in/google').query(createAppRequest().query);
+    const response = await request()
+      .get('/sign-in/google')
+      .query(createAppRequest().query);
 
     expect(getRedirectParameters(response).error).toBe('provider_unavailable');
   });
