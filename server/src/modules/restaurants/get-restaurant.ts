@@ -66,7 +66,7 @@ export async function getRestaurantDetail(
         removal_reason AS "removalReason", merged_into_id AS "mergedIntoId", ${CITY_JSON} AS city,
         external_place_id IS NOT NULL AS "isFromOpenStreetMap",
         EXISTS (
-          SELECT FROM votes WHERE restaurant_id = restaurants.id AND user_id = ${viewerId} AND list_id IS NULL
+          SELECT FROM votes WHERE restaurant_id = restaurants.id AND user_id = ${viewerId} AND list_id IS NULL AND value = 1
         ) AS "isRecommended",
         ${selectRestaurantPhotos(viewer)} AS photos
       FROM ${RESTAURANT_TABLES} JOIN cities ON cities.id = restaurants.city_id

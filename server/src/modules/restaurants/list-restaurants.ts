@@ -1,11 +1,12 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
-import { normalizeSearchText } from '../../database/search-text.js';
 import { decodeCursor, type Page } from '../../http/pagination.js';
 import type { Viewer } from '../auth/sessions.js';
 import { getCity } from '../cities/get-city.js';
 import { selectPoint, type Position } from '../geo/position.js';
+import { parseTerms } from '../search/terms.js';
+import { correctTypos, selectMatches } from '../search/word-index.js';
 import {
   presentListItem,
   RESTAURANT_TABLES,
@@ -16,7 +17,7 @@ import type { RestaurantListItem } from './schemas.js';
 
 /** The app keeps one page for adding a meal offline. */
 const PAGE_SIZE = 200;
-const SEARCH_PAGE_SIZE = 30;
+const MAX_MATCH_COUNT = 50;
 const MAX_DISTANCE_METERS = 25_000;
 
 // A nearest-first index scan cannot resume from a key, so the cursor is an offset.
@@ -27,64 +28,93 @@ const cursorSchema = z.tuple([
     .transform(Number),
 ]);
 
-interface RestaurantQuery {
+interface RestaurantScope {
+  viewer: Viewer | null;
   cityId: string;
-  query?: string;
   position: Position | null;
-  cursor?: string;
 }
 
-function matchesName(query: string): Sql {
-  const words = normalizeSearchText(query).split(' ');
-  // Normalised text has no LIKE wildcards. A query of punctuation alone matches nothing.
-  return sql`restaurants.search_text LIKE ALL(${words.map(word => word && `%${word}%`)}::text[])`;
+function hasCityCurrency(cityId: string): Sql {
+  return sql`summaries.currency = (SELECT currency FROM cities WHERE id = ${cityId})`;
 }
 
-function selectListedRestaurants({
-  cityId,
-  query,
-  position,
-}: RestaurantQuery): Sql {
-  if (position && !query) {
-    return sql`summaries.is_listed AND summaries.currency = (SELECT currency FROM cities WHERE id = ${cityId})
-      AND summaries.position <@ cube_enlarge(${selectPoint(position)}, ${MAX_DISTANCE_METERS}, 3)
-      ORDER BY summaries.position <-> ${selectPoint(position)}`;
-  }
-  return sql`restaurants.status = 'active' AND restaurants.city_id = ${cityId} AND ${query ? matchesName(query) : sql`true`}
-    ORDER BY ${position ? sql`"distanceMeters"` : sql`restaurants.search_text`}, restaurants.id`;
+function findListedRows(
+  { cityId, position }: RestaurantScope,
+  offset: number,
+): Promise<ListItemRow[]> {
+  const point = selectPoint(position);
+  const conditionAndOrder = position
+    ? sql`summaries.is_listed AND ${hasCityCurrency(cityId)}
+        AND summaries.position <@ cube_enlarge(${point}, ${MAX_DISTANCE_METERS}, 3) ORDER BY summaries.position <-> ${point}`
+    : sql`restaurants.status = 'active' AND restaurants.city_id = ${cityId} ORDER BY restaurants.search_text, restaurants.id`;
+  return selectRows(sql`SELECT ${selectListItemColumns(position)} FROM ${RESTAURANT_TABLES}
+    WHERE ${conditionAndOrder} LIMIT ${raw(String(PAGE_SIZE + 1))} OFFSET ${offset}`);
 }
 
-/** The restaurants that a member can add a price to, nearest first or else by name. Their own pending ones lead. */
-export async function listRestaurants(
-  request: RestaurantQuery,
-  viewer: Viewer | null,
+function findPendingRows(
+  { cityId, position }: RestaurantScope,
+  authorId: string,
+): Promise<ListItemRow[]> {
+  return selectRows(sql`SELECT ${selectListItemColumns(position)} FROM ${RESTAURANT_TABLES}
+    WHERE summaries.pending_author_id = ${authorId} AND ${hasCityCurrency(cityId)}
+      AND (restaurants.city_id = ${cityId} OR summaries.position <-> ${selectPoint(position)} <= ${MAX_DISTANCE_METERS})
+    ORDER BY restaurants.created_at DESC`);
+}
+
+function findMatchingRows(
+  scope: RestaurantScope,
+  terms: string[],
+): Promise<ListItemRow[]> {
+  return selectRows(sql`SELECT ${selectListItemColumns(scope.position)} FROM ${RESTAURANT_TABLES}
+    JOIN (${selectMatches({ ...scope, terms }, 'restaurant', MAX_MATCH_COUNT)}) matches ON target_id = restaurants.id
+    ORDER BY "distanceMeters", is_partial, rank, target_id`);
+}
+
+/** The city's restaurants whose names match `query` as in Search, nearest first. */
+export async function searchRestaurants(
+  scope: RestaurantScope,
+  query: string,
 ): Promise<Page<RestaurantListItem>> {
-  const { cityId, query, position, cursor } = request;
+  const terms = parseTerms(query);
+  let rows = terms.length > 0 ? await findMatchingRows(scope, terms) : [];
+  if (terms.length > 0 && rows.length === 0) {
+    rows = await findMatchingRows(
+      scope,
+      await correctTypos({ ...scope, terms }),
+    );
+  }
+  return createListPage(rows, scope, null);
+}
+
+/** The restaurants nearest to the position, or else the city's by name. The viewer's own pending ones come first. */
+export async function listRestaurants(
+  scope: RestaurantScope,
+  cursor?: string,
+): Promise<Page<RestaurantListItem>> {
   const [offset] = decodeCursor(cursorSchema, cursor) ?? [0];
-  const pageSize = query ? SEARCH_PAGE_SIZE : PAGE_SIZE;
-  const selectItems = sql`SELECT ${selectListItemColumns(position)} FROM ${RESTAURANT_TABLES}`;
-  const [listedRows, pendingRows] = await Promise.all([
-    selectRows<ListItemRow>(
-      sql`${selectItems} WHERE ${selectListedRestaurants(request)} LIMIT ${raw(String(pageSize + 1))} OFFSET ${offset}`,
-    ),
-    viewer && offset === 0
-      ? selectRows<ListItemRow>(sql`${selectItems}
-          WHERE summaries.pending_author_id = ${viewer.id} AND ${query ? matchesName(query) : sql`true`}
-            AND summaries.currency = (SELECT currency FROM cities WHERE id = ${cityId})
-            AND (restaurants.city_id = ${cityId} OR summaries.position <-> ${selectPoint(position)} <= ${MAX_DISTANCE_METERS})
-          ORDER BY restaurants.created_at DESC`)
-      : [],
+  const [pendingRows, listedRows] = await Promise.all([
+    scope.viewer && offset === 0 ? findPendingRows(scope, scope.viewer.id) : [],
+    findListedRows(scope, offset),
   ]);
-  if (listedRows.length === 0) {
+  const nextCursor =
+    listedRows.length > PAGE_SIZE
+      ? Buffer.from(String(offset + PAGE_SIZE)).toString('base64url')
+      : null;
+  return createListPage(
+    [...pendingRows, ...listedRows.slice(0, PAGE_SIZE)],
+    scope,
+    nextCursor,
+  );
+}
+
+async function createListPage(
+  rows: ListItemRow[],
+  { cityId, viewer }: RestaurantScope,
+  nextCursor: string | null,
+): Promise<Page<RestaurantListItem>> {
+  if (rows.length === 0) {
+    // Throws a 404 for an unknown cityId, without slowing a list that has rows.
     await getCity(cityId);
   }
-  return {
-    items: [...pendingRows, ...listedRows.slice(0, pageSize)].map(row =>
-      presentListItem(row, viewer),
-    ),
-    nextCursor:
-      listedRows.length > pageSize
-        ? Buffer.from(String(offset + pageSize)).toString('base64url')
-        : null,
-  };
+  return { items: rows.map(row => presentListItem(row, viewer)), nextCursor };
 }

@@ -11,11 +11,7 @@ import {
 } from '../../http/pagination.js';
 import { idSchema } from '../../http/validation.js';
 import type { Viewer } from '../auth/sessions.js';
-import { lockRestaurantForMember } from '../summaries/lock-restaurant.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
-import { Vote } from '../../models/vote.js';
-import { lockRestaurant } from '../summaries/lock-restaurant.js';
-import type { Transaction } from 'sequelize';
+import { castVote } from '../votes/votes.js';
 import {
   presentListItem,
   RESTAURANT_TABLES,
@@ -43,7 +39,7 @@ function selectRecommendations(viewer: Viewer): Sql {
       (created_by = ${viewer.id}) IS TRUE AS "isAuthor", entries.created_at AS "createdAt"
     FROM ${RESTAURANT_TABLES} JOIN (
       SELECT restaurant_id, max(created_at) AS created_at FROM (
-        SELECT restaurant_id, created_at FROM votes WHERE user_id = ${viewer.id} AND list_id IS NULL
+        SELECT restaurant_id, created_at FROM votes WHERE user_id = ${viewer.id} AND list_id IS NULL AND value = 1
         UNION ALL SELECT id, created_at FROM restaurants WHERE created_by = ${viewer.id}
       ) contributions GROUP BY restaurant_id
     ) entries ON entries.restaurant_id = restaurants.id`;
@@ -86,13 +82,8 @@ export function createRecommendation(
   viewer: Viewer,
 ): Promise<Recommendation> {
   return runInTransaction(async transaction => {
-    const { id } = await lockRestaurantForMember(
-      restaurantId,
-      viewer.id,
-      transaction,
-    );
-    await castVote(
-      { userId: viewer.id, listId: null, restaurantId: id, value: 1 },
+    const { restaurantId: id } = await castVote(
+      { userId: viewer.id, listId: null, restaurantId, value: 1 },
       transaction,
     );
     const [row] = await selectRows<RecommendationRow>(
@@ -116,13 +107,4 @@ export async function deleteRecommendation(
       transaction,
     ),
   );
-}
-
-async function castVote({ value, ...key }: { userId: string; listId: null; restaurantId: string; value: 1 | 0 }, transaction: Transaction) {
-  await lockRestaurant(key.restaurantId, transaction);
-  await Vote.destroy({ where: key, transaction });
-  if (value === 1) {
-    await Vote.create({ ...key, value }, { transaction });
-  }
-  await refreshRestaurantSummaries([key.restaurantId], transaction);
 }

@@ -9,7 +9,7 @@ import { idParamsSchema, idSchema } from '../../http/validation.js';
 import { readPosition } from '../geo/position.js';
 import { checkRestaurantDraft, createRestaurant } from './create-restaurant.js';
 import { getRestaurantDetail } from './get-restaurant.js';
-import { listRestaurants } from './list-restaurants.js';
+import { listRestaurants, searchRestaurants } from './list-restaurants.js';
 import {
   createRecommendation,
   deleteRecommendation,
@@ -42,8 +42,16 @@ export const restaurantRoutes: Route[] = [
     access: 'public',
     query: listRestaurantsQuerySchema,
     response: definePageSchema(restaurantListItemSchema),
-    handle: ({ viewer, query }) =>
-      listRestaurants({ ...query, position: readPosition(query) }, viewer),
+    handle({ viewer, query }) {
+      const scope = {
+        viewer,
+        cityId: query.cityId,
+        position: readPosition(query),
+      };
+      return query.query
+        ? searchRestaurants(scope, query.query)
+        : listRestaurants(scope, query.cursor);
+    },
   }),
   // Before /restaurants/{id}, which would also match this path.
   defineRoute({

@@ -80,7 +80,7 @@ export const restaurantDetailSchema = z
 
 export const listRestaurantsQuerySchema = z.object({
   cityId: cityIdSchema,
-  query: z.string().max(100).optional(),
+  query: z.string().trim().max(100).optional(),
   ...positionParameters,
   cursor: cursorParameterSchema,
 });

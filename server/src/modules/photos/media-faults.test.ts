@@ -1,0 +1,150 @@
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import sql from 'sql-template-tag';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { runInTransaction } from '../../database/connection.js';
+import { selectRows } from '../../database/query.js';
+import { restaurantJobs } from '../../jobs/restaurants.js';
+import { Photo } from '../../models/photo.js';
+import {
+  createCity,
+  createMember,
+  createRestaurant,
+} from '../../test/factories.js';
+import { usePhotoApp } from '../../test/photo-app.js';
+import { createPhoto } from '../../test/photo-factories.js';
+import { deletePhotos } from './photo-deletion.js';
+
+const { request, dependencies, mediaStorage, uploadPhoto, listFiles } =
+  usePhotoApp();
+const { mediaDirectory } = dependencies.config;
+
+let restaurant: Awaited<ReturnType<typeof createRestaurant>>;
+let member: Awaited<ReturnType<typeof createMember>>;
+
+beforeEach(async () => {
+  restaurant = await createRestaurant(await createCity());
+  member = await createMember();
+});
+afterEach(() => {
+  vi.restoreAllMocks();
+});
+
+function createSystemError(code: string) {
+  return Object.assign(new Error(code), { code });
+}
+
+/** The next save writes part of an image and then runs out of space. */
+function simulateFullDisk() {
+  const { saveImage } = mediaStorage;
+  vi.spyOn(mediaStorage, 'saveImage').mockImplementationOnce(
+    async (imageId, variants) => {
+      await saveImage(imageId, {
+        ...variants,
+        full: variants.full.subarray(0, 100),
+      });
+      throw createSystemError('ENOSPC');
+    },
+  );
+}
+
+async function runCleanupJobs() {
+  const jobs = await selectRows<{ payload: unknown }>(
+    sql`SELECT payload FROM graphile_worker._private_jobs`,
+  );
+  for (const { payload } of jobs) {
+    await restaurantJobs[0]!.run(payload, dependencies);
+  }
+}
+
+test('a full media directory gives a clear error and leaves no row or file', async () => {
+  simulateFullDisk();
+
+  const { body } = await uploadPhoto(member, restaurant).expect(507);
+
+  expect(body).toEqual({
+    code: 'media_storage_failed',
+    message: 'photo cannot be written to MEDIA_DIRECTORY (ENOSPC)',
+  });
+  expect(await Photo.count()).toBe(0);
+  expect(listFiles()).toEqual([]);
+});
+
+test('an unwritable media directory gives a clear error and leaves no row', async () => {
+  // Permissions do not bind the root user, but nobody can write inside a file.
+  rmSync(mediaDirectory, { recursive: true });
+  writeFileSync(mediaDirectory, '');
+
+  const response = await uploadPhoto(member, restaurant);
+
+  rmSync(mediaDirectory);
+  mkdirSync(mediaDirectory);
+  expect(response).toMatchObject({
+    status: 507,
+    body: { code: 'media_storage_failed' },
+  });
+  expect(await Photo.count()).toBe(0);
+});
+
+test('a failed upload succeeds with the same client id once there is space', async () => {
+  simulateFullDisk();
+  await uploadPhoto(member, restaurant, { clientId: 'retry' }).expect(507);
+
+  const { body } = await uploadPhoto(member, restaurant, {
+    clientId: 'retry',
+  }).expect(201);
+
+  await request(member).get(body.url).expect(200);
+});
+
+test('the cleanup job deletes the files that a failed upload could not', async () => {
+  simulateFullDisk();
+  vi.spyOn(mediaStorage, 'deleteImage').mockRejectedValueOnce(
+    createSystemError('EIO'),
+  );
+  await uploadPhoto(member, restaurant).expect(507);
+  expect(listFiles()).toHaveLength(2);
+
+  await runCleanupJobs();
+
+  expect(listFiles()).toEqual([]);
+});
+
+test('the cleanup job keeps the files of a stored photo', async () => {
+  await uploadPhoto(member, restaurant).expect(201);
+
+  await runCleanupJobs();
+
+  expect(listFiles()).toHaveLength(2);
+});
+
+test('a photo deleted while the directory is read-only is unreadable at once, and its files go later', async () => {
+  const photo = await createPhoto(restaurant, member, mediaStorage);
+  vi.spyOn(mediaStorage, 'deleteImage').mockRejectedValueOnce(
+    createSystemError('EROFS'),
+  );
+
+  await request(member).delete(`/photos/${photo.id}`).expect(204);
+
+  await request().get(photo.url).expect(404);
+  await runCleanupJobs();
+  expect(listFiles()).toEqual([]);
+});
+
+test('a deletion that rolls back keeps the files', async () => {
+  const { id, url } = await createPhoto(restaurant, member, mediaStorage);
+
+  const deletion = runInTransaction(async transaction => {
+    await deletePhotos({ id }, mediaStorage, transaction);
+    throw new Error('rollback');
+  });
+
+  await expect(deletion).rejects.toThrow('rollback');
+  await request().get(url).expect(200);
+});
+
+test('a photo whose file is missing is a 404', async () => {
+  const { id, url } = await createPhoto(restaurant, member, mediaStorage);
+  await mediaStorage.deleteImage(id);
+
+  await request().get(url).expect(404).expect('Cache-Control', 'no-store');
+});

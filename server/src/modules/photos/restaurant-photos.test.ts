@@ -1,0 +1,318 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { Block } from '../../models/block.js';
+import { Photo } from '../../models/photo.js';
+import {
+  createCity,
+  createMember,
+  createPrice,
+  createRestaurant,
+} from '../../test/factories.js';
+import { usePhotoApp } from '../../test/photo-app.js';
+import {
+  createPhoto,
+  setPhotoStatus,
+  SIDEWAYS_HEIC,
+} from '../../test/photo-factories.js';
+
+const { request, mediaStorage, uploadPhoto, listFiles } = usePhotoApp();
+
+type Member = Awaited<ReturnType<typeof createMember>>;
+let city: Awaited<ReturnType<typeof createCity>>;
+let restaurant: Awaited<ReturnType<typeof createRestaurant>>;
+let author: Member;
+let otherMember: Member;
+
+beforeEach(async () => {
+  city = await createCity();
+  restaurant = await createRestaurant(city);
+  author = await createMember();
+  otherMember = await createMember();
+});
+
+async function getRestaurant(viewer?: Member) {
+  return (
+    await request(viewer).get(`/restaurants/${restaurant.id}`).expect(200)
+  ).body;
+}
+
+async function createPhotos(
+  count: number,
+  status: 'pending' | 'approved' | 'rejected',
+) {
+  for (let index = 0; index < count; index++) {
+    await createPhoto(restaurant, author, mediaStorage, { status });
+  }
+}
+
+describe('uploading', () => {
+  test('a photo is stored as pending, in two sizes', async () => {
+    const { body } = await uploadPhoto(author, restaurant, {
+      category: 'front',
+    }).expect(201);
+
+    expect(body).toMatchObject({
+      status: 'pending',
+      category: 'front',
+      url: `/media/${body.id}/full.jpg`,
+    });
+    expect(listFiles()).toHaveLength(2);
+  });
+
+  test('a HEIC file named as a JPEG is identified by its content', async () => {
+    const { body } = await uploadPhoto(
+      author,
+      restaurant,
+      {},
+      SIDEWAYS_HEIC,
+    ).expect(201);
+
+    const response = await request(author).get(body.url).expect(200);
+    expect(response.body.subarray(0, 2).toString('hex')).toBe('ffd8');
+  });
+
+  test.each([
+    ['a PDF', Buffer.from('%PDF-1.7 menu'), 'unsupported_image'],
+    ['an empty file', Buffer.alloc(0), 'unsupported_image'],
+    [
+      'a file over 10 MB',
+      Buffer.alloc(10 * 1024 * 1024 + 1),
+      'photo_too_large',
+    ],
+  ])('%s is refused and leaves nothing on disk', async (_, file, code) => {
+    const { body } = await uploadPhoto(author, restaurant, {}, file).expect(
+      422,
+    );
+
+    expect(body.code).toBe(code);
+    expect(listFiles()).toEqual([]);
+  });
+
+  test('a retry returns the first photo and stores no second one', async () => {
+    const first = await uploadPhoto(author, restaurant, {
+      clientId: 'retry',
+    }).expect(201);
+    const retry = await uploadPhoto(author, restaurant, {
+      clientId: 'retry',
+    }).expect(201);
+
+    expect(retry.body).toEqual(first.body);
+    expect(listFiles()).toHaveLength(2);
+  });
+
+  test("a photo of another restaurant's meal is refused", async () => {
+    const { meal } = await createPrice(await createRestaurant(city));
+
+    const { body } = await uploadPhoto(author, restaurant, {
+      mealId: meal.id,
+    }).expect(404);
+
+    expect(body.code).toBe('meal_not_found');
+  });
+
+  test('a photo of an unknown restaurant leaves nothing on disk', async () => {
+    await uploadPhoto(author, { id: randomUUID() }).expect(404);
+
+    expect(listFiles()).toEqual([]);
+  });
+});
+
+describe('the photo limit', () => {
+  test('Acceptance check 5: a sixth photo is refused with "Limit of 5 photos reached"', async () => {
+    await createPhotos(3, 'approved');
+    await createPhotos(2, 'pending');
+
+    const { body } = await uploadPhoto(author, restaurant).expect(422);
+
+    expect(body).toEqual({
+      code: 'photo_limit_reached',
+      message: 'Limit of 5 photos reached',
+    });
+  });
+
+  test('Acceptance check 5: of ten concurrent uploads, five are stored', async () => {
+    const responses = await Promise.all(
+      Array.from({ length: 10 }, () => uploadPhoto(author, restaurant)),
+    );
+
+    expect(responses.map(response => response.status).sort()).toEqual([
+      ...Array(5).fill(201),
+      ...Array(5).fill(422),
+    ]);
+    expect(await Photo.count()).toBe(5);
+    expect(listFiles()).toHaveLength(10);
+  });
+
+  test('meal photos count', async () => {
+    const { meal } = await createPrice(restaurant);
+    await createPhotos(4, 'pending');
+    await uploadPhoto(author, restaurant, { mealId: meal.id }).expect(201);
+
+    await uploadPhoto(author, restaurant).expect(422);
+  });
+
+  test('rejected photos do not count', async () => {
+    await createPhotos(5, 'rejected');
+
+    expect((await getRestaurant(author)).isPhotoLimitReached).toBe(false);
+    await uploadPhoto(author, restaurant).expect(201);
+  });
+
+  test('applies per member and per restaurant', async () => {
+    await createPhotos(5, 'pending');
+
+    expect((await getRestaurant(author)).isPhotoLimitReached).toBe(true);
+    await uploadPhoto(otherMember, restaurant).expect(201);
+    await uploadPhoto(author, await createRestaurant(city)).expect(201);
+  });
+});
+
+describe('visibility', () => {
+  test.each(['pending', 'rejected'] as const)(
+    'Acceptance check 6: a %s photo is listed for its owner only',
+    async status => {
+      const { id } = await createPhoto(restaurant, author, mediaStorage, {
+        status,
+      });
+
+      expect(await getRestaurant()).toMatchObject({
+        photos: [],
+        thumbnailUrl: null,
+      });
+      expect(await getRestaurant(otherMember)).toMatchObject({
+        photos: [],
+        thumbnailUrl: null,
+      });
+      expect((await getRestaurant(author)).photos).toMatchObject([
+        { id, status },
+      ]);
+    },
+  );
+
+  test.each(['pending', 'rejected'] as const)(
+    "Acceptance check 6: a %s photo's URLs are readable by its owner only",
+    async status => {
+      const photo = await createPhoto(restaurant, author, mediaStorage, {
+        status,
+      });
+
+      for (const url of [photo.url, photo.thumbnailUrl]) {
+        await request()
+          .get(url)
+          .expect(404)
+          .expect('Cache-Control', 'no-store');
+        await request(otherMember).get(url).expect(404);
+        await request(author)
+          .get(url)
+          .expect(200)
+          .expect('Cache-Control', 'no-store');
+      }
+    },
+  );
+
+  test('an approved photo is public and cacheable', async () => {
+    const { id, thumbnailUrl } = await createPhoto(
+      restaurant,
+      author,
+      mediaStorage,
+    );
+
+    expect(await getRestaurant()).toMatchObject({
+      thumbnailUrl,
+      photos: [{ id, author: { username: author.username } }],
+    });
+    const { headers } = await request()
+      .get(thumbnailUrl)
+      .expect(200)
+      .expect('Content-Type', 'image/jpeg');
+    expect(headers['cache-control']).toContain('public, max-age=86400');
+    await request()
+      .get(thumbnailUrl)
+      .set('If-None-Match', headers.etag!)
+      .expect(304);
+  });
+
+  test('rejecting an approved photo hides it again', async () => {
+    const photo = await createPhoto(restaurant, author, mediaStorage);
+
+    await setPhotoStatus(photo.id, 'rejected', mediaStorage);
+
+    expect(await getRestaurant()).toMatchObject({
+      photos: [],
+      thumbnailUrl: null,
+    });
+    await request().get(photo.url).expect(404);
+  });
+
+  test("a blocked member's photos are hidden from the blocker", async () => {
+    await createPhoto(restaurant, author, mediaStorage);
+    await Block.create({ blockerId: otherMember.id, blockedId: author.id });
+
+    expect(await getRestaurant(otherMember)).toMatchObject({
+      photos: [],
+      thumbnailUrl: null,
+    });
+  });
+
+  test('the order is own pending, the cover, other photos, menus, own rejected', async () => {
+    const cover = await createPhoto(restaurant, otherMember, mediaStorage);
+    const pending = await createPhoto(restaurant, author, mediaStorage, {
+      status: 'pending',
+    });
+    const front = await createPhoto(restaurant, otherMember, mediaStorage, {
+      category: 'front',
+    });
+    const menu = await createPhoto(restaurant, otherMember, mediaStorage, {
+      category: 'menu',
+    });
+    const rejected = await createPhoto(restaurant, author, mediaStorage, {
+      status: 'rejected',
+    });
+
+    const { photos } = await getRestaurant(author);
+
+    expect(photos).toMatchObject(
+      [pending, cover, front, menu, rejected].map(({ id }) => ({ id })),
+    );
+  });
+
+  test('a media path that names no photo size is refused', async () => {
+    const { id } = await createPhoto(restaurant, author, mediaStorage);
+
+    await request().get(`/media/${id}/..%2Foriginal.jpg`).expect(422);
+  });
+});
+
+describe('deleting', () => {
+  test('removes the row, the files and the thumbnail', async () => {
+    const photo = await createPhoto(restaurant, author, mediaStorage);
+
+    await request(author).delete(`/photos/${photo.id}`).expect(204);
+
+    expect(await getRestaurant(author)).toMatchObject({
+      photos: [],
+      thumbnailUrl: null,
+    });
+    expect(listFiles()).toEqual([]);
+  });
+
+  test("another member's photo is refused", async () => {
+    const photo = await createPhoto(restaurant, author, mediaStorage);
+
+    await request(otherMember).delete(`/photos/${photo.id}`).expect(404);
+
+    expect(listFiles()).toHaveLength(2);
+  });
+
+  test("an account removes its member's files and no others", async () => {
+    await createPhotos(2, 'approved');
+    const otherPhoto = await createPhoto(restaurant, otherMember, mediaStorage);
+
+    await request(author).delete('/me').expect(204);
+
+    expect(listFiles()).toEqual(
+      Array(2).fill(expect.stringContaining(otherPhoto.id)),
+    );
+    expect((await getRestaurant()).thumbnailUrl).toBe(otherPhoto.thumbnailUrl);
+  });
+});

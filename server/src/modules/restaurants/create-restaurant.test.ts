@@ -1,0 +1,248 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, test } from 'vitest';
+import type { City } from '../../models/city.js';
+import { Restaurant } from '../../models/restaurant.js';
+import { useTestApp } from '../../test/app.js';
+import {
+  createCity,
+  createMember,
+  createRestaurant,
+} from '../../test/factories.js';
+
+const { request } = useTestApp();
+
+const DEGREES_PER_METER = 1 / 111_195;
+
+let city: City;
+let member: Awaited<ReturnType<typeof createMember>>;
+
+beforeEach(async () => {
+  city = await createCity();
+  member = await createMember();
+});
+
+function getPositionNorth(meters: number) {
+  return { lat: city.lat + meters * DEGREES_PER_METER, lng: city.lng };
+}
+
+function postRestaurant(fields: object = {}) {
+  return request(member)
+    .post('/restaurants')
+    .send({
+      clientId: randomUUID(),
+      cityId: city.id,
+      name: 'Rosa’s Cart',
+      address: '410 Mesquite Street',
+      category: 'mexican',
+      isIndependent: true,
+      ...fields,
+    });
+}
+
+async function addRestaurant(fields: object = {}) {
+  const { body } = await postRestaurant(fields).expect(201);
+  return Restaurant.findByPk(body.id, { rejectOnEmpty: true });
+}
+
+test('a new restaurant is pending, at the position of "I’m here now"', async () => {
+  const restaurant = await addRestaurant({
+    name: '  Rosa’s   Cart ',
+    ...getPositionNorth(50),
+  });
+
+  expect(restaurant).toMatchObject({
+    name: 'Rosa’s Cart',
+    status: 'pending',
+    createdBy: member.id,
+    ...getPositionNorth(50),
+  });
+});
+
+test('a retry returns the first result', async () => {
+  const first = await postRestaurant({ clientId: 'retry' }).expect(201);
+
+  await postRestaurant({ clientId: 'retry' }).expect(201, first.body);
+});
+
+test.each([
+  ['isIndependent', { isIndependent: false }],
+  ['name', { name: '!!!' }],
+  ['address', { address: ' ' }],
+  ['lng', { lat: 30 }],
+])('an invalid %s is refused', async (fieldName, fields) => {
+  const { body } = await postRestaurant(fields).expect(422);
+
+  expect(body.fieldErrors).toHaveProperty(fieldName);
+});
+
+test('a known chain warns the author and is flagged for the moderator', async () => {
+  const { body } = await request(member)
+    .get('/restaurants/check')
+    .query({ cityId: city.id, name: 'Taco Bell' })
+    .expect(200);
+
+  expect(body.isSuspectedChain).toBe(true);
+  expect((await addRestaurant({ name: 'Taco Bell' })).isSuspectedChain).toBe(
+    true,
+  );
+});
+
+describe('duplicates', () => {
+  test.each([
+    [90, true],
+    [110, false],
+  ])('the same name %i m away is offered: %s', async (meters, isOffered) => {
+    const existing = await createRestaurant(city, { name: 'Rosa’s Cart' });
+
+    const { body } = await request(member)
+      .get('/restaurants/check')
+      .query({
+        cityId: city.id,
+        name: 'rosas cart',
+        ...getPositionNorth(meters),
+      })
+      .expect(200);
+
+    expect(body.duplicate?.id === existing.id).toBe(isOffered);
+  });
+
+  test('saving a duplicate returns the existing restaurant', async () => {
+    const { id } = await createRestaurant(city, { name: 'Rosa’s Cart' });
+
+    const { body } = await postRestaurant(getPositionNorth(20)).expect(201);
+
+    expect(body).toMatchObject({ id, status: 'active', isDuplicate: true });
+  });
+
+  test('concurrent submissions of one name and address create one restaurant', async () => {
+    await Promise.all([addRestaurant(), addRestaurant(), addRestaurant()]);
+
+    expect(await Restaurant.count()).toBe(1);
+  });
+
+  test("another member's pending restaurant is not revealed", async () => {
+    const author = await createMember();
+    await createRestaurant(city, {
+      name: 'Rosa’s Cart',
+      status: 'pending',
+      createdBy: author.id,
+    });
+
+    const { body } = await postRestaurant(getPositionNorth(0)).expect(201);
+
+    expect(body.isDuplicate).toBe(false);
+  });
+});
+
+describe('geocoding', () => {
+  test('an address that we hold gives its position, however it is spelled', async () => {
+    await createRestaurant(city, {
+      address: '410 North Mesquite Street',
+      ...getPositionNorth(300),
+    });
+
+    const restaurant = await addRestaurant({
+      address: '410 n. mesquite st, Austin TX 78701',
+    });
+
+    expect(restaurant).toMatchObject(getPositionNorth(300));
+  });
+
+  test('a number between two close neighbours is interpolated', async () => {
+    await createRestaurant(city, {
+      address: '400 Mesquite St',
+      ...getPositionNorth(0),
+    });
+    await createRestaurant(city, {
+      address: '440 Mesquite St',
+      ...getPositionNorth(200),
+    });
+
+    expect((await addRestaurant()).lat).toBeCloseTo(
+      getPositionNorth(50).lat,
+      6,
+    );
+  });
+
+  test.each([
+    ['neighbours far apart', { '400 Mesquite St': 0, '440 Mesquite St': 2000 }],
+    ['a neighbour on one side only', { '400 Mesquite St': 0 }],
+    ['another street', { '410 Mesquite Road': 0 }],
+    [
+      'one address in two districts',
+      { '410 Mesquite St': 0, '410 Mesquite Street': 5000 },
+    ],
+  ])('%s leaves the position to the moderator', async (_, metersByAddress) => {
+    for (const [address, meters] of Object.entries(metersByAddress)) {
+      await createRestaurant(city, { address, ...getPositionNorth(meters) });
+    }
+
+    expect(await addRestaurant()).toMatchObject({
+      lat: null,
+      lng: null,
+      cityId: city.id,
+    });
+  });
+
+  test('a restaurant with no position cannot be approved', async () => {
+    const restaurant = await addRestaurant();
+
+    await expect(restaurant.update({ status: 'active' })).rejects.toThrow(
+      /check constraint/,
+    );
+  });
+});
+
+describe("a new restaurant's city", () => {
+  test('is never a suburb of a city that has restaurants there', async () => {
+    const suburb = await createCity({
+      name: 'Wells Branch',
+      ...getPositionNorth(15_000),
+    });
+    await createRestaurant(city, getPositionNorth(12_000));
+
+    const restaurant = await addRestaurant({
+      cityId: suburb.id,
+      ...getPositionNorth(15_000),
+    });
+
+    expect(restaurant.cityId).toBe(city.id);
+  });
+
+  test('is the chosen city while no restaurant is near, even beside a suburb', async () => {
+    await createCity({ name: 'Wells Branch', ...getPositionNorth(15_000) });
+
+    expect((await addRestaurant(getPositionNorth(15_000))).cityId).toBe(
+      city.id,
+    );
+  });
+
+  test('is the nearest city when the position is far from the chosen one', async () => {
+    const distantCity = await createCity({
+      name: 'Waco',
+      ...getPositionNorth(150_000),
+    });
+
+    expect((await addRestaurant(getPositionNorth(149_000))).cityId).toBe(
+      distantCity.id,
+    );
+  });
+
+  test('is not the city across a border, which has another currency', async () => {
+    await createRestaurant(
+      await createCity({ currency: 'MXN', ...getPositionNorth(2000) }),
+    );
+
+    expect((await addRestaurant(getPositionNorth(1000))).cityId).toBe(city.id);
+  });
+
+  test('is refused when the position is in a distant city with another currency', async () => {
+    await createCity({ currency: 'CAD', ...getPositionNorth(2_000_000) });
+
+    const { body } = await postRestaurant(getPositionNorth(2_000_000)).expect(
+      422,
+    );
+
+    expect(body.code).toBe('position_outside_city');
+  });
+});
