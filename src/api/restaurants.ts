@@ -10,7 +10,6 @@ import type { RequestBody, ResponseBody, Schema } from './types';
 
 export type RestaurantDetail = Schema<'RestaurantDetail'>;
 export type Recommendation = Schema<'Recommendation'>;
-export type NewRestaurantBody = RequestBody<'/restaurants'>;
 
 export const getRestaurantQueryKey = (restaurantId: string | undefined) =>
   ['restaurant', restaurantId] as const;
@@ -32,7 +31,7 @@ export function useRestaurant(restaurantId: string | undefined) {
 }
 
 /** Safe to repeat: the same `clientId`, or a duplicate, returns the existing restaurant. */
-export async function createRestaurant(body: NewRestaurantBody) {
+export async function createRestaurant(body: RequestBody<'/restaurants'>) {
   const { data } = await apiClient.post<ResponseBody<'/restaurants', 'post'>>(
     '/restaurants',
     body,
@@ -51,13 +50,22 @@ export function useMyRecommendations() {
       return data;
     },
     initialPageParam: undefined as string | undefined,
+    // A review can end, and Add meal can add a restaurant, at any time.
+    staleTime: 0,
     getNextPageParam: page => page.nextCursor,
     select: data => data.pages.flatMap(page => page.items),
   });
 }
 
+export async function createRecommendation(restaurantId: string) {
+  const { data } = await apiClient.post<Recommendation>('/recommendations', {
+    restaurantId,
+  });
+  return data;
+}
+
 /** Vote counts show on most screens, so a change marks every read as stale. */
-function useVoteMutation<Variables, Result>(
+export function useRecommendationMutation<Variables, Result>(
   mutationFn: (variables: Variables) => Promise<Result>,
 ) {
   const queryClient = useQueryClient();
@@ -67,22 +75,8 @@ function useVoteMutation<Variables, Result>(
   });
 }
 
-/** Takes the id of an existing restaurant, or a new restaurant, which is created first. */
-export function useCreateRecommendation() {
-  return useVoteMutation(async (restaurant: string | NewRestaurantBody) => {
-    const restaurantId =
-      typeof restaurant === 'string'
-        ? restaurant
-        : (await createRestaurant(restaurant)).id;
-    const { data } = await apiClient.post<Recommendation>('/recommendations', {
-      restaurantId,
-    });
-    return data;
-  });
-}
-
 export function useDeleteRecommendation() {
-  return useVoteMutation((restaurantId: string) =>
+  return useRecommendationMutation((restaurantId: string) =>
     apiClient.delete(`/recommendations/${restaurantId}`),
   );
 }

@@ -42,6 +42,7 @@ export const photos = {
   },
   section: {
     title: 'Photos',
+    add: 'Add yours',
     emptyTitle: 'Add the first photo',
     emptyMessage: 'The front, the room, the menu or your plate',
   },
@@ -55,6 +56,5 @@ export const photos = {
     deleteTitle: 'Delete this photo?',
     deleteMessage: 'It will be removed from Fairplate for good.',
     deleted: 'Photo deleted',
-    unavailable: 'This photo couldn’t be loaded.',
   },
 } as const;

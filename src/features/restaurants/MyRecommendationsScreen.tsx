@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getErrorMessage } from '../../api/errors';
+import { useMyRecommendations } from '../../api/restaurants';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { IconButton } from '../../components/IconButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useIsOffline } from '../../offline/useIsOffline';
+import { colors, spacing } from '../../theme';
+import { RecommendationCard } from './RecommendationCard';
+
+export function MyRecommendationsScreen() {
+  const { t } = useTranslation(['restaurants', 'common']);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isOffline = useIsOffline();
+  const query = useMyRecommendations();
+  const openForm = () => navigation.navigate('RecommendPlace');
+
+  function renderEmptyList() {
+    if (query.data) {
+      return (
+        <EmptyState
+          illustration="heart"
+          tint="pink"
+          title={t('recommendations.emptyTitle')}
+          message={t('recommendations.emptyMessage')}
+          action={{
+            title: t('recommendations.emptyAction'),
+            onPress: openForm,
+          }}
+          style={styles.message}
+        />
+      );
+    }
+    return query.error ? (
+      <ErrorState
+        message={getErrorMessage(query.error)}
+        onRetry={query.refetch}
+        style={styles.message}
+      />
+    ) : (
+      <ListSkeleton imageSize={76} />
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader
+        title={t('recommendations.title')}
+        trailing={
+          <IconButton
+            icon="add"
+            label={t('recommend.title')}
+            color="primaryText"
+            size={28}
+            onPress={openForm}
+          />
+        }
+      />
+      {isOffline && query.data && (
+        <OfflineBanner
+          message={t('recommendations.offline')}
+          style={styles.banner}
+        />
+      )}
+      <FlashList
+        data={query.data}
+        keyExtractor={({ restaurant }) => restaurant.id}
+        renderItem={({ item }) => <RecommendationCard recommendation={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={
+          query.isFetchNextPageError ? (
+            <Button
+              variant="text"
+              title={t('common:retry')}
+              onPress={() => query.fetchNextPage()}
+            />
+          ) : query.isFetchingNextPage ? (
+            <ActivityIndicator
+              aria-label={t('common:loading')}
+              color={colors.primary}
+            />
+          ) : null
+        }
+        onEndReached={() =>
+          query.hasNextPage && !query.isFetching && query.fetchNextPage()
+        }
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  message: { marginTop: spacing.xxl },
+});

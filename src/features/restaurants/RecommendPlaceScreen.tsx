@@ -1,0 +1,177 @@
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/errors';
+import {
+  createRecommendation,
+  useRecommendationMutation,
+  useRestaurant,
+  type Recommendation,
+} from '../../api/restaurants';
+import { Button } from '../../components/Button';
+import { Checkbox } from '../../components/Checkbox';
+import { EmptyState } from '../../components/EmptyState';
+import { Field } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { Notice } from '../../components/Notice';
+import type { RestaurantChoice } from '../../offline/queueTypes';
+import {
+  createRestaurantChoice,
+  saveRestaurantChoice,
+} from '../../offline/restaurantChoice';
+import { RestaurantField } from '../prices/restaurant-picker/RestaurantField';
+
+interface RecommendationForm {
+  restaurant: RestaurantChoice;
+  isIndependent: boolean;
+}
+
+/** Both requests are idempotent, so a retry after either one fails is safe. */
+async function recommendRestaurant(choice: RestaurantChoice) {
+  const { id } = await saveRestaurantChoice(choice);
+  return createRecommendation(id);
+}
+
+function RecommendationSaved({
+  restaurant,
+}: Pick<Recommendation, 'restaurant'>) {
+  const { t } = useTranslation(['restaurants', 'common']);
+  const navigation = useNavigation();
+  return (
+    <FormScreen
+      leading="close"
+      contentStyle={styles.saved}
+      footer={
+        <>
+          <Button
+            title={t('common:done')}
+            onPress={() => navigation.goBack()}
+          />
+          <Button
+            variant="text"
+            title={t('recommendations.title')}
+            onPress={() =>
+              navigation.dispatch(StackActions.replace('MyRecommendations'))
+            }
+          />
+        </>
+      }
+    >
+      <EmptyState
+        illustration="party"
+        tint="pink"
+        title={t('recommend.savedTitle')}
+        message={t(
+          restaurant.status === 'pending'
+            ? 'recommend.savedPending'
+            : 'recommend.savedActive',
+          { name: restaurant.name },
+        )}
+      />
+    </FormScreen>
+  );
+}
+
+type Props = StaticScreenProps<{ restaurantId?: string } | undefined>;
+
+export function RecommendPlaceScreen({ route }: Props) {
+  const { t } = useTranslation('restaurants');
+  // The restaurant page that passes an id has already cached this query.
+  const { data: preselected } = useRestaurant(route.params?.restaurantId);
+  const recommendation = useRecommendationMutation(recommendRestaurant);
+  const {
+    control,
+    handleSubmit,
+    setValue,
+    formState: { dirtyFields },
+  } = useForm<RecommendationForm>({
+    defaultValues: {
+      restaurant:
+        preselected && createRestaurantChoice(preselected, preselected.city),
+      isIndependent: false,
+    },
+  });
+
+  if (recommendation.data) {
+    return <RecommendationSaved restaurant={recommendation.data.restaurant} />;
+  }
+  return (
+    <FormScreen
+      title={t('recommend.title')}
+      leading="close"
+      isDirty={Boolean(dirtyFields.restaurant)}
+      footer={
+        <>
+          {recommendation.error && (
+            <Notice
+              tone="danger"
+              message={getErrorMessage(recommendation.error)}
+            />
+          )}
+          <Button
+            title={t('recommend.submit')}
+            isLoading={recommendation.isPending}
+            onPress={handleSubmit(({ restaurant }) =>
+              recommendation.mutate(restaurant),
+            )}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        isCompact
+        illustration="heart"
+        tint="pink"
+        title={t('recommend.heading')}
+        message={t('recommend.intro')}
+        style={styles.intro}
+      />
+      <Controller
+        control={control}
+        name="restaurant"
+        rules={{ required: t('recommend.restaurantRequired') }}
+        render={({ field, fieldState }) => (
+          <RestaurantField
+            value={field.value ?? null}
+            error={fieldState.error?.message}
+            onChange={restaurant => {
+              field.onChange(restaurant);
+              // The form for a new restaurant has asked the same question.
+              if (restaurant.type === 'new') {
+                setValue('isIndependent', true, { shouldValidate: true });
+              }
+            }}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="isIndependent"
+        rules={{ required: t('recommend.independentRequired') }}
+        render={({ field, fieldState }) => (
+          <Field
+            isLabelHidden
+            label={t('recommend.independent')}
+            error={fieldState.error?.message}
+          >
+            <Checkbox
+              label={t('recommend.independent')}
+              value={field.value}
+              onValueChange={field.onChange}
+            />
+          </Field>
+        )}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { flexGrow: 0, paddingTop: 0, paddingHorizontal: 0 },
+  saved: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Recommendation } from '../../api/restaurants';
+import { Card } from '../../components/Card';
+import { RestaurantImage } from '../../components/RestaurantImage';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { formatAge, joinDetails } from '../../format';
+import { colors, spacing } from '../../theme';
+
+const OUTCOME_STYLES = {
+  pending: {
+    icon: 'hourglass',
+    color: colors.warning,
+    backgroundColor: colors.warningTint,
+  },
+  approved: {
+    icon: 'checkmark-circle',
+    color: colors.success,
+    backgroundColor: colors.successTint,
+  },
+  recommended: {
+    icon: 'heart',
+    color: colors.primaryText,
+    backgroundColor: colors.primaryTint,
+  },
+  removed: {
+    icon: 'close-circle',
+    color: colors.textSecondary,
+    backgroundColor: colors.divider,
+  },
+} as const;
+
+function getOutcome({
+  restaurant: { status },
+  isAuthor,
+}: Recommendation): keyof typeof OUTCOME_STYLES {
+  if (status !== 'active') {
+    return status;
+  }
+  return isAuthor ? 'approved' : 'recommended';
+}
+
+export function RecommendationCard({
+  recommendation,
+}: {
+  recommendation: Recommendation;
+}) {
+  const { t } = useTranslation(['restaurants', 'common']);
+  const navigation = useNavigation();
+  const { restaurant, removalReason, mergedIntoId, createdAt } = recommendation;
+  const outcome = getOutcome(recommendation);
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('Restaurant', {
+          restaurantId: mergedIntoId ?? restaurant.id,
+        })
+      }
+      style={styles.card}
+    >
+      <RestaurantImage restaurant={restaurant} size={76} />
+      <View style={styles.details}>
+        <Text variant="bodyStrong">{restaurant.name}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {outcome === 'removed'
+            ? t(`removalReasons.${removalReason ?? 'other'}`)
+            : joinDetails(
+                t(`common:categories.${restaurant.category}`),
+                restaurant.address,
+              )}
+        </Text>
+        <View style={styles.outcome}>
+          <Tag
+            text={t(`recommendations.outcomes.${outcome}`)}
+            {...OUTCOME_STYLES[outcome]}
+          />
+          <Text variant="caption" color="textMuted">
+            {formatAge(createdAt)}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginHorizontal: spacing.screen,
+    marginVertical: spacing.xs + 2,
+    padding: spacing.md,
+  },
+  details: { flex: 1, gap: 2 },
+  outcome: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginTop: spacing.sm,
+  },
+});

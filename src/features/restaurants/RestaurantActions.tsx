@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RestaurantDetail } from '../../api/restaurants';
+import { Icon, type IconName } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, radii, spacing } from '../../theme';
+import { listContactLinks, type ContactLink } from './restaurantLinks';
+import { useOpenLink } from './useOpenLink';
+
+type ActionKind = 'directions' | ContactLink['kind'];
+
+const ACTION_ICONS: Record<ActionKind, IconName> = {
+  directions: 'navigate',
+  call: 'call-outline',
+  whatsapp: 'logo-whatsapp',
+  website: 'globe-outline',
+  menu: 'reader-outline',
+};
+
+interface ActionTileProps {
+  kind: ActionKind;
+  /** Puts the icon beside the title, for a tile that is as wide as a button. */
+  isWide: boolean;
+  onPress: () => void;
+}
+
+function ActionTile({ kind, isWide, onPress }: ActionTileProps) {
+  const { t } = useTranslation('restaurants');
+  const isPrimary = kind === 'directions';
+  const color = isPrimary ? 'textInverse' : 'primaryText';
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, isPrimary && styles.primary, isWide && styles.wide]}
+    >
+      <Icon name={ACTION_ICONS[kind]} color={color} />
+      <Text variant={isWide ? 'bodyStrong' : 'captionStrong'} color={color}>
+        {t(`actions.${kind}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface RestaurantActionsProps {
+  restaurant: RestaurantDetail;
+  onDirectionsPress: () => void;
+}
+
+export function RestaurantActions({
+  restaurant,
+  onDirectionsPress,
+}: RestaurantActionsProps) {
+  const openLink = useOpenLink();
+  const links = listContactLinks(restaurant);
+  const isWide = links.length < 2;
+  return (
+    <View style={styles.row}>
+      <ActionTile
+        kind="directions"
+        isWide={isWide}
+        onPress={onDirectionsPress}
+      />
+      {links.map(({ kind, url }) => (
+        <ActionTile
+          key={kind}
+          kind={kind}
+          isWide={isWide}
+          onPress={() => openLink(url)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: 64,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.primaryTint,
+  },
+  primary: { backgroundColor: colors.primary },
+  wide: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minWidth: 140,
+    minHeight: 52,
+    paddingHorizontal: spacing.md,
+  },
+});

@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { RestaurantPhoto } from '../../api/photos';
+import type { RestaurantDetail } from '../../api/restaurants';
+import { Illustration } from '../../components/Illustration';
+import { Tag } from '../../components/Tag';
+import { Touchable } from '../../components/Touchable';
+import { useServices } from '../../context/ServicesContext';
+import { categoryArtwork, colors, radii, spacing, tints } from '../../theme';
+import { PhotoCarousel } from '../photos/PhotoCarousel';
+import { PhotoImage } from '../photos/PhotoImage';
+import { PhotoStatusTag } from '../photos/PhotoStatusTag';
+import { describePhoto, formatPhotoCaption } from '../photos/photoText';
+
+/** How far the page's rounded top edge covers the hero. */
+export const HERO_OVERLAP = radii.sheet;
+
+/** Keeps the white status bar readable on a pale photo. */
+const STATUS_BAR_SCRIM =
+  'linear-gradient(to bottom, rgba(0, 0, 0, 0.55), rgba(0, 0, 0, 0))';
+
+export function listHeroPhotos({
+  photos,
+}: RestaurantDetail): RestaurantPhoto[] {
+  return photos.filter(photo => photo.status !== 'rejected');
+}
+
+export function useHeroHeight(): number {
+  const { height } = useWindowDimensions();
+  return useSafeAreaInsets().top + Math.min(height * 0.25, 240);
+}
+
+function CategoryHero({ category }: Pick<RestaurantDetail, 'category'>) {
+  const { top } = useSafeAreaInsets();
+  const height = useHeroHeight();
+  const { illustration, tint } = categoryArtwork[category];
+  const haloSize = height - top - HERO_OVERLAP - spacing.lg;
+  return (
+    <View
+      style={[
+        styles.artwork,
+        { height, paddingTop: top, backgroundColor: tints[tint] },
+      ]}
+    >
+      <View
+        style={[styles.halo, { width: haloSize * 2, height: haloSize * 2 }]}
+      />
+      <View
+        style={[
+          styles.halo,
+          { width: haloSize * 1.45, height: haloSize * 1.45 },
+        ]}
+      />
+      <Illustration name={illustration} size={haloSize * 0.86} />
+    </View>
+  );
+}
+
+/** The photo carousel, or the category's illustration while there is no photo. */
+export function RestaurantHero({
+  restaurant,
+}: {
+  restaurant: RestaurantDetail;
+}) {
+  const navigation = useNavigation();
+  const { getGradientStyle } = useServices();
+  const { top } = useSafeAreaInsets();
+  const height = useHeroHeight();
+  const [photoId, setPhotoId] = useState<string>();
+  const photos = listHeroPhotos(restaurant);
+  const currentPhoto = photos.find(({ id }) => id === photoId) ?? photos[0];
+
+  if (!currentPhoto) {
+    return <CategoryHero category={restaurant.category} />;
+  }
+  return (
+    <View style={{ height, backgroundColor: colors.textSecondary }}>
+      <PhotoCarousel
+        photos={photos}
+        currentPhoto={currentPhoto}
+        onPhotoChange={photo => setPhotoId(photo.id)}
+        renderPhoto={photo => (
+          <Touchable
+            aria-label={describePhoto(photo, photos)}
+            onPress={() =>
+              navigation.navigate('PhotoViewer', {
+                restaurantId: restaurant.id,
+                photoId: photo.id,
+              })
+            }
+            style={StyleSheet.absoluteFill}
+          >
+            <PhotoImage photo={photo} />
+            <PhotoImage photo={photo} size="full" />
+          </Touchable>
+        )}
+      />
+      <View
+        style={[
+          styles.scrim,
+          { height: top + spacing.xxl },
+          getGradientStyle(STATUS_BAR_SCRIM),
+        ]}
+      />
+      <View style={styles.tags}>
+        <PhotoStatusTag photo={currentPhoto} />
+        <View style={styles.caption}>
+          <Tag
+            text={formatPhotoCaption(currentPhoto, photos)}
+            color={colors.textInverse}
+            backgroundColor={colors.scrim}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  artwork: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: HERO_OVERLAP,
+    overflow: 'hidden',
+  },
+  halo: {
+    position: 'absolute',
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    opacity: 0.3,
+  },
+  scrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
+  tags: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    bottom: HERO_OVERLAP + spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    pointerEvents: 'none',
+  },
+  caption: { marginLeft: 'auto' },
+});

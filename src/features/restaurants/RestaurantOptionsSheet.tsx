@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../api/errors';
+import {
+  useDeleteRecommendation,
+  type RestaurantDetail,
+} from '../../api/restaurants';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { showToast } from '../../components/Toast';
+import { useRequireMember } from '../../context/useRequireMember';
+
+interface RestaurantOptionsSheetProps {
+  restaurant: RestaurantDetail;
+  isVisible: boolean;
+  onClose: () => void;
+  /** Absent until a maps app has been chosen. */
+  onChangeMapsApp?: () => void;
+}
+
+export function RestaurantOptionsSheet({
+  restaurant,
+  isVisible,
+  onClose,
+  onChangeMapsApp,
+}: RestaurantOptionsSheetProps) {
+  const { t } = useTranslation('restaurants');
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+  const deleteRecommendation = useDeleteRecommendation();
+  const chosenAction = useRef<(() => void) | null>(null);
+  const restaurantId = restaurant.id;
+
+  function chooseAction(action: () => void) {
+    chosenAction.current = action;
+    onClose();
+  }
+
+  function runChosenAction() {
+    chosenAction.current?.();
+    chosenAction.current = null;
+  }
+
+  function snapMenu() {
+    requireMember(
+      () => navigation.navigate('MenuScan', { restaurantId }),
+      'addPrice',
+    );
+  }
+
+  function recommendRestaurant() {
+    requireMember(
+      () => navigation.navigate('RecommendPlace', { restaurantId }),
+      'vote',
+    );
+  }
+
+  function withdrawRecommendation() {
+    deleteRecommendation.mutate(restaurantId, {
+      onSuccess: () => showToast(t('recommend.withdrawn')),
+      onError: error => showToast(getErrorMessage(error), 'error'),
+    });
+  }
+
+  function reportRestaurant() {
+    requireMember(
+      () =>
+        navigation.navigate('Report', {
+          targetType: 'restaurant',
+          targetId: restaurantId,
+        }),
+      'report',
+    );
+  }
+
+  return (
+    <Sheet
+      title={restaurant.name}
+      isVisible={isVisible}
+      onClose={onClose}
+      onHidden={runChosenAction}
+    >
+      {restaurant.isRecommended ? (
+        <ListRow
+          icon="heart-dislike-outline"
+          title={t('options.withdraw')}
+          trailing={null}
+          onPress={() => chooseAction(withdrawRecommendation)}
+        />
+      ) : (
+        <ListRow
+          icon="heart-outline"
+          title={t('options.recommend')}
+          onPress={() => chooseAction(recommendRestaurant)}
+        />
+      )}
+      <ListRow
+        icon="scan-outline"
+        title={t('options.snapMenu')}
+        onPress={() => chooseAction(snapMenu)}
+      />
+      {onChangeMapsApp && (
+        <ListRow
+          icon="map-outline"
+          title={t('options.mapsApp')}
+          onPress={() => chooseAction(onChangeMapsApp)}
+        />
+      )}
+      {restaurant.status === 'active' && (
+        <ListRow
+          isDestructive
+          icon="flag-outline"
+          title={t('options.report')}
+          onPress={() => chooseAction(reportRestaurant)}
+        />
+      )}
+    </Sheet>
+  );
+}

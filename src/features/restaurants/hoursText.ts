@@ -1,0 +1,62 @@
+import type { RestaurantDetail } from '../../api/restaurants';
+import { i18n } from '../../i18n';
+
+export type OpeningHours = NonNullable<RestaurantDetail['hours']>;
+
+const t = i18n.getFixedT(null, 'restaurants');
+
+/** `weekday` runs from 1, Monday, to 7, Sunday. */
+export function formatWeekday(weekday: number): string {
+  return t('hours.weekdays', { returnObjects: true })[weekday - 1] ?? '';
+}
+
+/** Turns `HH:MM` into "10 PM", "11:30 AM" or "midnight". */
+export function formatClockTime(time: string): string {
+  const hour = Number(time.slice(0, 2)) % 24;
+  const minutes = time.endsWith(':00') ? '' : time.slice(2);
+  if (hour === 0 && !minutes) {
+    return t('hours.midnight');
+  }
+  return t(hour < 12 ? 'hours.am' : 'hours.pm', {
+    time: `${hour % 12 || 12}${minutes}`,
+  });
+}
+
+/** One line for each period of a day. */
+export function formatPeriods({
+  periods,
+}: OpeningHours['days'][number]): string {
+  const lines = periods.map(({ opens, closes }) =>
+    opens === '00:00' && closes === '24:00'
+      ? t('hours.alwaysOpen')
+      : t('hours.period', {
+          opens: formatClockTime(opens),
+          closes: formatClockTime(closes),
+        }),
+  );
+  return lines.join('\n') || t('hours.closed');
+}
+
+/** What follows "Open" or "Closed": "closes 10 PM", "opens 8 AM tomorrow". */
+export function formatNextChange({
+  isOpen,
+  nextChange,
+}: OpeningHours): string | null {
+  if (!nextChange) {
+    return isOpen ? t('hours.alwaysOpen') : null;
+  }
+  const { daysAhead } = nextChange;
+  const values = {
+    time: formatClockTime(nextChange.time),
+    weekday: formatWeekday(nextChange.weekday),
+  };
+  if (isOpen) {
+    const isTonight =
+      daysAhead === 0 || (daysAhead === 1 && nextChange.time <= '06:00');
+    return t(isTonight ? 'hours.closesAt' : 'hours.closesOn', values);
+  }
+  if (daysAhead === 0) {
+    return t('hours.opensAt', values);
+  }
+  return t(daysAhead === 1 ? 'hours.opensTomorrow' : 'hours.opensOn', values);
+}

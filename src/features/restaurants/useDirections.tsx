@@ -1,0 +1,94 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RestaurantDetail } from '../../api/restaurants';
+import { useUpdateProfile } from '../../api/users';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useSession } from '../../context/SessionContext';
+import { getDirectionsUrl, type MapsApp } from './restaurantLinks';
+import { useOpenLink } from './useOpenLink';
+
+const STORAGE_KEY = 'mapsApp.v1';
+const MAPS_APPS = ['apple', 'google'] as const;
+
+/** A member's choice follows their account; the phone keeps it too, for guests and offline. */
+function useMapsApp() {
+  const { user } = useSession();
+  const updateProfile = useUpdateProfile();
+  const [storedApp, setStoredApp] = useState<MapsApp>();
+  const [chosenApp, setChosenApp] = useState<MapsApp>();
+
+  useEffect(() => {
+    void AsyncStorage.getItem(STORAGE_KEY).then(value =>
+      setStoredApp(MAPS_APPS.find(app => app === value)),
+    );
+  }, []);
+
+  function saveMapsApp(mapsApp: MapsApp) {
+    setChosenApp(mapsApp);
+    void AsyncStorage.setItem(STORAGE_KEY, mapsApp);
+    if (user) {
+      updateProfile.mutate({ mapsApp });
+    }
+  }
+
+  return { mapsApp: chosenApp ?? user?.mapsApp ?? storedApp, saveMapsApp };
+}
+
+/** `openDirections` asks for a maps app the first time. Render `mapsAppSheet` once. */
+export function useDirections(restaurant: RestaurantDetail) {
+  const { t } = useTranslation('restaurants');
+  const openLink = useOpenLink();
+  const { mapsApp, saveMapsApp } = useMapsApp();
+  const [purpose, setPurpose] = useState<'directions' | 'setting' | null>(null);
+
+  function openDirections() {
+    if (mapsApp) {
+      openLink(getDirectionsUrl(restaurant, mapsApp));
+    } else {
+      setPurpose('directions');
+    }
+  }
+
+  function chooseMapsApp(app: MapsApp) {
+    saveMapsApp(app);
+    setPurpose(null);
+    if (purpose === 'directions') {
+      openLink(getDirectionsUrl(restaurant, app));
+    }
+  }
+
+  const mapsAppSheet = (
+    <Sheet
+      title={t('mapsApp.title')}
+      isVisible={purpose !== null}
+      onClose={() => setPurpose(null)}
+    >
+      <Text color="textSecondary">{t('mapsApp.hint')}</Text>
+      {MAPS_APPS.map(app => (
+        <ListRow
+          key={app}
+          role="radio"
+          aria-checked={app === mapsApp}
+          icon={`logo-${app}`}
+          title={t(`mapsApp.${app}`)}
+          trailing={
+            app === mapsApp ? (
+              <Icon name="checkmark" color="primaryText" />
+            ) : null
+          }
+          onPress={() => chooseMapsApp(app)}
+        />
+      ))}
+    </Sheet>
+  );
+
+  return {
+    openDirections,
+    changeMapsApp: mapsApp && (() => setPurpose('setting')),
+    mapsAppSheet,
+  };
+}
