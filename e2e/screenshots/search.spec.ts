@@ -7,12 +7,16 @@ test('Search', async ({ app, page }) => {
 
   await field.fill('pho');
   await field.press('Enter');
-  await expect(page.getByText('Little Pho House')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Little Pho House' }),
+  ).toBeVisible();
   await app.takeScreenshot('results');
 
   await field.fill('chiken');
   await field.press('Enter');
-  await expect(page.getByText('Little Pho House')).toBeHidden();
+  await expect(
+    page.getByRole('button', { name: 'Little Pho House' }),
+  ).toBeHidden();
   await app.takeScreenshot('typo');
 
   await field.fill('qqqzzz');

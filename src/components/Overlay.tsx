@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { spacing } from '../theme';
+import { colors, spacing } from '../theme';
 
 const ANIMATION_MS = 220;
 
@@ -57,7 +57,14 @@ export function Overlay({
       swipeDirection={isSheet ? 'down' : undefined}
       propagateSwipe
       onSwipeComplete={onClose}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
       onModalHide={() => onHidden?.()}
@@ -69,6 +76,7 @@ export function Overlay({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.black },
   bottom: { margin: 0, justifyContent: 'flex-end' },
   center: { margin: spacing.xl },
 });

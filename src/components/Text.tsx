@@ -7,6 +7,7 @@ import {
   colors,
   fonts,
   MAX_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
   typography,
   type ColorName,
   type FontWeightName,
@@ -28,9 +29,10 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
+  const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

@@ -1,5 +1,9 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import FlashMessage, { showMessage } from 'react-native-flash-message';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+} from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, spacing, typography } from '../theme';
 import { Icon } from './Icon';
@@ -23,22 +27,29 @@ const tones = {
   },
 } as const;
 
+// The library's own timer outlives its component if that unmounts during the opening animation.
+let hideTimer: ReturnType<typeof setTimeout> | undefined;
+
 export function showToast(
   message: string,
   tone: keyof typeof tones = 'success',
 ): void {
-  const { icon, ...options } = tones[tone];
+  const { icon, backgroundColor, duration } = tones[tone];
   showMessage({
     message,
-    ...options,
+    backgroundColor,
+    autoHide: false,
     icon: () => <Icon name={icon} color="textInverse" style={styles.icon} />,
   });
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(hideMessage, duration);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Mounted once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => () => clearTimeout(hideTimer), []);
   return (
     <WindowOverlay>
       <FlashMessage

@@ -34,11 +34,11 @@ test.each([
 });
 
 test.each([
-  [0, '10 m'],
-  [404, '400 m'],
-  [996, '1 km'],
-  [1240, '1.2 km'],
-  [14_400, '14 km'],
+  [0, '10\u00a0m'],
+  [404, '400\u00a0m'],
+  [996, '1\u00a0km'],
+  [1240, '1.2\u00a0km'],
+  [14_400, '14\u00a0km'],
 ])('formats %d metres as %s', (meters, expected) => {
   expect(formatDistance(meters)).toBe(expected);
 });

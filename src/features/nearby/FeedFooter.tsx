@@ -19,7 +19,7 @@ export function FeedFooter({
         <Notice
           tone="warning"
           message={t('pageFailed')}
-          action={{ title: t('common:retry'), onPress: loadMore }}
+          action={{ title: t('common:retry'), onPress: () => void loadMore() }}
           style={styles.notice}
         />
       )}

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   steps: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  step: { flexGrow: 1, minWidth: '45%' },
+  step: { flexGrow: 1, flexBasis: '45%' },
 });

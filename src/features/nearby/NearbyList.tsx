@@ -102,7 +102,7 @@ export function NearbyList() {
         getItemType={row => row.type}
         renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={feed.loadMore}
+        onEndReached={() => void feed.loadMore()}
         onEndReachedThreshold={1.5}
         contentContainerStyle={styles.content}
         refreshControl={

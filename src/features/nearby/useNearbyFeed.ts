@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -31,6 +32,7 @@ function isFarFrom(area: NearbyArea, position: Coordinates): boolean {
 /** Near me's pages for the selected location, kept in step with the position. */
 export function useNearbyFeed(filters: NearbyFilters) {
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
   const city = useCurrentCity();
   const { position, dispatchLocation, refreshPosition } = useSelectedLocation();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -77,9 +79,13 @@ export function useNearbyFeed(filters: NearbyFilters) {
     setIsRefreshing(false);
   }
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching && !query.isPlaceholderData) {
-      void query.fetchNextPage();
+  async function loadMore() {
+    // A refetch in progress finishes first, because it replaces the cursor.
+    const { hasNextPage } = query.isRefetching
+      ? await refetch({ cancelRefetch: false })
+      : query;
+    if (hasNextPage && navigation.isFocused()) {
+      await query.fetchNextPage({ cancelRefetch: false });
     }
   }
 

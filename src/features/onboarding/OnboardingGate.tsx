@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSelectedLocation } from '../../context/LocationContext';
 import { OnboardingScreen } from './OnboardingScreen';
+import { useMemberCity } from './useMemberCity';
 
 /**
  * Shows onboarding in place of `children` until there is a city. It wraps the
@@ -9,5 +10,6 @@ import { OnboardingScreen } from './OnboardingScreen';
  */
 export function OnboardingGate({ children }: { children: ReactNode }) {
   const { city } = useSelectedLocation();
+  useMemberCity();
   return city ? children : <OnboardingScreen />;
 }

@@ -61,7 +61,7 @@ export const common = {
     sushi: 'Sushi',
     chilli: 'Chilli',
   },
-  distance: { meters: '{{value}} m', kilometers: '{{value}} km' },
+  distance: { meters: '{{value}}\u00a0m', kilometers: '{{value}}\u00a0km' },
   age: {
     now: 'Just now',
     today: 'Today',

@@ -39,7 +39,7 @@ export const nearby = {
   },
   noMatches: {
     title: 'No prices match these filters',
-    message: 'Try fewer filters to see more cheap eats.',
+    message: 'Try fewer filters to see more.',
   },
   refreshFailed: 'We couldn’t refresh. These prices are from {{time}}.',
   pageFailed: 'We couldn’t load any more.',

@@ -67,7 +67,7 @@ export function findLists(scope: SearchScope): Promise<SearchResults['lists']> {
   return selectRows(sql`
     SELECT id, title, official, (
       SELECT count(*)::int FROM list_items JOIN restaurants ON restaurants.id = restaurant_id
-      WHERE list_id = foodlists.id AND status = 'active'
+      WHERE list_id = foodlists.id AND removed_at IS NULL AND status = 'active'
     ) AS "restaurantCount"
     FROM (${selectMatches(scope, 'list', MAX_LIST_COUNT)}) matches
     JOIN foodlists ON foodlists.id = target_id
