@@ -1,0 +1,111 @@
+import { normalizeSearchText } from '../../../database/search-text.js';
+import type { TextLine } from '../../../integrations/ocr/index.js';
+import type { PriceRules } from '../../prices/parse-price.js';
+import { isSideOrDrinkName } from '../../prices/side-or-drink.js';
+import { isOutlier, readAmounts } from './amounts.js';
+import { findNamePhrases } from './dish-names.js';
+import { formatDishName, hasItemNumbers } from './format-dish-name.js';
+import { groupIntoColumns } from './geometry.js';
+import { findColumnHeading, findSectionHeading } from './headings.js';
+import {
+  findPrecedingPrice,
+  matchPrices,
+  type PriceMatch,
+} from './match-prices.js';
+import { parsePage, type Page } from './page.js';
+import type { PriceToken } from './price-tokens.js';
+import { isSideOrDrinkHeading, isSizeName } from './vocabulary.js';
+import { joinWrappedName } from './wrapped-names.js';
+
+export interface MenuLine {
+  dish: string;
+  price: string;
+  isSideOrDrink: boolean;
+  isLowConfidence: boolean;
+  isOutlier: boolean;
+}
+
+const MIN_NAME_CONFIDENCE = 50;
+
+/** Returns `price` and the prices that follow it on its row. */
+function listRowPrices(price: PriceToken, page: Page): PriceToken[] {
+  const next = page.prices.find(
+    other => findPrecedingPrice(other, page) === price,
+  );
+  return next ? [price, ...listRowPrices(next, page)] : [price];
+}
+
+/** Returns one entry per size of the matched dish. */
+function listSizes(
+  { phrase, price }: PriceMatch,
+  page: Page,
+): { token: PriceToken; size?: string }[] {
+  if (isSizeName(phrase.text))
+    return [{ token: price, size: phrase.text.replace(/[:.]$/, '') }];
+  const tokens = listRowPrices(price, page);
+  if (tokens.length === 1) return [{ token: price }];
+  const headings = tokens.map(token => findColumnHeading(token, page));
+  const areDistinct = new Set(headings.filter(Boolean)).size === tokens.length;
+  return tokens.map((token, index) => ({
+    token,
+    size: areDistinct ? headings[index] : `Size ${index + 1}`,
+  }));
+}
+
+/** Returns the priced dishes of `page` in reading order, with their names as printed. */
+function listDishes(page: Page) {
+  const matches = matchPrices(page);
+  const namePhrases = findNamePhrases(matches, page);
+  const names = namePhrases.filter(name => name !== undefined);
+  const unpricedPhrases = page.phrases.filter(
+    phrase => !namePhrases.includes(phrase),
+  );
+  const dishes = matches.flatMap((match, index) => {
+    const name = namePhrases[index];
+    if (!name) return [];
+    const text = joinWrappedName(name, match.price.left, page, names);
+    const heading =
+      findSectionHeading(name, match.price.right, unpricedPhrases) ?? '';
+    return listSizes(match, page).map(size => ({
+      ...name,
+      ...size,
+      text,
+      heading,
+    }));
+  });
+  return groupIntoColumns(dishes).flat();
+}
+
+/** Pairs the dishes of a menu with their prices. A pure function of the recognised word boxes. */
+export function pairMenuLines(
+  textLines: TextLine[],
+  rules: PriceRules,
+): MenuLine[] {
+  const dishes = listDishes(parsePage(textLines));
+  const amounts = readAmounts(
+    dishes.map(dish => dish.token),
+    rules,
+  );
+  const pagePrices = amounts.flatMap(amount => amount?.price ?? []);
+  const isNumbered = hasItemNumbers(dishes.map(dish => dish.text));
+
+  const lines = dishes.flatMap(({ text, size, heading, confidence }, index) => {
+    const amount = amounts[index];
+    const dish = formatDishName(text, { size, isNumbered });
+    if (!amount || normalizeSearchText(dish) === '') return [];
+    return {
+      dish,
+      price: amount.price,
+      isSideOrDrink: isSideOrDrinkName(dish) || isSideOrDrinkHeading(heading),
+      isLowConfidence:
+        amount.isLowConfidence || confidence < MIN_NAME_CONFIDENCE,
+      isOutlier: isOutlier(amount.price, pagePrices),
+    };
+  });
+  return lines.filter(
+    (line, index) =>
+      lines.findIndex(
+        ({ dish, price }) => dish === line.dish && price === line.price,
+      ) === index,
+  );
+}

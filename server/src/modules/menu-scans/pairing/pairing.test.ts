@@ -1,0 +1,272 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { createTextLines } from '../../../test/menu-page.js';
+import { parsePrice } from '../../prices/parse-price.js';
+import { dishNameSchema } from '../../prices/schemas.js';
+import { pairMenuLines } from './index.js';
+
+const USD = { currencyDigits: 2, maxPrice: '10000' };
+const IDR = { currencyDigits: 0, maxPrice: '10000000' };
+
+function readLines(drawing: string, rules = USD) {
+  return pairMenuLines(createTextLines(drawing), rules);
+}
+
+function readPairs(drawing: string, rules = USD) {
+  return readLines(drawing, rules).map(
+    ({ dish, price }) => `${dish} = ${Number(price)}`,
+  );
+}
+
+describe('layout', () => {
+  it('reads columns one after the other', () => {
+    const pairs = readPairs(`
+      Tacos      4.50      Pozole     9.00
+      Migas      7.25      Torta      8.00`);
+    expect(pairs).toEqual([
+      'Tacos = 4.5',
+      'Migas = 7.25',
+      'Pozole = 9',
+      'Torta = 8',
+    ]);
+  });
+
+  it('follows the rows of a skewed page', () => {
+    const drawing = `
+      Chile relleno                              8.50
+      Carne asada                               12.00`;
+    const lines = pairMenuLines(createTextLines(drawing, 0.08), USD);
+    expect(lines).toMatchObject([
+      { dish: 'Chile relleno', price: '8.50' },
+      { dish: 'Carne asada', price: '12.00' },
+    ]);
+  });
+
+  it('removes dot leaders', () => {
+    expect(readPairs('Migas plate..........$7.25')).toEqual([
+      'Migas plate = 7.25',
+    ]);
+  });
+
+  it('reads several dishes on one line', () => {
+    expect(readPairs('Add bacon | 2 Add avocado | 3')).toEqual([
+      'Add bacon = 2',
+      'Add avocado = 3',
+    ]);
+  });
+
+  it('reads prices centred under their dishes', () => {
+    const pairs = readPairs(`
+            Pad Thai
+      ~rice noodles, tamarind
+               12
+
+           Green Curry
+        ~coconut and basil
+               14`);
+    expect(pairs).toEqual(['Pad Thai = 12', 'Green Curry = 14']);
+  });
+
+  it('reads prices to the left of their dishes', () => {
+    const pairs = readPairs(`
+      $4.50    Tacos
+      $7.25    Migas
+      $9.00    Pozole`);
+    expect(pairs).toEqual(['Tacos = 4.5', 'Migas = 7.25', 'Pozole = 9']);
+  });
+});
+
+describe('names', () => {
+  it('ignores a description under the name', () => {
+    const pairs = readPairs(`
+      Pad Thai                   12.00
+      ~with 2 prawns and peanuts`);
+    expect(pairs).toEqual(['Pad Thai = 12']);
+  });
+
+  it('ignores a description beside the name', () => {
+    expect(readPairs('Pad Thai ~rice noodles and tamarind     12.00')).toEqual([
+      'Pad Thai = 12',
+    ]);
+  });
+
+  it('finds the name when the price follows the description', () => {
+    const pairs = readPairs(`
+      Pad Thai
+      ~rice noodles, tamarind, lime      12.00`);
+    expect(pairs).toEqual(['Pad Thai = 12']);
+  });
+
+  it('joins a wrapped name', () => {
+    const pairs = readPairs(`
+      Roast pork belly with     16.00
+      apple slaw
+      Fish pie                  14.00`);
+    expect(pairs).toEqual([
+      'Roast pork belly with apple slaw = 16',
+      'Fish pie = 14',
+    ]);
+  });
+
+  it('removes item numbers', () => {
+    const pairs = readPairs(`
+      12. Beef pho     11.00
+      A3 Spring rolls   5.00`);
+    expect(pairs).toEqual(['Beef pho = 11', 'Spring rolls = 5']);
+  });
+
+  it('keeps numbers that belong to a name', () => {
+    const pairs = readPairs(`
+      Chicken 65       180
+      2 Idli            60
+      Masala dosa       90
+      Veg biryani      160`);
+    expect(pairs.slice(0, 2)).toEqual(['Chicken 65 = 180', '2 Idli = 60']);
+  });
+
+  it('writes a name in capitals in sentence case', () => {
+    expect(readPairs('CLASSIC BLT SANDWICH     8.00')).toEqual([
+      'Classic BLT sandwich = 8',
+    ]);
+  });
+
+  it.each([
+    'Call 555 014 2290',
+    'Open daily until 10.00',
+    'Mon - Fri 11.30 - 14.30',
+    'Happy hour 5 pm',
+    '#Starters',
+  ])('takes "%s" for no dish', text => {
+    expect(readPairs(`${text}\nTacos      4.50`)).toEqual(['Tacos = 4.5']);
+  });
+});
+
+describe('sizes', () => {
+  it('names one line per size column after its heading', () => {
+    const pairs = readPairs(`
+                     Small    Large
+      Margherita      8.00    12.00`);
+    expect(pairs).toEqual([
+      'Margherita (Small) = 8',
+      'Margherita (Large) = 12',
+    ]);
+  });
+
+  it('numbers sizes that have no heading', () => {
+    expect(readPairs('Dal makhani     120/200')).toEqual([
+      'Dal makhani (Size 1) = 120',
+      'Dal makhani (Size 2) = 200',
+    ]);
+  });
+
+  it('reads sizes listed under the name', () => {
+    const pairs = readPairs(`
+      Clam chowder
+      Cup $5 Bowl $8`);
+    expect(pairs).toEqual([
+      'Clam chowder (Cup) = 5',
+      'Clam chowder (Bowl) = 8',
+    ]);
+  });
+});
+
+describe('prices', () => {
+  it.each([
+    ['8,50 €', 8.5, USD],
+    ['R$ 7,00', 7, USD],
+    ['120/-', 120, USD],
+    ['Rs. 1,200', 1200, USD],
+    ['$1O.5O', 10.5, USD],
+    ['25k', 25_000, IDR],
+    ['Rp 25.000', 25_000, IDR],
+    ['25', 25_000, IDR],
+  ])('reads %s as %d', (text, expected, rules) => {
+    expect(readPairs(`House special      ${text}`, rules)).toEqual([
+      `House special = ${expected}`,
+    ]);
+  });
+
+  it('removes a currency sign that was read as a digit', () => {
+    const pairs = readPairs(`
+      Medu vada       ¿345
+      Masala dosa     %120
+      Paneer tikka   ¿2260`);
+    expect(pairs).toEqual([
+      'Medu vada = 45',
+      'Masala dosa = 120',
+      'Paneer tikka = 260',
+    ]);
+  });
+
+  it('restores a lost decimal point, and flags the price', () => {
+    const lines = readLines(`
+      Risotto      1200
+      Gnocchi     13,00
+      Ravioli     11,00`);
+    expect(lines[0]).toMatchObject({ price: '12.00', isLowConfidence: true });
+  });
+
+  it('flags a price with an unclear digit', () => {
+    expect(readLines('Tacos     4.¿50')).toMatchObject([
+      { isLowConfidence: true },
+    ]);
+  });
+
+  it('flags only the price that is far from the rest of the page', () => {
+    const lines = readLines(`
+      Migas       7.25
+      Pozole      9.00
+      Relleno    81.50
+      Torta       8.00`);
+    expect(lines.filter(line => line.isOutlier)).toMatchObject([
+      { dish: 'Relleno' },
+    ]);
+  });
+});
+
+describe('drinks and sides', () => {
+  it('presets them from the section heading', () => {
+    const lines = readLines(`
+      #Mains
+      Pozole       9.00
+      #Drinks
+      Jamaica      3.00`);
+    expect(lines.map(line => line.isSideOrDrink)).toEqual([false, true]);
+  });
+
+  it('presets them from the name', () => {
+    expect(readLines('Mango lassi     4.00')).toMatchObject([
+      { isSideOrDrink: true },
+    ]);
+  });
+});
+
+it('returns only lines that the API accepts, whatever was read', () => {
+  const word = fc.oneof(
+    fc.constantFrom(
+      'Taco',
+      'Large',
+      'with',
+      '$5',
+      '12',
+      '8,50',
+      '99999',
+      '|',
+      '...',
+      '   ',
+      '\n',
+      '#Drinks',
+      '~lime,',
+    ),
+    fc.string({ unit: 'grapheme', maxLength: 100 }),
+  );
+  fc.assert(
+    fc.property(fc.array(word, { maxLength: 60, size: 'max' }), words => {
+      for (const { dish, price } of readLines(words.join(' '))) {
+        expect(dishNameSchema.safeParse(dish).error).toBeUndefined();
+        expect(parsePrice(price, USD)).toEqual({ price });
+      }
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+});

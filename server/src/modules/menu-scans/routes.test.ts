@@ -1,0 +1,218 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
+import { describe, expect, it, vi } from 'vitest';
+import { RecognitionError } from '../../integrations/ocr/index.js';
+import { PriceReport } from '../../models/price-report.js';
+import { useTestApp } from '../../test/app.js';
+import {
+  createCity,
+  createMember,
+  createRestaurant,
+} from '../../test/factories.js';
+import { renderMenuImage } from '../../test/menu-image.js';
+import { MAX_SCANS_PER_HOUR } from './routes.js';
+import type { MenuLine } from './pairing/index.js';
+
+const { request, dependencies } = useTestApp();
+
+const MENU_ROWS = [
+  ['Migas plate', '$7.25'],
+  ['Pozole rojo', '$9.00'],
+  ['Enchiladas verdes', '$10.50'],
+  ['Open daily 11:00 - 22:00'],
+];
+const EXPECTED_PAIRS = [
+  ['Migas plate', '7.25'],
+  ['Pozole rojo', '9.00'],
+  ['Enchiladas verdes', '10.50'],
+];
+const menuPhoto = await renderMenuImage(MENU_ROWS);
+
+async function createScanner(cityAttributes = {}) {
+  const [city, member] = await Promise.all([
+    createCity(cityAttributes),
+    createMember(),
+  ]);
+  const scan = (photo = menuPhoto) =>
+    request(member)
+      .post('/menu-scans')
+      .field('cityId', city.id)
+      .attach('photo', photo, 'menu.jpg');
+  return { city, member, scan };
+}
+
+function listPairs(response: { body: { lines: MenuLine[] } }) {
+  return response.body.lines.map(line => [line.dish, line.price]);
+}
+
+async function scanAndSave() {
+  const { city, member, scan } = await createScanner();
+  const restaurant = await createRestaurant(city);
+  const lines: MenuLine[] = (await scan().expect(200)).body.lines;
+  await request(member)
+    .post('/price-reports/batch')
+    .send({
+      clientId: randomUUID(),
+      restaurantId: restaurant.id,
+      lines: lines.map(line => ({ dishName: line.dish, price: line.price })),
+    })
+    .expect(201);
+  const { body } = await request()
+    .get(`/restaurants/${restaurant.id}`)
+    .expect(200);
+  return { member, meals: body.meals };
+}
+
+describe('reading a menu', () => {
+  it('Acceptance check 2: a menu scanned by one member is Spotted by them, not Verified', async () => {
+    const { member, meals } = await scanAndSave();
+
+    const spotted = {
+      label: 'spotted',
+      spottedBy: { id: member.id, username: member.username },
+    };
+    expect(meals).toMatchObject([spotted, spotted, spotted]);
+    expect(
+      await PriceReport.count({
+        where: { userId: member.id, source: 'menu_scan' },
+      }),
+    ).toBe(3);
+  });
+
+  it('stores nothing until the lines are saved', async () => {
+    const { member, scan } = await createScanner();
+
+    expect(listPairs(await scan().expect(200))).toEqual(EXPECTED_PAIRS);
+    expect(await PriceReport.count({ where: { userId: member.id } })).toBe(0);
+    expect(readdirSync(dependencies.config.mediaDirectory)).toEqual([]);
+  });
+
+  it.each([
+    ['light text on a dark page', { isDark: true }],
+    ['a skewed page', { rotationDegrees: 6 }],
+    ['a sideways page', { rotationDegrees: 90 }],
+    ['an upside-down page', { rotationDegrees: 180 }],
+  ])('reads %s', async (_, options) => {
+    const { scan } = await createScanner();
+
+    expect(
+      listPairs(await scan(await renderMenuImage(MENU_ROWS, options))),
+    ).toEqual(EXPECTED_PAIRS);
+  });
+
+  it("reads accents with the language of the city's country", async () => {
+    const { scan } = await createScanner({
+      countryCode: 'PT',
+      currency: 'EUR',
+    });
+    const photo = await renderMenuImage([['Feijão com linguiça', '8,50 €']]);
+
+    expect(listPairs(await scan(photo))).toEqual([
+      ['Feijão com linguiça', '8.50'],
+    ]);
+  });
+
+  it('does not take the rupee sign for a digit', async () => {
+    const { scan } = await createScanner({
+      countryCode: 'IN',
+      currency: 'INR',
+    });
+    const photo = await renderMenuImage([
+      ['Medu vada', '₹45'],
+      ['Masala dosa', '₹120'],
+      ['Paneer tikka', '₹260'],
+      ['Butter chicken', '₹340'],
+    ]);
+
+    expect(listPairs(await scan(photo)).map(([, price]) => price)).toEqual([
+      '45.00',
+      '120.00',
+      '260.00',
+      '340.00',
+    ]);
+  });
+
+  it('returns no lines for a blank page', async () => {
+    const { scan } = await createScanner();
+
+    await scan(await renderMenuImage([])).expect(200, { lines: [] });
+  });
+});
+
+describe('refusing a scan', () => {
+  it('refuses a guest', async () => {
+    await request().post('/menu-scans').expect(401);
+  });
+
+  it('refuses a file that is not an image', async () => {
+    const { scan } = await createScanner();
+
+    expect(
+      (await scan(Buffer.from('not an image')).expect(422)).body.code,
+    ).toBe('unsupported_image');
+  });
+
+  it('refuses an unknown city', async () => {
+    const response = await request(await createMember())
+      .post('/menu-scans')
+      .field('cityId', '0')
+      .attach('photo', menuPhoto, 'menu.jpg');
+
+    expect(response.body.code).toBe('city_not_found');
+  });
+
+  it("limits each member's scans per hour", async () => {
+    const { scan } = await createScanner();
+    for (let scanCount = 0; scanCount < MAX_SCANS_PER_HOUR; scanCount++) {
+      await scan(Buffer.from('not an image')).expect(422);
+    }
+
+    expect((await scan().expect(429)).body.code).toBe('rate_limited');
+  });
+
+  it.each([
+    ['queue_full', 429, 'menu_scan_busy'],
+    ['timeout', 422, 'menu_scan_timeout'],
+  ] as const)('answers %s with %i %s', async (reason, status, code) => {
+    vi.spyOn(dependencies.textRecognizer, 'recognize').mockRejectedValue(
+      new RecognitionError(reason, reason),
+    );
+    const { scan } = await createScanner();
+
+    expect((await scan().expect(status)).body.code).toBe(code);
+  });
+});
+
+describe('during a scan', () => {
+  it('answers other requests', async () => {
+    const recognize = vi.spyOn(dependencies.textRecognizer, 'recognize');
+    const { scan } = await createScanner();
+    const scanResponse = scan().then(response => response);
+    await vi.waitUntil(() => recognize.mock.calls.length > 0, {
+      timeout: 30_000,
+      interval: 5,
+    });
+
+    await request().get('/health').expect(200);
+
+    expect(recognize.mock.settledResults[0]?.type).toBe('incomplete');
+    await scanResponse;
+  });
+
+  it('stops the work when the client disconnects', async () => {
+    const recognize = vi.spyOn(dependencies.textRecognizer, 'recognize');
+    const { scan } = await createScanner();
+    const scanRequest = scan();
+    scanRequest.end(() => {});
+    await vi.waitUntil(() => recognize.mock.calls.length > 0, {
+      timeout: 30_000,
+      interval: 5,
+    });
+
+    scanRequest.abort();
+
+    await expect(recognize.mock.results[0]?.value).rejects.toMatchObject({
+      name: 'AbortError',
+    });
+  });
+});
