@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { clientIdSchema } from '../client-mutations/run-once.js';
 
 export const voteValueSchema = z
-  .literal([1, -1, 0])
+  .union([z.literal(1), z.literal(-1), z.literal(0)], 'must be 1, -1 or 0')
   .meta({ id: 'VoteValue', description: '0 is no vote.' });
 
 export const voteBodySchema = z.object({

@@ -53,7 +53,8 @@ export async function castVote(
   }>(
     sql`WITH saved AS (
         INSERT INTO votes (user_id, list_id, restaurant_id, value, created_at)
-        VALUES (${userId}, ${listId}, ${restaurantId}, ${value}, ${votedAt})
+        SELECT ${userId}, ${listId}, ${restaurantId}, ${value}, ${votedAt}
+        WHERE ${listId}::uuid IS NULL OR EXISTS (SELECT FROM foodlists WHERE id = ${listId})
         ON CONFLICT (restaurant_id, user_id, list_id) DO UPDATE SET value = EXCLUDED.value, created_at = EXCLUDED.created_at
         WHERE EXCLUDED.created_at >= votes.created_at RETURNING value
       )
