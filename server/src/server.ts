@@ -19,10 +19,10 @@ export async function runServer(
     once(process, 'SIGINT'),
     once(process, 'SIGTERM'),
   ]);
+  const jobs = await startJobs(dependencies);
   const httpServer = createApp(dependencies, extraHandlers).listen(config.port);
   await once(httpServer, 'listening');
   const realtime = await startRealtime(httpServer, dependencies);
-  const jobs = await startJobs(dependencies);
   logger.info({ url: config.publicUrl }, 'server listening');
 
   await stopSignal;

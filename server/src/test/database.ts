@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import sql from 'sql-template-tag';
-import { afterAll, afterEach, beforeAll, inject, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject, vi } from 'vitest';
 import {
   createDatabaseIfAbsent,
   dropDatabase,
@@ -30,9 +30,12 @@ export function useTestDatabase(): string {
     await createDatabaseIfAbsent(databaseUrl, getDatabaseName(templateUrl));
     await connectDatabase(databaseUrl);
   });
-  afterEach(async () => {
-    vi.useRealTimers();
-    await emptyTables();
+  // Registered first, so it runs after the test's own clean-up has stopped whatever uses the database.
+  beforeEach(({ onTestFinished }) => {
+    onTestFinished(async () => {
+      vi.useRealTimers();
+      await emptyTables();
+    });
   });
   afterAll(async () => {
     await disconnectDatabase();

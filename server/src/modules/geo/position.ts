@@ -8,8 +8,21 @@ export interface Position {
   lng: number;
 }
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** Seven decimals are a centimetre. PostgreSQL's trigonometry underflows on far smaller values. */
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * 1e7) / 1e7;
+}
+
+export const latitudeSchema = z
+  .number()
+  .min(-90)
+  .max(90)
+  .overwrite(roundDegrees);
+export const longitudeSchema = z
+  .number()
+  .min(-180)
+  .max(180)
+  .overwrite(roundDegrees);
 
 /** Spread into a query schema, and read with `readPosition`. */
 export const positionParameters = {

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { normalizeSearchText } from '../../database/search-text.js';
 
-/** Collapses white space, and drops control characters and the invisible ones that pasting brings along. */
+/** Collapses white space, and drops the invisible characters that pasting brings along. NUL stays, to be refused. */
 export function cleanText(text: string): string {
   return text
     .normalize('NFC')
     .replace(/\s+/g, ' ')
-    .replace(/[\p{Cc}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu, '')
+    .replace(
+      /(?!\0)[\p{Cc}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu,
+      '',
+    )
     .replace(/ +/g, ' ')
     .trim();
 }

@@ -195,23 +195,22 @@ describe.each(
       { seed: 1, numRuns: 10 * operation.fields.length },
     );
   });
-
-  test.runIf(operation.contentType)(
-    'answers 4xx to a malformed or oversized body',
-    async () => {
-      const member = await createMember();
-      const path = operation.path.replace(/{\w+}/g, randomUUID());
-      for (const body of [
-        '{"a":',
-        '[]',
-        JSON.stringify({ padding: 'a'.repeat(200_000) }),
-      ]) {
-        const { status } = await request(member)
-          [operation.method](path)
-          .type(operation.contentType!)
-          .send(body);
-        expect.soft(String(status), body.slice(0, 10)).toMatch(/^4/);
-      }
-    },
-  );
 });
+
+test.each(listOperations().filter(operation => operation.contentType))(
+  '$method $path answers 4xx to a malformed or oversized body',
+  async ({ method, path, contentType }) => {
+    const member = await createMember();
+    for (const body of [
+      '{"a":',
+      '[]',
+      JSON.stringify({ padding: 'a'.repeat(200_000) }),
+    ]) {
+      const { status } = await request(member)
+        [method](path.replace(/{\w+}/g, randomUUID()))
+        .type(contentType!)
+        .send(body);
+      expect.soft(String(status), body.slice(0, 10)).toMatch(/^4/);
+    }
+  },
+);
