@@ -32,6 +32,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first render in a test file transforms and loads React Native's lazy modules.
   testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
     // Only components and native adapters depend on the platform.
