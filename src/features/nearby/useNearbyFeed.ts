@@ -80,13 +80,14 @@ export function useNearbyFeed(filters: NearbyFilters) {
   }
 
   async function loadMore() {
-    // A refetch in progress finishes first, because it replaces the cursor.
-    const { hasNextPage } = query.isRefetching
-      ? await refetch({ cancelRefetch: false })
-      : query;
-    if (hasNextPage && navigation.isFocused()) {
-      await query.fetchNextPage({ cancelRefetch: false });
+    if (!query.hasNextPage || !navigation.isFocused()) {
+      return;
     }
+    if (query.isRefetching) {
+      // Waits for the running refetch, which replaces the cursor.
+      await refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return { query, overview, isRefreshing, refresh, loadMore };
