@@ -1,10 +1,11 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { promisify } from 'node:util';
 import type { RequestHandler } from 'express';
 import { createApp } from './app.js';
 import { disconnectDatabase } from './database/connection.js';
 import type { Dependencies } from './dependencies.js';
-import { startJobs } from './jobs/index.js';
+import { runJobs } from './jobs/index.js';
 import { startRealtime } from './modules/realtime/index.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
@@ -19,14 +20,16 @@ export async function runServer(
     once(process, 'SIGINT'),
     once(process, 'SIGTERM'),
   ]);
-  const jobs = await startJobs(dependencies);
-  const httpServer = createApp(dependencies, extraHandlers).listen(config.port);
-  await once(httpServer, 'listening');
+  const httpServer = createServer(createApp(dependencies, extraHandlers));
   const realtime = await startRealtime(httpServer, dependencies);
+  await once(httpServer.listen(config.port), 'listening');
+  const jobsController = new AbortController();
+  const jobsStopped = runJobs(dependencies, jobsController.signal);
   logger.info({ url: config.publicUrl }, 'server listening');
 
   await stopSignal;
   logger.info('server stopping');
+  jobsController.abort();
   setTimeout(
     () => httpServer.closeAllConnections(),
     SHUTDOWN_TIMEOUT_MS,
@@ -36,7 +39,7 @@ export async function runServer(
   await Promise.all([
     promisify(httpServer.close.bind(httpServer))(),
     realtime.stop(),
-    jobs.stop(),
+    jobsStopped,
   ]);
   await Promise.all([
     dependencies.textRecognizer.close(),

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { aborted } from 'node:util';
 import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.js';
 import { accountJobs } from './accounts.js';
@@ -14,6 +16,7 @@ export const jobs: Job[] = [
 ];
 
 const BACKFILL_PERIOD_MS = 2 * 24 * 60 * 60 * 1000;
+const RESTART_DELAY_MS = 5_000;
 const LOG_LEVELS = {
   error: 'error',
   warning: 'warn',
@@ -21,8 +24,7 @@ const LOG_LEVELS = {
   debug: 'debug',
 } as const;
 
-/** Starts the job queue. PostgreSQL holds its state, so each run happens in one process however many there are. */
-export function startJobs(dependencies: Dependencies): Promise<Runner> {
+function startRunner(dependencies: Dependencies): Promise<Runner> {
   return run({
     connectionString: dependencies.config.databaseUrl,
     concurrency: 2,
@@ -52,4 +54,30 @@ export function startJobs(dependencies: Dependencies): Promise<Runner> {
       ),
     ),
   });
+}
+
+/** Runs the job queue until `signal` aborts. PostgreSQL holds its state, so each job runs in one process however many there are. */
+export async function runJobs(
+  dependencies: Dependencies,
+  signal: AbortSignal,
+): Promise<void> {
+  // A runner shuts itself down when it loses the database while recording a job's result.
+  while (!signal.aborted) {
+    try {
+      const runner = await startRunner(dependencies);
+      const hasRunnerEnded = await Promise.race([
+        runner.promise.then(() => true),
+        aborted(signal, runner).then(() => false),
+      ]);
+      if (!hasRunnerEnded) {
+        await runner.stop();
+      }
+    } catch (error) {
+      dependencies.logger.error({ err: error }, 'job runner failed');
+    }
+    await Promise.race([
+      sleep(RESTART_DELAY_MS, undefined, { ref: false }),
+      aborted(signal, dependencies),
+    ]);
+  }
 }
