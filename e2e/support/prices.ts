@@ -24,8 +24,9 @@ export async function createListedRestaurant(
   name = 'Casa Marisol',
 ) {
   const { id: cityId, position } = await findCity(api, cityName);
+  const member = await api.createMember();
   const { id } = await api.fetchJson<{ id: string }>('POST', '/restaurants', {
-    member: await api.createMember(),
+    member,
     data: {
       clientId: randomUUID(),
       cityId,
@@ -40,6 +41,8 @@ export async function createListedRestaurant(
     `UPDATE restaurants SET status = 'active' WHERE id = $1`,
     [id],
   );
+  // Lists read a summary row, which the server rebuilds on any change such as this one.
+  await api.fetchJson('POST', '/recommendations', { member, data: { restaurantId: id } });
   return { id, name, position };
 }
 

@@ -1,8 +1,11 @@
 import type { CreatedPriceReport } from '../../api/prices';
+import { createEntry } from '../../offline/queueEntries';
+import { updateStoredQueue } from '../../offline/queueStorage';
 import type {
   ExistingRestaurant,
   NewRestaurant,
   PriceReportPayload,
+  QueuedMutation,
   VotePayload,
 } from '../../offline/queueTypes';
 
@@ -77,4 +80,17 @@ export function createPriceReportResult(
     matchedUser: null,
     ...overrides,
   };
+}
+
+/** Stores a queue for `accountId`, as an earlier launch would have left it. */
+export async function storeQueue(
+  accountId: string,
+  entries: (Partial<QueuedMutation> & Pick<QueuedMutation, 'payload'>)[],
+): Promise<void> {
+  await updateStoredQueue(accountId, () =>
+    entries.map((entry, index) => ({
+      ...createEntry(`entry-${index + 1}`, entry.payload),
+      ...entry,
+    })),
+  );
 }

@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createOwnPriceReport } from '../../test/factories/prices';
+import { createCurrentUser } from '../../test/factories/users';
+import { mockApi, NETWORK_ERROR } from '../../test/mockApi';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { MyPricesScreen } from './MyPricesScreen';
+
+const LIST_ROUTE = 'GET /me/price-reports';
+const DELETE_ROUTE = 'DELETE /price-reports/report-1';
+
+async function renderMyPrices(report = createOwnPriceReport()) {
+  await renderWithProviders(<MyPricesScreen />, {
+    user: createCurrentUser(),
+    api: { [LIST_ROUTE]: { items: [report], nextCursor: null } },
+  });
+  await screen.findByText('Migas plate');
+}
+
+async function removeReport() {
+  fireEvent.press(screen.getByRole('button', { name: 'Remove Migas plate' }));
+  fireEvent.press(await screen.findByText('Remove price'));
+}
+
+test('a superseded report also shows the current price that its label describes', async () => {
+  await renderMyPrices(createOwnPriceReport({ price: '6.50' }));
+
+  expect(screen.getByText('$6.50')).toBeVisible();
+  expect(screen.getByText('Now $7.25')).toBeVisible();
+});
+
+test('removing the last report leaves the empty state', async () => {
+  await renderMyPrices();
+  mockApi({
+    [DELETE_ROUTE]: () => mockApi({ [LIST_ROUTE]: { items: [], nextCursor: null } }),
+  });
+
+  await removeReport();
+
+  expect(await screen.findByText('No prices yet')).toBeVisible();
+});
+
+test('a removal that fails says so and keeps the report', async () => {
+  await renderMyPrices();
+  mockApi({ [DELETE_ROUTE]: NETWORK_ERROR });
+
+  await removeReport();
+
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  expect(await screen.findByText('Migas plate')).toBeOnTheScreen();
+});

@@ -1,0 +1,119 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestServices, TEST_PHOTO } from '../../test/createTestServices';
+import { createSpottedMeal, THEO } from '../../test/factories/prices';
+import {
+  createPricePayload,
+  createPriceReportResult,
+  storeQueue,
+} from '../../test/factories/queue';
+import { createCurrentUser } from '../../test/factories/users';
+import { createErrorResponse, getRequests } from '../../test/mockApi';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { PriceSavedScreen } from './PriceSavedScreen';
+
+const user = createCurrentUser();
+const verifiedMeal = createSpottedMeal({ label: 'verified', currentPrice: '6.00' });
+
+async function renderSheet({
+  response = createPriceReportResult() as object,
+  payload = createPricePayload(),
+  isConnected = true,
+} = {}) {
+  await storeQueue(user.id, [{ payload }]);
+  const services = createTestServices();
+  services.connectivity.setConnected(isConnected);
+  return renderWithProviders(
+    <PriceSavedScreen route={{ params: { clientId: 'entry-1', payload } }} />,
+    {
+      user,
+      services,
+      api: {
+        'POST /price-reports': response,
+        'DELETE /price-reports/report-1': null,
+        'POST /restaurants/restaurant-1/photos': createErrorResponse(
+          422,
+          'photo_limit_reached',
+        ),
+      },
+    },
+  );
+}
+
+test('a first report shows its label and Heat', async () => {
+  await renderSheet();
+
+  expect(await screen.findByText('Spotted by sam_eats')).toBeVisible();
+  expect(screen.getByText('+1 Heat')).toBeVisible();
+});
+
+test.each([
+  [
+    'verifies a price',
+    createPriceReportResult({ meal: verifiedMeal, matchedUser: THEO }),
+    'You and theo both paid $6.00.',
+  ],
+  [
+    'repeats a verified price',
+    createPriceReportResult({ meal: verifiedMeal }),
+    'You confirmed that it’s still $6.00.',
+  ],
+  [
+    'arrives after a newer one',
+    createPriceReportResult({ meal: createSpottedMeal() }),
+    'Your $6.00 is in its history. A newer report shows first.',
+  ],
+  [
+    'meets an outage',
+    createErrorResponse(503, 'service_unavailable'),
+    'It hasn’t gone through yet. We’ll keep trying.',
+  ],
+  [
+    'is rejected',
+    createErrorResponse(404, 'restaurant_not_found'),
+    'This price wasn’t sent',
+  ],
+])('a report that %s says so', async (_, response, message) => {
+  await renderSheet({ response });
+
+  expect(await screen.findByText(message)).toBeVisible();
+});
+
+test('a waiting price shows its label once the connection returns', async () => {
+  const { services } = await renderSheet({ isConnected: false });
+  await screen.findByText('Waiting to send');
+
+  act(() => services.connectivity.setConnected(true));
+
+  expect(await screen.findByText('Spotted by sam_eats')).toBeVisible();
+});
+
+test('a refused photo is explained beside the saved price', async () => {
+  await renderSheet({ payload: createPricePayload({ photo: TEST_PHOTO }) });
+
+  expect(
+    await screen.findAllByText(/photo isn’t\. Limit of 5 photos reached/),
+  ).not.toEqual([]);
+  expect(screen.getByText('Price saved')).toBeVisible();
+});
+
+test('Undo deletes the report', async () => {
+  await renderSheet();
+  await screen.findByText('Price saved');
+
+  fireEvent.press(screen.getByText('Undo'));
+
+  await waitFor(() =>
+    expect(getRequests('DELETE /price-reports/report-1')).toHaveLength(1),
+  );
+});
+
+test('Add another dish keeps the restaurant', async () => {
+  const { onNavigate } = await renderSheet();
+  await screen.findByText('Price saved');
+
+  fireEvent.press(screen.getByText('Add another dish'));
+
+  expect(onNavigate.mock.calls).toMatchObject([
+    ['AddMeal', { restaurant: { id: 'restaurant-1' } }],
+  ]);
+});

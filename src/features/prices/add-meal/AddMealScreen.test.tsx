@@ -1,0 +1,253 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  createTestServices,
+  TEST_POSITION,
+} from '../../../test/createTestServices';
+import { createCity } from '../../../test/factories/nearby';
+import {
+  createNearestRestaurant,
+  createSpottedMeal,
+} from '../../../test/factories/prices';
+import {
+  createPricePayload,
+  createPriceReportResult,
+  storeQueue,
+} from '../../../test/factories/queue';
+import { createCurrentUser } from '../../../test/factories/users';
+import {
+  createErrorResponse,
+  getRequests,
+  mockApi,
+} from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { AddMealScreen } from './AddMealScreen';
+
+const POST_PRICE = 'POST /price-reports';
+const user = createCurrentUser();
+
+function renderAddMeal({
+  distanceMeters = 40,
+  accuracyMeters = 20,
+  restaurantCity = createCity(),
+  params = {},
+} = {}) {
+  const restaurant = {
+    ...createNearestRestaurant('Taquería Doña Luz', distanceMeters),
+    id: 'taqueria',
+  };
+  const services = createTestServices();
+  services.location.getCurrentPosition.mockResolvedValue({
+    status: 'granted',
+    position: TEST_POSITION,
+    accuracyMeters,
+  });
+  return renderWithProviders(<AddMealScreen route={{ params }} />, {
+    user,
+    services,
+    city: createCity(),
+    position: TEST_POSITION,
+    api: {
+      'GET /restaurants': { items: [restaurant] },
+      'GET /restaurants/taqueria': {
+        ...restaurant,
+        city: restaurantCity,
+        meals: [createSpottedMeal()],
+      },
+      [POST_PRICE]: createPriceReportResult(),
+    },
+  });
+}
+
+async function renderAtRestaurant(
+  options?: Parameters<typeof renderAddMeal>[0],
+) {
+  const rendered = await renderAddMeal(options);
+  await screen.findByRole('button', { name: 'Migas plate' });
+  return rendered;
+}
+
+function fillMeal(dishName: string, price: string) {
+  fireEvent.changeText(screen.getByLabelText('Dish'), dishName);
+  fireEvent.changeText(screen.getByLabelText('Price you paid'), price);
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function saveAndGetBody() {
+  await pressButton('Save price');
+  await waitFor(() => expect(getRequests(POST_PRICE)).toHaveLength(1));
+  return getRequests(POST_PRICE)[0]?.body;
+}
+
+describe('preselection', () => {
+  test('a restaurant within 100 m of an accurate position is preselected', async () => {
+    await renderAddMeal({ distanceMeters: 99, accuracyMeters: 100 });
+
+    expect(await screen.findByText('Nearest to you · 100 m')).toBeVisible();
+  });
+
+  test.each([
+    ['the restaurant is 101 m away', { distanceMeters: 101 }],
+    ['the position is accurate to 101 m', { accuracyMeters: 101 }],
+  ])('nothing is preselected if %s', async (_, options) => {
+    await renderAddMeal(options);
+    await screen.findByText('Where did you eat?');
+
+    await pressButton('Save price');
+
+    expect(await screen.findByText('Choose a restaurant.')).toBeVisible();
+  });
+
+  test('the restaurant that opened the form is used, with its own currency', async () => {
+    await renderAtRestaurant({
+      distanceMeters: 3000,
+      restaurantCity: createCity({ currency: 'MXN' }),
+      params: { restaurantId: 'taqueria' },
+    });
+
+    expect(screen.getByText('MXN')).toBeVisible();
+  });
+});
+
+test('saves the cleaned input and opens the saved sheet', async () => {
+  const { onNavigate } = await renderAtRestaurant();
+  fillMeal('  Pad  thai ', '8,5');
+
+  expect(await saveAndGetBody()).toMatchObject({
+    restaurantId: 'taqueria',
+    dishName: 'Pad thai',
+    price: '8.50',
+    isSideOrDrink: false,
+  });
+  await waitFor(() => expect(onNavigate.mock.calls[0]?.[0]).toBe('PriceSaved'));
+});
+
+test('a double tap on Save sends one report', async () => {
+  const { onNavigate } = await renderAtRestaurant();
+  fillMeal('Pad thai', '8');
+  const saveButton = screen.getByRole('button', { name: 'Save price' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalled());
+  expect(getRequests(POST_PRICE)).toHaveLength(1);
+});
+
+test.each([
+  ['🌮 !', '8', 'Enter the name of the dish.'],
+  ['a'.repeat(81), '8', 'Keep the name to 80 characters or fewer.'],
+  ['Pad thai', '10000.01', 'The price can’t be more than $10,000.'],
+])('refuses the dish %j at %j with its cause', async (dish, price, message) => {
+  await renderAtRestaurant();
+  fillMeal(dish, price);
+
+  await pressButton('Save price');
+
+  expect(await screen.findByText(message)).toBeVisible();
+  expect(getRequests(POST_PRICE)).toEqual([]);
+});
+
+test('a suggested dish fills the name, and an equal price says whose it matches', async () => {
+  await renderAtRestaurant();
+
+  await pressButton('Migas plate');
+  fireEvent.changeText(screen.getByLabelText('Price you paid'), '7.25');
+
+  expect(await screen.findByText('Same price as theo reported.')).toBeVisible();
+});
+
+test('a price that could be misread shows how it will be saved', async () => {
+  await renderAtRestaurant();
+
+  fillMeal('Pad thai', '8,500');
+
+  expect(await screen.findByText('Saves as $8,500.00')).toBeVisible();
+});
+
+describe('an outlier', () => {
+  async function saveOutlier() {
+    await renderAtRestaurant();
+    fillMeal('MIGAS PLATE', '85');
+    await pressButton('Save price');
+    await screen.findByText('Is $85.00 right?');
+  }
+
+  test('is saved once confirmed', async () => {
+    await saveOutlier();
+
+    await pressButton('Yes, save $85.00');
+
+    await waitFor(() =>
+      expect(getRequests(POST_PRICE)).toMatchObject([{ body: { price: '85' } }]),
+    );
+  });
+
+  test('is not saved if the member goes back to change it', async () => {
+    await saveOutlier();
+
+    await pressButton('Change the price');
+
+    await waitFor(() => expect(screen.queryByText(/right\?/)).toBeNull());
+    expect(getRequests(POST_PRICE)).toEqual([]);
+  });
+});
+
+describe('Drink or side', () => {
+  test('is preset from the name', async () => {
+    await renderAtRestaurant();
+    fillMeal('Mango lassi', '3');
+
+    expect(await saveAndGetBody()).toMatchObject({ isSideOrDrink: true });
+  });
+
+  test('keeps the member’s choice when the name changes', async () => {
+    await renderAtRestaurant();
+    fillMeal('Fries', '3');
+    fireEvent(screen.getByLabelText('Drink or side'), 'valueChange', false);
+    fillMeal('Loaded fries', '9');
+
+    expect(await saveAndGetBody()).toMatchObject({ isSideOrDrink: false });
+  });
+});
+
+test('a refusal shows its reason and keeps the input', async () => {
+  await renderAtRestaurant();
+  mockApi({
+    [POST_PRICE]: createErrorResponse(422, 'offensive_text', {
+      fieldErrors: { dishName: 'contains an offensive word' },
+    }),
+  });
+  fillMeal('Rude dish', '8');
+
+  await pressButton('Save price');
+
+  expect(await screen.findByText(/words we don’t allow/)).toBeVisible();
+  expect(screen.getByLabelText('Dish')).toHaveDisplayValue('Rude dish');
+});
+
+test('closing a filled form asks first', async () => {
+  await renderAtRestaurant();
+  fillMeal('Pad thai', '8');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard what you’ve entered?')).toBeVisible();
+});
+
+test('editing a rejected entry sends it again with the correction', async () => {
+  await storeQueue(user.id, [
+    { payload: createPricePayload({ price: '6.50' }), status: 'rejected' },
+  ]);
+  await renderAddMeal({ params: { editedClientId: 'entry-1' } });
+
+  fireEvent.changeText(await screen.findByDisplayValue('Falafel wrap'), 'Wrap');
+
+  expect(await saveAndGetBody()).toMatchObject({
+    restaurantId: 'restaurant-1',
+    dishName: 'Wrap',
+    price: '6.50',
+  });
+});

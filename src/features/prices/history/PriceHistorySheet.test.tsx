@@ -1,0 +1,192 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestServices } from '../../../test/createTestServices';
+import { createCity } from '../../../test/factories/nearby';
+import {
+  createHistoryEntry,
+  createPriceHistory,
+  createSpottedMeal,
+  THEO,
+} from '../../../test/factories/prices';
+import { createPriceReportResult } from '../../../test/factories/queue';
+import { createCurrentUser } from '../../../test/factories/users';
+import {
+  createErrorResponse,
+  getRequests,
+  mockApi,
+} from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { PriceHistorySheet } from './PriceHistorySheet';
+import { ThreadPriceSheet } from './ThreadPriceSheet';
+
+const user = createCurrentUser();
+const params = { mealId: 'meal-1', restaurantId: 'restaurant-1' };
+const CONFIRM = 'I paid $7.25 too';
+
+function renderSheet(history: object = createPriceHistory(), isGuest = false) {
+  return renderWithProviders(<PriceHistorySheet route={{ params }} />, {
+    user: isGuest ? undefined : user,
+    api: {
+      'GET /meals/meal-1': history,
+      'POST /price-reports': createPriceReportResult(),
+    },
+  });
+}
+
+function renderOffline(meal = createSpottedMeal()) {
+  const services = createTestServices();
+  services.connectivity.setConnected(false);
+  const summary = { ...createPriceHistory(), meal };
+  return renderWithProviders(
+    <PriceHistorySheet route={{ params: { ...params, summary } }} />,
+    { user, services },
+  );
+}
+
+async function pressText(text: string) {
+  fireEvent.press(await screen.findByText(text));
+}
+
+test.each([
+  ['verified', 'user', /^Two locals reported the same price\./],
+  ['verified', 'team', /^Our team checked this price/],
+  ['spotted', 'user', /Take it as a tip/],
+  ['from_restaurant', 'website', /No local has checked it yet/],
+  ['needs_check', 'user', /more than six months ago/],
+] as const)('explains %s from a %s report', async (label, source, meaning) => {
+  await renderSheet(
+    createPriceHistory({
+      meal: createSpottedMeal({ label }),
+      reports: [createHistoryEntry({ source })],
+    }),
+  );
+
+  expect(await screen.findByText(meaning)).toBeVisible();
+});
+
+test('names the source of each report', async () => {
+  const reports = [
+    createHistoryEntry({ id: '1', isOwn: true, isConfirmation: true }),
+    createHistoryEntry({ id: '2', source: 'menu_scan' }),
+    createHistoryEntry({ id: '3', user: null }),
+    createHistoryEntry({ id: '4', user: null, source: 'website' }),
+  ];
+  await renderSheet(createPriceHistory({ reports }));
+
+  expect(await screen.findByText('You confirmed it')).toBeVisible();
+  expect(screen.getByText('theo snapped the menu')).toBeVisible();
+  expect(screen.getByText('A local paid this')).toBeVisible();
+  expect(screen.getByText('The restaurant’s website')).toBeVisible();
+});
+
+test('a long history opens on request', async () => {
+  const reports = [...'123456'].map(id => createHistoryEntry({ id }));
+  await renderSheet(createPriceHistory({ reports }));
+
+  await pressText('Show 2 earlier reports');
+
+  expect(screen.getAllByText('theo paid this')).toHaveLength(6);
+});
+
+test.each([
+  ['theo paid this', 'UserProfile', { userId: THEO.id }],
+  ['Report', 'Report', { targetType: 'meal', targetId: 'meal-1' }],
+  [
+    'It’s a different price',
+    'AddMeal',
+    { dishName: 'Migas plate', restaurant: { id: 'restaurant-1' } },
+  ],
+])('%j opens %s', async (text, routeName, routeParams) => {
+  const { onNavigate } = await renderSheet();
+
+  await pressText(text);
+
+  expect(onNavigate.mock.calls).toMatchObject([[routeName, routeParams]]);
+});
+
+test('confirming reports the same dish and price', async () => {
+  const { onNavigate } = await renderSheet();
+
+  await pressText(CONFIRM);
+
+  await waitFor(() => expect(onNavigate.mock.calls[0]?.[0]).toBe('PriceSaved'));
+  expect(getRequests('POST /price-reports')).toMatchObject([
+    { body: { dishName: 'Migas plate', price: '7.25' } },
+  ]);
+});
+
+test('a guest who confirms is asked to sign in', async () => {
+  const { onNavigate } = await renderSheet(createPriceHistory(), true);
+
+  await pressText(CONFIRM);
+
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'addPrice' }),
+  );
+});
+
+test('a member is not invited to confirm their own report', async () => {
+  await renderSheet(createPriceHistory({ canConfirm: false }));
+
+  await screen.findByText('theo paid this');
+
+  expect(screen.queryByText(CONFIRM)).toBeNull();
+});
+
+test('Retry loads a history that failed', async () => {
+  await renderSheet(createErrorResponse(503, 'service_unavailable'));
+  await screen.findByText(/busy right now/);
+  mockApi({ 'GET /meals/meal-1': createPriceHistory() });
+
+  await pressText('Retry');
+
+  expect(await screen.findByText('theo paid this')).toBeVisible();
+});
+
+describe('offline, with no cached history', () => {
+  test('the label is still explained', async () => {
+    await renderOffline();
+
+    expect(await screen.findByText(/reports will load/)).toBeVisible();
+    expect(screen.getByText(/Take it as a tip/)).toBeVisible();
+  });
+
+  test('a confirmation is queued, and is not offered twice', async () => {
+    await renderOffline();
+
+    await pressText(CONFIRM);
+
+    expect(await screen.findByText(/is waiting to send/)).toBeVisible();
+    expect(screen.queryByText(CONFIRM)).toBeNull();
+  });
+
+  test.each([
+    ['spotted by the member', { spottedBy: user }],
+    ['verified, perhaps by the member', { label: 'verified', spottedBy: null }],
+  ] as const)('a price that is %s offers no confirmation', async (_, meal) => {
+    await renderOffline(createSpottedMeal(meal));
+
+    await screen.findByText(/reports will load/);
+
+    expect(screen.queryByText(CONFIRM)).toBeNull();
+  });
+});
+
+test('a thread’s price is explained as unchecked, and leads to Add meal', async () => {
+  const thread = {
+    restaurantId: 'restaurant-1',
+    restaurantName: 'Olive & Thyme',
+    price: '6',
+    city: createCity(),
+  };
+  const { onNavigate } = await renderWithProviders(
+    <ThreadPriceSheet route={{ params: thread }} />,
+    { user },
+  );
+  await screen.findByText(/Nobody has checked it/);
+
+  await pressText('Add what you paid');
+
+  expect(onNavigate).toHaveBeenCalledWith('AddMeal', {
+    restaurantId: 'restaurant-1',
+  });
+});

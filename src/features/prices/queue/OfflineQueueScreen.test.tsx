@@ -1,0 +1,94 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createTestServices } from '../../../test/createTestServices';
+import {
+  createPricePayload,
+  createPriceReportResult,
+  createVotePayload,
+  storeQueue,
+} from '../../../test/factories/queue';
+import { createCurrentUser } from '../../../test/factories/users';
+import { getRequests } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { PendingQueueCard } from '../PendingQueueCard';
+import { OfflineQueueScreen } from './OfflineQueueScreen';
+
+const user = createCurrentUser();
+const payload = createPricePayload();
+const rejectedEntry = {
+  payload,
+  status: 'rejected',
+  errorCode: 'restaurant_removed',
+} as const;
+
+async function renderQueue(
+  entries: Parameters<typeof storeQueue>[1],
+  { isConnected = true, element = <OfflineQueueScreen /> } = {},
+) {
+  await storeQueue(user.id, entries);
+  const services = createTestServices();
+  services.connectivity.setConnected(isConnected);
+  return renderWithProviders(element, {
+    user,
+    services,
+    api: { 'POST /price-reports': createPriceReportResult() },
+  });
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('an add from before a force-quit is listed, and sent on reconnection', async () => {
+  const { services } = await renderQueue([{ payload }], { isConnected: false });
+  await screen.findByText('Falafel wrap');
+
+  act(() => services.connectivity.setConnected(true));
+
+  expect(await screen.findByText('Nothing is waiting')).toBeVisible();
+  expect(getRequests('POST /price-reports')).toHaveLength(1);
+});
+
+test('a rejected entry shows its reason, with Edit', async () => {
+  const { onNavigate } = await renderQueue([rejectedEntry]);
+  await screen.findByText('This place isn’t listed any more.');
+
+  await pressButton('Edit Falafel wrap');
+
+  expect(onNavigate).toHaveBeenCalledWith('AddMeal', {
+    editedClientId: 'entry-1',
+  });
+});
+
+test('Discard removes an entry after a confirmation', async () => {
+  await renderQueue([rejectedEntry]);
+
+  await pressButton('Discard Falafel wrap');
+  await screen.findByText('Discard this?');
+  fireEvent.press(screen.getAllByText('Discard').pop()!);
+
+  expect(await screen.findByText('Nothing is waiting')).toBeVisible();
+  expect(getRequests('POST /price-reports')).toEqual([]);
+});
+
+test('Retry sends an entry that was set aside', async () => {
+  await renderQueue([{ payload, status: 'setAside' }]);
+
+  await pressButton('Retry Falafel wrap');
+
+  expect(await screen.findByText('Nothing is waiting')).toBeVisible();
+});
+
+describe('PendingQueueCard', () => {
+  const options = { isConnected: false, element: <PendingQueueCard /> };
+
+  test.each([
+    ['1 meal waiting to send', [{ payload }]],
+    ['2 items waiting to send', [{ payload: createVotePayload() }, { payload }]],
+    ['1 meal couldn’t be sent', [rejectedEntry, { payload }]],
+  ])('says %j', async (title, entries) => {
+    await renderQueue(entries, options);
+
+    expect(await screen.findByText(title)).toBeVisible();
+    expect(screen.getByText('Falafel wrap · $6.00 at Olive & Thyme')).toBeVisible();
+  });
+});
