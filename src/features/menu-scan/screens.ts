@@ -1,1 +1,15 @@
-export const menuScanScreens = {};
+import { createNativeStackScreen } from '@react-navigation/native-stack';
+import { modalScreenOptions, sheetScreenOptions } from '../../theme';
+import { MenuSavedScreen } from './MenuSavedScreen';
+import { MenuScanScreen } from './MenuScanScreen';
+
+export const menuScanScreens = {
+  MenuScan: createNativeStackScreen({
+    screen: MenuScanScreen,
+    options: modalScreenOptions,
+  }),
+  MenuSaved: createNativeStackScreen({
+    screen: MenuSavedScreen,
+    options: sheetScreenOptions,
+  }),
+};

@@ -1,0 +1,95 @@
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { useRestaurant } from '../../api/restaurants';
+import { useOfflineQueue } from '../../offline/OfflineQueueContext';
+import type { RestaurantChoice } from '../../offline/queueTypes';
+import { useInitialRestaurant } from '../prices/restaurant-picker/useInitialRestaurant';
+import { CaptureStep } from './CaptureStep';
+import { FailureStep } from './FailureStep';
+import { ReadingStep } from './ReadingStep';
+import { ReviewStep } from './review/ReviewStep';
+import { useMenuScan } from './useMenuScan';
+
+type MenuScanParams = {
+  restaurantId?: string;
+  restaurant?: RestaurantChoice;
+  /** The queue entry to correct, in place of a new scan. */
+  editedClientId?: string;
+};
+
+function NewScan({ params }: { params: MenuScanParams }) {
+  const navigation = useNavigation();
+  const { scan, startScan, resetScan } = useMenuScan();
+  const initial = useInitialRestaurant(params.restaurantId);
+  const [chosenRestaurant, setChosenRestaurant] = useState(params.restaurant);
+  const restaurant = chosenRestaurant ?? initial.restaurant;
+  const restaurantId =
+    restaurant?.type === 'existing' ? restaurant.id : undefined;
+  const knownMeals = useRestaurant(restaurantId).data?.meals ?? [];
+
+  function addMealsByHand() {
+    navigation.dispatch(
+      StackActions.replace('AddMeal', { restaurant: restaurant ?? undefined }),
+    );
+  }
+
+  switch (scan?.status) {
+    case 'reading':
+      return <ReadingStep photo={scan.photo} onCancel={resetScan} />;
+    case 'failed':
+      return (
+        <FailureStep
+          errorCode={scan.errorCode}
+          onResend={() => void startScan(scan)}
+          onRetake={resetScan}
+          onAddByHand={addMealsByHand}
+        />
+      );
+    case 'read':
+      return (
+        <ReviewStep
+          restaurant={scan.restaurant}
+          source={{ scannedLines: scan.lines, knownMeals }}
+          onRetake={resetScan}
+        />
+      );
+    default:
+      return (
+        <CaptureStep
+          restaurant={restaurant}
+          isRestaurantLoading={initial.isLoading}
+          onRestaurantChange={setChosenRestaurant}
+          onCapture={input => void startScan(input)}
+          onAddByHand={addMealsByHand}
+        />
+      );
+  }
+}
+
+export function MenuScanScreen({
+  route,
+}: StaticScreenProps<MenuScanParams | undefined>) {
+  const params = route.params ?? {};
+  const queue = useOfflineQueue();
+  // Read once: the entry may be sent while the member is correcting it.
+  const [entry] = useState(() =>
+    queue
+      .getEntries()
+      .find(({ clientId }) => clientId === params.editedClientId),
+  );
+
+  if (entry?.payload.kind === 'menuLines') {
+    const editedEntry = { ...entry, payload: entry.payload };
+    return (
+      <ReviewStep
+        restaurant={entry.payload.restaurant}
+        source={{ editedEntry }}
+      />
+    );
+  }
+  return <NewScan params={params} />;
+}

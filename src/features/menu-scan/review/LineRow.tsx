@@ -1,0 +1,180 @@
+import { memo, useState } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Checkbox } from '../../../components/Checkbox';
+import { Icon } from '../../../components/Icon';
+import { PriceField } from '../../../components/PriceField';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import { useIsLargeText } from '../../../components/useIsLargeText';
+import type { CurrencyRules } from '../../../offline/queueTypes';
+import { colors, CONTROL_HEIGHT, spacing } from '../../../theme';
+import { isSideOrDrinkLine, type ReviewValues } from './reviewLines';
+import { useLineFields } from './useLineFields';
+
+const PRICE_WIDTH = 96;
+/** For currencies whose prices have five or six digits. */
+const WIDE_PRICE_WIDTH = 116;
+const DEFAULT_MAX_PRICE = 10_000;
+
+interface LineRowProps {
+  control: Control<ReviewValues>;
+  index: number;
+  rules: CurrencyRules;
+  /** The line being edited shows its "Drink or side" switch. */
+  isActive: boolean;
+  onActivate: (index: number) => void;
+  onDishNameDone: (index: number) => void;
+}
+
+export const LineRow = memo(function LineRow({
+  control,
+  index,
+  rules,
+  isActive,
+  onActivate,
+  onDishNameDone,
+}: LineRowProps) {
+  const { t } = useTranslation('menuScan');
+  const isLargeText = useIsLargeText();
+  const [dishNameHeight, setDishNameHeight] = useState<number>(
+    CONTROL_HEIGHT - 2,
+  );
+  const {
+    line,
+    dishNameRef,
+    priceRef,
+    dishNameError,
+    priceError,
+    setIsTicked,
+    setIsSideOrDrink,
+    setDishName,
+    setPrice,
+  } = useLineFields(control, index, rules);
+  const number = index + 1;
+  const error = dishNameError ?? priceError;
+  const isSideOrDrink = isSideOrDrinkLine(line);
+  const isExcluded = !line.isTicked && !line.flag;
+  const priceWidth =
+    Number(rules.maxPrice) > DEFAULT_MAX_PRICE ? WIDE_PRICE_WIDTH : PRICE_WIDTH;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.checkbox}>
+        <Checkbox
+          isLabelHidden
+          label={
+            line.dishName
+              ? t('line.tick', { dishName: line.dishName })
+              : t('line.tickUnnamed', { number })
+          }
+          value={line.isTicked}
+          onValueChange={setIsTicked}
+        />
+      </View>
+      <View style={styles.content}>
+        <View style={[styles.fields, !isLargeText && styles.sideBySide]}>
+          <TextField
+            ref={dishNameRef}
+            isLabelHidden
+            label={t('line.dish', { number })}
+            placeholder={t('line.dishPlaceholder')}
+            value={line.dishName}
+            onChangeText={setDishName}
+            onFocus={() => onActivate(index)}
+            // Multiline, so that a long name can be checked without scrolling it.
+            multiline
+            onContentSizeChange={({ nativeEvent }) =>
+              setDishNameHeight(nativeEvent.contentSize.height)
+            }
+            submitBehavior="submit"
+            enterKeyHint="next"
+            onSubmitEditing={() => onDishNameDone(index)}
+            autoCorrect={false}
+            containerStyle={!isLargeText && styles.content}
+            boxStyle={[
+              isExcluded && styles.excludedBox,
+              line.flag === 'repeated' && styles.flagged,
+              Boolean(dishNameError) && styles.invalid,
+            ]}
+            style={[
+              styles.dishName,
+              { height: dishNameHeight },
+              isExcluded && styles.excludedText,
+            ]}
+          />
+          <PriceField
+            ref={priceRef}
+            isCompact
+            isLabelHidden
+            label={t('line.price', { number })}
+            currency={rules.currency}
+            value={line.price}
+            onChangeText={setPrice}
+            onFocus={() => onActivate(index)}
+            selectTextOnFocus
+            containerStyle={!isLargeText && { width: priceWidth }}
+            boxStyle={[
+              isExcluded && styles.excludedBox,
+              line.flag && line.flag !== 'repeated' && styles.flagged,
+              Boolean(priceError) && styles.invalid,
+            ]}
+            style={isExcluded && styles.excludedText}
+          />
+        </View>
+        {error ? (
+          <Text
+            role="alert"
+            variant="secondary"
+            color="danger"
+            style={styles.note}
+          >
+            {error}
+          </Text>
+        ) : null}
+        {!error && line.flag && (
+          <Text
+            variant="caption"
+            color="warning"
+            align={line.flag === 'repeated' ? 'left' : 'right'}
+            style={styles.note}
+          >
+            {t(`flags.${line.flag}`)}
+          </Text>
+        )}
+        {isActive && (
+          <SwitchRow
+            title={t('line.sideOrDrink')}
+            value={isSideOrDrink}
+            onValueChange={setIsSideOrDrink}
+          />
+        )}
+        {!isActive && isSideOrDrink && (
+          <View style={[styles.note, styles.sideOrDrink]}>
+            <Icon name="cafe-outline" size={14} color="textSecondary" />
+            <Text variant="caption" color="textSecondary">
+              {t('line.sideOrDrink')}
+            </Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  checkbox: { minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
+  content: { flex: 1 },
+  fields: { gap: spacing.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  dishName: { minHeight: CONTROL_HEIGHT - 2, paddingVertical: 15 },
+  flagged: { borderColor: colors.warning, backgroundColor: colors.warningTint },
+  invalid: { borderColor: colors.danger },
+  excludedBox: { borderColor: colors.divider, backgroundColor: colors.card },
+  excludedText: { color: colors.textMuted },
+  note: { marginTop: spacing.xs },
+  sideOrDrink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,75 @@
+import { useController, useWatch, type Control } from 'react-hook-form';
+import type { CurrencyRules } from '../../../offline/queueTypes';
+import { validatePrice } from '../../prices/parsePrice';
+import { isIncluded, validateLineName, type ReviewValues } from './reviewLines';
+
+/** Connects the fields of the line at `index` to the form. Only a line that will be saved is validated. */
+export function useLineFields(
+  control: Control<ReviewValues>,
+  index: number,
+  rules: CurrencyRules,
+) {
+  const path = `lines.${index}` as const;
+  const line = useWatch({ control, name: path });
+  const dishName = useController({
+    control,
+    name: `${path}.dishName`,
+    rules: {
+      validate: (_, { lines }) => {
+        const current = lines[index];
+        return current && isIncluded(current)
+          ? validateLineName(current, lines.slice(0, index))
+          : undefined;
+      },
+    },
+  });
+  const price = useController({
+    control,
+    name: `${path}.price`,
+    rules: {
+      validate: (text, { lines }) => {
+        const current = lines[index];
+        return current && isIncluded(current)
+          ? validatePrice(text, rules)
+          : undefined;
+      },
+    },
+  });
+  const isTicked = useController({ control, name: `${path}.isTicked` });
+  const isSideOrDrink = useController({
+    control,
+    name: `${path}.isSideOrDrink`,
+  });
+  const flag = useController({ control, name: `${path}.flag` });
+
+  /** Correcting what a flag points at settles it, so the line needs no further tap. */
+  function resolveFlag(correctedField: 'dishName' | 'price') {
+    if (
+      line.flag &&
+      correctedField === (line.flag === 'repeated' ? 'dishName' : 'price')
+    ) {
+      flag.field.onChange(null);
+      isTicked.field.onChange(true);
+    }
+  }
+
+  return {
+    line,
+    dishNameRef: dishName.field.ref,
+    priceRef: price.field.ref,
+    dishNameError: line.isTicked
+      ? dishName.fieldState.error?.message
+      : undefined,
+    priceError: line.isTicked ? price.fieldState.error?.message : undefined,
+    setIsTicked: isTicked.field.onChange,
+    setIsSideOrDrink: isSideOrDrink.field.onChange,
+    setDishName(text: string) {
+      dishName.field.onChange(text);
+      resolveFlag('dishName');
+    },
+    setPrice(text: string) {
+      price.field.onChange(text);
+      resolveFlag('price');
+    },
+  };
+}
