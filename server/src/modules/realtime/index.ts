@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
-import type { Server } from 'node:http';
+import type { IncomingMessage, Server } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { WebSocketServer } from 'ws';
 import type { Dependencies } from '../../dependencies.js';
 import { Session } from '../../models/session.js';
@@ -11,6 +12,7 @@ import { CLOSE_CODES, MemberSocket } from './member-socket.js';
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 /** `closeTimeout` bounds how long an unresponsive client can delay a shutdown. */
 const SOCKET_OPTIONS = {
+  noServer: true,
   path: '/realtime',
   maxPayload: 1024,
   closeTimeout: 2_000,
@@ -92,15 +94,19 @@ export async function startRealtime(
     });
   });
 
-  const socketServer = new WebSocketServer({
-    server: httpServer,
-    ...SOCKET_OPTIONS,
-  });
-  socketServer.on('connection', webSocket => {
-    const socket = new MemberSocket(webSocket, logger);
-    sockets.add(socket);
-    webSocket.on('close', () => sockets.delete(socket));
-  });
+  const socketServer = new WebSocketServer(SOCKET_OPTIONS);
+  function handleUpgrade(
+    request: IncomingMessage,
+    stream: Duplex,
+    head: Buffer,
+  ): void {
+    socketServer.handleUpgrade(request, stream, head, webSocket => {
+      const socket = new MemberSocket(webSocket, logger);
+      sockets.add(socket);
+      webSocket.on('close', () => sockets.delete(socket));
+    });
+  }
+  httpServer.on('upgrade', handleUpgrade);
 
   const heartbeatTimer = setInterval(() => {
     findSockets({}).forEach(socket => socket.sendHeartbeat());
@@ -113,6 +119,7 @@ export async function startRealtime(
     async stop() {
       clearInterval(heartbeatTimer);
       stopController.abort();
+      httpServer.off('upgrade', handleUpgrade);
       socketServer.close();
       closeAllSockets(CLOSE_CODES.goingAway);
       await Promise.all([listener, once(socketServer, 'close')]);
