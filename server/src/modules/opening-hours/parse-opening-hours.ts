@@ -1,8 +1,8 @@
 import OpeningHoursParser from 'opening_hours';
+import type { OpeningHours } from '../../models/restaurant.js';
 import {
   MINUTES_PER_DAY,
   MINUTES_PER_WEEK,
-  type OpeningHours,
   type WeeklyInterval,
 } from './weekly-hours.js';
 
