@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import type { ApiDriver, Member } from './ApiDriver';
+
+const ILLUSTRATION_DIRECTORY = path.resolve(__dirname, '../../src/assets/illustrations');
+
+/** Draws one of the app's illustrations on a gradient, as a JPEG file to upload. */
+export async function drawPhoto(page: Page, illustration = 'taco') {
+  const image = readFileSync(path.join(ILLUSTRATION_DIRECTORY, `${illustration}.png`), 'base64');
+  const canvasPage = await page.context().newPage();
+  await canvasPage.setViewportSize({ width: 480, height: 360 });
+  await canvasPage.setContent(
+    `<body style="margin: 0; height: 100vh; background: url(data:image/png;base64,${image})
+      center / 200px no-repeat, linear-gradient(#9c5a2c, #3d2314)">`,
+  );
+  const buffer = await canvasPage.screenshot({ type: 'jpeg' });
+  await canvasPage.close();
+  return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer };
+}
+
+/** Returns the id of a seeded restaurant in Austin. */
+export async function findRestaurantId(api: ApiDriver, name: string): Promise<string> {
+  const { items } = await api.fetchJson('GET', '/restaurants', {
+    params: { cityId: await api.getCityId('Austin'), query: name },
+  });
+  return items[0].id;
+}
+
+/** Returns the id of a new restaurant in Austin, which only `member` can see. */
+export async function createPendingRestaurant(api: ApiDriver, member: Member, name: string): Promise<string> {
+  const { id } = await api.fetchJson('POST', '/restaurants', {
+    member,
+    data: {
+      clientId: randomUUID(),
+      cityId: await api.getCityId('Austin'),
+      name,
+      address: '410 Mesquite Street',
+      category: 'noodles',
+      isIndependent: true,
+    },
+  });
+  return id;
+}
+
+/** Returns the id of the pending photo. */
+export async function uploadPhoto(
+  api: ApiDriver,
+  member: Member,
+  restaurantId: string,
+  photo: Awaited<ReturnType<typeof drawPhoto>>,
+): Promise<string> {
+  const { id } = await api.fetchJson('POST', `/restaurants/${restaurantId}/photos`, {
+    member,
+    multipart: { category: 'food', photo },
+  });
+  return id;
+}
