@@ -1,8 +1,9 @@
-import { Op, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
+import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { enqueueJob } from '../../database/enqueue-job.js';
+import { selectRows } from '../../database/query.js';
 import { Identity, PROVIDERS } from '../../models/identity.js';
-import { OneTimeToken } from '../../models/one-time-token.js';
 import { acquireAdvisoryLock } from './advisory-lock.js';
 
 export const REVOKE_APPLE_GRANT_JOB = 'revoke-apple-grant';
@@ -76,16 +77,12 @@ export async function deleteMemberIdentities(
   const identities = await Identity.findAll({ where: { userId }, transaction });
   const subjects = identities.map(identity => identity.subject);
   const emails = identities.flatMap(identity => identity.email ?? []);
-  await OneTimeToken.destroy({
-    where: {
-      [Op.or]: [
-        { 'payload.claims.subject': subjects },
-        { 'payload.claims.email': emails },
-        { 'payload.unprovenEmail': emails },
-      ],
-    },
+  await selectRows(
+    sql`DELETE FROM one_time_tokens
+      WHERE payload #>> '{claims,subject}' = ANY(${subjects}::text[])
+        OR coalesce(payload #>> '{claims,email}', payload ->> 'unprovenEmail') = ANY(${emails}::text[])`,
     transaction,
-  });
+  );
   await Identity.destroy({ where: { userId }, transaction });
   for (const { appleGrant } of identities) {
     if (appleGrant) {
