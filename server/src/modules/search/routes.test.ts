@@ -147,6 +147,26 @@ describe('spelling', () => {
     expect(dishNames).toContain('Jerk chicken');
   });
 
+  test('a typo is corrected to a word that is one edit away, not a more common one that is two', async () => {
+    const { city } = await createCityWithDishes({
+      'Bánh mì': '6',
+      'Bean soup': '5',
+      'Bean taco': '4',
+    });
+
+    expect(await fetchDishNames(city, 'bahn')).toEqual(['Bánh mì']);
+  });
+
+  test('a typo is corrected to the word that goes with the other terms', async () => {
+    const { city } = await createCityWithDishes({
+      'Bánh mì': '6',
+      'Barn burger': '9',
+      'Barn salad': '7',
+    });
+
+    expect(await fetchDishNames(city, 'bahn mi')).toEqual(['Bánh mì']);
+  });
+
   test('a correctly spelt word is not replaced by a similar one', async () => {
     const { city } = await createCityWithDishes({
       'Beef stew': '9',

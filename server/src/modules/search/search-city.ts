@@ -3,7 +3,8 @@ import { getCity } from '../cities/get-city.js';
 import { findDishes, findLists, findRestaurants } from './result-groups.js';
 import type { SearchResults } from './schemas.js';
 import { parseTerms } from './terms.js';
-import { correctTypos, type SearchScope } from './word-index.js';
+import { correctTypos } from './typos.js';
+import type { SearchScope } from './word-index.js';
 
 /** With fewer results than this, the query may hold a typo, even one that some dish name shares. */
 const FEW_RESULTS_COUNT = 3;

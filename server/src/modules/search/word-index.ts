@@ -1,15 +1,9 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
 import type { Viewer } from '../auth/sessions.js';
-import { listWholeWords, removePluralEnding, toLikePattern } from './terms.js';
+import { listWholeWords, toLikePattern } from './terms.js';
 
 /** A prefix that starts more of a city's words than this searches the first ones, in alphabetical order. */
 const MAX_WORD_COUNT = 32;
-const MIN_CORRECTABLE_LENGTH = 4;
-/** Counting a word's uses stops here: it only has to tell common from rare. */
-const MAX_USE_COUNT = 50;
-/** A term that the city's names use is corrected only to a word that is this many times as common. */
-const CORRECTION_FACTOR = 5;
 
 export interface SearchScope {
   viewer: Viewer | null;
@@ -18,7 +12,7 @@ export interface SearchScope {
   terms: string[];
 }
 
-function startsWith(column: Sql, prefix: Sql): Sql {
+export function startsWith(column: Sql, prefix: Sql): Sql {
   // LIKE with a bound pattern cannot use an index in a prepared plan; a range can.
   return sql`${column} >= ${prefix} AND ${column} < ${prefix} || chr(1114111)`;
 }
@@ -52,32 +46,4 @@ export function selectMatches(
     ) entries
     GROUP BY rank, target_id
     ORDER BY is_partial, rank, target_id LIMIT ${raw(String(limit))}`;
-}
-
-function countUses(cityId: string, wordCondition: Sql): Sql {
-  return sql`(SELECT count(*) FROM (
-    SELECT FROM search_entries
-    WHERE city_id = ${cityId} AND kind IN ('restaurant', 'dish', 'list') AND ${wordCondition}
-    LIMIT ${raw(String(MAX_USE_COUNT))}
-  ) uses)`;
-}
-
-/** Replaces each rare or unknown term with the city's most common word that is one typo away, if there is one. */
-export async function correctTypos({
-  cityId,
-  terms,
-}: SearchScope): Promise<string[]> {
-  const rows = await selectRows<{ term: string }>(sql`
-    SELECT coalesce((
-      SELECT candidate FROM (
-        SELECT DISTINCT word AS candidate FROM search_words
-        WHERE length(term) >= ${MIN_CORRECTABLE_LENGTH} AND city_id = ${cityId}
-          AND list_typo_variants(word) && (list_typo_variants(term) || list_typo_variants(term || 's'))
-      ) candidates, LATERAL ${countUses(cityId, sql`word = candidate`)} candidate_uses
-      WHERE candidate_uses.count > ${CORRECTION_FACTOR} * ${countUses(cityId, startsWith(sql`word`, sql`term`))}
-      ORDER BY candidate_uses.count DESC, candidate LIMIT 1
-    ), term) AS term
-    FROM unnest((SELECT ${terms}::text[])) WITH ORDINALITY AS terms (term, position)
-    ORDER BY position`);
-  return rows.map(row => removePluralEnding(row.term));
 }
