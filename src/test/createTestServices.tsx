@@ -128,7 +128,7 @@ export function createTestServices() {
   return {
     apiUrl: TEST_API_URL,
     location: {
-      hasPermission: jest.fn(async () => true),
+      hasPermission: mockResult<Services['location']['hasPermission']>(true),
       getCurrentPosition: mockResult<
         Services['location']['getCurrentPosition']
       >({ status: 'granted', position: TEST_POSITION, accuracyMeters: 20 }),
