@@ -59,13 +59,19 @@ test('adding a meal', async ({ page, app, api, database }) => {
   await expect(getButton(page, 'Done')).toBeVisible();
   await app.takeScreenshot('saved-verified');
 
+  const photo = await page
+    .getByTestId('meal-card')
+    .last()
+    .locator('img')
+    .screenshot({ type: 'jpeg' });
   await getButton(page, 'Add another dish').click();
   await fillMeal(page, LONG_DISH_NAME, '14');
   await getButton(page, 'Add a photo').click();
-  await app.pickPhoto(
-    getButton(page, /library/i),
-    'src/assets/illustrations/taco.png',
-  );
+  await app.pickPhoto(getButton(page, /library/i), {
+    name: 'meal.jpg',
+    mimeType: 'image/jpeg',
+    buffer: photo,
+  });
   await expect(getButton(page, 'Remove photo')).toBeVisible();
   await app.takeScreenshot('add-meal-photo');
   await getButton(page, 'Save price').click();

@@ -42,7 +42,10 @@ export async function createListedRestaurant(
     [id],
   );
   // Lists read a summary row, which the server rebuilds on any change such as this one.
-  await api.fetchJson('POST', '/recommendations', { member, data: { restaurantId: id } });
+  await api.fetchJson('POST', '/recommendations', {
+    member,
+    data: { restaurantId: id },
+  });
   return { id, name, position };
 }
 

@@ -82,7 +82,8 @@ beforeEach(() => {
       const username = String(authorization).replace('Bearer ', '');
       return createCurrentUser({ id: username, username });
     },
-    'GET /meals': ({ authorization = 'guest' }) => `meals for ${String(authorization)}`,
+    'GET /meals': ({ authorization = 'guest' }) =>
+      `meals for ${String(authorization)}`,
     [POST_PRICE]: createPriceReportResult(),
   });
 });
@@ -195,7 +196,9 @@ describe('a 401', () => {
     await signIn('maya');
     const response = createErrorResponse(401, 'unauthorized');
     mockApi({
-      'GET /slow': new Promise(resolve => setTimeout(resolve, 10_000, response)),
+      'GET /slow': new Promise(resolve =>
+        setTimeout(resolve, 10_000, response),
+      ),
     });
     const slowRequest = apiClient.get('/slow').catch(() => {});
     await advanceTime(0);
@@ -211,14 +214,18 @@ describe('a 401', () => {
 test('signing out, even offline, clears the account’s cached reads', async () => {
   const { result, services, signIn, settle } = await launchApp();
   await signIn('maya');
-  expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toContain('for Bearer maya');
+  expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toContain(
+    'for Bearer maya',
+  );
   act(() => services.connectivity.setConnected(false));
 
   await act(() => result.current.signOut());
   await settle();
 
   expect(result.current.data).toBeUndefined();
-  expect((await AsyncStorage.getItem(CACHE_STORAGE_KEY)) ?? '').not.toContain('maya');
+  expect((await AsyncStorage.getItem(CACHE_STORAGE_KEY)) ?? '').not.toContain(
+    'maya',
+  );
 });
 
 test('the token is stored only in the keychain', async () => {

@@ -14,16 +14,15 @@ export function PendingQueueCard({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const entries = useQueuedMutations();
   // A first attempt online is over too soon to be worth moving the list for.
-  const entries = useQueuedMutations().filter(
-    entry =>
-      isOffline || entry.errorCode !== null || entry.status !== 'pending',
-  );
+  const isDelayed =
+    isOffline || entries.some(entry => entry.errorCode !== null);
   const failedEntries = entries.filter(entry => entry.status !== 'pending');
   const hasFailed = failedEntries.length > 0;
   const shownEntries = hasFailed ? failedEntries : entries;
   const newestEntry = shownEntries[shownEntries.length - 1];
-  if (!newestEntry) {
+  if (!newestEntry || !(isDelayed || hasFailed)) {
     return null;
   }
 

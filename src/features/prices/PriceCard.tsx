@@ -40,7 +40,7 @@ export function PriceCard({
         <View style={styles.details}>
           <View accessible role={onPress && 'button'}>
             <View style={!isLargeText && styles.titleRow}>
-              <Text variant="bodyStrong" style={styles.title}>
+              <Text variant="bodyStrong" numberOfLines={3} style={styles.title}>
                 {title}
               </Text>
               {price ? <Text variant="price">{price}</Text> : null}

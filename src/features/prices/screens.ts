@@ -4,8 +4,8 @@ import { AddMealScreen } from './add-meal/AddMealScreen';
 import { AddSheetScreen } from './AddSheetScreen';
 import { PriceHistorySheet } from './history/PriceHistorySheet';
 import { ThreadPriceSheet } from './history/ThreadPriceSheet';
-import { MyPricesScreen } from './MyPricesScreen';
-import { PriceSavedScreen } from './PriceSavedScreen';
+import { MyPricesScreen } from './my-prices/MyPricesScreen';
+import { PriceSavedScreen } from './saved/PriceSavedScreen';
 import { OfflineQueueScreen } from './queue/OfflineQueueScreen';
 
 export const pricesScreens = {

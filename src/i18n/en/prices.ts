@@ -16,7 +16,7 @@ export const prices = {
   addMeal: {
     title: 'Add meal',
     editTitle: 'Edit meal',
-    offline: 'We’ll send this when you’re back.',
+    offline: 'We’ll send this later.',
     dish: 'Dish',
     dishPlaceholder: 'What did you have?',
     dishRequired: 'Enter the name of the dish.',
@@ -136,6 +136,11 @@ export const prices = {
       title: 'This price wasn’t sent',
       message: 'It’s still on your phone, so you can fix it.',
     },
+    signedOut: {
+      title: 'You’ve been signed out',
+      message: 'Your price is safe on this phone. Sign in again to send it.',
+    },
+    signIn: 'Sign in',
     photoPending: 'Your photo will show once it’s been checked.',
     restaurantPending: 'Others will see {{name}} once our team has checked it.',
     addAnother: 'Add another dish',

@@ -181,7 +181,9 @@ describe('an outlier', () => {
     await pressButton('Yes, save $85.00');
 
     await waitFor(() =>
-      expect(getRequests(POST_PRICE)).toMatchObject([{ body: { price: '85' } }]),
+      expect(getRequests(POST_PRICE)).toMatchObject([
+        { body: { price: '85' } },
+      ]),
     );
   });
 

@@ -7,6 +7,7 @@ import { TextField } from '../../../components/TextField';
 import { spacing } from '../../../theme';
 import {
   collapseWhitespace,
+  findMeal,
   isSameName,
   matchesQuery,
   normalizeName,
@@ -50,9 +51,14 @@ export function DishField({
     name: 'dishName',
     rules: { validate: validateDishName },
   });
-  const suggestions = meals
-    .filter(meal => matchesQuery(meal.dishName, value))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const firstMeals = meals.slice(0, MAX_SUGGESTION_COUNT);
+  // Once a dish is picked, the others stay, so that a wrong tap takes one tap to fix.
+  const pickedMeal = findMeal(firstMeals, value);
+  const suggestions = pickedMeal
+    ? firstMeals
+    : meals
+        .filter(meal => matchesQuery(meal.dishName, value))
+        .slice(0, MAX_SUGGESTION_COUNT);
 
   return (
     <View style={styles.field}>

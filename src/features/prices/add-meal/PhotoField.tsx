@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
     overflow: 'hidden',
+    backgroundColor: colors.background,
   },
   emptyTile: {
     borderWidth: 1,

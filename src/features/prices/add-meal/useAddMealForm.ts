@@ -1,11 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ApiError, getErrorMessage } from '../../../api/errors';
 import { useRestaurant } from '../../../api/restaurants';
 import { showToast } from '../../../components/Toast';
+import { useRequireMember } from '../../../context/useRequireMember';
 import { useOfflineQueue } from '../../../offline/OfflineQueueContext';
 import type {
   PriceReportPayload,
@@ -70,6 +71,7 @@ export function useAddMealForm(params: AddMealParams) {
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
   const queue = useOfflineQueue();
+  const requireMember = useRequireMember();
   // Read once: the entry may be sent while the member is correcting it.
   const [editedEntry] = useState(() =>
     queue.getEntries().find(entry => entry.clientId === params.editedClientId),
@@ -100,13 +102,20 @@ export function useAddMealForm(params: AddMealParams) {
 
   const [outlier, setOutlier] = useState<PriceReportPayload | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  // Validation is asynchronous, so a second tap can arrive before the button is disabled.
+  const isSaveStarted = useRef(false);
 
   async function savePayload(payload: PriceReportPayload) {
+    if (isSaveStarted.current) {
+      return;
+    }
+    isSaveStarted.current = true;
     setIsSaving(true);
     const outcome = await (editedEntry
       ? queue.replace(editedEntry, payload)
       : queue.submit(payload));
     if (outcome.status === 'rejected') {
+      isSaveStarted.current = false;
       setIsSaving(false);
       form.setError(
         getRejectedField(outcome.error),
@@ -124,7 +133,12 @@ export function useAddMealForm(params: AddMealParams) {
     }
   }
 
-  const submit = form.handleSubmit(async values => {
+  /** The session may have ended while the form was open. */
+  function saveAsMember(payload: PriceReportPayload) {
+    requireMember(() => void savePayload(payload), 'addPrice');
+  }
+
+  function handleValidValues(values: AddMealValues) {
     const price = restaurant && parsePrice(values.price, restaurant.city).price;
     if (!restaurant || !price) {
       return;
@@ -141,14 +155,21 @@ export function useAddMealForm(params: AddMealParams) {
     if (knownMeal && isPriceOutlier(price, knownMeal.currentPrice)) {
       setOutlier(payload);
     } else {
-      await savePayload(payload);
+      saveAsMember(payload);
     }
-  });
+  }
+
+  /** The restaurant field takes no focus, so the keyboard closes to bring its error into view. */
+  function handleErrors(errors: FieldErrors<AddMealValues>) {
+    if (errors.restaurant) {
+      Keyboard.dismiss();
+    }
+  }
 
   function answerOutlier(isRight: boolean) {
     setOutlier(null);
     if (isRight && outlier) {
-      void savePayload(outlier);
+      saveAsMember(outlier);
     } else {
       form.setFocus('price');
     }
@@ -165,6 +186,6 @@ export function useAddMealForm(params: AddMealParams) {
     outlier,
     answerOutlier,
     isSaving,
-    submit,
+    submit: () => form.handleSubmit(handleValidValues, handleErrors)(),
   };
 }

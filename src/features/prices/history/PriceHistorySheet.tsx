@@ -10,6 +10,7 @@ import { usePriceHistory, type PriceHistory } from '../../../api/prices';
 import type { Meal } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/ErrorState';
+import { Notice } from '../../../components/Notice';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SheetScreen } from '../../../components/SheetScreen';
@@ -58,7 +59,7 @@ function inferCanConfirm({ meal }: MealSummary, userId: string | undefined) {
 /** "How we know": what a label means, and the reports behind it. */
 export function PriceHistorySheet({ route }: Props) {
   const { mealId } = route.params;
-  const { t } = useTranslation('prices');
+  const { t } = useTranslation(['prices', 'common']);
   const navigation = useNavigation();
   const requireMember = useRequireMember();
   const { user } = useSession();
@@ -67,18 +68,19 @@ export function PriceHistorySheet({ route }: Props) {
   const history = query.data;
   const summary = history ?? route.params.summary;
 
-  const errorState = query.error && (
-    <ErrorState
-      isCompact
-      message={getErrorMessage(query.error)}
-      onRetry={() => void query.refetch()}
-      isRetrying={query.isFetching}
-    />
-  );
   if (!summary) {
     return (
       <SheetScreen title={t('history.title')}>
-        {errorState ?? <ListSkeleton rowCount={4} imageSize={36} />}
+        {query.error ? (
+          <ErrorState
+            isCompact
+            message={getErrorMessage(query.error)}
+            onRetry={() => void query.refetch()}
+            isRetrying={query.isFetching}
+          />
+        ) : (
+          <ListSkeleton rowCount={4} imageSize={36} />
+        )}
       </SheetScreen>
     );
   }
@@ -101,7 +103,19 @@ export function PriceHistorySheet({ route }: Props) {
     if (isOfflineError(query.error)) {
       return <OfflineBanner message={t('history.offline')} />;
     }
-    return errorState ?? <ListSkeleton rowCount={2} imageSize={36} />;
+    if (!query.error) {
+      return <ListSkeleton rowCount={2} imageSize={36} />;
+    }
+    return (
+      <>
+        <Notice tone="warning" message={getErrorMessage(query.error)} />
+        <Button
+          title={t('common:retry')}
+          variant="text"
+          onPress={() => void query.refetch()}
+        />
+      </>
+    );
   }
 
   return (

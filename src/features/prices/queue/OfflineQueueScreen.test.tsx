@@ -83,12 +83,17 @@ describe('PendingQueueCard', () => {
 
   test.each([
     ['1 meal waiting to send', [{ payload }]],
-    ['2 items waiting to send', [{ payload: createVotePayload() }, { payload }]],
+    [
+      '2 items waiting to send',
+      [{ payload: createVotePayload() }, { payload }],
+    ],
     ['1 meal couldn’t be sent', [rejectedEntry, { payload }]],
   ])('says %j', async (title, entries) => {
     await renderQueue(entries, options);
 
     expect(await screen.findByText(title)).toBeVisible();
-    expect(screen.getByText('Falafel wrap · $6.00 at Olive & Thyme')).toBeVisible();
+    expect(
+      screen.getByText('Falafel wrap · $6.00 at Olive & Thyme'),
+    ).toBeVisible();
   });
 });

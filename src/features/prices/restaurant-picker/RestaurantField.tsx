@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { RestaurantImage } from '../../../components/RestaurantImage';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useIsLargeText } from '../../../components/useIsLargeText';
+import { useSelectedLocation } from '../../../context/LocationContext';
 import { formatDistance, joinDetails } from '../../../format';
 import type { RestaurantChoice } from '../../../offline/queueTypes';
 import { colors, radii, spacing } from '../../../theme';
@@ -52,6 +54,8 @@ export function RestaurantField({
   error,
 }: RestaurantFieldProps) {
   const { t } = useTranslation('prices');
+  const navigation = useNavigation();
+  const { city } = useSelectedLocation();
   const isLargeText = useIsLargeText();
   const isMotionReduced = useReducedMotion();
   const details = useRestaurantDetails(value);
@@ -59,13 +63,20 @@ export function RestaurantField({
   const formRef = useRef<BackHandle>(null);
   const closePicker = () => setIsPicking(false);
 
+  function openPicker() {
+    Keyboard.dismiss();
+    // A link can lead to a price form before onboarding has selected a city.
+    if (city) {
+      setIsPicking(true);
+    } else {
+      navigation.navigate('CityPicker');
+    }
+  }
+
   return (
     <Field label={t('restaurantField.label')} error={error}>
       <Touchable
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPicking(true);
-        }}
+        onPress={openPicker}
         style={[styles.box, Boolean(error) && styles.invalid]}
       >
         {value ? (

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { OwnPriceReport } from '../../api/prices';
-import { IconButton } from '../../components/IconButton';
-import { LabelChip } from '../../components/LabelChip';
-import { RestaurantImage } from '../../components/RestaurantImage';
-import { Text } from '../../components/Text';
-import { formatAge, formatPrice, joinDetails } from '../../format';
-import { spacing } from '../../theme';
-import { isSamePrice } from './comparePrices';
-import { PRICE_CARD_IMAGE_SIZE, PriceCard } from './PriceCard';
+import type { OwnPriceReport } from '../../../api/prices';
+import { IconButton } from '../../../components/IconButton';
+import { LabelChip } from '../../../components/LabelChip';
+import { RestaurantImage } from '../../../components/RestaurantImage';
+import { Text } from '../../../components/Text';
+import { formatAge, formatPrice, joinDetails } from '../../../format';
+import { spacing } from '../../../theme';
+import { isSamePrice } from '../comparePrices';
+import { PRICE_CARD_IMAGE_SIZE, PriceCard } from '../PriceCard';
 
 interface OwnPriceCardProps {
   report: OwnPriceReport;

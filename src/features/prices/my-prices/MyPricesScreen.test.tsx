@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createOwnPriceReport } from '../../test/factories/prices';
-import { createCurrentUser } from '../../test/factories/users';
-import { mockApi, NETWORK_ERROR } from '../../test/mockApi';
-import { renderWithProviders } from '../../test/renderWithProviders';
+import { createOwnPriceReport } from '../../../test/factories/prices';
+import { createCurrentUser } from '../../../test/factories/users';
+import { mockApi, NETWORK_ERROR } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
 import { MyPricesScreen } from './MyPricesScreen';
 
 const LIST_ROUTE = 'GET /me/price-reports';
@@ -31,7 +31,8 @@ test('a superseded report also shows the current price that its label describes'
 test('removing the last report leaves the empty state', async () => {
   await renderMyPrices();
   mockApi({
-    [DELETE_ROUTE]: () => mockApi({ [LIST_ROUTE]: { items: [], nextCursor: null } }),
+    [DELETE_ROUTE]: () =>
+      mockApi({ [LIST_ROUTE]: { items: [], nextCursor: null } }),
   });
 
   await removeReport();

@@ -1,18 +1,24 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createTestServices, TEST_PHOTO } from '../../test/createTestServices';
-import { createSpottedMeal, THEO } from '../../test/factories/prices';
+import {
+  createTestServices,
+  TEST_PHOTO,
+} from '../../../test/createTestServices';
+import { createSpottedMeal, THEO } from '../../../test/factories/prices';
 import {
   createPricePayload,
   createPriceReportResult,
   storeQueue,
-} from '../../test/factories/queue';
-import { createCurrentUser } from '../../test/factories/users';
-import { createErrorResponse, getRequests } from '../../test/mockApi';
-import { renderWithProviders } from '../../test/renderWithProviders';
+} from '../../../test/factories/queue';
+import { createCurrentUser } from '../../../test/factories/users';
+import { createErrorResponse, getRequests } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
 import { PriceSavedScreen } from './PriceSavedScreen';
 
 const user = createCurrentUser();
-const verifiedMeal = createSpottedMeal({ label: 'verified', currentPrice: '6.00' });
+const verifiedMeal = createSpottedMeal({
+  label: 'verified',
+  currentPrice: '6.00',
+});
 
 async function renderSheet({
   response = createPriceReportResult() as object,
@@ -66,6 +72,11 @@ test.each([
     'meets an outage',
     createErrorResponse(503, 'service_unavailable'),
     'It hasn’t gone through yet. We’ll keep trying.',
+  ],
+  [
+    'meets an expired session',
+    createErrorResponse(401, 'unauthorized'),
+    'Your price is safe on this phone. Sign in again to send it.',
   ],
   [
     'is rejected',

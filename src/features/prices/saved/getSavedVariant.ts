@@ -1,9 +1,9 @@
-import type { CreatedPriceReport } from '../../api/prices';
+import type { CreatedPriceReport } from '../../../api/prices';
 import type {
   PriceReportPayload,
   QueuedMutation,
-} from '../../offline/queueTypes';
-import { isSamePrice } from './comparePrices';
+} from '../../../offline/queueTypes';
+import { isSamePrice } from '../comparePrices';
 
 export type SavedVariant =
   | 'verified'
@@ -12,13 +12,15 @@ export type SavedVariant =
   | 'superseded'
   | 'waiting'
   | 'retrying'
-  | 'failed';
+  | 'failed'
+  | 'signedOut';
 
 interface SavedState {
   payload: PriceReportPayload;
   report: CreatedPriceReport | undefined;
   entry: QueuedMutation | undefined;
   isOffline: boolean;
+  isSignedIn: boolean;
 }
 
 /** Chooses what the saved sheet says. It claims only what the server has confirmed. */
@@ -27,7 +29,11 @@ export function getSavedVariant({
   report,
   entry,
   isOffline,
+  isSignedIn,
 }: SavedState): SavedVariant {
+  if (!isSignedIn) {
+    return 'signedOut';
+  }
   if (!report) {
     if (entry && entry.status !== 'pending') {
       return 'failed';

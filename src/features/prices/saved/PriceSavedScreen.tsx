@@ -1,31 +1,24 @@
-import {
-  StackActions,
-  useNavigation,
-  type StaticScreenProps,
-} from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
-import { Button } from '../../components/Button';
-import { Illustration } from '../../components/Illustration';
-import { MealCard } from '../../components/MealCard';
-import { Notice } from '../../components/Notice';
-import { SheetScreen } from '../../components/SheetScreen';
-import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
-import { formatPrice } from '../../format';
+import { Illustration } from '../../../components/Illustration';
+import { MealCard } from '../../../components/MealCard';
+import { Notice } from '../../../components/Notice';
+import { SheetScreen } from '../../../components/SheetScreen';
+import { Text } from '../../../components/Text';
+import { useSession } from '../../../context/SessionContext';
+import { formatPrice } from '../../../format';
 import {
-  useOfflineQueue,
   useQueuedMutations,
   useSendResult,
-} from '../../offline/OfflineQueueContext';
-import type { PriceReportPayload } from '../../offline/queueTypes';
-import { useIsOffline } from '../../offline/useIsOffline';
-import { spacing, type IllustrationName } from '../../theme';
+} from '../../../offline/OfflineQueueContext';
+import type { PriceReportPayload } from '../../../offline/queueTypes';
+import { useIsOffline } from '../../../offline/useIsOffline';
+import { spacing, type IllustrationName } from '../../../theme';
 import { getSavedVariant, type SavedVariant } from './getSavedVariant';
-import { getEntryProblem } from './queue/describeEntry';
-import { QueuedEntryCard } from './queue/QueuedEntryCard';
+import { getEntryProblem } from '../queue/describeEntry';
+import { QueuedEntryCard } from '../queue/QueuedEntryCard';
+import { SavedActions } from './SavedActions';
 
 const ILLUSTRATIONS: Record<SavedVariant, IllustrationName> = {
   verified: 'party',
@@ -35,6 +28,7 @@ const ILLUSTRATIONS: Record<SavedVariant, IllustrationName> = {
   waiting: 'outbox',
   retrying: 'outbox',
   failed: 'warning',
+  signedOut: 'wave',
 };
 
 type Props = StaticScreenProps<{
@@ -47,54 +41,27 @@ export function PriceSavedScreen({ route }: Props) {
   const { clientId, payload } = route.params;
   const { restaurant } = payload;
   const { t } = useTranslation(['prices', 'common']);
-  const navigation = useNavigation();
-  const queue = useOfflineQueue();
+  const isSignedIn = useSession().user !== null;
   const isOffline = useIsOffline();
   const report = useSendResult(clientId)?.priceReport;
   const entry = useQueuedMutations().find(item => item.clientId === clientId);
-  const variant = getSavedVariant({ payload, report, entry, isOffline });
-  const photoProblem = report && entry && getEntryProblem(entry);
-
-  const undo = useMutation({
-    mutationFn: () => queue.undo(clientId),
-    onSuccess: () => {
-      showToast(t('saved.undone'), 'info');
-      navigation.goBack();
-    },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+  const variant = getSavedVariant({
+    payload,
+    report,
+    entry,
+    isOffline,
+    isSignedIn,
   });
-  const replaceRoute = (name: string, params?: object) =>
-    navigation.dispatch(StackActions.replace(name, params));
+  const photoProblem = report && entry && getEntryProblem(entry);
 
   return (
     <SheetScreen
       footer={
-        <View style={styles.footer}>
-          {variant === 'failed' ? (
-            <Button
-              title={t('saved.review')}
-              onPress={() => replaceRoute('OfflineQueue')}
-            />
-          ) : (
-            <Button
-              title={t('common:done')}
-              onPress={() => navigation.goBack()}
-            />
-          )}
-          <View style={styles.links}>
-            <Button
-              title={t('saved.addAnother')}
-              variant="text"
-              onPress={() => replaceRoute('AddMeal', { restaurant })}
-            />
-            <Button
-              title={t('saved.undo')}
-              variant="textMuted"
-              isLoading={undo.isPending}
-              onPress={() => undo.mutate()}
-            />
-          </View>
-        </View>
+        <SavedActions
+          clientId={clientId}
+          restaurant={restaurant}
+          variant={variant}
+        />
       }
     >
       <View aria-live="polite" style={styles.header}>
@@ -147,11 +114,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-  },
-  footer: { gap: spacing.xs },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-around',
   },
 });

@@ -4,25 +4,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getErrorMessage } from '../../api/errors';
+import { getErrorMessage } from '../../../api/errors';
 import {
   useDeletePriceReport,
   useOwnPriceReports,
   type OwnPriceReport,
-} from '../../api/prices';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ListSkeleton } from '../../components/Skeleton';
-import { showToast } from '../../components/Toast';
-import { useIsOffline } from '../../offline/useIsOffline';
-import { colors, spacing } from '../../theme';
+} from '../../../api/prices';
+import { Button } from '../../../components/Button';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { showToast } from '../../../components/Toast';
+import { useIsOffline } from '../../../offline/useIsOffline';
+import { colors, spacing } from '../../../theme';
 import { OwnPriceCard } from './OwnPriceCard';
-import { PRICE_CARD_IMAGE_SIZE } from './PriceCard';
-import { PendingQueueCard } from './PendingQueueCard';
+import { PRICE_CARD_IMAGE_SIZE } from '../PriceCard';
+import { PendingQueueCard } from '../PendingQueueCard';
 
 export function MyPricesScreen() {
   const { t } = useTranslation(['prices', 'common']);
