@@ -143,6 +143,18 @@ test('how we know', async ({ page, app, api }) => {
   await app.takeScreenshot('history-offline');
 });
 
+test('a thread’s price', async ({ page, app, api }) => {
+  const { items } = await api.fetchJson<{
+    items: { id: string; fromThread: boolean }[];
+  }>('GET', '/foodlists', {
+    params: { cityId: await api.getCityId('Austin') },
+  });
+  await app.openApp();
+  await app.restartApp(`/lists/${items.find(list => list.fromThread)!.id}`);
+  await getButton(page, 'Said in the thread').first().click();
+  await app.takeScreenshot('thread-price');
+});
+
 test('waiting to send', async ({ page, app, api, database }) => {
   const { position } = await createListedRestaurant(
     { api, database },
@@ -157,6 +169,9 @@ test('waiting to send', async ({ page, app, api, database }) => {
   await getButton(page, /^Add meal/).click();
   await fillMeal(page, 'Green chile stew', '8');
   await app.takeScreenshot('add-meal-offline');
+  await getButton(page, /^Casa Marisol/).click();
+  await app.takeScreenshot('picker-offline');
+  await page.getByRole('dialog').getByText('Casa Marisol').click();
   await getButton(page, 'Save price').click();
   await app.takeScreenshot('saved-waiting');
   await getButton(page, 'Done').click();

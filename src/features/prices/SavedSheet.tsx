@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Illustration } from '../../components/Illustration';
 import { Notice } from '../../components/Notice';
 import { SheetScreen } from '../../components/SheetScreen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
+import { useSession } from '../../context/SessionContext';
 import {
   useOfflineQueue,
   useSendResult,
@@ -46,6 +48,7 @@ export function SavedSheet({
   const { t } = useTranslation(['prices', 'common']);
   const navigation = useNavigation();
   const queue = useOfflineQueue();
+  const isSignedIn = useSession().user !== null;
   const heatEarned = useSendResult(clientId)?.heatEarned ?? 0;
 
   const undo = useMutation({
@@ -58,6 +61,24 @@ export function SavedSheet({
   });
   const replaceRoute = (name: string, params?: object) =>
     navigation.dispatch(StackActions.replace(name, params));
+
+  // A 401 ended the session. The entry stays queued for this account.
+  if (!isSignedIn) {
+    return (
+      <SheetScreen>
+        <EmptyState
+          isCompact
+          illustration="wave"
+          title={t('saved.signedOut.title')}
+          message={t('saved.signedOut.message')}
+          action={{
+            title: t('saved.signIn'),
+            onPress: () => replaceRoute('SignIn', { reason: 'addPrice' }),
+          }}
+        />
+      </SheetScreen>
+    );
+  }
 
   return (
     <SheetScreen

@@ -138,7 +138,8 @@ export const prices = {
     },
     signedOut: {
       title: 'You’ve been signed out',
-      message: 'Your price is safe on this phone. Sign in again to send it.',
+      message:
+        'What you added is safe on this phone. Sign in again to send it.',
     },
     signIn: 'Sign in',
     photoPending: 'Your photo will show once it’s been checked.',

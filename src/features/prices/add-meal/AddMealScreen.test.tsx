@@ -192,7 +192,9 @@ describe('an outlier', () => {
 
     await pressButton('Change the price');
 
-    await waitFor(() => expect(screen.queryByText(/right\?/)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText(/right\?/)).not.toBeOnTheScreen(),
+    );
     expect(getRequests(POST_PRICE)).toEqual([]);
   });
 });

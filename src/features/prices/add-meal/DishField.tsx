@@ -5,16 +5,10 @@ import type { Meal } from '../../../api/types';
 import { Chip } from '../../../components/Chip';
 import { TextField } from '../../../components/TextField';
 import { spacing } from '../../../theme';
-import {
-  collapseWhitespace,
-  findMeal,
-  isSameName,
-  matchesQuery,
-  normalizeName,
-} from '../nameMatching';
+import { findMeal, isSameName, matchesQuery } from '../nameMatching';
+import { validateDishName } from '../validateDishName';
 import type { AddMealValues } from './useAddMealForm';
 
-const MAX_DISH_NAME_LENGTH = 80;
 const MAX_SUGGESTION_COUNT = 12;
 
 interface DishFieldProps {
@@ -32,17 +26,6 @@ export function DishField({
   onDone,
 }: DishFieldProps) {
   const { t } = useTranslation('prices');
-
-  function validateDishName(text: string) {
-    if (normalizeName(text) === '') {
-      return t('addMeal.dishRequired');
-    }
-    return (
-      collapseWhitespace(text).length <= MAX_DISH_NAME_LENGTH ||
-      t('addMeal.dishTooLong', { maxLength: MAX_DISH_NAME_LENGTH })
-    );
-  }
-
   const {
     field: { ref, value, onChange },
     fieldState,

@@ -79,7 +79,9 @@ test('offline, search covers the restaurants that were fetched online', async ()
 
   typeInto('Search restaurants', 'bens');
 
-  await waitFor(() => expect(screen.queryByText(taqueria.name)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(taqueria.name)).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText(diner.name)).toBeVisible();
 });
 

@@ -76,7 +76,7 @@ test.each([
   [
     'meets an expired session',
     createErrorResponse(401, 'unauthorized'),
-    'Your price is safe on this phone. Sign in again to send it.',
+    'What you added is safe on this phone. Sign in again to send it.',
   ],
   [
     'is rejected',

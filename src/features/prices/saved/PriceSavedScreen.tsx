@@ -1,12 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Illustration } from '../../../components/Illustration';
 import { MealCard } from '../../../components/MealCard';
 import { Notice } from '../../../components/Notice';
-import { SheetScreen } from '../../../components/SheetScreen';
-import { Text } from '../../../components/Text';
-import { useSession } from '../../../context/SessionContext';
 import { formatPrice } from '../../../format';
 import {
   useQueuedMutations,
@@ -14,11 +9,11 @@ import {
 } from '../../../offline/OfflineQueueContext';
 import type { PriceReportPayload } from '../../../offline/queueTypes';
 import { useIsOffline } from '../../../offline/useIsOffline';
-import { spacing, type IllustrationName } from '../../../theme';
-import { getSavedVariant, type SavedVariant } from './getSavedVariant';
+import type { IllustrationName } from '../../../theme';
 import { getEntryProblem } from '../queue/describeEntry';
 import { QueuedEntryCard } from '../queue/QueuedEntryCard';
-import { SavedActions } from './SavedActions';
+import { SavedSheet } from '../SavedSheet';
+import { getSavedVariant, type SavedVariant } from './getSavedVariant';
 
 const ILLUSTRATIONS: Record<SavedVariant, IllustrationName> = {
   verified: 'party',
@@ -28,7 +23,6 @@ const ILLUSTRATIONS: Record<SavedVariant, IllustrationName> = {
   waiting: 'outbox',
   retrying: 'outbox',
   failed: 'warning',
-  signedOut: 'wave',
 };
 
 type Props = StaticScreenProps<{
@@ -41,42 +35,26 @@ export function PriceSavedScreen({ route }: Props) {
   const { clientId, payload } = route.params;
   const { restaurant } = payload;
   const { t } = useTranslation(['prices', 'common']);
-  const isSignedIn = useSession().user !== null;
   const isOffline = useIsOffline();
   const report = useSendResult(clientId)?.priceReport;
   const entry = useQueuedMutations().find(item => item.clientId === clientId);
-  const variant = getSavedVariant({
-    payload,
-    report,
-    entry,
-    isOffline,
-    isSignedIn,
-  });
+  const variant = getSavedVariant({ payload, report, entry, isOffline });
   const photoProblem = report && entry && getEntryProblem(entry);
 
   return (
-    <SheetScreen
-      footer={
-        <SavedActions
-          clientId={clientId}
-          restaurant={restaurant}
-          variant={variant}
-        />
-      }
+    <SavedSheet
+      clientId={clientId}
+      restaurant={restaurant}
+      illustration={ILLUSTRATIONS[variant]}
+      title={t(`saved.${variant}.title`)}
+      message={t(`saved.${variant}.message`, {
+        price: formatPrice(payload.price, restaurant.city),
+        username: report?.matchedUser?.username ?? t('common:anonymousMember'),
+      })}
+      isFailed={variant === 'failed'}
+      addMore={{ title: t('saved.addAnother'), route: 'AddMeal' }}
+      undoneMessage={t('saved.undone')}
     >
-      <View aria-live="polite" style={styles.header}>
-        <Illustration name={ILLUSTRATIONS[variant]} size={80} />
-        <Text role="heading" variant="title" align="center">
-          {t(`saved.${variant}.title`)}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t(`saved.${variant}.message`, {
-            price: formatPrice(payload.price, restaurant.city),
-            username:
-              report?.matchedUser?.username ?? t('common:anonymousMember'),
-          })}
-        </Text>
-      </View>
       {report && (
         <MealCard
           restaurant={restaurant}
@@ -89,30 +67,6 @@ export function PriceSavedScreen({ route }: Props) {
       {report && payload.photo && !photoProblem && (
         <Notice icon="image" message={t('saved.photoPending')} />
       )}
-      {restaurant.type === 'new' && (
-        <Notice
-          icon="storefront"
-          message={t('saved.restaurantPending', { name: restaurant.name })}
-        />
-      )}
-      {report && report.heatEarned > 0 && (
-        <View style={styles.heat}>
-          <Illustration name="fire" size={22} />
-          <Text weight="bold" color="primaryText">
-            {t('heat', { heat: report.heatEarned })}
-          </Text>
-        </View>
-      )}
-    </SheetScreen>
+    </SavedSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
-  heat: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-  },
-});

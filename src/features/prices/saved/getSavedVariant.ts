@@ -12,15 +12,13 @@ export type SavedVariant =
   | 'superseded'
   | 'waiting'
   | 'retrying'
-  | 'failed'
-  | 'signedOut';
+  | 'failed';
 
 interface SavedState {
   payload: PriceReportPayload;
   report: CreatedPriceReport | undefined;
   entry: QueuedMutation | undefined;
   isOffline: boolean;
-  isSignedIn: boolean;
 }
 
 /** Chooses what the saved sheet says. It claims only what the server has confirmed. */
@@ -29,11 +27,7 @@ export function getSavedVariant({
   report,
   entry,
   isOffline,
-  isSignedIn,
 }: SavedState): SavedVariant {
-  if (!isSignedIn) {
-    return 'signedOut';
-  }
   if (!report) {
     if (entry && entry.status !== 'pending') {
       return 'failed';
