@@ -15,12 +15,13 @@ const REDIRECT_PAGE = `<!doctype html>
  */
 const adaptResponseToFrame: RequestHandler = (request, response, next) => {
   if (request.get('Sec-Fetch-Dest') === 'iframe') {
+    response.removeHeader('X-Frame-Options');
+    response.removeHeader('Content-Security-Policy');
+    // The sign-in pages set their own policy and their redirects later.
     const setHeader = response.setHeader.bind(response);
     response.setHeader = (name, value) => {
       const text = String(value);
       switch (name.toLowerCase()) {
-        case 'x-frame-options':
-          return response;
         case 'content-security-policy':
           return setHeader(name, text.replace(/frame-ancestors[^;]*;?/, ''));
         case 'location':
@@ -41,7 +42,7 @@ function toFrameLocation(url: string): string {
 
 export function createPreviewFrameRouter(): Router {
   return Router()
-    .use('/sign-in', adaptResponseToFrame)
+    .use(['/sign-in', '/dev'], adaptResponseToFrame)
     .get(REDIRECT_PATH, (_request, response) => {
       response.send(REDIRECT_PAGE);
     });

@@ -37,6 +37,7 @@ export function CodeInput({ value, error, onChange }: CodeInputProps) {
         caretHidden={value !== ''}
         autoFocus
         rootStyle={styles.cells}
+        textInputStyle={styles.input}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             aria-hidden
@@ -59,6 +60,8 @@ export function CodeInput({ value, error, onChange }: CodeInputProps) {
 
 const styles = StyleSheet.create({
   cells: { gap: spacing.sm },
+  // The cells draw the digits.
+  input: { color: 'transparent' },
   cell: {
     flex: 1,
     height: 60,

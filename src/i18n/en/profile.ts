@@ -57,15 +57,15 @@ export const profile = {
     benefits: {
       prices: {
         title: 'Spot prices',
-        message: 'Add what you paid, with your name on it.',
+        message: 'Share what you paid.',
       },
       lists: {
         title: 'Save Foodlists',
-        message: 'Follow lists and vote for the places you love.',
+        message: 'Follow lists and vote for places.',
       },
       heat: {
         title: 'Earn Heat and badges',
-        message: 'Every price you add or confirm counts.',
+        message: 'Every price you add counts.',
       },
     },
     signIn: 'Sign in',
