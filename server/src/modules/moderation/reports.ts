@@ -30,7 +30,10 @@ export async function createReport(
   if ((await TARGET_COUNTERS[report.targetType](report.targetId)) === 0) {
     throw createNotFoundError('report_target', report.targetId);
   }
-  await Report.create({ ...report, reporterId }, { ignoreDuplicates: true });
+  // Unlike create, bulkCreate accepts that an ignored duplicate returns no row.
+  await Report.bulkCreate([{ ...report, reporterId }], {
+    ignoreDuplicates: true,
+  });
 }
 
 /** Deletes the reports about a member's profile and photos, which leave nothing to review once those are gone. */

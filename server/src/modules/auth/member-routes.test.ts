@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { expect, it } from 'vitest';
+import { useTestApp } from '../../test/app.js';
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+interface OpenApiDocument {
+  paths: Record<string, Record<Method, { security: object[] }>>;
+}
+
+const { request } = useTestApp();
+
+const document: OpenApiDocument = JSON.parse(
+  readFileSync(new URL('../../../openapi.json', import.meta.url), 'utf8'),
+);
+const operations = Object.entries(document.paths).flatMap(([path, methods]) =>
+  Object.entries(methods).map(([method, { security }]) => ({
+    method: method as Method,
+    path,
+    // An empty requirement marks the token as optional.
+    allowsGuest: security.some(
+      requirement => Object.keys(requirement).length === 0,
+    ),
+  })),
+);
+const memberOperations = operations.filter(operation => !operation.allowsGuest);
+
+async function listOperationsNotAnswering401(caller?: { token: string }) {
+  const failures = [];
+  for (const { method, path } of memberOperations) {
+    const { status } = await request(caller)[method](
+      path.replace(/{\w+}/g, randomUUID()),
+    );
+    if (status !== 401) {
+      failures.push(`${method} ${path}: ${status}`);
+    }
+  }
+  return failures;
+}
+
+it('refuses a guest on every member route of openapi.json', async () => {
+  expect(memberOperations).not.toEqual([]);
+  expect(await listOperationsNotAnswering401()).toEqual([]);
+});
+
+it('refuses an unknown token on every member route', async () => {
+  expect(await listOperationsNotAnswering401({ token: 'unknown' })).toEqual([]);
+});
+
+it('opens no write outside sign-in, and nothing under /me, to guests', () => {
+  const needsMember = ({ method, path }: (typeof operations)[number]) =>
+    /^\/me(\/|$)/.test(path) ||
+    (method !== 'get' && !path.startsWith('/auth/'));
+
+  expect(
+    operations.filter(
+      operation => operation.allowsGuest && needsMember(operation),
+    ),
+  ).toEqual([]);
+});

@@ -1,0 +1,209 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { Follow } from '../../models/follow.js';
+import { Report } from '../../models/report.js';
+import { useTestApp } from '../../test/app.js';
+import { createMember, createPrice } from '../../test/factories.js';
+import { createListedRestaurant } from '../../test/foodlist-factories.js';
+import { createPhoto } from '../../test/photo-factories.js';
+
+const { request, dependencies } = useTestApp();
+
+type Member = Awaited<ReturnType<typeof createMember>>;
+
+function block(blocker: Member, blocked: Member) {
+  return request(blocker).put(`/users/${blocked.id}/block`).expect(204);
+}
+
+function follow(follower: Member, followed: Member) {
+  return request(follower).put(`/users/${followed.id}/follow`);
+}
+
+async function createPair() {
+  return {
+    blocker: await createMember(),
+    blocked: await createMember({ username: 'troll' }),
+  };
+}
+
+describe('blocks', () => {
+  it('ends the follows both ways, and no others', async () => {
+    const { blocker, blocked } = await createPair();
+    const friend = await createMember();
+    await Promise.all([
+      follow(blocker, blocked),
+      follow(blocked, blocker),
+      follow(blocker, friend),
+    ]);
+
+    await block(blocker, blocked);
+
+    expect(await Follow.findAll()).toMatchObject([{ targetId: friend.id }]);
+  });
+
+  it('leaves no follow when one races the block', async () => {
+    const pairs = await Promise.all(
+      Array.from(
+        { length: 10 },
+        async () => [await createMember(), await createMember()] as const,
+      ),
+    );
+
+    await Promise.all(
+      pairs.flatMap(([first, second]) => [
+        follow(second, first),
+        block(first, second),
+      ]),
+    );
+
+    expect(await Follow.count()).toBe(0);
+  });
+
+  it('hides each profile from the other', async () => {
+    const { blocker, blocked } = await createPair();
+
+    await block(blocker, blocked);
+
+    await request(blocker).get(`/users/${blocked.id}`).expect(404);
+    await request(blocked).get(`/users/${blocker.id}`).expect(404);
+  });
+
+  it('stops the blocked member from following again', async () => {
+    const { blocker, blocked } = await createPair();
+    await block(blocker, blocked);
+
+    await follow(blocked, blocker).expect(404);
+  });
+
+  it('lists a blocked member once, however often they are blocked', async () => {
+    const { blocker, blocked } = await createPair();
+
+    await block(blocker, blocked);
+    await block(blocker, blocked);
+
+    expect((await request(blocker).get('/me/blocks')).body.items).toMatchObject(
+      [{ username: 'troll' }],
+    );
+  });
+
+  it('shows the profile again after an unblock', async () => {
+    const { blocker, blocked } = await createPair();
+    await block(blocker, blocked);
+
+    await request(blocker).delete(`/users/${blocked.id}/block`).expect(204);
+
+    await request(blocker).get(`/users/${blocked.id}`).expect(200);
+  });
+
+  it("hides the blocked member's name, unchecked price and photo in every read that had them", async () => {
+    const { blocker, blocked } = await createPair();
+    const { city, restaurant, list } = await createListedRestaurant();
+    const friend = await createMember();
+    await follow(blocked, friend);
+    await follow(friend, blocked);
+    await createPrice(restaurant, {
+      userId: blocked.id,
+      dishName: 'Troll taco',
+      price: '1.00',
+    });
+    const { meal } = await createPrice(restaurant, { userId: blocked.id });
+    await createPrice(restaurant, { userId: friend.id });
+    const photo = await createPhoto(
+      restaurant,
+      blocked,
+      dependencies.mediaStorage,
+    );
+    const paths = [
+      `/nearby?cityId=${city.id}`,
+      `/nearby/meals?cityId=${city.id}`,
+      `/restaurants?cityId=${city.id}`,
+      `/restaurants/${restaurant.id}`,
+      `/meals/${meal.id}`,
+      `/search?cityId=${city.id}&query=taco`,
+      `/foodlists/${list.id}`,
+      `/users/${friend.id}/followers`,
+      `/users/${friend.id}/following`,
+    ];
+    async function listPathsShowingBlockedMember() {
+      const trace = new RegExp(`troll|${blocked.id}|${photo.id}`, 'i');
+      const responses = await Promise.all(
+        paths.map(path => request(blocker).get(path).expect(200)),
+      );
+      return paths.filter((_path, index) => trace.test(responses[index]!.text));
+    }
+    expect(await listPathsShowingBlockedMember()).toEqual(paths);
+
+    await block(blocker, blocked);
+
+    expect(await listPathsShowingBlockedMember()).toEqual([]);
+  });
+});
+
+describe('POST /reports', () => {
+  function sendReport(member: Member, report: object) {
+    return request(member).post('/reports').send(report);
+  }
+
+  it('files a report for each kind of target', async () => {
+    const [reporter, author] = [await createMember(), await createMember()];
+    const { restaurant, list } = await createListedRestaurant();
+    const { meal } = await createPrice(restaurant);
+    const photo = await createPhoto(
+      restaurant,
+      author,
+      dependencies.mediaStorage,
+    );
+    await author.update({ photoId: photo.id });
+    const reports = [
+      { targetType: 'list', targetId: list.id, reason: 'misleading' },
+      { targetType: 'meal', targetId: meal.id, reason: 'false_price' },
+      { targetType: 'photo', targetId: photo.id, reason: 'privacy' },
+      { targetType: 'profile', targetId: author.id, reason: 'impersonation' },
+      { targetType: 'profile_photo', targetId: author.id, reason: 'offensive' },
+      { targetType: 'restaurant', targetId: restaurant.id, reason: 'chain' },
+    ];
+
+    await Promise.all(
+      reports.map(report => sendReport(reporter, report).expect(204)),
+    );
+
+    expect(
+      await Report.findAll({
+        where: { reporterId: reporter.id, status: 'open' },
+        order: ['targetType'],
+      }),
+    ).toMatchObject(reports);
+  });
+
+  it('stores a repeated report once', async () => {
+    const { blocker: reporter, blocked: target } = await createPair();
+    const report = {
+      targetType: 'profile',
+      targetId: target.id,
+      reason: 'spam',
+    };
+
+    await sendReport(reporter, report).expect(204);
+    await sendReport(reporter, report).expect(204);
+
+    expect(await Report.count()).toBe(1);
+  });
+
+  it('refuses a reason that does not fit the target', async () => {
+    const member = await createMember();
+
+    await sendReport(member, {
+      targetType: 'profile',
+      targetId: member.id,
+      reason: 'chain',
+    }).expect(422);
+  });
+
+  it('answers 404 for a target that does not exist', async () => {
+    await sendReport(await createMember(), {
+      targetType: 'photo',
+      targetId: randomUUID(),
+      reason: 'spam',
+    }).expect(404);
+  });
+});

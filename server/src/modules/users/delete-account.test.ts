@@ -1,0 +1,195 @@
+import { expect, it } from 'vitest';
+import { createAppleProvider } from '../../integrations/sign-in/apple.js';
+import { Report } from '../../models/report.js';
+import { User } from '../../models/user.js';
+import { useTestApp } from '../../test/app.js';
+import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
+import { runDueJobs } from '../../test/due-jobs.js';
+import {
+  createMember,
+  createPrice,
+  createRestaurant,
+} from '../../test/factories.js';
+import {
+  createListedRestaurant,
+  createVote,
+} from '../../test/foodlist-factories.js';
+import {
+  createPhoto,
+  listMediaFiles,
+  SIDEWAYS_JPEG,
+} from '../../test/photo-factories.js';
+import { startAppleServer } from '../../test/sign-in/apple-server.js';
+import { listTablesContaining } from '../../test/sign-in/database-text.js';
+import { createSignInFlows, EMAIL, PHONE } from '../../test/sign-in/flows.js';
+import { saveIdentity } from '../auth/identities.js';
+
+const { request, dependencies } = useTestApp();
+const { signInWithWhatsApp, signInWithEmail, startEmailSignIn, register } =
+  createSignInFlows(request);
+
+type Member = Awaited<ReturnType<typeof createMember>>;
+
+function deleteAccount(member: { token: string }) {
+  return request(member).delete('/me').expect(204);
+}
+
+/** Gives `member` a row in every table that a member can reach. */
+async function addActivity(member: Member) {
+  const { city, restaurant, list, item } = await createListedRestaurant();
+  const [friend, blocked] = [await createMember(), await createMember()];
+  const price = {
+    restaurantId: restaurant.id,
+    dishName: 'Migas plate',
+    price: '7.25',
+  };
+  await request(member)
+    .post('/price-reports')
+    .send({ ...price, clientId: 'first' })
+    .expect(201);
+  await request(friend)
+    .post('/price-reports')
+    .send({ ...price, clientId: 'second' })
+    .expect(201);
+  await createPrice(restaurant, {
+    userId: member.id,
+    dishName: 'Taco',
+    price: '3.00',
+  });
+  await createRestaurant(city, { createdBy: member.id, status: 'pending' });
+  await createVote(item, member, 1);
+  await createVote(item, friend, 1);
+  await createPhoto(restaurant, member, dependencies.mediaStorage);
+  await request(member)
+    .put('/me/photo')
+    .attach('photo', SIDEWAYS_JPEG, 'me.jpg')
+    .expect(200);
+  await request(member).put(`/foodlists/${list.id}/follow`).expect(204);
+  await request(member).put(`/users/${friend.id}/follow`).expect(204);
+  await request(friend).put(`/users/${member.id}/follow`).expect(204);
+  await request(member).put(`/users/${blocked.id}/block`).expect(204);
+  await request(member)
+    .post('/reports')
+    .send({ targetType: 'list', targetId: list.id, reason: 'spam' })
+    .expect(204);
+  await request(friend)
+    .post('/reports')
+    .send({ targetType: 'profile', targetId: member.id, reason: 'spam' })
+    .expect(204);
+  return { restaurant, list, friend };
+}
+
+async function deleteActiveMember() {
+  const member = await createMember();
+  const scene = await addActivity(member);
+  await deleteAccount(member);
+  return scene;
+}
+
+it('Acceptance check 11: signs the member out, and their profile is not found', async () => {
+  const member = await createMember();
+
+  await deleteAccount(member);
+
+  await request(member).get('/me').expect(401);
+  await request().get(`/users/${member.id}`).expect(404);
+});
+
+it("leaves the member's email, phone and username in no table", async () => {
+  const { token } = (await register(await signInWithEmail(), 'ana_eats')).body;
+  const member = Object.assign((await User.findOne())!, { token });
+  await saveIdentity(member.id, {
+    provider: 'whatsapp',
+    subject: PHONE,
+    phone: PHONE,
+  });
+  await signInWithWhatsApp();
+  await startEmailSignIn();
+  await addActivity(member);
+  const listTables = () =>
+    Promise.all([EMAIL, PHONE.slice(1), 'ana_eats'].map(listTablesContaining));
+  expect(await listTables()).toEqual([
+    ['public.identities', 'public.one_time_tokens'],
+    ['public.identities'],
+    ['public.users'],
+  ]);
+
+  await deleteAccount(member);
+
+  expect(await listTables()).toEqual([[], [], []]);
+});
+
+it('keeps the prices, with their labels and without the name', async () => {
+  const { restaurant } = await deleteActiveMember();
+
+  expect(
+    (await request().get(`/restaurants/${restaurant.id}`)).body.meals,
+  ).toMatchObject([
+    { dishName: 'Taco', label: 'spotted', spottedBy: null },
+    { dishName: 'Migas plate', label: 'verified' },
+  ]);
+});
+
+it('removes the photo files', async () => {
+  const filesBefore = listMediaFiles(dependencies.config.mediaDirectory);
+
+  await deleteActiveMember();
+
+  expect(listMediaFiles(dependencies.config.mediaDirectory)).toEqual(
+    filesBefore,
+  );
+});
+
+it("takes the member's votes, photo and follow out of lists and summaries", async () => {
+  const { list, restaurant } = await deleteActiveMember();
+
+  expect((await request().get(`/foodlists/${list.id}`)).body).toMatchObject({
+    followerCount: 0,
+    items: [{ netVotes: 1 }],
+  });
+  expect(
+    (await request().get('/restaurants').query({ cityId: restaurant.cityId }))
+      .body.items,
+  ).toMatchObject([{ netVotes: 1, thumbnailUrl: null }]);
+  await expectDerivedDataToMatchSources();
+});
+
+it('ends the follows in both directions', async () => {
+  const { friend } = await deleteActiveMember();
+
+  expect((await request(friend).get('/me')).body).toMatchObject({
+    followerCount: 0,
+    followingCount: 0,
+  });
+});
+
+it("anonymises the member's reports, and deletes those about them", async () => {
+  await deleteActiveMember();
+
+  expect(await Report.findAll()).toMatchObject([
+    { targetType: 'list', reporterId: null },
+  ]);
+});
+
+it('lets the same number start a new account with the same username', async () => {
+  await deleteAccount((await register(await signInWithWhatsApp())).body);
+
+  await register(await signInWithWhatsApp()).expect(201);
+});
+
+it('revokes the Apple token in a job, so that the deletion does not wait for Apple', async () => {
+  const server = await startAppleServer();
+  dependencies.signIn.apple = createAppleProvider(server.options);
+  const credential = await server.createCredential();
+  const member = (
+    await register(await request().post('/auth/apple').send(credential))
+  ).body;
+
+  await deleteAccount(member);
+  expect(server.revokedTokens).toEqual([]);
+  await runDueJobs(dependencies);
+
+  expect(server.revokedTokens).toEqual([
+    `refresh-${credential.authorizationCode}`,
+  ]);
+});

@@ -1,0 +1,282 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { useTestApp } from '../../test/app.js';
+import {
+  createCity,
+  createMember,
+  createPrice,
+  createRestaurant,
+} from '../../test/factories.js';
+import { createPhoto } from '../../test/photo-factories.js';
+import { listBadges } from './badges.js';
+
+const { request, dependencies } = useTestApp();
+
+function listUsernames(page: { items: { username: string }[] }) {
+  return page.items.map(user => user.username);
+}
+
+describe('PATCH /me', () => {
+  it('changes the given fields and keeps the others', async () => {
+    const city = await createCity();
+    const member = await createMember({ username: 'maya', foodFriend: 'taco' });
+
+    const { body } = await request(member)
+      .patch('/me')
+      .send({ cityId: city.id, mapsApp: 'google' });
+
+    expect(body).toMatchObject({
+      username: 'maya',
+      foodFriend: 'taco',
+      cityId: city.id,
+      cityName: 'Austin',
+      mapsApp: 'google',
+    });
+  });
+
+  it('clears the food friend and the maps app with null', async () => {
+    const member = await createMember({ foodFriend: 'taco', mapsApp: 'apple' });
+
+    const { body } = await request(member)
+      .patch('/me')
+      .send({ foodFriend: null, mapsApp: null });
+
+    expect(body).toMatchObject({ foodFriend: null, mapsApp: null });
+  });
+
+  it('does not change the role', async () => {
+    const member = await createMember();
+
+    await request(member).patch('/me').send({ role: 'team' }).expect(200);
+
+    expect((await member.reload()).role).toBe('member');
+  });
+
+  it('refuses an unknown city', async () => {
+    const { body } = await request(await createMember())
+      .patch('/me')
+      .send({ cityId: 'nowhere' })
+      .expect(422);
+
+    expect(body.code).toBe('city_not_found');
+  });
+
+  it('lets a member change the case of their own username', async () => {
+    const member = await createMember({ username: 'maya' });
+
+    expect(
+      (await request(member).patch('/me').send({ username: 'Maya' })).body
+        .username,
+    ).toBe('Maya');
+  });
+
+  it('lets a member keep a username that nobody could choose', async () => {
+    const member = await createMember({ username: 'fairplate_team' });
+
+    await request(member)
+      .patch('/me')
+      .send({ username: 'fairplate_team', foodFriend: 'taco' })
+      .expect(200);
+  });
+
+  it.each([
+    ['ab', 'invalid_input'],
+    ['a'.repeat(21), 'invalid_input'],
+    ['two words', 'invalid_input'],
+    ['mаya', 'invalid_input'],
+    ['THEO', 'username_taken'],
+    ['Fair.Plate_1', 'username_not_allowed'],
+    ['a_local', 'username_not_allowed'],
+    ['___', 'username_not_allowed'],
+    ['shit_eater', 'username_not_allowed'],
+  ])('refuses the username %j with %s', async (username, code) => {
+    await createMember({ username: 'theo' });
+
+    const { body } = await request(await createMember())
+      .patch('/me')
+      .send({ username })
+      .expect(422);
+
+    expect(body).toMatchObject({
+      code,
+      fieldErrors: { username: expect.any(String) },
+    });
+  });
+});
+
+describe('GET /username-status', () => {
+  it.each([
+    ['shiitake_fan', 'available'],
+    ['Theo', 'taken'],
+    ['admin', 'not_allowed'],
+  ])('says that %s is %s', async (username, status) => {
+    await createMember({ username: 'theo' });
+
+    expect(
+      (await request().get('/username-status').query({ username })).body,
+    ).toEqual({ status });
+  });
+});
+
+describe('GET /users/{id}', () => {
+  it('shows a guest the public fields only', async () => {
+    const member = await createMember({ username: 'maya', mapsApp: 'apple' });
+
+    const { body } = await request().get(`/users/${member.id}`);
+
+    expect(Object.keys(body).sort()).toEqual([
+      'badges',
+      'cityName',
+      'followerCount',
+      'followingCount',
+      'foodFriend',
+      'heat',
+      'id',
+      'isFollowing',
+      'photoUrl',
+      'username',
+    ]);
+  });
+
+  it('answers 404 for an unknown member', async () => {
+    await request().get(`/users/${randomUUID()}`).expect(404);
+  });
+});
+
+describe('Heat and badges', () => {
+  async function getProfile(member: { token: string }) {
+    return (await request(member).get('/me')).body;
+  }
+
+  it('gives 1 for a new price, 3 when it is verified, and 2 to the member who confirms it', async () => {
+    const restaurant = await createRestaurant(await createCity());
+    const [spotter, checker] = [await createMember(), await createMember()];
+    await createPrice(restaurant, { userId: spotter.id });
+    await createPrice(restaurant, { userId: checker.id });
+
+    expect([
+      (await getProfile(spotter)).heat,
+      (await getProfile(checker)).heat,
+    ]).toEqual([4, 2]);
+  });
+
+  it('gives 2 for an approved photo and nothing for a pending one', async () => {
+    const restaurant = await createRestaurant(await createCity());
+    const member = await createMember();
+    await createPhoto(restaurant, member, dependencies.mediaStorage);
+    await createPhoto(restaurant, member, dependencies.mediaStorage, {
+      status: 'pending',
+    });
+
+    expect((await getProfile(member)).heat).toBe(2);
+  });
+
+  it('gives 5 for an approved restaurant and nothing for a pending one', async () => {
+    const city = await createCity();
+    const member = await createMember();
+    await createRestaurant(city, { createdBy: member.id });
+    await createRestaurant(city, { createdBy: member.id, status: 'pending' });
+
+    expect((await getProfile(member)).heat).toBe(5);
+  });
+
+  it('counts a confirmation from a menu scan toward every badge', async () => {
+    const restaurant = await createRestaurant(await createCity());
+    const member = await createMember();
+    await createPrice(restaurant, { userId: (await createMember()).id });
+    await createPrice(restaurant, { userId: member.id, source: 'menu_scan' });
+
+    expect((await getProfile(member)).badges).toEqual([
+      { id: 'first_spot', progress: 1, goal: 1, isEarned: true },
+      { id: 'price_checker', progress: 1, goal: 10, isEarned: false },
+      { id: 'menu_reader', progress: 1, goal: 1, isEarned: true },
+      { id: 'local_legend', progress: 2, goal: 250, isEarned: false },
+    ]);
+  });
+
+  it.each([
+    ['first_spot', 'priceCount', 1],
+    ['price_checker', 'confirmationCount', 10],
+    ['menu_reader', 'menuLineCount', 1],
+    ['local_legend', 'heat', 250],
+  ])('awards %s when %s reaches %i', (id, measure, goal) => {
+    const listEarnedIds = (value: number) =>
+      listBadges({
+        heat: 0,
+        priceCount: 0,
+        confirmationCount: 0,
+        menuLineCount: 0,
+        [measure]: value,
+      })
+        .filter(badge => badge.isEarned)
+        .map(badge => badge.id);
+
+    expect([
+      listEarnedIds(goal - 1),
+      listEarnedIds(goal),
+      listEarnedIds(goal + 1),
+    ]).toEqual([[], [id], [id]]);
+  });
+});
+
+describe('follows', () => {
+  it('counts a repeated follow once, on both profiles', async () => {
+    const [maya, theo] = [await createMember(), await createMember()];
+
+    await request(maya).put(`/users/${theo.id}/follow`).expect(204);
+    await request(maya).put(`/users/${theo.id}/follow`).expect(204);
+
+    expect((await request(maya).get(`/users/${theo.id}`)).body).toMatchObject({
+      followerCount: 1,
+      isFollowing: true,
+    });
+    expect((await request(maya).get('/me')).body).toMatchObject({
+      followerCount: 0,
+      followingCount: 1,
+    });
+  });
+
+  it('removes the follower on unfollow', async () => {
+    const [maya, theo] = [await createMember(), await createMember()];
+    await request(maya).put(`/users/${theo.id}/follow`);
+
+    await request(maya).delete(`/users/${theo.id}/follow`).expect(204);
+
+    expect(
+      (await request().get(`/users/${theo.id}/followers`)).body.items,
+    ).toEqual([]);
+  });
+
+  it('refuses to follow oneself', async () => {
+    const member = await createMember();
+
+    expect(
+      (await request(member).put(`/users/${member.id}/follow`)).body.code,
+    ).toBe('own_account');
+  });
+
+  it('pages through the followed members by username', async () => {
+    const member = await createMember();
+    const usernames = Array.from(
+      { length: 22 },
+      (_, index) => `${index % 2 ? 'L' : 'l'}ocal${10 + index}`,
+    );
+    for (const username of usernames.toReversed()) {
+      await request(member).put(
+        `/users/${(await createMember({ username })).id}/follow`,
+      );
+    }
+
+    const first = (await request().get(`/users/${member.id}/following`)).body;
+    const second = (
+      await request()
+        .get(`/users/${member.id}/following`)
+        .query({ cursor: first.nextCursor })
+    ).body;
+
+    expect([...listUsernames(first), ...listUsernames(second)]).toEqual(
+      usernames,
+    );
+    expect(second.nextCursor).toBeNull();
+  });
+});
