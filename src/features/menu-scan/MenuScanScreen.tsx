@@ -53,7 +53,11 @@ function NewScan({ params }: { params: MenuScanParams }) {
       return (
         <ReviewStep
           restaurant={scan.restaurant}
-          source={{ scannedLines: scan.lines, knownMeals }}
+          source={{
+            photoUri: scan.photo.uri,
+            scannedLines: scan.lines,
+            knownMeals,
+          }}
           onRetake={resetScan}
         />
       );

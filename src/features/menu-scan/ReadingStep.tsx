@@ -31,7 +31,7 @@ export function ReadingStep({ photo, onCancel }: ReadingStepProps) {
       <View style={styles.frame}>
         <Image
           source={{ uri: photo.uri }}
-          accessibilityLabel={t('reading.photo')}
+          accessibilityLabel={t('photo')}
           style={styles.photo}
         />
       </View>

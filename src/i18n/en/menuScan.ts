@@ -1,5 +1,6 @@
 export const menuScan = {
   title: 'Snap menu',
+  photo: 'Your menu photo',
   addByHand: 'Add meals by hand',
   capture: {
     title: 'Add a whole menu at once',
@@ -17,7 +18,6 @@ export const menuScan = {
   reading: {
     title: 'Reading the menu…',
     message: 'This usually takes a few seconds. We don’t keep the photo.',
-    photo: 'Your menu photo',
   },
   failure: {
     title: 'Couldn’t read this menu — try again or add meals by hand.',
@@ -37,6 +37,7 @@ export const menuScan = {
     instruction:
       'Fix or untick anything that’s wrong. They’ll show as Spotted by you.',
     sideOrDrinkTip: 'Tap a line to mark it as a drink or side.',
+    viewPhoto: 'View your menu photo',
     tickAll: 'Tick all',
     untickAll: 'Untick all',
     addLine: 'Add a line',

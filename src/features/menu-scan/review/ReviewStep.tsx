@@ -60,6 +60,7 @@ export function ReviewStep({ restaurant, source, onRetake }: ReviewStepProps) {
     >
       {isOffline && <OfflineBanner message={t('review.offline')} />}
       <ReviewSummary
+        photoUri={isNewScan ? source.photoUri : undefined}
         title={t(isNewScan ? 'review.readCount' : 'review.queuedCount', {
           count: initialLineCount,
         })}

@@ -23,7 +23,11 @@ import {
 } from './reviewLines';
 
 export type ReviewSource =
-  | { scannedLines: MenuLine[]; knownMeals: readonly KnownMeal[] }
+  | {
+      photoUri: string;
+      scannedLines: MenuLine[];
+      knownMeals: readonly KnownMeal[];
+    }
   | { editedEntry: QueuedMutation<MenuLinesPayload> };
 
 /** Names the field that the server refused, or `root`. The server counts only the lines it was sent. */

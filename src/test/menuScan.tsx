@@ -1,0 +1,67 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { ComponentProps } from 'react';
+import type { MenuLine } from '../api/menuScans';
+import type { Meal } from '../api/types';
+import { MenuScanScreen } from '../features/menu-scan/MenuScanScreen';
+import type { TestServices } from './createTestServices';
+import { createCity, createRestaurantCard } from './factories/nearby';
+import { EXISTING_RESTAURANT } from './factories/queue';
+import { createCurrentUser } from './factories/users';
+import type { MockRoutes } from './mockApi';
+import { renderWithProviders } from './renderWithProviders';
+
+export const SCAN_ROUTE = 'POST /menu-scans';
+export const SAVE_ROUTE = 'POST /price-reports/batch';
+
+interface MenuScanOptions {
+  /** The API's answer to the scan. */
+  scan?: MockRoutes[string];
+  /** The dishes that the restaurant already lists. */
+  meals?: Meal[];
+  params?: ComponentProps<typeof MenuScanScreen>['route']['params'];
+  services?: TestServices;
+}
+
+export function createMenuLine(overrides: Partial<MenuLine> = {}): MenuLine {
+  return {
+    dish: 'Migas plate',
+    price: '7.25',
+    isSideOrDrink: false,
+    isLowConfidence: false,
+    isOutlier: false,
+    ...overrides,
+  };
+}
+
+export function renderMenuScan({
+  scan = { lines: [] },
+  meals = [],
+  params = { restaurant: EXISTING_RESTAURANT },
+  services,
+}: MenuScanOptions = {}) {
+  const { id } = EXISTING_RESTAURANT;
+  return renderWithProviders(<MenuScanScreen route={{ params }} />, {
+    user: createCurrentUser(),
+    city: createCity(),
+    services,
+    api: {
+      'GET /restaurants': { items: [] },
+      [`GET /restaurants/${id}`]: {
+        ...createRestaurantCard({ id }),
+        city: createCity(),
+        meals,
+      },
+      [SCAN_ROUTE]: scan,
+      [SAVE_ROUTE]: { items: [], heatEarned: 1 },
+    },
+  });
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export function takePhoto(): Promise<void> {
+  return pressButton('Take photo');
+}
