@@ -12,6 +12,8 @@ const BLOCK_COLOR = '#E7E5DD';
 const STREET_COLOR = '#FFFFFF';
 const PARK_COLOR = '#CDE8C6';
 const WATER_COLOR = '#B5DAF0';
+/** Keeps the river above a list's sheet. */
+const MAX_RIVER_Y = 380;
 const BLOCK_SIZE = 52;
 const TILE_SIZE = BLOCK_SIZE * 5;
 
@@ -23,7 +25,8 @@ function getNoise(seed: number, index: number): number {
 /** An invented street grid with parks and a river. */
 export function FakeMapBackdrop({ width, height, seed }: FakeMapBackdropProps) {
   const patternId = useId();
-  const riverY = height * (0.45 + getNoise(seed, 1) * 0.45);
+  const riverY =
+    Math.min(height, MAX_RIVER_Y) * (0.45 + getNoise(seed, 1) * 0.45);
   const rotation = -8 - getNoise(seed, 2) * 16;
   const offsetX = getNoise(seed, 3) * TILE_SIZE;
   const offsetY = getNoise(seed, 4) * TILE_SIZE;

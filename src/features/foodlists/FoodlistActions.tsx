@@ -14,10 +14,7 @@ export function FoodlistActions({ list }: { list: Foodlist }) {
   const toggleFollow = useToggleFollow();
 
   function shareList() {
-    const message = t('shareMessage', {
-      title: list.title,
-      url: list.shareUrl,
-    });
+    const message = `${list.title}\n${list.shareUrl}`;
     links
       .openUrl(`https://wa.me/?text=${encodeURIComponent(message)}`)
       .catch(() => showToast(t('shareFailed'), 'error'));

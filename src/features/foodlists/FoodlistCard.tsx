@@ -14,6 +14,8 @@ import { FoodlistFacts } from './FoodlistFacts';
 import { renderCardPin } from './NumberedPin';
 
 const MAP_HEIGHT = 132;
+/** More pins would cover each other on so small a map. */
+const MAX_PIN_COUNT = 4;
 
 interface FoodlistCardProps {
   list: FoodlistSummary;
@@ -34,7 +36,9 @@ export const FoodlistCard = memo(function FoodlistCard({
       >
         <View aria-hidden style={styles.map}>
           <Map
-            pins={list.pins.map(pin => ({ ...pin, accessibilityLabel: '' }))}
+            pins={list.pins
+              .slice(0, MAX_PIN_COUNT)
+              .map(pin => ({ ...pin, accessibilityLabel: '' }))}
             renderPin={renderCardPin}
             isInteractive={false}
             style={StyleSheet.absoluteFill}
@@ -63,7 +67,7 @@ export const FoodlistCard = memo(function FoodlistCard({
 
 export function FoodlistCardsSkeleton() {
   return (
-    <SkeletonGroup>
+    <SkeletonGroup style={styles.skeleton}>
       {[0, 1, 2].map(index => (
         <Card key={index} style={styles.card}>
           <View style={styles.map} />
@@ -96,5 +100,6 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: spacing.xs,
   },
+  skeleton: { flex: 1, overflow: 'hidden', paddingTop: spacing.md },
   details: { flex: 1, gap: spacing.xs },
 });

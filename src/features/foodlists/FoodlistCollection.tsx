@@ -41,20 +41,6 @@ export function FoodlistCollection({
     }
   }
 
-  function renderPlaceholder() {
-    if (query.data) {
-      return <EmptyState {...emptyState} />;
-    }
-    return query.error ? (
-      <ErrorState
-        message={getErrorMessage(query.error)}
-        onRetry={() => void query.refetch()}
-      />
-    ) : (
-      <FoodlistCardsSkeleton />
-    );
-  }
-
   const banner = isOffline && query.data && (
     <OfflineBanner
       message={t('offlineLists', {
@@ -64,11 +50,21 @@ export function FoodlistCollection({
     />
   );
 
+  if (query.isPending) {
+    return <FoodlistCardsSkeleton />;
+  }
   if (!query.data?.length) {
     return (
       <ScrollView contentContainerStyle={[styles.content, styles.placeholder]}>
         {banner}
-        {renderPlaceholder()}
+        {query.data ? (
+          <EmptyState {...emptyState} />
+        ) : (
+          <ErrorState
+            message={getErrorMessage(query.error)}
+            onRetry={() => void query.refetch()}
+          />
+        )}
       </ScrollView>
     );
   }

@@ -35,26 +35,41 @@ export function FoodlistContent({ list, updatedAt }: FoodlistContentProps) {
   const castVote = useCastVote(list.id);
   const { top, sheetHeight, offsets } = useSheetLayout();
   const listRef = useRef<FlashListRef<FoodlistItem>>(null);
-  const [position, setPosition] = useState<SheetPosition>('half');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [position, setPosition] = useState<SheetPosition>(
+    list.items.length > 0 ? 'half' : 'expanded',
+  );
+  const [selection, setSelection] = useState<{
+    id: string;
+    scrollIndex: number | null;
+  }>();
+  const selectedId = selection?.id ?? null;
 
   // The half position shows both the pin and its row.
-  const selectRestaurant = useCallback((restaurantId: string) => {
-    setSelectedId(restaurantId);
+  function selectPin(id: string) {
     setPosition('half');
-  }, []);
+    setSelection({
+      id,
+      scrollIndex: list.items.findIndex(item => item.restaurant.id === id),
+    });
+  }
 
-  const selectedIndex = list.items.findIndex(
-    item => item.restaurant.id === selectedId,
+  const selectRow = useCallback(
+    (id: string, index: number) => {
+      setPosition('half');
+      // A row stays under the finger unless the sheet moves.
+      setSelection({ id, scrollIndex: position === 'half' ? null : index });
+    },
+    [position],
   );
+
   useEffect(() => {
-    if (selectedIndex >= 0) {
+    if (selection && selection.scrollIndex !== null) {
       void listRef.current?.scrollToIndex({
-        index: selectedIndex,
+        index: selection.scrollIndex,
         animated: true,
       });
     }
-  }, [selectedIndex]);
+  }, [selection]);
 
   const pins = list.items.map(
     ({ restaurant: { id, name, lat, lng } }, index) => ({
@@ -73,7 +88,7 @@ export function FoodlistContent({ list, updatedAt }: FoodlistContentProps) {
         pins={pins}
         renderPin={renderMapPin}
         selectedPinId={selectedId}
-        onPinPress={selectRestaurant}
+        onPinPress={selectPin}
         isInteractive
         padding={{
           top,
@@ -112,9 +127,9 @@ export function FoodlistContent({ list, updatedAt }: FoodlistContentProps) {
               listId={list.id}
               city={list.city}
               item={item}
-              number={index + 1}
+              index={index}
               isSelected={item.restaurant.id === selectedId}
-              onSelect={selectRestaurant}
+              onSelect={selectRow}
               onVote={castVote}
             />
           )}

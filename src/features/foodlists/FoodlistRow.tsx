@@ -19,9 +19,9 @@ interface FoodlistRowProps {
   listId: string;
   city: Foodlist['city'];
   item: FoodlistItem;
-  number: number;
+  index: number;
   isSelected: boolean;
-  onSelect: (restaurantId: string) => void;
+  onSelect: (restaurantId: string, index: number) => void;
   onVote: (item: FoodlistItem, value: VoteValue) => void;
 }
 
@@ -30,7 +30,7 @@ export const FoodlistRow = memo(function FoodlistRow({
   listId,
   city,
   item,
-  number,
+  index,
   isSelected,
   onSelect,
   onVote,
@@ -51,10 +51,12 @@ export const FoodlistRow = memo(function FoodlistRow({
   return (
     <PressableArea
       testID="foodlist-row"
-      onPress={isSelected ? openRestaurant : () => onSelect(restaurantId)}
+      onPress={
+        isSelected ? openRestaurant : () => onSelect(restaurantId, index)
+      }
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <NumberedPin number={number} isSelected={isSelected} size={28} />
+      <NumberedPin number={index + 1} isSelected={isSelected} size={28} />
       <View style={styles.details}>
         <View
           accessible
@@ -65,7 +67,7 @@ export const FoodlistRow = memo(function FoodlistRow({
             {restaurant.name}
           </Text>
           <Text variant="secondary" color="textSecondary">
-            {dishName && `${dishName} · `}
+            {dishName && `${dishName}\u00A0·\u00A0`}
             {price ? (
               <PriceText
                 price={price}

@@ -12,7 +12,6 @@ import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
-import { useRequireMember } from '../../context/useRequireMember';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { FoodlistContent } from './FoodlistContent';
 import { useSheetLayout } from './useSheetLayout';
@@ -38,7 +37,6 @@ export function FoodlistScreen({
   const { t } = useTranslation(['foodlists', 'common']);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const requireMember = useRequireMember();
   const { data: list, dataUpdatedAt, error, refetch } = useFoodlist(listId);
   // A truncated link has an id that is not a UUID.
   const isNotFound =
@@ -78,11 +76,7 @@ export function FoodlistScreen({
   }
 
   const reportList = () =>
-    requireMember(
-      () =>
-        navigation.navigate('Report', { targetType: 'list', targetId: listId }),
-      'report',
-    );
+    navigation.navigate('Report', { targetType: 'list', targetId: listId });
 
   return (
     <View style={styles.screen}>

@@ -12,7 +12,6 @@ export const foodlists = {
   unfollowList: 'Unfollow {{title}}',
   followFailed: 'Your Saved lists weren’t changed. {{reason}}',
   share: 'Send to WhatsApp',
-  shareMessage: '{{title}}\n{{url}}',
   shareFailed: 'WhatsApp couldn’t be opened.',
   report: 'Report this list',
   pin: 'Pin {{number}}: {{name}}',

@@ -11,8 +11,11 @@ interface CommandListenerOptions {
   databaseUrl: string;
   logger: Logger;
   onCommand: (command: RealtimeCommand) => void;
-  /** Called on each connection, because PostgreSQL does not keep the commands that were published before it. */
-  onListening: () => void;
+  /**
+   * Called on each connection, because PostgreSQL does not keep the commands that were published before it.
+   * If it rejects, the listener reconnects and calls it again.
+   */
+  onListening: () => Promise<void>;
 }
 
 /** Listens on a new connection, and rejects when that connection fails or `stopSignal` aborts. */
@@ -34,7 +37,7 @@ async function listenUntilFailure(
   try {
     await client.connect();
     await client.query(`LISTEN ${REALTIME_CHANNEL}`);
-    onListening();
+    await onListening();
     // A connection that the network dropped silently only fails when it is used.
     for (;;) {
       await delay(HEALTH_CHECK_INTERVAL_MS, undefined, { signal });

@@ -70,10 +70,6 @@ export async function startRealtime(
     }
   }
 
-  function closeAllSockets(code: number): void {
-    sockets.forEach(socket => socket.close(code));
-  }
-
   const stopController = new AbortController();
   const listenerEvents = new EventEmitter();
   const listener = listenForCommands(
@@ -81,18 +77,14 @@ export async function startRealtime(
       databaseUrl: config.databaseUrl,
       logger,
       onCommand: runCommand,
-      onListening: () => listenerEvents.emit('listening'),
+      async onListening() {
+        await recoverMissedCommands();
+        listenerEvents.emit('ready');
+      },
     },
     stopController.signal,
   );
-  await once(listenerEvents, 'listening');
-  listenerEvents.on('listening', () => {
-    recoverMissedCommands().catch((error: unknown) => {
-      logger.warn({ err: error }, 'realtime recovery failed');
-      // Each client then recovers by reconnecting.
-      closeAllSockets(CLOSE_CODES.tryAgainLater);
-    });
-  });
+  await once(listenerEvents, 'ready');
 
   const socketServer = new WebSocketServer(SOCKET_OPTIONS);
   function handleUpgrade(
@@ -121,7 +113,7 @@ export async function startRealtime(
       stopController.abort();
       httpServer.off('upgrade', handleUpgrade);
       socketServer.close();
-      closeAllSockets(CLOSE_CODES.goingAway);
+      sockets.forEach(socket => socket.close(CLOSE_CODES.goingAway));
       await Promise.all([listener, once(socketServer, 'close')]);
     },
   };

@@ -54,7 +54,10 @@ export class MemberSocket {
     socket.on('message', data => {
       this.handleMessage(data).catch((error: unknown) => {
         logger.warn({ err: error }, 'socket message failed');
-        this.close(CLOSE_CODES.tryAgainLater);
+        // An authenticated socket stays open: redelivery makes up for the failure once the database is back.
+        if (!this.viewer) {
+          this.close(CLOSE_CODES.tryAgainLater);
+        }
       });
     });
   }
