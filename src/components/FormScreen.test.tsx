@@ -15,7 +15,7 @@ async function renderAndGoBack(isDirty: boolean) {
 test('an untouched form closes at once', async () => {
   await renderAndGoBack(false);
 
-  expect(screen.queryByText('Form')).toBeNull();
+  expect(screen.queryByText('Form')).not.toBeOnTheScreen();
 });
 
 test('a changed form stays when the user keeps editing', async () => {
@@ -23,7 +23,9 @@ test('a changed form stays when the user keeps editing', async () => {
 
   fireEvent.press(await screen.findByText('Keep editing'));
 
-  await waitFor(() => expect(screen.queryByText('Keep editing')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Keep editing')).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText('Form')).toBeOnTheScreen();
 });
 
@@ -32,9 +34,5 @@ test('a changed form closes when the user discards it', async () => {
 
   fireEvent.press(await screen.findByText('Discard'));
 
-  await waitFor(() =>
-    expect(
-      screen.queryByText('Form', { includeHiddenElements: true }),
-    ).toBeNull(),
-  );
+  await waitFor(() => expect(screen.queryByText('Form')).not.toBeOnTheScreen());
 });

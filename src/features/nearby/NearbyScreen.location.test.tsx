@@ -103,7 +103,7 @@ test('granting permission again in Settings switches back', async () => {
   await returnToForeground();
 
   expect(await screen.findByText('Nearby dish')).toBeOnTheScreen();
-  expect(screen.queryByText(/can’t use your location/)).toBeNull();
+  expect(screen.queryByText(/can’t use your location/)).not.toBeOnTheScreen();
 });
 
 test.each(['timeout', 'unavailable'] as const)(

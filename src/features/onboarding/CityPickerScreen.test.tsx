@@ -48,7 +48,7 @@ test('cities of one name are told apart, and the choice is remembered', async ()
       prefersPosition: false,
     }),
   );
-  expect(screen.queryByText('Pick a city')).toBeNull();
+  expect(screen.queryByText('Pick a city')).not.toBeOnTheScreen();
 });
 
 test('a chosen city is listed as recent next time', async () => {
@@ -98,6 +98,8 @@ test('allowing location in Settings switches to it on return', async () => {
   await returnToForeground();
 
   expect(services.links.openSettings).toHaveBeenCalled();
-  await waitFor(() => expect(screen.queryByText('Pick a city')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Pick a city')).not.toBeOnTheScreen(),
+  );
   expect(await loadLocation()).toMatchObject({ position: TEST_POSITION });
 });

@@ -1,8 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from '../../components/Text';
-import { TEST_POSITION } from '../../test/createTestServices';
+import {
+  createTestServices,
+  TEST_POSITION,
+} from '../../test/createTestServices';
 import { createCity, createNearby } from '../../test/factories/nearby';
-import { NETWORK_ERROR } from '../../test/mockApi';
+import { createCurrentUser } from '../../test/factories/users';
+import { getRequests, NETWORK_ERROR } from '../../test/mockApi';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { OnboardingGate } from './OnboardingGate';
 
@@ -60,5 +64,38 @@ test('offline, onboarding stays and says why', async () => {
   pressUseLocation();
 
   expect(await screen.findByText(/offline|connection/)).toBeOnTheScreen();
-  expect(screen.queryByText('Tabs')).toBeNull();
+  expect(screen.queryByText('Tabs')).not.toBeOnTheScreen();
+});
+
+describe("a member's city", () => {
+  const city = createCity();
+
+  test('a city chosen offline is saved to the account on reconnection', async () => {
+    const user = createCurrentUser({ cityId: null });
+    const services = createTestServices();
+    services.connectivity.setConnected(false);
+    await renderGate({
+      user,
+      city,
+      services,
+      api: { 'PATCH /me': { ...user, cityId: city.id } },
+    });
+
+    act(() => services.connectivity.setConnected(true));
+
+    await waitFor(() =>
+      expect(getRequests('PATCH /me')).toMatchObject([
+        { body: { cityId: city.id } },
+      ]),
+    );
+  });
+
+  test('a phone with no city takes the one on the account', async () => {
+    await renderGate({
+      user: createCurrentUser({ cityId: city.id }),
+      api: { [`GET /cities/${city.id}`]: city },
+    });
+
+    expect(await screen.findByText('Tabs')).toBeOnTheScreen();
+  });
 });

@@ -101,7 +101,7 @@ test('a slow earlier response never replaces a later one', async () => {
   await act(async () => finishSlowRequest());
 
   expect(screen.getByText('Beef phở')).toBeOnTheScreen();
-  expect(screen.queryByText('Pizza slice')).toBeNull();
+  expect(screen.queryByText('Pizza slice')).not.toBeOnTheScreen();
 });
 
 test('a long group expands on request', async () => {
@@ -110,7 +110,7 @@ test('a long group expands on request', async () => {
   const showMoreButton = await screen.findByRole('button', {
     name: 'Show 2 more',
   });
-  expect(screen.queryByText('F')).toBeNull();
+  expect(screen.queryByText('F')).not.toBeOnTheScreen();
 
   fireEvent.press(showMoreButton);
 
@@ -169,6 +169,8 @@ describe('recent searches', () => {
       await screen.findByRole('button', { name: 'Clear recent searches' }),
     );
 
-    await waitFor(() => expect(screen.queryByText('Recent')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Recent')).not.toBeOnTheScreen(),
+    );
   });
 });
