@@ -6,7 +6,6 @@ import {
   findCity,
   getButton,
   listOwnReports,
-  openAddMeal,
   reportPrice,
   waitUntilCached,
 } from './support/prices';

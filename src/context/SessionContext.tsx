@@ -51,7 +51,10 @@ export function SessionProvider({ children }: { children: ReactNode }) {
 
   const startSession = useCallback(
     (nextSession: Session) => {
-      setCredentials({ token: nextSession.token, onUnauthorized: endSession });
+      setCredentials({
+        token: nextSession.token,
+        onUnauthorized: () => void endSession(),
+      });
       setSession(nextSession);
     },
     [endSession],

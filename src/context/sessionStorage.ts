@@ -32,7 +32,7 @@ export async function readSession(
     return null;
   }
   const json = await AsyncStorage.getItem(STORAGE_KEY);
-  const stored: StoredUser | null = json ? JSON.parse(json) : null;
+  const stored = json ? (JSON.parse(json) as StoredUser) : null;
   return {
     token,
     user: stored?.tokenHash === hashToken(token) ? stored.user : null,

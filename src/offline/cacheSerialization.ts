@@ -73,7 +73,7 @@ export function serializeCache(client: PersistedClient): string {
 
 /** Expires each query by its own age; the persister's `maxAge` restarts on every write. */
 export function deserializeCache(json: string): PersistedClient {
-  const client: PersistedClient = JSON.parse(json);
+  const client = JSON.parse(json) as PersistedClient;
   return replaceQueries(
     client,
     client.clientState.queries.filter(

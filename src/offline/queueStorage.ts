@@ -16,7 +16,7 @@ export function getQueueStorageKey(accountId: string): string {
 
 function parseQueue(json: string): QueuedMutation[] | null {
   try {
-    const { version, entries }: StoredQueue = JSON.parse(json);
+    const { version, entries } = JSON.parse(json) as StoredQueue;
     return version === FORMAT_VERSION && Array.isArray(entries)
       ? entries
       : null;

@@ -12,6 +12,7 @@ import {
 import { createCurrentUser } from '../../../test/factories/users';
 import { createErrorResponse, getRequests } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import type { PriceReportPayload } from '../../../offline/queueTypes';
 import { PriceSavedScreen } from './PriceSavedScreen';
 
 const user = createCurrentUser();
@@ -20,11 +21,17 @@ const verifiedMeal = createSpottedMeal({
   currentPrice: '6.00',
 });
 
+interface SheetOptions {
+  response?: object;
+  payload?: PriceReportPayload;
+  isConnected?: boolean;
+}
+
 async function renderSheet({
-  response = createPriceReportResult() as object,
+  response = createPriceReportResult(),
   payload = createPricePayload(),
   isConnected = true,
-} = {}) {
+}: SheetOptions = {}) {
   await storeQueue(user.id, [{ payload }]);
   const services = createTestServices();
   services.connectivity.setConnected(isConnected);
