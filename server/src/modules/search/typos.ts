@@ -33,10 +33,11 @@ function selectUses(cityId: string, wordCondition: Sql): Sql {
 
 /** Words that resemble a rare or unknown term: first those that occur with the other terms, then the most common. */
 function listCandidates({ cityId, terms }: SearchScope) {
-  const patterns = sql`${terms.map(toLikePattern)}::text[]`;
+  // Subqueries hide the arrays' lengths from the planner, so that it keeps one prepared plan.
+  const patterns = sql`(SELECT ${terms.map(toLikePattern)}::text[])`;
   return selectRows<{ term: string; candidate: string }>(sql`
     SELECT term, candidate
-    FROM unnest(${terms}::text[], ${patterns}) AS terms (term, pattern),
+    FROM unnest((SELECT ${terms}::text[]), ${patterns}) AS terms (term, pattern),
       LATERAL (SELECT count(*) FROM (${selectUses(cityId, startsWith(sql`word`, sql`term`))}) uses) term_uses,
       LATERAL (
         SELECT DISTINCT word AS candidate FROM search_words

@@ -29,7 +29,8 @@ export function selectMatches(
   const [longestTerm = '', ...otherTerms] = terms.toSorted(
     (a, b) => b.length - a.length,
   );
-  const isInScope = sql`city_id = ${cityId} AND kind = ${kind}`;
+  // The subquery hides `kind` from the planner, which would otherwise plan each search of a rare kind afresh.
+  const isInScope = sql`city_id = ${cityId} AND kind = (SELECT ${kind}::text)`;
   return sql`
     SELECT target_id, bool_and(words.word <> ALL (${listWholeWords(longestTerm)}::text[])) AS is_partial, rank
     FROM (
