@@ -228,6 +228,18 @@ test('signing out, even offline, clears the account’s cached reads', async () 
   );
 });
 
+test('signing out also clears reads that were restored from an earlier launch', async () => {
+  const app = await launchApp();
+  await app.signIn('maya');
+  const result = await app.restartOffline();
+  expect(result.current.data).toBe('meals for Bearer maya');
+
+  await act(() => result.current.signOut());
+  await app.settle();
+
+  expect(result.current.data).toBeUndefined();
+});
+
 test('the token is stored only in the keychain', async () => {
   const { signIn } = await launchApp();
   mockApi({ 'GET /me': createCurrentUser(), 'GET /meals': NETWORK_ERROR });
