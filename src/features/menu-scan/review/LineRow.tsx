@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,17 +7,17 @@ import { Icon } from '../../../components/Icon';
 import { PriceField } from '../../../components/PriceField';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
-import { TextField } from '../../../components/TextField';
 import { useIsLargeText } from '../../../components/useIsLargeText';
 import type { CurrencyRules } from '../../../offline/queueTypes';
 import { colors, CONTROL_HEIGHT, spacing } from '../../../theme';
 import { isSideOrDrinkLine, type ReviewValues } from './reviewLines';
 import { useLineFields } from './useLineFields';
+import { WrappingTextField } from './WrappingTextField';
 
-const PRICE_WIDTH = 96;
-/** For currencies whose prices have five or six digits. */
-const WIDE_PRICE_WIDTH = 116;
-const DEFAULT_MAX_PRICE = 10_000;
+const MIN_PRICE_WIDTH = 96;
+const DIGIT_WIDTH = 10;
+/** The price field's padding and currency symbol. */
+const PRICE_FRAME_WIDTH = 40;
 
 interface LineRowProps {
   control: Control<ReviewValues>;
@@ -39,9 +39,6 @@ export const LineRow = memo(function LineRow({
 }: LineRowProps) {
   const { t } = useTranslation('menuScan');
   const isLargeText = useIsLargeText();
-  const [dishNameHeight, setDishNameHeight] = useState<number>(
-    CONTROL_HEIGHT - 2,
-  );
   const {
     line,
     dishNameRef,
@@ -57,11 +54,13 @@ export const LineRow = memo(function LineRow({
   const error = dishNameError ?? priceError;
   const isSideOrDrink = isSideOrDrinkLine(line);
   const isExcluded = !line.isTicked && !line.flag;
-  const priceWidth =
-    Number(rules.maxPrice) > DEFAULT_MAX_PRICE ? WIDE_PRICE_WIDTH : PRICE_WIDTH;
+  const priceWidth = Math.max(
+    MIN_PRICE_WIDTH,
+    PRICE_FRAME_WIDTH + DIGIT_WIDTH * line.price.length,
+  );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.spacedRow]}>
       <View style={styles.checkbox}>
         <Checkbox
           isLabelHidden
@@ -76,7 +75,7 @@ export const LineRow = memo(function LineRow({
       </View>
       <View style={styles.content}>
         <View style={[styles.fields, !isLargeText && styles.sideBySide]}>
-          <TextField
+          <WrappingTextField
             ref={dishNameRef}
             isLabelHidden
             label={t('line.dish', { number })}
@@ -84,12 +83,6 @@ export const LineRow = memo(function LineRow({
             value={line.dishName}
             onChangeText={setDishName}
             onFocus={() => onActivate(index)}
-            // Multiline, so that a long name can be checked without scrolling it.
-            multiline
-            onContentSizeChange={({ nativeEvent }) =>
-              setDishNameHeight(nativeEvent.contentSize.height)
-            }
-            submitBehavior="submit"
             enterKeyHint="next"
             onSubmitEditing={() => onDishNameDone(index)}
             autoCorrect={false}
@@ -99,11 +92,7 @@ export const LineRow = memo(function LineRow({
               line.flag === 'repeated' && styles.flagged,
               Boolean(dishNameError) && styles.invalid,
             ]}
-            style={[
-              styles.dishName,
-              { height: dishNameHeight },
-              isExcluded && styles.excludedText,
-            ]}
+            style={isExcluded && styles.excludedText}
           />
           <PriceField
             ref={priceRef}
@@ -115,7 +104,9 @@ export const LineRow = memo(function LineRow({
             onChangeText={setPrice}
             onFocus={() => onActivate(index)}
             selectTextOnFocus
-            containerStyle={!isLargeText && { width: priceWidth }}
+            containerStyle={
+              !isLargeText && { width: priceWidth, maxWidth: '50%' }
+            }
             boxStyle={[
               isExcluded && styles.excludedBox,
               line.flag && line.flag !== 'repeated' && styles.flagged,
@@ -166,11 +157,11 @@ export const LineRow = memo(function LineRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  spacedRow: { marginBottom: spacing.lg },
   checkbox: { minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
   content: { flex: 1 },
   fields: { gap: spacing.sm },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
-  dishName: { minHeight: CONTROL_HEIGHT - 2, paddingVertical: 15 },
   flagged: { borderColor: colors.warning, backgroundColor: colors.warningTint },
   invalid: { borderColor: colors.danger },
   excludedBox: { borderColor: colors.divider, backgroundColor: colors.card },

@@ -68,13 +68,16 @@ export function convertScannedLines(
   lines: MenuLine[],
   meals: readonly KnownMeal[],
 ): ReviewLine[] {
+  const arePricesWhole = lines.every(({ price }) =>
+    Number.isInteger(Number(price)),
+  );
   return lines.map((line, index) => {
     const knownMeal = findMeal(meals, line.dish);
     const flag = getFlag(line, lines.slice(0, index), knownMeal);
     return {
       isTicked: flag === null,
       dishName: line.dish,
-      price: line.price,
+      price: arePricesWhole ? String(Number(line.price)) : line.price,
       isSideOrDrink: knownMeal?.isSideOrDrink ?? line.isSideOrDrink,
       flag,
     };

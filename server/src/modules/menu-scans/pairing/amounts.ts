@@ -34,13 +34,13 @@ function wasSignSkipped({ word }: PriceToken): boolean {
   return word.glyphCount > word.text.length;
 }
 
-function hasUnclearDigit({ word }: PriceToken): boolean {
+function hasDigitBelow(minConfidence: number, { word }: PriceToken): boolean {
   // The first character may be a currency sign, which the models read poorly.
   return word.characterConfidences.some(
     (confidence, index) =>
       index > 0 &&
       /\d/.test(word.text.charAt(index)) &&
-      confidence < MIN_DIGIT_CONFIDENCE,
+      confidence < minConfidence,
   );
 }
 
@@ -85,6 +85,9 @@ export function readAmounts(
   );
   const isInThousands =
     Number(rules.maxPrice) >= MIN_LIMIT_FOR_THOUSANDS && median < 1000;
+  // Where most prices are doubtful, as handwritten ones are, the clear ones are no more reliable.
+  const isPageUnclear =
+    getShare(tokens, token => hasDigitBelow(MIN_CLEAR_CONFIDENCE, token)) > 0.5;
   const isTypical = (number: string) =>
     isSimilar(getValue(number, rules), median);
 
@@ -104,7 +107,10 @@ export function readAmounts(
       rules,
     );
     const isLowConfidence =
-      correction !== undefined || mayStartWithSign || hasUnclearDigit(token);
+      correction !== undefined ||
+      mayStartWithSign ||
+      isPageUnclear ||
+      hasDigitBelow(MIN_DIGIT_CONFIDENCE, token);
     return 'price' in result ? { price: result.price, isLowConfidence } : null;
   });
 }

@@ -5,7 +5,7 @@ import { isSideOrDrinkName } from '../../prices/side-or-drink.js';
 import { isOutlier, readAmounts } from './amounts.js';
 import { findNamePhrases } from './dish-names.js';
 import { formatDishName, hasItemNumbers } from './format-dish-name.js';
-import { groupIntoColumns } from './geometry.js';
+import { findRight, groupIntoColumns } from './geometry.js';
 import { findColumnHeading, findSectionHeading } from './headings.js';
 import {
   findPrecedingPrice,
@@ -29,10 +29,10 @@ const MIN_NAME_CONFIDENCE = 50;
 
 /** Returns `price` and the prices that follow it on its row. */
 function listRowPrices(price: PriceToken, page: Page): PriceToken[] {
-  const next = page.prices.find(
-    other => findPrecedingPrice(other, page) === price,
-  );
-  return next ? [price, ...listRowPrices(next, page)] : [price];
+  const next = findRight(price, page.prices);
+  return next && findPrecedingPrice(next, page) === price
+    ? [price, ...listRowPrices(next, page)]
+    : [price];
 }
 
 /** Returns one entry per size of the matched dish. */

@@ -207,9 +207,18 @@ describe('prices', () => {
   });
 
   it('flags a price with an unclear digit', () => {
-    expect(readLines('Tacos     4.¿50')).toMatchObject([
-      { isLowConfidence: true },
-    ]);
+    const lines = readLines(`
+      Tacos       4.¿50
+      Migas       7.25`);
+    expect(lines.map(line => line.isLowConfidence)).toEqual([true, false]);
+  });
+
+  it('flags every price when most are unclear', () => {
+    const lines = readLines(`
+      Migas       7.¿25
+      Pozole      9.¿00
+      Torta       8.00`);
+    expect(lines.map(line => line.isLowConfidence)).toEqual([true, true, true]);
   });
 
   it('flags only the price that is far from the rest of the page', () => {
