@@ -17,6 +17,12 @@ import { lockRestaurant } from '../summaries/lock-restaurant.js';
 
 useTestApp();
 
+const origin = {
+  source: 'website',
+  userId: null,
+  observedAt: new Date(),
+} as const;
+
 /** Rows that differ between the stored index and one computed from scratch. */
 function listIndexDifferences() {
   return selectRows(sql`
@@ -120,11 +126,6 @@ test('adding a new word does not wait for an open transaction that adds it too',
     await createRestaurant(city),
     await createRestaurant(city),
   ];
-  const origin = {
-    source: 'website',
-    userId: null,
-    observedAt: new Date(),
-  } as const;
 
   await runInTransaction(async transaction => {
     const lockedRestaurant = await lockRestaurant(first.id, transaction);
@@ -138,4 +139,33 @@ test('adding a new word does not wait for an open transaction that adds it too',
   });
 
   expect(await listIndexDifferences()).toEqual([]);
+});
+
+test("adding a dish looks up its own words, not the city's whole vocabulary", async () => {
+  const city = await createCity();
+  const restaurant = await createRestaurant(city);
+  await selectRows(
+    sql`INSERT INTO search_words SELECT ${city.id}, 'dish', 'word' || index FROM generate_series(1, 5000) index`,
+  );
+  await selectRows(sql`ANALYZE search_words`);
+
+  const readCount = await runInTransaction(async transaction => {
+    async function countVocabularyReads() {
+      const [row] = await selectRows<{ count: number }>(
+        sql`SELECT sum(pg_stat_get_xact_tuples_returned(oid))::int AS count FROM pg_class WHERE relname LIKE 'search_words%'`,
+        transaction,
+      );
+      return row!.count;
+    }
+    const countBefore = await countVocabularyReads();
+    await recordPrices(
+      await lockRestaurant(restaurant.id, transaction),
+      [{ dishName: 'Pupusa plate', price: '3' }],
+      origin,
+      transaction,
+    );
+    return (await countVocabularyReads()) - countBefore;
+  });
+
+  expect(readCount).toBeLessThan(10);
 });
