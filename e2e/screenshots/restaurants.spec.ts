@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../fixtures';
-import { createPendingRestaurant, drawPhoto, findRestaurantId, uploadPhoto } from '../support/restaurants';
+import {
+  createPendingRestaurant,
+  drawPhoto,
+  findRestaurantId,
+  uploadPhoto,
+} from '../support/restaurants';
 
 const SERVER_ERROR = {
   status: 500,
@@ -14,7 +19,9 @@ function pressButton(page: Page, name: string | RegExp) {
 
 test('restaurant page', async ({ page, app, api }) => {
   await app.openApp();
-  await app.restartApp(`/restaurants/${await findRestaurantId(api, 'Doña Luz')}`);
+  await app.restartApp(
+    `/restaurants/${await findRestaurantId(api, 'Doña Luz')}`,
+  );
   await expect(page.getByRole('heading', { name: 'Prices' })).toBeVisible();
   await app.takeScreenshot('page');
 
@@ -30,33 +37,59 @@ test('restaurant page', async ({ page, app, api }) => {
   await app.takeScreenshot('hours');
   await pressButton(page, /^(Open|Closed)/);
 
-  await page.mouse.wheel(0, 2000);
-  await app.takeScreenshot('scrolled');
-
-  await page.mouse.wheel(0, -4000);
   await app.goOffline();
   await app.takeScreenshot('offline');
+  await app.goOnline();
+
+  await page.getByRole('heading', { name: 'Prices' }).hover();
+  await page.mouse.wheel(0, 2000);
+  await app.takeScreenshot('scrolled');
 });
 
 test('restaurant states', async ({ page, app, api, database }) => {
   const member = await api.createMember();
   await app.openApp({ member });
-  async function captureRestaurant(name: string, restaurantId: string, text: string) {
+  async function captureRestaurant(
+    name: string,
+    restaurantId: string,
+    text: string,
+  ) {
     await app.restartApp(`/restaurants/${restaurantId}`);
     await expect(page.getByText(text).last()).toBeVisible();
     await app.takeScreenshot(name);
   }
 
-  await captureRestaurant('no-prices', await findRestaurantId(api, 'Little Pho House'), 'No prices yet');
-  await captureRestaurant('long-name', await findRestaurantId(api, 'Pupusería Hermanas'), 'Directions');
-  await captureRestaurant('pending', await createPendingRestaurant(api, member, 'Basement Noodles'), 'Waiting for review');
-  const closedId = await createPendingRestaurant(api, member, 'Lantern Noodle Bar');
-  await database.query("UPDATE restaurants SET status = 'removed', removal_reason = 'closed' WHERE id = $1", [closedId]);
+  await captureRestaurant(
+    'no-prices',
+    await findRestaurantId(api, 'Little Pho House'),
+    'No prices yet',
+  );
+  await captureRestaurant(
+    'long-name',
+    await findRestaurantId(api, 'Pupusería Hermanas'),
+    'Directions',
+  );
+  await captureRestaurant(
+    'pending',
+    await createPendingRestaurant(api, member, 'Basement Noodles'),
+    'Waiting for review',
+  );
+  const closedId = await createPendingRestaurant(
+    api,
+    member,
+    'Lantern Noodle Bar',
+  );
+  await database.query(
+    "UPDATE restaurants SET status = 'removed', removal_reason = 'closed' WHERE id = $1",
+    [closedId],
+  );
   await captureRestaurant('removed', closedId, 'has closed');
   await captureRestaurant('not-found', member.id, 'We can’t find this place');
 
   const restaurantId = await findRestaurantId(api, 'Saigon Corner');
-  await page.route(`${api.url}/restaurants/${restaurantId}`, route => route.fulfill(SERVER_ERROR));
+  await page.route(`${api.url}/restaurants/${restaurantId}`, route =>
+    route.fulfill(SERVER_ERROR),
+  );
   await captureRestaurant('error', restaurantId, 'Retry');
   await page.route(`${api.url}/restaurants/${restaurantId}`, () => {});
   await app.restartApp(`/restaurants/${restaurantId}`);
@@ -70,9 +103,18 @@ test('photos', async ({ page, app, api, database }) => {
   const restaurantId = await findRestaurantId(api, 'El Comal de Rosa');
   const photo = await drawPhoto(page, 'stew');
   const setStatus = (photoId: string, status: string) =>
-    database.query('UPDATE photos SET status = $1 WHERE id = $2', [status, photoId]);
-  await setStatus(await uploadPhoto(api, author, restaurantId, await drawPhoto(page)), 'approved');
-  await setStatus(await uploadPhoto(api, member, restaurantId, photo), 'rejected');
+    database.query('UPDATE photos SET status = $1 WHERE id = $2', [
+      status,
+      photoId,
+    ]);
+  await setStatus(
+    await uploadPhoto(api, author, restaurantId, await drawPhoto(page)),
+    'approved',
+  );
+  await setStatus(
+    await uploadPhoto(api, member, restaurantId, photo),
+    'rejected',
+  );
   await app.openApp({ member, camera: 'denied' });
   await app.restartApp(`/restaurants/${restaurantId}`);
 
@@ -84,7 +126,10 @@ test('photos', async ({ page, app, api, database }) => {
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Add photo');
-  await app.pickPhoto(page.getByRole('button', { name: 'Choose from library' }), photo);
+  await app.pickPhoto(
+    page.getByRole('button', { name: 'Choose from library' }),
+    photo,
+  );
   await page.getByRole('radio', { name: 'Food', exact: true }).click();
   await app.takeScreenshot('add-photo');
   await app.goOffline();
@@ -92,7 +137,9 @@ test('photos', async ({ page, app, api, database }) => {
   await app.takeScreenshot('add-photo-failed');
   await app.goOnline();
   const heldUpload = new Promise<() => void>(resolve => {
-    void page.route(`${api.url}/restaurants/*/photos`, route => resolve(() => route.continue()));
+    void page.route(`${api.url}/restaurants/*/photos`, route =>
+      resolve(() => route.continue()),
+    );
   });
   await pressButton(page, 'Add photo');
   await app.takeScreenshot('add-photo-uploading');
@@ -122,9 +169,16 @@ test('recommendations', async ({ page, app, api, database }) => {
   await app.takeScreenshot('recommendations-empty');
 
   await createPendingRestaurant(api, member, 'Basement Noodles');
-  await database.query("UPDATE restaurants SET status = 'removed', removal_reason = 'chain' WHERE id = $1", [
-    await createPendingRestaurant(api, member, 'Noodle Express International'),
-  ]);
+  await database.query(
+    "UPDATE restaurants SET status = 'removed', removal_reason = 'chain' WHERE id = $1",
+    [
+      await createPendingRestaurant(
+        api,
+        member,
+        'Noodle Express International',
+      ),
+    ],
+  );
   await pressButton(page, 'Recommend a place');
   await pressButton(page, 'Recommend');
   await app.takeScreenshot('recommend-invalid');

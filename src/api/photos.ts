@@ -16,7 +16,6 @@ export type PhotoCategory = RestaurantPhoto['category'];
 
 /** A full-size photo takes minutes on a weak signal. */
 const UPLOAD_TIMEOUT_MS = 180_000;
-const PRIVATE_IMAGE_GC_TIME_MS = 60_000;
 
 const profilePhotoQueryKey = ['profilePhoto'];
 
@@ -154,7 +153,7 @@ export function usePrivateImage(path: string | null) {
         }
       : skipToken,
     staleTime: 'static',
-    gcTime: PRIVATE_IMAGE_GC_TIME_MS,
+    gcTime: 0,
     meta: { persist: false },
   });
 }

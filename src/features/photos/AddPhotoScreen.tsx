@@ -5,7 +5,7 @@ import {
 import { useEffect, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { useUploadRestaurantPhoto, type PhotoCategory } from '../../api/photos';
 import { Button } from '../../components/Button';
@@ -40,6 +40,7 @@ export function AddPhotoScreen({ route: { params } }: Props) {
   const navigation = useNavigation();
   const { fileStore, random } = useServices();
   const upload = useUploadRestaurantPhoto(fileStore, params.restaurantId);
+  const previewHeight = useWindowDimensions().height / 3;
   const [percent, setPercent] = useState(0);
   const { control, handleSubmit, setValue } = useForm<PhotoForm>({
     defaultValues: { photo: params.photo, clientId: random.createUuid() },
@@ -89,7 +90,7 @@ export function AddPhotoScreen({ route: { params } }: Props) {
         </>
       }
     >
-      <View style={styles.preview}>
+      <View style={[styles.preview, { height: previewHeight }]}>
         <Image
           accessible
           aria-label={t('form.preview')}
@@ -98,6 +99,7 @@ export function AddPhotoScreen({ route: { params } }: Props) {
         />
         {upload.isPending ? (
           <View
+            accessible
             role="progressbar"
             aria-label={t('form.uploading')}
             aria-valuemin={0}
@@ -151,7 +153,6 @@ export function AddPhotoScreen({ route: { params } }: Props) {
 
 const styles = StyleSheet.create({
   preview: {
-    aspectRatio: 4 / 3,
     justifyContent: 'flex-end',
     padding: spacing.md,
     overflow: 'hidden',

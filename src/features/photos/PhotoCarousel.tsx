@@ -42,6 +42,8 @@ export function PhotoCarousel({
 
   return (
     <Carousel
+      // When its data changes the carousel chooses a position itself; a remount uses `defaultIndex`.
+      key={photos.map(photo => photo.id).join()}
       ref={carousel}
       data={photos}
       keyExtractor={photo => photo.id}

@@ -13,7 +13,6 @@ import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/SessionContext';
-import { useRequireMember } from '../../context/useRequireMember';
 import { formatAge, joinDetails } from '../../format';
 import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../theme';
 import { DeletePhotoButton } from './DeletePhotoButton';
@@ -56,7 +55,6 @@ export function PhotoViewerScreen({ route: { params } }: Props) {
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { user } = useSession();
-  const requireMember = useRequireMember();
   const { data: restaurant, isPending } = useRestaurant(params.restaurantId);
   const [photoId, setPhotoId] = useState(params.photoId);
   const [zoomedPhotoId, setZoomedPhotoId] = useState<string | null>(null);
@@ -125,14 +123,10 @@ export function PhotoViewerScreen({ route: { params } }: Props) {
             label={t('viewer.report')}
             color="textInverse"
             onPress={() =>
-              requireMember(
-                () =>
-                  navigation.navigate('Report', {
-                    targetType: 'photo',
-                    targetId: photo.id,
-                  }),
-                'report',
-              )
+              navigation.navigate('Report', {
+                targetType: 'photo',
+                targetId: photo.id,
+              })
             }
           />
         )}

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCodeMessage } from '../../api/errors';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { ListRow } from '../../components/ListRow';
+import { SheetRow } from '../../components/SheetRow';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
@@ -60,12 +60,12 @@ export function usePhotoPicker(onPicked: (photo: LocalPhoto) => void) {
         onClose={() => setIsSheetVisible(false)}
         onHidden={() => chosenSource.current && pickPhoto(chosenSource.current)}
       >
-        <ListRow
+        <SheetRow
           icon="camera-outline"
           title={t('picker.camera')}
           onPress={() => chooseSource('camera')}
         />
-        <ListRow
+        <SheetRow
           icon="images-outline"
           title={t('picker.library')}
           onPress={() => chooseSource('library')}

@@ -18,6 +18,8 @@ import { Checkbox } from '../../components/Checkbox';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
 import { FormScreen } from '../../components/FormScreen';
+import { Illustration } from '../../components/Illustration';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import type { RestaurantChoice } from '../../offline/queueTypes';
 import {
@@ -123,12 +125,12 @@ export function RecommendPlaceScreen({ route }: Props) {
         </>
       }
     >
-      <EmptyState
-        isCompact
-        illustration="heart"
-        tint="pink"
+      <ListRow
+        leading={
+          <Illustration name="heart" tint="pink" shape="square" size={64} />
+        }
         title={t('recommend.heading')}
-        message={t('recommend.intro')}
+        subtitle={t('recommend.intro')}
         style={styles.intro}
       />
       <Controller
@@ -172,6 +174,6 @@ export function RecommendPlaceScreen({ route }: Props) {
 }
 
 const styles = StyleSheet.create({
-  intro: { flexGrow: 0, paddingTop: 0, paddingHorizontal: 0 },
+  intro: { paddingHorizontal: 0 },
   saved: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii, spacing } from '../../theme';
+import {
+  colors,
+  MAX_BAR_FONT_SCALE,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../theme';
 import { listContactLinks, type ContactLink } from './restaurantLinks';
 import { useOpenLink } from './useOpenLink';
 
@@ -18,21 +24,30 @@ const ACTION_ICONS: Record<ActionKind, IconName> = {
   menu: 'reader-outline',
 };
 
+/** The width of the longest title at the default text size. */
+const MIN_TILE_WIDTH = 64;
+
 interface ActionTileProps {
   kind: ActionKind;
   /** Puts the icon beside the title, for a tile that is as wide as a button. */
   isWide: boolean;
+  minWidth: number;
   onPress: () => void;
 }
 
-function ActionTile({ kind, isWide, onPress }: ActionTileProps) {
+function ActionTile({ kind, isWide, minWidth, onPress }: ActionTileProps) {
   const { t } = useTranslation('restaurants');
   const isPrimary = kind === 'directions';
   const color = isPrimary ? 'textInverse' : 'primaryText';
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.tile, isPrimary && styles.primary, isWide && styles.wide]}
+      style={[
+        styles.tile,
+        isPrimary && styles.primary,
+        isWide && styles.wide,
+        { flexBasis: minWidth },
+      ]}
     >
       <Icon name={ACTION_ICONS[kind]} color={color} />
       <Text variant={isWide ? 'bodyStrong' : 'captionStrong'} color={color}>
@@ -53,12 +68,18 @@ export function RestaurantActions({
 }: RestaurantActionsProps) {
   const openLink = useOpenLink();
   const links = listContactLinks(restaurant);
-  const isWide = links.length < 2;
+  const { width, fontScale } = useWindowDimensions();
+  const rowWidth = width - 2 * spacing.screen;
+  const minWidth = MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const fitsOneRow =
+    (links.length + 1) * (minWidth + spacing.sm) - spacing.sm <= rowWidth;
+  const isWide = links.length < 2 && fontScale <= MAX_BAR_FONT_SCALE;
   return (
     <View style={styles.row}>
       <ActionTile
         kind="directions"
-        isWide={isWide}
+        isWide={isWide || !fitsOneRow}
+        minWidth={fitsOneRow ? minWidth : rowWidth}
         onPress={onDirectionsPress}
       />
       {links.map(({ kind, url }) => (
@@ -66,6 +87,7 @@ export function RestaurantActions({
           key={kind}
           kind={kind}
           isWide={isWide}
+          minWidth={minWidth}
           onPress={() => openLink(url)}
         />
       ))}
@@ -77,12 +99,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 64,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.primaryTint,
@@ -91,8 +111,6 @@ const styles = StyleSheet.create({
   wide: {
     flexDirection: 'row',
     gap: spacing.sm,
-    minWidth: 140,
     minHeight: 52,
-    paddingHorizontal: spacing.md,
   },
 });

@@ -6,7 +6,7 @@ import {
   useDeleteRecommendation,
   type RestaurantDetail,
 } from '../../api/restaurants';
-import { ListRow } from '../../components/ListRow';
+import { SheetRow } from '../../components/SheetRow';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/Toast';
 import { useRequireMember } from '../../context/useRequireMember';
@@ -64,14 +64,10 @@ export function RestaurantOptionsSheet({
   }
 
   function reportRestaurant() {
-    requireMember(
-      () =>
-        navigation.navigate('Report', {
-          targetType: 'restaurant',
-          targetId: restaurantId,
-        }),
-      'report',
-    );
+    navigation.navigate('Report', {
+      targetType: 'restaurant',
+      targetId: restaurantId,
+    });
   }
 
   return (
@@ -82,33 +78,33 @@ export function RestaurantOptionsSheet({
       onHidden={runChosenAction}
     >
       {restaurant.isRecommended ? (
-        <ListRow
+        <SheetRow
           icon="heart-dislike-outline"
           title={t('options.withdraw')}
           trailing={null}
           onPress={() => chooseAction(withdrawRecommendation)}
         />
       ) : (
-        <ListRow
+        <SheetRow
           icon="heart-outline"
           title={t('options.recommend')}
           onPress={() => chooseAction(recommendRestaurant)}
         />
       )}
-      <ListRow
+      <SheetRow
         icon="scan-outline"
         title={t('options.snapMenu')}
         onPress={() => chooseAction(snapMenu)}
       />
       {onChangeMapsApp && (
-        <ListRow
+        <SheetRow
           icon="map-outline"
           title={t('options.mapsApp')}
           onPress={() => chooseAction(onChangeMapsApp)}
         />
       )}
       {restaurant.status === 'active' && (
-        <ListRow
+        <SheetRow
           isDestructive
           icon="flag-outline"
           title={t('options.report')}

@@ -235,6 +235,7 @@ const styles = StyleSheet.create({
   pricesHeading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: MIN_TOUCH_SIZE,

@@ -75,16 +75,18 @@ export function RestaurantScreen({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { data: restaurant, error } = query;
 
+  // A mistyped link has an id that the API refuses as invalid.
+  const isNotFound =
+    hasErrorCode(error, 'restaurant_not_found') ||
+    hasErrorCode(error, 'invalid_input');
+
   async function refreshRestaurant() {
     setIsRefreshing(true);
     await query.refetch();
     setIsRefreshing(false);
   }
 
-  if (
-    hasErrorCode(error, 'restaurant_not_found') ||
-    restaurant?.status === 'removed'
-  ) {
+  if (isNotFound || restaurant?.status === 'removed') {
     return (
       <MessageLayout>
         <UnavailableState

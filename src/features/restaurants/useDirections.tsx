@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { useUpdateProfile } from '../../api/users';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { SheetRow } from '../../components/SheetRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/SessionContext';
@@ -69,7 +69,7 @@ export function useDirections(restaurant: RestaurantDetail) {
     >
       <Text color="textSecondary">{t('mapsApp.hint')}</Text>
       {MAPS_APPS.map(app => (
-        <ListRow
+        <SheetRow
           key={app}
           role="radio"
           aria-checked={app === mapsApp}

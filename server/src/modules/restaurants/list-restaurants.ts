@@ -6,7 +6,8 @@ import type { Viewer } from '../auth/sessions.js';
 import { getCity } from '../cities/get-city.js';
 import { selectPoint, type Position } from '../geo/position.js';
 import { parseTerms } from '../search/terms.js';
-import { correctTypos, selectMatches } from '../search/word-index.js';
+import { correctTypos } from '../search/typos.js';
+import { selectMatches } from '../search/word-index.js';
 import {
   presentListItem,
   RESTAURANT_TABLES,

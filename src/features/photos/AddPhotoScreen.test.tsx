@@ -1,0 +1,105 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TEST_PHOTO } from '../../test/createTestServices';
+import { createRestaurantPhoto } from '../../test/factories/restaurants';
+import { createCurrentUser } from '../../test/factories/users';
+import {
+  createErrorResponse,
+  getRequests,
+  mockApi,
+  type MockRoutes,
+} from '../../test/mockApi';
+import { pressButton } from '../../test/pressButton';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { AddPhotoScreen } from './AddPhotoScreen';
+
+const ROUTE = 'POST /restaurants/restaurant-1/photos';
+
+function renderForm(answer: MockRoutes[string] = createRestaurantPhoto()) {
+  return renderWithProviders(
+    <AddPhotoScreen
+      route={{ params: { restaurantId: 'restaurant-1', photo: TEST_PHOTO } }}
+    />,
+    {
+      user: createCurrentUser(),
+      api: { [ROUTE]: answer },
+    },
+  );
+}
+
+async function submitMenuPhoto() {
+  fireEvent.press(await screen.findByRole('radio', { name: 'Menu' }));
+  await pressButton('Add photo');
+}
+
+function listSentValues(fieldName: string) {
+  return getRequests(ROUTE).map(
+    ({ body }) => (body as FormData).getAll(fieldName)[0],
+  );
+}
+
+test('uploads the photo with its category and closes', async () => {
+  await renderForm();
+
+  await submitMenuPhoto();
+
+  await waitFor(() =>
+    expect(screen.queryByText('What does it show?')).toBeNull(),
+  );
+  expect(listSentValues('category')).toEqual(['menu']);
+  expect(screen.getByText(/^Photo added/)).toBeOnTheScreen();
+});
+
+test('needs a category', async () => {
+  await renderForm();
+
+  await pressButton('Add photo');
+
+  expect(
+    await screen.findByText('Choose what the photo shows.'),
+  ).toBeOnTheScreen();
+  expect(getRequests(ROUTE)).toEqual([]);
+});
+
+test('shows progress until the upload ends', async () => {
+  let finishUpload = (_photo: object) => {};
+  await renderForm(new Promise(resolve => (finishUpload = resolve)));
+
+  await submitMenuPhoto();
+
+  expect(
+    await screen.findByRole('progressbar', { name: 'Uploading' }),
+  ).toBeOnTheScreen();
+  finishUpload(createRestaurantPhoto());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+});
+
+test("shows the server's refusal", async () => {
+  await renderForm(createErrorResponse(422, 'photo_limit_reached'));
+
+  await submitMenuPhoto();
+
+  expect(
+    await screen.findByText('Limit of 5 photos reached'),
+  ).toBeOnTheScreen();
+});
+
+test('a retry carries the same client id', async () => {
+  await renderForm(createErrorResponse(503, 'service_unavailable'));
+  await submitMenuPhoto();
+  await screen.findByText(/busy right now/);
+  mockApi({ [ROUTE]: createRestaurantPhoto() });
+
+  await pressButton('Add photo');
+
+  await screen.findByText(/^Photo added/);
+  const [firstClientId] = listSentValues('clientId');
+  expect(listSentValues('clientId')).toEqual([firstClientId, firstClientId]);
+});
+
+test('closing asks before discarding the photo', async () => {
+  await renderForm();
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+});

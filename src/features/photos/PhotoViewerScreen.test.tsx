@@ -1,0 +1,85 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import type { RestaurantPhoto } from '../../api/photos';
+import {
+  createRestaurantDetail,
+  createRestaurantPhoto,
+} from '../../test/factories/restaurants';
+import { createCurrentUser } from '../../test/factories/users';
+import { createErrorResponse, mockApi } from '../../test/mockApi';
+import { pressButton } from '../../test/pressButton';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+const user = createCurrentUser();
+const ownPhoto = createRestaurantPhoto({ author: user });
+
+function renderViewer(photos: RestaurantPhoto[]) {
+  return renderWithProviders(
+    <PhotoViewerScreen
+      route={{ params: { restaurantId: 'restaurant-1', photoId: 'photo-1' } }}
+    />,
+    {
+      user,
+      api: {
+        'GET /restaurants/restaurant-1': createRestaurantDetail({ photos }),
+      },
+    },
+  );
+}
+
+async function confirmDeletion() {
+  await pressButton('Delete photo');
+  await pressButton('Delete');
+}
+
+test('opens on the chosen photo and steps to the next', async () => {
+  await renderViewer([
+    createRestaurantPhoto({ id: 'photo-0' }),
+    createRestaurantPhoto(),
+    createRestaurantPhoto({ id: 'photo-2', category: 'menu' }),
+  ]);
+  await screen.findByText('Food · 2/3');
+
+  await pressButton('Next photo');
+
+  expect(screen.getByText('Menu · 3/3')).toBeOnTheScreen();
+});
+
+test("another member's photo can be reported, not deleted", async () => {
+  const { onNavigate } = await renderViewer([createRestaurantPhoto()]);
+
+  await pressButton('Report photo');
+
+  expect(onNavigate).toHaveBeenCalledWith('Report', {
+    targetType: 'photo',
+    targetId: 'photo-1',
+  });
+  expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
+});
+
+test('deleting the only photo closes the viewer', async () => {
+  const { navigation } = await renderViewer([ownPhoto]);
+  await screen.findByText('Food');
+  mockApi({
+    'DELETE /photos/photo-1': null,
+    'GET /restaurants/restaurant-1': createRestaurantDetail(),
+  });
+
+  await confirmDeletion();
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()?.name).toBe('Previous'),
+  );
+});
+
+test('a failed deletion is reported and the photo stays', async () => {
+  await renderViewer([ownPhoto]);
+  mockApi({
+    'DELETE /photos/photo-1': createErrorResponse(503, 'service_unavailable'),
+  });
+
+  await confirmDeletion();
+
+  expect(await screen.findByText(/busy right now/)).toBeOnTheScreen();
+  expect(screen.getByText('Food')).toBeOnTheScreen();
+});

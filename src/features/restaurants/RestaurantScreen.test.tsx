@@ -1,0 +1,341 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { RestaurantDetail } from '../../api/restaurants';
+import { TEST_PHOTO, TEST_POSITION } from '../../test/createTestServices';
+import { createCity } from '../../test/factories/nearby';
+import { createPriceReportResult } from '../../test/factories/queue';
+import {
+  createOpeningHours,
+  createRestaurantDetail,
+  createRestaurantMeal,
+  createRestaurantPhoto,
+} from '../../test/factories/restaurants';
+import { createCurrentUser } from '../../test/factories/users';
+import { createErrorResponse, getRequests, mockApi } from '../../test/mockApi';
+import { pressButton } from '../../test/pressButton';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { RestaurantScreen } from './RestaurantScreen';
+
+const ROUTE = 'GET /restaurants/restaurant-1';
+const user = createCurrentUser();
+const element = (
+  <RestaurantScreen route={{ params: { restaurantId: 'restaurant-1' } }} />
+);
+
+function renderRestaurant(
+  overrides: Partial<RestaurantDetail> = {},
+  options: Parameters<typeof renderWithProviders>[1] = {},
+) {
+  return renderWithProviders(element, {
+    ...options,
+    api: { [ROUTE]: createRestaurantDetail(overrides), ...options.api },
+  });
+}
+
+describe('details', () => {
+  test('shows the category, address and distance', async () => {
+    await renderRestaurant({}, { city: createCity(), position: TEST_POSITION });
+
+    expect(
+      await screen.findByText('Mexican · 14 Pecan Row · 400 m'),
+    ).toBeOnTheScreen();
+  });
+
+  test("today's status expands to the week's hours", async () => {
+    await renderRestaurant({ hours: createOpeningHours() });
+
+    await pressButton('Open · closes 10 PM');
+
+    expect(screen.getByText('11:30 AM – 10 PM')).toBeOnTheScreen();
+  });
+
+  test('missing hours are unknown, not closed', async () => {
+    await renderRestaurant();
+
+    expect(
+      await screen.findByText('Opening hours not known'),
+    ).toBeOnTheScreen();
+  });
+
+  test('offline, the prices stay and the page no longer claims to be open', async () => {
+    const { services } = await renderRestaurant({
+      hours: createOpeningHours(),
+    });
+    await screen.findByText('$4.50');
+
+    act(() => services.connectivity.setConnected(false));
+
+    expect(await screen.findByText(/Prices as of/)).toBeOnTheScreen();
+    expect(screen.getByText('$4.50')).toBeOnTheScreen();
+    expect(screen.queryByText(/closes 10 PM/)).toBeNull();
+  });
+
+  test('offers only the contacts that the restaurant has', async () => {
+    const { services } = await renderRestaurant({
+      website: 'https://donaluz.example',
+    });
+
+    await pressButton('Website');
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(
+      'https://donaluz.example',
+    );
+    expect(
+      screen.queryByRole('button', { name: /Call|WhatsApp|Menu/ }),
+    ).toBeNull();
+  });
+});
+
+describe('directions', () => {
+  test("the first use asks for a maps app and saves it to the member's account", async () => {
+    const { services } = await renderRestaurant(
+      {},
+      { user, api: { 'PATCH /me': { ...user, mapsApp: 'apple' } } },
+    );
+
+    await pressButton('Directions');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Apple Maps' }));
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(
+      'https://maps.apple.com/?daddr=30.2708,-97.7431',
+    );
+    await waitFor(() =>
+      expect(getRequests('PATCH /me')).toMatchObject([
+        { body: { mapsApp: 'apple' } },
+      ]),
+    );
+  });
+
+  test('a saved maps app opens without a question', async () => {
+    const { services } = await renderRestaurant(
+      {},
+      { user: { ...user, mapsApp: 'google' } },
+    );
+
+    await pressButton('Directions');
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(
+      'https://www.google.com/maps/dir/?api=1&destination=30.2708,-97.7431',
+    );
+  });
+});
+
+describe('prices', () => {
+  test('drinks and sides are grouped below the meals', async () => {
+    await renderRestaurant({
+      meals: [
+        createRestaurantMeal({ dishName: 'Horchata', isSideOrDrink: true }),
+        createRestaurantMeal({ dishName: 'Migas' }),
+      ],
+    });
+
+    const texts = await screen.findAllByText(
+      /^(Horchata|Migas|Drinks and sides)$/,
+    );
+
+    expect(texts.map(text => text.props.children)).toEqual([
+      'Migas',
+      'Drinks and sides',
+      'Horchata',
+    ]);
+  });
+
+  test('Confirm reports the current price', async () => {
+    await renderRestaurant(
+      {},
+      { user, api: { 'POST /price-reports': createPriceReportResult() } },
+    );
+
+    await pressButton('Confirm price of Two al pastor tacos');
+
+    await waitFor(() =>
+      expect(getRequests('POST /price-reports')).toMatchObject([
+        {
+          body: {
+            restaurantId: 'restaurant-1',
+            dishName: 'Two al pastor tacos',
+            price: '4.50',
+          },
+        },
+      ]),
+    );
+  });
+
+  test('a confirmation made offline shows as waiting', async () => {
+    const { services } = await renderRestaurant({}, { user });
+    await screen.findByText('$4.50');
+    act(() => services.connectivity.setConnected(false));
+
+    await pressButton(/^Confirm price/);
+
+    expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
+  });
+
+  test('a member is not invited to confirm their own price', async () => {
+    await renderRestaurant(
+      { meals: [createRestaurantMeal({ canConfirm: false })] },
+      { user },
+    );
+
+    await screen.findByText('$4.50');
+
+    expect(screen.queryByText('Confirm')).toBeNull();
+  });
+
+  test('a label opens How we know', async () => {
+    const meal = createRestaurantMeal();
+    const { onNavigate } = await renderRestaurant({ meals: [meal] });
+
+    await pressButton('Verified');
+
+    expect(onNavigate).toHaveBeenCalledWith(
+      'PriceHistory',
+      expect.objectContaining({ mealId: meal.id }),
+    );
+  });
+
+  test('with no prices, Add a meal opens the form for this restaurant', async () => {
+    const { onNavigate } = await renderRestaurant({ meals: [] }, { user });
+
+    await pressButton('Add a meal');
+
+    expect(onNavigate).toHaveBeenCalledWith('AddMeal', {
+      restaurantId: 'restaurant-1',
+    });
+  });
+});
+
+describe('photos', () => {
+  test('a guest signs in before adding a photo', async () => {
+    const { onNavigate } = await renderRestaurant();
+
+    await pressButton('Add photo');
+
+    expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'addPhoto' });
+  });
+
+  test('a picked photo opens the upload form', async () => {
+    const { onNavigate } = await renderRestaurant({}, { user });
+
+    await pressButton('Add photo');
+    await pressButton('Choose from library');
+
+    await waitFor(() =>
+      expect(onNavigate).toHaveBeenCalledWith('AddPhoto', {
+        restaurantId: 'restaurant-1',
+        photo: TEST_PHOTO,
+      }),
+    );
+  });
+
+  test('Acceptance check 5: at the limit, Add photo says "Limit of 5 photos reached"', async () => {
+    await renderRestaurant({ isPhotoLimitReached: true }, { user });
+
+    await pressButton('Add photo');
+
+    expect(
+      await screen.findByText('Limit of 5 photos reached'),
+    ).toBeOnTheScreen();
+  });
+
+  test("the member's pending photo is marked as waiting for review", async () => {
+    await renderRestaurant(
+      { photos: [createRestaurantPhoto({ status: 'pending', author: user })] },
+      { user },
+    );
+
+    expect(await screen.findAllByText('Waiting for review')).not.toHaveLength(
+      0,
+    );
+  });
+});
+
+describe('options', () => {
+  test('a restaurant can be reported as closed or a chain', async () => {
+    const { onNavigate } = await renderRestaurant({}, { user });
+
+    await pressButton('More options');
+    await pressButton('Report as closed or a chain');
+
+    await waitFor(() =>
+      expect(onNavigate).toHaveBeenCalledWith('Report', {
+        targetType: 'restaurant',
+        targetId: 'restaurant-1',
+      }),
+    );
+  });
+
+  test('a recommendation can be withdrawn', async () => {
+    await renderRestaurant(
+      { isRecommended: true },
+      { user, api: { 'DELETE /recommendations/restaurant-1': null } },
+    );
+
+    await pressButton('More options');
+    await pressButton('Withdraw my recommendation');
+
+    expect(
+      await screen.findByText('Recommendation withdrawn'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('states', () => {
+  test('a pending restaurant says that only its author sees it', async () => {
+    await renderRestaurant({ status: 'pending' }, { user });
+
+    expect(
+      await screen.findByText(/Only you can see this place/),
+    ).toBeOnTheScreen();
+  });
+
+  test('a closed restaurant says so, and offers no directions', async () => {
+    await renderRestaurant({ status: 'removed', removalReason: 'closed' });
+
+    expect(
+      await screen.findByText('Taquería Doña Luz has closed'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Directions')).toBeNull();
+  });
+
+  test('a merged restaurant leads to the listed one', async () => {
+    const { onNavigate } = await renderRestaurant({
+      status: 'removed',
+      removalReason: 'duplicate',
+      mergedIntoId: 'restaurant-2',
+    });
+
+    await pressButton('Open the listed place');
+
+    expect(onNavigate).toHaveBeenCalledWith('Restaurant', {
+      restaurantId: 'restaurant-2',
+    });
+  });
+
+  test.each([
+    [404, 'restaurant_not_found'],
+    [422, 'invalid_input'],
+  ])(
+    'a link that the API answers with %i shows that the place is not found',
+    async (status, code) => {
+      await renderWithProviders(element, {
+        api: { [ROUTE]: createErrorResponse(status, code) },
+      });
+
+      expect(
+        await screen.findByText('We can’t find this place'),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  test('a failed load can be retried', async () => {
+    await renderWithProviders(element, {
+      api: { [ROUTE]: createErrorResponse(503, 'service_unavailable') },
+    });
+    await screen.findByText('Retry');
+    mockApi({ [ROUTE]: createRestaurantDetail() });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('$4.50')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,142 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createCity } from '../../test/factories/nearby';
+import {
+  createRecommendation,
+  createRestaurantListItem,
+} from '../../test/factories/restaurants';
+import { createCurrentUser } from '../../test/factories/users';
+import {
+  createErrorResponse,
+  getRequests,
+  type MockRoutes,
+} from '../../test/mockApi';
+import { pressButton } from '../../test/pressButton';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { MyRecommendationsScreen } from './MyRecommendationsScreen';
+import { RecommendPlaceScreen } from './RecommendPlaceScreen';
+
+const user = createCurrentUser();
+
+describe('Recommend place', () => {
+  async function renderWithRestaurantChosen(api: MockRoutes = {}) {
+    await renderWithProviders(
+      <RecommendPlaceScreen route={{ params: undefined }} />,
+      {
+        user,
+        city: createCity(),
+        api: {
+          'GET /restaurants': {
+            items: [createRestaurantListItem()],
+            nextCursor: null,
+          },
+          'POST /recommendations': createRecommendation(),
+          ...api,
+        },
+      },
+    );
+    await pressButton(/Choose/);
+    await pressButton(/Taquería Doña Luz/);
+  }
+
+  async function confirmAndSubmit() {
+    fireEvent.press(screen.getByRole('checkbox', { name: /independent/ }));
+    await pressButton('Recommend');
+  }
+
+  test('recommends an existing restaurant', async () => {
+    await renderWithRestaurantChosen();
+
+    await confirmAndSubmit();
+
+    expect(
+      await screen.findByText(/now counts in Local favourites/),
+    ).toBeOnTheScreen();
+    expect(getRequests('POST /recommendations')).toMatchObject([
+      { body: { restaurantId: 'restaurant-1' } },
+    ]);
+  });
+
+  test('needs the "independent, not a chain" confirmation', async () => {
+    await renderWithRestaurantChosen();
+
+    await pressButton('Recommend');
+
+    expect(
+      await screen.findByText('Fairplate lists independent places only.'),
+    ).toBeOnTheScreen();
+    expect(getRequests('POST /recommendations')).toEqual([]);
+  });
+
+  test('says when the restaurant still needs a review', async () => {
+    const restaurant = createRestaurantListItem({ status: 'pending' });
+    await renderWithRestaurantChosen({
+      'POST /recommendations': createRecommendation({ restaurant }),
+    });
+
+    await confirmAndSubmit();
+
+    expect(
+      await screen.findByText(/We’ll check Taquería Doña Luz/),
+    ).toBeOnTheScreen();
+  });
+
+  test('a failure shows its cause and keeps the form', async () => {
+    await renderWithRestaurantChosen({
+      'POST /recommendations': createErrorResponse(410, 'restaurant_removed'),
+    });
+
+    await confirmAndSubmit();
+
+    expect(
+      await screen.findByText('This place isn’t listed any more.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Taquería Doña Luz')).toBeOnTheScreen();
+  });
+});
+
+describe('My recommendations', () => {
+  function renderList(items: object[]) {
+    return renderWithProviders(<MyRecommendationsScreen />, {
+      user,
+      api: { 'GET /me/recommendations': { items, nextCursor: null } },
+    });
+  }
+
+  test.each([
+    ['pending', true, 'Waiting for review'],
+    ['active', true, 'Approved'],
+    ['active', false, 'Recommended'],
+    ['removed', true, 'Not listed'],
+  ] as const)(
+    'status %s with isAuthor %s reads "%s"',
+    async (status, isAuthor, expectedText) => {
+      await renderList([
+        createRecommendation({
+          restaurant: createRestaurantListItem({ status }),
+          isAuthor,
+        }),
+      ]);
+
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  test('a refused restaurant gives the reason', async () => {
+    await renderList([
+      createRecommendation({
+        restaurant: createRestaurantListItem({ status: 'removed' }),
+        removalReason: 'chain',
+      }),
+    ]);
+
+    expect(await screen.findByText(/part of a chain/)).toBeOnTheScreen();
+  });
+
+  test('an empty list leads to Recommend place', async () => {
+    const { onNavigate } = await renderList([]);
+
+    await pressButton('Recommend a place');
+
+    expect(onNavigate).toHaveBeenCalledWith('RecommendPlace', undefined);
+  });
+});
