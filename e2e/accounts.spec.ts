@@ -1,0 +1,100 @@
+import { expect, test } from './accountFixtures';
+import { createPhoneNumber, createUsername } from './support/AccountDriver';
+
+test('a newcomer signs in by WhatsApp and returns to the action that asked for it', async ({
+  account,
+  app,
+  page,
+}) => {
+  const phoneNumber = createPhoneNumber();
+  await app.openApp();
+  await page.getByRole('button', { name: 'Add a meal, menu or place' }).click();
+
+  await account.tapButton('Continue with WhatsApp');
+  await account.submitPhoneNumber(phoneNumber);
+  await account.enterLoggedCode(`+1${phoneNumber}`);
+  await account.submitUsername(createUsername());
+
+  await expect(page.getByText('Snap menu')).toBeVisible();
+});
+
+test('email, Google and Apple reach one account through one proven address', async ({
+  account,
+  page,
+}) => {
+  const username = createUsername();
+  const email = `${username}@gmail.com`;
+  const profileHeading = page.getByRole('heading', { name: username });
+  await account.openProfileTab({ appleEmail: email });
+  await account.chooseProvider('email');
+  await account.submitEmail(email);
+  await account.enterLoggedCode(email);
+  await account.submitUsername(username);
+  await expect(profileHeading).toBeVisible();
+
+  await account.signOut();
+  await account.chooseProvider('Google');
+  await page.frameLocator('iframe').getByLabel('Another account').fill(email);
+  await page
+    .frameLocator('iframe')
+    .getByRole('button', { name: 'Continue' })
+    .click();
+  await expect(profileHeading).toBeVisible();
+
+  await account.signOut();
+  await account.chooseProvider('Apple');
+  await expect(profileHeading).toBeVisible();
+});
+
+test('signing out revokes the token', async ({ account, api, page }) => {
+  const member = await api.createMember();
+  await account.openProfileTab({ member });
+
+  await account.signOut();
+
+  await expect(page.getByText('Become an Explorer')).toBeVisible();
+  await expect
+    .poll(async () =>
+      (await api.sendRequest('GET', '/me', { member })).status(),
+    )
+    .toBe(401);
+});
+
+test('a blocked follower disappears until unblocked', async ({
+  account,
+  api,
+  page,
+}) => {
+  const [member, follower] = [
+    await api.createMember(),
+    await api.createMember(),
+  ];
+  await account.openFollowerProfile(member, follower);
+
+  await account.tapButton(`Block ${follower.username}`);
+  await account.tapButton('Block');
+
+  await expect(page.getByText('No followers yet')).toBeVisible();
+  await account.tapButton('Back');
+  await account.tapButton('Blocked users');
+  await account.tapButton(`Unblock ${follower.username}`);
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+});
+
+test('Acceptance check 11: deleting the account signs the member out, and their profile is not found', async ({
+  account,
+  api,
+  page,
+}) => {
+  const member = await api.createMember();
+  await account.openProfileTab({ member });
+
+  await account.tapButton('Delete account');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await account.tapButton('Delete my account');
+
+  await expect(page.getByText('Become an Explorer')).toBeVisible();
+  expect((await api.sendRequest('GET', `/users/${member.id}`)).status()).toBe(
+    404,
+  );
+});

@@ -1,0 +1,188 @@
+import type { Page, Route } from '@playwright/test';
+import { expect, test } from '../accountFixtures';
+import { createPhoneNumber, createUsername } from '../support/AccountDriver';
+
+function failRequests(page: Page, url: string, status: number, code: string) {
+  return page.route(url, route =>
+    route.fulfill({
+      status,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code, message: code },
+    }),
+  );
+}
+
+test('guest profile, About and the providers', async ({
+  account,
+  app,
+  api,
+  page,
+}) => {
+  await account.openProfileTab();
+  await app.takeScreenshot('guest');
+  await account.tapButton('About');
+  await app.takeScreenshot('about');
+  await page.getByText('Typeface').scrollIntoViewIfNeeded();
+  await app.takeScreenshot('about-credits');
+  await account.tapButton('Back');
+
+  await account.tapButton('Sign in');
+  await expect(page.getByText('Continue with email')).toBeVisible();
+  await app.takeScreenshot('sign-in');
+  await account.tapButton('Continue with Google');
+  await account.tapButton('Cancel');
+  await app.takeScreenshot('sign-in-cancelled');
+  await failRequests(
+    page,
+    `${api.url}/auth/apple`,
+    503,
+    'provider_unavailable',
+  );
+  await account.tapButton('Continue with Apple');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.takeScreenshot('sign-in-outage');
+});
+
+test('WhatsApp and the username', async ({ account, app, api, page }) => {
+  const phoneNumber = createPhoneNumber();
+  await account.openProfileTab();
+  await account.chooseProvider('WhatsApp');
+  await expect(page.getByText('United States')).toBeVisible();
+  await app.takeScreenshot('phone');
+  await account.tapButton(/^Country/);
+  await app.takeScreenshot('countries');
+  await account.tapButton('Back');
+  await account.submitPhoneNumber('555');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.takeScreenshot('phone-invalid');
+
+  await account.submitPhoneNumber(phoneNumber);
+  await page.getByLabel('6-digit code').fill('204');
+  await app.takeScreenshot('code');
+  const code = await api.getLoggedCode(`+1${phoneNumber}`);
+  await page
+    .getByLabel('6-digit code')
+    .fill(code === '000000' ? '000001' : '000000');
+  await expect(page.getByText('That code isn’t right')).toBeVisible();
+  await app.takeScreenshot('code-wrong');
+
+  await account.enterLoggedCode(`+1${phoneNumber}`);
+  await page.getByLabel('Username').fill('maya');
+  await expect(page.getByText('Someone already has')).toBeVisible();
+  await app.takeScreenshot('username-taken');
+  await page.getByLabel('Username').fill(createUsername());
+  await page.getByRole('radio', { name: 'Avocado' }).click();
+  await expect(page.getByText('is available')).toBeVisible();
+  await app.takeScreenshot('username');
+  await account.tapButton('Create account');
+  await expect(page.getByText('Explorer in Austin')).toBeVisible();
+  await app.takeScreenshot('profile-new');
+});
+
+test('email', async ({ account, app, page }) => {
+  await account.openProfileTab();
+  await account.chooseProvider('email');
+  await expect(
+    page.frameLocator('iframe').getByLabel('Email address'),
+  ).toBeVisible();
+  await app.takeScreenshot('email');
+  await account.submitEmail('sam@gmail');
+  await expect(page.frameLocator('iframe').getByRole('alert')).toBeVisible();
+  await app.takeScreenshot('email-invalid');
+  await account.submitEmail(`${createUsername()}@a-rather-long-domain.example`);
+  await expect(page.getByText('We emailed 6 digits')).toBeVisible();
+  await app.takeScreenshot('email-code');
+});
+
+test('own profile', async ({ account, app, api, page }) => {
+  await account.openProfileTab({
+    member: await api.createMember({ username: 'maya' }),
+  });
+  await app.takeScreenshot('profile');
+  await account.tapButton(/^Heat/);
+  await app.takeScreenshot('heat');
+  await account.tapButton('Done');
+  await account.tapButton(/^Local legend/);
+  await app.takeScreenshot('badges');
+  await account.tapButton('Done');
+  await account.tapButton('Blocked users');
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+  await app.takeScreenshot('blocked-empty');
+  await account.tapButton('Back');
+  await account.tapButton('Delete account');
+  await app.takeScreenshot('delete-account');
+  await account.tapButton('Close');
+  await app.goOffline();
+  await app.takeScreenshot('profile-offline');
+});
+
+test('editing the profile', async ({ account, app, api, page }) => {
+  await account.openProfileTab({ member: await api.createMember() });
+  await account.tapButton('Edit profile');
+  await app.takeScreenshot('edit-profile');
+  await account.tapButton('Add photo');
+  await app.pickPhoto(page.getByRole('button', { name: /library/i }), {
+    name: 'me.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await page.screenshot({ type: 'jpeg' }),
+  });
+  await expect(page.getByText('Our team checks every photo')).toBeVisible();
+  await app.takeScreenshot('edit-profile-photo-pending');
+});
+
+test('another profile', async ({ account, app, api, page }) => {
+  const member = await api.createMember();
+  const follower = await api.createMember({ username: 'eastside_taco_hunter' });
+  await account.openFollowerProfile(member, follower);
+  await expect(page.getByText('Report profile').first()).toBeVisible();
+  await app.takeScreenshot('other-profile');
+  await account.tapButton('Follow');
+  await account.tapButton(/^Followers/);
+  await expect(
+    page.getByRole('button', { name: member.username }),
+  ).toBeVisible();
+  await app.takeScreenshot('followers');
+  await account.tapButton('Back');
+
+  await account.tapButton('Report profile');
+  await page.getByRole('radio', { name: 'Spam or advertising' }).click();
+  await app.takeScreenshot('report');
+  await account.tapButton('Send report');
+  await account.tapButton(`Block ${follower.username}`);
+  await app.takeScreenshot('block');
+  await account.tapButton('Block');
+  await expect(page.getByText('No followers yet')).toBeVisible();
+  await app.takeScreenshot('followers-empty');
+  await account.tapButton('Back');
+  await account.tapButton('Blocked users');
+  await expect(page.getByText('Unblock')).toBeVisible();
+  await app.takeScreenshot('blocked');
+});
+
+test('a profile that is loading or gone', async ({
+  account,
+  app,
+  api,
+  page,
+}) => {
+  const [member, follower] = [
+    await api.createMember(),
+    await api.createMember(),
+  ];
+  const heldRoute = new Promise<Route>(
+    resolve => void page.route(`${api.url}/users/${follower.id}`, resolve),
+  );
+  await account.openFollowerProfile(member, follower);
+  await app.takeScreenshot('profile-loading');
+  await api.fetchJson('DELETE', '/me', { member: follower });
+  await (await heldRoute).continue();
+  await expect(page.getByText('Profile not found')).toBeVisible();
+  await app.takeScreenshot('profile-not-found');
+});
+
+for (const name of ['terms', 'privacy']) {
+  test(`the ${name} page`, async ({ app, api, page }) => {
+    await page.goto(`${api.url}/${name}`);
+    await app.takeScreenshot(name);
+  });
+}

@@ -1,0 +1,92 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createCurrentUser } from '../../test/factories/users';
+import {
+  createErrorResponse,
+  getRequests,
+  NETWORK_ERROR,
+  type MockRoutes,
+} from '../../test/mockApi';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { EditProfileScreen } from './EditProfileScreen';
+
+const user = createCurrentUser();
+
+function renderForm(api: MockRoutes = {}) {
+  return renderWithProviders(<EditProfileScreen />, {
+    user,
+    api: {
+      'GET /me/photo': { photo: null },
+      'GET /username-status': { status: 'available' },
+      ...api,
+    },
+  });
+}
+
+function saveUsername(username: string) {
+  fireEvent.changeText(screen.getByLabelText('Username'), username);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+}
+
+test('saves the changes and closes', async () => {
+  const { navigation } = await renderForm({ 'PATCH /me': user });
+  fireEvent.press(screen.getByRole('radio', { name: 'Sushi' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Google Maps' }));
+
+  saveUsername('sam_cooks');
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()?.name).toBe('Previous'),
+  );
+  expect(getRequests('PATCH /me')[0]?.body).toEqual({
+    username: 'sam_cooks',
+    foodFriend: 'sushi',
+    mapsApp: 'google',
+  });
+});
+
+test('shows a username that was taken meanwhile under its field', async () => {
+  await renderForm({
+    'PATCH /me': createErrorResponse(422, 'username_taken', {
+      fieldErrors: { username: 'taken' },
+    }),
+  });
+
+  saveUsername('maya');
+
+  expect(
+    await screen.findByText('Someone already has that username.'),
+  ).toBeOnTheScreen();
+});
+
+test('keeps the input when saving fails', async () => {
+  await renderForm({ 'PATCH /me': NETWORK_ERROR });
+
+  saveUsername('sam_cooks');
+
+  expect(await screen.findByText(/offline/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Username')).toHaveDisplayValue('sam_cooks');
+});
+
+test('asks before closing with unsaved changes', async () => {
+  await renderForm();
+  fireEvent.changeText(screen.getByLabelText('Username'), 'sam_cooks');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+});
+
+test('says that a new photo awaits review', async () => {
+  await renderForm({
+    'GET /me/photo': {
+      photo: {
+        id: '1',
+        url: '/media/1/full.jpg',
+        thumbnailUrl: '/media/1/thumbnail.jpg',
+        status: 'pending',
+      },
+    },
+  });
+
+  expect(await screen.findByText(/once it’s approved/)).toBeOnTheScreen();
+});

@@ -1,0 +1,98 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createCurrentUser, createProfile } from '../../test/factories/users';
+import {
+  createErrorResponse,
+  getRequests,
+  type MockRoutes,
+} from '../../test/mockApi';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { UserProfileScreen } from './UserProfileScreen';
+
+const profile = createProfile();
+const PATH = `/users/${profile.id}`;
+
+function renderProfile(
+  api: MockRoutes = {},
+  session: object = { user: createCurrentUser() },
+) {
+  return renderWithProviders(
+    <UserProfileScreen route={{ params: { userId: profile.id } }} />,
+    {
+      ...session,
+      api: { [`GET ${PATH}`]: profile, ...api },
+    },
+  );
+}
+
+async function press(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('shows a follow before the server answers', async () => {
+  await renderProfile({ [`PUT ${PATH}/follow`]: new Promise(() => {}) });
+
+  await press('Follow');
+
+  expect(
+    await screen.findByRole('button', { name: 'Followers: 39' }),
+  ).toBeOnTheScreen();
+});
+
+test('takes back a follow that fails', async () => {
+  await renderProfile({
+    [`PUT ${PATH}/follow`]: createErrorResponse(500, 'internal_error'),
+  });
+
+  await press('Follow');
+
+  await screen.findByText(/try again/i);
+  expect(
+    screen.getByRole('button', { name: 'Followers: 38' }),
+  ).toBeOnTheScreen();
+});
+
+test('asks a guest to sign in before following', async () => {
+  const { onNavigate } = await renderProfile({}, {});
+
+  await press('Follow');
+
+  expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'follow' });
+});
+
+test('blocks only after a confirmation', async () => {
+  await renderProfile({ [`PUT ${PATH}/block`]: {} });
+  await press('Block maya');
+  expect(getRequests(`PUT ${PATH}/block`)).toEqual([]);
+
+  await press('Block');
+
+  await waitFor(() => expect(getRequests(`PUT ${PATH}/block`)).toHaveLength(1));
+});
+
+test('offers to report a profile photo that exists', async () => {
+  const { onNavigate } = await renderProfile({
+    [`GET ${PATH}`]: { ...profile, photoUrl: '/media/1/thumbnail.jpg' },
+  });
+
+  await press('Report profile photo');
+
+  expect(onNavigate).toHaveBeenCalledWith('Report', {
+    targetType: 'profile_photo',
+    targetId: profile.id,
+  });
+});
+
+test("offers Edit profile instead of Follow and Block on one's own profile", async () => {
+  await renderProfile({}, { user: createCurrentUser({ id: profile.id }) });
+
+  expect(await screen.findByText('Edit profile')).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Follow|Block maya)$/)).toBeNull();
+});
+
+test('says that a deleted profile is not found', async () => {
+  await renderProfile({
+    [`GET ${PATH}`]: createErrorResponse(404, 'user_not_found'),
+  });
+
+  expect(await screen.findByText('Profile not found')).toBeOnTheScreen();
+});
