@@ -102,6 +102,16 @@ test('refuses two ticked lines with one name', async () => {
   expect(getRequests(SAVE_ROUTE)).toEqual([]);
 });
 
+test('unticking the first of two lines with one name clears the error on the second', async () => {
+  await renderReview();
+  await typeText('Dish, line 2', 'MIGAS PLATE');
+  await pressButton('Save 2 prices');
+  await screen.findByText(/^Another ticked line/);
+  await act(async () => fireEvent.press(getTickBox('Migas plate')));
+
+  expect(screen.queryByText(/^Another ticked line/)).toBeNull();
+});
+
 test('refuses an invalid price on a ticked line', async () => {
   await renderReview();
   await typeText('Price, line 1', '0');

@@ -35,7 +35,12 @@ export function useLineFields(
       },
     },
   });
-  const isTicked = useController({ control, name: `${path}.isTicked` });
+  const isTicked = useController({
+    control,
+    name: `${path}.isTicked`,
+    // Unticking one of two lines with the same name clears the error on the other.
+    rules: { deps: 'lines' },
+  });
   const isSideOrDrink = useController({
     control,
     name: `${path}.isSideOrDrink`,
@@ -63,11 +68,11 @@ export function useLineFields(
     priceError: line.isTicked ? price.fieldState.error?.message : undefined,
     setIsTicked: isTicked.field.onChange,
     setIsSideOrDrink: isSideOrDrink.field.onChange,
-    setDishName(text: string) {
+    setDishName: (text: string) => {
       dishName.field.onChange(text);
       resolveFlag('dishName');
     },
-    setPrice(text: string) {
+    setPrice: (text: string) => {
       price.field.onChange(text);
       resolveFlag('price');
     },
