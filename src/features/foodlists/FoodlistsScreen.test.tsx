@@ -42,12 +42,16 @@ test('opens a list from its card', async () => {
 });
 
 test('shows a follow before the server answers', async () => {
-  await renderScreen({ 'PUT /foodlists/tacos/follow': new Promise(() => {}) });
+  let sendAnswer = () => {};
+  const answer = new Promise<void>(resolve => (sendAnswer = resolve));
+  await renderScreen({ 'PUT /foodlists/tacos/follow': answer });
 
   fireEvent.press(await screen.findByLabelText('Follow Best tacos'));
 
   expect(await screen.findByLabelText('Unfollow Best tacos')).toBeOnTheScreen();
   expect(screen.getByText(/4 followers/)).toBeOnTheScreen();
+  // A mutation that never settles would keep a timer running after the test.
+  await act(async () => sendAnswer());
 });
 
 test('reverts a follow that fails, and says so', async () => {

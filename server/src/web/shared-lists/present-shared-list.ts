@@ -3,49 +3,9 @@ import type {
   FoodlistItem,
   FoodlistResponse,
 } from '../../modules/foodlists/schemas.js';
-import type { MealResponse } from '../../modules/prices/meal-response.js';
+import { formatLabel, formatPrice, LABELS } from '../price-text.js';
 
 const PREVIEW_NAME_COUNT = 3;
-
-const LABELS: Record<MealResponse['label'], { name: string; meaning: string }> =
-  {
-    verified: {
-      name: 'Verified',
-      meaning:
-        'Two locals reported this price, or our team checked it. It is not a guarantee.',
-    },
-    spotted: {
-      name: 'Spotted by',
-      meaning: 'One person reported it. Take it as a tip.',
-    },
-    from_restaurant: {
-      name: 'From the restaurant',
-      meaning: 'From its website or owner. No local has checked it yet.',
-    },
-    needs_check: {
-      name: 'Needs check',
-      meaning: 'It was verified before, but not recently.',
-    },
-    said_in_thread: {
-      name: 'Said in the thread',
-      meaning:
-        'What people wrote in a local food group’s post. It is unchecked.',
-    },
-  };
-
-function formatPrice(
-  price: string,
-  { currency, currencyDigits }: CityResponse,
-): string {
-  return Number(price).toLocaleString('en', {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'narrowSymbol',
-    minimumFractionDigits: currencyDigits,
-    maximumFractionDigits: currencyDigits,
-    trailingZeroDisplay: 'stripIfInteger',
-  });
-}
 
 function presentPrice({ meal, thread }: FoodlistItem, city: CityResponse) {
   const source = thread
@@ -59,10 +19,7 @@ function presentPrice({ meal, thread }: FoodlistItem, city: CityResponse) {
     return null;
   }
   const { dishName, currentPrice, label } = source;
-  const labelText =
-    label === 'spotted'
-      ? `${LABELS.spotted.name} ${meal?.spottedBy?.username ?? 'a local'}`
-      : LABELS[label].name;
+  const labelText = formatLabel(label, meal?.spottedBy?.username);
   return {
     dishName,
     amount: formatPrice(currentPrice, city),
