@@ -33,10 +33,10 @@ export async function startServerProcess(
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exited = once(child, 'exit');
+  process.once('exit', () => child.kill());
   const deadline = performance.now() + START_TIMEOUT_MS;
   while (!(await fetch(`${origin}/health`).catch(() => null))?.ok) {
     if (child.exitCode !== null || performance.now() > deadline) {
-      child.kill();
       throw new Error(
         `node ${nodeArguments.join(' ')} did not answer at ${origin}/health`,
       );
