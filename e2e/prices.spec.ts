@@ -69,12 +69,12 @@ test('confirming a price takes 2 taps, and Undo takes it back', async ({
     price: '9',
   });
   await app.openApp({ member: await api.createMember(), position });
+  const card = page.getByTestId('meal-card').first();
 
-  await getButton(page, `Spotted by ${spotter.username}`).click();
+  await card.getByRole('button', { name: /^Spotted by/ }).click();
   await getButton(page, 'I paid $9.00 too').click();
 
   await expect(page.getByText('You verified this price')).toBeVisible();
-  const card = page.getByTestId('meal-card').first();
   await expect(card).toContainText('Verified');
   await getButton(page, 'Undo').click();
   await expect(card).toContainText(`Spotted by ${spotter.username}`);
