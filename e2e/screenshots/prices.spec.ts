@@ -156,7 +156,7 @@ test('a thread’s price', async ({ page, app, api }) => {
 });
 
 test('waiting to send', async ({ page, app, api, database }) => {
-  const { position } = await createListedRestaurant(
+  const { id, position } = await createListedRestaurant(
     { api, database },
     'Albuquerque',
   );
@@ -175,12 +175,21 @@ test('waiting to send', async ({ page, app, api, database }) => {
   await getButton(page, 'Save price').click();
   await app.takeScreenshot('saved-waiting');
   await getButton(page, 'Done').click();
-  await addMeal(page, 'Shit burrito', '6');
+  await addMeal(page, 'Carne adovada', '6');
   await getButton(page, /^2 meals waiting/).click();
   await app.takeScreenshot('queue');
 
+  await database.query(
+    `UPDATE restaurants SET status = 'removed' WHERE id = $1`,
+    [id],
+  );
+  await getButton(page, 'Discard Carne adovada').click();
+  await app.takeScreenshot('queue-discard');
+  await getButton(page, 'Discard').click();
+  await expect(page.getByText(/Carne adovada/)).toHaveCount(0);
   await app.goOnline();
   await expect(page.getByText('Not sent')).toBeVisible();
+  await expect(page.getByText(/^A price couldn’t be sent/)).toBeHidden();
   await app.takeScreenshot('queue-rejected');
   await getButton(page, 'Back').click();
   await app.takeScreenshot('queue-card-failed');

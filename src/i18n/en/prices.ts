@@ -86,7 +86,7 @@ export const prices = {
     category: 'Category',
     otherCategory: 'Something else',
     independent: 'It’s independent, not a chain',
-    independentRequired: 'Fairplate only lists independent places.',
+    independentRequired: 'Tick the box to confirm it isn’t a chain.',
     chainWarning:
       'This name looks like a chain’s, and we don’t list chains. If it’s independent, carry on and our team will check.',
     duplicateWarning: 'This place may be listed already',

@@ -8,6 +8,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { EmptyState } from '../../../components/EmptyState';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import {
   useOfflineQueue,
   useQueuedMutations,
@@ -28,6 +29,7 @@ function EntryActions({ entry, onDiscard }: EntryActionsProps) {
   const navigation = useNavigation();
   const queue = useOfflineQueue();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const { clientId, status, errorCode, payload } = entry;
   const { title } = describeEntry(entry);
   const isDelayed = status === 'pending' && errorCode !== null && !isOffline;
@@ -36,11 +38,11 @@ function EntryActions({ entry, onDiscard }: EntryActionsProps) {
       title: t(`common:${action}`),
       'aria-label': `${t(`common:${action}`)} ${title}`,
       size: 'small',
-      style: styles.action,
+      style: !isLargeText && styles.action,
     }) as const;
 
   return (
-    <View style={styles.actions}>
+    <View style={[styles.actions, !isLargeText && styles.actionRow]}>
       {(status === 'setAside' || isDelayed) && (
         <Button
           {...getButtonProps('retry')}
@@ -152,11 +154,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.sm,
   },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.xs,
-  },
-  action: { flexGrow: 1, minWidth: 80 },
+  actions: { gap: spacing.sm, marginTop: spacing.xs },
+  actionRow: { flexDirection: 'row' },
+  action: { flex: 1 },
 });

@@ -6,7 +6,6 @@ import type { City } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { Checkbox } from '../../../components/Checkbox';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { Field } from '../../../components/Field';
 import { FormScreen } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
@@ -86,6 +85,7 @@ export function NewRestaurantForm({
   });
 
   const { isDirty } = formState;
+  const independenceError = formState.errors.isIndependent?.message;
   const goBack = () => (isDirty ? setDiscardStep('asking') : onBack());
   useImperativeHandle(ref, () => ({ goBack }));
 
@@ -108,24 +108,10 @@ export function NewRestaurantForm({
       isDirty={isDirty}
       footer={
         <>
-          <Controller
-            control={control}
-            name="isIndependent"
-            rules={{ required: t('newRestaurant.independentRequired') }}
-            render={({ field, fieldState }) => (
-              <Field
-                isLabelHidden
-                label={t('newRestaurant.independent')}
-                error={fieldState.error?.message}
-              >
-                <Checkbox
-                  label={t('newRestaurant.independent')}
-                  value={field.value}
-                  onValueChange={field.onChange}
-                />
-              </Field>
-            )}
-          />
+          {/* Beside the button, because the checkbox may be scrolled out of view. */}
+          {independenceError && (
+            <Notice tone="danger" message={independenceError} />
+          )}
           <Button
             title={t('newRestaurant.submit')}
             onPress={() => void submit()}
@@ -179,6 +165,18 @@ export function NewRestaurantForm({
         requiredMessage={t('newRestaurant.addressRequired')}
         maxLength={MAX_ADDRESS_LENGTH}
         enterKeyHint="done"
+      />
+      <Controller
+        control={control}
+        name="isIndependent"
+        rules={{ required: t('newRestaurant.independentRequired') }}
+        render={({ field }) => (
+          <Checkbox
+            label={t('newRestaurant.independent')}
+            value={field.value}
+            onValueChange={field.onChange}
+          />
+        )}
       />
       <HereSwitch
         position={position}

@@ -5,11 +5,13 @@ import { getErrorMessage, isOfflineError } from '../../../api/errors';
 import type { City } from '../../../api/types';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { OfflineBanner } from '../../../components/OfflineBanner';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useSelectedLocation } from '../../../context/LocationContext';
 import type { RestaurantChoice } from '../../../offline/queueTypes';
 import { createRestaurantChoice } from '../../../offline/restaurantChoice';
+import { useIsOffline } from '../../../offline/useIsOffline';
 import { spacing } from '../../../theme';
 import { matchesQuery } from '../nameMatching';
 import { RestaurantRow } from './RestaurantRow';
@@ -24,6 +26,7 @@ interface RestaurantListProps {
 
 export function RestaurantList({ city, query, onSelect }: RestaurantListProps) {
   const { t } = useTranslation('prices');
+  const isOffline = useIsOffline();
   const { mode } = useSelectedLocation();
   const { restaurants, isPending, error, refetch } = useRestaurantSearch(query);
   const queuedRestaurants = useQueuedRestaurants().filter(({ name }) =>
@@ -68,11 +71,19 @@ export function RestaurantList({ city, query, onSelect }: RestaurantListProps) {
       // Each query is a new list, which must start from its first row.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
-        items.length > 0 && !isSearching ? (
-          <SectionLabel style={styles.heading}>
-            {t(`picker.heading.${mode}`, { city: city.name })}
-          </SectionLabel>
-        ) : null
+        <>
+          {isOffline && (
+            <OfflineBanner
+              message={t('picker.offline')}
+              style={styles.banner}
+            />
+          )}
+          {items.length > 0 && !isSearching && (
+            <SectionLabel style={styles.heading}>
+              {t(`picker.heading.${mode}`, { city: city.name })}
+            </SectionLabel>
+          )}
+        </>
       }
       ListEmptyComponent={renderEmptyState()}
       renderItem={({ item }) => (
@@ -88,5 +99,6 @@ export function RestaurantList({ city, query, onSelect }: RestaurantListProps) {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.screen, marginBottom: spacing.xs },
   heading: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
 });

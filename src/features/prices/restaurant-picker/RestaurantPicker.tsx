@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/FormScreen';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { SearchField } from '../../../components/SearchField';
 import { useCurrentCity } from '../../../context/LocationContext';
 import type {
   NewRestaurant,
   RestaurantChoice,
 } from '../../../offline/queueTypes';
-import { useIsOffline } from '../../../offline/useIsOffline';
 import { spacing } from '../../../theme';
 import { NewRestaurantForm, type BackHandle } from './NewRestaurantForm';
 import { RestaurantList } from './RestaurantList';
@@ -36,7 +34,6 @@ export function RestaurantPicker({
 }: RestaurantPickerProps) {
   const { t } = useTranslation('prices');
   const city = useCurrentCity();
-  const isOffline = useIsOffline();
   const [query, setQuery] = useState('');
   const [isAdding, setIsAdding] = useState(draft !== undefined);
 
@@ -74,7 +71,6 @@ export function RestaurantPicker({
           value={query}
           onChangeText={setQuery}
         />
-        {isOffline && <OfflineBanner message={t('picker.offline')} />}
       </View>
       <RestaurantList city={city} query={query} onSelect={onSelect} />
     </FormScreen>
@@ -83,7 +79,6 @@ export function RestaurantPicker({
 
 const styles = StyleSheet.create({
   search: {
-    gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },
