@@ -23,6 +23,7 @@ import { getRootElement } from '../rootElement';
 import { simulateNetwork } from './network';
 import './phone.css';
 import { simulateTextSize } from './textSize';
+import { simulateTouch } from './touch';
 
 declare global {
   interface Window {
@@ -56,6 +57,7 @@ const services: Services = {
 
 simulateNetwork();
 simulateTextSize();
+simulateTouch();
 // A phone has its fonts before the first frame, so text is never measured without them.
 await Promise.all([...document.fonts].map(font => font.load()));
 createRoot(getRootElement()).render(<App services={services} />);
