@@ -15,7 +15,6 @@ import croissant from '../assets/illustrations/croissant.png';
 import curry from '../assets/illustrations/curry.png';
 import dumpling from '../assets/illustrations/dumpling.png';
 import egg from '../assets/illustrations/egg.png';
-import envelope from '../assets/illustrations/envelope.png';
 import eyes from '../assets/illustrations/eyes.png';
 import fire from '../assets/illustrations/fire.png';
 import flatbread from '../assets/illustrations/flatbread.png';
@@ -37,7 +36,6 @@ import sandwich from '../assets/illustrations/sandwich.png';
 import scroll from '../assets/illustrations/scroll.png';
 import shield from '../assets/illustrations/shield.png';
 import spaghetti from '../assets/illustrations/spaghetti.png';
-import speech from '../assets/illustrations/speech.png';
 import stew from '../assets/illustrations/stew.png';
 import sushi from '../assets/illustrations/sushi.png';
 import taco from '../assets/illustrations/taco.png';
@@ -62,7 +60,6 @@ export const illustrations = {
   curry,
   dumpling,
   egg,
-  envelope,
   eyes,
   fire,
   flatbread,
@@ -84,7 +81,6 @@ export const illustrations = {
   scroll,
   shield,
   spaghetti,
-  speech,
   stew,
   sushi,
   taco,

@@ -108,6 +108,7 @@ describe('spelling', () => {
     ['nodles', 'Noodles'],
     ['tacos', 'Taco Stand'],
     ['fish and chips', 'Fish & Chips'],
+    ['hammer heads', 'Hammerheads'],
     ['the', 'The Heron'],
     ['वड़ा', 'आनंद वड़ा पाव'],
     ['пельмен', 'Пельменная'],

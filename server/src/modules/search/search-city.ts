@@ -32,6 +32,18 @@ function concatUnique<Item>(
   ];
 }
 
+/** The terms with their typos corrected or, failing that, as one word: "hammer heads" for "Hammerheads". */
+async function findAlternativeTerms(
+  scope: SearchScope,
+): Promise<string[] | null> {
+  const terms = await correctTypos(scope);
+  if (terms.some((term, index) => term !== scope.terms[index])) {
+    return terms;
+  }
+  const isSplitWord = terms.length > 1 && terms.every(term => term.length > 1);
+  return isSplitWord ? [terms.join('')] : null;
+}
+
 async function findResultsWithTypos(
   scope: SearchScope,
 ): Promise<SearchResults> {
@@ -39,8 +51,8 @@ async function findResultsWithTypos(
   if (countResults(results) >= FEW_RESULTS_COUNT) {
     return results;
   }
-  const terms = await correctTypos(scope);
-  if (terms.every((term, index) => term === scope.terms[index])) {
+  const terms = await findAlternativeTerms(scope);
+  if (!terms) {
     return results;
   }
   const correctedResults = await findResults({ ...scope, terms });
