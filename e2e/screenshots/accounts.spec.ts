@@ -95,9 +95,9 @@ test('email', async ({ account, app, page }) => {
 });
 
 test('own profile', async ({ account, app, api, page }) => {
-  await account.openProfileTab({
-    member: await api.createMember({ username: 'maya' }),
-  });
+  // A member who has a city skips onboarding.
+  await app.launchApp({ member: await api.createMember({ username: 'maya' }) });
+  await app.getTab('Profile').click();
   await app.takeScreenshot('profile');
   await account.tapButton(/^Heat/);
   await app.takeScreenshot('heat');

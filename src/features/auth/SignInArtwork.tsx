@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Illustration } from '../../components/Illustration';
+import { useIsLargeText } from '../../components/useIsLargeText';
 
 const MAX_SIZE = 170;
 /** The height that the headline and four buttons need below the artwork. */
@@ -8,8 +9,9 @@ const MIN_SIZE = 72;
 
 export function SignInArtwork() {
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const size = Math.min(MAX_SIZE, height - CONTENT_HEIGHT);
-  if (size < MIN_SIZE) {
+  if (size < MIN_SIZE || isLargeText) {
     return null;
   }
   return (

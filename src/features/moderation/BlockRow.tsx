@@ -36,7 +36,8 @@ export function BlockRow({
       <ListRow
         isDestructive
         icon="ban-outline"
-        title={t('block.action', { username })}
+        title={t('block.confirm')}
+        aria-label={t('block.action', { username })}
         onPress={() => requireMember(() => setIsConfirming(true), 'report')}
       />
       <ConfirmDialog

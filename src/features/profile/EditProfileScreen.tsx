@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import {
   FormProvider,
   useController,
@@ -49,14 +50,18 @@ function EditProfileForm({ user }: { user: CurrentUser }) {
   const { errors, isDirty } = form.formState;
   const foodFriend = useWatch({ control: form.control, name: 'foodFriend' });
 
+  // Leaves after the render that lifts the guard on unsaved changes.
+  useEffect(() => {
+    if (update.isSuccess) {
+      navigation.goBack();
+    }
+  }, [update.isSuccess, navigation]);
+
   const submit = form.handleSubmit(values =>
     update.mutate(
       { ...values, username: normalizeUsername(values.username) },
       {
-        onSuccess: () => {
-          showToast(t('edit.saved'));
-          navigation.goBack();
-        },
+        onSuccess: () => showToast(t('edit.saved')),
         onError: error => showSaveError(error, form.setError),
       },
     ),

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Profile } from '../../api/users';
-import { Illustration } from '../../components/Illustration';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { Text } from '../../components/Text';
 import { useIsOffline } from '../../offline/useIsOffline';
-import { foodFriendArtwork, type FoodFriend } from '../../theme';
 import { BadgesSection } from './BadgesSection';
 import { ProfileLayout } from './ProfileLayout';
 import { ProfileStats } from './ProfileStats';
@@ -28,7 +24,7 @@ export function MemberProfile({
 }: MemberProfileProps) {
   const { t } = useTranslation('profile');
   const isOffline = useIsOffline();
-  const { username, cityName, foodFriend, photoUrl } = profile;
+  const { username, cityName } = profile;
   return (
     <ProfileLayout
       user={profile}
@@ -37,12 +33,6 @@ export function MemberProfile({
         cityName ? t('explorerInCity', { city: cityName }) : t('explorer')
       }
       topBar={topBar}
-      // Without a photo, the avatar already shows the food friend.
-      trailing={
-        foodFriend && photoUrl ? (
-          <FoodFriendMascot foodFriend={foodFriend} />
-        ) : null
-      }
     >
       <ProfileStats profile={profile} />
       {isOffline && <OfflineBanner message={t('offline')} />}
@@ -52,29 +42,3 @@ export function MemberProfile({
     </ProfileLayout>
   );
 }
-
-function FoodFriendMascot({ foodFriend }: { foodFriend: FoodFriend }) {
-  const { t } = useTranslation(['profile', 'common']);
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('foodFriendLabel', {
-        name: t(`common:foodFriends.${foodFriend}`),
-      })}
-      style={styles.mascot}
-    >
-      <Illustration
-        name={foodFriendArtwork[foodFriend].illustration}
-        size={44}
-      />
-      <Text variant="captionStrong" color="textInverse">
-        {t('foodFriend')}
-      </Text>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  mascot: { alignItems: 'center', gap: 2 },
-});

@@ -1,17 +1,24 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { UserSummary } from '../../api/users';
 import { Avatar } from '../../components/Avatar';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { Gradient } from '../../components/Gradient';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import type { UserSummary } from '../../api/users';
 import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme';
+import { FoodFriendMascot } from './FoodFriendMascot';
 
 /** How far the first card reaches up into the gradient. */
 const CARD_OVERLAP = 36;
 const LONG_TITLE_LENGTH = 12;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface ProfileLayoutProps {
   /** null for a guest. */
@@ -20,7 +27,6 @@ interface ProfileLayoutProps {
   subtitle: string;
   /** Stays in view above the scrolling content. A screen without one is a tab. */
   topBar?: ReactNode;
-  trailing?: ReactNode;
   children: ReactNode;
 }
 
@@ -29,11 +35,16 @@ export function ProfileLayout({
   title,
   subtitle,
   topBar,
-  trailing,
   children,
 }: ProfileLayoutProps) {
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isTitleLong = title.length > LONG_TITLE_LENGTH;
+  const longTitleVariant = isNarrow ? 'heading' : 'section';
+  const isCrowded = isTitleLong || isNarrow || isLargeText;
+  // Without a photo, the avatar already shows the food friend.
+  const foodFriend = user?.photoUrl ? user.foodFriend : null;
   return (
     <View style={styles.screen}>
       <FocusedStatusBar barStyle="light-content" />
@@ -47,11 +58,16 @@ export function ProfileLayout({
         <Gradient style={[styles.header, !topBar && styles.tabHeader]}>
           <View style={styles.ring}>
             <Avatar user={user} size={72} />
+            {foodFriend && isCrowded && (
+              <FoodFriendMascot foodFriend={foodFriend} isOnAvatar />
+            )}
           </View>
           <View style={styles.names}>
             <Text
               role="heading"
-              variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
+              variant={isTitleLong ? longTitleVariant : 'title'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               color="textInverse"
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
@@ -61,7 +77,9 @@ export function ProfileLayout({
               {subtitle}
             </Text>
           </View>
-          {!isLargeText && trailing}
+          {foodFriend && !isCrowded && (
+            <FoodFriendMascot foodFriend={foodFriend} />
+          )}
         </Gradient>
         <View style={styles.content}>{children}</View>
       </ScrollView>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createCurrentUser, createProfile } from '../../test/factories/users';
 import {
   createErrorResponse,
@@ -29,13 +29,17 @@ async function press(name: string) {
 }
 
 test('shows a follow before the server answers', async () => {
-  await renderProfile({ [`PUT ${PATH}/follow`]: new Promise(() => {}) });
+  let answerRequest = (_body: object) => {};
+  await renderProfile({
+    [`PUT ${PATH}/follow`]: new Promise(resolve => (answerRequest = resolve)),
+  });
 
   await press('Follow');
 
   expect(
     await screen.findByRole('button', { name: 'Followers: 39' }),
   ).toBeOnTheScreen();
+  await act(async () => answerRequest({}));
 });
 
 test('takes back a follow that fails', async () => {

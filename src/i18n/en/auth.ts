@@ -65,12 +65,12 @@ export const auth = {
     title: 'Pick a username',
     subtitle: 'It shows next to the prices you spot. You can change it later.',
     label: 'Username',
-    hint: '3 to 20 letters, numbers, _ or .',
+    hint: '3 to 20 letters, numbers, dots or underscores.',
     available: '{{username}} is available.',
     tooShort: 'Use at least 3 characters.',
     tooLong: 'Use 20 characters or fewer.',
     invalidCharacters:
-      'Use only letters A to Z, numbers, _ or . with no spaces.',
+      'Use only letters A to Z, numbers, dots and underscores.',
     submit: 'Create account',
   },
   foodFriend: {
