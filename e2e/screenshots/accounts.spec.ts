@@ -116,8 +116,9 @@ test('own profile', async ({ account, app, api, page }) => {
   await app.takeScreenshot('profile-offline');
 });
 
-test('editing the profile', async ({ account, app, api, page }) => {
-  await account.openProfileTab({ member: await api.createMember() });
+test('editing the profile', async ({ account, app, api, database, page }) => {
+  const member = await api.createMember();
+  await account.openProfileTab({ member });
   await account.tapButton('Edit profile');
   await app.takeScreenshot('edit-profile');
   await account.tapButton('Add photo');
@@ -128,6 +129,17 @@ test('editing the profile', async ({ account, app, api, page }) => {
   });
   await expect(page.getByText('Our team checks every photo')).toBeVisible();
   await app.takeScreenshot('edit-profile-photo-pending');
+
+  await database.query(
+    `WITH photo AS (UPDATE photos SET status = 'approved' WHERE user_id = $1 RETURNING id)
+      UPDATE users SET photo_id = photo.id FROM photo WHERE users.id = $1`,
+    [member.id],
+  );
+  await page.getByRole('radio', { name: 'Avocado' }).click();
+  await account.tapButton('Save');
+  await expect(page.getByText('Profile saved')).toBeVisible();
+  await expect(page.getByText('Profile saved')).toBeHidden();
+  await app.takeScreenshot('profile-with-photo');
 });
 
 test('another profile', async ({ account, app, api, page }) => {

@@ -35,3 +35,6 @@ body {
   font-size: 14px;
   text-align: center;
 }
+.sign-in .button:disabled {
+  opacity: 0.7;
+}

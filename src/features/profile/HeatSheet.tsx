@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
+import { SheetRow } from '../../components/SheetRow';
 import { Sheet, type SheetProps } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 
@@ -28,7 +28,7 @@ export function HeatSheet({
       <Text color="textSecondary">{t('heat.introduction')}</Text>
       <View>
         {HEAT_SOURCES.map(({ name, icon, points }) => (
-          <ListRow
+          <SheetRow
             key={name}
             icon={icon}
             title={t(`heat.sources.${name}`)}
@@ -37,7 +37,6 @@ export function HeatSheet({
                 {t('heat.points', { points })}
               </Text>
             }
-            style={styles.row}
           />
         ))}
       </View>
@@ -47,7 +46,3 @@ export function HeatSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0 },
-});
