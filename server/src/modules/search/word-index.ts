@@ -48,5 +48,3 @@ export function selectMatches(
     GROUP BY rank, target_id
     ORDER BY is_partial, rank, target_id LIMIT ${raw(String(limit))}`;
 }
-
-export { correctTypos } from './typos.js';
