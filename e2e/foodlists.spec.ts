@@ -4,6 +4,7 @@ import {
   createFoodlist,
   voteOutLastRestaurant,
 } from './support/foodlists';
+import { waitUntilCached } from './support/prices';
 
 test('Acceptance check 9: a guest sends a list to WhatsApp, and its link opens a page', async ({
   app,
@@ -73,10 +74,7 @@ test('a saved list opens offline, where a vote waits until reconnection', async 
   const list = await createFoodlist(database);
   const member = await createFollower(api, list);
   await app.openApp({ member, city: 'Lisbon' });
-  await page.waitForFunction(
-    id => JSON.stringify(localStorage).includes(`detail\\",\\"${id}`),
-    list.id,
-  );
+  await waitUntilCached(page, `"detail","${list.id}"`);
   await app.goOffline();
   await app.restartApp();
   await app.getTab('Foodlists').click();

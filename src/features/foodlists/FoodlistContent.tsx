@@ -19,6 +19,15 @@ import type { SheetPosition } from './sheetPositions';
 import { useCastVote } from './useCastVote';
 import { useSheetLayout } from './useSheetLayout';
 
+/** Enough to measure all of a list's 50 rows, so that scrolling to one needs no estimate. */
+const DRAW_DISTANCE = 15_000;
+
+/** `scrollToIndex` stops before the footer, which would leave the last rows in the sheet's off-screen part. */
+function scrollToRow(rows: FlashListRef<FoodlistItem>, index: number): void {
+  const offset = rows.getFirstItemOffset() + (rows.getLayout(index)?.y ?? 0);
+  rows.scrollToOffset({ offset, animated: true });
+}
+
 interface FoodlistContentProps {
   list: Foodlist;
   /** When `list` was fetched. */
@@ -63,11 +72,8 @@ export function FoodlistContent({ list, updatedAt }: FoodlistContentProps) {
   );
 
   useEffect(() => {
-    if (selection && selection.scrollIndex !== null) {
-      void listRef.current?.scrollToIndex({
-        index: selection.scrollIndex,
-        animated: true,
-      });
+    if (listRef.current && selection && selection.scrollIndex !== null) {
+      scrollToRow(listRef.current, selection.scrollIndex);
     }
   }, [selection]);
 
@@ -121,6 +127,7 @@ export function FoodlistContent({ list, updatedAt }: FoodlistContentProps) {
         <FlashList
           ref={listRef}
           data={list.items}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={item => item.restaurant.id}
           renderItem={({ item, index }) => (
             <FoodlistRow
