@@ -3,6 +3,7 @@ import type {
   LocalPhoto,
   PhotoPickerService,
 } from '../../src/services';
+import { CONVERTED_MIME_TYPES } from '../../src/services/photos';
 import { getDeviceState } from '../deviceState';
 
 const THUMBNAIL_WIDTH = 240;
@@ -17,15 +18,31 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
+async function convertToJpeg(file: File): Promise<File> {
+  const bitmap = await createImageBitmap(file);
+  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
+  const type = 'image/jpeg';
+  return new File([await canvas.convertToBlob({ type })], 'photo.jpg', {
+    type,
+  });
+}
+
 /** Both the camera and the library open the browser's file chooser. */
 export const fakePhotoPicker: PhotoPickerService = {
   async pickPhoto(source) {
     if (source === 'camera' && getDeviceState().camera === 'denied') {
       return { status: 'cameraDenied' };
     }
-    const file = await chooseFile();
-    if (!file) {
+    const chosenFile = await chooseFile();
+    if (!chosenFile) {
       return { status: 'cancelled' };
+    }
+    const file = CONVERTED_MIME_TYPES.includes(chosenFile.type)
+      ? await convertToJpeg(chosenFile).catch(() => null)
+      : chosenFile;
+    if (!file) {
+      return { status: 'failed' };
     }
     const photo = {
       uri: URL.createObjectURL(file),

@@ -42,6 +42,11 @@ body > div[style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}
+
 /* Set by textSize.ts. */
 [data-scaled] {
   font-size: var(--font-size) !important;

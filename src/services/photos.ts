@@ -6,6 +6,9 @@ export interface LocalPhoto {
   sizeBytes: number;
 }
 
+/** Images that a library can hold and the API refuses. A picker converts them to JPEG. */
+export const CONVERTED_MIME_TYPES = ['image/png', 'image/gif', 'image/webp'];
+
 export type PhotoSource = 'camera' | 'library';
 
 export type PhotoPickerResult =
@@ -14,7 +17,7 @@ export type PhotoPickerResult =
 
 export interface PhotoPickerService {
   /**
-   * Resolves with a temporary file and never rejects. iOS cannot present the picker
+   * Resolves with a temporary JPEG or HEIC file and never rejects. iOS cannot present the picker
    * while a modal is closing, so call this after the modal has hidden.
    */
   pickPhoto: (source: PhotoSource) => Promise<PhotoPickerResult>;

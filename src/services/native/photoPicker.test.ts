@@ -1,8 +1,12 @@
+import ImageEditor from '@react-native-community/image-editor';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { photoPicker } from './photoPicker';
 
+jest.mock('@react-native-community/image-editor', () => ({
+  cropImage: jest.fn(),
+}));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -41,6 +45,42 @@ test.each(['camera', 'library'] as const)(
     });
   },
 );
+
+test('converts a PNG to a JPEG of the same size', async () => {
+  jest
+    .mocked(launchImageLibrary)
+    .mockResolvedValue({
+      assets: [{ ...ASSET, uri: 'file:///tmp/a.png', type: 'image/png' }],
+    });
+  jest
+    .mocked(ImageEditor.cropImage)
+    .mockResolvedValue({
+      uri: 'file:///cache/b.jpg',
+      path: '/cache/b.jpg',
+      name: 'b.jpg',
+      type: 'image/jpeg',
+      size: 90_000,
+      width: 2560,
+      height: 1920,
+    });
+
+  expect(await photoPicker.pickPhoto('library')).toEqual({
+    status: 'picked',
+    photo: {
+      uri: 'file:///cache/b.jpg',
+      fileName: 'b.jpg',
+      mimeType: 'image/jpeg',
+      sizeBytes: 90_000,
+    },
+  });
+  expect(ImageEditor.cropImage).toHaveBeenCalledWith(
+    'file:///tmp/a.png',
+    expect.objectContaining({
+      format: 'jpeg',
+      size: { width: 2560, height: 1920 },
+    }),
+  );
+});
 
 test('opens the library without asking for permission', async () => {
   await photoPicker.pickPhoto('library');

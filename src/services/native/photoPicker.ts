@@ -1,3 +1,4 @@
+import ImageEditor from '@react-native-community/image-editor';
 import { Platform } from 'react-native';
 import {
   launchCamera,
@@ -6,7 +7,12 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
-import type { PhotoPickerResult, PhotoPickerService } from '../photos';
+import {
+  CONVERTED_MIME_TYPES,
+  type LocalPhoto,
+  type PhotoPickerResult,
+  type PhotoPickerService,
+} from '../photos';
 
 /** Large enough to read a menu, and far below the API's limit of 10 MB. */
 const IMAGE_OPTIONS: OptionsCommon = {
@@ -16,26 +22,51 @@ const IMAGE_OPTIONS: OptionsCommon = {
   quality: 0.8,
 };
 
-/** Only Android's picker can filter by type. */
-const UPLOADABLE_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
+/** Cropping to the full size only re-encodes the image. */
+async function convertToJpeg(
+  uri: string,
+  size: { width: number; height: number },
+): Promise<LocalPhoto> {
+  const file = await ImageEditor.cropImage(uri, {
+    offset: { x: 0, y: 0 },
+    size,
+    format: 'jpeg',
+    quality: IMAGE_OPTIONS.quality,
+  });
+  return {
+    uri: file.uri,
+    fileName: file.name,
+    mimeType: file.type,
+    sizeBytes: file.size,
+  };
+}
 
-function convertResponse(response: ImagePickerResponse): PhotoPickerResult {
+async function convertResponse(
+  response: ImagePickerResponse,
+): Promise<PhotoPickerResult> {
   if (response.didCancel) {
     return { status: 'cancelled' };
   }
   if (response.errorCode === 'camera_unavailable') {
     return { status: 'cameraUnavailable' };
   }
-  const { uri, fileName, type, fileSize } = response.assets?.[0] ?? {};
+  const {
+    uri,
+    fileName,
+    type,
+    fileSize,
+    width = 0,
+    height = 0,
+  } = response.assets?.[0] ?? {};
   if (!uri || !fileName || !type || !fileSize) {
     return { status: 'failed' };
   }
   // iOS builds the type from the file extension.
   const mimeType = type === 'image/jpg' ? 'image/jpeg' : type;
-  return {
-    status: 'picked',
-    photo: { uri, fileName, mimeType, sizeBytes: fileSize },
-  };
+  const photo = CONVERTED_MIME_TYPES.includes(mimeType)
+    ? await convertToJpeg(uri, { width, height })
+    : { uri, fileName, mimeType, sizeBytes: fileSize };
+  return { status: 'picked', photo };
 }
 
 async function takePhoto(): Promise<PhotoPickerResult> {
@@ -56,12 +87,7 @@ async function takePhoto(): Promise<PhotoPickerResult> {
 }
 
 async function choosePhoto(): Promise<PhotoPickerResult> {
-  return convertResponse(
-    await launchImageLibrary({
-      ...IMAGE_OPTIONS,
-      restrictMimeTypes: UPLOADABLE_MIME_TYPES,
-    }),
-  );
+  return convertResponse(await launchImageLibrary(IMAGE_OPTIONS));
 }
 
 export const photoPicker: PhotoPickerService = {
