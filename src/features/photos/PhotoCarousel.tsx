@@ -7,7 +7,7 @@ import {
 } from 'react-native-reanimated-carousel';
 import type { RestaurantPhoto } from '../../api/photos';
 
-const SWIPE_THRESHOLD = 12;
+export const SWIPE_THRESHOLD = 12;
 
 /** Leaves vertical drags to the page, and two fingers to zooming. */
 function configurePanGesture(gesture: CarouselPanGesture) {

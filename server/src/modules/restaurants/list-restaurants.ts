@@ -18,6 +18,7 @@ import type { RestaurantListItem } from './schemas.js';
 
 /** The app keeps one page for adding a meal offline. */
 const PAGE_SIZE = 200;
+const MAX_NEAREST_COUNT = 1000;
 const MAX_MATCH_COUNT = 50;
 const MAX_DISTANCE_METERS = 25_000;
 
@@ -43,13 +44,22 @@ function findListedRows(
   { cityId, position }: RestaurantScope,
   offset: number,
 ): Promise<ListItemRow[]> {
-  const point = selectPoint(position);
-  const conditionAndOrder = position
-    ? sql`summaries.is_listed AND ${hasCityCurrency(cityId)}
-        AND summaries.position <@ cube_enlarge(${point}, ${MAX_DISTANCE_METERS}, 3) ORDER BY summaries.position <-> ${point}`
-    : sql`restaurants.status = 'active' AND restaurants.city_id = ${cityId} ORDER BY restaurants.search_text, restaurants.id`;
-  return selectRows(sql`SELECT ${selectListItemColumns(position)} FROM ${RESTAURANT_TABLES}
-    WHERE ${conditionAndOrder} LIMIT ${raw(String(PAGE_SIZE + 1))} OFFSET ${offset}`);
+  const page = sql`LIMIT ${raw(String(PAGE_SIZE + 1))} OFFSET ${offset}`;
+  if (!position) {
+    return selectRows(sql`SELECT ${selectListItemColumns(null)} FROM ${RESTAURANT_TABLES}
+      WHERE restaurants.status = 'active' AND restaurants.city_id = ${cityId}
+      ORDER BY restaurants.search_text, restaurants.id ${page}`);
+  }
+  // The filters stay outside the nearest-first scan. Inside it, the planner sorts every restaurant in the radius instead.
+  return selectRows(sql`SELECT ${selectListItemColumns(position)}
+    FROM (
+      SELECT * FROM (
+        SELECT *, position <-> ${selectPoint(position)} AS distance FROM restaurant_summaries
+        WHERE is_listed ORDER BY distance LIMIT ${raw(String(MAX_NEAREST_COUNT))}
+      ) summaries
+      WHERE distance <= ${MAX_DISTANCE_METERS} AND ${hasCityCurrency(cityId)} ORDER BY distance ${page}
+    ) summaries
+    JOIN restaurants ON restaurants.id = summaries.restaurant_id ORDER BY distance`);
 }
 
 function findPendingRows(
