@@ -3,6 +3,7 @@ import { FOOD_FRIENDS, User } from '../../src/models/user.js';
 import type { Viewer } from '../../src/modules/auth/sessions.js';
 import type { CityResponse } from '../../src/modules/cities/city-response.js';
 import { DAY_MS } from '../../src/modules/prices/evidence.js';
+import { grantTeamRole } from '../../src/modules/team/roles.js';
 import { followUser } from '../../src/modules/users/follows.js';
 
 /** Older than any demo price. */
@@ -56,9 +57,6 @@ export async function seedFollows(members: Viewer[]): Promise<void> {
 }
 
 export async function seedTeamMember(): Promise<void> {
-  await User.create({
-    username: 'fairplate_team',
-    role: 'team',
-    createdAt: getDateDaysAgo(ACCOUNT_AGE_DAYS),
-  });
+  const user = await grantTeamRole('team@fairplate.example');
+  await user.update({ username: 'fairplate_team' });
 }

@@ -1,6 +1,67 @@
-import { Router } from 'express';
+import cookieParser from 'cookie-parser';
+import express, { Router, type RequestHandler } from 'express';
 import type { Dependencies } from '../../dependencies.js';
+import { createNotFoundError } from '../../http/api-error.js';
+import { createErrorHandler } from '../../http/error-handler.js';
+import { findTeamMember } from '../../modules/team/console-sessions.js';
+import { renderPage } from '../render.js';
+import { activityRoutes } from './activity/routes.js';
+import { getSessionCookie } from './cookies.js';
+import { requireCsrfToken } from './csrf.js';
+import { foodlistRoutes } from './foodlists/routes.js';
+import { memberRoutes } from './members/routes.js';
+import { photoRoutes } from './photos/routes.js';
+import { priceRoutes } from './prices/routes.js';
+import { reportRoutes } from './reports/routes.js';
+import { restaurantRoutes } from './restaurants/routes.js';
+import type { ConsoleRoute } from './route.js';
+import { createConsoleSignInRouter, SIGN_IN_PATH } from './sign-in.js';
 
-export function createAdminRouter(_dependencies: Dependencies): Router {
-  return Router();
+/** Everything that needs a team member's session. */
+export const consoleRoutes: ConsoleRoute[] = [
+  ...activityRoutes,
+  ...foodlistRoutes,
+  ...memberRoutes,
+  ...photoRoutes,
+  ...priceRoutes,
+  ...reportRoutes,
+  ...restaurantRoutes,
+];
+
+const preventCaching: RequestHandler = (_request, response, next) => {
+  response.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' });
+  next();
+};
+
+export function createAdminRouter(dependencies: Dependencies): Router {
+  const sessionCookie = getSessionCookie(dependencies.config);
+  const router = Router().use(
+    preventCaching,
+    cookieParser(),
+    express.urlencoded({ limit: '20kb' }),
+    requireCsrfToken(dependencies.config),
+    createConsoleSignInRouter(dependencies),
+  );
+  for (const route of consoleRoutes) {
+    router[route.method](route.path, async (request, response) => {
+      const actor = await findTeamMember(sessionCookie.read(request) ?? '');
+      if (actor) {
+        await route.handle({ request, response, dependencies, actor });
+      } else {
+        response.redirect(303, SIGN_IN_PATH);
+      }
+    });
+  }
+  router.use(
+    (request: express.Request) => {
+      throw createNotFoundError('page', request.path);
+    },
+    createErrorHandler((response, { status }) =>
+      renderPage(response, 'error', {
+        status,
+        link: { url: '/admin', text: 'Back to the console' },
+      }),
+    ),
+  );
+  return Router().use('/admin', router);
 }

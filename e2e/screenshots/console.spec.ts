@@ -1,0 +1,110 @@
+import path from 'node:path';
+import { expect, test } from '../fixtures';
+import {
+  openSection,
+  searchFor,
+  signInToConsole,
+  submitForm,
+} from '../support/console';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots/console');
+
+test('every page of the console, wide and narrow', async ({
+  page,
+  app,
+  api,
+  database,
+}) => {
+  async function takeScreenshot(name: string) {
+    for (const [suffix, width] of [
+      ['.small', 320],
+      ['', 1280],
+    ] as const) {
+      await page.setViewportSize({ width, height: 800 });
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, `${name}${suffix}.png`),
+        scale: 'css',
+      });
+      const scrollWidth = await page.evaluate(
+        () => document.documentElement.scrollWidth,
+      );
+      expect.soft(scrollWidth, `the width of ${name}`).toBe(width);
+    }
+    await app.expectAccessible(name);
+  }
+  const followLink = (name: string) =>
+    page.getByRole('main').getByRole('link', { name }).first().click();
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name }).first().click();
+
+  await page.goto(`${api.url}/admin`);
+  await takeScreenshot('sign-in');
+  await page.getByLabel('Email address').fill('guest@example.com');
+  await pressButton('Send code');
+  await page.getByRole('textbox', { name: 'Code' }).fill('123');
+  await pressButton('Sign in');
+  await takeScreenshot('sign-in-code-error');
+  await signInToConsole({ page, api, database });
+
+  await openSection(page, 'Photos');
+  await page.getByRole('checkbox').first().check();
+  await takeScreenshot('photos');
+  await followLink('Rejected');
+  await takeScreenshot('photos-empty');
+  await openSection(page, 'Profile photos');
+  await takeScreenshot('profile-photos');
+
+  await openSection(page, 'New restaurants');
+  await takeScreenshot('pending-restaurants');
+  await followLink('Reject as duplicate');
+  await searchFor(page, 'taco');
+  await takeScreenshot('restaurant-merge');
+  await followLink('Details');
+  await page.getByLabel('Coordinates').fill('downtown');
+  await pressButton('Save and approve');
+  await takeScreenshot('restaurant-pending-error');
+
+  await openSection(page, 'Reports');
+  await takeScreenshot('reports');
+  await pressButton('Ban');
+  await takeScreenshot('confirmation');
+  await pressButton('Cancel');
+  await openSection(page, 'Prices to check');
+  await takeScreenshot('prices-to-check');
+
+  await openSection(page, 'Restaurants');
+  await takeScreenshot('restaurants');
+  await searchFor(page, 'dona luz');
+  await followLink('Taquería Doña Luz');
+  await submitForm(page, 'Save', 'Restaurant saved');
+  await takeScreenshot('restaurant');
+  await followLink('Prices');
+  await takeScreenshot('restaurant-prices');
+  await followLink('Two al pastor tacos');
+  await takeScreenshot('meal');
+
+  await openSection(page, 'Foodlists');
+  await takeScreenshot('foodlists');
+  await page
+    .getByRole('row', { name: 'From a thread' })
+    .getByRole('link')
+    .first()
+    .click();
+  await searchFor(page, 'ta');
+  await page.locator('summary').first().click();
+  await takeScreenshot('foodlist');
+  await submitForm(page, 'Save details', 'List saved');
+  await followLink('Foodlists');
+  await followLink('New list');
+  await takeScreenshot('foodlist-new');
+
+  for (const section of ['Members', 'Activity', 'Overview']) {
+    await openSection(page, section);
+    await takeScreenshot(section.toLowerCase());
+  }
+  await page.setViewportSize({ width: 320, height: 800 });
+  await pressButton('Menu');
+  await takeScreenshot('menu');
+  await page.goto(`${api.url}/admin/missing`);
+  await takeScreenshot('not-found');
+});

@@ -1,0 +1,1 @@
+DROP TABLE team_actions, console_sessions;

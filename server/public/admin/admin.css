@@ -1,0 +1,3 @@
+@import 'frame.css';
+@import 'controls.css';
+@import 'content.css';

@@ -1,0 +1,183 @@
+import type { Request } from 'express';
+import sql from 'sql-template-tag';
+import { z } from 'zod';
+import { normalizeSearchText } from '../../../database/search-text.js';
+import { createNotFoundError } from '../../../http/api-error.js';
+import { Foodlist } from '../../../models/foodlist.js';
+import type { TeamActionType } from '../../../models/team-action.js';
+import { cityIdSchema } from '../../../modules/cities/city-response.js';
+import { getCity } from '../../../modules/cities/get-city.js';
+import {
+  createFoodlist,
+  foodlistFieldsSchema,
+  publishFoodlist,
+  unpublishFoodlist,
+  updateFoodlist,
+} from '../../../modules/foodlists/edit-foodlists.js';
+import {
+  addListItem,
+  deleteListItem,
+  listEditableItems,
+  listItemFieldsSchema,
+  MAX_LIST_ITEM_COUNT,
+  moveListItem,
+  restoreListItem,
+  updateListItem,
+} from '../../../modules/foodlists/edit-items.js';
+import { getShareUrl } from '../../../modules/foodlists/read-foodlists.js';
+import { allowBlank, parseForm } from '../forms.js';
+import { readListQuery, selectPage } from '../paging.js';
+import { listCityOptions, searchRestaurants } from '../restaurants/queries.js';
+import {
+  defineForm,
+  definePage,
+  readIdParameter,
+  recordAction,
+  type ConsoleRoute,
+} from '../route.js';
+
+const listFormSchema = z.object({
+  title: foodlistFieldsSchema.shape.title,
+  kind: z.enum(['official', 'thread', 'plain']),
+});
+const newListFormSchema = listFormSchema.extend({ cityId: cityIdSchema });
+const itemFormSchema = z.object({
+  dishName: allowBlank(listItemFieldsSchema.shape.dishName).default(null),
+  threadPrice: allowBlank(listItemFieldsSchema.shape.threadPrice).default(null),
+});
+const moveFormSchema = z.object({
+  index: z.coerce.number().int().min(0).max(MAX_LIST_ITEM_COUNT),
+});
+
+function convertListForm({ title, kind }: z.output<typeof listFormSchema>) {
+  return {
+    title,
+    official: kind === 'official',
+    fromThread: kind === 'thread',
+  };
+}
+
+const newListPage = definePage('/foodlists/new', 'foodlists/new', async () => ({
+  cityOptions: await listCityOptions(),
+}));
+
+const listPage = definePage(
+  '/foodlists/:id',
+  'foodlists/edit',
+  async ({ request, dependencies }) => {
+    const listId = readIdParameter(request);
+    const list = await Foodlist.findByPk(listId, {
+      rejectOnEmpty: createNotFoundError('foodlist', listId),
+    });
+    const { query, page } = readListQuery(request);
+    return {
+      list,
+      query,
+      city: await getCity(list.cityId),
+      items: await listEditableItems(listId),
+      shareUrl: getShareUrl(dependencies.config.publicUrl, listId),
+      page: query
+        ? await searchRestaurants(
+            { query, cityId: list.cityId, status: 'active' },
+            page,
+          )
+        : undefined,
+    };
+  },
+);
+
+function defineListForm(
+  subpath: string,
+  type: TeamActionType,
+  edit: (listId: string, request: Request) => Promise<void>,
+): ConsoleRoute {
+  return defineForm(
+    `/foodlists/:id${subpath}`,
+    async ({ request, actor }) => {
+      const listId = readIdParameter(request);
+      await edit(listId, request);
+      return recordAction(actor, { type, listId });
+    },
+    listPage,
+  );
+}
+
+function defineItemForm(
+  operation: string,
+  type: TeamActionType,
+  edit: (
+    listId: string,
+    restaurantId: string,
+    request: Request,
+  ) => Promise<void>,
+): ConsoleRoute {
+  return defineForm(
+    `/foodlists/:id/items/:restaurantId/${operation}`,
+    async ({ request, actor }) => {
+      const listId = readIdParameter(request);
+      const restaurantId = readIdParameter(request, 'restaurantId');
+      await edit(listId, restaurantId, request);
+      return recordAction(actor, { type, listId, restaurantId });
+    },
+    listPage,
+  );
+}
+
+export const foodlistRoutes = [
+  definePage('/foodlists', 'foodlists/search', async ({ request }) => {
+    const { query, page } = readListQuery(request);
+    return {
+      query,
+      page: await selectPage(
+        sql`SELECT foodlists.id, title, official, from_thread AS "fromThread", follower_count AS "followerCount",
+            published_at AS "publishedAt", updated_at AS "updatedAt", cities.name AS "cityName",
+            (SELECT count(*)::int FROM list_items WHERE list_id = foodlists.id AND removed_at IS NULL) AS "itemCount"
+          FROM foodlists JOIN cities ON cities.id = city_id
+          WHERE strpos(search_text, ${normalizeSearchText(query)}) > 0 ORDER BY updated_at DESC, foodlists.id`,
+        page,
+      ),
+    };
+  }),
+
+  newListPage,
+  defineForm(
+    '/foodlists/new',
+    async ({ request, actor }) => {
+      const form = parseForm(newListFormSchema, request);
+      const { id } = await createFoodlist({
+        ...convertListForm(form),
+        cityId: form.cityId,
+        ownerId: null,
+      });
+      const outcome = await recordAction(actor, {
+        type: 'list_created',
+        listId: id,
+      });
+      return { ...outcome, location: `/admin/foodlists/${id}` };
+    },
+    newListPage,
+  ),
+
+  listPage,
+  defineListForm('', 'list_edited', (listId, request) =>
+    updateFoodlist(listId, convertListForm(parseForm(listFormSchema, request))),
+  ),
+  defineListForm('/publish', 'list_published', publishFoodlist),
+  defineListForm('/unpublish', 'list_unpublished', unpublishFoodlist),
+
+  defineItemForm('add', 'list_item_added', (listId, restaurantId) =>
+    addListItem(listId, restaurantId, { dishName: null, threadPrice: null }),
+  ),
+  defineItemForm('edit', 'list_item_edited', (listId, restaurantId, request) =>
+    updateListItem(listId, restaurantId, parseForm(itemFormSchema, request)),
+  ),
+  defineItemForm('move', 'list_item_moved', (listId, restaurantId, request) =>
+    moveListItem(
+      listId,
+      restaurantId,
+      parseForm(moveFormSchema, request).index,
+    ),
+  ),
+  defineItemForm('delete', 'list_item_deleted', deleteListItem),
+  defineItemForm('restore', 'list_item_restored', restoreListItem),
+];

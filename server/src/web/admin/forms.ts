@@ -1,0 +1,106 @@
+import type { Request } from 'express';
+import { z } from 'zod';
+import { ApiError } from '../../http/api-error.js';
+import { toApiError } from '../../http/error-handler.js';
+import { parseInput } from '../../http/validation.js';
+import { MAX_LIST_ITEM_COUNT } from '../../modules/foodlists/edit-items.js';
+
+/** What the team reads in place of a module's technical message. */
+const ERROR_TEXTS: Record<string, string> = {
+  address_locked: 'Too many wrong codes for this address. Try again tomorrow.',
+  code_being_sent: 'A code is on its way. Try again in a moment.',
+  code_expired: 'That code has expired. Ask for a new one.',
+  duplicate_list_item: 'That restaurant is already on the list.',
+  foodlist_empty: 'Add a restaurant before you publish the list.',
+  foodlist_full: `A list holds up to ${MAX_LIST_ITEM_COUNT} restaurants.`,
+  foodlist_has_thread_prices:
+    'Clear the list’s thread prices before you change its kind.',
+  internal_error: 'Something went wrong on our side. Try again.',
+  member_is_team: 'A team member can’t be banned. Revoke their role first.',
+  no_photo_selected: 'Select at least one photo.',
+  not_team_member: 'This address isn’t on the team.',
+  position_outside_city:
+    'These coordinates are outside the city. Latitude comes first; check the minus signs too.',
+  position_required: 'A listed restaurant needs coordinates.',
+  provider_not_configured:
+    'The server can’t send email: SMTP_URL and SMTP_FROM aren’t set.',
+  provider_unavailable: 'We couldn’t send the email. Try again in a moment.',
+  rate_limited: 'Too many tries. Wait a little, then try again.',
+  recipient_rejected: 'The mail server refused this address.',
+  restaurant_merged: 'This restaurant has been merged into another.',
+  restaurant_not_listable: 'Choose another listed restaurant in the same city.',
+  service_unavailable: 'The database is unavailable. Try again in a moment.',
+  too_many_attempts: 'Too many wrong tries. Ask for a new code.',
+  too_many_codes: 'Too many codes for this address. Try again in an hour.',
+  wrong_code: 'That code isn’t right. Check the newest email.',
+};
+
+/** A refused form, as the templates show it. */
+export interface FormFailure {
+  /** Tells the forms of one page apart. */
+  action: string;
+  status: number;
+  values: unknown;
+  summary: string;
+  fieldErrors: Record<string, string>;
+}
+
+function describeIssue(issue: z.core.$ZodRawIssue): string {
+  if (issue.code === 'too_big') {
+    return `Use at most ${issue.maximum} characters.`;
+  }
+  if (issue.code === 'invalid_value') {
+    return 'Choose one of the options.';
+  }
+  return issue.input ? 'This isn’t valid.' : 'Fill this in.';
+}
+
+/** Like `parseInput`, with messages for the team to read. */
+export function parseForm<Schema extends z.ZodType>(
+  schema: Schema,
+  request: Request,
+): z.output<Schema> {
+  const storableFields = parseInput(z.unknown(), request.body);
+  const result = schema.safeParse(storableFields, { error: describeIssue });
+  if (!result.success) {
+    const fieldErrors = Object.fromEntries(
+      result.error.issues.map(issue => [issue.path.join('.'), issue.message]),
+    );
+    throw new ApiError(422, 'invalid_input', result.error.message, fieldErrors);
+  }
+  return result.data;
+}
+
+/** A form sends a field that was left empty as "". */
+export function allowBlank<Schema extends z.ZodType>(schema: Schema) {
+  return z.preprocess(
+    value =>
+      typeof value === 'string' && value.trim() === '' ? null : (value ?? null),
+    schema.nullable(),
+  );
+}
+
+/** Logs a server fault, since the error handler never sees one that a form shows. */
+export function describeFailure(request: Request, error: unknown): FormFailure {
+  const { status, code, fieldErrors = {} } = toApiError(error);
+  if (status >= 500) {
+    request.log.error({ err: error }, 'console form failed');
+  }
+  const text = ERROR_TEXTS[code];
+  return {
+    action: request.baseUrl + request.path,
+    status,
+    values: request.body,
+    summary:
+      text ??
+      (status === 404
+        ? 'That no longer exists. Someone may have just deleted it.'
+        : 'Nothing was saved. Check the form and try again.'),
+    fieldErrors: Object.fromEntries(
+      Object.entries(fieldErrors).map(([name, message]) => [
+        name,
+        text ?? message,
+      ]),
+    ),
+  };
+}

@@ -1,0 +1,13 @@
+import sql from 'sql-template-tag';
+import { selectRows } from '../../database/query.js';
+
+export async function countQueues() {
+  const [counts] = await selectRows<Record<string, number>>(sql`SELECT
+    (SELECT count(*)::int FROM photos WHERE status = 'pending' AND category <> 'profile') AS photos,
+    (SELECT count(*)::int FROM photos WHERE status = 'pending' AND category = 'profile') AS "profilePhotos",
+    (SELECT count(*)::int FROM restaurants WHERE status = 'pending') AS restaurants,
+    (SELECT count(DISTINCT (target_type, target_id))::int FROM reports WHERE status = 'open') AS reports,
+    (SELECT count(*)::int FROM meals JOIN restaurants ON restaurants.id = restaurant_id
+      WHERE label = 'needs_check' AND status = 'active') AS prices`);
+  return counts;
+}

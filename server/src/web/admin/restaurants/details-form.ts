@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { CATEGORIES } from '../../../models/restaurant.js';
+import { parsePhone } from '../../../modules/auth/addresses.js';
+import {
+  latitudeSchema,
+  longitudeSchema,
+} from '../../../modules/geo/position.js';
+import {
+  MAX_OPENING_HOURS_LENGTH,
+  parseOpeningHours,
+} from '../../../modules/opening-hours/parse-opening-hours.js';
+import { newRestaurantSchema } from '../../../modules/restaurants/schemas.js';
+import { allowBlank } from '../forms.js';
+
+const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
+
+// As Google Maps copies them, "30.26, -97.74", or as Apple Maps does, "30.26° N, 97.74° W".
+const POSITION_PATTERN =
+  /^\(?(-?\d+\.?\d*)°? ?([NS])?[,; ]+(-?\d+\.?\d*)°? ?([EW])?\)?$/;
+
+function parsePosition(text: string) {
+  const [, lat, latHemisphere, lng, lngHemisphere] =
+    POSITION_PATTERN.exec(text.toUpperCase().replaceAll('−', '-')) ?? [];
+  return positionSchema.safeParse({
+    lat: latHemisphere === 'S' ? -Math.abs(Number(lat)) : Number(lat),
+    lng: lngHemisphere === 'W' ? -Math.abs(Number(lng)) : Number(lng),
+  }).data;
+}
+
+function parseWebUrl(text: string) {
+  const { data: url } = z
+    .httpUrl()
+    .safeParse(text.includes(':') ? text : `https://${text}`);
+  return url && new URL(url).href;
+}
+
+function parsePhoneNumber(text: string, countryCode: string) {
+  try {
+    return parsePhone(text, countryCode).number;
+  } catch {
+    return null;
+  }
+}
+
+/** An optional text field. `parse` returns nothing for text that it cannot read, which shows `message`. */
+function defineParsedField<Value>(
+  maxLength: number,
+  parse: (text: string) => Value | null | undefined,
+  message: string,
+) {
+  return allowBlank(
+    z
+      .string()
+      .trim()
+      .max(maxLength)
+      .transform((text, context) => {
+        const value = parse(text);
+        if (!value) {
+          context.addIssue(message);
+          return z.NEVER;
+        }
+        return value;
+      }),
+  );
+}
+
+/** `countryCode` applies to phone numbers that have no calling code. */
+export function defineDetailsFormSchema(countryCode: string) {
+  const phoneSchema = defineParsedField(
+    40,
+    text => parsePhoneNumber(text, countryCode),
+    'Enter a full phone number, with its area code.',
+  );
+  const urlSchema = defineParsedField(
+    2000,
+    parseWebUrl,
+    'Enter a web address, such as example.com/menu.',
+  );
+  return z.object({
+    name: newRestaurantSchema.shape.name,
+    category: z.enum(CATEGORIES),
+    address: allowBlank(newRestaurantSchema.shape.address).transform(
+      address => address ?? '',
+    ),
+    position: defineParsedField(
+      80,
+      parsePosition,
+      'Enter latitude and longitude, such as 30.2672, -97.7431.',
+    ),
+    phone: phoneSchema,
+    whatsapp: phoneSchema,
+    website: urlSchema,
+    menuUrl: urlSchema,
+    hours: defineParsedField(
+      MAX_OPENING_HOURS_LENGTH,
+      parseOpeningHours,
+      'Give days with opening and closing times, such as Mo-Fr 11:00-22:00.',
+    ),
+  });
+}

@@ -1,0 +1,57 @@
+import type { PriceSource } from '../../models/price-report.js';
+import type {
+  RemovalReason,
+  RestaurantStatus,
+} from '../../models/restaurant.js';
+import type { TeamActionType } from '../../models/team-action.js';
+
+/** Each is both the notice after an action and its line in the activity log. */
+export const ACTION_TEXTS: Record<TeamActionType, string> = {
+  role_granted: 'Team role granted',
+  role_revoked: 'Team role revoked',
+  member_banned: 'Member banned',
+  member_unbanned: 'Ban lifted',
+  member_renamed: 'Username reset',
+  photo_approved: 'Photo approved',
+  photo_rejected: 'Photo rejected',
+  restaurant_approved: 'Restaurant approved',
+  restaurant_edited: 'Restaurant saved',
+  restaurant_removed: 'Restaurant removed',
+  restaurant_merged: 'Duplicate merged',
+  price_verified: 'Price verified',
+  price_recorded: 'Price recorded',
+  price_deleted: 'Price report deleted',
+  meal_corrected: 'Dish saved',
+  meal_deleted: 'Dish deleted',
+  list_created: 'List created',
+  list_edited: 'List saved',
+  list_published: 'List published',
+  list_unpublished: 'List unpublished',
+  list_item_added: 'Added to the list',
+  list_item_edited: 'List entry saved',
+  list_item_moved: 'List reordered',
+  list_item_deleted: 'Taken off the list',
+  list_item_restored: 'Restored to the list',
+  reports_closed: 'Report closed',
+};
+
+export const STATUS_TEXTS: Record<RestaurantStatus, string> = {
+  active: 'Listed',
+  pending: 'Pending',
+  removed: 'Removed',
+};
+
+export const REMOVAL_TEXTS: Record<RemovalReason, string> = {
+  chain: 'Part of a chain',
+  closed: 'Closed for good',
+  duplicate: 'Duplicate',
+  other: 'Another reason',
+};
+
+export const SOURCE_TEXTS: Record<PriceSource, string> = {
+  team: 'Checked by the team',
+  website: 'The restaurant’s website',
+  owner: 'The owner',
+  user: 'Added by hand',
+  menu_scan: 'Menu scan',
+};

@@ -1,0 +1,41 @@
+import { DateTime } from 'luxon';
+import { formatLabel, formatPrice } from '../price-text.js';
+import {
+  ACTION_TEXTS,
+  REMOVAL_TEXTS,
+  SOURCE_TEXTS,
+  STATUS_TEXTS,
+} from './texts.js';
+
+/** "home_cooking" becomes "Home cooking". */
+export function formatKey(key: string): string {
+  return key.replaceAll('_', ' ').replace(/^./, letter => letter.toUpperCase());
+}
+
+/** What every console template can use. `pageUrl` is the path and query of the page being shown. */
+export function createViewHelpers(pageUrl: string) {
+  let idCount = 0;
+  return {
+    ACTION_TEXTS,
+    REMOVAL_TEXTS,
+    SOURCE_TEXTS,
+    STATUS_TEXTS,
+    pageUrl,
+    formatKey,
+    formatLabel,
+    formatPrice,
+    formatAge: (date: Date) =>
+      DateTime.fromJSDate(date).toRelative({ locale: 'en-GB' }),
+    formatTime: (date: Date) =>
+      DateTime.fromJSDate(date, { zone: 'UTC', locale: 'en-GB' }).toFormat(
+        "d MMM y, HH:mm 'UTC'",
+      ),
+    createElementId: () => `element-${++idCount}`,
+    getUrlWith(name: string, value: string) {
+      const [path, query] = pageUrl.split('?');
+      const parameters = new URLSearchParams(query);
+      parameters.set(name, value);
+      return `${path}?${parameters.toString()}`;
+    },
+  };
+}
