@@ -80,6 +80,11 @@ export function allowBlank<Schema extends z.ZodType>(schema: Schema) {
   );
 }
 
+/** The modules' messages are fragments, such as "must be 6 digits". */
+function formatSentence(message: string): string {
+  return message.replace(/^must/, 'This must').replace(/\.?$/, '.');
+}
+
 /** Logs a server fault, since the error handler never sees one that a form shows. */
 export function describeFailure(request: Request, error: unknown): FormFailure {
   const { status, code, fieldErrors = {} } = toApiError(error);
@@ -95,11 +100,11 @@ export function describeFailure(request: Request, error: unknown): FormFailure {
       text ??
       (status === 404
         ? 'That no longer exists. Someone may have just deleted it.'
-        : 'Nothing was saved. Check the form and try again.'),
+        : 'Check the form and try again.'),
     fieldErrors: Object.fromEntries(
       Object.entries(fieldErrors).map(([name, message]) => [
         name,
-        text ?? message,
+        text ?? formatSentence(message),
       ]),
     ),
   };

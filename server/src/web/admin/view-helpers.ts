@@ -27,8 +27,9 @@ export function createViewHelpers(pageUrl: string) {
     formatAge: (date: Date) =>
       DateTime.fromJSDate(date).toRelative({ locale: 'en-GB' }),
     formatTime: (date: Date) =>
-      DateTime.fromJSDate(date, { zone: 'UTC', locale: 'en-GB' }).toFormat(
+      DateTime.fromJSDate(date, { zone: 'UTC' }).toFormat(
         "d MMM y, HH:mm 'UTC'",
+        { locale: 'en-GB' },
       ),
     createElementId: () => `element-${++idCount}`,
     getUrlWith(name: string, value: string) {

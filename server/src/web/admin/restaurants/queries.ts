@@ -69,7 +69,7 @@ const POSSIBLE_DUPLICATES = sql`(SELECT COALESCE(json_agg(matches), '[]') FROM (
   ORDER BY similarity(other.search_text, restaurants.search_text) DESC, distance LIMIT 3) matches)`;
 
 const REVIEW_HINTS = sql`${AUTHOR_NAME} AS "authorName", external_place_id IS NOT NULL AS "isImported",
-  is_suspected_chain AS "isSuspectedChain", lat IS NOT NULL AS "hasPosition", ${POSSIBLE_DUPLICATES} AS duplicates,
+  is_suspected_chain AS "isSuspectedChain", restaurants.lat IS NOT NULL AS "hasPosition", ${POSSIBLE_DUPLICATES} AS duplicates,
   (SELECT count(*)::int - 1 FROM restaurants other WHERE other.search_text = restaurants.search_text) AS "sameNameCount"`;
 
 export async function getReviewHints(restaurantId: string) {

@@ -1,0 +1,115 @@
+import { expect, test } from './fixtures';
+import { SCREEN_SIZE } from './support/AppDriver';
+import {
+  openSection,
+  searchFor,
+  signInToConsole,
+  submitForm,
+} from './support/console';
+import { createListedRestaurant, reportPrice } from './support/prices';
+import { drawPhoto } from './support/restaurants';
+
+test('a recommended restaurant and its photo reach guests once the team approves them', async ({
+  page,
+  app,
+  api,
+  database,
+}) => {
+  const photo = await drawPhoto(page);
+  const member = await api.createMember();
+  await app.openApp({ member, city: 'Lisbon' });
+  await page.getByRole('button', { name: 'Add a meal, menu or place' }).click();
+  await page.getByRole('button', { name: 'Recommend place' }).click();
+  await page.getByRole('button', { name: 'Choose' }).click();
+  await page.getByRole('button', { name: 'Add a new place' }).first().click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Janela da Avó');
+  await page.getByRole('textbox', { name: 'Address' }).fill('Beco do Figo 9');
+  await page.getByRole('radio', { name: 'Seafood' }).last().click();
+  await page.getByRole('checkbox', { name: 'independent' }).last().click();
+  await page.getByRole('button', { name: 'Use this place' }).click();
+  await page.getByRole('button', { name: 'Recommend', exact: true }).click();
+  await page.getByRole('button', { name: 'My recommendations' }).click();
+  await page
+    .getByRole('button', { name: /Janela da Avó.*Waiting for review/ })
+    .click();
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await app.pickPhoto(
+    page.getByRole('button', { name: 'Choose from library' }),
+    photo,
+  );
+  await page.getByRole('radio', { name: 'Front' }).click();
+  await page.getByRole('button', { name: 'Add photo' }).last().click();
+  await expect(page.getByText('Photo added')).toBeVisible();
+
+  await signInToConsole({ page, api, database });
+  await openSection(page, 'Photos');
+  await page.getByRole('checkbox', { name: member.username }).check();
+  await submitForm(page, 'Approve', '1 photo approved');
+  await openSection(page, 'New restaurants');
+  await page.getByRole('link', { name: 'Janela da Avó' }).click();
+  await page.getByLabel('Coordinates').fill('38.7139, -9.1302');
+  await submitForm(page, 'Save and approve', 'Restaurant approved');
+
+  await page.setViewportSize(SCREEN_SIZE);
+  await app.openApp({ city: 'Lisbon' });
+  await app.getTab('Search').click();
+  await page.getByRole('searchbox').fill('janela da avo');
+  await page
+    .getByRole('button', { name: /^Janela da Avó/ })
+    .last()
+    .click();
+  const approvedPhoto = page
+    .getByRole('button', { name: /^Front photo 1 of 1/ })
+    .first();
+  await expect(approvedPhoto.locator('img').first()).toHaveAttribute(
+    'src',
+    /\/media\//,
+  );
+});
+
+test('a price that the team verifies shows on the Official list that it publishes', async ({
+  page,
+  app,
+  api,
+  database,
+}) => {
+  const restaurant = await createListedRestaurant(
+    { api, database },
+    'Spokane',
+    'Riverbend Tamales',
+  );
+  await reportPrice(api, await api.createMember(), {
+    restaurantId: restaurant.id,
+    dishName: 'Pork tamale plate',
+    price: '6.40',
+  });
+
+  await signInToConsole({ page, api, database });
+  await openSection(page, 'Restaurants');
+  await searchFor(page, 'riverbend');
+  await page.getByRole('link', { name: 'Riverbend Tamales' }).click();
+  await page.getByRole('link', { name: 'Prices', exact: true }).click();
+  await submitForm(page, 'Verify: Pork tamale plate', 'Price verified');
+  await openSection(page, 'Foodlists');
+  await page.getByRole('link', { name: 'New list' }).click();
+  await page.getByLabel('Title').fill('Lunch by the falls');
+  await page.getByLabel('Kind').selectOption('Official');
+  await page.getByLabel('City').selectOption('Spokane, Washington, US');
+  await submitForm(page, 'Create draft', 'List created');
+  await searchFor(page, 'tamales');
+  await submitForm(page, 'Add: Riverbend Tamales', 'Added to the list');
+  await submitForm(page, 'Publish', 'List published');
+
+  await page.setViewportSize(SCREEN_SIZE);
+  await app.openApp({ position: restaurant.position });
+  await app.getTab('Foodlists').click();
+  await page
+    .getByRole('button', {
+      name: /Lunch by the falls.*Official|Official.*Lunch by the falls/,
+    })
+    .click();
+  await expect(page.getByText('$6.40').last()).toBeVisible();
+  await expect(
+    page.getByText('Verified', { exact: true }).last(),
+  ).toBeVisible();
+});

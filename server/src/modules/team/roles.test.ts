@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { User } from '../../models/user.js';
+import { useTestDatabase } from '../../test/database.js';
+import { createMember } from '../../test/factories.js';
+import { saveIdentity } from '../auth/identities.js';
+import { grantTeamRole, revokeTeamRole } from './roles.js';
+
+const email = 'ana@example.test';
+
+useTestDatabase();
+
+test('granting twice on an empty database creates one team account', async () => {
+  await grantTeamRole(email);
+  await grantTeamRole(email);
+  expect(await User.findAll()).toMatchObject([{ role: 'team' }]);
+});
+
+test('granting promotes the account that has the address from another provider', async () => {
+  const { id } = await createMember();
+  await saveIdentity(id, { provider: 'apple', subject: 'apple-1', email });
+  expect(await grantTeamRole(email)).toMatchObject({ id, role: 'team' });
+});
+
+test('revoking leaves a member', async () => {
+  await grantTeamRole(email);
+  await revokeTeamRole(email);
+  expect(await User.findAll()).toMatchObject([{ role: 'member' }]);
+});
+
+test('revoking an address that is not on the team says so', async () => {
+  await expect(revokeTeamRole(email)).rejects.toThrow(
+    'ana@example.test is not on the team',
+  );
+});
