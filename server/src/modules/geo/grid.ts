@@ -13,6 +13,13 @@ export function selectGridCell(tableName: string): Sql {
     + floor((${tableName}.lng + 180) * ${CELLS_PER_DEGREE})::int % ${COLUMN_COUNT}`);
 }
 
+/** The cell that `selectGridCell` gives a row at `position`. */
+export function getGridCell({ lat, lng }: Position): number {
+  const row = Math.floor((lat + 90) * CELLS_PER_DEGREE);
+  const column = Math.floor((lng + 180) * CELLS_PER_DEGREE) % COLUMN_COUNT;
+  return row * COLUMN_COUNT + column;
+}
+
 function listIndexes(minDegrees: number, maxDegrees: number): number[] {
   const firstIndex = Math.floor(minDegrees * CELLS_PER_DEGREE);
   const count = Math.floor(maxDegrees * CELLS_PER_DEGREE) - firstIndex + 1;

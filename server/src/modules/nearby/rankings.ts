@@ -7,8 +7,8 @@ import {
   PAGE_SIZE,
   type Page,
 } from '../../http/pagination.js';
-import { listGridCells } from '../geo/grid.js';
-import { MEAL_COLUMNS } from '../prices/meal-response.js';
+import { getGridCell, listGridCells } from '../geo/grid.js';
+import { MEAL_COLUMNS, selectBlockedUserIds } from '../prices/meal-response.js';
 import {
   presentRestaurantSummary,
   selectCheapestMealId,
@@ -25,6 +25,8 @@ import {
 
 // A literal, since PostgreSQL plans a bound limit as a tenth of all rows.
 const ROW_LIMIT = raw(String(PAGE_SIZE + 1));
+const MAX_RANK = raw('2147483647');
+const NIL_UUID = raw("'00000000-0000-0000-0000-000000000000'");
 const priceCursorSchema = z.tuple([
   z.string().regex(/^\d{1,12}(\.\d{1,3})?$/),
   z.guid(),
@@ -51,8 +53,19 @@ function selectListedCandidates(
   if (!scope.position) {
     return selectRanked(rank, condition, cursor);
   }
-  return sql`SELECT candidates.* FROM unnest((SELECT ${listGridCells(scope.position, RADIUS_METERS)}::int[])) cell,
-    LATERAL (${selectRanked(rank, sql`summaries.grid_cell = cell AND ${condition}`, cursor)}) candidates`;
+  const centerCell = getGridCell(scope.position);
+  const otherCells = listGridCells(scope.position, RADIUS_METERS).filter(
+    cell => cell !== centerCell,
+  );
+  // A full page from the centre's cell bounds the others, which would be read whole where they barely touch the circle.
+  const isWithinBound = sql`(${rank}, summaries.restaurant_id)
+    < (COALESCE(bound.rank, ${MAX_RANK}), COALESCE(bound.restaurant_id, ${NIL_UUID}))`;
+  return sql`WITH center AS (${selectRanked(rank, sql`summaries.grid_cell = ${centerCell} AND ${condition}`, cursor)})
+    SELECT * FROM center
+    UNION ALL
+    SELECT candidates.* FROM unnest((SELECT ${otherCells}::int[])) cell
+    LEFT JOIN (SELECT * FROM center ORDER BY rank, restaurant_id OFFSET ${ROW_LIMIT} - 1) bound ON true,
+    LATERAL (${selectRanked(rank, sql`summaries.grid_cell = cell AND ${isWithinBound} AND ${condition}`, cursor)}) candidates`;
 }
 
 async function listRankedPage(
@@ -115,7 +128,7 @@ export function listCheapestMeals(
     );
   }
   // Two kinds of row are the viewer's alone: those repriced by a block, and the viewer's own pending restaurants.
-  const isRepriced = sql`summaries.cheapest_spotted_by = ANY(${viewer.blockedUserIds}::uuid[])`;
+  const isRepriced = sql`summaries.cheapest_spotted_by = ANY(${selectBlockedUserIds(viewer)})`;
   const sharedCondition = sql`${isPriceAccepted(storedPrice, scope)} AND (${isRepriced}) IS NOT TRUE`;
   const visiblePrice = selectVisiblePrice(scope);
   const personalCondition = sql`(summaries.is_listed AND ${isRepriced} OR summaries.pending_author_id = ${viewer.id})

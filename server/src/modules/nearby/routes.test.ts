@@ -181,6 +181,21 @@ describe('GET /nearby/meals', () => {
     );
   });
 
+  test("merges neighbouring cells into a page that the centre's cell alone would fill", async () => {
+    const city = await createCity();
+    const prices = Array.from({ length: 50 }, (_, index) => `${index + 1}.00`);
+    await Promise.all(
+      prices.map((price, index) =>
+        createPricedRestaurant(
+          city,
+          price,
+          getPositionNorthOf(city, index % 4 === 0 ? 4.5 : 0),
+        ),
+      ),
+    );
+    expect(await listPrices(getCenterQuery(city))).toEqual(prices);
+  });
+
   test('filters by category', async () => {
     const city = await createCity();
     await createPricedRestaurant(city, '5.00');

@@ -46,11 +46,9 @@ export const nearbySchema = z
     unpriced: z
       .union([summaryPageSchema, z.null()])
       .meta({ description: 'Null while meals has further pages.' }),
-    priceSteps: z
-      .array(z.string())
-      .meta({
-        description: "Values for maxPrice that suit the city's prices.",
-      }),
+    priceSteps: z.array(z.string()).meta({
+      description: "Values for maxPrice that suit the city's prices.",
+    }),
     cityHasPrices: z.boolean(),
   })
   .meta({ id: 'Nearby' });

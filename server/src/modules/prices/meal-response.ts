@@ -39,10 +39,15 @@ export const MEAL_COLUMNS = sql`meals.id AS "mealId", meals.dish_name AS "dishNa
   meals.is_side_or_drink AS "isSideOrDrink",
   to_char(meals.observed_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "observedAt"`;
 
+/** An array for `ANY`. The subquery hides its length from the planner, which would otherwise plan every execution anew. */
+export function selectBlockedUserIds(viewer: Viewer): Sql {
+  return sql`(SELECT ${viewer.blockedUserIds}::uuid[])::uuid[]`;
+}
+
 /** A condition on `meals`: one that is only Spotted by a member whom `viewer` has blocked is hidden. */
 export function isMealVisible(viewer: Viewer | null): Sql {
   return viewer?.blockedUserIds.length
-    ? sql`(meals.spotted_by = ANY(${viewer.blockedUserIds}::uuid[])) IS NOT TRUE`
+    ? sql`(meals.spotted_by = ANY(${selectBlockedUserIds(viewer)})) IS NOT TRUE`
     : sql`true`;
 }
 

@@ -13,6 +13,7 @@ import {
   isMealVisible,
   mealSchema,
   presentMeal,
+  selectBlockedUserIds,
   type MealRow,
 } from '../prices/meal-response.js';
 
@@ -66,7 +67,7 @@ export function selectCheapestMealId(viewer: Viewer | null): Sql {
   if (!viewer?.blockedUserIds.length) {
     return sql`summaries.cheapest_meal_id`;
   }
-  return sql`CASE WHEN summaries.cheapest_spotted_by = ANY(${viewer.blockedUserIds}::uuid[]) THEN (
+  return sql`CASE WHEN summaries.cheapest_spotted_by = ANY(${selectBlockedUserIds(viewer)}) THEN (
     SELECT id FROM meals WHERE restaurant_id = summaries.restaurant_id AND NOT is_side_or_drink AND ${isMealVisible(viewer)}
     ORDER BY current_price, id LIMIT 1
   ) ELSE summaries.cheapest_meal_id END`;
