@@ -153,11 +153,7 @@ test('ignores an added line that was left blank', async () => {
 test('the line being edited can be marked as a drink or side', async () => {
   await renderReview([MIGAS]);
   fireEvent(screen.getByLabelText('Dish, line 1'), 'focus');
-  fireEvent(
-    screen.getByRole('switch', { name: 'Drink or side' }),
-    'valueChange',
-    true,
-  );
+  fireEvent(screen.getByLabelText('Drink or side'), 'valueChange', true);
 
   expect(await saveLines()).toMatchObject([{ isSideOrDrink: true }]);
 });
