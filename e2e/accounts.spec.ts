@@ -71,7 +71,7 @@ test('a blocked follower disappears until unblocked', async ({
   ];
   await account.openFollowerProfile(member, follower);
 
-  await account.tapButton(`Block ${follower.username}`);
+  await account.tapButton('Block this person');
   await account.tapButton('Block');
 
   await expect(page.getByText('No followers yet')).toBeVisible();

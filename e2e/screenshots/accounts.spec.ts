@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { expect, test } from '../accountFixtures';
 import { createPhoneNumber, createUsername } from '../support/AccountDriver';
 
@@ -94,9 +94,14 @@ test('email', async ({ account, app, page }) => {
   await app.takeScreenshot('email-code');
 });
 
-test('own profile', async ({ account, app, api, page }) => {
+test('own profile', async ({ account, app, api, database, page }) => {
+  const member = await api.createMember({ username: 'maya' });
+  // A waiting notification's banner would cover the header.
+  await database.query('DELETE FROM notifications WHERE user_id = $1', [
+    member.id,
+  ]);
   // A member who has a city skips onboarding.
-  await app.launchApp({ member: await api.createMember({ username: 'maya' }) });
+  await app.launchApp({ member });
   await app.getTab('Profile').click();
   await app.takeScreenshot('profile');
   await account.tapButton(/^Heat/);
@@ -160,7 +165,7 @@ test('another profile', async ({ account, app, api, page }) => {
   await page.getByRole('radio', { name: 'Spam or advertising' }).click();
   await app.takeScreenshot('report');
   await account.tapButton('Send report');
-  await account.tapButton(`Block ${follower.username}`);
+  await account.tapButton('Block this person');
   await app.takeScreenshot('block');
   await account.tapButton('Block');
   await expect(page.getByText('No followers yet')).toBeVisible();
@@ -171,23 +176,28 @@ test('another profile', async ({ account, app, api, page }) => {
   await app.takeScreenshot('blocked');
 });
 
-test('a profile that is loading or gone', async ({
-  account,
-  app,
-  api,
-  page,
-}) => {
+test('a profile that is loading', async ({ account, app, api, page }) => {
   const [member, follower] = [
     await api.createMember(),
     await api.createMember(),
   ];
-  const heldRoute = new Promise<Route>(
-    resolve => void page.route(`${api.url}/users/${follower.id}`, resolve),
-  );
+  await page.route(`${api.url}/users/${follower.id}`, () => {});
   await account.openFollowerProfile(member, follower);
   await app.takeScreenshot('profile-loading');
-  await api.fetchJson('DELETE', '/me', { member: follower });
-  await (await heldRoute).continue();
+});
+
+test('a profile that is gone', async ({ account, app, api, page }) => {
+  const [member, follower] = [
+    await api.createMember(),
+    await api.createMember(),
+  ];
+  await failRequests(
+    page,
+    `${api.url}/users/${follower.id}`,
+    404,
+    'user_not_found',
+  );
+  await account.openFollowerProfile(member, follower);
   await expect(page.getByText('Profile not found')).toBeVisible();
   await app.takeScreenshot('profile-not-found');
 });

@@ -36,8 +36,7 @@ export function BlockRow({
       <ListRow
         isDestructive
         icon="ban-outline"
-        title={t('block.confirm')}
-        aria-label={t('block.action', { username })}
+        title={t('block.action')}
         onPress={() => requireMember(() => setIsConfirming(true), 'report')}
       />
       <ConfirmDialog

@@ -65,7 +65,7 @@ test('asks a guest to sign in before following', async () => {
 
 test('blocks only after a confirmation', async () => {
   await renderProfile({ [`PUT ${PATH}/block`]: {} });
-  await press('Block maya');
+  await press('Block this person');
   expect(getRequests(`PUT ${PATH}/block`)).toEqual([]);
 
   await press('Block');
@@ -90,7 +90,7 @@ test("offers Edit profile instead of Follow and Block on one's own profile", asy
   await renderProfile({}, { user: createCurrentUser({ id: profile.id }) });
 
   expect(await screen.findByText('Edit profile')).toBeOnTheScreen();
-  expect(screen.queryByText(/^(Follow|Block maya)$/)).toBeNull();
+  expect(screen.queryByText(/^(Follow|Block this person)$/)).toBeNull();
 });
 
 test('says that a deleted profile is not found', async () => {

@@ -31,7 +31,7 @@ export const moderation = {
     targetGone: 'This has already been removed.',
   },
   block: {
-    action: 'Block {{username}}',
+    action: 'Block this person',
     title: 'Block {{username}}?',
     message:
       'You won’t see their profile, photos or unchecked prices, and you’ll stop following each other. They won’t be told.',
