@@ -1,7 +1,16 @@
 import { expect, test } from './fixtures';
-import { createPendingRestaurant, drawPhoto, findRestaurantId, uploadPhoto } from './support/restaurants';
+import {
+  createPendingRestaurant,
+  drawPhoto,
+  findRestaurantId,
+  uploadPhoto,
+} from './support/restaurants';
 
-test('a guest is asked for a maps app once, also after a restart', async ({ page, app, api }) => {
+test('a guest is asked for a maps app once, also after a restart', async ({
+  page,
+  app,
+  api,
+}) => {
   const restaurantPath = `/restaurants/${await findRestaurantId(api, 'Doña Luz')}`;
   await app.openApp();
   await app.restartApp(restaurantPath);
@@ -12,27 +21,49 @@ test('a guest is asked for a maps app once, also after a restart', async ({ page
   await app.restartApp(restaurantPath);
   await page.getByRole('button', { name: 'Directions' }).click();
 
-  await expect.poll(() => app.getLastOpenedUrl()).toMatch(/^https:\/\/www\.google\.com\/maps\/dir\/\?api=1&destination=30\./);
+  await expect
+    .poll(() => app.getLastOpenedUrl())
+    .toMatch(
+      /^https:\/\/www\.google\.com\/maps\/dir\/\?api=1&destination=30\./,
+    );
 });
 
-test('Acceptance check 6: an uploaded photo shows to its author only, who can delete it', async ({ page, app, api }) => {
+test('Acceptance check 6: an uploaded photo shows to its author only, who can delete it', async ({
+  page,
+  app,
+  api,
+}) => {
   const member = await api.createMember();
   const restaurantId = await findRestaurantId(api, 'Little Pho House');
   const listPhotos = async (viewer?: typeof member) =>
-    (await api.fetchJson('GET', `/restaurants/${restaurantId}`, { member: viewer })).photos;
+    (
+      await api.fetchJson('GET', `/restaurants/${restaurantId}`, {
+        member: viewer,
+      })
+    ).photos;
   const photo = await drawPhoto(page);
   await app.openApp({ member });
   await app.restartApp(`/restaurants/${restaurantId}`);
 
   await page.getByRole('button', { name: 'Add photo' }).click();
-  await app.pickPhoto(page.getByRole('button', { name: 'Choose from library' }), photo);
+  await app.pickPhoto(
+    page.getByRole('button', { name: 'Choose from library' }),
+    photo,
+  );
   await page.getByRole('radio', { name: 'Front' }).click();
   await page.getByRole('button', { name: 'Add photo' }).last().click();
 
-  const ownPhoto = page.getByRole('button', { name: /^Front photo 1 of .*Waiting for review/ }).first();
-  await expect(ownPhoto.locator('img').first()).toHaveAttribute('src', /^data:image\/jpeg/);
+  const ownPhoto = page
+    .getByRole('button', { name: /^Front photo 1 of .*Waiting for review/ })
+    .first();
+  await expect(ownPhoto.locator('img').first()).toHaveAttribute(
+    'src',
+    /^data:image\/jpeg/,
+  );
   const [{ id, url }] = await listPhotos(member);
-  expect(await listPhotos()).not.toContainEqual(expect.objectContaining({ id }));
+  expect(await listPhotos()).not.toContainEqual(
+    expect.objectContaining({ id }),
+  );
   expect((await api.sendRequest('GET', url)).status()).toBe(404);
 
   await ownPhoto.click();
@@ -43,9 +74,17 @@ test('Acceptance check 6: an uploaded photo shows to its author only, who can de
   expect((await api.sendRequest('GET', url, { member })).status()).toBe(404);
 });
 
-test('swiping moves through the photos, on the page and full screen', async ({ page, app, api }) => {
+test('swiping moves through the photos, on the page and full screen', async ({
+  page,
+  app,
+  api,
+}) => {
   const member = await api.createMember();
-  const restaurantId = await createPendingRestaurant(api, member, 'Swipe Stall');
+  const restaurantId = await createPendingRestaurant(
+    api,
+    member,
+    'Swipe Stall',
+  );
   const photo = await drawPhoto(page);
   for (let index = 0; index < 3; index++) {
     await uploadPhoto(api, member, restaurantId, photo);
@@ -54,6 +93,8 @@ test('swiping moves through the photos, on the page and full screen', async ({ p
     await page.mouse.move(350, y);
     await page.mouse.down();
     await page.mouse.move(40, y, { steps: 8 });
+    // Repeating the last position makes the release velocity independent of the machine's speed.
+    await page.mouse.move(40, y, { steps: 20 });
     await page.mouse.up();
   }
   await app.openApp({ member });
@@ -62,14 +103,21 @@ test('swiping moves through the photos, on the page and full screen', async ({ p
 
   await swipeLeft(170);
   await expect(page.getByText('Food · 2/3')).toBeVisible();
-  await page.getByRole('button', { name: /^Food photo 2 of 3/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Food photo 2 of 3/ })
+    .first()
+    .click();
   await expect(page.getByRole('heading', { name: 'Food · 2/3' })).toBeVisible();
   await swipeLeft(420);
 
   await expect(page.getByRole('heading', { name: 'Food · 3/3' })).toBeVisible();
 });
 
-test('a member recommends a new place and sees it waiting for review', async ({ page, app, api }) => {
+test('a member recommends a new place and sees it waiting for review', async ({
+  page,
+  app,
+  api,
+}) => {
   await app.openApp({ member: await api.createMember() });
 
   await page.getByRole('button', { name: 'Add a meal, menu or place' }).click();
@@ -84,5 +132,7 @@ test('a member recommends a new place and sees it waiting for review', async ({ 
   await page.getByRole('button', { name: 'Recommend', exact: true }).click();
   await page.getByRole('button', { name: 'My recommendations' }).click();
 
-  await expect(page.getByRole('button', { name: /Abuela’s Window.*Waiting for review/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Abuela’s Window.*Waiting for review/ }),
+  ).toBeVisible();
 });

@@ -8,6 +8,7 @@ import {
 import type { RestaurantPhoto } from '../../api/photos';
 
 export const SWIPE_THRESHOLD = 12;
+const FLING_PROJECTION_SECONDS = 0.15;
 
 /** Leaves vertical drags to the page, and two fingers to zooming. */
 function configurePanGesture(gesture: CarouselPanGesture) {
@@ -50,6 +51,10 @@ export function PhotoCarousel({
       defaultIndex={currentIndex}
       itemSize={width}
       loop={false}
+      overscrollEnabled={false}
+      // The default, "page", springs back from a drag that stops before release, however long it was.
+      snapMode="nearest"
+      snapMomentum={FLING_PROJECTION_SECONDS}
       renderWindowSize={3}
       scrollEnabled={isSwipeEnabled && photos.length > 1}
       onConfigurePanGesture={configurePanGesture}

@@ -124,5 +124,5 @@ export function selectRestaurantPhotos(viewer: Viewer | null): Sql {
       LIMIT ${MAX_LISTED_PHOTOS}
     ) photos
     ORDER BY status = 'rejected', status = 'approved', photos.id IS DISTINCT FROM summaries.cover_photo_id,
-      photos.category = 'menu', photos.created_at DESC)`;
+      status = 'approved' AND photos.category = 'menu', photos.created_at DESC)`;
 }
