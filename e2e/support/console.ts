@@ -9,7 +9,7 @@ interface ConsoleFixtures {
 }
 
 /** Each test gets a team member of its own, because an address is sent only five codes an hour. */
-export async function createTeamEmail({ api, database }: ConsoleFixtures) {
+async function createTeamEmail({ api, database }: ConsoleFixtures) {
   const { id, username } = await api.createMember();
   const email = `${username}@fairplate.example`;
   await database.query(`UPDATE users SET role = 'team' WHERE id = $1`, [id]);

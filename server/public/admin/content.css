@@ -242,7 +242,7 @@ form:has(.photo-grid) {
   tbody tr + tr {
     border-top: 1px solid var(--border);
   }
-  table tbody tr > :is(th, td) {
+  .card tbody tr > * {
     padding: 0;
     border: 0;
     overflow-wrap: anywhere;

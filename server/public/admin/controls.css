@@ -47,6 +47,12 @@
   height: 44px;
   font-size: 16px;
 }
+.field select {
+  padding-right: 40px;
+  background: var(--background) url('chevron-down.svg') no-repeat right 12px
+    center / 18px;
+  appearance: none;
+}
 .field .code {
   height: 56px;
   font-size: 26px;
@@ -156,6 +162,20 @@ dialog p {
 }
 
 @media (max-width: 640px) {
+  .tabs {
+    gap: 6px;
+  }
+  .tabs a {
+    padding: 10px;
+    font-size: 13px;
+  }
+  :is(.queue-item, .batch-bar) > :is(.actions, form),
+  :is(.queue-item, .batch-bar) .actions > * {
+    flex: 1 1 auto;
+  }
+  :is(.queue-item, .batch-bar) form > .button {
+    width: 100%;
+  }
   .form-row {
     row-gap: 12px;
   }
