@@ -164,7 +164,7 @@ describe('a new restaurant', () => {
     switchOnHere();
 
     expect(await screen.findByText(message)).toBeVisible();
-    expect(screen.getByLabelText('I’m here now')).toHaveProp('value', false);
+    expect(screen.queryByText('Pinned where you are')).not.toBeOnTheScreen();
   });
 
   test('asks before going back discards it', async () => {
