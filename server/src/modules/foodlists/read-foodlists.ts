@@ -1,4 +1,4 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
@@ -44,11 +44,38 @@ export function getShareUrl(publicUrl: string, listId: string): string {
   return `${publicUrl}/lists/${listId}`;
 }
 
+// A guest gets literals here and in `selectMyVote`: with a bound NULL, PostgreSQL would plan the query on every request.
 function selectListColumns(viewer: Viewer | null): Sql {
+  const isFollowing = viewer
+    ? sql`EXISTS (SELECT FROM follows WHERE follower_id = ${viewer.id} AND target_type = 'list' AND target_id = foodlists.id)`
+    : sql`false`;
   return sql`foodlists.id, title, official, from_thread AS "fromThread", follower_count AS "followerCount",
-    updated_at AS "updatedAt", EXISTS (
-      SELECT FROM follows WHERE follower_id = ${viewer?.id ?? null} AND target_type = 'list' AND target_id = foodlists.id
-    ) AS "isFollowing"`;
+    updated_at AS "updatedAt", ${isFollowing} AS "isFollowing"`;
+}
+
+function selectMyVote(viewer: Viewer | null): Sql {
+  return viewer
+    ? sql`COALESCE((
+        SELECT value FROM votes WHERE restaurant_id = restaurants.id AND user_id = ${viewer.id} AND list_id = list_items.list_id
+      ), 0)`
+    : sql`0`;
+}
+
+function presentSharedFields(
+  row: ListRow<FoodlistSummary | FoodlistResponse>,
+  publicUrl: string,
+) {
+  const { id, title, official, fromThread, followerCount, isFollowing } = row;
+  return {
+    id,
+    title,
+    official,
+    fromThread,
+    followerCount,
+    isFollowing,
+    updatedAt: row.updatedAt.toISOString(),
+    shareUrl: getShareUrl(publicUrl, id),
+  };
 }
 
 function presentItem(row: ItemRow): FoodlistItem {
@@ -91,18 +118,14 @@ export async function getFoodlist(
   const itemRows = await selectRows<ItemRow>(sql`
     SELECT restaurants.id, restaurants.name, restaurants.category, address, lat, lng, ${MEAL_COLUMNS},
       thread_price AS "threadPrice", list_items.dish_name AS "threadDishName", upvote_count - downvote_count AS "netVotes",
-      COALESCE((
-        SELECT value FROM votes
-        WHERE restaurant_id = restaurants.id AND user_id = ${viewer?.id ?? null} AND list_id = list_items.list_id
-      ), 0) AS "myVote"
+      ${selectMyVote(viewer)} AS "myVote"
     FROM ${VISIBLE_ITEMS}
     JOIN restaurant_summaries AS summaries ON summaries.restaurant_id = restaurants.id
     LEFT JOIN meals ON meals.id = ${selectItemMealId(viewer)}
     WHERE list_id = ${listId} ORDER BY list_items.position, restaurants.id`);
   return {
-    ...list,
-    updatedAt: list.updatedAt.toISOString(),
-    shareUrl: getShareUrl(publicUrl, list.id),
+    ...presentSharedFields(list, publicUrl),
+    city: list.city,
     itemCount: itemRows.length,
     items: itemRows.map(presentItem),
   };
@@ -127,13 +150,13 @@ async function listSummaries(
     JOIN foodlists ON foodlists.id = source.list_id AND published_at IS NOT NULL
     JOIN cities ON cities.id = foodlists.city_id
     ${after ? sql`WHERE (sorted_at, foodlists.id) < (${after[0]}, ${after[1]})` : empty}
-    ORDER BY sorted_at DESC, foodlists.id DESC LIMIT ${PAGE_SIZE + 1}`);
+    ORDER BY sorted_at DESC, foodlists.id DESC LIMIT ${raw(String(PAGE_SIZE + 1))}`);
   return createPage(
     rows,
-    ({ sortedAt: _sortedAt, ...list }) => ({
-      ...list,
-      updatedAt: list.updatedAt.toISOString(),
-      shareUrl: getShareUrl(publicUrl, list.id),
+    list => ({
+      ...presentSharedFields(list, publicUrl),
+      city: list.city,
+      pins: list.pins,
       itemCount: list.pins.length,
     }),
     row => [row.sortedAt.toISOString(), row.id],
