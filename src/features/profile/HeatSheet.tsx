@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SheetRow } from '../../components/SheetRow';
 import { Sheet, type SheetProps } from '../../components/Sheet';
@@ -26,20 +25,18 @@ export function HeatSheet({
       footer={<Button title={t('common:done')} onPress={onClose} />}
     >
       <Text color="textSecondary">{t('heat.introduction')}</Text>
-      <View>
-        {HEAT_SOURCES.map(({ name, icon, points }) => (
-          <SheetRow
-            key={name}
-            icon={icon}
-            title={t(`heat.sources.${name}`)}
-            trailing={
-              <Text variant="price" color="primaryText">
-                {t('heat.points', { points })}
-              </Text>
-            }
-          />
-        ))}
-      </View>
+      {HEAT_SOURCES.map(({ name, icon, points }) => (
+        <SheetRow
+          key={name}
+          icon={icon}
+          title={t(`heat.sources.${name}`)}
+          trailing={
+            <Text variant="price" color="primaryText">
+              {t('heat.points', { points })}
+            </Text>
+          }
+        />
+      ))}
       <Text variant="secondary" color="textSecondary">
         {t('heat.limits')}
       </Text>
