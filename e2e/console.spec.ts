@@ -53,7 +53,9 @@ test('a recommended restaurant and its photo reach guests once the team approves
   await page.setViewportSize(SCREEN_SIZE);
   await app.openApp({ city: 'Lisbon' });
   await app.getTab('Search').click();
-  await page.getByRole('searchbox').fill('janela da avo');
+  await page
+    .getByLabel('Search places, dishes and lists')
+    .fill('janela da avo');
   await page
     .getByRole('button', { name: /^Janela da Avó/ })
     .last()

@@ -166,6 +166,8 @@ dialog p {
     gap: 6px;
   }
   .tabs a {
+    min-width: 44px;
+    text-align: center;
     padding: 10px;
     font-size: 13px;
   }

@@ -1,11 +1,17 @@
 import type { Transaction } from 'sequelize';
+import { z } from 'zod';
 import { ApiError, createFieldError } from '../../http/api-error.js';
-import { Restaurant, type RemovalReason } from '../../models/restaurant.js';
+import { REMOVAL_REASONS, Restaurant } from '../../models/restaurant.js';
 import { announceRestaurantStatusChange } from '../foodlists/list-changes.js';
 import type { Position } from '../geo/position.js';
 import { lockRestaurant } from '../summaries/lock-restaurant.js';
 import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
 import { resolveRestaurantCity } from './restaurant-city.js';
+
+/** A duplicate is merged instead. */
+export const removalReasonSchema = z
+  .enum(REMOVAL_REASONS)
+  .exclude(['duplicate']);
 
 export type RestaurantEdit = Pick<
   Restaurant,
@@ -97,7 +103,7 @@ export async function approveRestaurant(
 /** Rejects a pending restaurant or takes a listed one down. Its prices, photos and votes return if it is approved later. */
 export async function removeRestaurant(
   restaurantId: string,
-  removalReason: Exclude<RemovalReason, 'duplicate'>,
+  removalReason: z.output<typeof removalReasonSchema>,
   transaction: Transaction,
 ): Promise<void> {
   const { restaurant } = await lockForReview(restaurantId, transaction);

@@ -11,7 +11,7 @@ import { renderPage } from '../render.js';
 import { getNoticeCookie } from './cookies.js';
 import { describeFailure } from './forms.js';
 import type { NumberedPage } from './paging.js';
-import { countQueues } from './queue-counts.js';
+import { listQueues } from './queues.js';
 import { ACTION_TEXTS } from './texts.js';
 import { createViewHelpers } from './view-helpers.js';
 
@@ -69,9 +69,9 @@ export function definePage(
     path,
     async handle(context) {
       const { request, response, dependencies, actor } = context;
-      const [data, queueCounts] = await Promise.all([
+      const [data, queues] = await Promise.all([
         loadData(context),
-        countQueues(),
+        listQueues(),
       ]);
       const helpers = createViewHelpers(getPageUrl(request));
       // Dealing with the last rows of a queue leaves its last page empty.
@@ -85,7 +85,7 @@ export function definePage(
         ...helpers,
         ...data,
         actor,
-        queueCounts,
+        queues,
         notice: noticeCookie.read(request),
       });
     },

@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { z } from 'zod';
 import { ApiError, createNotFoundError } from '../../../http/api-error.js';
 import { User } from '../../../models/user.js';
 import { banUser, unbanUser } from '../../../modules/users/members.js';
@@ -9,7 +10,6 @@ import {
   readIdParameter,
   recordAction,
 } from '../route.js';
-import { z } from 'zod';
 
 const groupSchema = z.enum(['all', 'banned', 'team']).catch('all');
 

@@ -1,11 +1,11 @@
 import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
+import { ApiError } from '../../../http/api-error.js';
 import { idSchema, parseInput } from '../../../http/validation.js';
 import { IMAGE_SIZES } from '../../../integrations/media/index.js';
 import { Photo, PHOTO_STATUSES } from '../../../models/photo.js';
 import { sendPrivatePhoto } from '../../../modules/photos/media-router.js';
 import { reviewPhoto } from '../../../modules/photos/review-photo.js';
-import { ApiError } from '../../../http/api-error.js';
 import { parseForm } from '../forms.js';
 import { CONSOLE_PAGE_SIZE, readListQuery, selectPage } from '../paging.js';
 import {

@@ -4,6 +4,7 @@ import type { MediaStorage } from '../../../integrations/media/index.js';
 import { Meal } from '../../../models/meal.js';
 import { Photo } from '../../../models/photo.js';
 import type { ReportTargetType } from '../../../models/report.js';
+import type { RemovalReason } from '../../../models/restaurant.js';
 import { User } from '../../../models/user.js';
 import { reviewPhoto } from '../../../modules/photos/review-photo.js';
 import { deleteMeal } from '../../../modules/prices/edit-meals.js';
@@ -12,13 +13,13 @@ import { generateUsername } from '../../../modules/team/generate-username.js';
 import type { ActionEntry } from '../route.js';
 import { REMOVAL_TEXTS } from '../texts.js';
 
-export interface Removal {
+interface Removal {
   /** A list is unpublished in a transaction of its own. */
   targetType: Exclude<ReportTargetType, 'list'>;
   targetId: string;
   /** The photo that the page showed, which a member may have replaced on their profile since. */
   photoId?: string;
-  reason: 'chain' | 'closed' | 'other';
+  reason: Exclude<RemovalReason, 'duplicate'>;
 }
 
 /** Takes a reported target out of the app. For a profile, that is its username. */

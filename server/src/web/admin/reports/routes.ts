@@ -4,6 +4,7 @@ import { createNotFoundError } from '../../../http/api-error.js';
 import { idSchema } from '../../../http/validation.js';
 import { Report, REPORT_TARGET_TYPES } from '../../../models/report.js';
 import { unpublishFoodlist } from '../../../modules/foodlists/edit-foodlists.js';
+import { removalReasonSchema } from '../../../modules/restaurants/review-restaurant.js';
 import { parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
 import { defineForm, definePage, runAction } from '../route.js';
@@ -17,7 +18,7 @@ const targetSchema = z.object({
 });
 const removalSchema = targetSchema.extend({
   photoId: idSchema.optional(),
-  reason: z.enum(['chain', 'closed', 'other']).default('other'),
+  reason: removalReasonSchema.default('other'),
 });
 
 /** Returns the reasons of the reports that were open. */

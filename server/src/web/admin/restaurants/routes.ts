@@ -8,6 +8,7 @@ import { mergeRestaurant } from '../../../modules/restaurants/merge-restaurant.j
 import {
   approveRestaurant,
   editRestaurant,
+  removalReasonSchema,
   removeRestaurant,
 } from '../../../modules/restaurants/review-restaurant.js';
 import { allowBlank, parseForm } from '../forms.js';
@@ -44,7 +45,7 @@ const intentSchema = z.object({
   intent: z.enum(['save', 'approve']).default('save'),
 });
 const removalSchema = z.object({
-  reason: z.enum(['chain', 'closed', 'other']),
+  reason: removalReasonSchema,
 });
 const mergeSchema = z.object({ survivorId: idSchema });
 
