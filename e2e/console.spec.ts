@@ -77,7 +77,7 @@ test('a price that the team verifies shows on the Official list that it publishe
 }) => {
   const restaurant = await createListedRestaurant(
     { api, database },
-    'Spokane',
+    'Chattanooga',
     'Riverbend Tamales',
   );
   await reportPrice(api, await api.createMember(), {
@@ -94,9 +94,9 @@ test('a price that the team verifies shows on the Official list that it publishe
   await submitForm(page, 'Verify: Pork tamale plate', 'Price verified');
   await openSection(page, 'Foodlists');
   await page.getByRole('link', { name: 'New list' }).click();
-  await page.getByLabel('Title').fill('Lunch by the falls');
+  await page.getByLabel('Title').fill('Lunch by the river');
   await page.getByLabel('Kind').selectOption('Official');
-  await page.getByLabel('City').selectOption('Spokane, Washington, US');
+  await page.getByLabel('City').selectOption('Chattanooga, Tennessee, US');
   await submitForm(page, 'Create draft', 'List created');
   await searchFor(page, 'tamales');
   await submitForm(page, 'Add: Riverbend Tamales', 'Added to the list');
@@ -107,7 +107,7 @@ test('a price that the team verifies shows on the Official list that it publishe
   await app.getTab('Foodlists').click();
   await page
     .getByRole('button', {
-      name: /Lunch by the falls.*Official|Official.*Lunch by the falls/,
+      name: /Lunch by the river.*Official|Official.*Lunch by the river/,
     })
     .click();
   await expect(page.getByText('$6.40').last()).toBeVisible();
