@@ -138,7 +138,7 @@ test('photos', async ({ page, app, api, database }) => {
   await app.goOnline();
   const heldUpload = new Promise<() => void>(resolve => {
     void page.route(`${api.url}/restaurants/*/photos`, route =>
-      resolve(() => route.continue()),
+      resolve(() => void route.continue()),
     );
   });
   await pressButton(page, 'Add photo');

@@ -4,11 +4,17 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import type { ApiDriver, Member } from './ApiDriver';
 
-const ILLUSTRATION_DIRECTORY = path.resolve(__dirname, '../../src/assets/illustrations');
+const ILLUSTRATION_DIRECTORY = path.resolve(
+  __dirname,
+  '../../src/assets/illustrations',
+);
 
 /** Draws one of the app's illustrations on a gradient, as a JPEG file to upload. */
 export async function drawPhoto(page: Page, illustration = 'taco') {
-  const image = readFileSync(path.join(ILLUSTRATION_DIRECTORY, `${illustration}.png`), 'base64');
+  const image = readFileSync(
+    path.join(ILLUSTRATION_DIRECTORY, `${illustration}.png`),
+    'base64',
+  );
   const canvasPage = await page.context().newPage();
   await canvasPage.setViewportSize({ width: 480, height: 360 });
   await canvasPage.setContent(
@@ -21,16 +27,27 @@ export async function drawPhoto(page: Page, illustration = 'taco') {
 }
 
 /** Returns the id of a seeded restaurant in Austin. */
-export async function findRestaurantId(api: ApiDriver, name: string): Promise<string> {
-  const { items } = await api.fetchJson('GET', '/restaurants', {
-    params: { cityId: await api.getCityId('Austin'), query: name },
-  });
+export async function findRestaurantId(
+  api: ApiDriver,
+  name: string,
+): Promise<string> {
+  const { items } = await api.fetchJson<{ items: [{ id: string }] }>(
+    'GET',
+    '/restaurants',
+    {
+      params: { cityId: await api.getCityId('Austin'), query: name },
+    },
+  );
   return items[0].id;
 }
 
 /** Returns the id of a new restaurant in Austin, which only `member` can see. */
-export async function createPendingRestaurant(api: ApiDriver, member: Member, name: string): Promise<string> {
-  const { id } = await api.fetchJson('POST', '/restaurants', {
+export async function createPendingRestaurant(
+  api: ApiDriver,
+  member: Member,
+  name: string,
+): Promise<string> {
+  const { id } = await api.fetchJson<{ id: string }>('POST', '/restaurants', {
     member,
     data: {
       clientId: randomUUID(),
@@ -51,9 +68,13 @@ export async function uploadPhoto(
   restaurantId: string,
   photo: Awaited<ReturnType<typeof drawPhoto>>,
 ): Promise<string> {
-  const { id } = await api.fetchJson('POST', `/restaurants/${restaurantId}/photos`, {
-    member,
-    multipart: { category: 'food', photo },
-  });
+  const { id } = await api.fetchJson<{ id: string }>(
+    'POST',
+    `/restaurants/${restaurantId}/photos`,
+    {
+      member,
+      multipart: { category: 'food', photo },
+    },
+  );
   return id;
 }

@@ -130,8 +130,10 @@ export function useDeleteProfilePhoto() {
 function readDataUri(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
+    reader.onloadend = () =>
+      typeof reader.result === 'string'
+        ? resolve(reader.result)
+        : reject(new Error(`Cannot read the ${blob.size}-byte image blob.`));
     reader.readAsDataURL(blob);
   });
 }

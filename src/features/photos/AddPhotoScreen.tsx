@@ -85,7 +85,7 @@ export function AddPhotoScreen({ route: { params } }: Props) {
                 : t('form.submit')
             }
             isLoading={upload.isPending}
-            onPress={submitForm}
+            onPress={() => void submitForm()}
           />
         </>
       }

@@ -7,7 +7,7 @@ import {
 } from 'react-native-reanimated-carousel';
 import type { RestaurantPhoto } from '../../api/photos';
 
-export const SWIPE_THRESHOLD = 12;
+const SWIPE_THRESHOLD = 12;
 const FLING_PROJECTION_SECONDS = 0.15;
 
 /** Leaves vertical drags to the page, and two fingers to zooming. */

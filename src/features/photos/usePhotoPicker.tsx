@@ -58,7 +58,9 @@ export function usePhotoPicker(onPicked: (photo: LocalPhoto) => void) {
         title={t('picker.title')}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        onHidden={() => chosenSource.current && pickPhoto(chosenSource.current)}
+        onHidden={() =>
+          chosenSource.current && void pickPhoto(chosenSource.current)
+        }
       >
         <SheetRow
           icon="camera-outline"

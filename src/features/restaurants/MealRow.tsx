@@ -18,7 +18,7 @@ interface MealRowProps {
   meal: RestaurantMeal;
   restaurant: RestaurantDetail;
   onHistoryPress: () => void;
-  onConfirmPress: () => Promise<void>;
+  onConfirmPress: () => void;
 }
 
 function ConfirmButton({

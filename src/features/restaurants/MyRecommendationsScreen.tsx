@@ -43,7 +43,7 @@ export function MyRecommendationsScreen() {
     return query.error ? (
       <ErrorState
         message={getErrorMessage(query.error)}
-        onRetry={query.refetch}
+        onRetry={() => void query.refetch()}
         style={styles.message}
       />
     ) : (
@@ -82,7 +82,7 @@ export function MyRecommendationsScreen() {
             <Button
               variant="text"
               title={t('common:retry')}
-              onPress={() => query.fetchNextPage()}
+              onPress={() => void query.fetchNextPage()}
             />
           ) : query.isFetchingNextPage ? (
             <ActivityIndicator
@@ -92,7 +92,7 @@ export function MyRecommendationsScreen() {
           ) : null
         }
         onEndReached={() =>
-          query.hasNextPage && !query.isFetching && query.fetchNextPage()
+          query.hasNextPage && !query.isFetching && void query.fetchNextPage()
         }
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       />

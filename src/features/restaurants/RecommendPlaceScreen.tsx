@@ -98,6 +98,9 @@ export function RecommendPlaceScreen({ route }: Props) {
       isIndependent: false,
     },
   });
+  const submitForm = handleSubmit(({ restaurant }) =>
+    recommendation.mutate(restaurant),
+  );
 
   if (recommendation.data) {
     return <RecommendationSaved restaurant={recommendation.data.restaurant} />;
@@ -118,9 +121,7 @@ export function RecommendPlaceScreen({ route }: Props) {
           <Button
             title={t('recommend.submit')}
             isLoading={recommendation.isPending}
-            onPress={handleSubmit(({ restaurant }) =>
-              recommendation.mutate(restaurant),
-            )}
+            onPress={() => void submitForm()}
           />
         </>
       }

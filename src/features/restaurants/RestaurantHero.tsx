@@ -6,12 +6,13 @@ import type { RestaurantPhoto } from '../../api/photos';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { Illustration } from '../../components/Illustration';
 import { Tag } from '../../components/Tag';
+import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
 import { categoryArtwork, colors, radii, spacing, tints } from '../../theme';
 import { PhotoCarousel } from '../photos/PhotoCarousel';
+import { PhotoImage } from '../photos/PhotoImage';
 import { PhotoStatusTag } from '../photos/PhotoStatusTag';
 import { describePhoto, formatPhotoCaption } from '../photos/photoText';
-import { HeroPhoto } from './HeroPhoto';
 
 /** How far the page's rounded top edge covers the hero. */
 export const HERO_OVERLAP = radii.sheet;
@@ -81,16 +82,20 @@ export function RestaurantHero({
         currentPhoto={currentPhoto}
         onPhotoChange={photo => setPhotoId(photo.id)}
         renderPhoto={photo => (
-          <HeroPhoto
-            photo={photo}
-            label={describePhoto(photo, photos)}
+          <Touchable
+            aria-label={describePhoto(photo, photos)}
             onPress={() =>
               navigation.navigate('PhotoViewer', {
                 restaurantId: restaurant.id,
                 photoId: photo.id,
               })
             }
-          />
+            style={StyleSheet.absoluteFill}
+          >
+            {/* The thumbnail, often cached by a list, shows until the full size loads. */}
+            <PhotoImage photo={photo} />
+            <PhotoImage photo={photo} size="full" />
+          </Touchable>
         )}
       />
       <View

@@ -192,7 +192,7 @@ export function RestaurantPage({
                 })
               }
               onConfirmPress={() =>
-                confirmPrice(createMealSummary(restaurant, row))
+                void confirmPrice(createMealSummary(restaurant, row))
               }
             />
           )

@@ -102,14 +102,17 @@ export function RestaurantScreen({
         restaurant={restaurant}
         updatedAt={query.dataUpdatedAt}
         isRefreshing={isRefreshing}
-        onRefresh={refreshRestaurant}
+        onRefresh={() => void refreshRestaurant()}
       />
     );
   }
   if (error) {
     return (
       <MessageLayout>
-        <ErrorState message={getErrorMessage(error)} onRetry={query.refetch} />
+        <ErrorState
+          message={getErrorMessage(error)}
+          onRetry={() => void query.refetch()}
+        />
       </MessageLayout>
     );
   }
