@@ -57,6 +57,7 @@ test('converts a PNG to a JPEG of the same size', async () => {
     .mockResolvedValue({
       uri: 'file:///cache/b.jpg',
       path: '/cache/b.jpg',
+    base64: '',
       name: 'b.jpg',
       type: 'image/jpeg',
       size: 90_000,
