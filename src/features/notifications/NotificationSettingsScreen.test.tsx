@@ -24,6 +24,12 @@ async function renderScreen(api: MockRoutes = {}) {
   return result;
 }
 
+/** The native switch names its value `value` on iOS and `on` on Android. */
+function getSwitchValue(label: string) {
+  const { props } = screen.getByLabelText(label);
+  return props.value ?? props.on;
+}
+
 test('says that notifications appear only while the app is open', async () => {
   await renderScreen();
 
@@ -39,9 +45,7 @@ test.each([
 
   fireEvent(screen.getByLabelText(label), 'valueChange', false);
 
-  await waitFor(() =>
-    expect(screen.getByLabelText(label)).toHaveProp('value', false),
-  );
+  await waitFor(() => expect(getSwitchValue(label)).toBe(false));
   expect(getRequests(SAVE_ROUTE).map(request => request.body)).toEqual([
     expectedBody,
   ]);
@@ -60,10 +64,7 @@ test('reverts a change that fails, and says so', async () => {
 
   await screen.findByText(/That setting wasn’t saved/);
   await waitFor(() =>
-    expect(screen.getByLabelText('A saved list changes')).toHaveProp(
-      'value',
-      true,
-    ),
+    expect(getSwitchValue('A saved list changes')).toBe(true),
   );
 });
 
