@@ -47,23 +47,19 @@ test.each(['camera', 'library'] as const)(
 );
 
 test('converts a PNG to a JPEG of the same size', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [{ ...ASSET, uri: 'file:///tmp/a.png', type: 'image/png' }],
-    });
-  jest
-    .mocked(ImageEditor.cropImage)
-    .mockResolvedValue({
-      uri: 'file:///cache/b.jpg',
-      path: '/cache/b.jpg',
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [{ ...ASSET, uri: 'file:///tmp/a.png', type: 'image/png' }],
+  });
+  jest.mocked(ImageEditor.cropImage).mockResolvedValue({
+    uri: 'file:///cache/b.jpg',
+    path: '/cache/b.jpg',
     base64: '',
-      name: 'b.jpg',
-      type: 'image/jpeg',
-      size: 90_000,
-      width: 2560,
-      height: 1920,
-    });
+    name: 'b.jpg',
+    type: 'image/jpeg',
+    size: 90_000,
+    width: 2560,
+    height: 1920,
+  });
 
   expect(await photoPicker.pickPhoto('library')).toEqual({
     status: 'picked',
