@@ -13,6 +13,8 @@ import {
 } from '../database/connection.js';
 import { selectRows } from '../database/query.js';
 
+const BLOCKED_QUERY_TIMEOUT_MS = 15_000;
+
 async function emptyTables() {
   const tables = await selectRows<{ name: string }>(
     sql`SELECT quote_ident(tablename) AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`,
@@ -48,4 +50,14 @@ export function useTestDatabase(): string {
 export function setCurrentTime(time: Date | string) {
   vi.useFakeTimers({ toFake: ['Date'] });
   vi.setSystemTime(time);
+}
+
+/** Returns once a query in the test's database is waiting for a lock. */
+export function waitForBlockedQuery() {
+  return vi.waitUntil(async () => {
+    const queries = await selectRows(
+      sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    );
+    return queries.length > 0;
+  }, BLOCKED_QUERY_TIMEOUT_MS);
 }

@@ -1,16 +1,24 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { runInTransaction } from '../../database/connection.js';
 import type { City } from '../../models/city.js';
+import { Notification } from '../../models/notification.js';
 import { Restaurant } from '../../models/restaurant.js';
 import { useTestApp } from '../../test/app.js';
+import { waitForBlockedQuery } from '../../test/database.js';
+import { runDueJobs } from '../../test/due-jobs.js';
 import {
   createCity,
+  createMember,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
+import { createPublishedList } from '../../test/foodlist-factories.js';
+import { followFoodlist } from '../foodlists/follows.js';
+import { lockRestaurant } from '../summaries/lock-restaurant.js';
 import { importRestaurants } from './import-restaurants.js';
 import type { OsmElement, Tags } from './osm-file.js';
 
-const { request } = useTestApp();
+const { dependencies, request } = useTestApp();
 
 let austin: City;
 beforeEach(async () => {
@@ -141,6 +149,47 @@ describe('a repeated import', () => {
     expect(await Restaurant.findAll()).toMatchObject([
       { name: 'Cocina Rosa', searchText: 'cocina rosa' },
     ]);
+  });
+
+  test('does not wait for a write at a restaurant that it leaves unchanged', async () => {
+    await runImport([buildNode(1)]);
+    const { id } = await getOnlyRestaurant();
+
+    const counts = await runInTransaction(async transaction => {
+      await lockRestaurant(id, transaction);
+      return runImport([buildNode(1), buildNode(2, { name: 'Cocina Rosa' })]);
+    });
+
+    expect(counts).toEqual({ unchanged: 1, listed: 1 });
+  });
+
+  test('keeps an edit that the team commits while the import waits for the restaurant', async () => {
+    await runImport([buildNode(1)]);
+    const restaurant = await getOnlyRestaurant();
+
+    const { pendingImport } = await runInTransaction(async transaction => {
+      await restaurant.update({ name: 'Chelo’s' }, { transaction });
+      const pendingImport = runImport([buildNode(1, { cuisine: 'pizza' })]);
+      await waitForBlockedQuery();
+      return { pendingImport };
+    });
+    await pendingImport;
+
+    expect(await getOnlyRestaurant()).toMatchObject({
+      name: 'Chelo’s',
+      category: 'pizza',
+    });
+  });
+
+  test('notifies the followers of a list when it holds back one of its restaurants', async () => {
+    await runImport([buildNode(1)]);
+    const list = await createPublishedList(austin, [await getOnlyRestaurant()]);
+    await followFoodlist((await createMember()).id, list.id);
+
+    await runImport([buildNode(1, { brand: 'Cocina Chelo' })]);
+    await runDueJobs(dependencies);
+
+    expect(await Notification.findAll()).toMatchObject([{ refId: list.id }]);
   });
 
   test('keeps the address searchable when it changes', async () => {

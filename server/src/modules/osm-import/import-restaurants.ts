@@ -1,4 +1,9 @@
+import type { Transaction } from 'sequelize';
 import { runInTransaction } from '../../database/connection.js';
+import { acquireAdvisoryLock } from '../auth/advisory-lock.js';
+import type { CityResponse } from '../cities/city-response.js';
+import { announceRestaurantStatusChange } from '../foodlists/list-changes.js';
+import { lockRestaurants } from '../summaries/lock-restaurant.js';
 import { readCandidate, type Candidate } from './candidates.js';
 import {
   describeCitiesNear,
@@ -12,9 +17,9 @@ import {
   type Outcome,
   type OutcomeCounts,
 } from './outcomes.js';
-import { planImport } from './plan-import.js';
+import { planImport, type ImportDecision } from './plan-import.js';
 import {
-  lockRestaurantRecords,
+  listRestaurantRecords,
   saveRestaurantRecords,
 } from './restaurant-records.js';
 
@@ -50,15 +55,9 @@ export async function importRestaurants(
   }
 
   return runInTransaction(async transaction => {
-    const externalPlaceIds = candidates.map(
-      candidate => candidate.externalPlaceId,
-    );
-    const storedRecords = await lockRestaurantRecords(
-      city.id,
-      externalPlaceIds,
-      transaction,
-    );
-    const decisions = planImport(candidates, storedRecords, city);
+    // Imports run one at a time, so that two cannot add the same restaurant.
+    await acquireAdvisoryLock('osm-import', transaction);
+    const decisions = await planAndLockChanges(candidates, city, transaction);
     const records = decisions.flatMap(decision => decision.record ?? []);
     let savedCount = 0;
     for (const batch of splitIntoBatches(records)) {
@@ -66,11 +65,44 @@ export async function importRestaurants(
       savedCount += batch.length;
       reportProgress(`Saved ${savedCount} of ${records.length} restaurants`);
     }
+    for (const { outcome, isUpdate, record } of decisions) {
+      if (record && isUpdate && outcome === 'suspectedChain') {
+        await announceRestaurantStatusChange(record.id, transaction);
+      }
+    }
     return countOutcomes([
       ...skipReasons,
       ...decisions.map(decision => decision.outcome),
     ]);
   });
+}
+
+/** Locks only the restaurants that change: a lock on the whole city would stall its members' adds for the whole import. */
+async function planAndLockChanges(
+  candidates: Candidate[],
+  city: CityResponse,
+  transaction: Transaction,
+): Promise<ImportDecision[]> {
+  const externalPlaceIds = candidates.map(
+    candidate => candidate.externalPlaceId,
+  );
+  const planChanges = async () =>
+    planImport(
+      candidates,
+      await listRestaurantRecords(city.id, externalPlaceIds, transaction),
+      city,
+    );
+
+  const decisions = await planChanges();
+  const updatedIds = decisions.flatMap(({ isUpdate, record }) =>
+    record && isUpdate ? [record.id] : [],
+  );
+  if (updatedIds.length === 0) {
+    return decisions;
+  }
+  await lockRestaurants(updatedIds, transaction);
+  // The team may have edited one of them before the lock.
+  return planChanges();
 }
 
 function* splitIntoBatches<Item>(items: Item[]): Generator<Item[]> {

@@ -28,7 +28,10 @@ const tagsSchema = z
       )
       .map(
         ([key, value]) =>
-          [key, cleanText(String(value).toWellFormed())] as const,
+          [
+            key,
+            cleanText(String(value).toWellFormed().replaceAll('\0', '')),
+          ] as const,
       );
     return Object.fromEntries(entries.filter(([, value]) => value !== ''));
   });

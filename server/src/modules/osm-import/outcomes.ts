@@ -1,5 +1,5 @@
 /** What an import can do with an entry, in the order and words of its report. */
-export const OUTCOME_DESCRIPTIONS = {
+const OUTCOME_DESCRIPTIONS = {
   listed: 'added and listed',
   suspectedChain: 'held for review as a suspected chain',
   updated: 'updated',

@@ -25,6 +25,8 @@ export interface ImportDecision {
   outcome: Outcome;
   /** Absent if nothing is to be written. */
   record?: RestaurantRecord;
+  /** Whether `record` replaces a stored restaurant. */
+  isUpdate?: boolean;
 }
 
 /** Decides what to do with each candidate, given the restaurants that are already stored. */
@@ -110,11 +112,12 @@ function planUpdate(
     return {
       outcome: 'suspectedChain',
       record: { ...record, isSuspectedChain, status: 'pending' },
+      isUpdate: true,
     };
   }
   return isDeepStrictEqual(record.fields, stored.fields)
     ? { outcome: 'unchanged' }
-    : { outcome: 'updated', record };
+    : { outcome: 'updated', record, isUpdate: true };
 }
 
 /** The fields that the team changed since the last import. */

@@ -5,19 +5,12 @@ import { Restaurant } from '../../models/restaurant.js';
 import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
 import type { RestaurantRecord } from './plan-import.js';
 
-/**
- * Locks and returns the city's restaurants, and those that an overlapping extract already gave to another city.
- * Imports run one at a time, so that two cannot add the same restaurant.
- */
-export async function lockRestaurantRecords(
+/** The city's restaurants, and those that an overlapping extract already gave to another city. */
+export function listRestaurantRecords(
   cityId: string,
   externalPlaceIds: string[],
   transaction: Transaction,
 ): Promise<RestaurantRecord[]> {
-  await selectRows(
-    sql`SELECT pg_advisory_xact_lock(hashtext('osm-import'))`,
-    transaction,
-  );
   return selectRows<RestaurantRecord>(
     sql`SELECT id, city_id AS "cityId", external_place_id AS "externalPlaceId", status,
         is_suspected_chain AS "isSuspectedChain", reviewed_at IS NOT NULL AS "isReviewed",
@@ -27,7 +20,7 @@ export async function lockRestaurantRecords(
         osm_imports.fields AS "importedFields"
       FROM restaurants LEFT JOIN osm_imports ON restaurant_id = id
       WHERE (city_id = ${cityId} AND lat IS NOT NULL) OR external_place_id = ANY(${externalPlaceIds}::text[])
-      ORDER BY id FOR NO KEY UPDATE OF restaurants`,
+      ORDER BY id`,
     transaction,
   );
 }
