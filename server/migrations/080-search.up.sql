@@ -102,22 +102,25 @@ END $$;
 CREATE TRIGGER search_insert AFTER INSERT ON restaurants REFERENCING NEW TABLE AS inserted_rows
   EXECUTE FUNCTION index_inserted_rows();
 CREATE TRIGGER search_update AFTER UPDATE ON restaurants FOR EACH ROW
-  WHEN ((OLD.search_text, OLD.city_id, OLD.status) <> (NEW.search_text, NEW.city_id, NEW.status))
+  WHEN (
+    (OLD.search_text, OLD.city_id, OLD.status, OLD.created_by)
+      IS DISTINCT FROM (NEW.search_text, NEW.city_id, NEW.status, NEW.created_by)
+  )
   EXECUTE FUNCTION reindex_changed_row();
 CREATE TRIGGER search_update_meals AFTER UPDATE ON restaurants FOR EACH ROW
-  WHEN ((OLD.city_id, OLD.status) <> (NEW.city_id, NEW.status))
+  WHEN (
+    (OLD.city_id, OLD.status) <> (NEW.city_id, NEW.status)
+    OR (NEW.status = 'pending' AND OLD.created_by IS DISTINCT FROM NEW.created_by)
+  )
   EXECUTE FUNCTION reindex_restaurant_meals();
 CREATE TRIGGER search_delete AFTER DELETE ON restaurants FOR EACH ROW EXECUTE FUNCTION reindex_changed_row();
 
 CREATE TRIGGER search_insert AFTER INSERT ON meals REFERENCING NEW TABLE AS inserted_rows
   EXECUTE FUNCTION index_inserted_rows();
--- Account deletion sets spotted_by to NULL without locking the restaurant. That case is skipped:
--- nobody can block a deleted member, so the old id is harmless.
 CREATE TRIGGER search_update AFTER UPDATE ON meals FOR EACH ROW
   WHEN (
-    (OLD.search_text, OLD.restaurant_id, OLD.current_price, OLD.is_side_or_drink, OLD.label = 'spotted')
-      <> (NEW.search_text, NEW.restaurant_id, NEW.current_price, NEW.is_side_or_drink, NEW.label = 'spotted')
-    OR (NEW.spotted_by IS NOT NULL AND NEW.spotted_by IS DISTINCT FROM OLD.spotted_by)
+    (OLD.search_text, OLD.restaurant_id, OLD.current_price, OLD.is_side_or_drink, OLD.spotted_by)
+      IS DISTINCT FROM (NEW.search_text, NEW.restaurant_id, NEW.current_price, NEW.is_side_or_drink, NEW.spotted_by)
   )
   EXECUTE FUNCTION reindex_changed_row();
 CREATE TRIGGER search_delete AFTER DELETE ON meals FOR EACH ROW EXECUTE FUNCTION reindex_changed_row();

@@ -1,5 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
+import { VISIBLE_ITEMS } from '../foodlists/item-sql.js';
 import {
   MEAL_COLUMNS,
   presentMeal,
@@ -65,10 +66,8 @@ export async function findDishes(
 
 export function findLists(scope: SearchScope): Promise<SearchResults['lists']> {
   return selectRows(sql`
-    SELECT id, title, official, (
-      SELECT count(*)::int FROM list_items JOIN restaurants ON restaurants.id = restaurant_id
-      WHERE list_id = foodlists.id AND removed_at IS NULL AND status = 'active'
-    ) AS "restaurantCount"
+    SELECT id, title, official,
+      (SELECT count(*)::int FROM ${VISIBLE_ITEMS} WHERE list_id = foodlists.id) AS "restaurantCount"
     FROM (${selectMatches(scope, 'list', MAX_LIST_COUNT)}) matches
     JOIN foodlists ON foodlists.id = target_id
     ORDER BY is_partial, rank, target_id`);

@@ -15,7 +15,7 @@ import {
 import { recordPrices } from '../prices/record-prices.js';
 import { lockRestaurant } from '../summaries/lock-restaurant.js';
 
-useTestApp();
+const { request } = useTestApp();
 
 const origin = {
   source: 'website',
@@ -94,6 +94,22 @@ test('the index equals a recomputation after any sequence of changes', async () 
     ),
     { seed: 5, numRuns: 30 },
   );
+});
+
+test("the index keeps no deleted member's id", async () => {
+  const member = await createMember();
+  const restaurant = await createRestaurant(await createCity(), {
+    status: 'pending',
+    createdBy: member.id,
+  });
+  await createPrice(restaurant);
+  await createPrice(await createRestaurant(await createCity()), {
+    userId: member.id,
+  });
+
+  await request(member).delete('/me').expect(204);
+
+  expect(await listIndexDifferences()).toEqual([]);
 });
 
 test('a bulk insert is indexed', async () => {
