@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { sequelize } from '../database/connection.js';
 import { ApiError } from './api-error.js';
@@ -49,4 +50,15 @@ export function defineRateLimit(options: {
       }
     },
   };
+}
+
+/** The rate-limit key of a guest. An IPv6 client can pick any address of its /64 network, so that counts as one. */
+export function getNetworkKey(ipAddress = ''): string {
+  if (!ipaddr.IPv6.isValid(ipAddress)) {
+    return ipAddress;
+  }
+  const address = ipaddr.IPv6.parse(ipAddress);
+  return address.isIPv4MappedAddress()
+    ? address.toIPv4Address().toString()
+    : ipaddr.IPv6.networkAddressFromCIDR(`${ipAddress}/64`).toString();
 }

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { findViewer, type Viewer } from '../modules/auth/sessions.js';
 import { ApiError } from './api-error.js';
-import type { RateLimit } from './rate-limit.js';
+import { getNetworkKey, type RateLimit } from './rate-limit.js';
 import { readUploadedPhoto } from './upload.js';
 import { parseInput } from './validation.js';
 
@@ -96,6 +96,8 @@ export function defineRoute<
   return {
     ...definition,
     async handleRequest(request, response, dependencies) {
+      // Without it, iOS writes responses to its disk cache, with their tokens and the position in their URL.
+      response.set('Cache-Control', 'no-store');
       const viewer = await authenticateRequest(request);
       if (!viewer && definition.access === 'member') {
         throw new ApiError(
@@ -104,7 +106,9 @@ export function defineRoute<
           'This route needs a bearer token in the Authorization header',
         );
       }
-      await definition.rateLimit?.consume(viewer?.id ?? request.ip ?? '');
+      await definition.rateLimit?.consume(
+        viewer?.id ?? getNetworkKey(request.ip),
+      );
       const photo = definition.hasPhoto
         ? await readUploadedPhoto(request, response)
         : undefined;

@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import express, { Router } from 'express';
 import type { Dependencies } from '../dependencies.js';
@@ -8,22 +9,16 @@ import { renderPage } from './render.js';
 import { createSharedListRouter } from './shared-lists/router.js';
 import { createSignInRouter } from './sign-in/router.js';
 
-const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
+const PUBLIC_DIRECTORY = path.join(import.meta.dirname, '../../public');
+const FONT_DIRECTORY = path.dirname(
+  createRequire(import.meta.url).resolve('@fontsource-variable/inter'),
+);
 
 /** The server-rendered pages. Each router names its full paths. */
 export function createWebRouter(dependencies: Dependencies): Router {
   return Router()
-    .use(
-      '/assets',
-      express.static(path.join(SERVER_DIRECTORY, 'public'), { maxAge: '1h' }),
-    )
-    .use(
-      '/assets/inter',
-      express.static(
-        path.join(SERVER_DIRECTORY, 'node_modules/@fontsource-variable/inter'),
-        { maxAge: '30d' },
-      ),
-    )
+    .use('/assets', express.static(PUBLIC_DIRECTORY, { maxAge: '1h' }))
+    .use('/assets/inter', express.static(FONT_DIRECTORY, { maxAge: '30d' }))
     .use(
       createSignInRouter(dependencies),
       createLegalRouter(dependencies),

@@ -65,7 +65,7 @@ export function levelLines(lines: TextLine[]): WordBox[][] {
   );
 }
 
-export function isOnSameRow(a: Span, b: Span): boolean {
+function isOnSameRow(a: Span, b: Span): boolean {
   return Math.abs(a.baseline - b.baseline) < 0.7 * Math.max(a.height, b.height);
 }
 

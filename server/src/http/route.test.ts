@@ -1,0 +1,13 @@
+import { expect, test } from 'vitest';
+import { useTestApp } from '../test/app.js';
+import { createMember } from '../test/factories.js';
+
+const { request } = useTestApp();
+
+test("no cache may store a member's response", async () => {
+  const response = await request(await createMember())
+    .get('/me')
+    .expect(200);
+
+  expect(response.get('Cache-Control')).toBe('no-store');
+});
