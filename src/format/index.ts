@@ -1,4 +1,5 @@
 export * from './age';
+export * from './currencySymbols';
 export * from './details';
 export * from './distance';
 export * from './price';

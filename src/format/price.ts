@@ -1,3 +1,5 @@
+import { getCurrencySymbol } from './currencySymbols';
+
 export interface CurrencyFormat {
   currency: string;
   currencyDigits: number;
@@ -11,38 +13,36 @@ const WHOLE_UNIT_CURRENCIES = new Set(
 );
 
 // Constructing an Intl.NumberFormat is slow on Hermes, and lists format a price per row.
-const formatters = new Map<string, Intl.NumberFormat>();
+const formatters = new Map<number, Intl.NumberFormat>();
 
-function getFormatter(currency: string, fractionDigits: number) {
-  const key = `${currency}:${fractionDigits}`;
+function formatAmount(
+  price: string,
+  currency: string,
+  fractionDigits: number,
+): string {
   const formatter =
-    formatters.get(key) ??
+    formatters.get(fractionDigits) ??
     new Intl.NumberFormat('en', {
-      style: 'currency',
-      currency,
-      currencyDisplay: 'narrowSymbol',
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits,
     });
-  formatters.set(key, formatter);
-  return formatter;
+  formatters.set(fractionDigits, formatter);
+  const symbol = getCurrencySymbol(currency);
+  const separator = /\p{L}$/u.test(symbol) ? '\u00a0' : '';
+  return `${symbol}${separator}${formatter.format(Number(price))}`;
 }
 
 /** Formats the decimal string `price` in a city's currency: "4.5" gives "$4.50". */
 export function formatPrice(price: string, city: CurrencyFormat): string {
   return WHOLE_UNIT_CURRENCIES.has(city.currency)
     ? formatShortPrice(price, city)
-    : getFormatter(city.currency, city.currencyDigits).format(Number(price));
+    : formatAmount(price, city.currency, city.currencyDigits);
 }
 
 /** Like `formatPrice`, but a whole amount has no decimals: "$10". */
 export function formatShortPrice(price: string, city: CurrencyFormat): string {
-  const amount = Number(price);
-  const fractionDigits = Number.isInteger(amount) ? 0 : city.currencyDigits;
-  return getFormatter(city.currency, fractionDigits).format(amount);
-}
-
-export function getCurrencySymbol(currency: string): string {
-  // Hermes on iOS has no formatToParts.
-  return getFormatter(currency, 0).format(0).replace('0', '').trim();
+  const fractionDigits = Number.isInteger(Number(price))
+    ? 0
+    : city.currencyDigits;
+  return formatAmount(price, city.currency, fractionDigits);
 }
