@@ -26,36 +26,44 @@ function shouldDehydrateQuery(query: Query): boolean {
   return query.state.data !== undefined && query.meta?.persist !== false;
 }
 
+/** Its writes are throttled, so `isCurrent` drops one that is due after its account has signed out. */
+function createPersister(isCurrent = () => true) {
+  return createAsyncStoragePersister({
+    storage: {
+      getItem: key => AsyncStorage.getItem(key),
+      setItem: (key, json) => isCurrent() && AsyncStorage.setItem(key, json),
+      removeItem: key => AsyncStorage.removeItem(key),
+    },
+    key: CACHE_STORAGE_KEY,
+    serialize: serializeCache,
+    deserialize: deserializeCache,
+  });
+}
+
 /** Restores the account's cached reads before rendering its children, and keeps them stored. */
 export function PersistedCacheGate({ children }: { children: ReactNode }) {
   const queryClient = useQueryClient();
   const accountId = useSession().user?.id ?? null;
   const cachedAccountId = useRef(accountId);
   const [isRestored, setIsRestored] = useState(false);
-  const [persister] = useState(() =>
-    createAsyncStoragePersister({
-      storage: AsyncStorage,
-      key: CACHE_STORAGE_KEY,
-      serialize: serializeCache,
-      deserialize: deserializeCache,
-    }),
-  );
 
   useEffect(() => {
     const finishRestore = () => setIsRestored(true);
     // The library deletes an unreadable cache before it rejects, and the app starts without one.
     persistQueryClientRestore({
       queryClient,
-      persister,
+      persister: createPersister(),
       buster: getBuster(cachedAccountId.current),
       maxAge: CACHE_MAX_AGE_MS,
     }).then(finishRestore, finishRestore);
-  }, [queryClient, persister]);
+  }, [queryClient]);
 
   useEffect(() => {
     if (!isRestored) {
       return;
     }
+    let isCurrent = true;
+    const persister = createPersister(() => isCurrent);
     const previousAccountId = cachedAccountId.current;
     cachedAccountId.current = accountId;
     if (previousAccountId === null && accountId !== null) {
@@ -65,13 +73,17 @@ export function PersistedCacheGate({ children }: { children: ReactNode }) {
       void persister.removeClient();
       void queryClient.resetQueries();
     }
-    return persistQueryClientSubscribe({
+    const unsubscribe = persistQueryClientSubscribe({
       queryClient,
       persister,
       buster: getBuster(accountId),
       dehydrateOptions: { shouldDehydrateQuery },
     });
-  }, [accountId, isRestored, queryClient, persister]);
+    return () => {
+      isCurrent = false;
+      unsubscribe();
+    };
+  }, [accountId, isRestored, queryClient]);
 
   return isRestored ? children : null;
 }

@@ -6,8 +6,6 @@ import { matchesQuery } from '../nameMatching';
 import { sortByDistance } from './distance';
 import { useNearestRestaurants } from './useNearestRestaurants';
 
-const SEARCH_GC_TIME_MS = 60_000;
-
 /** Matches among the nearest restaurants show at once; the server's follow, from the whole city. */
 export function useRestaurantSearch(text: string) {
   const { city, position } = useSelectedLocation();
@@ -24,7 +22,7 @@ export function useRestaurantSearch(text: string) {
               signal,
             )
         : skipToken,
-    gcTime: SEARCH_GC_TIME_MS,
+    gcTime: 0,
     meta: { persist: false },
   });
 
