@@ -61,7 +61,8 @@ export function ConfirmDialog({
             title={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             isLoading={isLoading}
-            onPress={onConfirm}
+            // A second tap can land during the closing animation.
+            onPress={() => overlayProps.isVisible && onConfirm()}
           />
           <Button
             title={cancelLabel ?? t('cancel')}

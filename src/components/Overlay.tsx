@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme';
+import { WindowOverlay } from './WindowOverlay';
 
 const ANIMATION_MS = 220;
 
@@ -11,12 +12,9 @@ export interface OverlayProps {
   isVisible: boolean;
   /** Called for the backdrop, a swipe down, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
-  /**
-   * Called after the closing animation. Open a picker or another modal from
-   * here: iOS ignores one that is presented while this one is closing.
-   */
+  /** Called after the closing animation. Open a system picker or move the focus from here. */
   onHidden?: () => void;
-  /** Renders in place instead of in a native modal, for a route that is already one. */
+  /** Covers its parent instead of the window, for a route that is already a modal. */
   isInline?: boolean;
   position: 'bottom' | 'center';
   /** The accessible name. */
@@ -36,15 +34,26 @@ export function Overlay({
 }: OverlayProps) {
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (!isMounted) {
+    if (isVisible) {
+      setIsMounted(true);
+    }
+    return null;
+  }
+
+  // iOS ignores a native modal that is presented while another is closing, such as
+  // sign-in, so there the overlay is a plain view in the window.
+  const isNativeModal = !isInline && Platform.OS !== 'ios';
   const isSheet = position === 'bottom';
   const shouldSlide = isSheet && !isMotionReduced;
-  return (
+  const modal = (
     <Modal
       isVisible={isVisible}
       aria-label={label}
       // A native modal supplies the dialog role itself.
-      role={isInline ? 'dialog' : 'group'}
-      coverScreen={!isInline}
+      role={isNativeModal ? 'group' : 'dialog'}
+      coverScreen={isNativeModal}
       statusBarTranslucent
       deviceHeight={frame.height}
       backdropOpacity={0.55}
@@ -67,12 +76,17 @@ export function Overlay({
       }
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
-      onModalHide={() => onHidden?.()}
+      onModalWillShow={() => Keyboard.dismiss()}
+      onModalHide={() => {
+        setIsMounted(false);
+        onHidden?.();
+      }}
       style={styles[position]}
     >
       {children}
     </Modal>
   );
+  return isInline ? modal : <WindowOverlay isModal>{modal}</WindowOverlay>;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import {
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
+import { useContext, useState } from 'react';
 import { Sheet, type SheetProps } from './Sheet';
 
 /** The body of a route with `sheetScreenOptions`. Dismissing it goes back. */
@@ -7,6 +10,7 @@ export function SheetScreen(
   props: Pick<SheetProps, 'title' | 'footer' | 'children'>,
 ) {
   const navigation = useNavigation();
+  const rootNavigation = useContext(NavigationContainerRefContext);
   const [isVisible, setIsVisible] = useState(true);
   return (
     <Sheet
@@ -14,8 +18,9 @@ export function SheetScreen(
       isInline
       isVisible={isVisible}
       // The sheet receives Android's back button even while another route covers it.
+      // The root passes it to the focused navigator, which may be nested.
       onClose={() =>
-        navigation.isFocused() ? setIsVisible(false) : navigation.goBack()
+        navigation.isFocused() ? setIsVisible(false) : rootNavigation?.goBack()
       }
       onHidden={() => navigation.goBack()}
     />

@@ -4,19 +4,16 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Asks before the back button, the close button or a swipe discards the screen's input. */
 export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  const [isConfirmed, setIsConfirmed] = useState(false);
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) {
@@ -27,20 +24,10 @@ export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }) {
   });
 
   return (
-    <ConfirmDialog
-      isVisible={blockedAction !== null && !isConfirmed}
-      isDestructive
-      title={t('unsavedChanges.title')}
-      message={t('unsavedChanges.message')}
-      confirmLabel={t('discard')}
-      cancelLabel={t('unsavedChanges.keepEditing')}
-      onConfirm={() => setIsConfirmed(true)}
+    <DiscardDialog
+      isVisible={blockedAction !== null}
+      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onCancel={() => setBlockedAction(null)}
-      onHidden={() => {
-        if (blockedAction) {
-          navigation.dispatch(blockedAction);
-        }
-      }}
     />
   );
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -13,8 +14,16 @@ jest.mock(
     ).default,
 );
 
+jest.mock(
+  'react-native-modal',
+  () => jest.requireActual<{ MockModal: object }>('./MockModal').MockModal,
+);
+
 setUpTests();
 // React Native loads modules lazily, so a first render can outlast the default of 1 s.
 configure({ asyncUtilTimeout: 10_000 });
+
+// React Query notifies from a timer, which no test's own `act` covers.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 beforeEach(() => AsyncStorage.clear());

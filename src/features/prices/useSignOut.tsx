@@ -9,12 +9,12 @@ export function useSignOut() {
   const { t } = useTranslation('prices');
   const { signOut } = useSession();
   const count = useQueuedMutations().length;
-  const [step, setStep] = useState<'asking' | 'confirmed'>();
+  const [isConfirming, setIsConfirming] = useState(false);
   const hasUnsentEntries = count > 0;
 
   const signOutDialog = (
     <ConfirmDialog
-      isVisible={step === 'asking'}
+      isVisible={isConfirming}
       isDestructive={hasUnsentEntries}
       title={
         hasUnsentEntries
@@ -30,12 +30,13 @@ export function useSignOut() {
         `signOut.${hasUnsentEntries ? 'confirmAnyway' : 'confirm'}`,
       )}
       cancelLabel={t('signOut.cancel')}
-      onConfirm={() => setStep('confirmed')}
-      onCancel={() => setStep(undefined)}
-      // Signing out unmounts this dialog's screen, so it waits for the dialog to close.
-      onHidden={() => step === 'confirmed' && void signOut()}
+      onConfirm={() => {
+        setIsConfirming(false);
+        void signOut();
+      }}
+      onCancel={() => setIsConfirming(false)}
     />
   );
 
-  return { requestSignOut: () => setStep('asking'), signOutDialog };
+  return { requestSignOut: () => setIsConfirming(true), signOutDialog };
 }

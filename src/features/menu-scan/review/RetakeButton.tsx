@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 export function RetakeButton({ onRetake }: { onRetake: () => void }) {
   const { t } = useTranslation('menuScan');
   const [isAsking, setIsAsking] = useState(false);
-  const isConfirmed = useRef(false);
+
   return (
     <>
       <IconButton
@@ -20,13 +20,8 @@ export function RetakeButton({ onRetake }: { onRetake: () => void }) {
         title={t('retake.title')}
         message={t('retake.message')}
         confirmLabel={t('retake.confirm')}
-        onConfirm={() => {
-          isConfirmed.current = true;
-          setIsAsking(false);
-        }}
+        onConfirm={onRetake}
         onCancel={() => setIsAsking(false)}
-        // `onRetake` unmounts the dialog, which iOS allows only once it has closed.
-        onHidden={() => isConfirmed.current && onRetake()}
       />
     </>
   );

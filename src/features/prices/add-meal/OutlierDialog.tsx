@@ -7,7 +7,7 @@ interface OutlierDialogProps {
   price: string;
   currentPrice: string;
   city: CurrencyFormat;
-  /** Called once the dialog has closed, when iOS can present the next screen or the keyboard. */
+  /** Called once the dialog has closed, when a field can take the focus again. */
   onAnswer: (isRight: boolean) => void;
 }
 

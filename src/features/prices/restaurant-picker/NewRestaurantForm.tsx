@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { City } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { Checkbox } from '../../../components/Checkbox';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { DiscardDialog } from '../../../components/DiscardDialog';
 import { FormScreen } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
@@ -61,9 +61,9 @@ export function NewRestaurantForm({
   onBack,
   ref,
 }: NewRestaurantFormProps) {
-  const { t } = useTranslation(['prices', 'common']);
+  const { t } = useTranslation('prices');
   const { random } = useServices();
-  const [discardStep, setDiscardStep] = useState<'asking' | 'confirmed'>();
+  const [isConfirming, setIsConfirming] = useState(false);
   const { control, handleSubmit, setFocus, setValue, formState } =
     useForm<NewRestaurantValues>({
       defaultValues: {
@@ -86,7 +86,7 @@ export function NewRestaurantForm({
 
   const { isDirty } = formState;
   const independenceError = formState.errors.isIndependent?.message;
-  const goBack = () => (isDirty ? setDiscardStep('asking') : onBack());
+  const goBack = () => (isDirty ? setIsConfirming(true) : onBack());
   useImperativeHandle(ref, () => ({ goBack }));
 
   const submit = handleSubmit(values =>
@@ -105,7 +105,6 @@ export function NewRestaurantForm({
     <FormScreen
       title={t('newRestaurant.title')}
       onLeadingPress={goBack}
-      isDirty={isDirty}
       footer={
         <>
           {/* Beside the button, because the checkbox may be scrolled out of view. */}
@@ -189,16 +188,10 @@ export function NewRestaurantForm({
           <CategoryField value={field.value} onChange={field.onChange} />
         )}
       />
-      <ConfirmDialog
-        isVisible={discardStep === 'asking'}
-        isDestructive
-        title={t('common:unsavedChanges.title')}
-        message={t('common:unsavedChanges.message')}
-        confirmLabel={t('common:discard')}
-        cancelLabel={t('common:unsavedChanges.keepEditing')}
-        onConfirm={() => setDiscardStep('confirmed')}
-        onCancel={() => setDiscardStep(undefined)}
-        onHidden={() => discardStep === 'confirmed' && onBack()}
+      <DiscardDialog
+        isVisible={isConfirming}
+        onConfirm={onBack}
+        onCancel={() => setIsConfirming(false)}
       />
     </FormScreen>
   );
