@@ -37,6 +37,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows and shrinks with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* SafeAreaProvider measures this element, and CSS cannot set env(safe-area-inset-*). */
 body > div[style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;

@@ -17,6 +17,8 @@ export interface EmptyStateProps {
   illustration: IllustrationName;
   tint?: TintName;
   title: string;
+  /** Narrows the title, in points at the default text size, so that it wraps at a chosen word. */
+  titleWidth?: number;
   message?: string;
   action?: ButtonProps;
   /** For a sheet or a part of a screen: a smaller illustration. */
@@ -29,13 +31,15 @@ export function EmptyState({
   illustration,
   tint = 'peach',
   title,
+  titleWidth,
   message,
   action,
   isCompact,
   style,
   children,
 }: EmptyStateProps) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={[styles.container, style]}>
       <Illustration
@@ -44,7 +48,12 @@ export function EmptyState({
         size={isCompact || isShortWindow ? 96 : 160}
         style={styles.illustration}
       />
-      <Text role="heading" variant="section" align="center" style={styles.text}>
+      <Text
+        role="heading"
+        variant="section"
+        align="center"
+        style={titleWidth ? { maxWidth: titleWidth * fontScale } : styles.text}
+      >
         {title}
       </Text>
       {message ? (

@@ -60,7 +60,7 @@ export function FavouriteCard({
         </View>
         <View style={styles.details}>
           <View accessible role="button">
-            <Text variant="bodyStrong" numberOfLines={1}>
+            <Text variant="bodyStrong" numberOfLines={2}>
               {restaurant.name}
             </Text>
             <View style={styles.mealRow}>

@@ -6,6 +6,9 @@ import { useSelectedLocation } from '../../context/LocationContext';
 import { useRequireMember } from '../../context/useRequireMember';
 import { hasActiveFilter, type FiltersProps } from './filters';
 
+/** Wraps the title after its dash. */
+const EMPTY_TITLE_WIDTH = 204;
+
 interface NoMealsProps extends FiltersProps {
   overview: NearbyOverview;
   /** True when other rows follow. */
@@ -61,6 +64,7 @@ export function NoMeals({
       isCompact={isCompact}
       illustration="plate"
       title={t('empty.title')}
+      titleWidth={EMPTY_TITLE_WIDTH}
       message={t('empty.message', { city: city.name })}
       action={{
         title: t('empty.action'),
