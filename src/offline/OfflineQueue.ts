@@ -7,9 +7,8 @@ import {
 import { QueueSender } from './QueueSender';
 import { QueueStore } from './QueueStore';
 import type {
-  MenuLinesPayload,
   MutationPayload,
-  PriceReportPayload,
+  PricesPayload,
   QueuedMutation,
   SendResult,
   SubmitOutcome,
@@ -20,8 +19,6 @@ import type { SendDependencies, StepResult } from './sendEntry';
 export const SUBMIT_TIMEOUT_MS = 4_000;
 
 const NO_ENTRIES: QueuedMutation[] = [];
-
-type PricesPayload = PriceReportPayload | MenuLinesPayload;
 
 function convertToRejection(error: unknown): SubmitOutcome {
   return { status: 'rejected', error };

@@ -52,6 +52,8 @@ export interface MenuLinesPayload {
   lines: PriceLine[];
 }
 
+export type PricesPayload = PriceReportPayload | MenuLinesPayload;
+
 export interface VotePayload {
   kind: 'vote';
   listId: string;

@@ -10,8 +10,7 @@ import { applyVoteResult, sendVote } from '../api/votes';
 import type { Services } from '../services';
 import type {
   MealPhotoPayload,
-  MenuLinesPayload,
-  PriceReportPayload,
+  PricesPayload,
   QueuedMutation,
   QueuedPayload,
   RemovalPayload,
@@ -36,7 +35,7 @@ export interface StepResult {
 
 async function sendPrices(
   { clientId, createdAt }: QueuedMutation,
-  payload: PriceReportPayload | MenuLinesPayload,
+  payload: PricesPayload,
   { random }: SendDependencies,
 ): Promise<StepResult> {
   const { restaurant } = payload;

@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import type { MenuLine } from '../api/menuScans';
 import type { Meal } from '../api/types';
@@ -8,6 +7,7 @@ import { createCity, createRestaurantCard } from './factories/nearby';
 import { EXISTING_RESTAURANT } from './factories/queue';
 import { createCurrentUser } from './factories/users';
 import type { MockRoutes } from './mockApi';
+import { pressButton } from './pressButton';
 import { renderWithProviders } from './renderWithProviders';
 
 export const SCAN_ROUTE = 'POST /menu-scans';
@@ -55,11 +55,6 @@ export function renderMenuScan({
       [SAVE_ROUTE]: { items: [], heatEarned: 1 },
     },
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 export function takePhoto(): Promise<void> {

@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestServices, TEST_PHOTO } from '../../test/createTestServices';
 import {
   createMenuLine,
-  pressButton,
   renderMenuScan,
   SCAN_ROUTE,
   takePhoto,
@@ -13,6 +12,7 @@ import {
   mockApi,
   NETWORK_ERROR,
 } from '../../test/mockApi';
+import { pressButton } from '../../test/pressButton';
 import { SCAN_TIMEOUT_MS } from './useMenuScan';
 
 const FAILURE_TEXT =

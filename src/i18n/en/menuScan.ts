@@ -45,10 +45,6 @@ export const menuScan = {
     save_one: 'Save 1 price',
     save_other: 'Save {{count}} prices',
     offline: 'We’ll send these when you’re back online.',
-    edited: {
-      sent: 'Prices saved',
-      waiting: 'Saved on your phone. We’ll send them soon.',
-    },
   },
   retake: {
     label: 'Retake photo',

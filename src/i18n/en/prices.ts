@@ -37,7 +37,10 @@ export const prices = {
       review: 'Every photo is checked before it shows.',
     },
     save: 'Save price',
-    edited: { sent: 'Price saved', waiting: 'Updated, and waiting to send' },
+  },
+  saveOutcomes: {
+    sent: 'Saved',
+    waiting: 'Saved on your phone, and waiting to send',
   },
   priceErrors: {
     empty: 'Enter the price.',

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { apiClient } from '../../../api/client';
 import { createMeal } from '../../../test/factories/nearby';
 import { EXISTING_RESTAURANT, storeQueue } from '../../../test/factories/queue';
 import { createCurrentUser } from '../../../test/factories/users';
 import {
   createMenuLine,
-  pressButton,
   renderMenuScan,
   SAVE_ROUTE,
   takePhoto,
@@ -14,6 +14,7 @@ import {
   getRequests,
   mockApi,
 } from '../../../test/mockApi';
+import { pressButton } from '../../../test/pressButton';
 
 const MIGAS = createMenuLine();
 const POZOLE = createMenuLine({ dish: 'Pozole rojo', price: '9.00' });
@@ -204,4 +205,18 @@ test('corrects a menu that the queue holds as rejected', async () => {
   await typeText('Price, line 1', '7.75');
 
   expect(await saveLines()).toMatchObject([{ price: '7.75' }]);
+});
+
+test('saving after the session ended asks for sign-in and keeps the lines', async () => {
+  const { onNavigate, services } = await renderReview();
+  mockApi({ 'GET /me': createErrorResponse(401, 'unauthorized') });
+  await act(() => apiClient.get('/me').catch(() => {}));
+  await waitFor(() =>
+    expect(services.secureStore.deleteSessionToken).toHaveBeenCalled(),
+  );
+
+  await pressButton('Save 2 prices');
+
+  expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'addPrice' });
+  expect(getTickBox('Migas plate')).toBeChecked();
 });

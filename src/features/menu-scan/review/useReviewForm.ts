@@ -1,17 +1,14 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ApiError, getErrorMessage } from '../../../api/errors';
 import type { MenuLine } from '../../../api/menuScans';
-import { showToast } from '../../../components/Toast';
-import { useOfflineQueue } from '../../../offline/OfflineQueueContext';
 import type {
   MenuLinesPayload,
   QueuedMutation,
   RestaurantChoice,
 } from '../../../offline/queueTypes';
+import { useSavePrices } from '../../prices/useSavePrices';
 import {
   convertQueuedLines,
   convertScannedLines,
@@ -48,9 +45,6 @@ export function useReviewForm(
   restaurant: RestaurantChoice,
   source: ReviewSource,
 ) {
-  const { t } = useTranslation('menuScan');
-  const navigation = useNavigation();
-  const queue = useOfflineQueue();
   const [initialLines] = useState(() =>
     'editedEntry' in source
       ? convertQueuedLines(source.editedEntry.payload.lines)
@@ -60,37 +54,23 @@ export function useReviewForm(
     defaultValues: { lines: initialLines },
   });
   const lineArray = useFieldArray({ control: form.control, name: 'lines' });
-  const [isSaving, setIsSaving] = useState(false);
+  const { savePrices, isSaving } = useSavePrices(
+    'editedEntry' in source ? source.editedEntry : undefined,
+    error =>
+      form.setError(
+        getRejectedField(error, form.getValues('lines')),
+        { message: getErrorMessage(error) },
+        { shouldFocus: true },
+      ),
+  );
 
-  const submit = form.handleSubmit(async ({ lines }) => {
+  const submit = form.handleSubmit(({ lines }) => {
     Keyboard.dismiss();
-    setIsSaving(true);
-    const payload: MenuLinesPayload = {
+    savePrices({
       kind: 'menuLines',
       restaurant,
       lines: convertToPriceLines(lines, restaurant.city),
-    };
-    const outcome = await ('editedEntry' in source
-      ? queue.replace(source.editedEntry, payload)
-      : queue.submit(payload));
-    if (outcome.status === 'rejected') {
-      setIsSaving(false);
-      form.setError(
-        getRejectedField(outcome.error, lines),
-        { message: getErrorMessage(outcome.error) },
-        { shouldFocus: true },
-      );
-    } else if ('editedEntry' in source) {
-      showToast(t(`review.edited.${outcome.status}`));
-      navigation.goBack();
-    } else {
-      navigation.dispatch(
-        StackActions.replace('MenuSaved', {
-          clientId: outcome.clientId,
-          payload,
-        }),
-      );
-    }
+    });
   });
 
   return {

@@ -19,6 +19,7 @@ import {
   getRequests,
   mockApi,
 } from '../../../test/mockApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { AddMealScreen } from './AddMealScreen';
 
@@ -69,10 +70,6 @@ async function renderAtRestaurant(
 function fillMeal(dishName: string, price: string) {
   fireEvent.changeText(screen.getByLabelText('Dish'), dishName);
   fireEvent.changeText(screen.getByLabelText('Price you paid'), price);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function saveAndGetBody() {
@@ -253,5 +250,37 @@ test('editing a rejected entry sends it again with the correction', async () => 
     restaurantId: 'restaurant-1',
     dishName: 'Wrap',
     price: '6.50',
+  });
+});
+
+describe('closing the form while it saves', () => {
+  async function saveAndClose(response: object) {
+    const { onNavigate } = await renderAtRestaurant();
+    let sendResponse = () => {};
+    const pendingResponse = new Promise(resolve => {
+      sendResponse = () => resolve(response);
+    });
+    mockApi({ [POST_PRICE]: pendingResponse });
+    fillMeal('Torta', '8');
+    await pressButton('Save price');
+    await waitFor(() => expect(getRequests(POST_PRICE)).toHaveLength(1));
+    await pressButton('Close');
+    sendResponse();
+    return onNavigate;
+  }
+
+  test('does not replace the screen underneath with the saved sheet', async () => {
+    const onNavigate = await saveAndClose(createPriceReportResult());
+
+    expect(await screen.findByText('Saved')).toBeOnTheScreen();
+    expect(onNavigate).not.toHaveBeenCalled();
+  });
+
+  test('reports a rejection', async () => {
+    await saveAndClose(createErrorResponse(422, 'offensive_text'));
+
+    expect(
+      await screen.findByText(/A price couldn’t be sent/),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,12 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ApiError, getErrorMessage } from '../../../api/errors';
 import { useRestaurant } from '../../../api/restaurants';
-import { showToast } from '../../../components/Toast';
-import { useRequireMember } from '../../../context/useRequireMember';
 import { useOfflineQueue } from '../../../offline/OfflineQueueContext';
 import type {
   PriceReportPayload,
@@ -18,6 +14,7 @@ import { isSideOrDrinkName } from '../isSideOrDrinkName';
 import { collapseWhitespace, findMeal } from '../nameMatching';
 import { parsePrice } from '../parsePrice';
 import { useInitialRestaurant } from '../restaurant-picker/useInitialRestaurant';
+import { useSavePrices } from '../useSavePrices';
 
 export type AddMealParams = {
   restaurantId?: string;
@@ -68,10 +65,8 @@ function getRejectedField(error: unknown) {
 
 /** The Add meal form's values, what follows from them, and saving. */
 export function useAddMealForm(params: AddMealParams) {
-  const { t } = useTranslation('prices');
-  const navigation = useNavigation();
   const queue = useOfflineQueue();
-  const requireMember = useRequireMember();
+
   // Read once: the entry may be sent while the member is correcting it.
   const [editedEntry] = useState(() =>
     queue.getEntries().find(entry => entry.clientId === params.editedClientId),
@@ -101,42 +96,13 @@ export function useAddMealForm(params: AddMealParams) {
     isSideOrDrinkName(dishName);
 
   const [outlier, setOutlier] = useState<PriceReportPayload | null>(null);
-  const [isSaving, setIsSaving] = useState(false);
-  // Validation is asynchronous, so a second tap can arrive before the button is disabled.
-  const isSaveStarted = useRef(false);
-
-  async function savePayload(payload: PriceReportPayload) {
-    if (isSaveStarted.current) {
-      return;
-    }
-    isSaveStarted.current = true;
-    setIsSaving(true);
-    const outcome = await (editedEntry
-      ? queue.replace(editedEntry, payload)
-      : queue.submit(payload));
-    if (outcome.status === 'rejected') {
-      isSaveStarted.current = false;
-      setIsSaving(false);
-      form.setError(
-        getRejectedField(outcome.error),
-        { message: getErrorMessage(outcome.error) },
-        { shouldFocus: true },
-      );
-    } else if (editedEntry) {
-      showToast(t(`addMeal.edited.${outcome.status}`));
-      navigation.goBack();
-    } else {
-      const { clientId } = outcome;
-      navigation.dispatch(
-        StackActions.replace('PriceSaved', { clientId, payload }),
-      );
-    }
-  }
-
-  /** The session may have ended while the form was open. */
-  function saveAsMember(payload: PriceReportPayload) {
-    requireMember(() => void savePayload(payload), 'addPrice');
-  }
+  const { savePrices, isSaving } = useSavePrices(editedEntry, error =>
+    form.setError(
+      getRejectedField(error),
+      { message: getErrorMessage(error) },
+      { shouldFocus: true },
+    ),
+  );
 
   function handleValidValues(values: AddMealValues) {
     const price = restaurant && parsePrice(values.price, restaurant.city).price;
@@ -155,7 +121,7 @@ export function useAddMealForm(params: AddMealParams) {
     if (knownMeal && isPriceOutlier(price, knownMeal.currentPrice)) {
       setOutlier(payload);
     } else {
-      saveAsMember(payload);
+      savePrices(payload);
     }
   }
 
@@ -169,7 +135,7 @@ export function useAddMealForm(params: AddMealParams) {
   function answerOutlier(isRight: boolean) {
     setOutlier(null);
     if (isRight && outlier) {
-      saveAsMember(outlier);
+      savePrices(outlier);
     } else {
       form.setFocus('price');
     }

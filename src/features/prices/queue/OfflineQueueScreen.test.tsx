@@ -8,6 +8,7 @@ import {
 } from '../../../test/factories/queue';
 import { createCurrentUser } from '../../../test/factories/users';
 import { getRequests } from '../../../test/mockApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { PendingQueueCard } from '../PendingQueueCard';
 import { OfflineQueueScreen } from './OfflineQueueScreen';
@@ -32,10 +33,6 @@ async function renderQueue(
     services,
     api: { 'POST /price-reports': createPriceReportResult() },
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an add from before a force-quit is listed, and sent on reconnection', async () => {
