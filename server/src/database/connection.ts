@@ -1,5 +1,13 @@
 import { parse } from 'pg-connection-string';
-import { Sequelize, type Config, type Transaction } from 'sequelize';
+import {
+  DatabaseError,
+  Sequelize,
+  type Config,
+  type Transaction,
+} from 'sequelize';
+
+const DEADLOCK_SQLSTATE = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 export const sequelize = new Sequelize({
   dialect: 'postgres',
@@ -39,10 +47,31 @@ export function disconnectDatabase(): Promise<void> {
   return sequelize.close();
 }
 
-export function runInTransaction<Result>(
+function isDeadlock(error: unknown): boolean {
+  return (
+    error instanceof DatabaseError &&
+    'code' in error.parent &&
+    error.parent.code === DEADLOCK_SQLSTATE
+  );
+}
+
+/**
+ * Runs `operation` again if PostgreSQL rolls it back to end a deadlock, so it must change nothing outside the database.
+ * No lock order rules deadlocks out: an account's deletion locks the user and then restaurants, and a write that has
+ * locked a restaurant can come to refer to any user.
+ */
+export async function runInTransaction<Result>(
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return sequelize.transaction(operation);
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await sequelize.transaction(operation);
+    } catch (error) {
+      if (!isDeadlock(error) || attempt === MAX_TRANSACTION_ATTEMPTS) {
+        throw error;
+      }
+    }
+  }
 }
 
 export class DatabaseConnectionError extends Error {

@@ -52,12 +52,12 @@ export function setCurrentTime(time: Date | string) {
   vi.setSystemTime(time);
 }
 
-/** Returns once a query in the test's database is waiting for a lock. */
-export function waitForBlockedQuery() {
+/** Returns once `queryCount` queries in the test's database are waiting for locks. */
+export function waitForBlockedQueries(queryCount: number) {
   return vi.waitUntil(async () => {
     const queries = await selectRows(
       sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
     );
-    return queries.length > 0;
+    return queries.length >= queryCount;
   }, BLOCKED_QUERY_TIMEOUT_MS);
 }

@@ -4,7 +4,7 @@ import type { City } from '../../models/city.js';
 import { Notification } from '../../models/notification.js';
 import { Restaurant } from '../../models/restaurant.js';
 import { useTestApp } from '../../test/app.js';
-import { waitForBlockedQuery } from '../../test/database.js';
+import { waitForBlockedQueries } from '../../test/database.js';
 import { runDueJobs } from '../../test/due-jobs.js';
 import {
   createCity,
@@ -170,7 +170,7 @@ describe('a repeated import', () => {
     const { pendingImport } = await runInTransaction(async transaction => {
       await restaurant.update({ name: 'Chelo’s' }, { transaction });
       const pendingImport = runImport([buildNode(1, { cuisine: 'pizza' })]);
-      await waitForBlockedQuery();
+      await waitForBlockedQueries(1);
       return { pendingImport };
     });
     await pendingImport;

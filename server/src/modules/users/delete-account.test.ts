@@ -1,11 +1,14 @@
 import { expect, it } from 'vitest';
+import { runInTransaction } from '../../database/connection.js';
 import { createAppleProvider } from '../../integrations/sign-in/apple.js';
 import { Report } from '../../models/report.js';
 import { User } from '../../models/user.js';
 import { useTestApp } from '../../test/app.js';
 import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
+import { waitForBlockedQueries } from '../../test/database.js';
 import { runDueJobs } from '../../test/due-jobs.js';
 import {
+  createCity,
   createMember,
   createPrice,
   createRestaurant,
@@ -23,6 +26,7 @@ import { startAppleServer } from '../../test/sign-in/apple-server.js';
 import { listTablesContaining } from '../../test/sign-in/database-text.js';
 import { createSignInFlows, EMAIL, PHONE } from '../../test/sign-in/flows.js';
 import { saveIdentity } from '../auth/identities.js';
+import { lockRestaurant } from '../summaries/lock-restaurant.js';
 
 const { request, dependencies } = useTestApp();
 const { signInWithWhatsApp, signInWithEmail, startEmailSignIn, register } =
@@ -81,9 +85,9 @@ async function addActivity(member: Member) {
 
 async function deleteActiveMember() {
   const member = await createMember();
-  const scene = await addActivity(member);
+  const activity = await addActivity(member);
   await deleteAccount(member);
-  return scene;
+  return activity;
 }
 
 it('Acceptance check 11: signs the member out, and their profile is not found', async () => {
@@ -128,6 +132,33 @@ it('keeps the prices, with their labels and without the name', async () => {
     { dishName: 'Taco', label: 'spotted', spottedBy: null },
     { dishName: 'Migas plate', label: 'verified' },
   ]);
+});
+
+it("succeeds together with an Undo that hands the label back to the member's price", async () => {
+  const restaurant = await createRestaurant(await createCity());
+  const [member, friend] = [await createMember(), await createMember()];
+  await createPrice(restaurant, { userId: member.id, price: '5.00' });
+  const { report } = await createPrice(restaurant, {
+    userId: friend.id,
+    price: '6.00',
+  });
+
+  // The Undo gets the restaurant and needs the member's row, which the deletion holds while it waits for the restaurant.
+  const pendingStatuses = await runInTransaction(async transaction => {
+    await lockRestaurant(restaurant.id, transaction);
+    const undo = request(friend)
+      .delete(`/price-reports/${report.id}`)
+      .then(({ status }) => status);
+    await waitForBlockedQueries(1);
+    const deletion = request(member)
+      .delete('/me')
+      .then(({ status }) => status);
+    await waitForBlockedQueries(2);
+    return [undo, deletion];
+  });
+
+  expect(await Promise.all(pendingStatuses)).toEqual([204, 204]);
+  await expectDerivedDataToMatchSources();
 });
 
 it('removes the photo files', async () => {
