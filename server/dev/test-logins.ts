@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineRoute } from '../src/http/route.js';
 import { User } from '../src/models/user.js';
 import { createSession } from '../src/modules/auth/sessions.js';
-import { DAY_MS } from '../src/modules/prices/evidence.js';
+import { getDateDaysAgo } from '../src/time.js';
 
 const DEFAULT_ACCOUNT_AGE_DAYS = 30;
 
@@ -19,8 +19,8 @@ export const testLoginRoute = defineRoute({
   }),
   response: z.object({ token: z.string() }),
   async handle({ body: { username, accountAgeDays } }) {
-    const createdAt = new Date(
-      Date.now() - (accountAgeDays ?? DEFAULT_ACCOUNT_AGE_DAYS) * DAY_MS,
+    const createdAt = getDateDaysAgo(
+      accountAgeDays ?? DEFAULT_ACCOUNT_AGE_DAYS,
     );
     await User.bulkCreate([{ username, createdAt }], {
       ignoreDuplicates: true,

@@ -25,13 +25,16 @@ export interface Config {
   logLevel: string;
 }
 
-/** Validates environment variables against `schema`. An empty variable counts as unset. */
+/** Validates environment variables against `schema`. A blank variable counts as unset. Messages omit values, which can be secrets. */
 export function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): z.output<Schema> {
   const variables = Object.fromEntries(
-    Object.entries(environment).filter(([, value]) => value !== ''),
+    Object.entries(environment).map(([name, value]) => [
+      name,
+      value?.trim() || undefined,
+    ]),
   );
   const result = schema.safeParse(variables, {
     error: issue => (issue.input === undefined ? 'is not set' : undefined),

@@ -9,8 +9,8 @@ import { addListItem } from '../../src/modules/foodlists/edit-items.js';
 import { followFoodlist } from '../../src/modules/foodlists/follows.js';
 import { refreshRestaurantSummaries } from '../../src/modules/summaries/refresh-summaries.js';
 import { recountListVotes } from '../../src/modules/votes/vote-counts.js';
+import { getDateDaysAgo } from '../../src/time.js';
 import { DEMO_FOODLISTS, type DemoFoodlist } from './foodlist-data.js';
-import { getDateDaysAgo } from './members.js';
 
 interface SeedOptions {
   cityId: string;

@@ -2,16 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { FOOD_FRIENDS, User } from '../../src/models/user.js';
 import type { Viewer } from '../../src/modules/auth/sessions.js';
 import type { CityResponse } from '../../src/modules/cities/city-response.js';
-import { DAY_MS } from '../../src/modules/prices/evidence.js';
 import { grantTeamRole } from '../../src/modules/team/roles.js';
 import { followUser } from '../../src/modules/users/follows.js';
+import { getDateDaysAgo } from '../../src/time.js';
 
 /** Older than any demo price. */
 const ACCOUNT_AGE_DAYS = 400;
-
-export function getDateDaysAgo(dayCount: number): Date {
-  return new Date(Date.now() - dayCount * DAY_MS);
-}
 
 /** The member at `index`, wrapping around. */
 export function pickMember(members: Viewer[], index: number): Viewer {

@@ -2,9 +2,10 @@ import { runInTransaction } from '../../src/database/connection.js';
 import type { Viewer } from '../../src/modules/auth/sessions.js';
 import { recordPrices } from '../../src/modules/prices/record-prices.js';
 import { lockRestaurant } from '../../src/modules/summaries/lock-restaurant.js';
+import { getDateDaysAgo } from '../../src/time.js';
 import { PRICE_HISTORIES, type DemoReport } from './data/price-histories.js';
 import type { DemoRestaurant } from './data/types.js';
-import { getDateDaysAgo, pickMember } from './members.js';
+import { pickMember } from './members.js';
 
 interface PriceOptions {
   members: Viewer[];

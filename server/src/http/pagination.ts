@@ -38,15 +38,28 @@ export function decodeCursor<Schema extends z.ZodType>(
   return result.data;
 }
 
-/** Builds a page from up to `PAGE_SIZE + 1` rows; the extra row shows that another page exists. */
+const offsetCursorSchema = z.tuple([
+  z
+    .string()
+    .regex(/^\d{1,6}$/)
+    .transform(Number),
+]);
+
+/** Reads the cursor of a list that cannot resume from a sort key. Without a cursor, the offset is 0. */
+export function decodeOffsetCursor(cursor: string | undefined): number {
+  return decodeCursor(offsetCursorSchema, cursor)?.[0] ?? 0;
+}
+
+/** Builds a page from up to `pageSize + 1` rows; the extra row shows that another page exists. */
 export function createPage<Row, Item>(
   rows: Row[],
   presentRow: (row: Row) => Item,
   getSortKey: (row: Row) => (string | number)[],
+  pageSize = PAGE_SIZE,
 ): Page<Item> {
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
-    items: rows.slice(0, PAGE_SIZE).map(row => presentRow(row)),
+    items: rows.slice(0, pageSize).map(row => presentRow(row)),
     nextCursor: lastRow
       ? Buffer.from(getSortKey(lastRow).join('|')).toString('base64url')
       : null,

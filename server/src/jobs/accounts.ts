@@ -17,7 +17,7 @@ export const accountJobs: Job[] = [
       ),
   },
   {
-    name: 'delete-expired-sign-ins',
+    name: 'delete_expired_sign_ins',
     schedule: '17 * * * *',
     run: () =>
       Promise.all([deleteExpiredTokens(), deleteExpiredVerificationCodes()]),

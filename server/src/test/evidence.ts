@@ -1,9 +1,9 @@
 import type { PriceSource } from '../models/price-report.js';
 import {
-  DAY_MS,
   findMatchingReports,
   type Evidence,
 } from '../modules/prices/evidence.js';
+import { DAY_MS } from '../time.js';
 
 export function getDateOnDay(day: number) {
   return new Date(Date.UTC(2026, 0, 1) + day * DAY_MS);

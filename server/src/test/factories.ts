@@ -5,7 +5,6 @@ import { City } from '../models/city.js';
 import { Restaurant } from '../models/restaurant.js';
 import { User } from '../models/user.js';
 import { createSession } from '../modules/auth/sessions.js';
-import { DAY_MS } from '../modules/prices/evidence.js';
 import {
   recordPrices,
   type PriceLine,
@@ -13,10 +12,7 @@ import {
 } from '../modules/prices/record-prices.js';
 import { lockRestaurant } from '../modules/summaries/lock-restaurant.js';
 import { refreshRestaurantSummaries } from '../modules/summaries/refresh-summaries.js';
-
-export function getDateDaysAgo(dayCount: number) {
-  return new Date(Date.now() - dayCount * DAY_MS);
-}
+import { getDateDaysAgo } from '../time.js';
 
 export function createCity(attributes: Partial<CreationAttributes<City>> = {}) {
   return City.create({

@@ -7,12 +7,8 @@ import {
 } from '../modules/foodlists/edit-foodlists.js';
 import { addListItem } from '../modules/foodlists/edit-items.js';
 import { castListVote } from '../modules/votes/votes.js';
-import {
-  createCity,
-  createMember,
-  createRestaurant,
-  getDateDaysAgo,
-} from './factories.js';
+import { getDateDaysAgo } from '../time.js';
+import { createCity, createMember, createRestaurant } from './factories.js';
 
 export const NO_ITEM_FIELDS = { dishName: null, threadPrice: null };
 

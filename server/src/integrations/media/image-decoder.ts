@@ -6,7 +6,7 @@ import sharp, { type Sharp } from 'sharp';
 import { createFieldError } from '../../http/api-error.js';
 
 /** Admits the 50-megapixel phone cameras, which write up to 8192 × 6144. */
-export const MAX_IMAGE_PIXELS = 51_000_000;
+const MAX_IMAGE_PIXELS = 51_000_000;
 
 /** A decoded image takes up to 200 MB, so few are decoded at a time. */
 const MAX_CONCURRENT_IMAGES = 2;

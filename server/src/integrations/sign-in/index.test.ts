@@ -48,17 +48,14 @@ it("accepts Apple's private key on one line", () => {
 });
 
 it.each([
-  [
-    { GOOGLE_CLIENT_ID: 'id' },
-    'Google sign-in is misconfigured: GOOGLE_CLIENT_SECRET is not set',
-  ],
+  [{ GOOGLE_CLIENT_ID: 'id' }, 'GOOGLE_CLIENT_SECRET: is not set'],
   [
     { SMTP_URL: 'mail.test', SMTP_FROM: 'a@fairplate.test' },
-    'SMTP_URL is not an smtp:// or smtps:// URL',
+    'SMTP_URL: is not an smtp:// or smtps:// URL',
   ],
   [
     { ...appleSettings, APPLE_PRIVATE_KEY: 'key.p8' },
-    'APPLE_PRIVATE_KEY is not the PEM text',
+    'APPLE_PRIVATE_KEY: is not the PEM text',
   ],
 ])(
   'names the setting that is missing or invalid (%#)',

@@ -20,18 +20,10 @@ export function createSignInIntegrations(
   environment: NodeJS.ProcessEnv,
   publicUrl: string,
 ): SignInIntegrations {
-  const apple = readProviderSettings('Apple', appleSettingsSchema, environment);
-  const google = readProviderSettings(
-    'Google',
-    googleSettingsSchema,
-    environment,
-  );
-  const smtp = readProviderSettings('Email', smtpSettingsSchema, environment);
-  const whatsApp = readProviderSettings(
-    'WhatsApp',
-    whatsAppSettingsSchema,
-    environment,
-  );
+  const apple = readProviderSettings(appleSettingsSchema, environment);
+  const google = readProviderSettings(googleSettingsSchema, environment);
+  const smtp = readProviderSettings(smtpSettingsSchema, environment);
+  const whatsApp = readProviderSettings(whatsAppSettingsSchema, environment);
 
   return {
     apple:

@@ -9,6 +9,7 @@ import {
 import examples from 'libphonenumber-js/mobile/examples';
 import { z } from 'zod';
 import { createFieldError } from '../../http/api-error.js';
+import { getCountryName } from '../cities/countries.js';
 
 export const emailSchema = z
   .string()
@@ -41,12 +42,10 @@ export function parsePhone(text: string, countryCode?: string): PhoneNumber {
   return phone;
 }
 
-const countryNames = new Intl.DisplayNames('en-GB', { type: 'region' });
-
 export const PHONE_COUNTRIES = getCountries()
   .map(countryCode => ({
     countryCode,
-    name: countryNames.of(countryCode) ?? countryCode,
+    name: getCountryName(countryCode),
     callingCode: `+${getCountryCallingCode(countryCode)}`,
     exampleNumber:
       getExampleNumber(countryCode, examples)?.formatNational() ?? '',

@@ -1,12 +1,12 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { enqueueJob } from '../../database/enqueue-job.js';
 import { selectRows } from '../../database/query.js';
 import { Identity, PROVIDERS } from '../../models/identity.js';
-import { acquireAdvisoryLock } from './advisory-lock.js';
 
-export const REVOKE_APPLE_GRANT_JOB = 'revoke-apple-grant';
+export const REVOKE_APPLE_GRANT_JOB = 'revoke_apple_grant';
 
 export const appleGrantSchema = z.object({
   clientId: z.string(),

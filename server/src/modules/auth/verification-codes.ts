@@ -2,20 +2,20 @@ import { randomInt, randomUUID, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { Op, type Transaction } from 'sequelize';
 import { z } from 'zod';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { runInTransaction } from '../../database/connection.js';
 import { ApiError } from '../../http/api-error.js';
-import { defineRateLimit } from '../../http/rate-limit.js';
+import { defineRateLimit, getNetworkKey } from '../../http/rate-limit.js';
 import type { CodeSender } from '../../integrations/sign-in/types.js';
 import { VerificationCode } from '../../models/verification-code.js';
-import { acquireAdvisoryLock } from './advisory-lock.js';
+import { DAY_MS, HOUR_MS } from '../../time.js';
 import { throwProviderError } from './providers.js';
 import { hashToken } from './secrets.js';
 
 const RESEND_INTERVAL_MS = 30_000;
 const CODE_LIFETIME_MS = 10 * 60_000;
-const HOUR_MS = 60 * 60_000;
 // A code takes guesses until it expires, so it counts for 24 hours from then.
-const RETENTION_MS = 24 * HOUR_MS + CODE_LIFETIME_MS;
+const RETENTION_MS = DAY_MS + CODE_LIFETIME_MS;
 const MAX_GUESSES_PER_CODE = 5;
 const MAX_CODES_PER_HOUR = 5;
 const MAX_WRONG_GUESSES_PER_DAY = 20;
@@ -51,9 +51,9 @@ interface CodeRequest {
  */
 export async function sendVerificationCode(
   sender: CodeSender,
-  { address, ipAddress = '' }: CodeRequest,
+  { address, ipAddress }: CodeRequest,
 ): Promise<{ resendAfterSeconds: number }> {
-  await sendRateLimit.consume(ipAddress);
+  await sendRateLimit.consume(getNetworkKey(ipAddress));
   const id = randomUUID();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const codeHash = (await hashCode(code, id)).toString('hex');
@@ -105,9 +105,9 @@ export async function sendVerificationCode(
 /** Uses up the newest code sent to `address`, or throws the reason that `code` is refused. */
 export async function consumeVerificationCode(
   code: string,
-  { address, ipAddress = '' }: CodeRequest,
+  { address, ipAddress }: CodeRequest,
 ): Promise<void> {
-  await guessRateLimit.consume(ipAddress);
+  await guessRateLimit.consume(getNetworkKey(ipAddress));
   // A wrong guess throws only after the commit, or its count would roll back.
   const record = await runInTransaction(async transaction => {
     const recentCodes = await lockRecentCodes(address, transaction);

@@ -19,12 +19,16 @@ const HIGHER_MAX_PRICES = [
 
 const countryNames = new Intl.DisplayNames('en-GB', { type: 'region' });
 
+export function getCountryName(countryCode: string): string {
+  return countryNames.of(countryCode) ?? countryCode;
+}
+
 const countriesByCode = new Map(
   Object.entries(countryToCurrency).map(
     ([countryCode, currency]): [string, Country] => [
       countryCode,
       {
-        countryName: countryNames.of(countryCode) ?? countryCode,
+        countryName: getCountryName(countryCode),
         currency,
         currencyDigits:
           new Intl.NumberFormat('en', {

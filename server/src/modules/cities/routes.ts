@@ -2,7 +2,7 @@ import { z } from 'zod';
 import {
   createPage,
   cursorParameterSchema,
-  decodeCursor,
+  decodeOffsetCursor,
   definePageSchema,
   PAGE_SIZE,
 } from '../../http/pagination.js';
@@ -10,13 +10,6 @@ import { defineRoute, type Route } from '../../http/route.js';
 import { cityIdSchema, citySchema } from './city-response.js';
 import { getCity } from './get-city.js';
 import { searchCities } from './search-cities.js';
-
-const offsetCursorSchema = z.tuple([
-  z
-    .string()
-    .regex(/^\d{1,6}$/)
-    .transform(Number),
-]);
 
 export const cityRoutes: Route[] = [
   defineRoute({
@@ -31,7 +24,7 @@ export const cityRoutes: Route[] = [
     }),
     response: definePageSchema(citySchema),
     async handle({ query: { query = '', cursor } }) {
-      const [offset] = decodeCursor(offsetCursorSchema, cursor) ?? [0];
+      const offset = decodeOffsetCursor(cursor);
       return createPage(
         await searchCities(query, offset),
         city => city,

@@ -1,5 +1,6 @@
 import { Op, type Transaction } from 'sequelize';
 import { z } from 'zod';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { runInTransaction } from '../../database/connection.js';
 import {
   ApiError,
@@ -8,7 +9,6 @@ import {
 } from '../../http/api-error.js';
 import { Foodlist } from '../../models/foodlist.js';
 import { ListItem } from '../../models/list-item.js';
-import { acquireAdvisoryLock } from '../auth/advisory-lock.js';
 import { getCity } from '../cities/get-city.js';
 import { defineNameSchema } from '../text/schemas.js';
 import { announceListChange } from './list-changes.js';

@@ -17,7 +17,7 @@ import { foodlistSchema, foodlistSummarySchema } from './schemas.js';
 
 const foodlistPageSchema = definePageSchema(foodlistSummarySchema);
 const followRateLimit = defineRateLimit({
-  name: 'list_follows',
+  name: 'list-follows',
   points: 120,
   durationSeconds: 600,
 });

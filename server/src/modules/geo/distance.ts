@@ -1,7 +1,7 @@
 import type { Position } from './position.js';
 
 const EARTH_DIAMETER_METERS = 12_742_018;
-const SAME_SITE_METERS = 100;
+export const SAME_SITE_METERS = 100;
 
 /** The great-circle distance, for positions that are not in the database. */
 export function getDistanceMeters(from: Position, to: Position): number {

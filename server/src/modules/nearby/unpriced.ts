@@ -1,9 +1,8 @@
 import sql, { empty } from 'sql-template-tag';
-import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
 import {
   createPage,
-  decodeCursor,
+  decodeOffsetCursor,
   PAGE_SIZE,
   type Page,
 } from '../../http/pagination.js';
@@ -21,20 +20,13 @@ import {
   type Scope,
 } from './scope.js';
 
-// A nearest-first index scan cannot resume from a key, so the cursor is an offset.
-const cursorSchema = z.tuple([
-  z
-    .string()
-    .regex(/^\d{1,6}$/)
-    .transform(Number),
-]);
-
 /** Restaurants that need a first price, nearest to the position or the city's centre first. */
 export async function listUnpricedRestaurants(
   scope: Scope,
   cursor?: string,
 ): Promise<Page<RestaurantSummary>> {
-  const [offset] = decodeCursor(cursorSchema, cursor) ?? [0];
+  // A nearest-first index scan cannot resume from a key.
+  const offset = decodeOffsetCursor(cursor);
   const { viewer, cityId, position, filters } = scope;
   if (filters.verifiedOnly || filters.maxPrice !== undefined) {
     return { items: [], nextCursor: null };

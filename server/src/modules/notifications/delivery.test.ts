@@ -10,7 +10,6 @@ import {
   createMember,
   createPrice,
   createRestaurant,
-  getDateDaysAgo,
 } from '../../test/factories.js';
 import {
   createListedRestaurant,
@@ -18,6 +17,7 @@ import {
   createVotes,
   NO_ITEM_FIELDS,
 } from '../../test/foodlist-factories.js';
+import { getDateDaysAgo } from '../../time.js';
 import { updateFoodlist } from '../foodlists/edit-foodlists.js';
 import { addListItem } from '../foodlists/edit-items.js';
 import { followFoodlist, unfollowFoodlists } from '../foodlists/follows.js';

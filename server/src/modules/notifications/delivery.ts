@@ -5,7 +5,7 @@ import { enqueueJob } from '../../database/enqueue-job.js';
 import { selectRows } from '../../database/query.js';
 import { Notification } from '../../models/notification.js';
 import { User } from '../../models/user.js';
-import { DAY_MS } from '../prices/evidence.js';
+import { DAY_MS, getDateDaysAgo } from '../../time.js';
 import { publishEvent, type NotificationContent } from '../realtime/events.js';
 import { getQuietHoursEnd } from './quiet-hours.js';
 
@@ -13,7 +13,7 @@ export const DELIVER_NOTIFICATIONS_JOB = 'deliver_notifications';
 
 const DAILY_NOTIFICATION_CAP = 3;
 /** A missed notification that is older than this is no longer news. */
-const MISSED_MAX_AGE_MS = 7 * DAY_MS;
+const MISSED_MAX_AGE_DAYS = 7;
 
 interface WaitingNotification {
   id: string;
@@ -125,7 +125,7 @@ export function redeliverMissedNotifications(userId: string): Promise<void> {
   return runInTransaction(async transaction => {
     const user = await lockRecipient(userId, transaction);
     if (user) {
-      const sentAt = { [Op.gt]: new Date(Date.now() - MISSED_MAX_AGE_MS) };
+      const sentAt = { [Op.gt]: getDateDaysAgo(MISSED_MAX_AGE_DAYS) };
       await Notification.update(
         { sentAt: null },
         {
@@ -149,7 +149,7 @@ export async function acknowledgeNotification(
 
 /** Up-vote rows stay, because they record which voters a member has heard about. */
 export async function deleteExpiredListNotifications(): Promise<void> {
-  const cutoff = { [Op.lt]: new Date(Date.now() - MISSED_MAX_AGE_MS) };
+  const cutoff = { [Op.lt]: getDateDaysAgo(MISSED_MAX_AGE_DAYS) };
   await Notification.destroy({
     where: {
       type: 'list_changed',

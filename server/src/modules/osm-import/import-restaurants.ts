@@ -1,6 +1,6 @@
 import type { Transaction } from 'sequelize';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { runInTransaction } from '../../database/connection.js';
-import { acquireAdvisoryLock } from '../auth/advisory-lock.js';
 import type { CityResponse } from '../cities/city-response.js';
 import { announceRestaurantStatusChange } from '../foodlists/list-changes.js';
 import { lockRestaurants } from '../summaries/lock-restaurant.js';

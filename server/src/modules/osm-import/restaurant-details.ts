@@ -1,7 +1,7 @@
 import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
-import { z } from 'zod';
 import type { Restaurant } from '../../models/restaurant.js';
 import { parseOpeningHours } from '../opening-hours/parse-opening-hours.js';
+import { parseWebUrl } from '../text/web-url.js';
 import { getCategory } from './categories.js';
 import type { Tags } from './osm-file.js';
 
@@ -16,8 +16,6 @@ const NUMBER_FIRST_COUNTRY_CODES = new Set(
     ' ',
   ),
 );
-
-const webUrlSchema = z.httpUrl();
 
 /** A tag that cannot be read gives null, and the restaurant is imported without it. */
 export function readRestaurantDetails(
@@ -75,13 +73,9 @@ function findPhoneNumber(
   return match?.number.number ?? null;
 }
 
-/** The first HTTP or HTTPS address. Mappers often leave out the scheme. */
 function findWebUrl(values: (string | undefined)[]): string | null {
-  const url = values
+  const [url] = values
     .flatMap(value => value?.split(/; ?(?=http|www)|; /) ?? [])
-    .map(text =>
-      /^[\w-]+(\.[\w-]+)+(\/|$)/.test(text) ? `https://${text}` : text,
-    )
-    .find(text => webUrlSchema.safeParse(text).success);
-  return url ? new URL(url).href : null;
+    .flatMap(text => parseWebUrl(text) ?? []);
+  return url ?? null;
 }

@@ -9,11 +9,12 @@ import {
   type MediaStorage,
 } from '../../integrations/media/index.js';
 import { Photo } from '../../models/photo.js';
+import { HOUR_MS } from '../../time.js';
 
-export const IMAGE_CLEANUP_JOB = 'deleteOrphanedImages';
+export const IMAGE_CLEANUP_JOB = 'delete_orphaned_images';
 
 /** Far longer than writing an upload's files and committing its row can take. */
-const UPLOAD_CLEANUP_DELAY_MS = 60 * 60 * 1000;
+const UPLOAD_CLEANUP_DELAY_MS = HOUR_MS;
 
 /** Deletes the files of each of `photoIds` that has no row. */
 export async function deleteOrphanedImages(

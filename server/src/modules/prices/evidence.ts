@@ -1,4 +1,5 @@
 import type { PriceReport } from '../../models/price-report.js';
+import { DAY_MS } from '../../time.js';
 
 /** What the label and Heat rules read of a price report. */
 export type Evidence = Pick<
@@ -12,7 +13,6 @@ export type Evidence = Pick<
   | 'isOverHeatLimit'
 >;
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
 const PAIR_WINDOW_DAYS = 60;
 // Keeps the stored pairs linear in the number of reports of a popular dish.
 const MAX_PAIRS_PER_REPORT = 20;

@@ -5,8 +5,8 @@ import {
   createCity,
   createPrice,
   createRestaurant,
-  getDateDaysAgo,
 } from '../../test/factories.js';
+import { getDateDaysAgo } from '../../time.js';
 import { expireVerifiedPrices } from './expire-verified-prices.js';
 
 const { request } = useTestApp();

@@ -1,9 +1,9 @@
 import { Op } from 'sequelize';
 import { runInTransaction } from '../../database/connection.js';
 import { Meal } from '../../models/meal.js';
+import { getDateDaysAgo } from '../../time.js';
 import { lockRestaurants } from '../summaries/lock-restaurant.js';
 import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
-import { DAY_MS } from './evidence.js';
 import { VERIFIED_DAYS } from './label.js';
 import { listMealReports, saveMealState } from './meal-state.js';
 
@@ -11,7 +11,7 @@ const BATCH_SIZE = 50;
 
 /** Relabels every Verified price whose verification has lapsed, however long ago, and returns how many it found. */
 export async function expireVerifiedPrices(): Promise<number> {
-  const cutoff = new Date(Date.now() - (VERIFIED_DAYS + 1) * DAY_MS);
+  const cutoff = getDateDaysAgo(VERIFIED_DAYS + 1);
   const expiredMeals = await Meal.findAll({
     attributes: ['id', 'restaurantId'],
     where: { label: 'verified', verifiedAt: { [Op.lte]: cutoff } },

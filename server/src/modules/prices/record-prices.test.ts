@@ -9,8 +9,8 @@ import {
   createMember,
   createPrice,
   createRestaurant,
-  getDateDaysAgo,
 } from '../../test/factories.js';
+import { getDateDaysAgo } from '../../time.js';
 import { deletePriceReport } from './edit-meals.js';
 
 useTestDatabase();

@@ -1,5 +1,6 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { selectRows } from '../../database/query.js';
 import { normalizeSearchText } from '../../database/search-text.js';
 import { createNotFoundError } from '../../http/api-error.js';
@@ -9,6 +10,7 @@ import { isSuspectedChain } from '../chains/suspected-chains.js';
 import type { CityResponse } from '../cities/city-response.js';
 import { getCity } from '../cities/get-city.js';
 import { runOnce } from '../client-mutations/run-once.js';
+import { SAME_SITE_METERS } from '../geo/distance.js';
 import { readPosition, selectPoint, type Position } from '../geo/position.js';
 import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
 import { geocodeAddress } from './geocode-address.js';
@@ -20,8 +22,6 @@ import {
 } from './list-item.js';
 import { resolveRestaurantCity } from './restaurant-city.js';
 import type { NewRestaurant } from './schemas.js';
-
-const DUPLICATE_RADIUS_METERS = 100;
 
 interface RestaurantDraft extends Partial<Position> {
   cityId: string;
@@ -59,7 +59,7 @@ async function findDuplicate(
     sql`SELECT ${selectListItemColumns(position)} FROM ${RESTAURANT_TABLES}
       WHERE restaurants.search_text = ${normalizeSearchText(name)} AND summaries.currency = ${city.currency}
         AND (summaries.is_listed OR summaries.pending_author_id = ${viewer.id})
-        AND (summaries.position <-> ${point} <= ${DUPLICATE_RADIUS_METERS}
+        AND (summaries.position <-> ${point} <= ${SAME_SITE_METERS}
           OR (restaurants.city_id = ${city.id} AND address_search_text = ${normalizeSearchText(address) || null}))
       ORDER BY summaries.is_listed DESC, "distanceMeters" LIMIT 1`,
     transaction,
@@ -88,8 +88,8 @@ export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
     { userId: viewer.id, operation: 'restaurant', clientId: input.clientId },
     async transaction => {
       // Concurrent submissions of one name take turns, so the later one finds the earlier.
-      await selectRows(
-        sql`SELECT pg_advisory_xact_lock(hashtext(${`restaurant:${normalizeSearchText(draft.name)}`}))`,
+      await acquireAdvisoryLock(
+        `restaurant:${normalizeSearchText(draft.name)}`,
         transaction,
       );
       const duplicate = await findDuplicate(draft, viewer, transaction);

@@ -1,19 +1,14 @@
 import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
+import { getDistanceMeters } from '../geo/distance.js';
 import type { Position } from '../geo/position.js';
 import {
   listUnabbreviatedWords,
   parseStreetAddress,
 } from './street-address.js';
 
-/** About 500 m. Addresses further apart may be on two streets of one name, or around a bend. */
-const MAX_SPREAD_DEGREES = 0.0045;
-
-function areClose(first: Position, second: Position): boolean {
-  const eastward =
-    (first.lng - second.lng) * Math.cos((first.lat * Math.PI) / 180);
-  return Math.hypot(first.lat - second.lat, eastward) <= MAX_SPREAD_DEGREES;
-}
+/** Addresses further apart may be on two streets of one name, or around a bend. */
+const MAX_SPREAD_METERS = 500;
 
 /**
  * Locates `address` from the listed restaurants on its street: at one with the same house number, or else between the
@@ -47,7 +42,11 @@ export async function geocodeAddress(
   const higher = neighbours.find(
     ({ houseNumber }) => houseNumber >= target.houseNumber,
   );
-  if (!lower || !higher || !areClose(lower, higher)) {
+  if (
+    !lower ||
+    !higher ||
+    getDistanceMeters(lower, higher) > MAX_SPREAD_METERS
+  ) {
     return null;
   }
   const fraction =

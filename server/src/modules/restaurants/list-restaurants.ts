@@ -1,7 +1,10 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
-import { decodeCursor, type Page } from '../../http/pagination.js';
+import {
+  createPage,
+  decodeOffsetCursor,
+  type Page,
+} from '../../http/pagination.js';
 import type { Viewer } from '../auth/sessions.js';
 import { getCity } from '../cities/get-city.js';
 import { selectPoint, type Position } from '../geo/position.js';
@@ -21,14 +24,6 @@ const PAGE_SIZE = 200;
 const MAX_NEAREST_COUNT = 1000;
 const MAX_MATCH_COUNT = 50;
 const MAX_DISTANCE_METERS = 25_000;
-
-// A nearest-first index scan cannot resume from a key, so the cursor is an offset.
-const cursorSchema = z.tuple([
-  z
-    .string()
-    .regex(/^\d{1,6}$/)
-    .transform(Number),
-]);
 
 interface RestaurantScope {
   viewer: Viewer | null;
@@ -94,7 +89,11 @@ export async function searchRestaurants(
       await correctTypos({ ...scope, terms }),
     );
   }
-  return createListPage(rows, scope, null);
+  await assertCityExistsIfEmpty(rows, scope.cityId);
+  return {
+    items: rows.map(row => presentListItem(row, scope.viewer)),
+    nextCursor: null,
+  };
 }
 
 /** The restaurants nearest to the position, or else the city's by name. The viewer's own pending ones come first. */
@@ -102,30 +101,30 @@ export async function listRestaurants(
   scope: RestaurantScope,
   cursor?: string,
 ): Promise<Page<RestaurantListItem>> {
-  const [offset] = decodeCursor(cursorSchema, cursor) ?? [0];
+  // A nearest-first index scan cannot resume from a key.
+  const offset = decodeOffsetCursor(cursor);
   const [pendingRows, listedRows] = await Promise.all([
     scope.viewer && offset === 0 ? findPendingRows(scope, scope.viewer.id) : [],
     findListedRows(scope, offset),
   ]);
-  const nextCursor =
-    listedRows.length > PAGE_SIZE
-      ? Buffer.from(String(offset + PAGE_SIZE)).toString('base64url')
-      : null;
-  return createListPage(
-    [...pendingRows, ...listedRows.slice(0, PAGE_SIZE)],
-    scope,
-    nextCursor,
+  const presentRow = (row: ListItemRow) => presentListItem(row, scope.viewer);
+  const page = createPage(
+    listedRows,
+    presentRow,
+    () => [offset + PAGE_SIZE],
+    PAGE_SIZE,
   );
+  const items = [...pendingRows.map(presentRow), ...page.items];
+  await assertCityExistsIfEmpty(items, scope.cityId);
+  return { ...page, items };
 }
 
-async function createListPage(
-  rows: ListItemRow[],
-  { cityId, viewer }: RestaurantScope,
-  nextCursor: string | null,
-): Promise<Page<RestaurantListItem>> {
-  if (rows.length === 0) {
-    // Throws a 404 for an unknown cityId, without slowing a list that has rows.
+/** Tells an unknown `cityId`, a 404, from an empty list without slowing a list that has items. */
+async function assertCityExistsIfEmpty(
+  items: unknown[],
+  cityId: string,
+): Promise<void> {
+  if (items.length === 0) {
     await getCity(cityId);
   }
-  return { items: rows.map(row => presentListItem(row, viewer)), nextCursor };
 }

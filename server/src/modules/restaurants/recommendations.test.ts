@@ -5,8 +5,8 @@ import {
   createCity,
   createMember,
   createRestaurant,
-  getDateDaysAgo,
 } from '../../test/factories.js';
+import { getDateDaysAgo } from '../../time.js';
 
 const { request } = useTestApp();
 

@@ -4,10 +4,11 @@ import { selectRows } from '../../database/query.js';
 import { ApiError } from '../../http/api-error.js';
 import { ConsoleSession } from '../../models/console-session.js';
 import { User } from '../../models/user.js';
+import { HOUR_MS } from '../../time.js';
 import { findUserIdByEmail } from '../auth/identities.js';
 import { generateSecret, hashToken } from '../auth/secrets.js';
 
-const SESSION_LIFETIME_MS = 12 * 60 * 60 * 1000;
+const SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
 export type TeamMember = Pick<User, 'id' | 'username'>;
 

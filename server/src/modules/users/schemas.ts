@@ -6,7 +6,7 @@ import { usernameSchema } from './usernames.js';
 
 const mapsAppSchema = z.enum(['apple', 'google']).nullable();
 
-export const badgeSchema = z
+const badgeSchema = z
   .object({
     id: z.enum(BADGE_IDS),
     progress: z.int(),

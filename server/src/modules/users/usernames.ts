@@ -27,7 +27,7 @@ function isUsernameAllowed(username: string): boolean {
   );
 }
 
-export function findUserByUsername(username: string): Promise<User | null> {
+function findUserByUsername(username: string): Promise<User | null> {
   return User.findOne({
     where: where(fn('lower', col('username')), username.toLowerCase()),
   });

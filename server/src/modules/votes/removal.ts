@@ -3,8 +3,8 @@ import sql, { type Sql } from 'sql-template-tag';
 import { runInTransaction } from '../../database/connection.js';
 import { selectRows } from '../../database/query.js';
 import { ListItem } from '../../models/list-item.js';
+import { DAY_MS } from '../../time.js';
 import { announceListChange } from '../foodlists/list-changes.js';
-import { DAY_MS } from '../prices/evidence.js';
 import { lockRestaurant } from '../summaries/lock-restaurant.js';
 
 const MIN_DOWNVOTE_COUNT = 5;

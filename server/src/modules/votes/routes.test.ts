@@ -3,16 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { Vote } from '../../models/vote.js';
 import { useTestApp } from '../../test/app.js';
 import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
-import {
-  createMember,
-  createRestaurant,
-  getDateDaysAgo,
-} from '../../test/factories.js';
+import { createMember, createRestaurant } from '../../test/factories.js';
 import {
   createListedRestaurant,
   createPublishedList,
   createVote,
 } from '../../test/foodlist-factories.js';
+import { getDateDaysAgo } from '../../time.js';
 import { unpublishFoodlist } from '../foodlists/edit-foodlists.js';
 
 const { request } = useTestApp();

@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { enqueueJob } from '../../database/enqueue-job.js';
 import { publishEvent } from '../../modules/realtime/events.js';
+import { getDateDaysAgo } from '../../time.js';
 import { startDatabaseProxy } from '../database-proxy.js';
 import { useTestDatabase } from '../database.js';
 import {
@@ -11,7 +12,6 @@ import {
   createMember,
   createPrice,
   createRestaurant,
-  getDateDaysAgo,
 } from '../factories.js';
 import { startProductionServer } from '../server-process.js';
 

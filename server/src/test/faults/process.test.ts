@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { runInTransaction } from '../../database/connection.js';
 import { selectRows } from '../../database/query.js';
 import { lockRestaurant } from '../../modules/summaries/lock-restaurant.js';
+import { getDateDaysAgo } from '../../time.js';
 import { createTestEnvironment } from '../app.js';
 import { setCurrentTime, useTestDatabase } from '../database.js';
 import {
@@ -11,7 +12,6 @@ import {
   createMember,
   createPrice,
   createRestaurant,
-  getDateDaysAgo,
 } from '../factories.js';
 import { startProductionServer } from '../server-process.js';
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.js';
 import { createFieldError, type ApiError } from '../../http/api-error.js';
 import { toApiError } from '../../http/error-handler.js';
+import { getNetworkKey } from '../../http/rate-limit.js';
 import { parseInput } from '../../http/validation.js';
 import { emailSchema } from '../../modules/auth/addresses.js';
 import {
@@ -74,7 +75,7 @@ export function createSignInRouter({
 
   router.use('/sign-in', allowAppRedirect, async (request, response, next) => {
     response.set('Cache-Control', 'no-store');
-    await signInRateLimit.consume(request.ip ?? '');
+    await signInRateLimit.consume(getNetworkKey(request.ip));
     next();
   });
 

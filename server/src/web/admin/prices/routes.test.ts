@@ -6,8 +6,8 @@ import {
   createMember,
   createPrice,
   createRestaurant,
-  getDateDaysAgo,
 } from '../../../test/factories.js';
+import { getDateDaysAgo } from '../../../time.js';
 
 const { signInAsTeam } = useConsoleApp();
 

@@ -10,6 +10,7 @@ import {
   parseOpeningHours,
 } from '../../../modules/opening-hours/parse-opening-hours.js';
 import { newRestaurantSchema } from '../../../modules/restaurants/schemas.js';
+import { parseWebUrl } from '../../../modules/text/web-url.js';
 import { allowBlank } from '../forms.js';
 
 const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
@@ -25,13 +26,6 @@ function parsePosition(text: string) {
     lat: latHemisphere === 'S' ? -Math.abs(Number(lat)) : Number(lat),
     lng: lngHemisphere === 'W' ? -Math.abs(Number(lng)) : Number(lng),
   }).data;
-}
-
-function parseWebUrl(text: string) {
-  const { data: url } = z
-    .httpUrl()
-    .safeParse(text.includes(':') ? text : `https://${text}`);
-  return url && new URL(url).href;
 }
 
 function parsePhoneNumber(text: string, countryCode: string) {

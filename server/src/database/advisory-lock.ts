@@ -1,6 +1,6 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
+import { selectRows } from './query.js';
 
 /** Serialises transactions on `key` where no row exists yet to lock. */
 export async function acquireAdvisoryLock(
