@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useRestaurant } from '../../api/restaurants';
+import { useRequireMember } from '../../context/useRequireMember';
 import { useOfflineQueue } from '../../offline/OfflineQueueContext';
 import type { RestaurantChoice } from '../../offline/queueTypes';
 import { useInitialRestaurant } from '../prices/restaurant-picker/useInitialRestaurant';
@@ -23,6 +24,7 @@ type MenuScanParams = {
 
 function NewScan({ params }: { params: MenuScanParams }) {
   const navigation = useNavigation();
+  const requireMember = useRequireMember();
   const { scan, startScan, resetScan } = useMenuScan();
   const initial = useInitialRestaurant(params.restaurantId);
   const [chosenRestaurant, setChosenRestaurant] = useState(params.restaurant);
@@ -44,7 +46,8 @@ function NewScan({ params }: { params: MenuScanParams }) {
       return (
         <FailureStep
           errorCode={scan.errorCode}
-          onResend={() => void startScan(scan)}
+          // The scan may have failed because the session ended.
+          onResend={() => requireMember(() => void startScan(scan), 'addPrice')}
           onRetake={resetScan}
           onAddByHand={addMealsByHand}
         />

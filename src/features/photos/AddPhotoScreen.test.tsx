@@ -103,3 +103,15 @@ test('closing asks before discarding the photo', async () => {
 
   expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
 });
+
+test('a retry after the session ended asks for sign-in', async () => {
+  const { onNavigate } = await renderForm(
+    createErrorResponse(401, 'unauthorized'),
+  );
+  await submitMenuPhoto();
+  await screen.findByText(/signed out/);
+
+  await pressButton('Add photo');
+
+  expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'addPhoto' });
+});

@@ -16,6 +16,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
+import { useRequireMember } from '../../context/useRequireMember';
 import type { LocalPhoto } from '../../services';
 import { colors, radii, spacing } from '../../theme';
 import { usePhotoPicker } from './usePhotoPicker';
@@ -38,6 +39,7 @@ type Props = StaticScreenProps<{ restaurantId: string; photo: LocalPhoto }>;
 export function AddPhotoScreen({ route: { params } }: Props) {
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
+  const requireMember = useRequireMember();
   const { fileStore, random } = useServices();
   const upload = useUploadRestaurantPhoto(fileStore, params.restaurantId);
   const previewHeight = useWindowDimensions().height / 3;
@@ -60,13 +62,18 @@ export function AddPhotoScreen({ route: { params } }: Props) {
     }
   }, [upload.isSuccess, navigation, t]);
 
-  const submitForm = handleSubmit(values => {
+  function uploadPhoto(values: PhotoForm) {
     setPercent(0);
     upload.mutate({
       ...values,
       onProgress: fraction => setPercent(Math.round(fraction * 100)),
     });
-  });
+  }
+
+  // The session can end while the form is open.
+  const submitForm = handleSubmit(values =>
+    requireMember(() => uploadPhoto(values), 'addPhoto'),
+  );
 
   return (
     <FormScreen

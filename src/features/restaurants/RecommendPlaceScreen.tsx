@@ -21,6 +21,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { useRequireMember } from '../../context/useRequireMember';
 import type { RestaurantChoice } from '../../offline/queueTypes';
 import {
   createRestaurantChoice,
@@ -58,7 +59,7 @@ function RecommendationSaved({
             variant="text"
             title={t('recommendations.title')}
             onPress={() =>
-              navigation.dispatch(StackActions.replace('MyRecommendations'))
+              navigation.dispatch(StackActions.popTo('MyRecommendations'))
             }
           />
         </>
@@ -85,6 +86,7 @@ export function RecommendPlaceScreen({ route }: Props) {
   const { t } = useTranslation('restaurants');
   // The restaurant page that passes an id has already cached this query.
   const { data: preselected } = useRestaurant(route.params?.restaurantId);
+  const requireMember = useRequireMember();
   const recommendation = useRecommendationMutation(recommendRestaurant);
   const {
     control,
@@ -98,8 +100,9 @@ export function RecommendPlaceScreen({ route }: Props) {
       isIndependent: false,
     },
   });
+  // The session can end while the form is open.
   const submitForm = handleSubmit(({ restaurant }) =>
-    recommendation.mutate(restaurant),
+    requireMember(() => recommendation.mutate(restaurant), 'vote'),
   );
 
   if (recommendation.data) {
