@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { loadMapsApp, saveMapsApp } from '../../context/mapsAppStorage';
 import { createCurrentUser } from '../../test/factories/users';
 import {
   createErrorResponse,
@@ -6,6 +7,7 @@ import {
   NETWORK_ERROR,
   type MockRoutes,
 } from '../../test/mockApi';
+import { pressButton } from '../../test/pressButton';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { EditProfileScreen } from './EditProfileScreen';
 
@@ -89,4 +91,14 @@ test('says that a new photo awaits review', async () => {
   });
 
   expect(await screen.findByText(/once it’s approved/)).toBeOnTheScreen();
+});
+
+test('Ask me also forgets the maps app that the phone remembers', async () => {
+  await saveMapsApp('google');
+  await renderForm({ 'PATCH /me': user });
+  fireEvent.press(screen.getByRole('radio', { name: 'Ask me' }));
+
+  await pressButton('Save');
+
+  await waitFor(async () => expect(await loadMapsApp()).toBeUndefined());
 });

@@ -18,6 +18,7 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { SelectField } from '../../components/SelectField';
 import { showToast } from '../../components/Toast';
+import { MAPS_APPS, saveMapsApp } from '../../context/mapsAppStorage';
 import { spacing } from '../../theme';
 import { FoodFriendField } from '../auth/FoodFriendField';
 import {
@@ -29,8 +30,6 @@ import { MemberOnly } from './MemberOnly';
 import { ProfilePhotoField } from './ProfilePhotoField';
 
 type ProfileForm = Pick<CurrentUser, 'username' | 'foodFriend' | 'mapsApp'>;
-
-const MAPS_APPS = ['apple', 'google', null] as const;
 
 export function EditProfileScreen() {
   return <MemberOnly>{user => <EditProfileForm user={user} />}</MemberOnly>;
@@ -61,7 +60,10 @@ function EditProfileForm({ user }: { user: CurrentUser }) {
     update.mutate(
       { ...values, username: normalizeUsername(values.username) },
       {
-        onSuccess: () => showToast(t('edit.saved')),
+        onSuccess: () => {
+          void saveMapsApp(values.mapsApp);
+          showToast(t('edit.saved'));
+        },
         onError: error => showSaveError(error, form.setError),
       },
     ),
@@ -114,7 +116,7 @@ function MapsAppField() {
         aria-label={t('edit.mapsApp')}
         style={styles.chips}
       >
-        {MAPS_APPS.map(mapsApp => (
+        {[...MAPS_APPS, null].map(mapsApp => (
           <Chip
             key={mapsApp ?? 'ask'}
             role="radio"

@@ -1,7 +1,5 @@
 import type { RestaurantDetail } from '../../api/restaurants';
-import type { CurrentUser } from '../../api/types';
-
-export type MapsApp = NonNullable<CurrentUser['mapsApp']>;
+import type { MapsApp } from '../../context/mapsAppStorage';
 
 export interface ContactLink {
   kind: 'call' | 'whatsapp' | 'website' | 'menu';
@@ -26,7 +24,7 @@ export function getDirectionsUrl(
 }
 
 /** Any other scheme could start an action in another app. */
-function toWebUrl(url: string | null): string | null {
+function filterWebUrl(url: string | null): string | null {
   return url !== null && /^https?:\/\/\S/i.test(url) ? url : null;
 }
 
@@ -40,8 +38,8 @@ export function listContactLinks({
   const urls = [
     ['call', phone && `tel:${phone.replace(/[^\d+]/g, '')}`],
     ['whatsapp', whatsapp && `https://wa.me/${whatsapp.replace(/\D/g, '')}`],
-    ['website', toWebUrl(website)],
-    ['menu', toWebUrl(menuUrl)],
+    ['website', filterWebUrl(website)],
+    ['menu', filterWebUrl(menuUrl)],
   ] as const;
   return urls.flatMap(([kind, url]) => (url ? [{ kind, url }] : []));
 }

@@ -1,18 +1,20 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { useUpdateProfile } from '../../api/users';
 import { Icon } from '../../components/Icon';
-import { SheetRow } from '../../components/SheetRow';
 import { Sheet } from '../../components/Sheet';
+import { SheetRow } from '../../components/SheetRow';
 import { Text } from '../../components/Text';
+import {
+  loadMapsApp,
+  MAPS_APPS,
+  saveMapsApp,
+  type MapsApp,
+} from '../../context/mapsAppStorage';
 import { useSession } from '../../context/SessionContext';
-import { getDirectionsUrl, type MapsApp } from './restaurantLinks';
+import { getDirectionsUrl } from './restaurantLinks';
 import { useOpenLink } from './useOpenLink';
-
-const STORAGE_KEY = 'mapsApp.v1';
-const MAPS_APPS = ['apple', 'google'] as const;
 
 /** A member's choice follows their account; the phone keeps it too, for guests and offline. */
 function useMapsApp() {
@@ -22,27 +24,25 @@ function useMapsApp() {
   const [chosenApp, setChosenApp] = useState<MapsApp>();
 
   useEffect(() => {
-    void AsyncStorage.getItem(STORAGE_KEY).then(value =>
-      setStoredApp(MAPS_APPS.find(app => app === value)),
-    );
+    void loadMapsApp().then(setStoredApp);
   }, []);
 
-  function saveMapsApp(mapsApp: MapsApp) {
+  function rememberMapsApp(mapsApp: MapsApp) {
     setChosenApp(mapsApp);
-    void AsyncStorage.setItem(STORAGE_KEY, mapsApp);
+    void saveMapsApp(mapsApp);
     if (user) {
       updateProfile.mutate({ mapsApp });
     }
   }
 
-  return { mapsApp: chosenApp ?? user?.mapsApp ?? storedApp, saveMapsApp };
+  return { mapsApp: chosenApp ?? user?.mapsApp ?? storedApp, rememberMapsApp };
 }
 
 /** `openDirections` asks for a maps app the first time. Render `mapsAppSheet` once. */
 export function useDirections(restaurant: RestaurantDetail) {
   const { t } = useTranslation('restaurants');
   const openLink = useOpenLink();
-  const { mapsApp, saveMapsApp } = useMapsApp();
+  const { mapsApp, rememberMapsApp } = useMapsApp();
   const [purpose, setPurpose] = useState<'directions' | 'setting' | null>(null);
 
   function openDirections() {
@@ -54,7 +54,7 @@ export function useDirections(restaurant: RestaurantDetail) {
   }
 
   function chooseMapsApp(app: MapsApp) {
-    saveMapsApp(app);
+    rememberMapsApp(app);
     setPurpose(null);
     if (purpose === 'directions') {
       openLink(getDirectionsUrl(restaurant, app));

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { CurrentUser } from '../api/types';
+
+export type MapsApp = NonNullable<CurrentUser['mapsApp']>;
+
+export const MAPS_APPS: MapsApp[] = ['apple', 'google'];
+const STORAGE_KEY = 'mapsApp.v1';
+
+/** The phone's copy of the choice, for guests and for a choice made offline. */
+export async function loadMapsApp(): Promise<MapsApp | undefined> {
+  const value = await AsyncStorage.getItem(STORAGE_KEY);
+  return MAPS_APPS.find(mapsApp => mapsApp === value);
+}
+
+/** Null makes Directions ask again. */
+export function saveMapsApp(mapsApp: MapsApp | null): Promise<void> {
+  return mapsApp
+    ? AsyncStorage.setItem(STORAGE_KEY, mapsApp)
+    : AsyncStorage.removeItem(STORAGE_KEY);
+}
