@@ -29,7 +29,11 @@ export function useSetBlocked(userId: string) {
         method: isBlocked ? 'put' : 'delete',
         url: `/users/${userId}/block`,
       }),
-    onSuccess: () => {
+    onSuccess: (_, isBlocked) => {
+      if (isBlocked) {
+        // A stale read would still show the member's content while it refetches, and offline.
+        queryClient.removeQueries({ type: 'inactive' });
+      }
       const queryKey = getProfileQueryKey(userId);
       // A block changes every read. The profile is closing, so it is only marked stale.
       void queryClient.invalidateQueries({

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
+import { useDeleteRestaurantPhoto } from '../../api/photos';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/Toast';
-import { useDeleteRestaurantPhoto } from '../../api/photos';
 
 interface DeletePhotoButtonProps {
   restaurantId: string;
@@ -17,17 +17,15 @@ export function DeletePhotoButton({
 }: DeletePhotoButtonProps) {
   const { t } = useTranslation(['photos', 'common']);
   const deletePhoto = useDeleteRestaurantPhoto(restaurantId);
-  const [step, setStep] = useState<'idle' | 'asking' | 'confirmed'>('idle');
+  const [isConfirming, setIsConfirming] = useState(false);
 
-  // Deleting the last photo closes the viewer, so it waits for the dialog to close.
-  function deleteConfirmedPhoto() {
-    if (step === 'confirmed') {
-      setStep('idle');
-      deletePhoto.mutateAsync(photoId).then(
-        () => showToast(t('viewer.deleted')),
-        (error: unknown) => showToast(getErrorMessage(error), 'error'),
-      );
-    }
+  function confirmDeletion() {
+    setIsConfirming(false);
+    // Deleting the last photo unmounts this button, and `mutate` would then skip its callbacks.
+    deletePhoto.mutateAsync(photoId).then(
+      () => showToast(t('viewer.deleted')),
+      (error: unknown) => showToast(getErrorMessage(error), 'error'),
+    );
   }
 
   return (
@@ -37,17 +35,16 @@ export function DeletePhotoButton({
         label={t('viewer.delete')}
         color="textInverse"
         disabled={deletePhoto.isPending}
-        onPress={() => setStep('asking')}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
         isDestructive
-        isVisible={step === 'asking'}
+        isVisible={isConfirming}
         title={t('viewer.deleteTitle')}
         message={t('viewer.deleteMessage')}
         confirmLabel={t('common:delete')}
-        onConfirm={() => setStep('confirmed')}
-        onCancel={() => setStep('idle')}
-        onHidden={deleteConfirmedPhoto}
+        onConfirm={confirmDeletion}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

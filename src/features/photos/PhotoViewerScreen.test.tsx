@@ -83,3 +83,14 @@ test('a failed deletion is reported and the photo stays', async () => {
   expect(await screen.findByText(/busy right now/)).toBeOnTheScreen();
   expect(screen.getByText('Food')).toBeOnTheScreen();
 });
+
+test("the author's name opens their profile", async () => {
+  const photo = createRestaurantPhoto();
+  const { onNavigate } = await renderViewer([photo]);
+
+  await pressButton(/^By /);
+
+  expect(onNavigate).toHaveBeenCalledWith('UserProfile', {
+    userId: photo.author.id,
+  });
+});

@@ -13,39 +13,13 @@ import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/SessionContext';
-import { formatAge, joinDetails } from '../../format';
 import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../theme';
 import { DeletePhotoButton } from './DeletePhotoButton';
 import { PhotoCarousel } from './PhotoCarousel';
+import { PhotoCredit } from './PhotoCredit';
 import { PhotoImage } from './PhotoImage';
-import { PhotoStatusTag } from './PhotoStatusTag';
 import { describePhoto, formatPhotoCaption } from './photoText';
 import { ZoomableView } from './ZoomableView';
-
-function PhotoCredit({
-  photo,
-  isOwn,
-}: {
-  photo: RestaurantPhoto;
-  isOwn: boolean;
-}) {
-  const { t } = useTranslation('photos');
-  return (
-    <View style={styles.credit}>
-      <View>
-        <PhotoStatusTag photo={photo} />
-      </View>
-      <Text variant="secondary" color="textInverse" align="center">
-        {photo.status === 'approved'
-          ? joinDetails(
-              isOwn ? t('viewer.ownAuthor') : t('viewer.author', photo.author),
-              formatAge(photo.createdAt),
-            )
-          : t(`statusDetails.${photo.status}`)}
-      </Text>
-    </View>
-  );
-}
 
 type Props = StaticScreenProps<{ restaurantId: string; photoId: string }>;
 
@@ -177,5 +151,4 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   title: { flex: 1 },
-  credit: { flex: 1, alignItems: 'center', gap: spacing.xs },
 });

@@ -7,7 +7,7 @@ import { FollowListScreen } from './FollowListScreen';
 import { UserProfileScreen } from './UserProfileScreen';
 
 export const profileScreens = {
-  // Both can open above the price history sheet.
+  // Both can open above the photo viewer.
   UserProfile: createNativeStackScreen({
     screen: UserProfileScreen,
     options: modalScreenOptions,
