@@ -1,9 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { loadLocation } from '../../context/locationStorage';
 import type { LocationFailure } from '../../services';
 import { TEST_POSITION } from '../../test/createTestServices';
 import { createCity, createNearby } from '../../test/factories/nearby';
-import { mockApi, NETWORK_ERROR, type MockRequest } from '../../test/mockApi';
+import {
+  getRequests,
+  mockApi,
+  NETWORK_ERROR,
+  type MockRequest,
+} from '../../test/mockApi';
+import { pressButton } from '../../test/pressButton';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { returnToForeground } from '../../test/returnToForeground';
 import { CityPickerScreen } from './CityPickerScreen';
@@ -102,4 +108,17 @@ test('allowing location in Settings switches to it on return', async () => {
     expect(screen.queryByText('Pick a city')).not.toBeOnTheScreen(),
   );
   expect(await loadLocation()).toMatchObject({ position: TEST_POSITION });
+});
+
+test('a slow fix does not replace a city that was chosen meanwhile', async () => {
+  await renderPicker();
+  let answerRequest = (_body: object) => {};
+  mockApi({ 'GET /nearby': new Promise(resolve => (answerRequest = resolve)) });
+  await pressButton(/Use my location/);
+  await waitFor(() => expect(getRequests('GET /nearby')).toHaveLength(1));
+
+  await pressButton(/Austin/);
+  await act(async () => answerRequest(createNearby()));
+
+  expect(await loadLocation()).toMatchObject({ position: null });
 });

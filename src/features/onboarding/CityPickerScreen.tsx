@@ -32,7 +32,7 @@ export function CityPickerScreen({ route }: CityPickerScreenProps) {
   const { location, links } = useServices();
   const { mode, dispatchLocation } = useSelectedLocation();
   const recentCities = useRecentItems<City>('recentCities.v1', city => city.id);
-  const positionSelection = useSelectPosition();
+  const { selectPosition, isLocating } = useSelectPosition();
   const [failure, setFailure] = useState(route.params?.failure);
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
@@ -47,20 +47,15 @@ export function CityPickerScreen({ route }: CityPickerScreenProps) {
     navigation.goBack();
   }
 
-  function selectPosition() {
-    positionSelection.mutate(undefined, {
-      onSuccess: status =>
-        status === 'granted' ? navigation.goBack() : setFailure(status),
-    });
+  function handleUseLocation() {
+    selectPosition(status =>
+      status === 'granted' ? navigation.goBack() : setFailure(status),
+    );
   }
 
   async function retryAfterSettings() {
-    if (
-      failure &&
-      !positionSelection.isPending &&
-      (await location.hasPermission())
-    ) {
-      selectPosition();
+    if (failure && !isLocating && (await location.hasPermission())) {
+      handleUseLocation();
     }
   }
   useAppForeground(() => void retryAfterSettings());
@@ -76,7 +71,7 @@ export function CityPickerScreen({ route }: CityPickerScreenProps) {
         value={text}
         onChangeText={setText}
         autoCapitalize="words"
-        editable={!positionSelection.isPending}
+        editable={!isLocating}
         containerStyle={styles.field}
       />
       <ScrollView
@@ -107,9 +102,9 @@ export function CityPickerScreen({ route }: CityPickerScreenProps) {
               icon="navigate"
               title={t('useLocation')}
               subtitle={t('cityPicker.nearYou')}
-              disabled={positionSelection.isPending}
+              disabled={isLocating}
               trailing={
-                positionSelection.isPending ? (
+                isLocating ? (
                   <ActivityIndicator aria-hidden color={colors.primary} />
                 ) : (
                   mode === 'position' && (
@@ -117,7 +112,7 @@ export function CityPickerScreen({ route }: CityPickerScreenProps) {
                   )
                 )
               }
-              onPress={selectPosition}
+              onPress={handleUseLocation}
             />
             <CitySuggestions
               recentCities={recentCities.items}

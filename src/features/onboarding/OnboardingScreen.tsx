@@ -12,15 +12,13 @@ export function OnboardingScreen() {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const positionSelection = useSelectPosition();
+  const { selectPosition, isLocating } = useSelectPosition();
 
   function handleUseLocation() {
-    positionSelection.mutate(undefined, {
-      onSuccess: status => {
-        if (status !== 'granted') {
-          navigation.navigate('CityPicker', { failure: status });
-        }
-      },
+    selectPosition(status => {
+      if (status !== 'granted') {
+        navigation.navigate('CityPicker', { failure: status });
+      }
     });
   }
 
@@ -39,13 +37,13 @@ export function OnboardingScreen() {
         <Button
           title={t('useLocation')}
           icon="navigate"
-          isLoading={positionSelection.isPending}
+          isLoading={isLocating}
           onPress={handleUseLocation}
         />
         <Button
           title={t('pickCity')}
           variant="secondary"
-          disabled={positionSelection.isPending}
+          disabled={isLocating}
           onPress={() => navigation.navigate('CityPicker')}
         />
         <Text
