@@ -32,8 +32,7 @@ export function getSessionToken(): string | null {
   return credentials?.token ?? null;
 }
 
-/** For requests that bypass axios, such as an Image source. */
-export function getAuthHeaders(): Record<string, string> {
+function getAuthHeaders(): Record<string, string> {
   return credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
 }
 

@@ -30,8 +30,6 @@ interface SessionContextValue {
   signIn: (token: string) => Promise<void>;
   /** Also works offline. Screens use `useSignOut`, which first warns about queued adds. */
   signOut: () => Promise<void>;
-  /** Replaces the profile with one that the API returned. */
-  updateUser: (user: CurrentUser) => void;
 }
 
 const SessionContext = createContext<SessionContextValue | null>(null);
@@ -82,21 +80,14 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     }
   }, [token, user]);
 
-  const updateUser = useCallback(
-    (nextUser: CurrentUser) => {
-      queryClient.setQueryData(currentUserQueryKey, nextUser);
-    },
-    [queryClient],
-  );
-
   const signIn = useCallback(
     async (nextToken: string) => {
       const nextUser = await fetchCurrentUser(nextToken);
       await secureStore.setSessionToken(nextToken);
-      updateUser(nextUser);
+      queryClient.setQueryData(currentUserQueryKey, nextUser);
       startSession({ token: nextToken, user: nextUser });
     },
-    [secureStore, startSession, updateUser],
+    [queryClient, secureStore, startSession],
   );
 
   const signOut = useCallback(async () => {
@@ -109,8 +100,8 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   }, [endSession]);
 
   const value = useMemo(
-    () => ({ user, signIn, signOut, updateUser }),
-    [user, signIn, signOut, updateUser],
+    () => ({ user, signIn, signOut }),
+    [user, signIn, signOut],
   );
 
   const isLoading =

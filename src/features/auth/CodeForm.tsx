@@ -1,12 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode, isOfflineError } from '../../api/errors';
+import {
+  getErrorCode,
+  getErrorMessage,
+  isOfflineError,
+} from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { getAuthErrorMessage } from './authErrors';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { StepHeading } from './StepHeading';
 import { useCountdown } from './useCountdown';
@@ -92,7 +95,7 @@ export function CodeForm({
       </StepHeading>
       <CodeInput
         value={code}
-        error={error ? getAuthErrorMessage(error) : undefined}
+        error={error ? getErrorMessage(error) : undefined}
         onChange={changeCode}
       />
       {!isFinal && secondsLeft > 0 && (

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Trans } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
+import { useOpenLink } from '../../components/useOpenLink';
 import { spacing } from '../../theme';
-import { useOpenLink } from './useOpenLink';
 
 export function ConsentText() {
   return (

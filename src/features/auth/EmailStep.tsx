@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../api/errors';
 import { ErrorState } from '../../components/ErrorState';
 import { FormScreen } from '../../components/FormScreen';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useServices } from '../../context/ServicesContext';
 import { colors, CONTROL_HEIGHT, radii, spacing } from '../../theme';
-import { getAuthErrorMessage } from './authErrors';
 import type { StepProps } from './signInSteps';
 import { useSignInActions } from './useSignInActions';
 import {
@@ -45,7 +45,7 @@ export function EmailStep({ navigation }: StepProps<'Email'>) {
         <ErrorState
           message={
             exchange.isError
-              ? getAuthErrorMessage(exchange.error)
+              ? getErrorMessage(exchange.error)
               : t('email.loadFailed')
           }
           onRetry={reloadPage}

@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { sendWhatsAppCode, usePhoneCountries } from '../../api/auth';
+import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { SelectField } from '../../components/SelectField';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useSelectedLocation } from '../../context/LocationContext';
-import { getAuthErrorMessage } from './authErrors';
 import { getFlagEmoji } from './countries';
 import type { StepProps } from './signInSteps';
 import { StepHeading } from './StepHeading';
@@ -38,8 +38,7 @@ export function PhoneStep({ navigation, route }: StepProps<'Phone'>) {
   const sendCode = useMutation({
     mutationFn: sendWhatsAppCode,
     onSuccess: delivery => navigation.navigate('WhatsAppCode', delivery),
-    onError: error =>
-      setError('phone', { message: getAuthErrorMessage(error) }),
+    onError: error => setError('phone', { message: getErrorMessage(error) }),
   });
   const submit = handleSubmit(({ phone }) =>
     sendCode.mutate({ phone, countryCode }),

@@ -6,6 +6,7 @@ import {
   useSignInOptions,
   type SignInProvider,
 } from '../../api/auth';
+
 import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
@@ -15,7 +16,6 @@ import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme';
-import { getAuthErrorMessage } from './authErrors';
 import { ConsentText } from './ConsentText';
 import { SignInArtwork } from './SignInArtwork';
 import type { StepProps } from './signInSteps';
@@ -88,7 +88,7 @@ export function ProvidersStep({ navigation, route }: StepProps<'Providers'>) {
       </View>
       <View style={styles.buttons}>
         {attempt.isError && (
-          <Notice tone="danger" message={getAuthErrorMessage(attempt.error)} />
+          <Notice tone="danger" message={getErrorMessage(attempt.error)} />
         )}
         {attempt.data === 'cancelled' && <Notice message={t('cancelled')} />}
         {providers?.length === 0 && (

@@ -1,11 +1,14 @@
 import { useController, type UseFormSetError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '../../api/errors';
+import {
+  ApiError,
+  getErrorCodeMessage,
+  getErrorMessage,
+} from '../../api/errors';
 import { useUsernameStatus } from '../../api/users';
 import { Icon } from '../../components/Icon';
 import { TextField } from '../../components/TextField';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
-import { getAuthErrorMessage } from './authErrors';
 
 const MIN_LENGTH = 3;
 const MAX_LENGTH = 20;
@@ -15,7 +18,7 @@ export function normalizeUsername(text: string): string {
   return text.trim().replace(/^@/, '');
 }
 
-function findProblem(username: string) {
+function findUsernameError(username: string) {
   if (/[^\w.]/.test(username)) {
     return 'invalidCharacters';
   }
@@ -33,7 +36,7 @@ export function showSaveError(
   const isUsernameError =
     error instanceof ApiError && 'username' in error.fieldErrors;
   setError(isUsernameError ? 'username' : 'root', {
-    message: getAuthErrorMessage(error),
+    message: getErrorMessage(error),
   });
 }
 
@@ -47,28 +50,28 @@ export function UsernameField({ autoFocus }: { autoFocus?: boolean }) {
     name: 'username',
     rules: {
       validate: text => {
-        const problem = findProblem(normalizeUsername(text));
-        return problem ? t(`username.${problem}`) : true;
+        const errorKey = findUsernameError(normalizeUsername(text));
+        return errorKey ? t(`username.${errorKey}`) : true;
       },
     },
   });
   const username = normalizeUsername(value);
-  const problem = findProblem(username);
+  const errorKey = findUsernameError(username);
   const isSettled = useDebouncedValue(username) === username;
   const { data: status } = useUsernameStatus(
-    isSettled && fieldState.isDirty && !problem ? username : null,
+    isSettled && fieldState.isDirty && !errorKey ? username : null,
   );
 
-  function getError(): string | undefined {
+  function getFieldError(): string | undefined {
     // A short username is unfinished rather than wrong, until the form is submitted.
-    if (problem && problem !== 'tooShort') {
-      return t(`username.${problem}`);
+    if (errorKey && errorKey !== 'tooShort') {
+      return t(`username.${errorKey}`);
     }
     return status && status !== 'available'
-      ? t(`errors.username_${status}`)
+      ? getErrorCodeMessage(`username_${status}`)
       : fieldState.error?.message;
   }
-  const error = getError();
+  const error = getFieldError();
   const isAvailable = status === 'available' && !error;
 
   return (

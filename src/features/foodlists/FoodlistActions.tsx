@@ -2,22 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Foodlist } from '../../api/foodlists';
 import { Button } from '../../components/Button';
-import { showToast } from '../../components/Toast';
-import { useServices } from '../../context/ServicesContext';
+import { useOpenLink } from '../../components/useOpenLink';
 import { spacing } from '../../theme';
 import { FoodlistFacts } from './FoodlistFacts';
 import { useToggleFollow } from './useToggleFollow';
 
 export function FoodlistActions({ list }: { list: Foodlist }) {
   const { t } = useTranslation('foodlists');
-  const { links } = useServices();
+  const openLink = useOpenLink();
   const toggleFollow = useToggleFollow();
 
   function shareList() {
     const message = `${list.title}\n${list.shareUrl}`;
-    links
-      .openUrl(`https://wa.me/?text=${encodeURIComponent(message)}`)
-      .catch(() => showToast(t('shareFailed'), 'error'));
+    openLink(
+      `https://wa.me/?text=${encodeURIComponent(message)}`,
+      t('shareFailed'),
+    );
   }
 
   return (

@@ -1,16 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import type { FoodlistSummary } from '../../api/foodlists';
 import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { loadNextPage, PagingFooter } from '../../components/PagingFooter';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { formatTimestamp } from '../../format';
 import { useIsOffline } from '../../offline/useIsOffline';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { FoodlistCard, FoodlistCardsSkeleton } from './FoodlistCard';
 import { useToggleFollow } from './useToggleFollow';
 
@@ -27,19 +28,7 @@ export function FoodlistCollection({
   const { t } = useTranslation('foodlists');
   const isOffline = useIsOffline();
   const toggleFollow = useToggleFollow();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshLists() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  }
+  const refreshProps = usePullToRefresh(query.refetch);
 
   const banner = isOffline && query.data && (
     <OfflineBanner
@@ -76,16 +65,11 @@ export function FoodlistCollection({
         <FoodlistCard list={item} onToggleFollow={toggleFollow} />
       )}
       ListHeaderComponent={banner || null}
-      ListFooterComponent={
-        query.isFetchingNextPage ? (
-          <ActivityIndicator aria-hidden color={colors.primary} />
-        ) : null
-      }
+      ListFooterComponent={<PagingFooter query={query} />}
       // A newly followed list is inserted at the top, where it must be visible.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshLists()}
-      onEndReached={loadNextPage}
+      {...refreshProps}
+      onEndReached={() => loadNextPage(query)}
       contentContainerStyle={styles.content}
     />
   );

@@ -18,7 +18,7 @@ import {
   spacing,
 } from '../../theme';
 
-export const BANNER_DURATION_MS = 8_000;
+const BANNER_DURATION_MS = 8_000;
 
 interface NotificationBannerProps {
   notification: PushNotification;

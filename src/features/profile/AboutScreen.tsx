@@ -8,8 +8,8 @@ import { LabelChip } from '../../components/LabelChip';
 import { ListRow } from '../../components/ListRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { useOpenLink } from '../../components/useOpenLink';
 import { spacing, type PriceLabel } from '../../theme';
-import { useOpenLink } from '../auth/useOpenLink';
 import { Section } from './Section';
 
 const LABELS: PriceLabel[] = [

@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/errors';
 import type { UserSummary, useUserList } from '../../api/users';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { FormScreen } from '../../components/FormScreen';
 import { ListRow } from '../../components/ListRow';
+import { loadNextPage, PagingFooter } from '../../components/PagingFooter';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton } from '../../components/Skeleton';
 import { spacing } from '../../theme';
 
@@ -27,14 +28,15 @@ export function UserListLayout({
   ...listProps
 }: UserListProps & { title: string }) {
   return (
-    <FormScreen title={title} isScrollable={false}>
+    <>
+      <ScreenHeader title={title} />
       <UserList {...listProps} />
-    </FormScreen>
+    </>
   );
 }
 
 function UserList({ users, emptyState, renderUser }: UserListProps) {
-  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   if (users.isPending) {
     return <ListSkeleton imageSize={AVATAR_SIZE} />;
   }
@@ -53,20 +55,15 @@ function UserList({ users, emptyState, renderUser }: UserListProps) {
       </ScrollView>
     );
   }
-  const loadNextPage = () => void users.fetchNextPage({ cancelRefetch: false });
+
   return (
     <FlashList
       data={users.data}
       keyExtractor={user => user.id}
       renderItem={({ item }) => renderUser(item)}
-      onEndReached={users.hasNextPage ? loadNextPage : undefined}
-      ListFooterComponent={
-        users.isFetchNextPageError ? (
-          <Button title={t('retry')} variant="text" onPress={loadNextPage} />
-        ) : users.hasNextPage ? (
-          <ListSkeleton imageSize={AVATAR_SIZE} rowCount={1} />
-        ) : null
-      }
+      onEndReached={() => loadNextPage(users)}
+      ListFooterComponent={<PagingFooter query={users} />}
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
     />
   );
 }
@@ -80,16 +77,19 @@ export function UserRow({
   onPress?: () => void;
 }) {
   return (
-    <ListRow
-      title={user.username}
-      leading={<Avatar user={user} size={AVATAR_SIZE} />}
-      style={styles.row}
-      {...rowProps}
-    />
+    <Card style={styles.card}>
+      <ListRow
+        title={user.username}
+        leading={<Avatar user={user} size={AVATAR_SIZE} />}
+        style={styles.row}
+        {...rowProps}
+      />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1 },
-  row: { paddingHorizontal: spacing.screen },
+  card: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },
+  row: { paddingVertical: spacing.md },
 });

@@ -1,27 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/errors';
 import { useMyRecommendations } from '../../api/restaurants';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { loadNextPage, PagingFooter } from '../../components/PagingFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton } from '../../components/Skeleton';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { colors, spacing } from '../../theme';
 import { RecommendationCard } from './RecommendationCard';
 
 export function MyRecommendationsScreen() {
-  const { t } = useTranslation(['restaurants', 'common']);
+  const { t } = useTranslation('restaurants');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const query = useMyRecommendations();
+  const refreshProps = usePullToRefresh(query.refetch);
   const openForm = () => navigation.navigate('RecommendPlace');
 
   function renderEmptyList() {
@@ -77,23 +79,9 @@ export function MyRecommendationsScreen() {
         renderItem={({ item }) => <RecommendationCard recommendation={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={renderEmptyList()}
-        ListFooterComponent={
-          query.isFetchNextPageError ? (
-            <Button
-              variant="text"
-              title={t('common:retry')}
-              onPress={() => void query.fetchNextPage()}
-            />
-          ) : query.isFetchingNextPage ? (
-            <ActivityIndicator
-              aria-label={t('common:loading')}
-              color={colors.primary}
-            />
-          ) : null
-        }
-        onEndReached={() =>
-          query.hasNextPage && !query.isFetching && void query.fetchNextPage()
-        }
+        ListFooterComponent={<PagingFooter query={query} />}
+        {...refreshProps}
+        onEndReached={() => loadNextPage(query)}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       />
     </View>

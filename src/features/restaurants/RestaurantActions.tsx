@@ -4,6 +4,7 @@ import type { RestaurantDetail } from '../../api/restaurants';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useOpenLink } from '../../components/useOpenLink';
 import {
   colors,
   MAX_BAR_FONT_SCALE,
@@ -12,7 +13,6 @@ import {
   spacing,
 } from '../../theme';
 import { listContactLinks, type ContactLink } from './restaurantLinks';
-import { useOpenLink } from './useOpenLink';
 
 type ActionKind = 'directions' | ContactLink['kind'];
 

@@ -12,6 +12,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useOpenLink } from '../../components/useOpenLink';
 import { useRequireMember } from '../../context/useRequireMember';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
@@ -31,7 +32,6 @@ import {
 import { RestaurantOptionsSheet } from './RestaurantOptionsSheet';
 import { RestaurantTopBar, TOP_BAR_HEIGHT } from './RestaurantTopBar';
 import { useDirections } from './useDirections';
-import { useOpenLink } from './useOpenLink';
 
 const OPENSTREETMAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 const SIDES_HEADING = 'sidesHeading';

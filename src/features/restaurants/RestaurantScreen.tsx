@@ -2,7 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getErrorMessage, hasErrorCode } from '../../api/errors';
@@ -10,6 +10,7 @@ import { useRestaurant, type RestaurantDetail } from '../../api/restaurants';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { colors } from '../../theme';
 import { RestaurantPage } from './RestaurantPage';
 import { RestaurantSkeleton } from './RestaurantSkeleton';
@@ -72,19 +73,13 @@ export function RestaurantScreen({
   route,
 }: StaticScreenProps<{ restaurantId: string }>) {
   const query = useRestaurant(route.params.restaurantId);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { refreshing, onRefresh } = usePullToRefresh(query.refetch);
   const { data: restaurant, error } = query;
 
   // A mistyped link has an id that the API refuses as invalid.
   const isNotFound =
     hasErrorCode(error, 'restaurant_not_found') ||
     hasErrorCode(error, 'invalid_input');
-
-  async function refreshRestaurant() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   if (isNotFound || restaurant?.status === 'removed') {
     return (
@@ -101,8 +96,8 @@ export function RestaurantScreen({
         key={restaurant.id}
         restaurant={restaurant}
         updatedAt={query.dataUpdatedAt}
-        isRefreshing={isRefreshing}
-        onRefresh={() => void refreshRestaurant()}
+        isRefreshing={refreshing}
+        onRefresh={onRefresh}
       />
     );
   }

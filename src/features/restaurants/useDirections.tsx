@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetRow';
 import { Text } from '../../components/Text';
+import { useOpenLink } from '../../components/useOpenLink';
 import {
   loadMapsApp,
   MAPS_APPS,
@@ -14,7 +15,6 @@ import {
 } from '../../context/mapsAppStorage';
 import { useSession } from '../../context/SessionContext';
 import { getDirectionsUrl } from './restaurantLinks';
-import { useOpenLink } from './useOpenLink';
 
 /** A member's choice follows their account; the phone keeps it too, for guests and offline. */
 function useMapsApp() {

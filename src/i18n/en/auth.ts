@@ -77,30 +77,4 @@ export const auth = {
     label: 'Food friend',
     hint: 'It keeps you company, and stands in for your photo.',
   },
-  /** Keyed by the API's error code. */
-  errors: {
-    invalid_phone:
-      'That doesn’t look like a phone number. Check the digits and the country.',
-    recipient_rejected:
-      'We can’t deliver a code there. Check for typos, or sign in another way.',
-    wrong_code: 'That code isn’t right. Check it and try again.',
-    code_expired: 'That code has expired. Ask for a new one.',
-    too_many_attempts: 'Too many wrong tries. Ask for a new code.',
-    code_being_sent:
-      'A code is already on its way. Try again in a few seconds.',
-    too_many_codes:
-      'We’ve sent you 5 codes in the last hour. Try again later, or sign in another way.',
-    address_locked:
-      'Too many wrong codes today. Try again tomorrow, or sign in another way.',
-    sign_in_expired: 'This sign-in took too long. Please start again.',
-    invalid_credential: 'We couldn’t confirm it was you. Please try again.',
-    provider_unavailable:
-      'That way of signing in isn’t responding. Try again shortly, or choose another.',
-    provider_not_configured:
-      'That way of signing in isn’t available. Please choose another.',
-    account_banned:
-      'This account has been suspended for breaking our Terms. To appeal, see Contact us under About.',
-    username_taken: 'Someone already has that username.',
-    username_not_allowed: 'That username isn’t allowed. Please pick another.',
-  },
 } as const;

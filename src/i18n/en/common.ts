@@ -78,6 +78,8 @@ export const common = {
     title: 'You’re offline.',
     pricesAsOf: 'Prices as of {{time}}.',
   },
+  linkFailed: 'No app on this phone can open that.',
+  loadMoreFailed: 'Couldn’t load more. Try again',
   loadFailed: 'That didn’t load',
   unsavedChanges: {
     title: 'Discard what you’ve entered?',

@@ -200,7 +200,7 @@ export const prices = {
     emptyMessage: 'Next time you eat out, add what you paid.',
     add: 'Add a meal',
     currentPrice: 'Now {{price}}',
-    loadMore: 'Couldn’t load more. Try again',
+
     remove: 'Remove {{dishName}}',
     removeTitle: 'Remove this price?',
     removeMessage:

@@ -35,7 +35,6 @@ export const restaurants = {
     whatsapp: 'WhatsApp',
     website: 'Website',
     menu: 'Menu',
-    failed: 'No app on this phone can open that.',
   },
   mapsApp: {
     title: 'Open directions in',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../../api/errors';
 import {
@@ -10,22 +10,23 @@ import {
   useOwnPriceReports,
   type OwnPriceReport,
 } from '../../../api/prices';
-import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { OfflineBanner } from '../../../components/OfflineBanner';
+import { loadNextPage, PagingFooter } from '../../../components/PagingFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { showToast } from '../../../components/Toast';
+import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { colors, spacing } from '../../../theme';
-import { OwnPriceCard } from './OwnPriceCard';
-import { PRICE_CARD_IMAGE_SIZE } from '../PriceCard';
 import { PendingQueueCard } from '../PendingQueueCard';
+import { PRICE_CARD_IMAGE_SIZE } from '../PriceCard';
+import { OwnPriceCard } from './OwnPriceCard';
 
 export function MyPricesScreen() {
-  const { t } = useTranslation(['prices', 'common']);
+  const { t } = useTranslation('prices');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
@@ -33,7 +34,7 @@ export function MyPricesScreen() {
   const removal = useDeletePriceReport();
   const [selectedReport, setSelectedReport] = useState<OwnPriceReport>();
   const [isAsking, setIsAsking] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(reports.refetch);
 
   function removeReport(reportId: string) {
     removal.mutate(reportId, {
@@ -41,12 +42,6 @@ export function MyPricesScreen() {
       onError: error => showToast(getErrorMessage(error), 'error'),
       onSettled: () => setIsAsking(false),
     });
-  }
-
-  async function refreshReports() {
-    setIsRefreshing(true);
-    await reports.refetch();
-    setIsRefreshing(false);
   }
 
   function renderEmptyState() {
@@ -84,13 +79,8 @@ export function MyPricesScreen() {
         keyExtractor={report => report.id}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={isRefreshing}
-        onRefresh={() => void refreshReports()}
-        onEndReached={() => {
-          if (reports.hasNextPage && !reports.isFetching) {
-            void reports.fetchNextPage();
-          }
-        }}
+        {...refreshProps}
+        onEndReached={() => loadNextPage(reports)}
         ListHeaderComponent={
           <>
             {isOffline && reports.data && (
@@ -102,23 +92,7 @@ export function MyPricesScreen() {
           </>
         }
         ListEmptyComponent={renderEmptyState()}
-        ListFooterComponent={
-          <View style={styles.row}>
-            {reports.isFetchingNextPage && (
-              <ActivityIndicator
-                aria-label={t('common:loading')}
-                color={colors.primary}
-              />
-            )}
-            {reports.isFetchNextPageError && !reports.isFetching && (
-              <Button
-                title={t('myPrices.loadMore')}
-                variant="text"
-                onPress={() => void reports.fetchNextPage()}
-              />
-            )}
-          </View>
-        }
+        ListFooterComponent={<PagingFooter query={reports} />}
         renderItem={({ item }) => (
           <View style={styles.row}>
             <OwnPriceCard

@@ -10,7 +10,7 @@ import { formatAge } from '../../../format';
 import type { VisibleEntry } from '../../../offline/queueTypes';
 import { colors, spacing } from '../../../theme';
 import { PRICE_CARD_IMAGE_SIZE, PriceCard } from '../PriceCard';
-import { describeEntry, getEntryProblem } from './describeEntry';
+import { describeEntry, getEntryErrorMessage } from './describeEntry';
 
 const KIND_ARTWORK = {
   menuLines: { name: 'scroll', tint: 'yellow' },
@@ -27,7 +27,7 @@ export function QueuedEntryCard({ entry, actions }: QueuedEntryCardProps) {
   const { t } = useTranslation('prices');
   const { payload } = entry;
   const { title, restaurantName, price } = describeEntry(entry);
-  const problem = getEntryProblem(entry);
+  const errorMessage = getEntryErrorMessage(entry);
 
   return (
     <PriceCard
@@ -50,7 +50,7 @@ export function QueuedEntryCard({ entry, actions }: QueuedEntryCardProps) {
       price={price}
       status={
         <View style={styles.status}>
-          {problem ? (
+          {errorMessage ? (
             <Tag
               text={t('queue.notSent')}
               icon="alert-circle"
@@ -67,7 +67,7 @@ export function QueuedEntryCard({ entry, actions }: QueuedEntryCardProps) {
       }
       footer={
         <>
-          {problem && <Notice tone="danger" message={problem} />}
+          {errorMessage && <Notice tone="danger" message={errorMessage} />}
           {entry.errorCode === 'rate_limited' && (
             <Notice tone="warning" message={t('queue.rateLimited')} />
           )}

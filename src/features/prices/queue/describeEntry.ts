@@ -49,7 +49,7 @@ export function summarizeEntry(entry: VisibleEntry): string {
 }
 
 /** Why the entry is no longer sent automatically, or null if it still is. */
-export function getEntryProblem({
+export function getEntryErrorMessage({
   status,
   errorCode,
   payload,

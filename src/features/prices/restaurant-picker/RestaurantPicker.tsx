@@ -14,7 +14,6 @@ import { NewRestaurantForm, type BackHandle } from './NewRestaurantForm';
 import { RestaurantList } from './RestaurantList';
 
 interface RestaurantPickerProps {
-  title?: string;
   /** Opens on the form, to correct this new restaurant. */
   draft?: NewRestaurant;
   onSelect: (restaurant: RestaurantChoice) => void;
@@ -26,7 +25,6 @@ interface RestaurantPickerProps {
 
 /** A whole screen: the nearest restaurants, search, and a form for one that is missing. */
 export function RestaurantPicker({
-  title,
   draft,
   onSelect,
   onClose,
@@ -52,7 +50,7 @@ export function RestaurantPicker({
 
   return (
     <FormScreen
-      title={title ?? t('picker.title')}
+      title={t('picker.title')}
       leading="close"
       onLeadingPress={onClose}
       isScrollable={false}

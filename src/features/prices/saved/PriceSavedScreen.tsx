@@ -10,7 +10,7 @@ import {
 import type { PriceReportPayload } from '../../../offline/queueTypes';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import type { IllustrationName } from '../../../theme';
-import { getEntryProblem } from '../queue/describeEntry';
+import { getEntryErrorMessage } from '../queue/describeEntry';
 import { QueuedEntryCard } from '../queue/QueuedEntryCard';
 import { SavedSheet } from '../SavedSheet';
 import { getSavedVariant, type SavedVariant } from './getSavedVariant';
@@ -39,7 +39,7 @@ export function PriceSavedScreen({ route }: Props) {
   const report = useSendResult(clientId)?.priceReport;
   const entry = useQueuedMutations().find(item => item.clientId === clientId);
   const variant = getSavedVariant({ payload, report, entry, isOffline });
-  const photoProblem = report && entry && getEntryProblem(entry);
+  const photoError = report && entry && getEntryErrorMessage(entry);
 
   return (
     <SavedSheet
@@ -63,8 +63,8 @@ export function PriceSavedScreen({ route }: Props) {
         />
       )}
       {!report && entry && <QueuedEntryCard entry={entry} />}
-      {photoProblem ? <Notice tone="warning" message={photoProblem} /> : null}
-      {report && payload.photo && !photoProblem && (
+      {photoError ? <Notice tone="warning" message={photoError} /> : null}
+      {report && payload.photo && !photoError && (
         <Notice icon="image" message={t('saved.photoPending')} />
       )}
     </SavedSheet>
