@@ -13,6 +13,7 @@ import {
   NETWORK_ERROR,
   type MockRoutes,
 } from '../../test/mockApi';
+import { pressButton } from '../../test/pressButton';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { SignInScreen } from './SignInScreen';
 import { REDIRECT_PREFIX } from './webSignIn';
@@ -59,11 +60,7 @@ function renderSignIn(
   });
 }
 
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function type(label: string, text: string) {
+async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
@@ -83,9 +80,9 @@ async function expectSignedIn({
 
 async function openCodeStep(api: MockRoutes) {
   const result = await renderSignIn(api);
-  await press('Continue with WhatsApp');
-  await type('Phone number', '512 555 0123');
-  await press('Send code');
+  await pressButton('Continue with WhatsApp');
+  await typeText('Phone number', '512 555 0123');
+  await pressButton('Send code');
   await screen.findByText(DELIVERY.phone);
   return result;
 }
@@ -117,7 +114,7 @@ describe('the providers', () => {
     await screen.findByText('Retry');
     mockApi({ 'GET /auth/options': { providers: ['email'] } });
 
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Continue with email')).toBeOnTheScreen();
   });
@@ -137,7 +134,7 @@ describe('Apple', () => {
   test('stores the token and closes', async () => {
     const result = await renderSignIn({ 'POST /auth/apple': SIGNED_IN });
 
-    await press('Continue with Apple');
+    await pressButton('Continue with Apple');
 
     await expectSignedIn(result);
   });
@@ -146,7 +143,7 @@ describe('Apple', () => {
     const { services } = await renderSignIn();
     services.appleSignIn.requestCredential.mockResolvedValue(null);
 
-    await press('Continue with Apple');
+    await pressButton('Continue with Apple');
 
     expect(await screen.findByText(/was cancelled/)).toBeOnTheScreen();
   });
@@ -159,7 +156,7 @@ describe('Google', () => {
       createRedirect(url, 'code=abc'),
     );
 
-    await press('Continue with Google');
+    await pressButton('Continue with Google');
 
     await expectSignedIn(result);
     expect(getRequests('POST /auth/exchange')[0]?.body).toEqual({
@@ -174,7 +171,7 @@ describe('Google', () => {
       createRedirect(url, 'error=provider_unavailable'),
     );
 
-    await press('Continue with Google');
+    await pressButton('Continue with Google');
 
     expect(await screen.findByText(/isn’t responding/)).toBeOnTheScreen();
   });
@@ -188,7 +185,7 @@ describe('email', () => {
         email: 'sam@example.test',
       },
     });
-    await press('Continue with email');
+    await pressButton('Continue with email');
     const webView = await screen.findByTestId('web-view');
     fireEvent(
       webView,
@@ -203,7 +200,7 @@ describe('email', () => {
   test('sends the exchange code and the emailed code together', async () => {
     const result = await openEmailCodeStep(SIGNED_IN);
 
-    await type('6-digit code', '042517');
+    await typeText('6-digit code', '042517');
 
     await expectSignedIn(result);
     expect(getRequests('POST /auth/exchange')[1]?.body).toMatchObject({
@@ -214,19 +211,19 @@ describe('email', () => {
 
   test('offers to start again when the exchange code has expired', async () => {
     await openEmailCodeStep(createErrorResponse(422, 'sign_in_expired'));
-    await type('6-digit code', '042517');
+    await typeText('6-digit code', '042517');
 
-    await press('Start again');
+    await pressButton('Start again');
 
     expect(await screen.findByText('Continue with email')).toBeOnTheScreen();
   });
 
   test('loads the page again on Retry', async () => {
     await renderSignIn();
-    await press('Continue with email');
+    await pressButton('Continue with email');
     fireEvent(await screen.findByTestId('web-view'), 'error');
 
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(screen.getByTestId('web-view')).toBeOnTheScreen();
   });
@@ -235,12 +232,12 @@ describe('email', () => {
 describe('WhatsApp', () => {
   test('keeps the typed number while another country is picked', async () => {
     await renderSignIn();
-    await press('Continue with WhatsApp');
-    await type('Phone number', '98765 43210');
-    await press('Country: United States');
-    await press(/India/);
+    await pressButton('Continue with WhatsApp');
+    await typeText('Phone number', '98765 43210');
+    await pressButton('Country: United States');
+    await pressButton(/India/);
 
-    await press('Send code');
+    await pressButton('Send code');
 
     await screen.findByText('Enter your code');
     expect(getRequests('POST /auth/whatsapp/codes')[0]?.body).toEqual({
@@ -252,7 +249,7 @@ describe('WhatsApp', () => {
   test('submits a pasted code without a tap', async () => {
     const result = await openCodeStep({ 'POST /auth/whatsapp': SIGNED_IN });
 
-    await type('6-digit code', '042 517');
+    await typeText('6-digit code', '042 517');
 
     await expectSignedIn(result);
   });
@@ -266,7 +263,7 @@ describe('WhatsApp', () => {
       'POST /auth/whatsapp': createErrorResponse(422, code),
     });
 
-    await type('6-digit code', '042517');
+    await typeText('6-digit code', '042517');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
@@ -275,7 +272,7 @@ describe('WhatsApp', () => {
   test('keeps the code when the connection fails', async () => {
     await openCodeStep({ 'POST /auth/whatsapp': NETWORK_ERROR });
 
-    await type('6-digit code', '042517');
+    await typeText('6-digit code', '042517');
 
     expect(await screen.findByText(/offline/)).toBeOnTheScreen();
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('042517');
@@ -287,7 +284,7 @@ describe('WhatsApp', () => {
     });
     mockApi({ 'POST /auth/whatsapp/codes': DELIVERY });
 
-    await press('Send a new code');
+    await pressButton('Send a new code');
 
     expect(
       await screen.findByText(/^Send a new code in \d+ s$/),
@@ -301,7 +298,7 @@ describe('the username step', () => {
       'POST /auth/apple': USERNAME_REQUIRED,
       ...api,
     });
-    await press('Continue with Apple');
+    await pressButton('Continue with Apple');
     return result;
   }
 
@@ -309,10 +306,10 @@ describe('the username step', () => {
     const result = await openUsernameStep({
       'POST /auth/registrations': { token: 'new-token' },
     });
-    await type('Username', '@sam_eats ');
+    await typeText('Username', '@sam_eats ');
     fireEvent.press(screen.getByRole('radio', { name: 'Taco' }));
 
-    await press('Create account');
+    await pressButton('Create account');
 
     await expectSignedIn(result);
     expect(getRequests('POST /auth/registrations')[0]?.body).toEqual({
@@ -329,9 +326,9 @@ describe('the username step', () => {
     ['josé', /Use only letters A to Z/],
   ])('refuses %s without a request', async (username, message) => {
     await openUsernameStep();
-    await type('Username', username);
+    await typeText('Username', username);
 
-    await press('Create account');
+    await pressButton('Create account');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(getRequests('POST /auth/registrations')).toEqual([]);
@@ -340,7 +337,7 @@ describe('the username step', () => {
   test('says that a username is taken while it is typed', async () => {
     await openUsernameStep({ 'GET /username-status': { status: 'taken' } });
 
-    await type('Username', 'maya');
+    await typeText('Username', 'maya');
 
     expect(
       await screen.findByText('Someone already has that username.'),
@@ -349,10 +346,10 @@ describe('the username step', () => {
 
   test('goes back to the providers, not to the used code', async () => {
     await openCodeStep({ 'POST /auth/whatsapp': USERNAME_REQUIRED });
-    await type('6-digit code', '042517');
+    await typeText('6-digit code', '042517');
     await screen.findByText('Pick a username');
 
-    await press('Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Continue with WhatsApp')).toBeOnTheScreen();
   });

@@ -19,7 +19,7 @@ export function FoodlistFacts({ list }: { list: FoodlistDetails }) {
       <Text variant="caption" color="textSecondary" style={styles.counts}>
         {joinDetails(
           list.city.id !== city?.id && list.city.name,
-          t('placeCount', { count: list.itemCount }),
+          t('restaurantCount', { count: list.itemCount }),
           list.followerCount > 0 &&
             t('followerCount', { count: list.followerCount }),
         )}

@@ -117,7 +117,7 @@ export const FoodlistRow = memo(function FoodlistRow({
             style={styles.openButton}
           >
             <Text variant="secondaryStrong" color="primaryText">
-              {t('openPlace')}
+              {t('seeRestaurant')}
             </Text>
             <Icon name="chevron-forward" size={14} color="primaryText" />
           </Touchable>

@@ -28,7 +28,7 @@ function CityFoodlists() {
         action: {
           title: t('emptyCity.action'),
           onPress: () =>
-            requireMember(() => navigation.navigate('RecommendPlace')),
+            requireMember(() => navigation.navigate('RecommendRestaurant')),
         },
       }}
     />

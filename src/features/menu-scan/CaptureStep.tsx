@@ -28,7 +28,7 @@ interface CaptureStepProps {
     photo: LocalPhoto;
     restaurant: RestaurantChoice;
   }) => void;
-  onAddByHand: () => void;
+  onAddManually: () => void;
 }
 
 export function CaptureStep({
@@ -36,7 +36,7 @@ export function CaptureStep({
   isRestaurantLoading,
   onRestaurantChange,
   onCapture,
-  onAddByHand,
+  onAddManually,
 }: CaptureStepProps) {
   const { t } = useTranslation('menuScan');
   const isOffline = useIsOffline();
@@ -58,7 +58,7 @@ export function CaptureStep({
       leading="close"
       footer={
         isOffline ? (
-          <Button title={t('addByHand')} onPress={onAddByHand} />
+          <Button title={t('addByHand')} onPress={onAddManually} />
         ) : (
           <>
             <Button

@@ -23,14 +23,14 @@ interface FailureStepProps {
   errorCode: string;
   onResend: () => void;
   onRetake: () => void;
-  onAddByHand: () => void;
+  onAddManually: () => void;
 }
 
 export function FailureStep({
   errorCode,
   onResend,
   onRetake,
-  onAddByHand,
+  onAddManually,
 }: FailureStepProps) {
   const { t } = useTranslation('menuScan');
   const isPhotoError = PHOTO_ERROR_CODES.includes(errorCode);
@@ -48,7 +48,7 @@ export function FailureStep({
           <Button
             title={t('addByHand')}
             variant="secondary"
-            onPress={onAddByHand}
+            onPress={onAddManually}
           />
         </>
       }

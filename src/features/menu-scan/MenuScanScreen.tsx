@@ -33,7 +33,7 @@ function NewScan({ params }: { params: MenuScanParams }) {
     restaurant?.type === 'existing' ? restaurant.id : undefined;
   const knownMeals = useRestaurant(restaurantId).data?.meals ?? [];
 
-  function addMealsByHand() {
+  function openAddMeal() {
     navigation.dispatch(
       StackActions.replace('AddMeal', { restaurant: restaurant ?? undefined }),
     );
@@ -49,7 +49,7 @@ function NewScan({ params }: { params: MenuScanParams }) {
           // The scan may have failed because the session ended.
           onResend={() => requireMember(() => void startScan(scan), 'addPrice')}
           onRetake={resetScan}
-          onAddByHand={addMealsByHand}
+          onAddManually={openAddMeal}
         />
       );
     case 'read':
@@ -71,7 +71,7 @@ function NewScan({ params }: { params: MenuScanParams }) {
           isRestaurantLoading={initial.isLoading}
           onRestaurantChange={setChosenRestaurant}
           onCapture={input => void startScan(input)}
-          onAddByHand={addMealsByHand}
+          onAddManually={openAddMeal}
         />
       );
   }

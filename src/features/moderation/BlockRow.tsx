@@ -22,7 +22,7 @@ export function BlockRow({
   const setBlocked = useSetBlocked(id);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function block() {
+  function blockUser() {
     setBlocked.mutate(true, {
       onSuccess: () => {
         setIsConfirming(false);
@@ -46,7 +46,7 @@ export function BlockRow({
         title={t('block.title', { username })}
         message={t('block.message')}
         confirmLabel={t('block.confirm')}
-        onConfirm={block}
+        onConfirm={blockUser}
         onCancel={() => setIsConfirming(false)}
         onHidden={() =>
           setBlocked.isSuccess ? onBlocked() : setBlocked.reset()

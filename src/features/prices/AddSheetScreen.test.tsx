@@ -6,7 +6,7 @@ import { AddSheetScreen } from './AddSheetScreen';
 test.each([
   ['Add meal', 'AddMeal'],
   ['Snap menu', 'MenuScan'],
-  ['Recommend place', 'RecommendPlace'],
+  ['Recommend place', 'RecommendRestaurant'],
 ])('%j opens %s', async (title, routeName) => {
   const { onNavigate } = await renderWithProviders(<AddSheetScreen />);
 

@@ -21,7 +21,7 @@ const OPTIONS = [
     requiresNetwork: true,
   },
   {
-    route: 'RecommendPlace',
+    route: 'RecommendRestaurant',
     illustration: 'heart',
     tint: 'pink',
     requiresNetwork: true,

@@ -42,7 +42,7 @@ export function ProfileLayout({
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const isTitleLong = title.length > LONG_TITLE_LENGTH;
   const longTitleVariant = isNarrow ? 'heading' : 'section';
-  const isCrowded = isTitleLong || isNarrow || isLargeText;
+  const isCompact = isTitleLong || isNarrow || isLargeText;
   // Without a photo, the avatar already shows the food friend.
   const foodFriend = user?.photoUrl ? user.foodFriend : null;
   return (
@@ -58,7 +58,7 @@ export function ProfileLayout({
         <Gradient style={[styles.header, !topBar && styles.tabHeader]}>
           <View style={styles.ring}>
             <Avatar user={user} size={72} />
-            {foodFriend && isCrowded && (
+            {foodFriend && isCompact && (
               <FoodFriendMascot foodFriend={foodFriend} isOnAvatar />
             )}
           </View>
@@ -77,7 +77,7 @@ export function ProfileLayout({
               {subtitle}
             </Text>
           </View>
-          {foodFriend && !isCrowded && (
+          {foodFriend && !isCompact && (
             <FoodFriendMascot foodFriend={foodFriend} />
           )}
         </Gradient>

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createCurrentUser, createProfile } from '../../test/factories/users';
 import {
   createErrorResponse,
   getRequests,
   type MockRoutes,
 } from '../../test/mockApi';
+import { pressButton } from '../../test/pressButton';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { UserProfileScreen } from './UserProfileScreen';
 
@@ -24,17 +25,13 @@ function renderProfile(
   );
 }
 
-async function press(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('shows a follow before the server answers', async () => {
   let answerRequest = (_body: object) => {};
   await renderProfile({
     [`PUT ${PATH}/follow`]: new Promise(resolve => (answerRequest = resolve)),
   });
 
-  await press('Follow');
+  await pressButton('Follow');
 
   expect(
     await screen.findByRole('button', { name: 'Followers: 39' }),
@@ -47,7 +44,7 @@ test('takes back a follow that fails', async () => {
     [`PUT ${PATH}/follow`]: createErrorResponse(500, 'internal_error'),
   });
 
-  await press('Follow');
+  await pressButton('Follow');
 
   await screen.findByText(/try again/i);
   expect(
@@ -58,17 +55,17 @@ test('takes back a follow that fails', async () => {
 test('asks a guest to sign in before following', async () => {
   const { onNavigate } = await renderProfile({}, {});
 
-  await press('Follow');
+  await pressButton('Follow');
 
   expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'follow' });
 });
 
 test('blocks only after a confirmation', async () => {
   await renderProfile({ [`PUT ${PATH}/block`]: {} });
-  await press('Block this person');
+  await pressButton('Block this person');
   expect(getRequests(`PUT ${PATH}/block`)).toEqual([]);
 
-  await press('Block');
+  await pressButton('Block');
 
   await waitFor(() => expect(getRequests(`PUT ${PATH}/block`)).toHaveLength(1));
 });
@@ -78,7 +75,7 @@ test('offers to report a profile photo that exists', async () => {
     [`GET ${PATH}`]: { ...profile, photoUrl: '/media/1/thumbnail.jpg' },
   });
 
-  await press('Report profile photo');
+  await pressButton('Report profile photo');
 
   expect(onNavigate).toHaveBeenCalledWith('Report', {
     targetType: 'profile_photo',

@@ -24,7 +24,7 @@ export function MyRecommendationsScreen() {
   const isOffline = useIsOffline();
   const query = useMyRecommendations();
   const refreshProps = usePullToRefresh(query.refetch);
-  const openForm = () => navigation.navigate('RecommendPlace');
+  const openForm = () => navigation.navigate('RecommendRestaurant');
 
   function renderEmptyList() {
     if (query.data) {

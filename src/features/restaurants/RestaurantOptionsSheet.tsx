@@ -6,8 +6,8 @@ import {
   useDeleteRecommendation,
   type RestaurantDetail,
 } from '../../api/restaurants';
-import { SheetRow } from '../../components/SheetRow';
 import { Sheet } from '../../components/Sheet';
+import { SheetRow } from '../../components/SheetRow';
 import { showToast } from '../../components/Toast';
 import { useRequireMember } from '../../context/useRequireMember';
 
@@ -42,7 +42,7 @@ export function RestaurantOptionsSheet({
     chosenAction.current = null;
   }
 
-  function snapMenu() {
+  function openMenuScan() {
     requireMember(
       () => navigation.navigate('MenuScan', { restaurantId }),
       'addPrice',
@@ -51,7 +51,7 @@ export function RestaurantOptionsSheet({
 
   function recommendRestaurant() {
     requireMember(
-      () => navigation.navigate('RecommendPlace', { restaurantId }),
+      () => navigation.navigate('RecommendRestaurant', { restaurantId }),
       'vote',
     );
   }
@@ -94,7 +94,7 @@ export function RestaurantOptionsSheet({
       <SheetRow
         icon="scan-outline"
         title={t('options.snapMenu')}
-        onPress={() => chooseAction(snapMenu)}
+        onPress={() => chooseAction(openMenuScan)}
       />
       {onChangeMapsApp && (
         <SheetRow

@@ -13,14 +13,14 @@ import {
 import { pressButton } from '../../test/pressButton';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { MyRecommendationsScreen } from './MyRecommendationsScreen';
-import { RecommendPlaceScreen } from './RecommendPlaceScreen';
+import { RecommendRestaurantScreen } from './RecommendRestaurantScreen';
 
 const user = createCurrentUser();
 
 describe('Recommend place', () => {
   async function renderWithRestaurantChosen(api: MockRoutes = {}) {
     await renderWithProviders(
-      <RecommendPlaceScreen route={{ params: undefined }} />,
+      <RecommendRestaurantScreen route={{ params: undefined }} />,
       {
         user,
         city: createCity(),
@@ -137,6 +137,6 @@ describe('My recommendations', () => {
 
     await pressButton('Recommend a place');
 
-    expect(onNavigate).toHaveBeenCalledWith('RecommendPlace', undefined);
+    expect(onNavigate).toHaveBeenCalledWith('RecommendRestaurant', undefined);
   });
 });

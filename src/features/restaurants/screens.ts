@@ -1,7 +1,7 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
 import { modalScreenOptions } from '../../theme';
 import { MyRecommendationsScreen } from './MyRecommendationsScreen';
-import { RecommendPlaceScreen } from './RecommendPlaceScreen';
+import { RecommendRestaurantScreen } from './RecommendRestaurantScreen';
 import { RestaurantScreen } from './RestaurantScreen';
 
 export const restaurantsScreens = {
@@ -9,8 +9,8 @@ export const restaurantsScreens = {
     screen: RestaurantScreen,
     linking: 'restaurants/:restaurantId',
   }),
-  RecommendPlace: createNativeStackScreen({
-    screen: RecommendPlaceScreen,
+  RecommendRestaurant: createNativeStackScreen({
+    screen: RecommendRestaurantScreen,
     options: modalScreenOptions,
   }),
   MyRecommendations: createNativeStackScreen({

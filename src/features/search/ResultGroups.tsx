@@ -62,7 +62,7 @@ export function ResultGroups({
             title={list.title}
             subtitle={joinDetails(
               list.official && t('official'),
-              t('places', { count: list.restaurantCount }),
+              t('restaurantCount', { count: list.restaurantCount }),
             )}
             leading={
               <Illustration name="map" tint="blue" shape="square" size={48} />

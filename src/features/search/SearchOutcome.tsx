@@ -69,7 +69,7 @@ export function SearchOutcome({
       action={{
         title: t('noMatches.action'),
         onPress: () =>
-          requireMember(() => navigation.navigate('RecommendPlace')),
+          requireMember(() => navigation.navigate('RecommendRestaurant')),
       }}
     />
   );

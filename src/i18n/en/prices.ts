@@ -8,7 +8,7 @@ export const prices = {
       title: 'Snap menu',
       subtitle: 'We read the prices, you check them',
     },
-    RecommendPlace: {
+    RecommendRestaurant: {
       title: 'Recommend place',
       subtitle: 'A local favourite, never a chain',
     },

@@ -12,8 +12,8 @@ export const search = {
   prices_one: '{{count}} price',
   prices_other: '{{count}} prices',
   pending: 'waiting for review',
-  places_one: '{{count}} place',
-  places_other: '{{count}} places',
+  restaurantCount_one: '{{count}} place',
+  restaurantCount_other: '{{count}} places',
   official: 'Official',
   noMatches: {
     title: 'No matches in {{city}}',

@@ -5,23 +5,23 @@ import { IconButton } from '../../../components/IconButton';
 
 export function RetakeButton({ onRetake }: { onRetake: () => void }) {
   const { t } = useTranslation('menuScan');
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
       <IconButton
         icon="camera-outline"
         label={t('retake.label')}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        isVisible={isAsking}
+        isVisible={isConfirming}
         isDestructive
         title={t('retake.title')}
         message={t('retake.message')}
         confirmLabel={t('retake.confirm')}
         onConfirm={onRetake}
-        onCancel={() => setIsAsking(false)}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

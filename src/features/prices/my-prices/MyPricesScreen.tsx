@@ -33,14 +33,14 @@ export function MyPricesScreen() {
   const reports = useOwnPriceReports();
   const removal = useDeletePriceReport();
   const [selectedReport, setSelectedReport] = useState<OwnPriceReport>();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const refreshProps = usePullToRefresh(reports.refetch);
 
   function removeReport(reportId: string) {
     removal.mutate(reportId, {
       onSuccess: () => showToast(t('saved.undone'), 'info'),
       onError: error => showToast(getErrorMessage(error), 'error'),
-      onSettled: () => setIsAsking(false),
+      onSettled: () => setIsConfirming(false),
     });
   }
 
@@ -99,7 +99,7 @@ export function MyPricesScreen() {
               report={item}
               onRemove={() => {
                 setSelectedReport(item);
-                setIsAsking(true);
+                setIsConfirming(true);
               }}
             />
           </View>
@@ -107,7 +107,7 @@ export function MyPricesScreen() {
       />
       {selectedReport && (
         <ConfirmDialog
-          isVisible={isAsking}
+          isVisible={isConfirming}
           isDestructive
           isLoading={removal.isPending}
           title={t('myPrices.removeTitle')}
@@ -116,7 +116,7 @@ export function MyPricesScreen() {
           })}
           confirmLabel={t('myPrices.removeConfirm')}
           onConfirm={() => removeReport(selectedReport.id)}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </View>

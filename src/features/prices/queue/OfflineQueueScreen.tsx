@@ -78,10 +78,10 @@ export function OfflineQueueScreen() {
   const entries = useQueuedMutations();
   const isOffline = useIsOffline();
   const [selectedEntry, setSelectedEntry] = useState<VisibleEntry>();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function discardEntry({ clientId, payload }: VisibleEntry) {
-    setIsAsking(false);
+    setIsConfirming(false);
     // Prices may have been sent while the dialog was open. A photo's price must stay.
     void (payload.kind === 'mealPhoto'
       ? queue.discard(clientId)
@@ -121,7 +121,7 @@ export function OfflineQueueScreen() {
                 entry={entry}
                 onDiscard={() => {
                   setSelectedEntry(entry);
-                  setIsAsking(true);
+                  setIsConfirming(true);
                 }}
               />
             }
@@ -130,7 +130,7 @@ export function OfflineQueueScreen() {
       </ScrollView>
       {selectedEntry && (
         <ConfirmDialog
-          isVisible={isAsking}
+          isVisible={isConfirming}
           isDestructive
           title={t('queue.discardTitle')}
           message={t('queue.discardMessage', {
@@ -139,7 +139,7 @@ export function OfflineQueueScreen() {
           confirmLabel={t('common:discard')}
           cancelLabel={t('queue.keep')}
           onConfirm={() => discardEntry(selectedEntry)}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </View>

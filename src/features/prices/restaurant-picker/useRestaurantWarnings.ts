@@ -35,10 +35,10 @@ export function useRestaurantWarnings(city: City, draft: RestaurantDraft) {
     meta: { persist: false },
   });
 
-  const namesakes = useNearestRestaurants().restaurants.filter(restaurant =>
+  const nameMatches = useNearestRestaurants().restaurants.filter(restaurant =>
     isSameName(restaurant.name, name),
   );
-  const cachedDuplicate = sortByDistance(namesakes, draft.position).find(
+  const cachedDuplicate = sortByDistance(nameMatches, draft.position).find(
     ({ distanceMeters }) =>
       distanceMeters === null || isWithinHereRadius(distanceMeters),
   );

@@ -82,7 +82,7 @@ function RecommendationSaved({
 
 type Props = StaticScreenProps<{ restaurantId?: string } | undefined>;
 
-export function RecommendPlaceScreen({ route }: Props) {
+export function RecommendRestaurantScreen({ route }: Props) {
   const { t } = useTranslation('restaurants');
   // The restaurant page that passes an id has already cached this query.
   const { data: preselected } = useRestaurant(route.params?.restaurantId);
