@@ -4,6 +4,7 @@ import { colors, CONTROL_HEIGHT, opacities, radii, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -34,6 +35,8 @@ export function ListRow({
   disabled,
   ...rowProps
 }: ListRowProps) {
+  // At large sizes the icon would leave too little width for one long word.
+  const hasIcon = !useIsLargeText() && icon !== undefined;
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -42,7 +45,7 @@ export function ListRow({
       {...rowProps}
       style={[styles.row, disabled && styles.disabled, style]}
     >
-      {icon && (
+      {hasIcon && (
         <View
           style={[styles.iconCircle, isDestructive && styles.destructiveCircle]}
         >

@@ -55,6 +55,7 @@ function DeleteAccountForm() {
     <FormScreen
       title={t('deletion.title')}
       leading="close"
+      contentStyle={styles.content}
       footer={
         <>
           {deletion.isError && (
@@ -102,6 +103,7 @@ function DeleteAccountForm() {
 }
 
 const styles = StyleSheet.create({
+  content: { gap: spacing.xl },
   heading: { alignItems: 'center', gap: spacing.md },
   row: { alignItems: 'flex-start', paddingHorizontal: 0, paddingVertical: 0 },
 });
