@@ -98,3 +98,41 @@ test('Acceptance check 11: deleting the account signs the member out, and their 
     404,
   );
 });
+
+test('a city chosen in Edit profile is saved, and the form keeps its input', async ({
+  account,
+  api,
+  page,
+}) => {
+  const username = createUsername();
+  await account.openProfileTab({ member: await api.createMember() });
+  await account.tapButton('Edit profile');
+  await page.getByLabel('Username').fill(username);
+
+  await account.tapButton(/^City:/);
+  await account.tapButton(/^Lisbon/);
+
+  await expect(
+    page.getByRole('button', { name: 'City: Lisbon' }),
+  ).toBeVisible();
+  await expect(page.getByLabel('Username')).toHaveValue(username);
+});
+
+test("a guest's report is sent once they have signed in", async ({
+  account,
+  app,
+  page,
+}) => {
+  const username = createUsername();
+  await app.openApp({ appleEmail: `${username}@example.com` });
+  await app.getTab('Foodlists').click();
+  await page.getByTestId('foodlist-card').first().click();
+  await account.tapButton('Report this list');
+  await page.getByRole('radio', { name: 'Spam or advertising' }).click();
+  await account.tapButton('Send report');
+
+  await account.tapButton('Continue with Apple');
+  await account.submitUsername(username);
+
+  await expect(page.getByText('Our team will take a look')).toBeVisible();
+});
