@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import { useFoodlist } from '../../api/foodlists';
+import { useRefetchAfterRemoval } from '../../api/useRefetchAfterRemoval';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
@@ -42,6 +43,7 @@ export function FoodlistScreen({
   const isNotFound =
     hasErrorCode(error, 'foodlist_not_found') ||
     hasErrorCode(error, 'invalid_input');
+  useRefetchAfterRemoval(isNotFound);
 
   if (isNotFound || (error && !list)) {
     return (

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import { useRestaurant, type RestaurantDetail } from '../../api/restaurants';
+import { useRefetchAfterRemoval } from '../../api/useRefetchAfterRemoval';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -81,7 +82,10 @@ export function RestaurantScreen({
     hasErrorCode(error, 'restaurant_not_found') ||
     hasErrorCode(error, 'invalid_input');
 
-  if (isNotFound || restaurant?.status === 'removed') {
+  const isUnavailable = isNotFound || restaurant?.status === 'removed';
+  useRefetchAfterRemoval(isUnavailable);
+
+  if (isUnavailable) {
     return (
       <MessageLayout>
         <UnavailableState

@@ -184,6 +184,7 @@ export const prices = {
     },
     showMore_one: 'Show 1 earlier report',
     showMore_other: 'Show {{count}} earlier reports',
+    removed: 'This price has been removed',
     offline: 'The reports will load when you’re back.',
     queued: 'Your price for this dish is waiting to send.',
     confirm: 'I paid {{price}} too',

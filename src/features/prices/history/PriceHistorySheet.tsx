@@ -5,10 +5,16 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage, isOfflineError } from '../../../api/errors';
+import {
+  getErrorMessage,
+  hasErrorCode,
+  isOfflineError,
+} from '../../../api/errors';
 import { usePriceHistory, type PriceHistory } from '../../../api/prices';
 import type { Meal } from '../../../api/types';
+import { useRefetchAfterRemoval } from '../../../api/useRefetchAfterRemoval';
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Notice } from '../../../components/Notice';
 import { OfflineBanner } from '../../../components/OfflineBanner';
@@ -68,6 +74,24 @@ export function PriceHistorySheet({ route }: Props) {
   const history = query.data;
   const summary = history ?? route.params.summary;
 
+  const isRemoved = hasErrorCode(query.error, 'meal_not_found');
+  useRefetchAfterRemoval(isRemoved);
+
+  if (isRemoved) {
+    return (
+      <SheetScreen>
+        <EmptyState
+          isCompact
+          illustration="receipt"
+          title={t('history.removed')}
+          action={{
+            title: t('common:done'),
+            onPress: () => navigation.goBack(),
+          }}
+        />
+      </SheetScreen>
+    );
+  }
   if (!summary) {
     return (
       <SheetScreen title={t('history.title')}>
