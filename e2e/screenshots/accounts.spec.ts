@@ -154,7 +154,7 @@ test('another profile', async ({ account, app, api, page }) => {
   await expect(page.getByText('Report profile').first()).toBeVisible();
   await app.takeScreenshot('other-profile');
   await account.tapButton('Follow');
-  await account.tapButton(/^Followers/);
+  await account.tapButton(/^Follower/);
   await expect(
     page.getByRole('button', { name: member.username }),
   ).toBeVisible();

@@ -74,7 +74,7 @@ export class AccountDriver {
       member: follower,
     });
     await this.openProfileTab({ member });
-    await this.tapButton(/^Followers/);
+    await this.tapButton(/^Follower/);
     await this.tapButton(follower.username);
   }
 }

@@ -9,6 +9,7 @@ interface SelectFieldProps {
   label: string;
   /** The current choice, or a prompt to make one. */
   value: string;
+  hint?: string;
   leading?: ReactNode;
   onPress: () => void;
 }
@@ -17,11 +18,12 @@ interface SelectFieldProps {
 export function SelectField({
   label,
   value,
+  hint,
   leading,
   onPress,
 }: SelectFieldProps) {
   return (
-    <Field label={label}>
+    <Field label={label} hint={hint}>
       <ListRow
         title={value}
         aria-label={`${label}: ${value}`}

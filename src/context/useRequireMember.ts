@@ -4,7 +4,13 @@ import { useSession } from './SessionContext';
 
 /** Chooses the sign-in screen's headline. */
 export type SignInReason =
-  'addPrice' | 'vote' | 'follow' | 'addPhoto' | 'report';
+  | 'addPrice'
+  | 'vote'
+  | 'follow'
+  | 'addPhoto'
+  | 'recommend'
+  | 'report'
+  | 'block';
 
 /**
  * Returns a function that runs `action` at once for a member. A guest goes to sign-in, and

@@ -28,7 +28,10 @@ function CityFoodlists() {
         action: {
           title: t('emptyCity.action'),
           onPress: () =>
-            requireMember(() => navigation.navigate('RecommendRestaurant')),
+            requireMember(
+              () => navigation.navigate('RecommendRestaurant'),
+              'recommend',
+            ),
         },
       }}
     />

@@ -37,7 +37,7 @@ export function BlockRow({
         isDestructive
         icon="ban-outline"
         title={t('block.action')}
-        onPress={() => requireMember(() => setIsConfirming(true), 'report')}
+        onPress={() => requireMember(() => setIsConfirming(true), 'block')}
       />
       <ConfirmDialog
         isDestructive

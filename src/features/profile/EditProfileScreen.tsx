@@ -93,6 +93,7 @@ function EditProfileForm({ user }: { user: CurrentUser }) {
         <UsernameField />
         <SelectField
           label={t('edit.city')}
+          hint={t('edit.cityHint')}
           value={user.cityName ?? t('edit.chooseCity')}
           leading={<Icon name="location-outline" color="primaryText" />}
           onPress={() => navigation.navigate('CityPicker')}

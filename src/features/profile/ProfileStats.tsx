@@ -59,7 +59,7 @@ interface StatProps {
 
 function Stat({ kind, value, icon, onPress }: StatProps) {
   const { t } = useTranslation('profile');
-  const name = t(`stats.${kind}`);
+  const name = t(`stats.${kind}`, { count: value });
   return (
     <Touchable
       aria-label={t('stats.label', { name, value })}

@@ -102,7 +102,7 @@ export function RecommendRestaurantScreen({ route }: Props) {
   });
   // The session can end while the form is open.
   const submitForm = handleSubmit(({ restaurant }) =>
-    requireMember(() => recommendation.mutate(restaurant), 'vote'),
+    requireMember(() => recommendation.mutate(restaurant), 'recommend'),
   );
 
   if (recommendation.data) {

@@ -52,7 +52,7 @@ export function RestaurantOptionsSheet({
   function recommendRestaurant() {
     requireMember(
       () => navigation.navigate('RecommendRestaurant', { restaurantId }),
-      'vote',
+      'recommend',
     );
   }
 

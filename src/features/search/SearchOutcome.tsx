@@ -69,7 +69,10 @@ export function SearchOutcome({
       action={{
         title: t('noMatches.action'),
         onPress: () =>
-          requireMember(() => navigation.navigate('RecommendRestaurant')),
+          requireMember(
+            () => navigation.navigate('RecommendRestaurant'),
+            'recommend',
+          ),
       }}
     />
   );

@@ -5,7 +5,9 @@ export const auth = {
     vote: 'Sign in to vote',
     follow: 'Sign in to follow',
     addPhoto: 'Sign in to add a photo',
-    report: 'Sign in to report or block',
+    recommend: 'Sign in to recommend a place',
+    report: 'Sign in to report',
+    block: 'Sign in to block',
   },
   subtitles: {
     default:
@@ -15,7 +17,9 @@ export const auth = {
     vote: 'One local, one vote. That’s what keeps the lists honest.',
     follow: 'Keep the lists and locals you trust close at hand.',
     addPhoto: 'Show your neighbours what the place is really like.',
-    report: 'They won’t be told that it was you.',
+    recommend: 'Your recommendation counts in Local favourites.',
+    report: 'Only our team sees your report.',
+    block: 'They won’t be told that it was you.',
   },
   providers: {
     apple: 'Continue with Apple',

@@ -7,6 +7,7 @@ export const profile = {
   stats: {
     heat: 'Heat',
     followers: 'Followers',
+    followers_one: 'Follower',
     following: 'Following',
     label: '{{name}}: {{value}}',
   },
@@ -74,6 +75,7 @@ export const profile = {
     title: 'Edit profile',
     saved: 'Profile saved',
     city: 'City',
+    cityHint: 'Saved as soon as you choose it. Near me switches to it too.',
     chooseCity: 'Choose a city',
     mapsApp: 'Open directions in',
     mapsApps: { apple: 'Apple Maps', google: 'Google Maps', ask: 'Ask me' },
