@@ -45,16 +45,17 @@ async function addRestaurant(fields: object = {}) {
 }
 
 test('a new restaurant is pending, at the position of "I’m here now"', async () => {
+  const position = { lat: 30.26765, lng: -97.7431 };
   const restaurant = await addRestaurant({
     name: '  Rosa’s   Cart ',
-    ...getPositionNorth(50),
+    ...position,
   });
 
   expect(restaurant).toMatchObject({
     name: 'Rosa’s Cart',
     status: 'pending',
     createdBy: member.id,
-    ...getPositionNorth(50),
+    ...position,
   });
 });
 
