@@ -45,13 +45,18 @@ async function seedFoodlist(
   { title, fromThread = false, followerCount, items }: DemoFoodlist,
   { cityId, memberIds }: SeedOptions,
 ): Promise<void> {
-  const list = await createFoodlist({
-    title,
-    cityId,
-    fromThread,
-    official: !fromThread,
-    ownerId: null,
-  });
+  const list = await runInTransaction(transaction =>
+    createFoodlist(
+      {
+        title,
+        cityId,
+        fromThread,
+        official: !fromThread,
+        ownerId: null,
+      },
+      transaction,
+    ),
+  );
   for (const [name, netVotes, dishName = null, threadPrice = null] of items) {
     const restaurant = await Restaurant.findOne({
       where: { cityId, name },
@@ -59,10 +64,17 @@ async function seedFoodlist(
         `Demo list "${title}" names the unknown restaurant "${name}"`,
       ),
     });
-    await addListItem(list.id, restaurant.id, { dishName, threadPrice });
+    await runInTransaction(transaction =>
+      addListItem(
+        list.id,
+        restaurant.id,
+        { dishName, threadPrice },
+        transaction,
+      ),
+    );
     await seedVotes(list.id, restaurant.id, netVotes, memberIds);
   }
-  await publishFoodlist(list.id);
+  await runInTransaction(transaction => publishFoodlist(list.id, transaction));
   for (const memberId of memberIds.slice(0, followerCount)) {
     await followFoodlist(memberId, list.id);
   }

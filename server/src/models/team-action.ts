@@ -9,7 +9,7 @@ import { sequelize } from '../database/connection.js';
 
 export type TeamActionType =
   | `role_${'granted' | 'revoked'}`
-  | `member_${'banned' | 'unbanned' | 'renamed'}`
+  | `member_${'banned' | 'unbanned' | 'renamed' | 'deleted'}`
   | `photo_${'approved' | 'rejected'}`
   | `restaurant_${'approved' | 'edited' | 'removed' | 'merged'}`
   | `price_${'verified' | 'recorded' | 'deleted'}`

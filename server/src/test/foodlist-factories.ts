@@ -1,14 +1,14 @@
 import { runInTransaction } from '../database/connection.js';
 import type { City } from '../models/city.js';
 import type { VoteValue } from '../models/vote.js';
-import {
-  createFoodlist,
-  publishFoodlist,
-} from '../modules/foodlists/edit-foodlists.js';
-import { addListItem } from '../modules/foodlists/edit-items.js';
 import { castListVote } from '../modules/votes/votes.js';
 import { getDateDaysAgo } from '../time.js';
 import { createCity, createMember, createRestaurant } from './factories.js';
+import {
+  addListItem,
+  createFoodlist,
+  publishFoodlist,
+} from './foodlist-edits.js';
 
 export const NO_ITEM_FIELDS = { dishName: null, threadPrice: null };
 
@@ -49,6 +49,19 @@ export async function createListedRestaurant({
     restaurant,
     list,
     item: { listId: list.id, restaurantId: restaurant.id },
+  };
+}
+
+/** A city with `restaurantCount` restaurants, all on one published list. */
+export async function createListedRestaurants(restaurantCount: number) {
+  const city = await createCity();
+  const restaurants = await Promise.all(
+    Array.from({ length: restaurantCount }, () => createRestaurant(city)),
+  );
+  return {
+    city,
+    restaurants,
+    list: await createPublishedList(city, restaurants),
   };
 }
 

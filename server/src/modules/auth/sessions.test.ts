@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { beforeAll, expect, it } from 'vitest';
+import { runInTransaction } from '../../database/connection.js';
 import { useTestApp } from '../../test/app.js';
 import { createMember } from '../../test/factories.js';
 import { openMemberSocket } from '../../test/socket-client.js';
@@ -20,7 +21,11 @@ beforeAll(async () => {
 it.each([
   ['signing out', (member: Member) => request(member).delete('/auth/session')],
   ['deleting the account', (member: Member) => request(member).delete('/me')],
-  ['a ban', (member: Member) => banUser(member.id)],
+  [
+    'a ban',
+    (member: Member) =>
+      runInTransaction(transaction => banUser(member.id, transaction)),
+  ],
 ])("closes the member's socket after %s", async (_name, endSession) => {
   const member = await createMember();
   const { port } = httpServer.address() as AddressInfo;

@@ -1,5 +1,6 @@
 import type { JWTPayload } from 'jose';
 import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../database/connection.js';
 import { createAppleProvider } from '../../integrations/sign-in/apple.js';
 import { Identity } from '../../models/identity.js';
 import { User } from '../../models/user.js';
@@ -198,7 +199,7 @@ describe('bans', () => {
   async function createBannedMember() {
     const { body } = await register(await signInWithWhatsApp());
     const { id } = (await request(body).get('/me')).body;
-    await banUser(id);
+    await runInTransaction(transaction => banUser(id, transaction));
     return { id, token: body.token };
   }
 
@@ -217,7 +218,7 @@ describe('bans', () => {
   it('allows a new sign-in after the ban is lifted, but not the old token', async () => {
     const member = await createBannedMember();
 
-    await unbanUser(member.id);
+    await runInTransaction(transaction => unbanUser(member.id, transaction));
 
     await request(member).get('/me').expect(401);
     expect(await getUsername(await signInWithWhatsApp())).toBe('ana_eats');

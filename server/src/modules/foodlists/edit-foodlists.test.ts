@@ -8,6 +8,15 @@ import {
   createRestaurant,
 } from '../../test/factories.js';
 import {
+  addListItem,
+  deleteListItem,
+  moveListItem,
+  publishFoodlist,
+  unpublishFoodlist,
+  updateFoodlist,
+  updateListItem,
+} from '../../test/foodlist-edits.js';
+import {
   createDraftList,
   createListedRestaurant,
   createPublishedList,
@@ -15,13 +24,6 @@ import {
   createVotes,
   NO_ITEM_FIELDS,
 } from '../../test/foodlist-factories.js';
-import { publishFoodlist, updateFoodlist } from './edit-foodlists.js';
-import {
-  addListItem,
-  deleteListItem,
-  moveListItem,
-  updateListItem,
-} from './edit-items.js';
 import { followFoodlist } from './follows.js';
 import { deleteMemberVotesAndFollows } from './member-data.js';
 import { moveListItemsAndVotes } from './merge-restaurants.js';
@@ -36,6 +38,16 @@ function getList(list: { id: string }) {
 describe('editing a list', () => {
   it('refuses to publish a list with no restaurants', async () => {
     const list = await createDraftList(await createCity());
+
+    await expect(publishFoodlist(list.id)).rejects.toMatchObject({
+      code: 'foodlist_empty',
+    });
+  });
+
+  it('refuses to publish a list whose only restaurant has been removed', async () => {
+    const { list, restaurant } = await createListedRestaurant();
+    await unpublishFoodlist(list.id);
+    await restaurant.update({ status: 'removed' });
 
     await expect(publishFoodlist(list.id)).rejects.toMatchObject({
       code: 'foodlist_empty',

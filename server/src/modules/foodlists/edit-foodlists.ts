@@ -1,7 +1,8 @@
 import { Op, type Transaction } from 'sequelize';
+import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
-import { runInTransaction } from '../../database/connection.js';
+import { selectRows } from '../../database/query.js';
 import {
   ApiError,
   createFieldError,
@@ -11,6 +12,7 @@ import { Foodlist } from '../../models/foodlist.js';
 import { ListItem } from '../../models/list-item.js';
 import { getCity } from '../cities/get-city.js';
 import { defineNameSchema } from '../text/schemas.js';
+import { VISIBLE_ITEMS } from './item-sql.js';
 import { announceListChange } from './list-changes.js';
 
 export const foodlistFieldsSchema = z.object({
@@ -21,91 +23,90 @@ export const foodlistFieldsSchema = z.object({
 
 type FoodlistFields = z.output<typeof foodlistFieldsSchema>;
 
-/** Runs one of the team's edits. Edits of a list take turns, without the row lock that would block its voters. */
-export function editFoodlist(
+/** Makes the team's edits of a list take turns, without the row lock that would block its voters. */
+export async function lockFoodlist(
   listId: string,
-  edit: (list: Foodlist, transaction: Transaction) => Promise<void>,
-): Promise<void> {
-  return runInTransaction(async transaction => {
-    await acquireAdvisoryLock(`foodlist:${listId}`, transaction);
-    const list = await Foodlist.findByPk(listId, { transaction });
-    if (!list) {
-      throw createNotFoundError('foodlist', listId);
-    }
-    await edit(list, transaction);
+  transaction: Transaction,
+): Promise<Foodlist> {
+  await acquireAdvisoryLock(`foodlist:${listId}`, transaction);
+  return Foodlist.findByPk(listId, {
+    transaction,
+    rejectOnEmpty: createNotFoundError('foodlist', listId),
   });
 }
 
 /** Creates an empty draft. */
 export async function createFoodlist(
   fields: FoodlistFields & { cityId: string; ownerId: string | null },
+  transaction: Transaction,
 ): Promise<Foodlist> {
-  await getCity(fields.cityId);
-  return Foodlist.create({ ...fields, updatedAt: new Date() });
+  await getCity(fields.cityId, transaction);
+  return Foodlist.create({ ...fields, updatedAt: new Date() }, { transaction });
 }
 
-export function updateFoodlist(
+export async function updateFoodlist(
   listId: string,
   fields: FoodlistFields,
+  transaction: Transaction,
 ): Promise<void> {
-  return editFoodlist(listId, async (list, transaction) => {
-    if (
-      !fields.fromThread &&
-      (await ListItem.count({
-        where: { listId, threadPrice: { [Op.ne]: null } },
-        transaction,
-      })) > 0
-    ) {
-      throw createFieldError(
-        'foodlist_has_thread_prices',
-        'fromThread',
-        'must stay set while an item has a thread price',
-      );
-    }
-    await list.update(fields, { transaction });
-    await announceListChange(
-      listId,
-      { haveRestaurantsChanged: false },
-      transaction,
-    );
+  const list = await lockFoodlist(listId, transaction);
+  const threadPriceCount = await ListItem.count({
+    where: { listId, threadPrice: { [Op.ne]: null } },
+    transaction,
   });
+  if (!fields.fromThread && threadPriceCount > 0) {
+    throw createFieldError(
+      'foodlist_has_thread_prices',
+      'fromThread',
+      'must stay set while an item has a thread price',
+    );
+  }
+  await list.update(fields, { transaction });
+  await announceListChange(
+    listId,
+    { haveRestaurantsChanged: false },
+    transaction,
+  );
 }
 
-export function publishFoodlist(listId: string): Promise<void> {
-  return editFoodlist(listId, async (list, transaction) => {
-    if (
-      (await ListItem.count({
-        where: { listId, removedAt: null },
-        transaction,
-      })) === 0
-    ) {
-      throw new ApiError(
-        422,
-        'foodlist_empty',
-        `Foodlist "${listId}" needs a restaurant before it is published`,
-      );
-    }
-    await list.update(
-      { publishedAt: list.publishedAt ?? new Date() },
-      { transaction },
+export async function publishFoodlist(
+  listId: string,
+  transaction: Transaction,
+): Promise<void> {
+  const list = await lockFoodlist(listId, transaction);
+  const visibleItems = await selectRows(
+    sql`SELECT FROM ${VISIBLE_ITEMS} WHERE list_id = ${listId}`,
+    transaction,
+  );
+  if (visibleItems.length === 0) {
+    throw new ApiError(
+      422,
+      'foodlist_empty',
+      `Foodlist "${listId}" needs a restaurant before it is published`,
     );
-    await announceListChange(
-      listId,
-      { haveRestaurantsChanged: false },
-      transaction,
-    );
-  });
+  }
+  await list.update(
+    { publishedAt: list.publishedAt ?? new Date() },
+    { transaction },
+  );
+  await announceListChange(
+    listId,
+    { haveRestaurantsChanged: false },
+    transaction,
+  );
 }
 
 /** Hides a list from everyone. Its votes and followers return if it is published again. */
-export function unpublishFoodlist(listId: string): Promise<void> {
-  return editFoodlist(listId, async (list, transaction) => {
-    // Changes to a draft are not announced, so this comes first. The event is sent on commit.
-    await announceListChange(
-      listId,
-      { haveRestaurantsChanged: false },
-      transaction,
-    );
-    await list.update({ publishedAt: null }, { transaction });
-  });
+export async function unpublishFoodlist(
+  listId: string,
+  transaction: Transaction,
+): Promise<void> {
+  const list = await lockFoodlist(listId, transaction);
+  // Changes to a draft are not announced, so this comes first. The event is sent on commit.
+  await announceListChange(
+    listId,
+    { haveRestaurantsChanged: false },
+    transaction,
+  );
+  await list.update({ publishedAt: null }, { transaction });
 }

@@ -16,7 +16,7 @@ import { lockRestaurant } from '../summaries/lock-restaurant.js';
 import { defineNameSchema } from '../text/schemas.js';
 import { selectEligibleDownvoteCount } from '../votes/removal.js';
 import { recountListVotes } from '../votes/vote-counts.js';
-import { editFoodlist } from './edit-foodlists.js';
+import { lockFoodlist } from './edit-foodlists.js';
 import { announceListChange } from './list-changes.js';
 
 export const MAX_LIST_ITEM_COUNT = 50;
@@ -106,129 +106,129 @@ function convertItemFields(
 }
 
 /** Appends an active restaurant of the list's city. */
-export function addListItem(
+export async function addListItem(
   listId: string,
   restaurantId: string,
   fields: ListItemFields,
+  transaction: Transaction,
 ): Promise<void> {
-  return editFoodlist(listId, async (list, transaction) => {
-    const { status, city } = await lockRestaurant(restaurantId, transaction);
-    const items = await listItemsInOrder(listId, transaction);
-    if (status !== 'active' || city.id !== list.cityId) {
-      throw createFieldError(
-        'restaurant_not_listable',
-        'restaurantId',
-        `"${restaurantId}" is not an active restaurant of city "${list.cityId}"`,
-      );
-    }
-    if (items.some(item => item.restaurantId === restaurantId)) {
-      throw createFieldError(
-        'duplicate_list_item',
-        'restaurantId',
-        `"${restaurantId}" is already on the list`,
-      );
-    }
-    if (items.length >= MAX_LIST_ITEM_COUNT) {
-      throw new ApiError(
-        422,
-        'foodlist_full',
-        `Foodlist "${listId}" already has ${MAX_LIST_ITEM_COUNT} restaurants`,
-      );
-    }
-    const position = (items.at(-1)?.position ?? 0) + 1;
-    await ListItem.create(
-      {
-        listId,
-        restaurantId,
-        position,
-        ...convertItemFields(fields, list, city),
-      },
+  const list = await lockFoodlist(listId, transaction);
+  const { status, city } = await lockRestaurant(restaurantId, transaction);
+  const items = await listItemsInOrder(listId, transaction);
+  if (status !== 'active' || city.id !== list.cityId) {
+    throw createFieldError(
+      'restaurant_not_listable',
+      'restaurantId',
+      `"${restaurantId}" is not an active restaurant of city "${list.cityId}"`,
+    );
+  }
+  if (items.some(item => item.restaurantId === restaurantId)) {
+    throw createFieldError(
+      'duplicate_list_item',
+      'restaurantId',
+      `"${restaurantId}" is already on the list`,
+    );
+  }
+  if (items.length >= MAX_LIST_ITEM_COUNT) {
+    throw new ApiError(
+      422,
+      'foodlist_full',
+      `Foodlist "${listId}" already has ${MAX_LIST_ITEM_COUNT} restaurants`,
+    );
+  }
+  const position = (items.at(-1)?.position ?? 0) + 1;
+  await ListItem.create(
+    {
+      listId,
+      restaurantId,
+      position,
+      ...convertItemFields(fields, list, city),
+    },
+    { transaction },
+  );
+  // The restaurant keeps its votes if it was on this list before.
+  await recountListVotes([restaurantId], transaction);
+  await announceListChange(
+    listId,
+    { haveRestaurantsChanged: true },
+    transaction,
+  );
+}
+
+export async function updateListItem(
+  listId: string,
+  restaurantId: string,
+  fields: ListItemFields,
+  transaction: Transaction,
+): Promise<void> {
+  const list = await lockFoodlist(listId, transaction);
+  const { city } = await lockRestaurant(restaurantId, transaction);
+  const item = await getItem(listId, restaurantId, transaction);
+  await item.update(convertItemFields(fields, list, city), { transaction });
+  await announceListChange(
+    listId,
+    { haveRestaurantsChanged: false },
+    transaction,
+  );
+}
+
+export async function deleteListItem(
+  listId: string,
+  restaurantId: string,
+  transaction: Transaction,
+): Promise<void> {
+  await lockFoodlist(listId, transaction);
+  await lockRestaurant(restaurantId, transaction);
+  const item = await getItem(listId, restaurantId, transaction);
+  await item.destroy({ transaction });
+  await announceListChange(
+    listId,
+    { haveRestaurantsChanged: item.removedAt === null },
+    transaction,
+  );
+}
+
+/** Moves an item to the zero-based `index` among all of the list's items. An index past either end means that end. */
+export async function moveListItem(
+  listId: string,
+  restaurantId: string,
+  index: number,
+  transaction: Transaction,
+): Promise<void> {
+  await lockFoodlist(listId, transaction);
+  const movedItem = await getItem(listId, restaurantId, transaction);
+  const otherItems = (await listItemsInOrder(listId, transaction)).filter(
+    item => item.restaurantId !== restaurantId,
+  );
+  for (const [itemIndex, item] of otherItems
+    .toSpliced(Math.max(index, 0), 0, movedItem)
+    .entries()) {
+    await item.update({ position: itemIndex + 1 }, { transaction });
+  }
+  await announceListChange(
+    listId,
+    { haveRestaurantsChanged: false },
+    transaction,
+  );
+}
+
+/** Returns a restaurant that down-votes removed. Only later down-votes can remove it again. */
+export async function restoreListItem(
+  listId: string,
+  restaurantId: string,
+  transaction: Transaction,
+): Promise<void> {
+  await lockFoodlist(listId, transaction);
+  const item = await getItem(listId, restaurantId, transaction);
+  if (item.removedAt) {
+    await item.update(
+      { removedAt: null, restoredAt: new Date() },
       { transaction },
     );
-    // The restaurant keeps its votes if it was on this list before.
-    await recountListVotes([restaurantId], transaction);
     await announceListChange(
       listId,
       { haveRestaurantsChanged: true },
       transaction,
     );
-  });
-}
-
-export function updateListItem(
-  listId: string,
-  restaurantId: string,
-  fields: ListItemFields,
-): Promise<void> {
-  return editFoodlist(listId, async (list, transaction) => {
-    const { city } = await lockRestaurant(restaurantId, transaction);
-    const item = await getItem(listId, restaurantId, transaction);
-    await item.update(convertItemFields(fields, list, city), { transaction });
-    await announceListChange(
-      listId,
-      { haveRestaurantsChanged: false },
-      transaction,
-    );
-  });
-}
-
-export function deleteListItem(
-  listId: string,
-  restaurantId: string,
-): Promise<void> {
-  return editFoodlist(listId, async (_list, transaction) => {
-    await lockRestaurant(restaurantId, transaction);
-    const item = await getItem(listId, restaurantId, transaction);
-    await item.destroy({ transaction });
-    await announceListChange(
-      listId,
-      { haveRestaurantsChanged: item.removedAt === null },
-      transaction,
-    );
-  });
-}
-
-/** Moves an item to the zero-based `index` among all of the list's items. An index past either end means that end. */
-export function moveListItem(
-  listId: string,
-  restaurantId: string,
-  index: number,
-): Promise<void> {
-  return editFoodlist(listId, async (_list, transaction) => {
-    const movedItem = await getItem(listId, restaurantId, transaction);
-    const otherItems = (await listItemsInOrder(listId, transaction)).filter(
-      item => item.restaurantId !== restaurantId,
-    );
-    for (const [itemIndex, item] of otherItems
-      .toSpliced(Math.max(index, 0), 0, movedItem)
-      .entries()) {
-      await item.update({ position: itemIndex + 1 }, { transaction });
-    }
-    await announceListChange(
-      listId,
-      { haveRestaurantsChanged: false },
-      transaction,
-    );
-  });
-}
-
-/** Returns a restaurant that down-votes removed. Only later down-votes can remove it again. */
-export function restoreListItem(
-  listId: string,
-  restaurantId: string,
-): Promise<void> {
-  return editFoodlist(listId, async (_list, transaction) => {
-    const item = await getItem(listId, restaurantId, transaction);
-    if (item.removedAt) {
-      await item.update(
-        { removedAt: null, restoredAt: new Date() },
-        { transaction },
-      );
-      await announceListChange(
-        listId,
-        { haveRestaurantsChanged: true },
-        transaction,
-      );
-    }
-  });
+  }
 }

@@ -10,12 +10,14 @@ import {
   createRestaurant,
 } from '../../test/factories.js';
 import {
+  unpublishFoodlist,
+  updateListItem,
+} from '../../test/foodlist-edits.js';
+import {
   createDraftList,
   createListedRestaurant,
   createPublishedList,
 } from '../../test/foodlist-factories.js';
-import { unpublishFoodlist } from './edit-foodlists.js';
-import { updateListItem } from './edit-items.js';
 
 const { request } = useTestApp();
 

@@ -17,7 +17,7 @@ const MISSED_MAX_AGE_DAYS = 7;
 
 interface WaitingNotification {
   id: string;
-  /** Null if the member would no longer get it: its toggle is off, or its list or restaurant is gone. */
+  /** Null if the member would no longer get it: its toggle is off, its list or restaurant is gone, or its voter is blocked. */
   content: NotificationContent | null;
 }
 
@@ -44,7 +44,8 @@ function listWaitingNotifications(
           WHERE foodlists.id = ref_id AND published_at IS NOT NULL)
         WHEN type = 'upvote' AND ${user.notifyUpvotes} THEN (
           SELECT json_build_object('id', notifications.id, 'type', type, 'restaurantId', ref_id, 'restaurantName', name)
-          FROM restaurants WHERE restaurants.id = ref_id AND status = 'active')
+          FROM restaurants WHERE restaurants.id = ref_id AND status = 'active'
+            AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = user_id AND blocked_id = voter_id))
       END AS content
       FROM notifications WHERE user_id = ${user.id} AND sent_at IS NULL AND dropped_at IS NULL
       ORDER BY created_at, id`,

@@ -2,8 +2,8 @@ import type { Transaction } from 'sequelize';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { MediaStorage } from '../../integrations/media/index.js';
 import { Photo } from '../../models/photo.js';
-import { lockRestaurant } from '../summaries/lock-restaurant.js';
 import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import { lockPhotos } from './lock-photos.js';
 import { deletePhotos } from './photo-deletion.js';
 import { lockProfilePhotos } from './profile-photos.js';
 
@@ -31,12 +31,11 @@ export async function reviewPhoto(
   mediaStorage: MediaStorage,
   transaction: Transaction,
 ): Promise<void> {
-  const photo = await Photo.findByPk(photoId, { transaction });
+  const [photo] = await lockPhotos({ id: photoId }, transaction);
   if (!photo) {
     throw createNotFoundError('photo', photoId);
   }
   if (photo.restaurantId) {
-    await lockRestaurant(photo.restaurantId, transaction);
     await updateStatus(photoId, decision, transaction);
     await refreshRestaurantSummaries([photo.restaurantId], transaction);
     return;

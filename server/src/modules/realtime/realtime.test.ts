@@ -5,13 +5,13 @@ import { Session } from '../../models/session.js';
 import { useTestApp } from '../../test/app.js';
 import { runDueJobs } from '../../test/due-jobs.js';
 import { createMember } from '../../test/factories.js';
+import { unpublishFoodlist } from '../../test/foodlist-edits.js';
 import {
   createListedRestaurant,
   createVotes,
 } from '../../test/foodlist-factories.js';
 import { openMemberSocket, openSocket } from '../../test/socket-client.js';
 import { createSession } from '../auth/sessions.js';
-import { unpublishFoodlist } from '../foodlists/edit-foodlists.js';
 import { publishEvent } from './events.js';
 import { HEARTBEAT_INTERVAL_MS, startRealtime } from './index.js';
 

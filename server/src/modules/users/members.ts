@@ -1,17 +1,17 @@
 import type { Transaction } from 'sequelize';
-import { runInTransaction } from '../../database/connection.js';
 import { createFieldError, createNotFoundError } from '../../http/api-error.js';
-import { City } from '../../models/city.js';
 import { User } from '../../models/user.js';
 import { revokeMemberSessions, type Viewer } from '../auth/sessions.js';
+import type { CityResponse } from '../cities/city-response.js';
+import { findCity } from '../cities/get-city.js';
 import type { NewMember, ProfileChanges } from './schemas.js';
 import { claimUsername } from './usernames.js';
 
 async function requireCity(
   cityId: string,
   transaction?: Transaction,
-): Promise<City> {
-  const city = await City.findByPk(cityId, { transaction });
+): Promise<CityResponse> {
+  const city = await findCity(cityId, transaction);
   if (!city) {
     throw createFieldError(
       'city_not_found',
@@ -49,21 +49,25 @@ export async function updateMember(
 }
 
 /** Signs the member out everywhere, hides their profile and refuses their sign-ins. Their prices and photos stay. */
-export function banUser(userId: string): Promise<void> {
-  return runInTransaction(async transaction => {
-    await setBannedAt(userId, new Date(), transaction);
-    await revokeMemberSessions(userId, transaction);
-  });
+export async function banUser(
+  userId: string,
+  transaction: Transaction,
+): Promise<void> {
+  await setBannedAt(userId, new Date(), transaction);
+  await revokeMemberSessions(userId, transaction);
 }
 
-export function unbanUser(userId: string): Promise<void> {
-  return setBannedAt(userId, null);
+export function unbanUser(
+  userId: string,
+  transaction: Transaction,
+): Promise<void> {
+  return setBannedAt(userId, null, transaction);
 }
 
 async function setBannedAt(
   userId: string,
   bannedAt: Date | null,
-  transaction?: Transaction,
+  transaction: Transaction,
 ): Promise<void> {
   const [rowCount] = await User.update(
     { bannedAt },

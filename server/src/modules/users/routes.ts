@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { runInTransaction } from '../../database/connection.js';
 import {
   cursorParameterSchema,
   definePageSchema,
@@ -72,7 +73,9 @@ export const userRoutes = [
       'Deletes the account; its prices, restaurants and reports stay, anonymised',
     access: 'member',
     handle: ({ viewer, dependencies }) =>
-      deleteAccount(viewer.id, dependencies.mediaStorage),
+      runInTransaction(transaction =>
+        deleteAccount(viewer.id, dependencies.mediaStorage, transaction),
+      ),
   }),
   defineRoute({
     method: 'get',

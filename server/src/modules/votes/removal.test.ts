@@ -1,13 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { setCurrentTime, useTestDatabase } from '../../test/database.js';
 import { createMember } from '../../test/factories.js';
+import { restoreListItem } from '../../test/foodlist-edits.js';
 import {
   createListedRestaurant,
   createPublishedList,
   createVote,
   createVotes,
 } from '../../test/foodlist-factories.js';
-import { listEditableItems, restoreListItem } from '../foodlists/edit-items.js';
+import { listEditableItems } from '../foodlists/edit-items.js';
 import { getFoodlist } from '../foodlists/read-foodlists.js';
 import { removeVotedOutItems } from './removal.js';
 

@@ -4,13 +4,13 @@ import { Vote } from '../../models/vote.js';
 import { useTestApp } from '../../test/app.js';
 import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
 import { createMember, createRestaurant } from '../../test/factories.js';
+import { unpublishFoodlist } from '../../test/foodlist-edits.js';
 import {
   createListedRestaurant,
   createPublishedList,
   createVote,
 } from '../../test/foodlist-factories.js';
 import { getDateDaysAgo } from '../../time.js';
-import { unpublishFoodlist } from '../foodlists/edit-foodlists.js';
 
 const { request } = useTestApp();
 

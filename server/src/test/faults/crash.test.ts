@@ -6,8 +6,8 @@ import { Vote } from '../../models/vote.js';
 import { expectDerivedDataToMatchSources } from '../consistency.js';
 import { useTestDatabase } from '../database.js';
 import { createMember } from '../factories.js';
+import { createListedRestaurants } from '../foodlist-factories.js';
 import { startProductionServer } from '../server-process.js';
-import { createListedRestaurants } from './scene.js';
 
 const databaseUrl = useTestDatabase();
 const TIMEOUT_MS = 240_000;

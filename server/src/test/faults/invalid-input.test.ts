@@ -6,6 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { selectRows } from '../../database/query.js';
 import { useTestApp } from '../app.js';
 import { createMember, createPrice } from '../factories.js';
+import { createListedRestaurants } from '../foodlist-factories.js';
 import {
   listOperations,
   resolveSchema,
@@ -13,7 +14,6 @@ import {
   type FieldSchema,
   type Operation,
 } from './openapi-fields.js';
-import { createListedRestaurants } from './scene.js';
 
 const { request } = useTestApp();
 const photo = await sharp({

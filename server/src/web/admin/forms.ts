@@ -16,7 +16,8 @@ const ERROR_TEXTS: Record<string, string> = {
   foodlist_has_thread_prices:
     'Clear the list’s thread prices before you change its kind.',
   internal_error: 'Something went wrong on our side. Try again.',
-  member_is_team: 'A team member can’t be banned. Revoke their role first.',
+  member_is_team:
+    'A team member can’t be banned or deleted. Revoke their role first.',
   no_photo_selected: 'Select at least one photo.',
   not_team_member: 'This address isn’t on the team.',
   position_outside_city:

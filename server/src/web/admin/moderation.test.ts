@@ -1,7 +1,9 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { runInTransaction } from '../../database/connection.js';
 import { Photo } from '../../models/photo.js';
 import { Report } from '../../models/report.js';
 import { TeamAction } from '../../models/team-action.js';
+import { saveIdentity } from '../../modules/auth/identities.js';
 import { submitProfilePhoto } from '../../modules/photos/profile-photos.js';
 import { deleteAccount } from '../../modules/users/delete-account.js';
 import {
@@ -17,13 +19,15 @@ import {
   SIDEWAYS_JPEG,
 } from '../../test/photo-factories.js';
 import { listTablesContaining } from '../../test/sign-in/database-text.js';
+import { EMAIL, PHONE } from '../../test/sign-in/flows.js';
 
 const { request, dependencies, signInAsTeam } = useConsoleApp();
 const { mediaStorage } = dependencies;
 
+const LOG_FAILURE = new Error('team_actions is not writable');
 const APPROVAL = { status: 'pending', decision: 'approved' };
 
-async function createScene() {
+async function createFixture() {
   const author = await createMember({ username: 'theo_eats' });
   const { restaurant, list } = await createListedRestaurant();
   const photo = await createPhoto(restaurant, author, mediaStorage, {
@@ -34,7 +38,7 @@ async function createScene() {
 
 describe('photos', () => {
   test('the team can see a pending photo', async () => {
-    const { photo, browser } = await createScene();
+    const { photo, browser } = await createFixture();
     await browser
       .get(`/photos/${photo.id}/full.jpg`)
       .expect(200)
@@ -42,7 +46,7 @@ describe('photos', () => {
   });
 
   test('several are approved at once', async () => {
-    const { author, photo, browser } = await createScene();
+    const { author, photo, browser } = await createFixture();
     const profilePhoto = await submitProfilePhoto(
       author.id,
       SIDEWAYS_JPEG,
@@ -56,7 +60,7 @@ describe('photos', () => {
   });
 
   test('a stale page does not undo a teammate’s rejection', async () => {
-    const { photo, browser } = await createScene();
+    const { photo, browser } = await createFixture();
     await setPhotoStatus(photo.id, 'rejected', mediaStorage);
     const response = await browser.post('/photos/review', {
       ...APPROVAL,
@@ -86,7 +90,8 @@ describe('reports', () => {
   ] as const)(
     'removing a reported %s takes it out of the app and closes its reports',
     async targetType => {
-      const { author, restaurant, list, photo, browser } = await createScene();
+      const { author, restaurant, list, photo, browser } =
+        await createFixture();
       const { meal } = await createPrice(restaurant, { userId: author.id });
       const profilePhoto = await submitProfilePhoto(
         author.id,
@@ -146,7 +151,7 @@ describe('reports', () => {
   );
 
   test('a false price offers to ban its author, not a member who corrected it later', async () => {
-    const { author, restaurant, browser } = await createScene();
+    const { author, restaurant, browser } = await createFixture();
     const { meal } = await createPrice(restaurant, { userId: author.id });
     await Report.create({
       targetType: 'meal',
@@ -161,7 +166,7 @@ describe('reports', () => {
   });
 
   test('closing leaves the target as it is', async () => {
-    const { list, browser } = await createScene();
+    const { list, browser } = await createFixture();
     const target = { targetType: 'list', targetId: list.id } as const;
     const report = await Report.create({ ...target, reason: 'spam' });
     await browser.post('/reports/close', target);
@@ -183,29 +188,78 @@ describe('bans', () => {
     await request().get(`/users/${member.id}`).expect(200);
   });
 
-  test('a team member cannot be banned', async () => {
-    const browser = await signInAsTeam();
-    expect(
-      readNotice(await browser.post(`/members/${browser.user.id}/ban`)),
-    ).toContain('Revoke their role first');
+  test.each(['ban', 'delete'])(
+    '%s is refused for a team member',
+    async action => {
+      const browser = await signInAsTeam();
+      expect(
+        readNotice(await browser.post(`/members/${browser.user.id}/${action}`)),
+      ).toContain('Revoke their role first');
+    },
+  );
+});
+
+describe('deletion on request', () => {
+  test.each([
+    ['Ana@Example.test', { provider: 'email', subject: EMAIL, email: EMAIL }],
+    [
+      '+1 (512) 555-0123',
+      { provider: 'whatsapp', subject: PHONE, phone: PHONE },
+    ],
+  ] as const)(
+    'the member who writes from %s is found',
+    async (query, claims) => {
+      await saveIdentity(
+        (await createMember({ username: 'ana_eats' })).id,
+        claims,
+      );
+      const browser = await signInAsTeam();
+      expect((await browser.get('/members').query({ query })).text).toContain(
+        'ana_eats',
+      );
+    },
+  );
+
+  test('a banned member’s account is deleted', async () => {
+    const member = await createMember({ bannedAt: new Date() });
+    await (await signInAsTeam()).post(`/members/${member.id}/delete`);
+    expect(await listTablesContaining(member.id)).toEqual([]);
   });
 });
 
 describe('the activity log', () => {
   test('shows what was done, to whom and by whom', async () => {
-    const { author, browser } = await createScene();
+    const { author, browser } = await createFixture();
     await browser.post(`/members/${author.id}/ban`);
     expect((await browser.get('/activity')).text).toMatch(
       /Member banned.*theo_eats.*team@fairplate.example.*\d\d:\d\d UTC/s,
     );
   });
 
+  test('a ban that cannot be logged does not happen', async () => {
+    const { author, browser } = await createFixture();
+    vi.spyOn(TeamAction, 'create').mockRejectedValue(LOG_FAILURE);
+    await browser.post(`/members/${author.id}/ban`);
+    await request(author).get('/me').expect(200);
+  });
+
+  test('a list edit that cannot be logged does not happen', async () => {
+    const { list, browser } = await createFixture();
+    vi.spyOn(TeamAction, 'create').mockRejectedValue(LOG_FAILURE);
+    await browser.post(`/foodlists/${list.id}/unpublish`);
+    await request().get(`/foodlists/${list.id}`).expect(200);
+  });
+
   test('keeps its entries but no name or address of a deleted account', async () => {
-    const { author, photo, browser } = await createScene();
+    const { author, photo, browser } = await createFixture();
     await browser.post('/photos/review', { ...APPROVAL, photoIds: photo.id });
     await browser.post(`/members/${author.id}/ban`);
-    await deleteAccount(author.id, mediaStorage);
-    await deleteAccount(browser.user.id, mediaStorage);
+    await runInTransaction(transaction =>
+      deleteAccount(author.id, mediaStorage, transaction),
+    );
+    await runInTransaction(transaction =>
+      deleteAccount(browser.user.id, mediaStorage, transaction),
+    );
     for (const text of [author.username, browser.user.username, TEAM_EMAIL]) {
       expect(await listTablesContaining(text)).toEqual([]);
     }

@@ -128,11 +128,11 @@ export function defineForm(
   };
 }
 
-/** Logs an action. Pass the action's `transaction`, unless its module committed one of its own. */
+/** Logs an action in its own `transaction`, so that no action goes unlogged. */
 export async function recordAction(
   actor: TeamMember,
   entry: ActionEntry,
-  transaction?: Transaction,
+  transaction: Transaction,
 ): Promise<FormOutcome> {
   await TeamAction.create({ ...entry, actorId: actor.id }, { transaction });
   return { notice: ACTION_TEXTS[entry.type] };

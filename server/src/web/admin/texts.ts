@@ -11,6 +11,7 @@ export const ACTION_TEXTS: Record<TeamActionType, string> = {
   role_revoked: 'Team role revoked',
   member_banned: 'Member banned',
   member_unbanned: 'Ban lifted',
+  member_deleted: 'Account deleted',
   member_renamed: 'Username reset',
   photo_approved: 'Photo approved',
   photo_rejected: 'Photo rejected',

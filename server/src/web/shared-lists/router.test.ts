@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { unpublishFoodlist } from '../../modules/foodlists/edit-foodlists.js';
-import { updateListItem } from '../../modules/foodlists/edit-items.js';
 import { useTestApp } from '../../test/app.js';
 import { createMember, createPrice } from '../../test/factories.js';
+import {
+  unpublishFoodlist,
+  updateListItem,
+} from '../../test/foodlist-edits.js';
 import { createListedRestaurant } from '../../test/foodlist-factories.js';
 
 const { request } = useTestApp();

@@ -9,7 +9,7 @@ import {
 
 const { request, signInAsTeam } = useConsoleApp();
 
-async function createScene(listFields = {}) {
+async function createFixture(listFields = {}) {
   const { city, restaurant, list, item } = await createListedRestaurant({
     listFields,
   });
@@ -36,7 +36,7 @@ test('an empty list cannot be published', async () => {
 });
 
 test('a list from a thread shows the thread’s price', async () => {
-  const { itemPath, listItems, browser } = await createScene({
+  const { itemPath, listItems, browser } = await createFixture({
     fromThread: true,
   });
   await browser.post(`${itemPath}/edit`, {
@@ -49,7 +49,7 @@ test('a list from a thread shows the thread’s price', async () => {
 });
 
 test('an invalid thread price reopens its form with what was typed', async () => {
-  const { itemPath, browser } = await createScene({ fromThread: true });
+  const { itemPath, browser } = await createFixture({ fromThread: true });
   const { text } = await browser.post(`${itemPath}/edit`, {
     dishName: 'Birria',
     threadPrice: 'cheap',
@@ -60,7 +60,7 @@ test('an invalid thread price reopens its form with what was typed', async () =>
 });
 
 test('an added restaurant can be moved to the top', async () => {
-  const { city, path, listItems, browser } = await createScene();
+  const { city, path, listItems, browser } = await createFixture();
   const { id } = await createRestaurant(city);
   await browser.post(`${path}/items/${id}/add`);
   await browser.post(`${path}/items/${id}/move`, { index: 0 });
@@ -68,7 +68,7 @@ test('an added restaurant can be moved to the top', async () => {
 });
 
 test('a voted-out restaurant can be restored', async () => {
-  const { item, path, itemPath, listItems, browser } = await createScene();
+  const { item, path, itemPath, listItems, browser } = await createFixture();
   await createVotes(item, { count: 5, value: -1 });
   expect((await browser.get(path)).text).toContain('Voted out');
   await browser.post(`${itemPath}/restore`);
@@ -76,7 +76,7 @@ test('a voted-out restaurant can be restored', async () => {
 });
 
 test('an unpublished list is hidden from guests', async () => {
-  const { path, browser } = await createScene();
+  const { path, browser } = await createFixture();
   await browser.post(`${path}/unpublish`);
   await request().get(path).expect(404);
 });

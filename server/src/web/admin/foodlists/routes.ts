@@ -1,6 +1,8 @@
 import type { Request } from 'express';
+import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
+import { runInTransaction } from '../../../database/connection.js';
 import { normalizeSearchText } from '../../../database/search-text.js';
 import { createNotFoundError } from '../../../http/api-error.js';
 import { Foodlist } from '../../../models/foodlist.js';
@@ -33,6 +35,7 @@ import {
   definePage,
   readIdParameter,
   recordAction,
+  runAction,
   type ConsoleRoute,
 } from '../route.js';
 
@@ -89,15 +92,20 @@ const listPage = definePage(
 function defineListForm(
   subpath: string,
   type: TeamActionType,
-  edit: (listId: string, request: Request) => Promise<void>,
+  edit: (
+    listId: string,
+    transaction: Transaction,
+    request: Request,
+  ) => Promise<void>,
 ): ConsoleRoute {
   return defineForm(
     `/foodlists/:id${subpath}`,
-    async ({ request, actor }) => {
-      const listId = readIdParameter(request);
-      await edit(listId, request);
-      return recordAction(actor, { type, listId });
-    },
+    ({ request, actor }) =>
+      runAction(actor, async transaction => {
+        const listId = readIdParameter(request);
+        await edit(listId, transaction, request);
+        return { type, listId };
+      }),
     listPage,
   );
 }
@@ -108,17 +116,19 @@ function defineItemForm(
   edit: (
     listId: string,
     restaurantId: string,
+    transaction: Transaction,
     request: Request,
   ) => Promise<void>,
 ): ConsoleRoute {
   return defineForm(
     `/foodlists/:id/items/:restaurantId/${operation}`,
-    async ({ request, actor }) => {
-      const listId = readIdParameter(request);
-      const restaurantId = readIdParameter(request, 'restaurantId');
-      await edit(listId, restaurantId, request);
-      return recordAction(actor, { type, listId, restaurantId });
-    },
+    ({ request, actor }) =>
+      runAction(actor, async transaction => {
+        const listId = readIdParameter(request);
+        const restaurantId = readIdParameter(request, 'restaurantId');
+        await edit(listId, restaurantId, transaction, request);
+        return { type, listId, restaurantId };
+      }),
     listPage,
   );
 }
@@ -142,41 +152,66 @@ export const foodlistRoutes = [
   newListPage,
   defineForm(
     '/foodlists/new',
-    async ({ request, actor }) => {
-      const form = parseForm(newListFormSchema, request);
-      const { id } = await createFoodlist({
-        ...convertListForm(form),
-        cityId: form.cityId,
-        ownerId: null,
-      });
-      const outcome = await recordAction(actor, {
-        type: 'list_created',
-        listId: id,
-      });
-      return { ...outcome, location: `/admin/foodlists/${id}` };
-    },
+    ({ request, actor }) =>
+      runInTransaction(async transaction => {
+        const form = parseForm(newListFormSchema, request);
+        const { id } = await createFoodlist(
+          { ...convertListForm(form), cityId: form.cityId, ownerId: null },
+          transaction,
+        );
+        const outcome = await recordAction(
+          actor,
+          { type: 'list_created', listId: id },
+          transaction,
+        );
+        return { ...outcome, location: `/admin/foodlists/${id}` };
+      }),
     newListPage,
   ),
 
   listPage,
-  defineListForm('', 'list_edited', (listId, request) =>
-    updateFoodlist(listId, convertListForm(parseForm(listFormSchema, request))),
+  defineListForm('', 'list_edited', (listId, transaction, request) =>
+    updateFoodlist(
+      listId,
+      convertListForm(parseForm(listFormSchema, request)),
+      transaction,
+    ),
   ),
   defineListForm('/publish', 'list_published', publishFoodlist),
   defineListForm('/unpublish', 'list_unpublished', unpublishFoodlist),
 
-  defineItemForm('add', 'list_item_added', (listId, restaurantId) =>
-    addListItem(listId, restaurantId, { dishName: null, threadPrice: null }),
+  defineItemForm(
+    'add',
+    'list_item_added',
+    (listId, restaurantId, transaction) =>
+      addListItem(
+        listId,
+        restaurantId,
+        { dishName: null, threadPrice: null },
+        transaction,
+      ),
   ),
-  defineItemForm('edit', 'list_item_edited', (listId, restaurantId, request) =>
-    updateListItem(listId, restaurantId, parseForm(itemFormSchema, request)),
+  defineItemForm(
+    'edit',
+    'list_item_edited',
+    (listId, restaurantId, transaction, request) =>
+      updateListItem(
+        listId,
+        restaurantId,
+        parseForm(itemFormSchema, request),
+        transaction,
+      ),
   ),
-  defineItemForm('move', 'list_item_moved', (listId, restaurantId, request) =>
-    moveListItem(
-      listId,
-      restaurantId,
-      parseForm(moveFormSchema, request).index,
-    ),
+  defineItemForm(
+    'move',
+    'list_item_moved',
+    (listId, restaurantId, transaction, request) =>
+      moveListItem(
+        listId,
+        restaurantId,
+        parseForm(moveFormSchema, request).index,
+        transaction,
+      ),
   ),
   defineItemForm('delete', 'list_item_deleted', deleteListItem),
   defineItemForm('restore', 'list_item_restored', restoreListItem),

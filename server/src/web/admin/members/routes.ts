@@ -1,14 +1,16 @@
-import sql, { empty } from 'sql-template-tag';
+import type { Transaction } from 'sequelize';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { ApiError, createNotFoundError } from '../../../http/api-error.js';
 import { User } from '../../../models/user.js';
+import { deleteAccount } from '../../../modules/users/delete-account.js';
 import { banUser, unbanUser } from '../../../modules/users/members.js';
 import { readListQuery, selectPage } from '../paging.js';
 import {
   defineForm,
   definePage,
   readIdParameter,
-  recordAction,
+  runAction,
 } from '../route.js';
 
 const groupSchema = z.enum(['all', 'banned', 'team']).catch('all');
@@ -18,6 +20,29 @@ const GROUP_CONDITIONS = {
   banned: sql`AND banned_at IS NOT NULL`,
   team: sql`AND role = 'team'`,
 };
+
+/** A condition on `users`: part of the username, or a whole email address or WhatsApp number. */
+function matchesQuery(query: string): Sql {
+  return sql`(strpos(lower(username), lower(${query.replace(/^@/, '')})) > 0 OR id IN (
+    SELECT user_id FROM identities WHERE email = lower(${query}) OR phone = ${query.replace(/[\s().-]/g, '')}))`;
+}
+
+async function assertNotOnTeam(
+  memberId: string,
+  transaction: Transaction,
+): Promise<void> {
+  const { role } = await User.findByPk(memberId, {
+    transaction,
+    rejectOnEmpty: createNotFoundError('user', memberId),
+  });
+  if (role === 'team') {
+    throw new ApiError(
+      409,
+      'member_is_team',
+      `User "${memberId}" has the team role`,
+    );
+  }
+}
 
 export const memberRoutes = [
   definePage('/members', 'members', async ({ request }) => {
@@ -30,32 +55,37 @@ export const memberRoutes = [
         sql`SELECT id, username, role, banned_at AS "bannedAt", created_at AS "createdAt",
             (SELECT name FROM cities WHERE id = city_id) AS "cityName",
             (SELECT min(email) FROM identities WHERE user_id = users.id AND role = 'team') AS "teamEmail"
-          FROM users WHERE strpos(lower(username), lower(${query.replace(/^@/, '')})) > 0 ${GROUP_CONDITIONS[group]}
+          FROM users WHERE ${matchesQuery(query)} ${GROUP_CONDITIONS[group]}
           ORDER BY lower(username)`,
         page,
       ),
     };
   }),
 
-  defineForm('/members/:id/ban', async ({ request, actor }) => {
-    const memberId = readIdParameter(request);
-    const { role } = await User.findByPk(memberId, {
-      rejectOnEmpty: createNotFoundError('user', memberId),
-    });
-    if (role === 'team') {
-      throw new ApiError(
-        409,
-        'member_is_team',
-        `User "${memberId}" has the team role`,
-      );
-    }
-    await banUser(memberId);
-    return recordAction(actor, { type: 'member_banned', memberId });
-  }),
+  defineForm('/members/:id/ban', ({ request, actor }) =>
+    runAction(actor, async transaction => {
+      const memberId = readIdParameter(request);
+      await assertNotOnTeam(memberId, transaction);
+      await banUser(memberId, transaction);
+      return { type: 'member_banned', memberId };
+    }),
+  ),
 
-  defineForm('/members/:id/unban', async ({ request, actor }) => {
-    const memberId = readIdParameter(request);
-    await unbanUser(memberId);
-    return recordAction(actor, { type: 'member_unbanned', memberId });
-  }),
+  defineForm('/members/:id/unban', ({ request, actor }) =>
+    runAction(actor, async transaction => {
+      const memberId = readIdParameter(request);
+      await unbanUser(memberId, transaction);
+      return { type: 'member_unbanned', memberId };
+    }),
+  ),
+
+  // For a member who asks in writing, as a banned one must.
+  defineForm('/members/:id/delete', ({ request, actor, dependencies }) =>
+    runAction(actor, async transaction => {
+      const memberId = readIdParameter(request);
+      await assertNotOnTeam(memberId, transaction);
+      await deleteAccount(memberId, dependencies.mediaStorage, transaction);
+      return { type: 'member_deleted' };
+    }),
+  ),
 ];

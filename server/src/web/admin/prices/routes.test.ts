@@ -11,7 +11,7 @@ import { getDateDaysAgo } from '../../../time.js';
 
 const { signInAsTeam } = useConsoleApp();
 
-async function createScene() {
+async function createFixture() {
   const restaurant = await createRestaurant(await createCity());
   return {
     restaurant,
@@ -25,13 +25,13 @@ test.each([
   ['website', 'from_restaurant'],
   ['owner', 'from_restaurant'],
 ])('a price from source %s is labelled %s', async (source, label) => {
-  const { path, browser } = await createScene();
+  const { path, browser } = await createFixture();
   await browser.post(path, { dishName: 'Pozole', price: '$8,5', source });
   expect(await Meal.findAll()).toMatchObject([{ currentPrice: '8.50', label }]);
 });
 
 test('an invalid price shows its cause and keeps the dish', async () => {
-  const { path, browser } = await createScene();
+  const { path, browser } = await createFixture();
   const { text } = await browser
     .post(path, { dishName: 'Pozole', price: '0', source: 'owner' })
     .expect(422);
@@ -41,7 +41,7 @@ test('an invalid price shows its cause and keeps the dish', async () => {
 });
 
 test('verifying takes a price off the list of those that need a check', async () => {
-  const { restaurant, browser } = await createScene();
+  const { restaurant, browser } = await createFixture();
   const { meal } = await createPrice(restaurant, {
     source: 'team',
     observedAt: getDateDaysAgo(181),
@@ -55,7 +55,7 @@ test('verifying takes a price off the list of those that need a check', async ()
 });
 
 test('renaming a dish to an existing one merges them and opens the survivor', async () => {
-  const { restaurant, browser } = await createScene();
+  const { restaurant, browser } = await createFixture();
   const { meal } = await createPrice(restaurant, {
     userId: (await createMember()).id,
   });
@@ -72,7 +72,7 @@ test('renaming a dish to an existing one merges them and opens the survivor', as
 });
 
 test('a dish can be marked as a drink or side', async () => {
-  const { restaurant, browser } = await createScene();
+  const { restaurant, browser } = await createFixture();
   const { meal } = await createPrice(restaurant);
   await browser.post(`/meals/${meal.id}`, {
     dishName: meal.dishName,
@@ -82,7 +82,7 @@ test('a dish can be marked as a drink or side', async () => {
 });
 
 test('deleting a false report restores the earlier price', async () => {
-  const { restaurant, browser } = await createScene();
+  const { restaurant, browser } = await createFixture();
   const { meal } = await createPrice(restaurant, { source: 'team' });
   const { report } = await createPrice(restaurant, {
     price: '1.00',
@@ -96,7 +96,7 @@ test('deleting a false report restores the earlier price', async () => {
 });
 
 test('deleting a dish’s only report leads to the restaurant’s prices', async () => {
-  const { restaurant, path, browser } = await createScene();
+  const { restaurant, path, browser } = await createFixture();
   const { report } = await createPrice(restaurant);
   await browser
     .post(`/price-reports/${report.id}/delete`)

@@ -6,6 +6,7 @@ import { Photo } from '../../../models/photo.js';
 import type { ReportTargetType } from '../../../models/report.js';
 import type { RemovalReason } from '../../../models/restaurant.js';
 import { User } from '../../../models/user.js';
+import { unpublishFoodlist } from '../../../modules/foodlists/edit-foodlists.js';
 import { reviewPhoto } from '../../../modules/photos/review-photo.js';
 import { deleteMeal } from '../../../modules/prices/edit-meals.js';
 import { removeRestaurant } from '../../../modules/restaurants/review-restaurant.js';
@@ -14,8 +15,7 @@ import type { ActionEntry } from '../route.js';
 import { REMOVAL_TEXTS } from '../texts.js';
 
 interface Removal {
-  /** A list is unpublished in a transaction of its own. */
-  targetType: Exclude<ReportTargetType, 'list'>;
+  targetType: ReportTargetType;
   targetId: string;
   /** The photo that the page showed, which a member may have replaced on their profile since. */
   photoId?: string;
@@ -44,6 +44,9 @@ export async function removeTarget(
       await user.update({ username: generateUsername() }, { transaction });
       return { type: 'member_renamed', memberId: targetId };
     }
+    case 'list':
+      await unpublishFoodlist(targetId, transaction);
+      return { type: 'list_unpublished', listId: targetId };
     case 'restaurant':
       await removeRestaurant(targetId, reason, transaction);
       return {

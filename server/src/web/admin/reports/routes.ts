@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { createNotFoundError } from '../../../http/api-error.js';
 import { idSchema } from '../../../http/validation.js';
 import { Report, REPORT_TARGET_TYPES } from '../../../models/report.js';
-import { unpublishFoodlist } from '../../../modules/foodlists/edit-foodlists.js';
 import { removalReasonSchema } from '../../../modules/restaurants/review-restaurant.js';
 import { parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
@@ -60,26 +59,16 @@ export const reportRoutes = [
     }),
   ),
 
-  defineForm(
-    '/reports/remove-target',
-    async ({ request, actor, dependencies }) => {
+  defineForm('/reports/remove-target', ({ request, actor, dependencies }) =>
+    runAction(actor, async transaction => {
       const removal = parseForm(removalSchema, request);
-      const { targetType, targetId } = removal;
-      if (targetType === 'list') {
-        await unpublishFoodlist(targetId);
-      }
-      return runAction(actor, async transaction => {
-        const entry =
-          targetType === 'list'
-            ? { type: 'list_unpublished' as const, listId: targetId }
-            : await removeTarget(
-                { ...removal, targetType },
-                dependencies.mediaStorage,
-                transaction,
-              );
-        await closeReports(removal, transaction);
-        return entry;
-      });
-    },
+      const entry = await removeTarget(
+        removal,
+        dependencies.mediaStorage,
+        transaction,
+      );
+      await closeReports(removal, transaction);
+      return entry;
+    }),
   ),
 ];

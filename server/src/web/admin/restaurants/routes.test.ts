@@ -24,7 +24,7 @@ const DETAILS = {
 };
 const UNLOCATED = { status: 'pending', lat: null, lng: null } as const;
 
-async function createScene(attributes = {}) {
+async function createFixture(attributes = {}) {
   const city = await createCity();
   const restaurant = await createRestaurant(city, attributes);
   return {
@@ -37,7 +37,7 @@ async function createScene(attributes = {}) {
 
 describe('review', () => {
   test('a restaurant with no coordinates cannot be approved', async () => {
-    const { path, browser } = await createScene(UNLOCATED);
+    const { path, browser } = await createFixture(UNLOCATED);
     expect(readNotice(await browser.post(`${path}/approve`))).toBe(
       'A listed restaurant needs coordinates.',
     );
@@ -45,7 +45,7 @@ describe('review', () => {
   });
 
   test('setting coordinates and approving shows it to guests', async () => {
-    const { path, browser } = await createScene(UNLOCATED);
+    const { path, browser } = await createFixture(UNLOCATED);
     await browser.post(path, { ...DETAILS, intent: 'approve' }).expect(303);
     expect((await request().get(path)).body).toMatchObject({
       status: 'active',
@@ -55,7 +55,7 @@ describe('review', () => {
   });
 
   test('a removed restaurant leaves the city’s results', async () => {
-    const { city, path, browser } = await createScene();
+    const { city, path, browser } = await createFixture();
     await browser.post(`${path}/remove`, { reason: 'chain' });
     expect(
       (await request().get('/restaurants').query({ cityId: city.id })).body
@@ -64,7 +64,7 @@ describe('review', () => {
   });
 
   test('the queue hints at a similar name nearby', async () => {
-    const { city, browser } = await createScene();
+    const { city, browser } = await createFixture();
     await createRestaurant(city, {
       name: 'Dona Luz Taqueria',
       status: 'pending',
@@ -75,7 +75,7 @@ describe('review', () => {
   });
 
   test('the queue pages, oldest first', async () => {
-    const { city, browser } = await createScene({
+    const { city, browser } = await createFixture({
       name: 'Newest',
       status: 'pending',
     });
@@ -94,7 +94,7 @@ describe('review', () => {
   });
 
   test('a member’s markup renders as text', async () => {
-    const { path, browser } = await createScene({
+    const { path, browser } = await createFixture({
       name: '"><img src=x>',
       address: '<img src=x>',
       status: 'pending',
@@ -124,7 +124,7 @@ describe('editing', () => {
     [{ hours: 'Mo 11:00-12:00' }, { hours: { weeklyIntervals: [[660, 720]] } }],
     [{ address: ' ' }, { address: '' }],
   ])('%j is stored as %j', async (fields, expected) => {
-    const { restaurant, path, browser } = await createScene();
+    const { restaurant, path, browser } = await createFixture();
     await browser.post(path, { ...DETAILS, ...fields }).expect(303);
     expect(await restaurant.reload()).toMatchObject(expected);
   });
@@ -139,7 +139,7 @@ describe('editing', () => {
   ])(
     '%j is refused with its cause, and the typed name is kept',
     async (fields, message) => {
-      const { restaurant, path, browser } = await createScene();
+      const { restaurant, path, browser } = await createFixture();
       const { text } = await browser
         .post(path, { ...DETAILS, ...fields })
         .expect(422);
@@ -150,7 +150,7 @@ describe('editing', () => {
   );
 
   test('a missing minus sign is refused', async () => {
-    const { path, browser } = await createScene(UNLOCATED);
+    const { path, browser } = await createFixture(UNLOCATED);
     await createCity({ name: 'Chamdo', currency: 'CNY', lat: 31.1, lng: 97.2 });
     expect(
       (await browser.post(path, { ...DETAILS, position: '30.27, 97.74' })).text,
@@ -160,7 +160,7 @@ describe('editing', () => {
 
 describe('merging', () => {
   test('two members’ equal prices become Verified on the survivor', async () => {
-    const { city, restaurant, browser } = await createScene();
+    const { city, restaurant, browser } = await createFixture();
     const duplicate = await createRestaurant(city, UNLOCATED);
     await createPrice(restaurant, { userId: (await createMember()).id });
     await createPrice(duplicate, { userId: (await createMember()).id });
@@ -196,13 +196,13 @@ describe('merging', () => {
   });
 
   test('a restaurant cannot merge into itself', async () => {
-    const { restaurant, path, browser } = await createScene();
+    const { restaurant, path, browser } = await createFixture();
     await browser.post(`${path}/merge`, { survivorId: restaurant.id });
     expect((await restaurant.reload()).status).toBe('active');
   });
 
   test('a merged restaurant cannot be approved', async () => {
-    const { city, path, browser } = await createScene();
+    const { city, path, browser } = await createFixture();
     await browser.post(`${path}/merge`, {
       survivorId: (await createRestaurant(city)).id,
     });
