@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { spacing } from '../../theme';
 import { filterCountries, getFlagEmoji } from './countries';
 import type { StepProps } from './signInSteps';
@@ -36,7 +36,7 @@ export function CountryStep({ navigation }: StepProps<'Country'>) {
         />
       )}
       {countries.data && (
-        <FlashList
+        <VirtualList
           data={filterCountries(countries.data, query)}
           keyExtractor={country => country.countryCode}
           keyboardShouldPersistTaps="handled"

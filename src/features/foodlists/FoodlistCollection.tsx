@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { loadNextPage, PagingFooter } from '../../components/PagingFooter';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { VirtualList } from '../../components/VirtualList';
 import { formatTimestamp } from '../../format';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { spacing } from '../../theme';
@@ -58,7 +58,7 @@ export function FoodlistCollection({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={query.data}
       keyExtractor={list => list.id}
       renderItem={({ item }) => (

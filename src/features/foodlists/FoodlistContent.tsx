@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { VirtualList } from '../../components/VirtualList';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../theme';
@@ -124,7 +125,7 @@ export function FoodlistContent({ list, updatedAt }: FoodlistContentProps) {
           </>
         }
       >
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={list.items}
           drawDistance={DRAW_DISTANCE}

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import type { NearbyFilters } from '../../api/nearby';
 import { ErrorState } from '../../components/ErrorState';
+import { VirtualList } from '../../components/VirtualList';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { colors, radii, spacing } from '../../theme';
 import { CategoryRow } from './CategoryRow';
@@ -94,7 +95,7 @@ export function NearbyList() {
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="nearby-list"
         data={rows}

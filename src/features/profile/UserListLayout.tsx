@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { loadNextPage, PagingFooter } from '../../components/PagingFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton } from '../../components/Skeleton';
+import { VirtualList } from '../../components/VirtualList';
 import { spacing } from '../../theme';
 
 const AVATAR_SIZE = 44;
@@ -57,7 +57,7 @@ function UserList({ users, emptyState, renderUser }: UserListProps) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={users.data}
       keyExtractor={user => user.id}
       renderItem={({ item }) => renderUser(item)}

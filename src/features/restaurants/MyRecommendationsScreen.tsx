@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +12,7 @@ import { loadNextPage, PagingFooter } from '../../components/PagingFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton } from '../../components/Skeleton';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { VirtualList } from '../../components/VirtualList';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { colors, spacing } from '../../theme';
 import { RecommendationCard } from './RecommendationCard';
@@ -73,7 +73,7 @@ export function MyRecommendationsScreen() {
           style={styles.banner}
         />
       )}
-      <FlashList
+      <VirtualList
         data={query.data}
         keyExtractor={({ restaurant }) => restaurant.id}
         renderItem={({ item }) => <RecommendationCard recommendation={item} />}

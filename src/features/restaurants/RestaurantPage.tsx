@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenLink } from '../../components/useOpenLink';
+import { VirtualList } from '../../components/VirtualList';
 import { useRequireMember } from '../../context/useRequireMember';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
@@ -171,7 +171,7 @@ export function RestaurantPage({
         onAddPhotoPress={addPhoto}
         onOptionsPress={() => setAreOptionsVisible(true)}
       />
-      <FlashList
+      <VirtualList
         data={listRows(restaurant.meals)}
         keyExtractor={row => (row === SIDES_HEADING ? row : row.id)}
         getItemType={row => (row === SIDES_HEADING ? row : 'meal')}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +18,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { showToast } from '../../../components/Toast';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { VirtualList } from '../../../components/VirtualList';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { colors, spacing } from '../../../theme';
 import { PendingQueueCard } from '../PendingQueueCard';
@@ -74,7 +74,7 @@ export function MyPricesScreen() {
   return (
     <View style={styles.screen}>
       <ScreenHeader title={t('myPrices.title')} />
-      <FlashList
+      <VirtualList
         data={reports.data}
         keyExtractor={report => report.id}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage, isOfflineError } from '../../../api/errors';
@@ -8,6 +7,7 @@ import { ErrorState } from '../../../components/ErrorState';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { ListSkeleton } from '../../../components/Skeleton';
+import { VirtualList } from '../../../components/VirtualList';
 import { useSelectedLocation } from '../../../context/LocationContext';
 import type { RestaurantChoice } from '../../../offline/queueTypes';
 import { createRestaurantChoice } from '../../../offline/restaurantChoice';
@@ -63,7 +63,7 @@ export function RestaurantList({ city, query, onSelect }: RestaurantListProps) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={item => ('id' in item ? item.id : item.clientId)}
       keyboardShouldPersistTaps="handled"
