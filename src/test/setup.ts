@@ -23,7 +23,12 @@ setUpTests();
 // React Native loads modules lazily, so a first render can outlast the default of 1 s.
 configure({ asyncUtilTimeout: 10_000 });
 
-// React Query notifies from a timer, which no test's own `act` covers.
-notifyManager.setNotifyFunction(notify => act(notify));
+/** The testing library sets it to false while a test is in `waitFor` or `findBy`. */
+declare const IS_REACT_ACT_ENVIRONMENT: boolean;
+
+// React Query notifies from a timer, which can fire between two of a test's waits.
+notifyManager.setNotifyFunction(notify =>
+  IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
+);
 
 beforeEach(() => AsyncStorage.clear());
