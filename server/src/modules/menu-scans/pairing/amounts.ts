@@ -125,3 +125,16 @@ export function isOutlier(price: string, pagePrices: string[]): boolean {
     similarCount < Math.min(3, 0.1 * pagePrices.length)
   );
 }
+
+/** Whether `price` is far from another size of its dish and from the page's median, as one that lost a digit is. */
+export function isSizeOutlier(
+  price: string,
+  sizePrices: string[],
+  pagePrices: string[],
+): boolean {
+  const value = Number(price);
+  return (
+    sizePrices.some(other => !isSimilar(Number(other), value)) &&
+    !isSimilar(getMedian(pagePrices.map(Number)), value)
+  );
+}

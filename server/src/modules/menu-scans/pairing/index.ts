@@ -2,7 +2,7 @@ import { normalizeSearchText } from '../../../database/search-text.js';
 import type { TextLine } from '../../../integrations/ocr/index.js';
 import type { PriceRules } from '../../prices/parse-price.js';
 import { isSideOrDrinkName } from '../../prices/side-or-drink.js';
-import { isOutlier, readAmounts } from './amounts.js';
+import { isOutlier, isSizeOutlier, readAmounts } from './amounts.js';
 import { findNamePhrases } from './dish-names.js';
 import { formatDishName, hasItemNumbers } from './format-dish-name.js';
 import { findRight, groupIntoColumns } from './geometry.js';
@@ -93,13 +93,18 @@ export function pairMenuLines(
     const amount = amounts[index];
     const dish = formatDishName(text, { size, isNumbered });
     if (!amount || normalizeSearchText(dish) === '') return [];
+    const sizePrices = amounts.flatMap((other, otherIndex) =>
+      other && dishes[otherIndex]?.text === text ? [other.price] : [],
+    );
     return {
       dish,
       price: amount.price,
       isSideOrDrink: isSideOrDrinkName(dish) || isSideOrDrinkHeading(heading),
       isLowConfidence:
         amount.isLowConfidence || confidence < MIN_NAME_CONFIDENCE,
-      isOutlier: isOutlier(amount.price, pagePrices),
+      isOutlier:
+        isOutlier(amount.price, pagePrices) ||
+        isSizeOutlier(amount.price, sizePrices, pagePrices),
     };
   });
   return lines.filter(

@@ -221,6 +221,19 @@ describe('prices', () => {
     expect(lines.map(line => line.isLowConfidence)).toEqual([true, true, true]);
   });
 
+  it('flags a size that is far from the other size, although cheap extras resemble it', () => {
+    const lines = readLines(`
+                     Small    Large
+      Margherita      60       70
+      Calabresa       62       72
+      Berinjela       64        4
+      Olives           5
+      Basil            4`);
+    expect(lines.filter(line => line.isOutlier)).toMatchObject([
+      { dish: 'Berinjela (Large)' },
+    ]);
+  });
+
   it('flags only the price that is far from the rest of the page', () => {
     const lines = readLines(`
       Migas       7.25
