@@ -32,7 +32,7 @@ CREATE TABLE search_entries (
 CREATE INDEX search_entries_target ON search_entries (target_id);
 
 -- Each city's vocabulary. It has no unique key on purpose: with one, transactions that add the same new words in
--- different orders would deadlock. A duplicate or a word that is no longer used changes no result.
+-- different orders would deadlock. Searches skip duplicates, and a word that is no longer used matches no entry.
 CREATE TABLE search_words (
   city_id text COLLATE "C" NOT NULL,
   kind text COLLATE "C" NOT NULL,

@@ -11,11 +11,11 @@ const { request, dependencies } = useTestApp();
 
 type Member = Awaited<ReturnType<typeof createMember>>;
 
-function block(blocker: Member, blocked: Member) {
+function blockMember(blocker: Member, blocked: Member) {
   return request(blocker).put(`/users/${blocked.id}/block`).expect(204);
 }
 
-function follow(follower: Member, followed: Member) {
+function followMember(follower: Member, followed: Member) {
   return request(follower).put(`/users/${followed.id}/follow`);
 }
 
@@ -31,12 +31,12 @@ describe('blocks', () => {
     const { blocker, blocked } = await createPair();
     const friend = await createMember();
     await Promise.all([
-      follow(blocker, blocked),
-      follow(blocked, blocker),
-      follow(blocker, friend),
+      followMember(blocker, blocked),
+      followMember(blocked, blocker),
+      followMember(blocker, friend),
     ]);
 
-    await block(blocker, blocked);
+    await blockMember(blocker, blocked);
 
     expect(await Follow.findAll()).toMatchObject([{ targetId: friend.id }]);
   });
@@ -51,8 +51,8 @@ describe('blocks', () => {
 
     await Promise.all(
       pairs.flatMap(([first, second]) => [
-        follow(second, first),
-        block(first, second),
+        followMember(second, first),
+        blockMember(first, second),
       ]),
     );
 
@@ -62,7 +62,7 @@ describe('blocks', () => {
   it('hides each profile from the other', async () => {
     const { blocker, blocked } = await createPair();
 
-    await block(blocker, blocked);
+    await blockMember(blocker, blocked);
 
     await request(blocker).get(`/users/${blocked.id}`).expect(404);
     await request(blocked).get(`/users/${blocker.id}`).expect(404);
@@ -70,16 +70,16 @@ describe('blocks', () => {
 
   it('stops the blocked member from following again', async () => {
     const { blocker, blocked } = await createPair();
-    await block(blocker, blocked);
+    await blockMember(blocker, blocked);
 
-    await follow(blocked, blocker).expect(404);
+    await followMember(blocked, blocker).expect(404);
   });
 
   it('lists a blocked member once, however often they are blocked', async () => {
     const { blocker, blocked } = await createPair();
 
-    await block(blocker, blocked);
-    await block(blocker, blocked);
+    await blockMember(blocker, blocked);
+    await blockMember(blocker, blocked);
 
     expect((await request(blocker).get('/me/blocks')).body.items).toMatchObject(
       [{ username: 'troll' }],
@@ -88,7 +88,7 @@ describe('blocks', () => {
 
   it('shows the profile again after an unblock', async () => {
     const { blocker, blocked } = await createPair();
-    await block(blocker, blocked);
+    await blockMember(blocker, blocked);
 
     await request(blocker).delete(`/users/${blocked.id}/block`).expect(204);
 
@@ -99,8 +99,8 @@ describe('blocks', () => {
     const { blocker, blocked } = await createPair();
     const { city, restaurant, list } = await createListedRestaurant();
     const friend = await createMember();
-    await follow(blocked, friend);
-    await follow(friend, blocked);
+    await followMember(blocked, friend);
+    await followMember(friend, blocked);
     await createPrice(restaurant, {
       userId: blocked.id,
       dishName: 'Troll taco',
@@ -133,7 +133,7 @@ describe('blocks', () => {
     }
     expect(await listPathsShowingBlockedMember()).toEqual(paths);
 
-    await block(blocker, blocked);
+    await blockMember(blocker, blocked);
 
     expect(await listPathsShowingBlockedMember()).toEqual([]);
   });
