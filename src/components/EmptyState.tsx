@@ -12,6 +12,8 @@ import { Illustration } from './Illustration';
 import { Text } from './Text';
 
 const SHORT_WINDOW_HEIGHT = 700;
+/** In points at the default text size. */
+const TEXT_WIDTH = 290;
 
 export interface EmptyStateProps {
   illustration: IllustrationName;
@@ -31,7 +33,7 @@ export function EmptyState({
   illustration,
   tint = 'peach',
   title,
-  titleWidth,
+  titleWidth = TEXT_WIDTH,
   message,
   action,
   isCompact,
@@ -39,7 +41,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const { height, fontScale } = useWindowDimensions();
-  const isShortWindow = height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = height / fontScale < SHORT_WINDOW_HEIGHT;
   return (
     <View style={[styles.container, style]}>
       <Illustration
@@ -52,12 +54,16 @@ export function EmptyState({
         role="heading"
         variant="section"
         align="center"
-        style={titleWidth ? { maxWidth: titleWidth * fontScale } : styles.text}
+        style={{ maxWidth: titleWidth * fontScale }}
       >
         {title}
       </Text>
       {message ? (
-        <Text color="textSecondary" align="center" style={styles.text}>
+        <Text
+          color="textSecondary"
+          align="center"
+          style={{ maxWidth: TEXT_WIDTH * fontScale }}
+        >
           {message}
         </Text>
       ) : null}
@@ -76,6 +82,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   illustration: { marginBottom: spacing.md },
-  text: { maxWidth: 290 },
-  action: { minWidth: 200, marginTop: spacing.md },
+  // Relative, so that on a narrow screen it stays clear of a floating button.
+  action: { minWidth: '58%', marginTop: spacing.md },
 });

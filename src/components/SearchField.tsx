@@ -6,6 +6,8 @@ import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_QUERY_LENGTH = 80;
+/** A placeholder cannot wrap, and at a larger scale it is cut off. */
+const MAX_QUERY_FONT_SCALE = 1.5;
 
 interface SearchFieldProps extends TextFieldProps {
   value: string;
@@ -24,6 +26,7 @@ export function SearchField({ boxStyle, ...fieldProps }: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       maxLength={MAX_QUERY_LENGTH}
+      maxFontSizeMultiplier={MAX_QUERY_FONT_SCALE}
       leading={<Icon name="search" color="textSecondary" />}
       trailing={
         value !== '' && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -27,6 +27,10 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The extra point absorbs rounding in the two measurements.
+  const isOverflowing = contentHeight > viewportHeight + 1;
   return (
     <Overlay position="bottom" label={title ?? t('sheet')} {...overlayProps}>
       <KeyboardAvoidingView
@@ -46,13 +50,28 @@ export function Sheet({
             {title}
           </Text>
         ) : null}
-        <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+        >
           {/* Claims touches, or the modal's swipe gesture would stop the content from scrolling. */}
           <View onStartShouldSetResponder={() => true} style={styles.content}>
             {children}
           </View>
         </ScrollView>
-        {footer ? <View style={styles.content}>{footer}</View> : null}
+        {footer ? (
+          <View
+            style={[
+              styles.content,
+              styles.footer,
+              isOverflowing && styles.dividedFooter,
+            ]}
+          >
+            {footer}
+          </View>
+        ) : null}
         <View style={{ height: Math.max(insets.bottom, spacing.sm) }} />
       </KeyboardAvoidingView>
     </Overlay>
@@ -84,4 +103,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
+  footer: {
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.card,
+  },
+  dividedFooter: { borderTopColor: colors.divider },
 });

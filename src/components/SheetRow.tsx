@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../theme';
 import { ListRow } from './ListRow';
 
 /** A `ListRow` that lines up with the title of its `Sheet`. */
@@ -8,5 +9,5 @@ export function SheetRow(props: Omit<ComponentProps<typeof ListRow>, 'style'>) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0, paddingVertical: 0, minHeight: 44 },
+  row: { paddingHorizontal: 0, paddingVertical: spacing.xs, minHeight: 44 },
 });

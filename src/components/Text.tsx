@@ -7,7 +7,7 @@ import {
   colors,
   fonts,
   MAX_FONT_SCALE,
-  MAX_TITLE_FONT_SCALE,
+  MAX_HEADING_FONT_SCALES,
   typography,
   type ColorName,
   type FontWeightName,
@@ -29,10 +29,9 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

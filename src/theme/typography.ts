@@ -83,7 +83,11 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
-/** Titles are large already, and at twice the size one word can be wider than the screen. */
-export const MAX_TITLE_FONT_SCALE = 1.5;
+/** Headings are large already, and at twice the size one word can be wider than the screen. */
+export const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.5,
+  section: 1.7,
+};
 /** For text in fixed bars, which would otherwise leave no room for content. */
 export const MAX_BAR_FONT_SCALE = 1.3;

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useCurrentCity } from '../../context/LocationContext';
 import { formatShortPrice } from '../../format';
 import { useIsOffline } from '../../offline/useIsOffline';
@@ -23,6 +24,7 @@ export function FilterBar({ filters, priceSteps, onChange }: FilterBarProps) {
   const { t } = useTranslation('nearby');
   const city = useCurrentCity();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function getPriceLabel(price: string) {
@@ -83,7 +85,7 @@ export function FilterBar({ filters, priceSteps, onChange }: FilterBarProps) {
               variant="secondary"
               title={getPriceLabel(price)}
               onPress={() => selectMaxPrice(price)}
-              style={styles.step}
+              style={isLargeText ? styles.wideStep : styles.step}
             />
           ))}
         </View>
@@ -102,4 +104,5 @@ const styles = StyleSheet.create({
   },
   steps: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   step: { flexGrow: 1, flexBasis: '45%' },
+  wideStep: { flexBasis: '100%' },
 });

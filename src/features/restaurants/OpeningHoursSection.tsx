@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, radii, spacing } from '../../theme';
 import {
   formatNextChange,
@@ -41,6 +42,7 @@ export function OpeningHoursSection({
   isStatusCurrent,
 }: OpeningHoursSectionProps) {
   const { t } = useTranslation('restaurants');
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (!hours) {
@@ -76,9 +78,17 @@ export function OpeningHoursSection({
               ? ({ variant: 'secondaryStrong' } as const)
               : ({ variant: 'secondary', color: 'textSecondary' } as const);
             return (
-              <View key={day.weekday} accessible style={styles.day}>
+              <View
+                key={day.weekday}
+                accessible
+                style={!isLargeText && styles.day}
+              >
                 <Text {...textProps}>{formatWeekday(day.weekday)}</Text>
-                <Text {...textProps} align="right" style={styles.periods}>
+                <Text
+                  {...textProps}
+                  align={isLargeText ? 'auto' : 'right'}
+                  style={styles.periods}
+                >
                   {formatPeriods(day)}
                 </Text>
               </View>

@@ -92,7 +92,8 @@ export const restaurants = {
   recommendations: {
     title: 'My recommendations',
     emptyTitle: 'No recommendations yet',
-    emptyMessage: 'Places you recommend or add show here, with their review.',
+    emptyMessage:
+      'Places you recommend or add show here, and whether they’re listed yet.',
     emptyAction: 'Recommend a place',
     offline: 'This list may be out of date.',
     outcomes: {
