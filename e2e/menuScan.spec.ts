@@ -22,7 +22,7 @@ test('Acceptance check 10: only the ticked lines of a menu scan are stored', asy
   api,
   database,
 }) => {
-  const restaurant = await createListedRestaurant({ api, database }, 'Spokane');
+  const restaurant = await createListedRestaurant({ api, database }, 'Dayton');
   const member = await api.createMember();
   await app.openApp({ member, position: restaurant.position });
   await openSnapMenu(page);
