@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -30,5 +30,19 @@ declare const IS_REACT_ACT_ENVIRONMENT: boolean;
 notifyManager.setNotifyFunction(notify =>
   IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
 );
+
+// The cache persister's throttle cannot be cancelled, and its timer would keep the worker alive.
+const queryTimers: number[] = [];
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => {
+    const timer = Number(setTimeout(callback, delayMs));
+    queryTimers.push(timer);
+    return timer;
+  },
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => Number(setInterval(callback, delayMs)),
+  clearInterval: timer => clearInterval(timer),
+});
+afterAll(() => queryTimers.forEach(timer => clearTimeout(timer)));
 
 beforeEach(() => AsyncStorage.clear());

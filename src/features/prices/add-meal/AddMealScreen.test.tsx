@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestServices,
   TEST_POSITION,
@@ -67,9 +67,11 @@ async function renderAtRestaurant(
   return rendered;
 }
 
-function fillMeal(dishName: string, price: string) {
-  fireEvent.changeText(screen.getByLabelText('Dish'), dishName);
-  fireEvent.changeText(screen.getByLabelText('Price you paid'), price);
+async function fillMeal(dishName: string, price: string) {
+  await act(async () => {
+    fireEvent.changeText(screen.getByLabelText('Dish'), dishName);
+    fireEvent.changeText(screen.getByLabelText('Price you paid'), price);
+  });
 }
 
 async function saveAndGetBody() {
@@ -110,7 +112,7 @@ describe('preselection', () => {
 
 test('saves the cleaned input and opens the saved sheet', async () => {
   const { onNavigate } = await renderAtRestaurant();
-  fillMeal('  Pad  thai ', '8,5');
+  await fillMeal('  Pad  thai ', '8,5');
 
   expect(await saveAndGetBody()).toMatchObject({
     restaurantId: 'taqueria',
@@ -123,7 +125,7 @@ test('saves the cleaned input and opens the saved sheet', async () => {
 
 test('a double tap on Save sends one report', async () => {
   const { onNavigate } = await renderAtRestaurant();
-  fillMeal('Pad thai', '8');
+  await fillMeal('Pad thai', '8');
   const saveButton = screen.getByRole('button', { name: 'Save price' });
 
   fireEvent.press(saveButton);
@@ -139,7 +141,7 @@ test.each([
   ['Pad thai', '10000.01', 'The price can’t be more than $10,000.'],
 ])('refuses the dish %j at %j with its cause', async (dish, price, message) => {
   await renderAtRestaurant();
-  fillMeal(dish, price);
+  await fillMeal(dish, price);
 
   await pressButton('Save price');
 
@@ -159,7 +161,7 @@ test('a suggested dish fills the name, and an equal price says whose it matches'
 test('a price that could be misread shows how it will be saved', async () => {
   await renderAtRestaurant();
 
-  fillMeal('Pad thai', '8,500');
+  await fillMeal('Pad thai', '8,500');
 
   expect(await screen.findByText('Saves as $8,500.00')).toBeVisible();
 });
@@ -167,7 +169,7 @@ test('a price that could be misread shows how it will be saved', async () => {
 describe('an outlier', () => {
   async function saveOutlier() {
     await renderAtRestaurant();
-    fillMeal('MIGAS PLATE', '85');
+    await fillMeal('MIGAS PLATE', '85');
     await pressButton('Save price');
     await screen.findByText('Is $85.00 right?');
   }
@@ -199,16 +201,16 @@ describe('an outlier', () => {
 describe('Drink or side', () => {
   test('is preset from the name', async () => {
     await renderAtRestaurant();
-    fillMeal('Mango lassi', '3');
+    await fillMeal('Mango lassi', '3');
 
     expect(await saveAndGetBody()).toMatchObject({ isSideOrDrink: true });
   });
 
   test('keeps the member’s choice when the name changes', async () => {
     await renderAtRestaurant();
-    fillMeal('Fries', '3');
+    await fillMeal('Fries', '3');
     fireEvent(screen.getByLabelText('Drink or side'), 'valueChange', false);
-    fillMeal('Loaded fries', '9');
+    await fillMeal('Loaded fries', '9');
 
     expect(await saveAndGetBody()).toMatchObject({ isSideOrDrink: false });
   });
@@ -221,7 +223,7 @@ test('a refusal shows its reason and keeps the input', async () => {
       fieldErrors: { dishName: 'contains an offensive word' },
     }),
   });
-  fillMeal('Rude dish', '8');
+  await fillMeal('Rude dish', '8');
 
   await pressButton('Save price');
 
@@ -231,7 +233,7 @@ test('a refusal shows its reason and keeps the input', async () => {
 
 test('closing a filled form asks first', async () => {
   await renderAtRestaurant();
-  fillMeal('Pad thai', '8');
+  await fillMeal('Pad thai', '8');
 
   await pressButton('Close');
 
@@ -261,7 +263,7 @@ describe('closing the form while it saves', () => {
       sendResponse = () => resolve(response);
     });
     mockApi({ [POST_PRICE]: pendingResponse });
-    fillMeal('Torta', '8');
+    await fillMeal('Torta', '8');
     await pressButton('Save price');
     await waitFor(() => expect(getRequests(POST_PRICE)).toHaveLength(1));
     await pressButton('Close');
