@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../theme';
 import { Text } from './Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -28,6 +29,7 @@ export function Field({
 }: FieldProps) {
   const { t } = useTranslation();
   const message = error ?? hint;
+  useErrorAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (

@@ -3,6 +3,7 @@ import { colors, radii, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const toneIcons = {
   success: 'checkmark-circle',
@@ -27,6 +28,7 @@ export function Notice({
   action,
   style,
 }: NoticeProps) {
+  useErrorAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
