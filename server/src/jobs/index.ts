@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { aborted } from 'node:util';
 import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
@@ -67,6 +68,8 @@ export async function runJobs(
       const runner = await startRunner(dependencies);
       const hasRunnerEnded = await Promise.race([
         runner.promise.then(() => true),
+        // If its very first query fails, a runner caches that failure and never fetches a job.
+        once(runner.events, 'worker:getJob:error').then(() => false),
         aborted(signal, runner).then(() => false),
       ]);
       if (!hasRunnerEnded) {

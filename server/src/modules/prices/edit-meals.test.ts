@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { runInTransaction } from '../../database/connection.js';
 import { Meal } from '../../models/meal.js';
+import { Report } from '../../models/report.js';
 import { useTestDatabase } from '../../test/database.js';
 import {
   createCity,
@@ -78,5 +79,28 @@ test('moving meals keeps distinct dishes and merges equal ones', async () => {
   ).toMatchObject([
     { dishName: 'Tacos', label: 'verified' },
     { dishName: 'Torta', label: 'from_restaurant' },
+  ]);
+});
+
+test('an open report about a merged dish follows it', async () => {
+  const restaurant = await createRestaurant(await createCity());
+  const { meal: target } = await createPrice(restaurant, {
+    dishName: 'Pad Thai',
+  });
+  const { meal } = await createPrice(restaurant, { dishName: 'Pad Tai' });
+  await Report.create({
+    targetType: 'meal',
+    targetId: meal.id,
+    reason: 'false_price',
+  });
+  await runInTransaction(transaction =>
+    correctMeal(
+      meal.id,
+      { dishName: 'Pad Thai', isSideOrDrink: false },
+      transaction,
+    ),
+  );
+  expect(await Report.findAll()).toMatchObject([
+    { targetId: target.id, status: 'open' },
   ]);
 });

@@ -4,6 +4,7 @@ import { createNotFoundError } from '../../http/api-error.js';
 import { Meal } from '../../models/meal.js';
 import { Photo } from '../../models/photo.js';
 import { PriceReport } from '../../models/price-report.js';
+import { moveOpenReports } from '../moderation/move-open-reports.js';
 import {
   lockRestaurant,
   lockRestaurants,
@@ -22,17 +23,17 @@ async function getMeal(
   return meal;
 }
 
-/** Locks the meal's restaurant, and returns the meal as it is under that lock. */
+/** Locks a meal's restaurant, and returns the meal as `readMeal` finds it under that lock, since a merge can move it. */
 async function lockMeal(
-  mealId: string,
+  readMeal: () => Promise<Meal>,
   transaction: Transaction,
 ): Promise<Meal> {
-  const { restaurantId } = await getMeal(mealId, transaction);
+  const { restaurantId } = await readMeal();
   await lockRestaurant(restaurantId, transaction);
-  const meal = await getMeal(mealId, transaction);
+  const meal = await readMeal();
   return meal.restaurantId === restaurantId
     ? meal
-    : lockMeal(mealId, transaction);
+    : lockMeal(readMeal, transaction);
 }
 
 /** Deletes a report and recomputes what depended on it. With `userId`, only that member's own report is found. */
@@ -40,12 +41,14 @@ export async function deletePriceReport(
   where: { id: string; userId?: string },
   transaction: Transaction,
 ): Promise<void> {
-  const report = await PriceReport.findOne({ where, transaction });
-  if (!report) {
-    throw createNotFoundError('price_report', where.id);
-  }
-  const meal = await lockMeal(report.mealId, transaction);
-  await report.destroy({ transaction });
+  const meal = await lockMeal(async () => {
+    const report = await PriceReport.findOne({ where, transaction });
+    if (!report) {
+      throw createNotFoundError('price_report', where.id);
+    }
+    return getMeal(report.mealId, transaction);
+  }, transaction);
+  await PriceReport.destroy({ where, transaction });
   await saveMealState(
     meal,
     await listMealReports(meal.id, transaction),
@@ -59,7 +62,7 @@ export async function deleteMeal(
   mealId: string,
   transaction: Transaction,
 ): Promise<void> {
-  const meal = await lockMeal(mealId, transaction);
+  const meal = await lockMeal(() => getMeal(mealId, transaction), transaction);
   await meal.destroy({ transaction });
   await refreshRestaurantSummaries([meal.restaurantId], transaction);
 }
@@ -86,6 +89,7 @@ async function mergeMeal(
     { mealId: target.id },
     { where: { mealId: duplicate.id }, transaction },
   );
+  await moveOpenReports(duplicate.id, target.id, transaction);
   await duplicate.destroy({ transaction });
   await saveMealState(
     target,
@@ -100,7 +104,7 @@ export async function correctMeal(
   correction: { dishName: string; isSideOrDrink: boolean },
   transaction: Transaction,
 ): Promise<Meal> {
-  const meal = await lockMeal(mealId, transaction);
+  const meal = await lockMeal(() => getMeal(mealId, transaction), transaction);
   const where = {
     restaurantId: meal.restaurantId,
     searchText: normalizeSearchText(correction.dishName),

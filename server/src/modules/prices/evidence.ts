@@ -26,13 +26,13 @@ export function isMemberReport(report: Pick<Evidence, 'source'>): boolean {
 }
 
 /**
- * The reports that `arrival` forms a pair with, oldest first. `blockedUserIds` are the members who block its author or
- * whom its author blocks.
+ * The reports that `arrival` forms a pair with, oldest first. `excludedUserIds` are the members who are banned, who block
+ * its author or whom its author blocks.
  */
 export function findMatchingReports<Report extends Evidence>(
   arrival: Pick<Evidence, 'userId' | 'price' | 'source' | 'observedAt'>,
   reports: Report[],
-  blockedUserIds: string[],
+  excludedUserIds: string[],
 ): Report[] {
   if (!isMemberReport(arrival) || arrival.userId === null) {
     return [];
@@ -42,7 +42,7 @@ export function findMatchingReports<Report extends Evidence>(
       isMemberReport(report) &&
       report.userId !== null &&
       report.userId !== arrival.userId &&
-      !blockedUserIds.includes(report.userId) &&
+      !excludedUserIds.includes(report.userId) &&
       report.price === arrival.price &&
       Math.abs(countWholeDays(report.observedAt, arrival.observedAt)) <=
         PAIR_WINDOW_DAYS,

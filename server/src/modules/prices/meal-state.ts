@@ -18,7 +18,7 @@ export function listMealReports(
   });
 }
 
-/** The reports that `arrival` pairs with, given the blocks that exist now. */
+/** The reports that `arrival` pairs with, given the blocks and bans that exist now. */
 export async function matchReport(
   arrival: Pick<Evidence, 'userId' | 'price' | 'source' | 'observedAt'>,
   reports: PriceReport[],
@@ -27,15 +27,16 @@ export async function matchReport(
   if (findMatchingReports(arrival, reports, []).length === 0) {
     return [];
   }
-  const blocks = await selectRows<{ userId: string }>(
+  const excludedUsers = await selectRows<{ userId: string }>(
     sql`SELECT blocked_id AS "userId" FROM blocks WHERE blocker_id = ${arrival.userId}
-      UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${arrival.userId}`,
+      UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${arrival.userId}
+      UNION ALL SELECT id FROM users WHERE id = ANY(${reports.map(report => report.userId)}::uuid[]) AND banned_at IS NOT NULL`,
     transaction,
   );
   return findMatchingReports(
     arrival,
     reports,
-    blocks.map(block => block.userId),
+    excludedUsers.map(user => user.userId),
   );
 }
 

@@ -103,6 +103,13 @@ describe('POST /price-reports', () => {
     expect((await postPrice(theo, restaurant)).body.meal.label).toBe('spotted');
   });
 
+  test("forms no pair with a banned member's report", async () => {
+    const { restaurant, maya, theo } = await createScene();
+    await postPrice(maya, restaurant);
+    await maya.update({ bannedAt: new Date() });
+    expect((await postPrice(theo, restaurant)).body.meal.label).toBe('spotted');
+  });
+
   test('stores one report for twenty concurrent posts with one client id', async () => {
     const { restaurant, maya } = await createScene();
     const responses = await Promise.all(

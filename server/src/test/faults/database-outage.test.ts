@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import sql from 'sql-template-tag';
 import { expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
+import { runInTransaction } from '../../database/connection.js';
 import { enqueueJob } from '../../database/enqueue-job.js';
+import { selectRows } from '../../database/query.js';
 import { publishEvent } from '../../modules/realtime/events.js';
 import { getDateDaysAgo } from '../../time.js';
 import { startDatabaseProxy } from '../database-proxy.js';
@@ -72,18 +75,40 @@ test('the API recovers with no restart', async () => {
   await expect.poll(getHealthStatus, POLLING).toBe(200);
 });
 
-test('jobs recover with no restart', async () => {
+async function expectJobToRun() {
   const { meal } = await createPrice(
     await createRestaurant(await createCity()),
     { source: 'team', observedAt: getDateDaysAgo(200) },
   );
   await meal.update({ label: 'verified' });
-  const { causeOutage } = await startServerBehindProxy();
-  await causeOutage();
   await enqueueJob('expire_verified_prices', {});
   await expect
     .poll(async () => (await meal.reload()).label, POLLING)
     .toBe('needs_check');
+}
+
+test('jobs recover with no restart', async () => {
+  const { causeOutage } = await startServerBehindProxy();
+  await expectJobToRun();
+  await causeOutage();
+  await expectJobToRun();
+});
+
+test('jobs recover from an outage during the start of their runner', async () => {
+  await runInTransaction(async transaction => {
+    await selectRows(
+      sql`LOCK TABLE graphile_worker._private_tasks`,
+      transaction,
+    );
+    const { causeOutage } = await startServerBehindProxy();
+    const waitingQuery = sql`SELECT 1 FROM pg_stat_activity
+      WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE 'insert into %_private_tasks%'`;
+    await expect
+      .poll(() => selectRows(waitingQuery), POLLING)
+      .not.toHaveLength(0);
+    await causeOutage();
+  });
+  await expectJobToRun();
 });
 
 test('an open socket receives events again with no restart', async () => {
