@@ -58,6 +58,16 @@ function DeleteAccountForm() {
       contentStyle={styles.content}
       footer={
         <>
+          {/* In the footer, so that its error shows on a small screen. */}
+          <TextField
+            label={t('deletion.label', { word })}
+            error={fieldState.error?.message}
+            value={value}
+            onChangeText={onChange}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
           {deletion.isError && (
             <Notice tone="danger" message={getErrorMessage(deletion.error)} />
           )}
@@ -88,15 +98,6 @@ function DeleteAccountForm() {
         title={t('deletion.keptTitle')}
         subtitle={t('deletion.kept')}
         style={styles.row}
-      />
-      <TextField
-        label={t('deletion.label', { word })}
-        error={fieldState.error?.message}
-        value={value}
-        onChangeText={onChange}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
       />
     </FormScreen>
   );
