@@ -22,7 +22,7 @@ export function BlockedUsersScreen() {
       renderUser={user => (
         <UserRow
           user={user}
-          trailing={<UnblockButton key={user.id} user={user} />}
+          action={<UnblockButton key={user.id} user={user} />}
         />
       )}
     />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/errors';
 import type { UserSummary, useUserList } from '../../api/users';
@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { loadNextPage, PagingFooter } from '../../components/PagingFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton } from '../../components/Skeleton';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { VirtualList } from '../../components/VirtualList';
 import { spacing } from '../../theme';
 
@@ -68,22 +69,27 @@ function UserList({ users, emptyState, renderUser }: UserListProps) {
   );
 }
 
-export function UserRow({
-  user,
-  ...rowProps
-}: {
+interface UserRowProps {
   user: UserSummary;
-  trailing?: ReactNode;
+  /** Beside the name, or below it at large text sizes. */
+  action?: ReactNode;
   onPress?: () => void;
-}) {
+}
+
+export function UserRow({ user, action, onPress }: UserRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <ListRow
         title={user.username}
         leading={<Avatar user={user} size={AVATAR_SIZE} />}
+        trailing={isLargeText ? undefined : action}
+        onPress={onPress}
         style={styles.row}
-        {...rowProps}
       />
+      {isLargeText && action ? (
+        <View style={styles.action}>{action}</View>
+      ) : null}
     </Card>
   );
 }
@@ -91,5 +97,6 @@ export function UserRow({
 const styles = StyleSheet.create({
   state: { flexGrow: 1 },
   card: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },
+  action: { padding: spacing.md, paddingTop: 0 },
   row: { paddingVertical: spacing.md },
 });

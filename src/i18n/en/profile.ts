@@ -75,7 +75,7 @@ export const profile = {
     title: 'Edit profile',
     saved: 'Profile saved',
     city: 'City',
-    cityHint: 'Saved as soon as you choose it. Near me switches to it too.',
+    cityHint: 'Saved at once, and Near me switches to it.',
     chooseCity: 'Choose a city',
     mapsApp: 'Open directions in',
     mapsApps: { apple: 'Apple Maps', google: 'Google Maps', ask: 'Ask me' },
