@@ -21,6 +21,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useRequireMember } from '../../context/useRequireMember';
 import type { RestaurantChoice } from '../../offline/queueTypes';
 import {
@@ -84,6 +85,7 @@ type Props = StaticScreenProps<{ restaurantId?: string } | undefined>;
 
 export function RecommendRestaurantScreen({ route }: Props) {
   const { t } = useTranslation('restaurants');
+  const isLargeText = useIsLargeText();
   // The restaurant page that passes an id has already cached this query.
   const { data: preselected } = useRestaurant(route.params?.restaurantId);
   const requireMember = useRequireMember();
@@ -131,7 +133,9 @@ export function RecommendRestaurantScreen({ route }: Props) {
     >
       <ListRow
         leading={
-          <Illustration name="heart" tint="pink" shape="square" size={64} />
+          !isLargeText && (
+            <Illustration name="heart" tint="pink" shape="square" size={64} />
+          )
         }
         title={t('recommend.heading')}
         subtitle={t('recommend.intro')}
