@@ -10,6 +10,7 @@ const MAX_IMAGE_PIXELS = 51_000_000;
 
 /** A decoded image takes up to 200 MB, so few are decoded at a time. */
 const MAX_CONCURRENT_IMAGES = 2;
+const HEIC_TIMEOUT_MS = 30_000;
 const HEIC_WORKER_IDLE_TIMEOUT_MS = 10_000;
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -66,7 +67,7 @@ async function assertPixelLimit(upload: Buffer) {
 async function openHeic(upload: Buffer): Promise<Sharp> {
   // The decoder applies the container's rotation and mirroring.
   const { data, width, height } = await heicWorkers
-    .run({ buffer: upload })
+    .run({ buffer: upload }, { signal: AbortSignal.timeout(HEIC_TIMEOUT_MS) })
     .catch(rejectCorruptImage);
   return sharp(data, { raw: { width, height, channels: 4 } }).flatten({
     background: 'white',
