@@ -54,9 +54,11 @@ export async function saveMealState(
     await meal.destroy({ transaction });
     return;
   }
-  await meal.set(state).save({ transaction });
+  // The database's constraints validate these rows, and callers need no generated column back.
+  const saveOptions = { transaction, validate: false, returning: false };
+  await meal.set(state).save(saveOptions);
   const rewards = deriveRewards(reports);
   for (const [index, report] of reports.entries()) {
-    await report.set({ ...rewards[index] }).save({ transaction });
+    await report.set({ ...rewards[index] }).save(saveOptions);
   }
 }
