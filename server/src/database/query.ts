@@ -1,6 +1,6 @@
 import type { ClientBase, QueryResultRow } from 'pg';
 import { QueryTypes, type Transaction } from 'sequelize';
-import type { Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { sequelize } from './connection.js';
 
 const statementNames = new Map<string, string>();
@@ -38,4 +38,12 @@ export async function selectRows<Row extends QueryResultRow>(
   } finally {
     sequelize.connectionManager.releaseConnection(client);
   }
+}
+
+/** Like `selectRows`, for many wide rows of JSON types: parsing one JSON value is faster than parsing each field. */
+export async function selectRowsAsJson<Row>(query: Sql): Promise<Row[]> {
+  const [result] = await selectRows<{ rows: Row[] }>(
+    sql`SELECT array_to_json(ARRAY(SELECT selected FROM (${query}) selected)) AS rows`,
+  );
+  return result?.rows ?? [];
 }

@@ -1,6 +1,6 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
-import { selectRows } from '../../database/query.js';
+import { selectRowsAsJson } from '../../database/query.js';
 import {
   createPage,
   decodeCursor,
@@ -75,7 +75,9 @@ async function listRankedPage(
   const mealId = scope.filters.verifiedOnly
     ? sql`summaries.verified_meal_id`
     : selectCheapestMealId(scope.viewer);
-  const rows = await selectRows<RestaurantSummaryRow & { rank: string }>(sql`
+  const rows = await selectRowsAsJson<
+    RestaurantSummaryRow & { rank: string }
+  >(sql`
     SELECT page.rank::text, ${selectRestaurantCardColumns(scope.position)}, ${MEAL_COLUMNS}
     FROM (SELECT * FROM (${candidates}) candidates ORDER BY rank, restaurant_id LIMIT ${ROW_LIMIT}) page
     JOIN restaurant_summaries summaries USING (restaurant_id)
