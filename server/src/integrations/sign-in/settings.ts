@@ -26,14 +26,12 @@ export const googleSettingsSchema = z.object({
 });
 
 export const smtpSettingsSchema = z.object({
-  SMTP_URL: z
-    .string()
-    .pipe(
-      z.url({
-        protocol: /^smtps?$/,
-        error: 'is not an smtp:// or smtps:// URL',
-      }),
-    ),
+  SMTP_URL: z.string().pipe(
+    z.url({
+      protocol: /^smtps?$/,
+      error: 'is not an smtp:// or smtps:// URL',
+    }),
+  ),
   SMTP_FROM: z.string().includes('@', 'has no email address'),
 });
 
