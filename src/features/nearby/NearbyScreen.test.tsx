@@ -177,10 +177,15 @@ describe('paging', () => {
     );
     await screen.findByText('Dish 0');
 
+    // FlashList renders ahead by the scroll velocity, which it derives from the clock.
+    const startTime = Date.now();
+    const clock = jest.spyOn(Date, 'now');
     for (let y = 5000; y <= 50_000; y += 5000) {
+      clock.mockReturnValue(startTime + y);
       scrollTo(y);
       expect(screen.getAllByTestId('meal-card').length).toBeLessThan(30);
     }
+    clock.mockRestore();
 
     expect(await screen.findByText('Dish 499')).toBeOnTheScreen();
   });
