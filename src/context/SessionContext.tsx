@@ -15,6 +15,8 @@ import {
   revokeSession,
 } from '../api/session';
 import type { CurrentUser } from '../api/types';
+import { showToast } from '../components/Toast';
+import { i18n } from '../i18n';
 import { useServices } from './ServicesContext';
 import {
   deleteSession,
@@ -51,7 +53,10 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     (nextSession: Session) => {
       setCredentials({
         token: nextSession.token,
-        onUnauthorized: () => void endSession(),
+        onUnauthorized: () => {
+          showToast(i18n.t('sessionEnded'), 'info');
+          void endSession();
+        },
       });
       setSession(nextSession);
     },

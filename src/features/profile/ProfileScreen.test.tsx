@@ -64,3 +64,12 @@ test('returns to the guest state and forgets the token after a 401', async () =>
   expect(await screen.findByText('Become an Explorer')).toBeOnTheScreen();
   expect(await services.secureStore.getSessionToken()).toBeNull();
 });
+
+test('tells the member that a 401 ended their session', async () => {
+  await renderWithProviders(<ProfileScreen />, {
+    user,
+    api: { 'GET /me': createErrorResponse(401, 'unauthorized') },
+  });
+
+  expect(await screen.findByText(/no longer signed in/)).toBeOnTheScreen();
+});
