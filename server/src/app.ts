@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express, {
   type Express,
   type Request,
@@ -48,7 +47,6 @@ export function createApp(
         },
       },
     }),
-    compression(),
     ...extraHandlers,
     createApiRouter(routes, dependencies),
     createMediaRouter(dependencies),

@@ -11,3 +11,9 @@ test("no cache may store a member's response", async () => {
 
   expect(response.get('Cache-Control')).toBe('no-store');
 });
+
+test('a long response is compressed', async () => {
+  const response = await request().get('/auth/phone-countries').expect(200);
+
+  expect(response.get('Content-Encoding')).toBe('gzip');
+});

@@ -4,6 +4,7 @@ import type { Dependencies } from '../dependencies.js';
 import { findViewer, type Viewer } from '../modules/auth/sessions.js';
 import { ApiError } from './api-error.js';
 import { getNetworkKey, type RateLimit } from './rate-limit.js';
+import { sendJsonText } from './send-json.js';
 import { readUploadedPhoto } from './upload.js';
 import { parseInput } from './validation.js';
 
@@ -126,7 +127,8 @@ export function defineRoute<
       } as RouteContext<RouteAccess, Params, Query, Body, HasPhoto>;
       const result = await definition.handle(context);
       if (definition.response) {
-        response.status(definition.status ?? 200).json(result);
+        response.status(definition.status ?? 200);
+        sendJsonText(response, JSON.stringify(result));
       } else {
         response.status(204).end();
       }

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import compression from 'compression';
 import express, { Router } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { createErrorHandler } from '../http/error-handler.js';
@@ -17,6 +18,7 @@ const FONT_DIRECTORY = path.dirname(
 /** The server-rendered pages. Each router names its full paths. */
 export function createWebRouter(dependencies: Dependencies): Router {
   return Router()
+    .use(compression())
     .use('/assets', express.static(PUBLIC_DIRECTORY, { maxAge: '1h' }))
     .use('/assets/inter', express.static(FONT_DIRECTORY, { maxAge: '30d' }))
     .use(
