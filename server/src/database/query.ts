@@ -1,6 +1,7 @@
+import assert from 'node:assert';
 import type { ClientBase, QueryResultRow } from 'pg';
 import { QueryTypes, type Transaction } from 'sequelize';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { sequelize } from './connection.js';
 
 const statementNames = new Map<string, string>();
@@ -40,10 +41,18 @@ export async function selectRows<Row extends QueryResultRow>(
   }
 }
 
-/** Like `selectRows`, for many wide rows of JSON types: parsing one JSON value is faster than parsing each field. */
-export async function selectRowsAsJson<Row>(query: Sql): Promise<Row[]> {
-  const [result] = await selectRows<{ rows: Row[] }>(
-    sql`SELECT array_to_json(ARRAY(SELECT selected FROM (${query}) selected)) AS rows`,
+/**
+ * Runs several reads in one round trip, and returns the rows of each under its key in `queries`. Their columns must be
+ * of JSON types: each result comes as one JSON value, which is faster to parse than its fields one by one.
+ */
+export async function selectRowSets<RowSets extends Record<string, object[]>>(
+  queries: Record<keyof RowSets, Sql>,
+): Promise<RowSets> {
+  const columns = Object.entries(queries).map(
+    ([name, query]) =>
+      sql`array_to_json(ARRAY(SELECT selected FROM (${query}) selected)) AS "${raw(name)}"`,
   );
-  return result?.rows ?? [];
+  const [rowSets] = await selectRows<RowSets>(sql`SELECT ${join(columns)}`);
+  assert(rowSets);
+  return rowSets;
 }

@@ -1,5 +1,5 @@
-import sql, { raw } from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { selectRowSets } from '../../database/query.js';
 import { VISIBLE_ITEMS } from '../foodlists/item-sql.js';
 import {
   MEAL_COLUMNS,
@@ -20,11 +20,9 @@ const MAX_DISH_COUNT = 20;
 const MAX_LIST_COUNT = 5;
 
 /** The closest names, with priced and popular restaurants first, and the cheapest of a category that the terms name. */
-export async function findRestaurants(
-  scope: SearchScope,
-): Promise<SearchResults['restaurants']> {
+function selectRestaurants(scope: SearchScope): Sql {
   const limit = raw(String(MAX_RESTAURANT_COUNT));
-  const rows = await selectRows<RestaurantCardRow & { mealCount: number }>(sql`
+  return sql`
     SELECT ${selectRestaurantCardColumns(null)}, summaries.meal_count AS "mealCount"
     FROM (
       SELECT target_id, bool_and(is_partial) AS is_partial, min(rank) AS rank FROM (
@@ -40,35 +38,48 @@ export async function findRestaurants(
     JOIN restaurant_summaries summaries ON summaries.restaurant_id = target_id
     ORDER BY rank IS DISTINCT FROM ${scope.terms.join(' ').length}, rank IS NULL, is_partial,
       summaries.meal_count = 0, summaries.net_votes DESC, rank, target_id
-    LIMIT ${limit}`);
-  return rows.map(row => ({
-    ...presentRestaurantCard(row, scope.viewer),
-    mealCount: row.mealCount,
-  }));
+    LIMIT ${limit}`;
 }
 
 /** Cheapest first, with drinks and sides after meals. */
-export async function findDishes(
-  scope: SearchScope,
-): Promise<SearchResults['dishes']> {
-  const rows = await selectRows<RestaurantCardRow & MealRow>(sql`
+function selectDishes(scope: SearchScope): Sql {
+  return sql`
     SELECT ${selectRestaurantCardColumns(null)}, ${MEAL_COLUMNS}
     FROM (${selectMatches(scope, 'dish', MAX_DISH_COUNT)}) matches
     JOIN meals ON meals.id = target_id
     JOIN restaurants ON restaurants.id = meals.restaurant_id
     JOIN restaurant_summaries summaries ON summaries.restaurant_id = meals.restaurant_id
-    ORDER BY is_partial, rank, target_id`);
-  return rows.map(row => ({
-    restaurant: presentRestaurantCard(row, scope.viewer),
-    meal: presentMeal(row),
-  }));
+    ORDER BY is_partial, rank, target_id`;
 }
 
-export function findLists(scope: SearchScope): Promise<SearchResults['lists']> {
-  return selectRows(sql`
+function selectLists(scope: SearchScope): Sql {
+  return sql`
     SELECT id, title, official,
       (SELECT count(*)::int FROM ${VISIBLE_ITEMS} WHERE list_id = foodlists.id) AS "restaurantCount"
     FROM (${selectMatches(scope, 'list', MAX_LIST_COUNT)}) matches
     JOIN foodlists ON foodlists.id = target_id
-    ORDER BY is_partial, rank, target_id`);
+    ORDER BY is_partial, rank, target_id`;
+}
+
+export async function findResults(scope: SearchScope): Promise<SearchResults> {
+  const { restaurants, dishes, lists } = await selectRowSets<{
+    restaurants: (RestaurantCardRow & { mealCount: number })[];
+    dishes: (RestaurantCardRow & MealRow)[];
+    lists: SearchResults['lists'];
+  }>({
+    restaurants: selectRestaurants(scope),
+    dishes: selectDishes(scope),
+    lists: selectLists(scope),
+  });
+  return {
+    restaurants: restaurants.map(row => ({
+      ...presentRestaurantCard(row, scope.viewer),
+      mealCount: row.mealCount,
+    })),
+    dishes: dishes.map(row => ({
+      restaurant: presentRestaurantCard(row, scope.viewer),
+      meal: presentMeal(row),
+    })),
+    lists,
+  };
 }

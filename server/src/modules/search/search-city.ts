@@ -1,6 +1,6 @@
 import type { Viewer } from '../auth/sessions.js';
 import { getCity } from '../cities/get-city.js';
-import { findDishes, findLists, findRestaurants } from './result-groups.js';
+import { findResults } from './result-groups.js';
 import type { SearchResults } from './schemas.js';
 import { parseTerms } from './terms.js';
 import { correctTypos } from './typos.js';
@@ -8,15 +8,6 @@ import type { SearchScope } from './word-index.js';
 
 /** With fewer results than this, the query may hold a typo, even one that some dish name shares. */
 const FEW_RESULTS_COUNT = 3;
-
-async function findResults(scope: SearchScope): Promise<SearchResults> {
-  const [restaurants, dishes, lists] = await Promise.all([
-    findRestaurants(scope),
-    findDishes(scope),
-    findLists(scope),
-  ]);
-  return { restaurants, dishes, lists };
-}
 
 function countResults({ restaurants, dishes, lists }: SearchResults): number {
   return restaurants.length + dishes.length + lists.length;
