@@ -1,6 +1,6 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
-import { selectRowsAsJson } from '../../database/query.js';
+import { selectRowSets } from '../../database/query.js';
 import {
   createPage,
   decodeCursor,
@@ -18,12 +18,13 @@ import {
 } from '../summaries/restaurant-summary.js';
 import {
   appendRestaurantFilters,
+  hideSelectivity,
   isInArea,
   RADIUS_METERS,
   type Scope,
 } from './scope.js';
 
-// A literal, since PostgreSQL plans a bound limit as a tenth of all rows.
+// A literal, so that the joins of a page are planned for this many rows.
 const ROW_LIMIT = raw(String(PAGE_SIZE + 1));
 const MAX_RANK = raw('2147483647');
 const NIL_UUID = raw("'00000000-0000-0000-0000-000000000000'");
@@ -35,11 +36,14 @@ const voteCursorSchema = z.tuple([z.string().regex(/^-\d{1,9}$/), z.guid()]);
 
 type Cursor = [rank: string, restaurantId: string] | undefined;
 
-/** Selects the rows of `summaries` that pass `condition`, by ascending `rank`, from `cursor` on. */
+/**
+ * Selects the rows of `summaries` that pass `condition`, by ascending `rank`, from `cursor` on. The planner takes a
+ * limit in a subquery as a tenth of the rows, so it reads an index in order even where it expects less than a page.
+ */
 function selectRanked(rank: Sql, condition: Sql, cursor: Cursor): Sql {
-  return sql`SELECT summaries.restaurant_id, ${rank} AS rank FROM restaurant_summaries summaries
+  return sql`SELECT summaries.*, ${rank} AS rank FROM restaurant_summaries summaries
     WHERE ${condition} ${cursor ? sql`AND (${rank}, summaries.restaurant_id) > (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY rank, restaurant_id LIMIT ${ROW_LIMIT}`;
+    ORDER BY rank, restaurant_id LIMIT (SELECT ${ROW_LIMIT})`;
 }
 
 /** Reads only the head of an index for each grid cell, so the cost does not grow with the number of restaurants. */
@@ -49,10 +53,15 @@ function selectListedCandidates(
   rankCondition: Sql,
   cursor: Cursor,
 ): Sql {
-  const condition = sql`summaries.is_listed AND ${rankCondition} ${appendRestaurantFilters(scope.filters)} AND ${isInArea(scope)}`;
+  const isAccepted = sql`summaries.is_listed AND ${rankCondition} ${appendRestaurantFilters(scope.filters)}`;
   if (!scope.position) {
-    return selectRanked(rank, condition, cursor);
+    return selectRanked(
+      rank,
+      sql`${isAccepted} AND ${isInArea(scope)}`,
+      cursor,
+    );
   }
+  const condition = sql`${isAccepted} AND ${hideSelectivity(isInArea(scope))}`;
   const centerCell = getGridCell(scope.position);
   const otherCells = listGridCells(scope.position, RADIUS_METERS).filter(
     cell => cell !== centerCell,
@@ -75,15 +84,16 @@ async function listRankedPage(
   const mealId = scope.filters.verifiedOnly
     ? sql`summaries.verified_meal_id`
     : selectCheapestMealId(scope.viewer);
-  const rows = await selectRowsAsJson<
-    RestaurantSummaryRow & { rank: string }
-  >(sql`
-    SELECT page.rank::text, ${selectRestaurantCardColumns(scope.position)}, ${MEAL_COLUMNS}
-    FROM (SELECT * FROM (${candidates}) candidates ORDER BY rank, restaurant_id LIMIT ${ROW_LIMIT}) page
-    JOIN restaurant_summaries summaries USING (restaurant_id)
-    JOIN restaurants ON restaurants.id = page.restaurant_id
+  const { rows } = await selectRowSets<{
+    rows: (RestaurantSummaryRow & { rank: string })[];
+  }>({
+    rows: sql`
+    SELECT summaries.rank::text, ${selectRestaurantCardColumns(scope.position)}, ${MEAL_COLUMNS}
+    FROM (SELECT * FROM (${candidates}) candidates ORDER BY rank, restaurant_id LIMIT ${ROW_LIMIT}) summaries
+    JOIN restaurants ON restaurants.id = summaries.restaurant_id
     LEFT JOIN meals ON meals.id = ${mealId}
-    ORDER BY page.rank, page.restaurant_id`);
+    ORDER BY summaries.rank, summaries.restaurant_id`,
+  });
   return createPage(
     rows,
     row => presentRestaurantSummary(row, scope.viewer),

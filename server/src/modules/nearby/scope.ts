@@ -13,6 +13,14 @@ export interface Scope {
   filters: NearbyFilters;
 }
 
+/**
+ * `condition`, in a form that the planner expects half of all rows to pass. Where it expects a single row, it reads and
+ * sorts a whole grid cell instead of the head of the cell's index.
+ */
+export function hideSelectivity(condition: Sql): Sql {
+  return sql`COALESCE(${condition}, false)`;
+}
+
 /** A condition on `summaries`. A radius crosses city borders, but never a currency border. */
 export function isInArea({ cityId, position }: Scope): Sql {
   return position
@@ -33,5 +41,5 @@ export function appendRestaurantFilters({
   openNow,
 }: NearbyFilters): Sql {
   return sql`${category ? sql`AND summaries.category = ${category}` : empty}
-    ${openNow ? sql`AND ${isOpenAt(new Date())}` : empty}`;
+    ${openNow ? sql`AND ${hideSelectivity(isOpenAt(new Date()))}` : empty}`;
 }
