@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { afterAll, beforeAll, beforeEach, inject, vi } from 'vitest';
@@ -60,4 +61,13 @@ export function waitForBlockedQueries(queryCount: number) {
     );
     return queries.length >= queryCount;
   }, BLOCKED_QUERY_TIMEOUT_MS);
+}
+
+/** The output of `pg_dump` with `options`. */
+export function dumpDatabase(url: string, ...options: string[]) {
+  // Recent versions of pg_dump bracket their output with a random key.
+  return execFileSync('pg_dump', [...options, url], {
+    encoding: 'utf8',
+    stdio: 'pipe',
+  }).replace(/^\\(un)?restrict .*$/gm, '');
 }

@@ -8,11 +8,11 @@ export async function startProductionServer(
   databaseUrl: string,
   overrides: NodeJS.ProcessEnv = {},
 ) {
-  const environment = { ...createTestEnvironment(databaseUrl), ...overrides };
-  const server = await startServerProcess(
-    ['--import', 'tsx', 'src/main.ts'],
-    environment,
-  );
+  const environment = createTestEnvironment(databaseUrl);
+  const server = await startServerProcess(['--import', 'tsx', 'src/main.ts'], {
+    ...environment,
+    ...overrides,
+  });
   onTestFinished(async () => {
     await server.stop('SIGKILL');
     rmSync(environment.MEDIA_DIRECTORY, { recursive: true });
