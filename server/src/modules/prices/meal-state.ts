@@ -59,6 +59,10 @@ export async function saveMealState(
   await meal.set(state).save(saveOptions);
   const rewards = deriveRewards(reports);
   for (const [index, report] of reports.entries()) {
-    await report.set({ ...rewards[index] }).save(saveOptions);
+    report.set({ ...rewards[index] });
+    // Even with nothing to write, `save` is costly over the many reports of a popular dish.
+    if (report.changed()) {
+      await report.save(saveOptions);
+    }
   }
 }
