@@ -29,7 +29,7 @@ function selectRestaurants(scope: SearchScope): Sql {
         (${selectMatches(scope, 'restaurant', MAX_RESTAURANT_COUNT)})
         UNION ALL (
           SELECT restaurant_id, false, NULL FROM restaurant_summaries
-          WHERE is_listed AND city_id = ${scope.cityId} AND category = ${findCategory(scope.terms) ?? null}
+          WHERE is_listed AND city_id = (SELECT ${scope.cityId}::text) AND category = (SELECT ${findCategory(scope.terms) ?? null}::text)
           ORDER BY cheapest_price, restaurant_id LIMIT ${limit}
         )
       ) candidates GROUP BY target_id

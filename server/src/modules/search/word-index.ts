@@ -29,13 +29,13 @@ export function selectMatches(
   const [longestTerm = '', ...otherTerms] = terms.toSorted(
     (a, b) => b.length - a.length,
   );
-  // The subquery hides `kind` from the planner, which would otherwise plan each search of a rare kind afresh.
-  const isInScope = sql`city_id = ${cityId} AND kind = (SELECT ${kind}::text)`;
+  // Subqueries hide the city, `kind` and the prefix from the planner, which would otherwise plan each selective search afresh.
+  const isInScope = sql`city_id = (SELECT ${cityId}::text) AND kind = (SELECT ${kind}::text)`;
   return sql`
     SELECT target_id, bool_and(words.word <> ALL (${listWholeWords(longestTerm)}::text[])) AS is_partial, rank
     FROM (
       SELECT DISTINCT word FROM search_words
-      WHERE ${isInScope} AND ${startsWith(sql`word`, sql`${longestTerm}::text`)}
+      WHERE ${isInScope} AND ${startsWith(sql`word`, sql`(SELECT ${longestTerm}::text)`)}
       ORDER BY word LIMIT ${raw(String(MAX_WORD_COUNT))}
     ) words, LATERAL (
       SELECT target_id, rank FROM search_entries
