@@ -9,7 +9,7 @@ import type { Viewer } from '../auth/sessions.js';
 import { getCity } from '../cities/get-city.js';
 import { selectPoint, type Position } from '../geo/position.js';
 import { parseTerms } from '../search/terms.js';
-import { correctTypos } from '../search/typos.js';
+import { findAlternativeTerms } from '../search/typos.js';
 import { selectMatches } from '../search/word-index.js';
 import {
   presentListItem,
@@ -84,10 +84,10 @@ export async function searchRestaurants(
   const terms = parseTerms(query);
   let rows = terms.length > 0 ? await findMatchingRows(scope, terms) : [];
   if (terms.length > 0 && rows.length === 0) {
-    rows = await findMatchingRows(
-      scope,
-      await correctTypos({ ...scope, terms }),
-    );
+    const alternativeTerms = await findAlternativeTerms({ ...scope, terms });
+    rows = alternativeTerms
+      ? await findMatchingRows(scope, alternativeTerms)
+      : [];
   }
   await assertCityExistsIfEmpty(rows, scope.cityId);
   return {

@@ -109,6 +109,8 @@ describe('spelling', () => {
     ['tacos', 'Taco Stand'],
     ['fish and chips', 'Fish & Chips'],
     ['hammer heads', 'Hammerheads'],
+    ['padthai', 'Pad Thai'],
+    ['banhmi', 'Bánh Mì Saigon'],
     ['the', 'The Heron'],
     ['वड़ा', 'आनंद वड़ा पाव'],
     ['пельмен', 'Пельменная'],

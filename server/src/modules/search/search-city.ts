@@ -3,7 +3,7 @@ import { getCity } from '../cities/get-city.js';
 import { findResults } from './result-groups.js';
 import type { SearchResults } from './schemas.js';
 import { parseTerms } from './terms.js';
-import { correctTypos } from './typos.js';
+import { findAlternativeTerms } from './typos.js';
 import type { SearchScope } from './word-index.js';
 
 /** With fewer results than this, the query may hold a typo, even one that some dish name shares. */
@@ -21,18 +21,6 @@ function concatUnique<Item>(
   return [
     ...new Map([...first, ...second].map(item => [getId(item), item])).values(),
   ];
-}
-
-/** The terms with their typos corrected or, failing that, as one word: "hammer heads" for "Hammerheads". */
-async function findAlternativeTerms(
-  scope: SearchScope,
-): Promise<string[] | null> {
-  const terms = await correctTypos(scope);
-  if (terms.some((term, index) => term !== scope.terms[index])) {
-    return terms;
-  }
-  const isSplitWord = terms.length > 1 && terms.every(term => term.length > 1);
-  return isSplitWord ? [terms.join('')] : null;
 }
 
 async function findResultsWithTypos(

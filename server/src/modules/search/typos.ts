@@ -4,6 +4,7 @@ import { removePluralEnding, toLikePattern } from './terms.js';
 import { startsWith, type SearchScope } from './word-index.js';
 
 const MIN_CORRECTABLE_LENGTH = 4;
+const MIN_PART_LENGTH = 2;
 /** Counting a word's uses stops here: it only has to tell common from rare. */
 const MAX_USE_COUNT = 50;
 /** A term that the city's names use is corrected only to a word that is this many times as common. */
@@ -53,7 +54,7 @@ function listCandidates({ cityId, terms }: SearchScope) {
 }
 
 /** Returns `scope.terms`, with each likely typo replaced by a word of the city that is one edit away. */
-export async function correctTypos(scope: SearchScope): Promise<string[]> {
+async function correctTypos(scope: SearchScope): Promise<string[]> {
   const candidates = await listCandidates(scope);
   return scope.terms.map(term => {
     const correction = candidates.find(
@@ -63,4 +64,35 @@ export async function correctTypos(scope: SearchScope): Promise<string[]> {
     );
     return correction ? removePluralEnding(correction.candidate) : term;
   });
+}
+
+/** Splits `term` into a word of the city and the start of another, as "padthai" into "pad" and "thai". */
+async function splitTerm(
+  cityId: string,
+  term: string,
+): Promise<string[] | null> {
+  const [split] = await selectRows<{ terms: string[] }>(sql`
+    SELECT ARRAY[head, tail] AS terms
+    FROM (SELECT ${term}::text AS term) typed,
+      generate_series(${MIN_PART_LENGTH}, length(term) - ${MIN_PART_LENGTH}) head_length,
+      left(term, head_length) head, substr(term, head_length + 1) tail
+    WHERE EXISTS (${selectUses(cityId, sql`word = head`)})
+      AND EXISTS (${selectUses(cityId, startsWith(sql`word`, sql`tail`))})
+    ORDER BY head_length DESC LIMIT 1`);
+  return split?.terms ?? null;
+}
+
+/** The terms with their typos corrected or, failing that, with a space added or their spaces removed. */
+export async function findAlternativeTerms(
+  scope: SearchScope,
+): Promise<string[] | null> {
+  const terms = await correctTypos(scope);
+  if (terms.some((term, index) => term !== scope.terms[index])) {
+    return terms;
+  }
+  const joinedTerm = terms.join('');
+  if (terms.length === 1) {
+    return splitTerm(scope.cityId, joinedTerm);
+  }
+  return terms.every(term => term.length > 1) ? [joinedTerm] : null;
 }
