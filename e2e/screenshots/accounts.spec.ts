@@ -121,6 +121,15 @@ test('own profile', async ({ account, app, api, database, page }) => {
   await app.takeScreenshot('profile-offline');
 });
 
+test('a revoked session', async ({ account, app, api, database, page }) => {
+  const member = await api.createMember();
+  await account.openProfileTab({ member });
+  await database.query('DELETE FROM sessions WHERE user_id = $1', [member.id]);
+  await app.restartApp();
+  await expect(page.getByText('no longer signed in')).toBeVisible();
+  await app.takeScreenshot('session-ended');
+});
+
 test('editing the profile', async ({ account, app, api, database, page }) => {
   const member = await api.createMember();
   await account.openProfileTab({ member });
