@@ -15,7 +15,7 @@ export const common = {
   optional: '(optional)',
   clearSearch: 'Clear search',
   changeCity: 'Change city, now {{city}}',
-  sessionEnded: 'You’re no longer signed in. You can sign in again in Profile.',
+  sessionEnded: 'You’re no longer signed in.',
   tabs: {
     nearby: 'Near me',
     foodlists: 'Foodlists',
