@@ -1,5 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { selectRowSets } from '../../database/query.js';
+import { hideTextFromPlanner, selectRowSets } from '../../database/query.js';
 import { VISIBLE_ITEMS } from '../foodlists/item-sql.js';
 import {
   MEAL_COLUMNS,
@@ -29,7 +29,8 @@ function selectRestaurants(scope: SearchScope): Sql {
         (${selectMatches(scope, 'restaurant', MAX_RESTAURANT_COUNT)})
         UNION ALL (
           SELECT restaurant_id, false, NULL FROM restaurant_summaries
-          WHERE is_listed AND city_id = (SELECT ${scope.cityId}::text) AND category = (SELECT ${findCategory(scope.terms) ?? null}::text)
+          WHERE is_listed AND city_id = ${hideTextFromPlanner(scope.cityId)}
+            AND category = ${hideTextFromPlanner(findCategory(scope.terms) ?? null)}
           ORDER BY cheapest_price, restaurant_id LIMIT ${limit}
         )
       ) candidates GROUP BY target_id

@@ -1,4 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
+import { hideTextFromPlanner } from '../../database/query.js';
 import type { Viewer } from '../auth/sessions.js';
 import { listWholeWords, toLikePattern } from './terms.js';
 
@@ -29,13 +30,12 @@ export function selectMatches(
   const [longestTerm = '', ...otherTerms] = terms.toSorted(
     (a, b) => b.length - a.length,
   );
-  // Subqueries hide the city, `kind` and the prefix from the planner, which would otherwise plan each selective search afresh.
-  const isInScope = sql`city_id = (SELECT ${cityId}::text) AND kind = (SELECT ${kind}::text)`;
+  const isInScope = sql`city_id = ${hideTextFromPlanner(cityId)} AND kind = ${hideTextFromPlanner(kind)}`;
   return sql`
     SELECT target_id, bool_and(words.word <> ALL (${listWholeWords(longestTerm)}::text[])) AS is_partial, rank
     FROM (
       SELECT DISTINCT word FROM search_words
-      WHERE ${isInScope} AND ${startsWith(sql`word`, sql`(SELECT ${longestTerm}::text)`)}
+      WHERE ${isInScope} AND ${startsWith(sql`word`, hideTextFromPlanner(longestTerm))}
       ORDER BY word LIMIT ${raw(String(MAX_WORD_COUNT))}
     ) words, LATERAL (
       SELECT target_id, rank FROM search_entries
