@@ -187,6 +187,8 @@ describe('GET /restaurants', () => {
     ['bens', ['Ben’s Chicken']],
     [' CHICKEN ben', ['Ben’s Chicken']],
     ['chiken', ['Ben’s Chicken']],
+    ['benschicken', ['Ben’s Chicken']],
+    ['chic ken', ['Ben’s Chicken']],
     ['dau', ['Đậu Phụ']],
     ['%', []],
   ])('the query %j finds %j', async (query, expectedNames) => {
