@@ -7,7 +7,7 @@ import {
   submitForm,
 } from './support/console';
 import { createListedRestaurant, reportPrice } from './support/prices';
-import { drawPhoto } from './support/restaurants';
+import { drawPhoto, recommendNewRestaurant } from './support/restaurants';
 
 test('a recommended restaurant and its photo reach guests once the team approves them', async ({
   page,
@@ -18,17 +18,11 @@ test('a recommended restaurant and its photo reach guests once the team approves
   const photo = await drawPhoto(page);
   const member = await api.createMember();
   await app.openApp({ member, city: 'Lisbon' });
-  await page.getByRole('button', { name: 'Add a meal, menu or place' }).click();
-  await page.getByRole('button', { name: 'Recommend place' }).click();
-  await page.getByRole('button', { name: 'Choose' }).click();
-  await page.getByRole('button', { name: 'Add a new place' }).first().click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Janela da Avó');
-  await page.getByRole('textbox', { name: 'Address' }).fill('Beco do Figo 9');
-  await page.getByRole('radio', { name: 'Seafood' }).last().click();
-  await page.getByRole('checkbox', { name: 'independent' }).last().click();
-  await page.getByRole('button', { name: 'Use this place' }).click();
-  await page.getByRole('button', { name: 'Recommend', exact: true }).click();
-  await page.getByRole('button', { name: 'My recommendations' }).click();
+  await recommendNewRestaurant(page, {
+    name: 'Janela da Avó',
+    address: 'Beco do Figo 9',
+    category: 'Seafood',
+  });
   await page
     .getByRole('button', { name: /Janela da Avó.*Waiting for review/ })
     .click();

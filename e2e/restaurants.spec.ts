@@ -4,6 +4,7 @@ import {
   drawPhoto,
   findRestaurantId,
   uploadPhoto,
+  recommendNewRestaurant,
 } from './support/restaurants';
 
 test('a guest is asked for a maps app once, also after a restart', async ({
@@ -120,17 +121,11 @@ test('a member recommends a new place and sees it waiting for review', async ({
 }) => {
   await app.openApp({ member: await api.createMember() });
 
-  await page.getByRole('button', { name: 'Add a meal, menu or place' }).click();
-  await page.getByRole('button', { name: 'Recommend place' }).click();
-  await page.getByRole('button', { name: 'Choose' }).click();
-  await page.getByRole('button', { name: 'Add a new place' }).first().click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Abuela’s Window');
-  await page.getByRole('textbox', { name: 'Address' }).fill('9 Persimmon Lane');
-  await page.getByRole('radio', { name: 'Mexican' }).last().click();
-  await page.getByRole('checkbox', { name: 'independent' }).last().click();
-  await page.getByRole('button', { name: 'Use this place' }).click();
-  await page.getByRole('button', { name: 'Recommend', exact: true }).click();
-  await page.getByRole('button', { name: 'My recommendations' }).click();
+  await recommendNewRestaurant(page, {
+    name: 'Abuela’s Window',
+    address: '9 Persimmon Lane',
+    category: 'Mexican',
+  });
 
   await expect(
     page.getByRole('button', { name: /Abuela’s Window.*Waiting for review/ }),

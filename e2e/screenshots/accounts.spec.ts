@@ -1,16 +1,6 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from '../accountFixtures';
 import { createPhoneNumber, createUsername } from '../support/AccountDriver';
-
-function failRequests(page: Page, url: string, status: number, code: string) {
-  return page.route(url, route =>
-    route.fulfill({
-      status,
-      headers: { 'access-control-allow-origin': '*' },
-      json: { code, message: code },
-    }),
-  );
-}
+import { failRequests } from '../support/requests';
 
 test('guest profile, About and the providers', async ({
   account,

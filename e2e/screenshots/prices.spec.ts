@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
-import { expect, test, type ApiDriver } from '../fixtures';
+import { expect, test } from '../fixtures';
+import { failRequests } from '../support/requests';
 import {
   addMeal,
   createListedRestaurant,
@@ -13,16 +13,6 @@ import {
 
 const LONG_DISH_NAME =
   'Slow-roasted cochinita pibil with pickled onions, black beans and warm tortillas';
-
-function failRequests(page: Page, api: ApiDriver, path: string) {
-  return page.route(`${api.url}${path}`, route =>
-    route.fulfill({
-      status: 500,
-      headers: { 'access-control-allow-origin': '*' },
-      json: { code: 'internal_error', message: 'Forced by the test' },
-    }),
-  );
-}
 
 test('adding a meal', async ({ page, app, api, database }) => {
   const { id: restaurantId, position } = await createListedRestaurant(
@@ -132,7 +122,7 @@ test('how we know', async ({ page, app, api }) => {
   await app.takeScreenshot('history-loading');
   await closeSheet();
 
-  await failRequests(page, api, '/meals/*');
+  await failRequests(page, `${api.url}/meals/*`, 500, 'internal_error');
   await openLabel(/^Spotted by/);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await app.takeScreenshot('history-error');
@@ -208,7 +198,12 @@ test('before the first price', async ({ page, app, api }) => {
   const { position } = await findCity(api, 'Duluth');
   await app.openApp({ member: await api.createMember(), position });
   await app.getTab('Profile').click();
-  await failRequests(page, api, '/me/price-reports*');
+  await failRequests(
+    page,
+    `${api.url}/me/price-reports*`,
+    500,
+    'internal_error',
+  );
   await getButton(page, 'My prices').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await app.takeScreenshot('my-prices-error');
@@ -220,4 +215,25 @@ test('before the first price', async ({ page, app, api }) => {
   await getButton(page, 'Add a meal').click();
   await getButton(page, /^Where did you eat/).click();
   await app.takeScreenshot('picker-empty-city');
+});
+
+test('saving after the session was revoked', async ({
+  page,
+  app,
+  api,
+  database,
+}) => {
+  const { position } = await createListedRestaurant(
+    { api, database },
+    'Spokane',
+  );
+  const member = await api.createMember();
+  await app.openApp({ member, position });
+  await openAddMeal(page);
+  await expect(page.getByText(/^Nearest to you/)).toBeVisible();
+  await fillMeal(page, 'Migas plate', '7.25');
+  await database.query('DELETE FROM sessions WHERE user_id = $1', [member.id]);
+  await getButton(page, 'Save price').click();
+  await expect(page.getByText('You’ve been signed out')).toBeVisible();
+  await app.takeScreenshot('saved-signed-out');
 });

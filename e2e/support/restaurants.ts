@@ -78,3 +78,21 @@ export async function uploadPhoto(
   );
   return id;
 }
+
+/** Recommends a new restaurant from Near me, and opens My recommendations. */
+export async function recommendNewRestaurant(
+  page: Page,
+  { name, address, category }: Record<'name' | 'address' | 'category', string>,
+): Promise<void> {
+  await page.getByRole('button', { name: 'Add a meal, menu or place' }).click();
+  await page.getByRole('button', { name: 'Recommend place' }).click();
+  await page.getByRole('button', { name: 'Choose' }).click();
+  await page.getByRole('button', { name: 'Add a new place' }).first().click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await page.getByRole('textbox', { name: 'Address' }).fill(address);
+  await page.getByRole('radio', { name: category }).last().click();
+  await page.getByRole('checkbox', { name: 'independent' }).last().click();
+  await page.getByRole('button', { name: 'Use this place' }).click();
+  await page.getByRole('button', { name: 'Recommend', exact: true }).click();
+  await page.getByRole('button', { name: 'My recommendations' }).click();
+}

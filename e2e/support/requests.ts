@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+
+/** Answers every request to `url` with an API error. */
+export function failRequests(
+  page: Page,
+  url: string,
+  status: number,
+  code: string,
+) {
+  return page.route(url, route =>
+    route.fulfill({
+      status,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code, message: code },
+    }),
+  );
+}
