@@ -4,15 +4,14 @@ import pretty from 'pino-pretty';
 import { runCommand } from '../src/cli/run-command.js';
 import { readConfig, readDatabaseUrl } from '../src/config.js';
 import { connectDatabase } from '../src/database/connection.js';
-import { migrateDatabase } from '../src/database/migrations.js';
 import type { Dependencies } from '../src/dependencies.js';
 import { createApiRouter } from '../src/http/api-router.js';
 import { createMediaStorage } from '../src/integrations/media/index.js';
 import { createTextRecognizer } from '../src/integrations/ocr/index.js';
 import { createLogger } from '../src/logger.js';
 import { Restaurant } from '../src/models/restaurant.js';
-import { loadCities } from '../src/modules/cities/load-cities.js';
 import { runServer } from '../src/server.js';
+import { upgradeDatabase } from '../src/upgrade-database.js';
 import { createDatabaseIfAbsent } from './databases.js';
 import { seedDemoData } from './seed/index.js';
 import { createFakeSignIn } from './sign-in/index.js';
@@ -47,8 +46,7 @@ await runCommand(async () => {
 
   await createDatabaseIfAbsent(config.databaseUrl);
   await connectDatabase(config.databaseUrl);
-  await migrateDatabase(config.databaseUrl);
-  await loadCities();
+  await upgradeDatabase(config.databaseUrl);
   if ((await Restaurant.count()) === 0) {
     logger.info('seeding demo data');
     await seedDemoData(dependencies, {

@@ -1,6 +1,6 @@
-import { createMigrator } from '../database/migrations.js';
 import { emailSchema } from '../modules/auth/addresses.js';
 import { grantTeamRole, revokeTeamRole } from '../modules/team/roles.js';
+import { assertDatabaseIsUpgraded } from '../upgrade-database.js';
 import { runDatabaseCommand } from './run-command.js';
 
 const USAGE = 'Usage: npm run team --prefix server -- <grant|revoke> <email>';
@@ -18,9 +18,7 @@ await runDatabaseCommand(async () => {
   if (!email) {
     throw new Error(`${JSON.stringify(address)} is not an email address.`);
   }
-  if ((await createMigrator().pending()).length > 0) {
-    throw new Error('Run "npm run migrate --prefix server" first.');
-  }
+  await assertDatabaseIsUpgraded();
   if (command === 'grant') {
     const { username } = await grantTeamRole(email);
     console.log(

@@ -19,6 +19,10 @@ async function executeSqlFile(fileName: string): Promise<void> {
   );
 }
 
+export function createMigrationStorage(): SequelizeStorage {
+  return new SequelizeStorage({ sequelize, tableName: 'migrations' });
+}
+
 export function createMigrator(): Umzug {
   return new Umzug({
     migrations: {
@@ -32,7 +36,7 @@ export function createMigrator(): Umzug {
         };
       },
     },
-    storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
+    storage: createMigrationStorage(),
     logger: undefined,
   });
 }

@@ -7,6 +7,7 @@ import {
   replaceDatabaseName,
 } from '../../dev/databases.js';
 import { readDatabaseUrl } from '../config.js';
+import { createDataMigrator } from '../data-migrations/index.js';
 import { connectDatabase, disconnectDatabase } from '../database/connection.js';
 import { migrateDatabase } from '../database/migrations.js';
 
@@ -28,6 +29,7 @@ export default async function createTemplateDatabase(project: TestProject) {
   await createDatabaseIfAbsent(url);
   await connectDatabase(url);
   await migrateDatabase(url);
+  await createDataMigrator().up();
   await disconnectDatabase();
   project.provide('templateDatabaseUrl', url);
   return () => dropDatabase(url);
