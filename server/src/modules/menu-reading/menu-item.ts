@@ -1,0 +1,46 @@
+/** The part of an image that holds an item, as fractions of the image's width and height. */
+export interface ItemBox {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface ItemPrice {
+  /** A decimal with the currency's number of digits. */
+  amount: string;
+  /** The size or variant that the price is for, as printed. */
+  size?: string;
+}
+
+/** One entry of a menu, as every reader returns it. */
+export interface MenuItem {
+  /** As printed, without its item number. */
+  name: string;
+  section: string | null;
+  description?: string;
+  prices: ItemPrice[];
+  isLowConfidence: boolean;
+  box?: ItemBox;
+}
+
+/** One dish at one price, under a name that is unique in its menu. */
+export interface MenuLine {
+  dish: string;
+  price: string;
+  section: string | null;
+  isSideOrDrink: boolean;
+  isVegetarian: boolean;
+  isLowConfidence: boolean;
+  isOutlier: boolean;
+  box?: ItemBox;
+}
+
+/** The fields of a `City` that reading depends on. */
+export interface MenuLocale {
+  countryCode: string;
+  currency: string;
+  currencyDigits: number;
+  maxPrice: string;
+  referencePrice?: string | null;
+}
