@@ -26,6 +26,18 @@ const testImports = {
   message: 'Only tests import from src/test/.',
 };
 
+const COLOR_PATTERN = String.raw`/(^|[\s(,:])#[\da-f]{3,8}\b|\b(rgb|hsl|hwb)a?\(/i`;
+const colorLiteralRestrictions = [
+  `Literal[value=${COLOR_PATTERN}]`,
+  `TemplateElement[value.raw=${COLOR_PATTERN}]`,
+  // A CSS color keyword in a style sheet.
+  `:matches(CallExpression[callee.name='createThemedStyles'], CallExpression[callee.object.name='StyleSheet'], JSXAttribute[name.name='style']) Property[key.name=/[cC]olor$/] > Literal[value!='transparent']`,
+].map(selector => ({
+  selector,
+  message:
+    'Define colors in src/theme. Read them with createThemedStyles() or useTheme().',
+}));
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
@@ -95,6 +107,11 @@ export default defineConfig(
       'no-restricted-globals': ['error', '__DEV__', 'process'],
       ...restrictImports(toolingImports, adapterImports, testImports),
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/theme/**', ...TEST_FILES],
+    rules: { 'no-restricted-syntax': ['error', ...colorLiteralRestrictions] },
   },
   layerConfigs,
   { files: TEST_FILES, rules: restrictImports(toolingImports) },

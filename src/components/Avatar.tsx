@@ -1,5 +1,10 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, foodFriendArtwork, radii, type FoodFriend } from '../theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  createThemedStyles,
+  foodFriendArtwork,
+  radii,
+  type FoodFriend,
+} from '../theme';
 import { Icon } from './Icon';
 import { Illustration } from './Illustration';
 import { MediaImage } from './MediaImage';
@@ -20,6 +25,7 @@ interface AvatarProps {
 
 /** A member's photo, else their food friend, else their initial. */
 export function Avatar({ user, size = 40, style }: AvatarProps) {
+  const styles = useStyles();
   return (
     <View
       aria-hidden
@@ -58,7 +64,7 @@ function AvatarFallback({
   return <Icon name="person" size={size * 0.5} color="primaryText" />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -66,4 +72,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.primaryTint,
   },
-});
+}));

@@ -1,11 +1,12 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import {
-  colors,
   CONTROL_HEIGHT,
+  createThemedStyles,
   MIN_TOUCH_SIZE,
   opacities,
   radii,
   spacing,
+  useTheme,
   type ColorName,
 } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -16,7 +17,7 @@ const variants = {
   primary: { color: 'textInverse', background: 'primary' },
   secondary: { color: 'text', background: 'card' },
   tinted: { color: 'primaryText', background: 'primaryTint' },
-  danger: { color: 'textInverse', background: 'danger' },
+  danger: { color: 'textInverse', background: 'dangerFill' },
   black: { color: 'textInverse', background: 'black' },
   text: { color: 'primaryText', background: null },
   textMuted: { color: 'textSecondary', background: null },
@@ -45,6 +46,8 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { color, background } = variants[variant];
   return (
     <Touchable
@@ -78,7 +81,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -98,4 +101,4 @@ const styles = StyleSheet.create({
   outlined: { borderWidth: 1, borderColor: colors.border },
   disabled: { opacity: opacities.disabled },
   title: { flexShrink: 1 },
-});
+}));

@@ -1,13 +1,14 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radii, shadows } from '../theme';
+import { View, type ViewProps } from 'react-native';
+import { createThemedStyles, radii } from '../theme';
 import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
   onPress?: () => void;
 }
 
-/** A white surface with no padding of its own. */
+/** A surface with no padding of its own. */
 export function Card({ onPress, style, ...viewProps }: CardProps) {
+  const styles = useStyles();
   return onPress ? (
     <Touchable onPress={onPress} {...viewProps} style={[styles.card, style]} />
   ) : (
@@ -15,10 +16,10 @@ export function Card({ onPress, style, ...viewProps }: CardProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
     backgroundColor: colors.card,
     borderRadius: radii.card,
     ...shadows.card,
   },
-});
+}));

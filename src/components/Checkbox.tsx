@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, MIN_TOUCH_SIZE, spacing } from '../theme';
+import { View } from 'react-native';
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -18,6 +18,7 @@ export function Checkbox({
   value,
   onValueChange,
 }: CheckboxProps) {
+  const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
@@ -35,7 +36,7 @@ export function Checkbox({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -53,4 +54,4 @@ const styles = StyleSheet.create({
   },
   checked: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flex: 1 },
-});
+}));

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { colors, opacities, radii, spacing } from '../theme';
+import { createThemedStyles, opacities, radii, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -20,6 +19,7 @@ export function Chip({
   style,
   ...touchableProps
 }: ChipProps) {
+  const styles = useStyles();
   const color = isSelected ? 'primaryText' : 'text';
   return (
     <Touchable
@@ -48,7 +48,7 @@ export function Chip({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -62,9 +62,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: {
-    borderColor: colors.primary,
+    borderColor: colors.primaryText,
     backgroundColor: colors.primaryTint,
   },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
-});
+}));

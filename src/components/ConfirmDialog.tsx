@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../theme';
+import { ScrollView, View } from 'react-native';
+import { createThemedStyles, radii, spacing } from '../theme';
 import { Button } from './Button';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
@@ -34,6 +34,7 @@ export function ConfirmDialog({
   children,
   ...overlayProps
 }: ConfirmDialogProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
     <Overlay
@@ -75,7 +76,7 @@ export function ConfirmDialog({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   dialog: {
     flexGrow: 0,
     borderRadius: radii.sheet,
@@ -83,4 +84,4 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.sm, padding: 20, paddingTop: spacing.xl },
   buttons: { gap: spacing.sm, marginTop: spacing.md },
-});
+}));

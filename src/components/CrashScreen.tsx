@@ -1,11 +1,12 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { colors } from '../theme';
+import { ScrollView } from 'react-native';
+import { createThemedStyles } from '../theme';
 import { EmptyState } from './EmptyState';
 
 /** The error boundary's fallback. It renders outside every provider. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
@@ -23,7 +24,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background },
   content: { flexGrow: 1 },
-});
+}));

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
-  StyleSheet,
   View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../theme';
+import { createThemedStyles, spacing } from '../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
@@ -31,6 +30,7 @@ export function FormScreen({
   children,
   ...headerProps
 }: FormScreenProps) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
@@ -54,7 +54,7 @@ export function FormScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.screen },
@@ -65,4 +65,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-});
+}));

@@ -1,19 +1,19 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useServices } from '../context/ServicesContext';
-import { colors } from '../theme';
-
-const GRADIENT = `linear-gradient(to right, ${colors.gradientStart}, ${colors.gradientEnd})`;
+import { createThemedStyles, useTheme } from '../theme';
 
 export function Gradient({ style, ...viewProps }: ViewProps) {
+  const styles = useStyles();
+  const { gradients } = useTheme();
   const { getGradientStyle } = useServices();
   return (
     <View
       {...viewProps}
-      style={[styles.base, getGradientStyle(GRADIENT), style]}
+      style={[styles.base, getGradientStyle(gradients.brand), style]}
     />
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   base: { backgroundColor: colors.gradientStart },
-});
+}));

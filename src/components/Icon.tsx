@@ -3,7 +3,7 @@ import {
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
 import type { StyleProp, TextStyle } from 'react-native';
-import { colors, type ColorName } from '../theme';
+import { useTheme, type ColorName } from '../theme';
 
 export type IconName = IoniconsIconName;
 
@@ -16,6 +16,7 @@ interface IconProps {
 
 /** Decorative: the control that contains it carries the accessible name. */
 export function Icon({ name, size = 20, color = 'text', style }: IconProps) {
+  const { colors } = useTheme();
   return (
     <Ionicons
       aria-hidden

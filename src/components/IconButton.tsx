@@ -1,10 +1,8 @@
-import { StyleSheet } from 'react-native';
 import {
-  colors,
+  createThemedStyles,
   MIN_TOUCH_SIZE,
   opacities,
   radii,
-  shadows,
   type ColorName,
 } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -29,6 +27,7 @@ export function IconButton({
   style,
   ...touchableProps
 }: IconButtonProps) {
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
@@ -45,7 +44,7 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -57,4 +56,4 @@ const styles = StyleSheet.create({
   raised: { backgroundColor: colors.card, ...shadows.raised },
   overlay: { backgroundColor: colors.scrim },
   disabled: { opacity: opacities.disabled },
-});
+}));

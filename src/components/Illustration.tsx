@@ -8,7 +8,7 @@ import {
 import {
   illustrations,
   radii,
-  tints,
+  useTheme,
   type IllustrationName,
   type TintName,
 } from '../theme';
@@ -31,6 +31,7 @@ export function Illustration({
   shape = 'circle',
   style,
 }: IllustrationProps) {
+  const { tints } = useTheme();
   const imageSize = tint ? size * TINTED_IMAGE_SCALE : size;
   return (
     <View

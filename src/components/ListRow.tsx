@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, CONTROL_HEIGHT, opacities, radii, spacing } from '../theme';
+import { View } from 'react-native';
+import {
+  CONTROL_HEIGHT,
+  createThemedStyles,
+  opacities,
+  radii,
+  spacing,
+} from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -35,6 +41,7 @@ export function ListRow({
   disabled,
   ...rowProps
 }: ListRowProps) {
+  const styles = useStyles();
   // At large sizes the icon would leave too little width for one long word.
   const hasIcon = !useIsLargeText() && icon !== undefined;
   const Container = onPress ? Touchable : View;
@@ -75,7 +82,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -95,4 +102,4 @@ const styles = StyleSheet.create({
   },
   destructiveCircle: { backgroundColor: colors.dangerTint },
   text: { flex: 1 },
-});
+}));

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing } from '../theme';
+import { radii, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,6 +28,7 @@ export function Notice({
   action,
   style,
 }: NoticeProps) {
+  const { colors } = useTheme();
   useErrorAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View

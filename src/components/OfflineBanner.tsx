@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatTimestamp } from '../format';
-import { colors, radii, spacing } from '../theme';
+import { createThemedStyles, radii, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -18,6 +18,7 @@ export function OfflineBanner({
   message,
   style,
 }: OfflineBannerProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const detail =
     message ??
@@ -42,7 +43,7 @@ export function OfflineBanner({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -50,7 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.image,
-    backgroundColor: colors.text,
+    backgroundColor: colors.neutralFill,
   },
   text: { flex: 1 },
-});
+}));

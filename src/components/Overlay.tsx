@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Platform, Pressable } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { colors, spacing } from '../theme';
+import { createThemedStyles, spacing } from '../theme';
 import { WindowOverlay } from './WindowOverlay';
 
 const ANIMATION_MS = 220;
@@ -32,6 +32,7 @@ export function Overlay({
   label,
   children,
 }: OverlayProps) {
+  const styles = useStyles();
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
   const [isMounted, setIsMounted] = useState(isVisible);
@@ -89,8 +90,8 @@ export function Overlay({
   return isInline ? modal : <WindowOverlay isModal>{modal}</WindowOverlay>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.black },
   bottom: { margin: 0, justifyContent: 'flex-end' },
   center: { margin: spacing.xl },
-});
+}));

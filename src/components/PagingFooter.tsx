@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, spacing } from '../theme';
+import { spacing, useTheme } from '../theme';
 import { Button } from './Button';
 
 /** For a list's `onEndReached`. A running refetch is left to finish, as it replaces the cursor. */
@@ -13,12 +13,13 @@ export function loadNextPage(query: UseInfiniteQueryResult): void {
 
 /** The end of a paged list while its next page loads, or after that failed. */
 export function PagingFooter({ query }: { query: UseInfiniteQueryResult }) {
+  const { colors } = useTheme();
   const { t } = useTranslation();
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator
         aria-label={t('loading')}
-        color={colors.primary}
+        color={colors.primaryText}
         style={styles.spinner}
       />
     );

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { getCurrencySymbol } from '../format';
-import { colors, fonts, spacing, typography } from '../theme';
+import { createThemedStyles, fonts, spacing, typography } from '../theme';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -18,6 +17,7 @@ export function PriceField({
   boxStyle,
   ...fieldProps
 }: PriceFieldProps) {
+  const styles = useStyles();
   return (
     <TextField
       inputMode="decimal"
@@ -45,9 +45,9 @@ export function PriceField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   box: { minHeight: 68, gap: spacing.xs, backgroundColor: colors.card },
   input: { fontFamily: fonts.bold, fontSize: typography.display.fontSize },
   compactBox: { gap: 2, paddingHorizontal: 10 },
   compactInput: { fontFamily: fonts.semiBold },
-});
+}));

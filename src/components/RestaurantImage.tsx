@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { categoryArtwork, radii, tints, type Category } from '../theme';
+import { categoryArtwork, radii, useTheme, type Category } from '../theme';
 import { Illustration } from './Illustration';
 import { MediaImage } from './MediaImage';
 
@@ -16,6 +16,7 @@ export function RestaurantImage({
   size,
   style,
 }: RestaurantImageProps) {
+  const { tints } = useTheme();
   const { illustration, tint } = categoryArtwork[restaurant.category];
   return (
     <View

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { colors } from '../theme';
+import { createThemedStyles } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
@@ -16,6 +15,7 @@ interface SearchFieldProps extends TextFieldProps {
 
 /** `label` is the accessible name and the default placeholder. */
 export function SearchField({ boxStyle, ...fieldProps }: SearchFieldProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { label, value, onChangeText } = fieldProps;
   return (
@@ -45,6 +45,6 @@ export function SearchField({ boxStyle, ...fieldProps }: SearchFieldProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   box: { minHeight: 48, paddingRight: 2, backgroundColor: colors.card },
-});
+}));

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, radii } from '../theme';
+import { createThemedStyles, radii } from '../theme';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -22,6 +21,7 @@ export function SelectField({
   leading,
   onPress,
 }: SelectFieldProps) {
+  const styles = useStyles();
   return (
     <Field label={label} hint={hint}>
       <ListRow
@@ -36,11 +36,11 @@ export function SelectField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   box: {
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-});
+}));

@@ -1,13 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../theme';
+import { createThemedStyles, radii, spacing } from '../theme';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,6 +20,7 @@ export function Sheet({
   children,
   ...overlayProps
 }: SheetProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -78,7 +74,7 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
@@ -109,4 +105,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.card,
   },
   dividedFooter: { borderTopColor: colors.divider },
-});
+}));

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  StyleSheet,
   View,
   type DimensionValue,
   type StyleProp,
@@ -14,7 +13,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { colors, radii, spacing } from '../theme';
+import { createThemedStyles, radii, spacing } from '../theme';
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -30,6 +29,7 @@ export function Skeleton({
   radius = 7,
   style,
 }: SkeletonProps) {
+  const styles = useStyles();
   return (
     <View
       style={[styles.block, { width, height, borderRadius: radius }, style]}
@@ -68,6 +68,7 @@ export function ListSkeleton({
   rowCount?: number;
   imageSize?: number;
 }) {
+  const styles = useStyles();
   return (
     <SkeletonGroup style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
@@ -83,9 +84,9 @@ export function ListSkeleton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   block: { backgroundColor: colors.skeleton },
   list: { gap: spacing.lg, padding: spacing.screen },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
-});
+}));

@@ -4,7 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { colors } from '../theme';
+import { useTheme } from '../theme';
 import { ListRow } from './ListRow';
 
 interface SwitchRowProps {
@@ -22,6 +22,7 @@ export function SwitchRow({
   style,
   ...switchProps
 }: SwitchRowProps) {
+  const { colors } = useTheme();
   return (
     <ListRow
       title={title}
@@ -31,7 +32,7 @@ export function SwitchRow({
         <Switch
           aria-label={title}
           trackColor={{ false: colors.textMuted, true: colors.primary }}
-          thumbColor={colors.card}
+          thumbColor={colors.white}
           {...switchProps}
         />
       }

@@ -1,29 +1,31 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../theme';
+import { radii, spacing, useTheme, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface TagProps {
   text: string;
   icon?: IconName;
-  color?: string;
-  backgroundColor?: string;
+  color?: ColorName;
+  backgroundColor?: ColorName;
 }
 
 /** A small static pill, such as "Official" or a vote count. */
 export function Tag({
   text,
   icon,
-  color = colors.primaryText,
-  backgroundColor = colors.primaryTint,
+  color = 'primaryText',
+  backgroundColor = 'primaryTint',
 }: TagProps) {
+  const { colors } = useTheme();
   return (
-    <View style={[styles.tag, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={13} style={{ color }} />}
+    <View style={[styles.tag, { backgroundColor: colors[backgroundColor] }]}>
+      {icon && <Icon name={icon} size={13} color={color} />}
       <Text
         variant="captionStrong"
         numberOfLines={1}
-        style={[styles.text, { color }]}
+        color={color}
+        style={styles.text}
       >
         {text}
       </Text>

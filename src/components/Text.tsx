@@ -4,11 +4,11 @@ import {
   type TextStyle,
 } from 'react-native';
 import {
-  colors,
   fonts,
   MAX_FONT_SCALE,
   MAX_HEADING_FONT_SCALES,
   typography,
+  useTheme,
   type ColorName,
   type FontWeightName,
   type TextVariant,
@@ -29,6 +29,7 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
+  const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}

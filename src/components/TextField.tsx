@@ -1,6 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
-  StyleSheet,
   TextInput,
   View,
   type StyleProp,
@@ -8,13 +7,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {
-  colors,
   CONTROL_HEIGHT,
+  createThemedStyles,
   fonts,
   MAX_FONT_SCALE,
   radii,
   spacing,
   typography,
+  useTheme,
 } from '../theme';
 import { Field, type FieldProps } from './Field';
 
@@ -43,6 +43,8 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field
@@ -65,7 +67,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
+          selectionColor={colors.primaryText}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={event => {
@@ -88,7 +90,7 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -100,7 +102,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  focused: { borderColor: colors.primary, backgroundColor: colors.card },
+  focused: { borderColor: colors.primaryText, backgroundColor: colors.card },
   invalid: { borderColor: colors.danger },
   // No lineHeight: on iOS it shifts a single-line input's text off centre.
   input: {
@@ -120,4 +122,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
-});
+}));

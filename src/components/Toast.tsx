@@ -1,28 +1,27 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import FlashMessage, {
+  DefaultFlash,
   hideMessage,
   showMessage,
+  type MessageComponentProps,
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, spacing, typography } from '../theme';
+import { createThemedStyles, radii, spacing, typography } from '../theme';
 import { Icon } from './Icon';
 import { WindowOverlay } from './WindowOverlay';
 
 const tones = {
   success: {
     icon: 'checkmark-circle',
-    backgroundColor: colors.text,
     duration: 2500,
   },
   info: {
     icon: 'information-circle',
-    backgroundColor: colors.text,
     duration: 4500,
   },
   error: {
     icon: 'alert-circle',
-    backgroundColor: colors.danger,
     duration: 4500,
   },
 } as const;
@@ -34,16 +33,33 @@ export function showToast(
   message: string,
   tone: keyof typeof tones = 'success',
 ): void {
-  const { icon, backgroundColor, duration } = tones[tone];
+  const { icon, duration } = tones[tone];
   showMessage({
     message,
-    backgroundColor,
+    type: tone === 'error' ? 'danger' : 'default',
     autoHide: false,
-    icon: () => <Icon name={icon} color="textInverse" style={styles.icon} />,
+    icon: () => (
+      <Icon
+        name={icon}
+        color="textInverse"
+        style={{ marginRight: spacing.sm }}
+      />
+    ),
   });
   clearTimeout(hideTimer);
   hideTimer = setTimeout(hideMessage, duration);
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+function Toast(props: MessageComponentProps) {
+  const styles = useStyles();
+  return (
+    <DefaultFlash
+      {...props}
+      style={[styles.toast, props.message.type === 'danger' && styles.error]}
+      titleStyle={styles.title}
+    />
+  );
 }
 
 /** Mounted once, after the navigator. */
@@ -56,19 +72,19 @@ export function ToastHost() {
         position="top"
         floating
         statusBarHeight={insets.top}
-        style={styles.toast}
-        titleStyle={styles.title}
+        MessageComponent={Toast}
       />
     </WindowOverlay>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   toast: {
     alignItems: 'center',
     borderRadius: radii.control,
+    backgroundColor: colors.neutralFill,
     ...shadows.raised,
   },
-  icon: { marginRight: spacing.sm },
+  error: { backgroundColor: colors.dangerFill },
   title: { ...typography.secondaryStrong, color: colors.textInverse },
-});
+}));

@@ -1,29 +1,35 @@
 import {
   createStaticNavigation,
   DefaultTheme,
-  type Theme,
+  type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { colors } from '../theme';
+import { useMemo } from 'react';
+import { useTheme, type Theme } from '../theme';
 import { RootStack } from './RootStack';
 
 const StaticNavigation = createStaticNavigation(RootStack);
 
-const theme: Theme = {
-  ...DefaultTheme,
-  colors: {
-    ...DefaultTheme.colors,
-    primary: colors.primary,
-    background: colors.background,
-    card: colors.card,
-    text: colors.text,
-    border: colors.divider,
-  },
-};
+function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.primaryText,
+      background: colors.background,
+      card: colors.card,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.dangerFill,
+    },
+  };
+}
 
 export function Navigation() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <StaticNavigation
-      theme={theme}
+      theme={navigationTheme}
       linking={{
         prefixes: ['fairplate://'],
         // Puts the tabs under a linked screen, so that Back stays in the app.

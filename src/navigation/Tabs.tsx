@@ -9,7 +9,7 @@ import { NearbyScreen } from '../features/nearby/NearbyScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { i18n } from '../i18n';
-import { colors, fonts } from '../theme';
+import { fonts, themes } from '../theme';
 
 function createTabOptions(
   title: string,
@@ -29,10 +29,10 @@ function createTabOptions(
 }
 
 export const Tabs = createBottomTabNavigator({
-  screenOptions: () => ({
+  screenOptions: ({ theme }) => ({
     headerShown: false,
-    tabBarActiveTintColor: colors.primaryText,
-    tabBarInactiveTintColor: colors.textSecondary,
+    tabBarInactiveTintColor:
+      themes[theme.dark ? 'dark' : 'light'].colors.textSecondary,
     tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,

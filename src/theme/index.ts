@@ -1,6 +1,14 @@
 export * from './artwork';
-export * from './colors';
+export {
+  labelStyles,
+  type ColorName,
+  type ColorPair,
+  type PriceLabel,
+  type TintName,
+} from './colors';
 export * from './illustrations';
 export * from './layout';
 export * from './screenOptions';
+export * from './ThemeContext';
+export * from './themes';
 export * from './typography';

@@ -19,10 +19,4 @@ export const radii = {
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
 
-export const shadows = {
-  card: { boxShadow: '0 1px 6px rgba(30, 35, 41, 0.10)' },
-  raised: { boxShadow: '0 4px 14px rgba(30, 35, 41, 0.20)' },
-  primary: { boxShadow: '0 6px 16px rgba(207, 69, 0, 0.40)' },
-} as const;
-
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;

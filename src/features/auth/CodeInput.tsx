@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { Field } from '../../components/Field';
 import { Text } from '../../components/Text';
-import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_BAR_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../theme';
 
 export const CODE_LENGTH = 6;
 /** Leaves room for a pasted "123 456" or a whole message. */
@@ -22,6 +27,7 @@ interface CodeInputProps {
 }
 
 export function CodeInput({ value, error, onChange }: CodeInputProps) {
+  const styles = useStyles();
   const { t } = useTranslation('auth');
   return (
     <Field label={t('code.label')} isLabelHidden error={error}>
@@ -58,7 +64,7 @@ export function CodeInput({ value, error, onChange }: CodeInputProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   cells: { gap: spacing.sm },
   // The cells draw the digits.
   input: { color: 'transparent' },
@@ -74,8 +80,8 @@ const styles = StyleSheet.create({
   },
   focused: {
     borderWidth: 2,
-    borderColor: colors.primary,
+    borderColor: colors.primaryText,
     backgroundColor: colors.card,
   },
   invalid: { borderColor: colors.danger },
-});
+}));

@@ -8,7 +8,12 @@ import { ErrorState } from '../../components/ErrorState';
 import { FormScreen } from '../../components/FormScreen';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useServices } from '../../context/ServicesContext';
-import { colors, CONTROL_HEIGHT, radii, spacing } from '../../theme';
+import {
+  CONTROL_HEIGHT,
+  createThemedStyles,
+  radii,
+  spacing,
+} from '../../theme';
 import type { StepProps } from './signInSteps';
 import { useSignInActions } from './useSignInActions';
 import {
@@ -72,6 +77,7 @@ export function EmailStep({ navigation }: StepProps<'Email'>) {
 }
 
 function PageSkeleton() {
+  const styles = useStyles();
   return (
     <View style={styles.cover}>
       <SkeletonGroup style={styles.skeleton}>
@@ -88,8 +94,8 @@ function PageSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.card },
   skeleton: { gap: spacing.lg, padding: spacing.screen },
   field: { marginTop: spacing.xxl * 2 },
-});
+}));

@@ -1,13 +1,13 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Field } from '../../components/Field';
 import { Illustration } from '../../components/Illustration';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import {
-  colors,
+  createThemedStyles,
   FOOD_FRIENDS,
   foodFriendArtwork,
   radii,
@@ -17,6 +17,7 @@ import {
 
 /** The `foodFriend` field of the surrounding FormProvider. */
 export function FoodFriendField() {
+  const styles = useStyles();
   const { t } = useTranslation(['auth', 'common']);
   const isLargeText = useIsLargeText();
   const {
@@ -58,7 +59,7 @@ export function FoodFriendField() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   option: { width: '25%', alignItems: 'center', gap: 2 },
   wideOption: { width: '50%' },
@@ -68,5 +69,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  selectedRing: { borderColor: colors.primary },
-});
+  selectedRing: { borderColor: colors.primaryText },
+}));

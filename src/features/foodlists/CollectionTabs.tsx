@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_BAR_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../theme';
 
 const COLLECTION_NAMES = ['browse', 'saved'] as const;
 const TRACK_PADDING = 3;
@@ -15,6 +20,7 @@ interface CollectionTabsProps {
 }
 
 export function CollectionTabs({ value, onChange }: CollectionTabsProps) {
+  const styles = useStyles();
   const { t } = useTranslation('foodlists');
   return (
     <View role="tablist" style={styles.track}>
@@ -40,12 +46,12 @@ export function CollectionTabs({ value, onChange }: CollectionTabsProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
     padding: TRACK_PADDING,
     borderRadius: radii.control,
-    backgroundColor: 'rgba(0, 0, 0, 0.18)',
+    backgroundColor: colors.gradientTrack,
   },
   tab: {
     flex: 1,
@@ -56,4 +62,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control - TRACK_PADDING,
   },
   selectedTab: { backgroundColor: colors.card },
-});
+}));

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import {
   findNearestPosition,
   type SheetOffsets,
@@ -41,6 +41,7 @@ export function DraggableSheet({
   header,
   children,
 }: DraggableSheetProps) {
+  const styles = useStyles();
   const { t } = useTranslation('foodlists');
   const targetOffset = offsets[position];
   const offset = useSharedValue(targetOffset);
@@ -96,7 +97,7 @@ export function DraggableSheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   sheet: {
     position: 'absolute',
     right: 0,
@@ -118,4 +119,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
-});
+}));

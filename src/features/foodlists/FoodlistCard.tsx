@@ -9,7 +9,7 @@ import { PressableArea } from '../../components/PressableArea';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { FoodlistFacts } from './FoodlistFacts';
 import { renderCardPin } from './NumberedPin';
 
@@ -26,6 +26,7 @@ export const FoodlistCard = memo(function FoodlistCard({
   list,
   onToggleFollow,
 }: FoodlistCardProps) {
+  const styles = useStyles();
   const { t } = useTranslation('foodlists');
   const { Map } = useServices();
   const navigation = useNavigation();
@@ -53,7 +54,7 @@ export const FoodlistCard = memo(function FoodlistCard({
           </View>
           <IconButton
             icon={list.isFollowing ? 'bookmark' : 'bookmark-outline'}
-            color={list.isFollowing ? 'primary' : 'textSecondary'}
+            color={list.isFollowing ? 'primaryText' : 'textSecondary'}
             label={t(list.isFollowing ? 'unfollowList' : 'followList', {
               title: list.title,
             })}
@@ -66,6 +67,7 @@ export const FoodlistCard = memo(function FoodlistCard({
 });
 
 export function FoodlistCardsSkeleton() {
+  const styles = useStyles();
   return (
     <SkeletonGroup style={styles.skeleton}>
       {[0, 1, 2].map(index => (
@@ -83,7 +85,7 @@ export function FoodlistCardsSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: { marginHorizontal: spacing.screen, marginBottom: spacing.md },
   map: {
     height: MAP_HEIGHT,
@@ -102,4 +104,4 @@ const styles = StyleSheet.create({
   },
   skeleton: { flex: 1, overflow: 'hidden', paddingTop: spacing.md },
   details: { flex: 1, gap: spacing.xs },
-});
+}));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Foodlist, FoodlistItem } from '../../api/foodlists';
 import type { VoteValue } from '../../api/votes';
 import { Icon } from '../../components/Icon';
@@ -11,7 +11,7 @@ import { PriceText } from '../../components/PriceText';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import { colors, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { NumberedPin } from './NumberedPin';
 import { VoteControl } from './VoteControl';
 
@@ -35,6 +35,7 @@ export const FoodlistRow = memo(function FoodlistRow({
   onSelect,
   onVote,
 }: FoodlistRowProps) {
+  const styles = useStyles();
   const { t } = useTranslation('foodlists');
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -129,7 +130,7 @@ export const FoodlistRow = memo(function FoodlistRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -148,4 +149,4 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingTop: spacing.xs,
   },
-});
+}));

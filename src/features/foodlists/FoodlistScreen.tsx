@@ -3,7 +3,7 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import { useFoodlist } from '../../api/foodlists';
@@ -13,11 +13,17 @@ import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme';
 import { FoodlistContent } from './FoodlistContent';
 import { useSheetLayout } from './useSheetLayout';
 
 function FoodlistSkeleton() {
+  const styles = useStyles();
   const { top, offsets } = useSheetLayout();
   return (
     <View style={[styles.skeletonSheet, { marginTop: top + offsets.half }]}>
@@ -34,6 +40,7 @@ function FoodlistSkeleton() {
 export function FoodlistScreen({
   route,
 }: StaticScreenProps<{ listId: string }>) {
+  const styles = useStyles();
   const { listId } = route.params;
   const { t } = useTranslation(['foodlists', 'common']);
   const navigation = useNavigation();
@@ -108,7 +115,7 @@ export function FoodlistScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.skeleton },
   failure: { flexGrow: 1 },
   mapButtons: {
@@ -131,4 +138,4 @@ const styles = StyleSheet.create({
     padding: spacing.screen,
     paddingTop: spacing.xl,
   },
-});
+}));

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import type { MapProps } from '../../services';
-import { colors, radii } from '../../theme';
+import { createThemedStyles, radii } from '../../theme';
 
 interface NumberedPinProps {
   number: number;
@@ -17,6 +17,7 @@ export function NumberedPin({
   size,
   isOnMap,
 }: NumberedPinProps) {
+  const styles = useStyles();
   return (
     <View
       style={[
@@ -55,19 +56,19 @@ export const renderCardPin: MapProps['renderPin'] = (_pin, index) => (
   <NumberedPin number={index + 1} isSelected={false} size={26} isOnMap />
 );
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   pin: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
-  selected: { backgroundColor: colors.text },
+  selected: { backgroundColor: colors.neutralFill },
   outlined: {
     // Android clips a marker to its bounds, so the margin leaves room for the shadow.
     margin: 4,
     borderWidth: 2,
-    borderColor: colors.card,
-    boxShadow: '0 1px 3px rgba(30, 35, 41, 0.45)',
+    borderColor: colors.white,
+    ...shadows.pin,
   },
-});
+}));

@@ -22,7 +22,7 @@ export function VoteControl({ listId, item, onVote }: VoteControlProps) {
     <View style={styles.control}>
       <IconButton
         icon={myVote === 1 ? 'arrow-up-circle' : 'arrow-up-circle-outline'}
-        color={myVote === 1 ? 'primary' : 'textSecondary'}
+        color={myVote === 1 ? 'primaryText' : 'textSecondary'}
         size={28}
         label={t('upvote', { name })}
         role="checkbox"

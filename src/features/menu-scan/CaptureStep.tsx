@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/FormScreen';
@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import type { RestaurantChoice } from '../../offline/queueTypes';
 import { useIsOffline } from '../../offline/useIsOffline';
 import type { LocalPhoto, PhotoSource } from '../../services';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 import { RestaurantField } from '../prices/restaurant-picker/RestaurantField';
 
@@ -38,6 +38,7 @@ export function CaptureStep({
   onCapture,
   onAddManually,
 }: CaptureStepProps) {
+  const styles = useStyles();
   const { t } = useTranslation('menuScan');
   const isOffline = useIsOffline();
   const [hasTriedCapture, setHasTriedCapture] = useState(false);
@@ -107,7 +108,7 @@ export function CaptureStep({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   introduction: { padding: 0 },
   tips: {
     gap: spacing.md,
@@ -117,4 +118,4 @@ const styles = StyleSheet.create({
   },
   tip: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tipText: { flex: 1 },
-});
+}));

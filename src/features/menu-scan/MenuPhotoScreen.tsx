@@ -4,15 +4,16 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
-import { colors, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { ZoomableView } from '../photos/ZoomableView';
 
 /** The photo that was read, for checking a line against it. */
 export function MenuPhotoScreen({ route }: StaticScreenProps<{ uri: string }>) {
+  const styles = useStyles();
   const { t } = useTranslation(['menuScan', 'common']);
   const navigation = useNavigation();
   const [isZoomed, setIsZoomed] = useState(false);
@@ -40,8 +41,8 @@ export function MenuPhotoScreen({ route }: StaticScreenProps<{ uri: string }>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.black },
   bar: { alignItems: 'flex-start', padding: spacing.xs },
   photo: { flex: 1 },
-});
+}));

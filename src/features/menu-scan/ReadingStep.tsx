@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { Text } from '../../components/Text';
 import type { LocalPhoto } from '../../services';
-import { colors, radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 
 const SPINNER_BADGE_SIZE = 64;
 
@@ -14,6 +14,8 @@ interface ReadingStepProps {
 }
 
 export function ReadingStep({ photo, onCancel }: ReadingStepProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { t } = useTranslation(['menuScan', 'common']);
   return (
     <FormScreen
@@ -38,7 +40,7 @@ export function ReadingStep({ photo, onCancel }: ReadingStepProps) {
       <View style={styles.badge}>
         <ActivityIndicator
           size="large"
-          color={colors.primary}
+          color={colors.primaryText}
           aria-label={t('reading.title')}
         />
       </View>
@@ -54,7 +56,7 @@ export function ReadingStep({ photo, onCancel }: ReadingStepProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   content: { alignItems: 'center', justifyContent: 'center' },
   frame: {
     flexGrow: 1,
@@ -77,4 +79,4 @@ const styles = StyleSheet.create({
     ...shadows.raised,
   },
   text: { gap: spacing.sm, maxWidth: 290 },
-});
+}));

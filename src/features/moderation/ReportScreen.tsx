@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import {
   useCreateReport,
@@ -19,7 +19,7 @@ import { SheetScreen } from '../../components/SheetScreen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useRequireMember } from '../../context/useRequireMember';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
 const REASONS: { [Target in ReportTargetType]: ReportReason<Target>[] } = {
   profile: [
@@ -42,6 +42,7 @@ type ReportScreenProps = StaticScreenProps<{
 }>;
 
 export function ReportScreen({ route }: ReportScreenProps) {
+  const styles = useStyles();
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
   const requireMember = useRequireMember();
@@ -103,7 +104,7 @@ export function ReportScreen({ route }: ReportScreenProps) {
               trailing={
                 <Icon
                   name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-                  color={isSelected ? 'primary' : 'textMuted'}
+                  color={isSelected ? 'primaryText' : 'textMuted'}
                   size={22}
                 />
               }
@@ -117,7 +118,7 @@ export function ReportScreen({ route }: ReportScreenProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   reasons: { gap: spacing.sm },
   reason: {
     borderRadius: radii.control,
@@ -125,7 +126,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   selectedReason: {
-    borderColor: colors.primary,
+    borderColor: colors.primaryText,
     backgroundColor: colors.primaryTint,
   },
-});
+}));

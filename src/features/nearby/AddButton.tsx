@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useRequireMember } from '../../context/useRequireMember';
-import { radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
 const BUTTON_SIZE = 58;
 
@@ -13,6 +12,7 @@ const BUTTON_SIZE = 58;
 export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * spacing.screen;
 
 export function AddButton() {
+  const styles = useStyles();
   const { t } = useTranslation('nearby');
   const navigation = useNavigation();
   const requireMember = useRequireMember();
@@ -31,7 +31,7 @@ export function AddButton() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ shadows }) => ({
   button: {
     position: 'absolute',
     right: spacing.screen,
@@ -45,4 +45,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     ...shadows.primary,
   },
-});
+}));

@@ -6,9 +6,9 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsOffline } from '../../offline/useIsOffline';
 import {
-  FOOD_CATEGORIES,
   categoryArtwork,
-  colors,
+  createThemedStyles,
+  FOOD_CATEGORIES,
   MAX_BAR_FONT_SCALE,
   opacities,
   radii,
@@ -23,6 +23,7 @@ const OVERSCROLL_HEIGHT = 600;
 
 /** Continues the location bar's gradient, and scrolls away with the list. */
 export function CategoryRow({ filters, onChange }: FiltersProps) {
+  const styles = useStyles();
   const { t } = useTranslation(['nearby', 'common']);
   const isOffline = useIsOffline();
 
@@ -58,7 +59,7 @@ export function CategoryRow({ filters, onChange }: FiltersProps) {
                   name={categoryArtwork[category ?? 'other'].illustration}
                   tint="peach"
                   size={52}
-                  style={isSelected && styles.selectedCircle}
+                  style={isSelected ? styles.selectedCircle : styles.circle}
                 />
               </View>
               <Text
@@ -79,7 +80,7 @@ export function CategoryRow({ filters, onChange }: FiltersProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   background: {
     ...StyleSheet.absoluteFill,
     top: -OVERSCROLL_HEIGHT,
@@ -99,6 +100,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  selectedRing: { borderColor: colors.card },
-  selectedCircle: { backgroundColor: colors.card },
-});
+  selectedRing: { borderColor: colors.white },
+  circle: { backgroundColor: colors.gradientTint },
+  selectedCircle: { backgroundColor: colors.white },
+}));

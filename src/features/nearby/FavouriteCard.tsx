@@ -11,7 +11,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useMealLinks } from '../../components/useMealLinks';
 import { formatDistance } from '../../format';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 
 interface FavouriteCardProps extends RestaurantSummary {
   city: City;
@@ -26,10 +26,6 @@ export function FavouriteCard({
 }: FavouriteCardProps) {
   const { t } = useTranslation(['nearby', 'common']);
   const { onPress, onLabelPress } = useMealLinks({ restaurant, meal }, city);
-  const overlayColors = {
-    color: colors.textInverse,
-    backgroundColor: colors.scrim,
-  };
 
   return (
     <Card style={[styles.card, { width }]}>
@@ -48,13 +44,15 @@ export function FavouriteCard({
             <Tag
               icon="arrow-up"
               text={String(restaurant.netVotes)}
-              {...overlayColors}
+              color="textInverse"
+              backgroundColor="scrim"
             />
           </View>
           {restaurant.distanceMeters !== null && (
             <Tag
               text={formatDistance(restaurant.distanceMeters)}
-              {...overlayColors}
+              color="textInverse"
+              backgroundColor="scrim"
             />
           )}
         </View>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { GradientHeader } from '../../components/GradientHeader';
 import { Icon } from '../../components/Icon';
@@ -12,7 +12,7 @@ import {
 } from '../../context/LocationContext';
 import { useSession } from '../../context/SessionContext';
 import {
-  colors,
+  createThemedStyles,
   MAX_BAR_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
@@ -26,6 +26,7 @@ const barTextProps = {
 } as const;
 
 export function LocationBar() {
+  const styles = useStyles();
   const { t } = useTranslation('nearby');
   const navigation = useNavigation();
   const { user } = useSession();
@@ -65,7 +66,7 @@ export function LocationBar() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   // The list scrolls under the bar's rounded corners.
   bar: {
     zIndex: 1,
@@ -88,4 +89,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-});
+}));

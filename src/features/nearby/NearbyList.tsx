@@ -7,7 +7,7 @@ import type { NearbyFilters } from '../../api/nearby';
 import { ErrorState } from '../../components/ErrorState';
 import { VirtualList } from '../../components/VirtualList';
 import { useIsOffline } from '../../offline/useIsOffline';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing, useTheme } from '../../theme';
 import { CategoryRow } from './CategoryRow';
 import { FavouritesRow } from './FavouritesRow';
 import { FeedFooter } from './FeedFooter';
@@ -26,6 +26,7 @@ import { useNearbyFeed } from './useNearbyFeed';
 const BAR_OVERLAP = radii.sheet;
 
 export function NearbyList() {
+  const { colors } = useTheme();
   const isOffline = useIsOffline();
   const [filters, setFilters] = useState<NearbyFilters>({});
   const feed = useNearbyFeed(filters);
@@ -111,8 +112,9 @@ export function NearbyList() {
             refreshing={feed.isRefreshing}
             onRefresh={() => void feed.refresh()}
             progressViewOffset={BAR_OVERLAP}
-            colors={[colors.primary]}
-            tintColor={hasCategoryRow ? colors.textInverse : colors.primary}
+            colors={[colors.primaryText]}
+            tintColor={hasCategoryRow ? colors.textInverse : colors.primaryText}
+            progressBackgroundColor={colors.card}
             style={styles.refreshControl}
           />
         }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
@@ -11,10 +11,9 @@ import { Touchable } from '../../components/Touchable';
 import { WindowOverlay } from '../../components/WindowOverlay';
 import type { PushNotification } from '../../services/push';
 import {
-  colors,
+  createThemedStyles,
   MAX_BAR_FONT_SCALE,
   radii,
-  shadows,
   spacing,
 } from '../../theme';
 
@@ -29,6 +28,7 @@ export function NotificationBanner({
   notification,
   onDismiss,
 }: NotificationBannerProps) {
+  const styles = useStyles();
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -104,7 +104,7 @@ export function NotificationBanner({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   banner: {
     position: 'absolute',
     right: spacing.sm,
@@ -124,4 +124,4 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   text: { flex: 1 },
-});
+}));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/errors';
 import {
@@ -20,7 +20,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsOffline } from '../../offline/useIsOffline';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { QuietHoursCard } from './QuietHoursCard';
 
 /** Each change is saved at once, and reverts if saving fails. */
@@ -29,6 +29,7 @@ function SettingsForm({
 }: {
   savedSettings: NotificationSettings;
 }) {
+  const styles = useStyles();
   const { t } = useTranslation('notifications');
   const isOffline = useIsOffline();
   const isLargeText = useIsLargeText();
@@ -85,6 +86,7 @@ function SettingsForm({
 }
 
 export function NotificationSettingsScreen() {
+  const styles = useStyles();
   const { t } = useTranslation('notifications');
   const insets = useSafeAreaInsets();
   const { data: settings, error, refetch } = useNotificationSettings();
@@ -116,7 +118,7 @@ export function NotificationSettingsScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     flexGrow: 1,
     gap: spacing.sm,
@@ -129,4 +131,4 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.divider },
   skeleton: { gap: spacing.xxl },
-});
+}));

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { NotificationSettings } from '../../api/notifications';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { TimePicker } from './TimePicker';
 
 const TIME_FIELDS = ['quietStart', 'quietEnd'] as const;
@@ -34,6 +33,7 @@ export function QuietHoursCard({
   disabled,
   onChange,
 }: QuietHoursCardProps) {
+  const styles = useStyles();
   const { t } = useTranslation('notifications');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [draft, setDraft] = useState<{ field: TimeField; time: string }>({
@@ -112,7 +112,7 @@ export function QuietHoursCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   timeRow: {
     paddingHorizontal: 0,
@@ -127,4 +127,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryTint,
     fontVariant: ['tabular-nums'],
   },
-});
+}));

@@ -17,7 +17,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAppForeground } from '../../context/useAppForeground';
 import { useRecentItems } from '../../context/useRecentItems';
 import type { LocationFailure } from '../../services';
-import { colors, spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { CityResults } from './CityResults';
 import { CitySuggestions } from './CitySuggestions';
 import { useSelectPosition } from './useSelectPosition';
@@ -27,6 +27,7 @@ type CityPickerScreenProps = StaticScreenProps<
 >;
 
 export function CityPickerScreen({ route }: CityPickerScreenProps) {
+  const { colors } = useTheme();
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
   const { location, links } = useServices();
@@ -105,7 +106,7 @@ export function CityPickerScreen({ route }: CityPickerScreenProps) {
               disabled={isLocating}
               trailing={
                 isLocating ? (
-                  <ActivityIndicator aria-hidden color={colors.primary} />
+                  <ActivityIndicator aria-hidden color={colors.primaryText} />
                 ) : (
                   mode === 'position' && (
                     <Icon name="checkmark" color="primaryText" />

@@ -18,7 +18,7 @@ import { showToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
 import { useRequireMember } from '../../context/useRequireMember';
 import type { LocalPhoto } from '../../services';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { usePhotoPicker } from './usePhotoPicker';
 
 const CATEGORY_OPTIONS = [
@@ -37,6 +37,7 @@ interface PhotoForm {
 type Props = StaticScreenProps<{ restaurantId: string; photo: LocalPhoto }>;
 
 export function AddPhotoScreen({ route: { params } }: Props) {
+  const styles = useStyles();
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
   const requireMember = useRequireMember();
@@ -158,7 +159,7 @@ export function AddPhotoScreen({ route: { params } }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   preview: {
     justifyContent: 'flex-end',
     padding: spacing.md,
@@ -181,4 +182,4 @@ const styles = StyleSheet.create({
     minHeight: 44,
     justifyContent: 'center',
   },
-});
+}));

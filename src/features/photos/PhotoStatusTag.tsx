@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import type { Photo } from '../../api/photos';
 import { Tag } from '../../components/Tag';
-import { colors } from '../../theme';
 
 const STATUS_STYLES = {
   pending: {
     icon: 'hourglass',
-    color: colors.warning,
-    backgroundColor: colors.warningTint,
+    color: 'warning',
+    backgroundColor: 'warningTint',
   },
   rejected: {
     icon: 'close-circle',
-    color: colors.danger,
-    backgroundColor: colors.dangerTint,
+    color: 'danger',
+    backgroundColor: 'dangerTint',
   },
 } as const;
 

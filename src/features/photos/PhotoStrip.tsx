@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { Icon } from '../../components/Icon';
 import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_BAR_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../theme';
 import { PhotoImage } from './PhotoImage';
 import { PhotoStatusTag } from './PhotoStatusTag';
 import { describePhoto } from './photoText';
@@ -24,6 +29,7 @@ export function PhotoStrip({
   restaurant: { id: restaurantId, photos },
   onAddPress,
 }: PhotoStripProps) {
+  const styles = useStyles();
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
   return (
@@ -82,7 +88,7 @@ export function PhotoStrip({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   section: { gap: spacing.md },
   heading: { paddingHorizontal: spacing.screen },
   invitation: {
@@ -111,4 +117,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.image,
     backgroundColor: colors.skeleton,
   },
-});
+}));

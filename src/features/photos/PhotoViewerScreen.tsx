@@ -13,7 +13,7 @@ import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/SessionContext';
-import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, spacing } from '../../theme';
 import { DeletePhotoButton } from './DeletePhotoButton';
 import { PhotoCarousel } from './PhotoCarousel';
 import { PhotoCredit } from './PhotoCredit';
@@ -24,6 +24,7 @@ import { ZoomableView } from './ZoomableView';
 type Props = StaticScreenProps<{ restaurantId: string; photoId: string }>;
 
 export function PhotoViewerScreen({ route: { params } }: Props) {
+  const styles = useStyles();
   const { t } = useTranslation(['photos', 'common']);
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -141,7 +142,7 @@ export function PhotoViewerScreen({ route: { params } }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.black },
   bar: {
     flexDirection: 'row',
@@ -151,4 +152,4 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   title: { flex: 1 },
-});
+}));

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { SheetScreen } from '../../components/SheetScreen';
 import { useIsOffline } from '../../offline/useIsOffline';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
 const OPTIONS = [
   {
@@ -29,6 +29,7 @@ const OPTIONS = [
 ] as const;
 
 export function AddSheetScreen() {
+  const styles = useStyles();
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -68,7 +69,7 @@ export function AddSheetScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   options: { gap: spacing.sm },
   option: {
     paddingHorizontal: spacing.md,
@@ -77,4 +78,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-});
+}));

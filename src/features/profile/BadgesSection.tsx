@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Badge } from '../../api/users';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -10,7 +10,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { i18n } from '../../i18n';
-import { colors, radii, spacing, type IllustrationName } from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  type IllustrationName,
+} from '../../theme';
 import { Section } from './Section';
 
 const BADGE_ILLUSTRATIONS: Record<Badge['id'], IllustrationName> = {
@@ -27,6 +32,7 @@ function formatStatus({ isEarned, progress, goal }: Badge): string {
 }
 
 export function BadgesSection({ badges }: { badges: Badge[] }) {
+  const styles = useStyles();
   const { t } = useTranslation(['profile', 'common']);
   const isLargeText = useIsLargeText();
   const [isExplained, setIsExplained] = useState(false);
@@ -67,6 +73,7 @@ export function BadgesSection({ badges }: { badges: Badge[] }) {
 }
 
 function BadgeMedal({ badge }: { badge: Badge }) {
+  const styles = useStyles();
   const name = BADGE_ILLUSTRATIONS[badge.id];
   if (badge.isEarned) {
     return <Illustration name={name} tint="peach" size={56} />;
@@ -82,6 +89,7 @@ function BadgeMedal({ badge }: { badge: Badge }) {
 }
 
 function BadgeRow({ badge }: { badge: Badge }) {
+  const styles = useStyles();
   const { t } = useTranslation('profile');
   return (
     <View accessible style={styles.row}>
@@ -113,7 +121,7 @@ function BadgeRow({ badge }: { badge: Badge }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -165,4 +173,4 @@ const styles = StyleSheet.create({
   },
   bar: { height: 6, backgroundColor: colors.primary },
   completeBar: { backgroundColor: colors.success },
-});
+}));

@@ -1,10 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { UserSummary } from '../../api/users';
 import { Avatar } from '../../components/Avatar';
@@ -12,7 +7,12 @@ import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { Gradient } from '../../components/Gradient';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_BAR_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../theme';
 import { FoodFriendMascot } from './FoodFriendMascot';
 
 /** How far the first card reaches up into the gradient. */
@@ -37,6 +37,7 @@ export function ProfileLayout({
   topBar,
   children,
 }: ProfileLayoutProps) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
@@ -87,7 +88,7 @@ export function ProfileLayout({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: {
     flexDirection: 'row',
@@ -107,4 +108,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.lg,
   },
-});
+}));

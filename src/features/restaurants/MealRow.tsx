@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { LabelChip } from '../../components/LabelChip';
 import { PressableArea } from '../../components/PressableArea';
@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatAge } from '../../format';
 import { useIsOffline } from '../../offline/useIsOffline';
-import { colors, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { useIsPriceQueued } from '../prices/useConfirmPrice';
 
 export type RestaurantMeal = RestaurantDetail['meals'][number];
@@ -57,6 +57,7 @@ export function MealRow({
   onHistoryPress,
   onConfirmPress,
 }: MealRowProps) {
+  const styles = useStyles();
   const lineStyle = useIsLargeText() ? styles.stackedLine : styles.line;
   return (
     <PressableArea onPress={onHistoryPress} style={styles.row}>
@@ -87,7 +88,7 @@ export function MealRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     gap: spacing.xs,
     marginHorizontal: spacing.screen,
@@ -112,4 +113,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-});
+}));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/errors';
 import { useMyRecommendations } from '../../api/restaurants';
@@ -14,10 +14,11 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { VirtualList } from '../../components/VirtualList';
 import { useIsOffline } from '../../offline/useIsOffline';
-import { colors, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { RecommendationCard } from './RecommendationCard';
 
 export function MyRecommendationsScreen() {
+  const styles = useStyles();
   const { t } = useTranslation('restaurants');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -88,8 +89,8 @@ export function MyRecommendationsScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
   message: { marginTop: spacing.xxl },
-});
+}));

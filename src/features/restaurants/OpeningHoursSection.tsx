@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import {
   formatNextChange,
   formatPeriods,
@@ -41,6 +41,7 @@ export function OpeningHoursSection({
   hours,
   isStatusCurrent,
 }: OpeningHoursSectionProps) {
+  const styles = useStyles();
   const { t } = useTranslation('restaurants');
   const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -100,7 +101,7 @@ export function OpeningHoursSection({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   status: { flexShrink: 1 },
   week: {
@@ -112,4 +113,4 @@ const styles = StyleSheet.create({
   },
   day: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   periods: { flexGrow: 1 },
-});
+}));

@@ -7,28 +7,28 @@ import { RestaurantImage } from '../../components/RestaurantImage';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { formatAge, joinDetails } from '../../format';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 const OUTCOME_STYLES = {
   pending: {
     icon: 'hourglass',
-    color: colors.warning,
-    backgroundColor: colors.warningTint,
+    color: 'warning',
+    backgroundColor: 'warningTint',
   },
   approved: {
     icon: 'checkmark-circle',
-    color: colors.success,
-    backgroundColor: colors.successTint,
+    color: 'success',
+    backgroundColor: 'successTint',
   },
   recommended: {
     icon: 'heart',
-    color: colors.primaryText,
-    backgroundColor: colors.primaryTint,
+    color: 'primaryText',
+    backgroundColor: 'primaryTint',
   },
   removed: {
     icon: 'close-circle',
-    color: colors.textSecondary,
-    backgroundColor: colors.divider,
+    color: 'textSecondary',
+    backgroundColor: 'divider',
   },
 } as const;
 

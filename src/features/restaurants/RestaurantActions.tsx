@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenLink } from '../../components/useOpenLink';
 import {
-  colors,
+  createThemedStyles,
   MAX_BAR_FONT_SCALE,
   MAX_FONT_SCALE,
   radii,
@@ -36,6 +36,7 @@ interface ActionTileProps {
 }
 
 function ActionTile({ kind, isWide, minWidth, onPress }: ActionTileProps) {
+  const styles = useStyles();
   const { t } = useTranslation('restaurants');
   const isPrimary = kind === 'directions';
   const color = isPrimary ? 'textInverse' : 'primaryText';
@@ -66,6 +67,7 @@ export function RestaurantActions({
   restaurant,
   onDirectionsPress,
 }: RestaurantActionsProps) {
+  const styles = useStyles();
   const openLink = useOpenLink();
   const links = listContactLinks(restaurant);
   const { width, fontScale } = useWindowDimensions();
@@ -95,7 +97,7 @@ export function RestaurantActions({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
@@ -113,4 +115,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: 52,
   },
-});
+}));

@@ -8,7 +8,13 @@ import { Illustration } from '../../components/Illustration';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
-import { categoryArtwork, colors, radii, spacing, tints } from '../../theme';
+import {
+  categoryArtwork,
+  createThemedStyles,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { PhotoCarousel } from '../photos/PhotoCarousel';
 import { PhotoImage } from '../photos/PhotoImage';
 import { PhotoStatusTag } from '../photos/PhotoStatusTag';
@@ -16,10 +22,6 @@ import { describePhoto, formatPhotoCaption } from '../photos/photoText';
 
 /** How far the page's rounded top edge covers the hero. */
 export const HERO_OVERLAP = radii.sheet;
-
-/** Keeps the white status bar readable on a pale photo. */
-const STATUS_BAR_SCRIM =
-  'linear-gradient(to bottom, rgba(0, 0, 0, 0.55), rgba(0, 0, 0, 0))';
 
 export function listHeroPhotos({
   photos,
@@ -33,6 +35,8 @@ export function useHeroHeight(): number {
 }
 
 function CategoryHero({ category }: Pick<RestaurantDetail, 'category'>) {
+  const styles = useStyles();
+  const { tints } = useTheme();
   const { top } = useSafeAreaInsets();
   const height = useHeroHeight();
   const { illustration, tint } = categoryArtwork[category];
@@ -64,6 +68,8 @@ export function RestaurantHero({
 }: {
   restaurant: RestaurantDetail;
 }) {
+  const styles = useStyles();
+  const { colors, gradients } = useTheme();
   const navigation = useNavigation();
   const { getGradientStyle } = useServices();
   const { top } = useSafeAreaInsets();
@@ -76,7 +82,7 @@ export function RestaurantHero({
     return <CategoryHero category={restaurant.category} />;
   }
   return (
-    <View style={{ height, backgroundColor: colors.textSecondary }}>
+    <View style={{ height, backgroundColor: colors.neutralFill }}>
       <PhotoCarousel
         photos={photos}
         currentPhoto={currentPhoto}
@@ -102,7 +108,7 @@ export function RestaurantHero({
         style={[
           styles.scrim,
           { height: top + spacing.xxl },
-          getGradientStyle(STATUS_BAR_SCRIM),
+          getGradientStyle(gradients.statusBarScrim),
         ]}
       />
       <View style={styles.tags}>
@@ -110,8 +116,8 @@ export function RestaurantHero({
         <View style={styles.caption}>
           <Tag
             text={formatPhotoCaption(currentPhoto, photos)}
-            color={colors.textInverse}
-            backgroundColor={colors.scrim}
+            color="textInverse"
+            backgroundColor="scrim"
           />
         </View>
       </View>
@@ -119,7 +125,7 @@ export function RestaurantHero({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   artwork: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -150,4 +156,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   caption: { marginLeft: 'auto' },
-});
+}));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { Button } from '../../components/Button';
@@ -15,7 +15,12 @@ import { useOpenLink } from '../../components/useOpenLink';
 import { VirtualList } from '../../components/VirtualList';
 import { useRequireMember } from '../../context/useRequireMember';
 import { useIsOffline } from '../../offline/useIsOffline';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { useAddPhoto } from '../photos/useAddPhoto';
 import { useConfirmPrice, type MealSummary } from '../prices/useConfirmPrice';
@@ -66,6 +71,7 @@ export function RestaurantPage({
   isRefreshing,
   onRefresh,
 }: RestaurantPageProps) {
+  const styles = useStyles();
   const { t } = useTranslation('restaurants');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -220,7 +226,7 @@ export function RestaurantPage({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
   summary: {
     gap: spacing.md,
@@ -251,4 +257,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.screen,
   },
-});
+}));

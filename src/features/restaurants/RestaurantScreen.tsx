@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { getErrorMessage, hasErrorCode } from '../../api/errors';
 import { useRestaurant, type RestaurantDetail } from '../../api/restaurants';
 import { useRefetchAfterRemoval } from '../../api/useRefetchAfterRemoval';
@@ -12,11 +12,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
-import { colors } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { RestaurantPage } from './RestaurantPage';
 import { RestaurantSkeleton } from './RestaurantSkeleton';
 
 function MessageLayout({ children }: { children: ReactNode }) {
+  const styles = useStyles();
   return (
     <View style={styles.screen}>
       <ScreenHeader />
@@ -73,6 +74,7 @@ function UnavailableState({ restaurant }: { restaurant?: RestaurantDetail }) {
 export function RestaurantScreen({
   route,
 }: StaticScreenProps<{ restaurantId: string }>) {
+  const styles = useStyles();
   const query = useRestaurant(route.params.restaurantId);
   const { refreshing, onRefresh } = usePullToRefresh(query.refetch);
   const { data: restaurant, error } = query;
@@ -123,7 +125,7 @@ export function RestaurantScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
   message: { flexGrow: 1, justifyContent: 'center' },
-});
+}));

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { colors, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { HERO_OVERLAP, useHeroHeight } from './RestaurantHero';
 
 const MEAL_NAME_WIDTHS = ['55%', '40%', '62%', '48%'] as const;
 
 export function RestaurantSkeleton() {
+  const styles = useStyles();
   return (
     <SkeletonGroup style={StyleSheet.absoluteFill}>
       <Skeleton height={useHeroHeight()} radius={0} />
@@ -28,7 +29,7 @@ export function RestaurantSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   page: {
     gap: spacing.md,
     marginTop: -HERO_OVERLAP,
@@ -39,4 +40,4 @@ const styles = StyleSheet.create({
   },
   meal: { gap: spacing.sm, marginTop: spacing.lg },
   line: { flexDirection: 'row', justifyContent: 'space-between' },
-});
+}));

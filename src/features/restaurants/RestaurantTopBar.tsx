@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import {
-  colors,
+  createThemedStyles,
   MAX_BAR_FONT_SCALE,
   MIN_TOUCH_SIZE,
-  shadows,
   spacing,
 } from '../../theme';
 
@@ -36,6 +35,7 @@ export function RestaurantTopBar({
   onAddPhotoPress,
   onOptionsPress,
 }: RestaurantTopBarProps) {
+  const styles = useStyles();
   const { t } = useTranslation(['restaurants', 'photos', 'common']);
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -86,7 +86,7 @@ export function RestaurantTopBar({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   bar: {
     position: 'absolute',
     top: 0,
@@ -102,4 +102,4 @@ const styles = StyleSheet.create({
   opaque: { backgroundColor: colors.card, ...shadows.card },
   transparent: { pointerEvents: 'box-none' },
   title: { flex: 1, pointerEvents: 'none' },
-});
+}));

@@ -10,7 +10,7 @@ import {
   FOOD_CATEGORIES,
   radii,
   spacing,
-  tints,
+  useTheme,
 } from '../../theme';
 
 export function CategorySuggestions({
@@ -18,6 +18,7 @@ export function CategorySuggestions({
 }: {
   onSelect: (name: string) => void;
 }) {
+  const { tints } = useTheme();
   const { t } = useTranslation(['search', 'common']);
   const isLargeText = useIsLargeText();
   return (

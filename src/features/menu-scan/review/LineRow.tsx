@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Checkbox } from '../../../components/Checkbox';
 import { Icon } from '../../../components/Icon';
 import { PriceField } from '../../../components/PriceField';
@@ -9,7 +9,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { useIsLargeText } from '../../../components/useIsLargeText';
 import type { CurrencyRules } from '../../../offline/queueTypes';
-import { colors, CONTROL_HEIGHT, spacing } from '../../../theme';
+import { CONTROL_HEIGHT, createThemedStyles, spacing } from '../../../theme';
 import { isSideOrDrinkLine, type ReviewValues } from './reviewLines';
 import { useLineFields } from './useLineFields';
 import { WrappingTextField } from './WrappingTextField';
@@ -37,6 +37,7 @@ export const LineRow = memo(function LineRow({
   onActivate,
   onDishNameDone,
 }: LineRowProps) {
+  const styles = useStyles();
   const { t } = useTranslation('menuScan');
   const isLargeText = useIsLargeText();
   const {
@@ -155,7 +156,7 @@ export const LineRow = memo(function LineRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   spacedRow: { marginBottom: spacing.lg },
   checkbox: { minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
@@ -168,4 +169,4 @@ const styles = StyleSheet.create({
   excludedText: { color: colors.textMuted },
   note: { marginTop: spacing.xs },
   sideOrDrink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});
+}));

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Illustration } from '../../../components/Illustration';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useIsLargeText } from '../../../components/useIsLargeText';
-import { colors, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii, spacing } from '../../../theme';
 
 const IMAGE_SIZE = 64;
 
@@ -17,6 +17,7 @@ interface ReviewSummaryProps {
 }
 
 export function ReviewSummary({ title, photoUri }: ReviewSummaryProps) {
+  const styles = useStyles();
   const { t } = useTranslation('menuScan');
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -53,7 +54,7 @@ export function ReviewSummary({ title, photoUri }: ReviewSummaryProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   summary: { gap: spacing.md },
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: { width: IMAGE_SIZE, height: IMAGE_SIZE },
@@ -72,4 +73,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   text: { flexShrink: 1 },
-});
+}));

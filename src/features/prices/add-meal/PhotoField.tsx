@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { LocalPhoto } from '../../../services';
-import { colors, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii, spacing } from '../../../theme';
 import { usePhotoPicker } from '../../photos/usePhotoPicker';
 
 interface PhotoFieldProps {
@@ -15,6 +15,7 @@ interface PhotoFieldProps {
 }
 
 export function PhotoField({ value, onChange }: PhotoFieldProps) {
+  const styles = useStyles();
   const { t } = useTranslation('prices');
   const { openPhotoPicker, photoPickerOverlays } = usePhotoPicker(onChange);
 
@@ -59,7 +60,7 @@ export function PhotoField({ value, onChange }: PhotoFieldProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   tile: {
     width: 84,
@@ -77,4 +78,4 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, alignItems: 'flex-start' },
   remove: { marginLeft: -spacing.sm },
-});
+}));

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { labelStyles, radii, spacing, type PriceLabel } from '../../../theme';
+import {
+  labelStyles,
+  radii,
+  spacing,
+  useTheme,
+  type PriceLabel,
+} from '../../../theme';
 
 interface LabelMeaningProps {
   label: PriceLabel;
@@ -13,18 +19,22 @@ interface LabelMeaningProps {
 
 export function LabelMeaning({ label, username, variant }: LabelMeaningProps) {
   const { t } = useTranslation(['prices', 'common']);
+  const { colors } = useTheme();
   const { icon, color, backgroundColor } = labelStyles[label];
   return (
-    <View accessible style={[styles.box, { backgroundColor }]}>
+    <View
+      accessible
+      style={[styles.box, { backgroundColor: colors[backgroundColor] }]}
+    >
       <View style={styles.titleRow}>
-        <Icon name={icon} size={18} style={{ color }} />
-        <Text weight="bold" style={[styles.title, { color }]}>
+        <Icon name={icon} size={18} color={color} />
+        <Text weight="bold" color={color} style={styles.title}>
           {t(`common:labels.${label}`, {
             username: username ?? t('common:anonymousMember'),
           })}
         </Text>
       </View>
-      <Text variant="secondary" style={{ color }}>
+      <Text variant="secondary" color={color}>
         {t(`history.meanings.${variant ?? label}`)}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../../api/errors';
 import {
@@ -20,12 +20,13 @@ import { showToast } from '../../../components/Toast';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { VirtualList } from '../../../components/VirtualList';
 import { useIsOffline } from '../../../offline/useIsOffline';
-import { colors, spacing } from '../../../theme';
+import { createThemedStyles, spacing } from '../../../theme';
 import { PendingQueueCard } from '../PendingQueueCard';
 import { PRICE_CARD_IMAGE_SIZE } from '../PriceCard';
 import { OwnPriceCard } from './OwnPriceCard';
 
 export function MyPricesScreen() {
+  const styles = useStyles();
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -123,8 +124,8 @@ export function MyPricesScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   row: { marginHorizontal: spacing.screen, marginVertical: 6 },
   state: { paddingTop: 64 },
-});
+}));

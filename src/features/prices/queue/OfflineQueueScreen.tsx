@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -15,7 +15,7 @@ import {
 } from '../../../offline/OfflineQueueContext';
 import type { VisibleEntry } from '../../../offline/queueTypes';
 import { useIsOffline } from '../../../offline/useIsOffline';
-import { colors, spacing } from '../../../theme';
+import { createThemedStyles, spacing } from '../../../theme';
 import { describeEntry, summarizeEntry } from './describeEntry';
 import { QueuedEntryCard } from './QueuedEntryCard';
 
@@ -25,6 +25,7 @@ interface EntryActionsProps {
 }
 
 function EntryActions({ entry, onDiscard }: EntryActionsProps) {
+  const styles = useStyles();
   const { t } = useTranslation(['prices', 'common']);
   const navigation = useNavigation();
   const queue = useOfflineQueue();
@@ -71,6 +72,7 @@ function EntryActions({ entry, onDiscard }: EntryActionsProps) {
 }
 
 export function OfflineQueueScreen() {
+  const styles = useStyles();
   const { t } = useTranslation(['prices', 'common']);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -146,7 +148,7 @@ export function OfflineQueueScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: {
     flexGrow: 1,
@@ -157,4 +159,4 @@ const styles = StyleSheet.create({
   actions: { gap: spacing.sm, marginTop: spacing.xs },
   actionRow: { flexDirection: 'row' },
   action: { flex: 1 },
-});
+}));

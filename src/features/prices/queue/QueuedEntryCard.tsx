@@ -8,7 +8,7 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { formatAge } from '../../../format';
 import type { VisibleEntry } from '../../../offline/queueTypes';
-import { colors, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { PRICE_CARD_IMAGE_SIZE, PriceCard } from '../PriceCard';
 import { describeEntry, getEntryErrorMessage } from './describeEntry';
 
@@ -54,8 +54,8 @@ export function QueuedEntryCard({ entry, actions }: QueuedEntryCardProps) {
             <Tag
               text={t('queue.notSent')}
               icon="alert-circle"
-              color={colors.danger}
-              backgroundColor={colors.dangerTint}
+              color="danger"
+              backgroundColor="dangerTint"
             />
           ) : (
             <Tag text={t('queue.title')} icon="cloud-upload" />

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useState, type Ref } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { City } from '../../../api/types';
 import { Button } from '../../../components/Button';
 import { Checkbox } from '../../../components/Checkbox';
@@ -19,7 +19,12 @@ import {
   pickCityRules,
 } from '../../../offline/restaurantChoice';
 import type { Coordinates } from '../../../services';
-import { colors, radii, spacing, type Category } from '../../../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  type Category,
+} from '../../../theme';
 import { collapseWhitespace } from '../nameMatching';
 import { CategoryField } from './CategoryField';
 import { HereSwitch } from './HereSwitch';
@@ -61,6 +66,7 @@ export function NewRestaurantForm({
   onBack,
   ref,
 }: NewRestaurantFormProps) {
+  const styles = useStyles();
   const { t } = useTranslation('prices');
   const { random } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -197,7 +203,7 @@ export function NewRestaurantForm({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   duplicate: {
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
@@ -205,4 +211,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.infoTint,
   },
   duplicateTitle: { paddingHorizontal: spacing.screen },
-});
+}));

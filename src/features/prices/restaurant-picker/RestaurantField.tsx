@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Field } from '../../../components/Field';
 import { Illustration } from '../../../components/Illustration';
@@ -12,7 +12,7 @@ import { useIsLargeText } from '../../../components/useIsLargeText';
 import { useSelectedLocation } from '../../../context/LocationContext';
 import { formatDistance, joinDetails } from '../../../format';
 import type { RestaurantChoice } from '../../../offline/queueTypes';
-import { colors, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii, spacing } from '../../../theme';
 import type { BackHandle } from './NewRestaurantForm';
 import { RestaurantPicker } from './RestaurantPicker';
 import { useNearestRestaurants } from './useNearestRestaurants';
@@ -53,6 +53,7 @@ export function RestaurantField({
   isLoading,
   error,
 }: RestaurantFieldProps) {
+  const styles = useStyles();
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
   const { city } = useSelectedLocation();
@@ -131,7 +132,7 @@ export function RestaurantField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -152,4 +153,4 @@ const styles = StyleSheet.create({
   },
   stackedContent: { flexDirection: 'column', alignItems: 'stretch' },
   text: { flexGrow: 1, flexShrink: 1 },
-});
+}));
