@@ -114,6 +114,7 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', ...colorLiteralRestrictions] },
   },
   layerConfigs,
+  { files: ['src/domain.ts'], rules: { 'no-restricted-imports': 'off' } },
   { files: TEST_FILES, rules: restrictImports(toolingImports) },
   {
     // Playwright requires a fixture's first parameter to be an object pattern.

@@ -6,6 +6,11 @@ function createDirectoryPattern(directory) {
   return new RegExp(`^${prefix.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 }
 
+// Everything in server/ except src/domain/, which the app imports.
+const serverPattern = new RegExp(
+  `${createDirectoryPattern('server').source}(?!src$|src[\\\\/]domain)`,
+);
+
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
@@ -13,7 +18,8 @@ module.exports = mergeConfig(defaultConfig, {
     // Metro neither watches these directories nor lets a phone bundle import from them.
     blockList: [
       defaultConfig.resolver.blockList,
-      ['server', 'dev', 'e2e', '.cache'].map(createDirectoryPattern),
+      ['dev', 'e2e', '.cache'].map(createDirectoryPattern),
+      serverPattern,
     ].flat(),
   },
 });

@@ -1,5 +1,9 @@
+export {
+  formatPrice,
+  formatShortPrice,
+  getCurrencySymbol,
+  type CurrencyFormat,
+} from '../domain';
 export * from './age';
-export * from './currencySymbols';
 export * from './details';
 export * from './distance';
-export * from './price';

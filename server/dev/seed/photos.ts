@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { runInTransaction } from '../../src/database/connection.js';
-import { normalizeSearchText } from '../../src/database/search-text.js';
+import { normalizeSearchText } from '../../src/domain/search-text.js';
 import type { MediaStorage } from '../../src/integrations/media/index.js';
 import { Meal } from '../../src/models/meal.js';
 import type { Viewer } from '../../src/modules/auth/sessions.js';

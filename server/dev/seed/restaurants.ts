@@ -1,5 +1,5 @@
 import { runInTransaction } from '../../src/database/connection.js';
-import { normalizeSearchText } from '../../src/database/search-text.js';
+import { normalizeSearchText } from '../../src/domain/search-text.js';
 import { Restaurant } from '../../src/models/restaurant.js';
 import type { Viewer } from '../../src/modules/auth/sessions.js';
 import type { CityResponse } from '../../src/modules/cities/city-response.js';

@@ -3,7 +3,7 @@ import {
   type Model,
   type ModelAttributeColumnOptions,
 } from 'sequelize';
-import { normalizeSearchText } from '../database/search-text.js';
+import { normalizeSearchText } from '../domain/search-text.js';
 
 export function defineIdColumn(): ModelAttributeColumnOptions {
   return {

@@ -6,7 +6,7 @@ import {
   type InferCreationAttributes,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
-import { normalizeSearchText } from '../database/search-text.js';
+import { normalizeSearchText } from '../domain/search-text.js';
 import { defineIdColumn, defineSearchableColumn } from './columns.js';
 
 export const CATEGORIES = [

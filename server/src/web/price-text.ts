@@ -1,4 +1,3 @@
-import type { CityResponse } from '../modules/cities/city-response.js';
 import type { MealResponse } from '../modules/prices/meal-response.js';
 
 export const LABELS: Record<
@@ -35,21 +34,4 @@ export function formatLabel(
   return label === 'spotted'
     ? `${LABELS.spotted.name} ${spotterName ?? 'a local'}`
     : LABELS[label].name;
-}
-
-export function formatPrice(
-  price: string,
-  {
-    currency,
-    currencyDigits,
-  }: Pick<CityResponse, 'currency' | 'currencyDigits'>,
-): string {
-  return Number(price).toLocaleString('en', {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'narrowSymbol',
-    minimumFractionDigits: currencyDigits,
-    maximumFractionDigits: currencyDigits,
-    trailingZeroDisplay: 'stripIfInteger',
-  });
 }

@@ -10,7 +10,7 @@ export function getFlagEmoji(countryCode: string): string {
   );
 }
 
-function normalizeName(text: string): string {
+function normalizeDishName(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’.]/g, '')
@@ -29,14 +29,16 @@ export function filterCountries(
       country.callingCode.startsWith(`+${digits}`),
     );
   }
-  const text = normalizeName(query);
+  const text = normalizeDishName(query);
   const isLeadingMatch = ({ name, countryCode }: PhoneCountry) =>
-    normalizeName(name).startsWith(text) || countryCode.toLowerCase() === text;
+    normalizeDishName(name).startsWith(text) ||
+    countryCode.toLowerCase() === text;
   return [
     ...countries.filter(isLeadingMatch),
     ...countries.filter(
       country =>
-        !isLeadingMatch(country) && normalizeName(country.name).includes(text),
+        !isLeadingMatch(country) &&
+        normalizeDishName(country.name).includes(text),
     ),
   ];
 }

@@ -1,4 +1,4 @@
-import { normalizeName } from './nameMatching';
+import { normalizeSearchText } from '../../domain';
 
 /** These make a name a drink or side when they end it: "mango lassi", but not "coffee cake". */
 const FINAL_NOUNS = new Set(
@@ -25,7 +25,9 @@ const SIZE_PATTERN = /( (small|medium|large|\d+ ?(ml|cl|oz|l)))+$/;
  */
 export function isSideOrDrinkName(dishName: string): boolean {
   const [firstItem = ''] = dishName.split(CONJUNCTION_PATTERN);
-  const words = normalizeName(firstItem).replace(SIZE_PATTERN, '').split(' ');
+  const words = normalizeSearchText(firstItem)
+    .replace(SIZE_PATTERN, '')
+    .split(' ');
   return (
     INITIAL_NOUNS.has(words[0] ?? '') ||
     FINAL_NOUNS.has(words[words.length - 1] ?? '')

@@ -4,6 +4,7 @@ import { getErrorMessage } from '../../api/errors';
 import type { Meal } from '../../api/types';
 import { showToast } from '../../components/Toast';
 import { useRequireMember } from '../../context/useRequireMember';
+import { isSameDishName } from '../../domain';
 import {
   useOfflineQueue,
   useQueuedMutations,
@@ -16,7 +17,6 @@ import {
   createRestaurantChoice,
   type RestaurantFields,
 } from '../../offline/restaurantChoice';
-import { isSameName } from './nameMatching';
 
 /** A meal as a list or a restaurant page shows it. */
 export interface MealSummary {
@@ -85,6 +85,6 @@ export function useIsPriceQueued(
       payload.kind === 'priceReport' &&
       payload.restaurant.type === 'existing' &&
       payload.restaurant.id === restaurantId &&
-      isSameName(payload.dishName, dishName),
+      isSameDishName(payload.dishName, dishName),
   );
 }

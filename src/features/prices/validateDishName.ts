@@ -1,11 +1,10 @@
+import { MAX_DISH_NAME_LENGTH, normalizeDishName } from '../../domain';
 import { i18n } from '../../i18n';
-import { collapseWhitespace, normalizeName } from './nameMatching';
-
-const MAX_DISH_NAME_LENGTH = 80;
+import { collapseWhitespace } from './nameMatching';
 
 /** Returns the message to show under the field, or undefined if `text` is a valid dish name. */
 export function validateDishName(text: string): string | undefined {
-  if (normalizeName(text) === '') {
+  if (normalizeDishName(text) === '') {
     return i18n.t('addMeal.dishRequired', { ns: 'prices' });
   }
   return collapseWhitespace(text).length > MAX_DISH_NAME_LENGTH

@@ -4,8 +4,8 @@ import type { RestaurantDetail } from '../../api/restaurants';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useSelectedLocation } from '../../context/LocationContext';
+import { getDistanceMeters } from '../../domain';
 import { formatDistance, joinDetails } from '../../format';
-import { getDistanceMeters } from '../../services/distance';
 import { spacing } from '../../theme';
 
 /** The name and net votes, then the category, address and distance. */

@@ -46,6 +46,7 @@ export const prices = {
     empty: 'Enter the price.',
     notNumber: 'Enter the price as a number.',
     otherCurrency: 'Prices here are in {{currency}}.',
+    ambiguous: 'Use 2 decimal places, or leave out the dot for thousands.',
     separators: 'Check the dots, commas and spaces in this price.',
     tooManyDecimals: 'Use at most {{digitCount}} decimal places.',
     wholeOnly: 'Prices in {{currency}} are whole numbers.',

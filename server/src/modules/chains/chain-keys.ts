@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../database/search-text.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 
 /** Separates a branch from the name in "Costa - Airport", "Costa (Airport)" and "Costa #12". */
 const BRANCH_SEPARATOR = /\s[-–—]\s|[(#@|,]/;

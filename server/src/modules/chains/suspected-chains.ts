@@ -1,4 +1,4 @@
-import { isSameSite } from '../geo/distance.js';
+import { isSameSite } from '../../domain/distance.js';
 import type { Position } from '../geo/position.js';
 import chainBrands from './chain-brands.json' with { type: 'json' };
 import {

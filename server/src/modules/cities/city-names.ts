@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../database/search-text.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 import type { CityRecord } from './city-dataset.js';
 
 // A search ranks by population, scaled down by these divisors when it matches something other than the start of the name.

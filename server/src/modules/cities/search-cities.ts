@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
-import { normalizeSearchText } from '../../database/search-text.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 import { PAGE_SIZE } from '../../http/pagination.js';
 import { CITY_JSON, type CityResponse } from './city-response.js';
 import { listTypoCorrections } from './typo-corrections.js';

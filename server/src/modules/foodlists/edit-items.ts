@@ -2,7 +2,8 @@ import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
-import { normalizeSearchText } from '../../database/search-text.js';
+import { type PriceRules } from '../../domain/parse-price.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 import {
   ApiError,
   createFieldError,
@@ -11,7 +12,7 @@ import {
 import type { Foodlist } from '../../models/foodlist.js';
 import { ListItem } from '../../models/list-item.js';
 import type { RestaurantStatus } from '../../models/restaurant.js';
-import { parsePriceField, type PriceRules } from '../prices/parse-price.js';
+import { parsePriceField } from '../prices/parse-price.js';
 import { lockRestaurant } from '../summaries/lock-restaurant.js';
 import { defineNameSchema } from '../text/schemas.js';
 import { selectEligibleDownvoteCount } from '../votes/removal.js';

@@ -1,12 +1,10 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
+import type { Position } from '../../domain/distance.js';
 import { createFieldError } from '../../http/api-error.js';
 import { parseNumberParameter } from '../../http/validation.js';
 
-export interface Position {
-  lat: number;
-  lng: number;
-}
+export type { Position };
 
 /** Seven decimals are a centimetre. PostgreSQL's trigonometry underflows on far smaller values. */
 function roundDegrees(degrees: number): number {

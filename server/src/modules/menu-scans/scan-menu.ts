@@ -12,7 +12,10 @@ import { pairMenuLines, type MenuLine } from './pairing/index.js';
 export interface MenuScanRequest {
   /** A JPEG or HEIC file. It is not stored. */
   photo: Buffer;
-  city: Pick<CityResponse, 'countryCode' | 'currencyDigits' | 'maxPrice'>;
+  city: Pick<
+    CityResponse,
+    'countryCode' | 'currency' | 'currencyDigits' | 'maxPrice'
+  >;
   signal?: AbortSignal;
 }
 

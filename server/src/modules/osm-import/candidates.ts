@@ -1,6 +1,6 @@
-import { normalizeSearchText } from '../../database/search-text.js';
+import { getDistanceMeters } from '../../domain/distance.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 import type { CityResponse } from '../cities/city-response.js';
-import { getDistanceMeters } from '../geo/distance.js';
 import type { Position } from '../geo/position.js';
 import type { OsmElement, Tags } from './osm-file.js';
 import type { Outcome } from './outcomes.js';

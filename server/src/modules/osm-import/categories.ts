@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../database/search-text.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 import type { Category } from '../../models/restaurant.js';
 import type { Tags } from './osm-file.js';
 

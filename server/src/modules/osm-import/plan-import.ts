@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { isSameSite } from '../../domain/distance.js';
 import type { RestaurantStatus } from '../../models/restaurant.js';
 import { getChainKey } from '../chains/chain-keys.js';
 import { createChainDetector } from '../chains/suspected-chains.js';
 import type { CityResponse } from '../cities/city-response.js';
-import { isSameSite } from '../geo/distance.js';
 import type { Position } from '../geo/position.js';
 import type { Candidate, ImportedFields } from './candidates.js';
 import type { Outcome } from './outcomes.js';

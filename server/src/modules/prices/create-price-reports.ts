@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../database/search-text.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 import { createFieldError } from '../../http/api-error.js';
 import { User } from '../../models/user.js';
 import type { Viewer } from '../auth/sessions.js';

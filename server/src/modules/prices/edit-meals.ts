@@ -1,5 +1,5 @@
 import type { Transaction } from 'sequelize';
-import { normalizeSearchText } from '../../database/search-text.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import { Meal } from '../../models/meal.js';
 import { Photo } from '../../models/photo.js';

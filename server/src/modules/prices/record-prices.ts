@@ -1,5 +1,5 @@
 import type { Transaction } from 'sequelize';
-import { normalizeSearchText } from '../../database/search-text.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 import { Meal } from '../../models/meal.js';
 import { PriceReport, type PriceSource } from '../../models/price-report.js';
 import type { LockedRestaurant } from '../summaries/lock-restaurant.js';

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../database/search-text.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 
 const TERMS = [
   ...'water agua soda cola coke pepsi sprite fanta lemonade juice suco sumo jugo smoothie shake milkshake'.split(

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
-import { getDistanceMeters } from '../geo/distance.js';
+import { getDistanceMeters } from '../../domain/distance.js';
 import type { Position } from '../geo/position.js';
 import {
   listUnabbreviatedWords,

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../database/search-text.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 import { CATEGORIES, type Category } from '../../models/restaurant.js';
 
 /** Names spell these inconsistently or omit them: "Fish & Chips", "The Night Heron". */

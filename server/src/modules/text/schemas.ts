@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { normalizeSearchText } from '../../database/search-text.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 
 /** Collapses white space, and drops the invisible characters that pasting brings along. NUL stays, to be refused. */
 export function cleanText(text: string): string {

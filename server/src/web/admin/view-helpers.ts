@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
-import { formatLabel, formatPrice } from '../price-text.js';
+import { formatPrice } from '../../domain/format-price.js';
+import { formatLabel } from '../price-text.js';
 import {
   ACTION_TEXTS,
   REMOVAL_TEXTS,

@@ -1,9 +1,10 @@
+import { formatPrice } from '../../domain/format-price.js';
 import type { CityResponse } from '../../modules/cities/city-response.js';
 import type {
   FoodlistItem,
   FoodlistResponse,
 } from '../../modules/foodlists/schemas.js';
-import { formatLabel, formatPrice, LABELS } from '../price-text.js';
+import { formatLabel, LABELS } from '../price-text.js';
 
 const PREVIEW_NAME_COUNT = 3;
 

@@ -1,14 +1,9 @@
 import type { MenuLine } from '../../../api/menuScans';
+import { isPriceOutlier, isSameDishName, parsePrice } from '../../../domain';
 import { i18n } from '../../../i18n';
 import type { CurrencyRules, PriceLine } from '../../../offline/queueTypes';
-import { isPriceOutlier } from '../../prices/comparePrices';
 import { isSideOrDrinkName } from '../../prices/isSideOrDrinkName';
-import {
-  collapseWhitespace,
-  findMeal,
-  isSameName,
-} from '../../prices/nameMatching';
-import { parsePrice } from '../../prices/parsePrice';
+import { collapseWhitespace, findMeal } from '../../prices/nameMatching';
 import { validateDishName } from '../../prices/validateDishName';
 
 export const MAX_LINE_COUNT = 200;
@@ -56,10 +51,10 @@ function getFlag(
   if (line.isOutlier) {
     return 'outlier';
   }
-  if (knownMeal && isPriceOutlier(line.price, knownMeal.currentPrice)) {
+  if (knownMeal && isPriceOutlier(line.price, knownMeal)) {
     return 'changed';
   }
-  return earlierLines.some(({ dish }) => isSameName(dish, line.dish))
+  return earlierLines.some(({ dish }) => isSameDishName(dish, line.dish))
     ? 'repeated'
     : null;
 }
@@ -103,7 +98,7 @@ export function validateLineName(
   earlierLines: ReviewLine[],
 ): string | undefined {
   const isRepeated = earlierLines.some(
-    other => other.isTicked && isSameName(other.dishName, line.dishName),
+    other => other.isTicked && isSameDishName(other.dishName, line.dishName),
   );
   return (
     validateDishName(line.dishName) ??

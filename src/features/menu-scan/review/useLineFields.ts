@@ -1,6 +1,6 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
 import type { CurrencyRules } from '../../../offline/queueTypes';
-import { validatePrice } from '../../prices/parsePrice';
+import { validatePrice } from '../../prices/validatePrice';
 import { isIncluded, validateLineName, type ReviewValues } from './reviewLines';
 
 /** Connects the fields of the line at `index` to the form. Only a line that will be saved is validated. */

@@ -181,7 +181,7 @@ describe('an outlier', () => {
 
     await waitFor(() =>
       expect(getRequests(POST_PRICE)).toMatchObject([
-        { body: { price: '85' } },
+        { body: { price: '85.00' } },
       ]),
     );
   });

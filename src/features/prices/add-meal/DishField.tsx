@@ -4,8 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Meal } from '../../../api/types';
 import { Chip } from '../../../components/Chip';
 import { TextField } from '../../../components/TextField';
+import { isSameDishName } from '../../../domain';
 import { spacing } from '../../../theme';
-import { findMeal, isSameName, matchesQuery } from '../nameMatching';
+import { findMeal, matchesQuery } from '../nameMatching';
 import { validateDishName } from '../validateDishName';
 import type { AddMealValues } from './useAddMealForm';
 
@@ -70,7 +71,7 @@ export function DishField({
             <Chip
               key={id}
               label={dishName}
-              isSelected={isSameName(dishName, value)}
+              isSelected={isSameDishName(dishName, value)}
               onPress={() => {
                 onChange(dishName);
                 onDone();

@@ -5,15 +5,15 @@ import type { Meal } from '../../../api/types';
 import { Notice } from '../../../components/Notice';
 import { PriceField } from '../../../components/PriceField';
 import { useSession } from '../../../context/SessionContext';
+import {
+  isSamePrice,
+  MAX_PRICE_TEXT_LENGTH,
+  parsePrice,
+} from '../../../domain';
 import { formatPrice } from '../../../format';
 import type { CurrencyRules } from '../../../offline/queueTypes';
 import { spacing } from '../../../theme';
-import { isSamePrice } from '../comparePrices';
-import {
-  MAX_PRICE_TEXT_LENGTH,
-  parsePrice,
-  validatePrice,
-} from '../parsePrice';
+import { validatePrice } from '../validatePrice';
 import type { AddMealValues } from './useAddMealForm';
 
 /** Matches text that cannot be misread, such as `7`, `7.25` or `7,25`. */

@@ -3,16 +3,15 @@ import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { ApiError, getErrorMessage } from '../../../api/errors';
 import { useRestaurant } from '../../../api/restaurants';
+import { isPriceOutlier, parsePrice } from '../../../domain';
 import { useOfflineQueue } from '../../../offline/OfflineQueueContext';
 import type {
   PriceReportPayload,
   RestaurantChoice,
 } from '../../../offline/queueTypes';
 import type { LocalPhoto } from '../../../services';
-import { isPriceOutlier } from '../comparePrices';
 import { isSideOrDrinkName } from '../isSideOrDrinkName';
 import { collapseWhitespace, findMeal } from '../nameMatching';
-import { parsePrice } from '../parsePrice';
 import { useInitialRestaurant } from '../restaurant-picker/useInitialRestaurant';
 import { useSavePrices } from '../useSavePrices';
 
@@ -118,7 +117,7 @@ export function useAddMealForm(params: AddMealParams) {
       isSideOrDrink,
       photo: values.photo,
     };
-    if (knownMeal && isPriceOutlier(price, knownMeal.currentPrice)) {
+    if (knownMeal && isPriceOutlier(price, knownMeal)) {
       setOutlier(payload);
     } else {
       savePrices(payload);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PriceHistory } from '../../../api/prices';
 import { Button } from '../../../components/Button';
-import { isSamePrice } from '../comparePrices';
+import { isSamePrice } from '../../../domain';
 import { ReportRow } from './ReportRow';
 
 const COLLAPSED_ROW_COUNT = 4;

@@ -6,9 +6,9 @@ import { IconButton } from '../../../components/IconButton';
 import { LabelChip } from '../../../components/LabelChip';
 import { RestaurantImage } from '../../../components/RestaurantImage';
 import { Text } from '../../../components/Text';
+import { isSamePrice } from '../../../domain';
 import { formatAge, formatPrice, joinDetails } from '../../../format';
 import { spacing } from '../../../theme';
-import { isSamePrice } from '../comparePrices';
 import { PRICE_CARD_IMAGE_SIZE, PriceCard } from '../PriceCard';
 
 interface OwnPriceCardProps {

@@ -1,5 +1,5 @@
+import { getDistanceMeters } from '../../../domain';
 import type { Coordinates } from '../../../services';
-import { getDistanceMeters } from '../../../services/distance';
 
 /** How close a restaurant, and how accurate a position, must be to count as "here". */
 const HERE_RADIUS_METERS = 100;

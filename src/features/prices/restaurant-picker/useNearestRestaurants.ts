@@ -2,8 +2,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { listRestaurants } from '../../../api/restaurantLookup';
 import { useSelectedLocation } from '../../../context/LocationContext';
+import { getDistanceMeters } from '../../../domain';
 import type { Coordinates } from '../../../services';
-import { getDistanceMeters } from '../../../services/distance';
 import { sortByDistance } from './distance';
 
 const STALE_TIME_MS = 10 * 60_000;

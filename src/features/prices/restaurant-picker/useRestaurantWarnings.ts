@@ -2,8 +2,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { checkRestaurant } from '../../../api/restaurantLookup';
 import type { City } from '../../../api/types';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
+import { normalizeSearchText } from '../../../domain';
 import type { Coordinates } from '../../../services';
-import { isSameName } from '../nameMatching';
 import { isWithinHereRadius, sortByDistance } from './distance';
 import { useNearestRestaurants } from './useNearestRestaurants';
 
@@ -35,8 +35,9 @@ export function useRestaurantWarnings(city: City, draft: RestaurantDraft) {
     meta: { persist: false },
   });
 
-  const nameMatches = useNearestRestaurants().restaurants.filter(restaurant =>
-    isSameName(restaurant.name, name),
+  const nameMatches = useNearestRestaurants().restaurants.filter(
+    restaurant =>
+      normalizeSearchText(restaurant.name) === normalizeSearchText(name),
   );
   const cachedDuplicate = sortByDistance(nameMatches, draft.position).find(
     ({ distanceMeters }) =>

@@ -1,9 +1,9 @@
 import type { CreatedPriceReport } from '../../../api/prices';
+import { isSamePrice } from '../../../domain';
 import type {
   PriceReportPayload,
   QueuedMutation,
 } from '../../../offline/queueTypes';
-import { isSamePrice } from '../comparePrices';
 
 export type SavedVariant =
   | 'verified'

@@ -1,5 +1,5 @@
+import { parsePrice, type PriceRules } from '../../../domain/parse-price.js';
 import { getMedian } from '../../../integrations/ocr/statistics.js';
-import { parsePrice, type PriceRules } from '../../prices/parse-price.js';
 import { getShare } from './geometry.js';
 import type { PriceToken } from './price-tokens.js';
 
@@ -23,7 +23,7 @@ function isSimilar(a: number, b: number): boolean {
 
 function getValue(number: string, rules: PriceRules): number {
   const result = parsePrice(number, rules);
-  return 'price' in result ? Number(result.price) : NaN;
+  return result.price ? Number(result.price) : NaN;
 }
 
 function startsUnclearly({ word }: PriceToken): boolean {
@@ -111,7 +111,7 @@ export function readAmounts(
       mayStartWithSign ||
       isPageUnclear ||
       hasDigitBelow(MIN_DIGIT_CONFIDENCE, token);
-    return 'price' in result ? { price: result.price, isLowConfidence } : null;
+    return result.price ? { price: result.price, isLowConfidence } : null;
   });
 }
 

@@ -1,6 +1,6 @@
-import { normalizeSearchText } from '../../../database/search-text.js';
+import type { PriceRules } from '../../../domain/parse-price.js';
+import { normalizeSearchText } from '../../../domain/search-text.js';
 import type { TextLine } from '../../../integrations/ocr/index.js';
-import type { PriceRules } from '../../prices/parse-price.js';
 import { isSideOrDrinkName } from '../../prices/side-or-drink.js';
 import { isOutlier, isSizeOutlier, readAmounts } from './amounts.js';
 import { findNamePhrases } from './dish-names.js';

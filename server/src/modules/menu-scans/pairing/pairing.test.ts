@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { parsePrice } from '../../../domain/parse-price.js';
 import { createTextLines } from '../../../test/menu-page.js';
-import { parsePrice } from '../../prices/parse-price.js';
 import { dishNameSchema } from '../../prices/schemas.js';
 import { pairMenuLines } from './index.js';
 
-const USD = { currencyDigits: 2, maxPrice: '10000' };
-const IDR = { currencyDigits: 0, maxPrice: '10000000' };
+const USD = { currency: 'USD', currencyDigits: 2, maxPrice: '10000' };
+const IDR = { currency: 'IDR', currencyDigits: 0, maxPrice: '10000000' };
 
 function readLines(drawing: string, rules = USD) {
   return pairMenuLines(createTextLines(drawing), rules);

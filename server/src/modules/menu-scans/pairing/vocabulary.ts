@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../../database/search-text.js';
+import { normalizeSearchText } from '../../../domain/search-text.js';
 
 // The word lists cover the languages that have an OCR model. They are matched without case or accents.
 

@@ -3,7 +3,7 @@ import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { runInTransaction } from '../../../database/connection.js';
-import { normalizeSearchText } from '../../../database/search-text.js';
+import { normalizeSearchText } from '../../../domain/search-text.js';
 import { createNotFoundError } from '../../../http/api-error.js';
 import { Foodlist } from '../../../models/foodlist.js';
 import type { TeamActionType } from '../../../models/team-action.js';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { runInTransaction } from '../../../database/connection.js';
+import { formatPrice } from '../../../domain/format-price.js';
 import { createNotFoundError } from '../../../http/api-error.js';
 import { Meal } from '../../../models/meal.js';
 import { PriceReport } from '../../../models/price-report.js';
@@ -13,7 +14,6 @@ import { recordPrices } from '../../../modules/prices/record-prices.js';
 import { dishNameSchema } from '../../../modules/prices/schemas.js';
 import { lockForReview } from '../../../modules/restaurants/review-restaurant.js';
 import type { TeamMember } from '../../../modules/team/console-sessions.js';
-import { formatPrice } from '../../price-text.js';
 import { parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
 import { getRestaurantAndCity } from '../restaurants/queries.js';

@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { selectRows } from '../../../database/query.js';
-import { normalizeSearchText } from '../../../database/search-text.js';
+import { normalizeSearchText } from '../../../domain/search-text.js';
 import { createNotFoundError } from '../../../http/api-error.js';
 import {
   Restaurant,

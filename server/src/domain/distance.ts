@@ -1,9 +1,12 @@
-import type { Position } from './position.js';
+export interface Position {
+  lat: number;
+  lng: number;
+}
 
 const EARTH_DIAMETER_METERS = 12_742_018;
 export const SAME_SITE_METERS = 100;
 
-/** The great-circle distance, for positions that are not in the database. */
+/** The great-circle distance, by the haversine formula. */
 export function getDistanceMeters(from: Position, to: Position): number {
   const haversine =
     Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +

@@ -1,22 +1,25 @@
-import { formatShortPrice, getCurrencySymbol } from '../../format';
-import { i18n } from '../../i18n';
-import type { CurrencyRules } from '../../offline/queueTypes';
+import { getCurrencySymbol } from './currency-symbols.ts';
+import { isWholeUnitCurrency, type CurrencyFormat } from './format-price.ts';
+import { MAX_PRICE_TEXT_LENGTH } from './limits.ts';
+
+export interface PriceRules extends CurrencyFormat {
+  maxPrice: string;
+}
 
 export type PriceError =
   | 'empty'
   | 'notNumber'
   | 'otherCurrency'
   | 'separators'
+  | 'ambiguous'
   | 'tooManyDecimals'
   | 'notPositive'
   | 'tooHigh';
 
-/** `price` is a decimal string. A whole amount has no fraction; any other has the currency's digits. */
+/** `price` is a decimal string with exactly the currency's number of decimals. */
 export type ParsedPrice =
   | { price: string; error?: undefined }
   | { price?: undefined; error: PriceError };
-
-export const MAX_PRICE_TEXT_LENGTH = 32;
 
 /** The digit zero of each script that phone keypads type. The other nine follow it. */
 const ZERO_CODE_POINTS = [
@@ -104,8 +107,18 @@ function checkAffix(affix: string, currency: string): PriceError | null {
   return /\p{Sc}/u.test(affix) ? 'otherCurrency' : 'notNumber';
 }
 
+/** `8.500` euros is 8.50 with a stray zero to some people and 8,500 to others. */
+function isAmbiguous(amount: string, { currency, currencyDigits }: PriceRules) {
+  return (
+    /^[1-9]\d{0,2}\.\d{3}$/.test(amount) &&
+    currencyDigits === 2 &&
+    !DECIMAL_DOT_CURRENCIES.includes(currency) &&
+    !isWholeUnitCurrency(currency)
+  );
+}
+
 /** Splits `amount` at its decimal separator. Returns null if its separators form no number. */
-function splitAmount(amount: string, rules: CurrencyRules, isScaled: boolean) {
+function splitAmount(amount: string, rules: PriceRules, isScaled: boolean) {
   const [, head = amount, separator = '', tail = ''] =
     /^(.*)([.,])(\d+)$/.exec(amount) ?? [];
   // One separator before three digits is ambiguous: `1,200` or `4,750` dinars.
@@ -128,24 +141,25 @@ function splitAmount(amount: string, rules: CurrencyRules, isScaled: boolean) {
 function buildPrice(
   integer: string,
   fraction: string,
-  { currencyDigits, maxPrice }: CurrencyRules,
+  { currencyDigits, maxPrice }: PriceRules,
 ): ParsedPrice {
   const significantFraction = fraction.replace(/0+$/, '');
   if (significantFraction.length > currencyDigits) {
     return { error: 'tooManyDecimals' };
   }
   const units = integer.replace(/^0+/, '') || '0';
-  const price = significantFraction
-    ? `${units}.${significantFraction.padEnd(currencyDigits, '0')}`
-    : units;
-  if (price === '0') {
+  const price =
+    currencyDigits === 0
+      ? units
+      : `${units}.${significantFraction.padEnd(currencyDigits, '0')}`;
+  if (Number(price) === 0) {
     return { error: 'notPositive' };
   }
   return Number(price) > Number(maxPrice) ? { error: 'tooHigh' } : { price };
 }
 
-/** Reads a price as people type it in the currency of `rules`, whatever the phone's locale. */
-export function parsePrice(text: string, rules: CurrencyRules): ParsedPrice {
+/** Parses a price as people type it in the currency of `rules`, in any locale. */
+export function parsePrice(text: string, rules: PriceRules): ParsedPrice {
   if (text.trim() === '') {
     return { error: 'empty' };
   }
@@ -165,6 +179,9 @@ export function parsePrice(text: string, rules: CurrencyRules): ParsedPrice {
     return { error: affixError };
   }
 
+  if (!thousandsSuffix && isAmbiguous(amount, rules)) {
+    return { error: 'ambiguous' };
+  }
   const parts = splitAmount(amount, rules, thousandsSuffix !== undefined);
   if (!parts) {
     return { error: 'separators' };
@@ -176,22 +193,4 @@ export function parsePrice(text: string, rules: CurrencyRules): ParsedPrice {
     fraction.slice(shift),
     rules,
   );
-}
-
-/** Returns the message for under the field, or undefined if `text` is a valid price. */
-export function validatePrice(
-  text: string,
-  rules: CurrencyRules,
-): string | undefined {
-  const { error } = parsePrice(text, rules);
-  if (!error) {
-    return undefined;
-  }
-  const isWholeOnly = error === 'tooManyDecimals' && rules.currencyDigits === 0;
-  return i18n.t(`priceErrors.${isWholeOnly ? 'wholeOnly' : error}`, {
-    ns: 'prices',
-    currency: rules.currency,
-    digitCount: rules.currencyDigits,
-    maxPrice: formatShortPrice(rules.maxPrice, rules),
-  });
 }

@@ -1,4 +1,4 @@
-import { getCurrencySymbol } from './currencySymbols';
+import { getCurrencySymbol } from './currency-symbols.ts';
 
 export interface CurrencyFormat {
   currency: string;
@@ -11,6 +11,10 @@ const WHOLE_UNIT_CURRENCIES = new Set(
     ' ',
   ),
 );
+
+export function isWholeUnitCurrency(currency: string): boolean {
+  return WHOLE_UNIT_CURRENCIES.has(currency);
+}
 
 // Constructing an Intl.NumberFormat is slow on Hermes, and lists format a price per row.
 const formatters = new Map<number, Intl.NumberFormat>();
@@ -34,7 +38,7 @@ function formatAmount(
 
 /** Formats the decimal string `price` in a city's currency: "4.5" gives "$4.50". */
 export function formatPrice(price: string, city: CurrencyFormat): string {
-  return WHOLE_UNIT_CURRENCIES.has(city.currency)
+  return isWholeUnitCurrency(city.currency)
     ? formatShortPrice(price, city)
     : formatAmount(price, city.currency, city.currencyDigits);
 }

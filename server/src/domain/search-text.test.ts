@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { normalizeSearchText } from './search-text.js';
+import { normalizeSearchText } from './search-text.ts';
 
 test.each([
   ['Ben’s', 'bens'],

@@ -1,0 +1,10 @@
+export const MAX_DISH_NAME_LENGTH = 80;
+export const MAX_SECTION_LENGTH = 80;
+export const MAX_PRICE_TEXT_LENGTH = 32;
+export const MAX_MENU_LINES = 200;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_RESTAURANT_NAME_LENGTH = 80;
+export const MAX_ADDRESS_LENGTH = 200;
+export const MIN_USERNAME_LENGTH = 3;
+export const MAX_USERNAME_LENGTH = 20;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;

@@ -1,0 +1,9 @@
+// The rules that the app applies offline. This is the only file of src/ that imports from server/.
+export * from '../server/src/domain/compare-prices.ts';
+export * from '../server/src/domain/currency-symbols.ts';
+export * from '../server/src/domain/dish-name.ts';
+export * from '../server/src/domain/distance.ts';
+export * from '../server/src/domain/format-price.ts';
+export * from '../server/src/domain/limits.ts';
+export * from '../server/src/domain/parse-price.ts';
+export * from '../server/src/domain/search-text.ts';
