@@ -11,7 +11,7 @@ import {
 } from '../../test/factories.js';
 import { renderMenuImage } from '../../test/menu-image.js';
 import { MAX_SCANS_PER_HOUR } from './routes.js';
-import type { MenuLine } from './pairing/index.js';
+import type { MenuLine } from '../menu-reading/layout/index.js';
 
 const { request, dependencies } = useTestApp();
 

@@ -7,7 +7,7 @@ import {
 } from '../../integrations/ocr/index.js';
 import type { CityResponse } from '../cities/city-response.js';
 import { MAX_MENU_LINES } from '../prices/schemas.js';
-import { pairMenuLines, type MenuLine } from './pairing/index.js';
+import { pairMenuLines, type MenuLine } from '../menu-reading/layout/index.js';
 
 export interface MenuScanRequest {
   /** A JPEG or HEIC file. It is not stored. */

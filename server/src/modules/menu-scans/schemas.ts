@@ -7,6 +7,10 @@ const menuLineSchema = z
       description: "A decimal in the city's currency.",
       example: '8.50',
     }),
+    section: z
+      .string()
+      .nullable()
+      .meta({ description: 'The heading that the dish is listed under.' }),
     isSideOrDrink: z.boolean(),
     isLowConfidence: z
       .boolean()

@@ -12,6 +12,7 @@ import {
   matchPrices,
   type PriceMatch,
 } from './match-prices.js';
+import type { MenuItem } from '../menu-item.js';
 import { parsePage, type Page } from './page.js';
 import type { PriceToken } from './price-tokens.js';
 import { isSideOrDrinkHeading, isSizeName } from './vocabulary.js';
@@ -20,6 +21,7 @@ import { joinWrappedName } from './wrapped-names.js';
 export interface MenuLine {
   dish: string;
   price: string;
+  section: string | null;
   isSideOrDrink: boolean;
   isLowConfidence: boolean;
   isOutlier: boolean;
@@ -99,6 +101,7 @@ export function pairMenuLines(
     return {
       dish,
       price: amount.price,
+      section: heading || null,
       isSideOrDrink: isSideOrDrinkName(dish) || isSideOrDrinkHeading(heading),
       isLowConfidence:
         amount.isLowConfidence || confidence < MIN_NAME_CONFIDENCE,
@@ -113,4 +116,16 @@ export function pairMenuLines(
         ({ dish, price }) => dish === line.dish && price === line.price,
       ) === index,
   );
+}
+
+/** Reads the items of pages whose words have positions. */
+export function readLayout(pages: TextLine[][], rules: PriceRules): MenuItem[] {
+  return pages
+    .flatMap(lines => pairMenuLines(lines, rules))
+    .map(line => ({
+      name: line.dish,
+      section: line.section,
+      prices: [{ amount: line.price }],
+      isLowConfidence: line.isLowConfidence,
+    }));
 }

@@ -1,0 +1,3 @@
+export { extractPdfText } from './extract-text.js';
+export { InvalidPdfError } from './open-pdf.js';
+export { renderPdfPages } from './render-page.js';

@@ -1,0 +1,57 @@
+import type { PageViewport, PDFPageProxy } from 'pdfjs-dist';
+
+/** Characters without a space between them, in one font. A word may consist of several. */
+export interface TextRun {
+  text: string;
+  left: number;
+  right: number;
+  baseline: number;
+  fontSize: number;
+  fontName: string;
+}
+
+type Matrix = [number, number, number, number, number, number];
+
+const MAX_SLOPE = 0.05;
+
+/** A PDF gives the width of a whole string only, which these typical widths divide. */
+function estimateWidth(text: string): number {
+  const count = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
+  return (
+    0.55 * text.length -
+    0.28 * count(/[\s.,:;'|!()iljtfrI-]/g) +
+    0.13 * count(/[\p{Lu}mw]/gu)
+  );
+}
+
+/** Returns the horizontal text of `page` in the pixels of `viewport`. */
+export async function listTextRuns(
+  page: PDFPageProxy,
+  viewport: PageViewport,
+): Promise<TextRun[]> {
+  const { Util } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const { items } = await page.getTextContent();
+  return items.flatMap(item => {
+    if (!('str' in item)) return [];
+    const [scaleX, skewY, , scaleY, left, baseline] = Util.transform(
+      viewport.transform,
+      item.transform,
+    ) as Matrix;
+    if (Math.abs(skewY) >= MAX_SLOPE * scaleX) return [];
+    const unit = (item.width * viewport.scale) / estimateWidth(item.str);
+    let right = left;
+    return item.str.split(/(\s+)/).flatMap(text => {
+      const width = unit * estimateWidth(text);
+      right += width;
+      if (text.trim() === '') return [];
+      return {
+        text,
+        left: right - width,
+        right,
+        baseline,
+        fontSize: Math.abs(scaleY),
+        fontName: item.fontName,
+      };
+    });
+  });
+}
