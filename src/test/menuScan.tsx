@@ -26,6 +26,7 @@ export function createMenuLine(overrides: Partial<MenuLine> = {}): MenuLine {
   return {
     dish: 'Migas plate',
     price: '7.25',
+    section: null,
     isSideOrDrink: false,
     isLowConfidence: false,
     isOutlier: false,
