@@ -1,0 +1,8 @@
+export {
+  type ClassifierContext,
+  classifyDishes,
+  type PricedDish,
+} from './classify-dishes.js';
+export { getIllustrationKind } from './illustration-kind.js';
+export { hasVegetarianEvidence } from './vegetarian-evidence.js';
+export type { IllustrationKind } from './vocabulary/categories.js';

@@ -1,0 +1,81 @@
+import type { Term } from './find-terms.js';
+import {
+  hasCategory,
+  listTerms,
+  type MenuDish,
+  type ParsedName,
+  parseName,
+} from './parse-name.js';
+import { getFoodDefinition } from './vocabulary/categories.js';
+
+/** "(V)", "[VG]", "(GF, VE)" or a symbol. "(VO)" offers an option, and does not match. */
+const MENU_MARK =
+  /[([](?:\w{1,3}[,/ ]+)*(?:v|vg|ve|vgn)(?:[,/ ]+\w{1,3})*[)\]]|[ⓥ🌱]/iu;
+/** Without their accents these Vietnamese words would read as "chay", vegetarian. */
+const CHAY_HOMOGRAPH = /ch[áàảãạâấầẩẫậ]y/giu;
+const NO_COUNTRY = '';
+
+function isMeat(term: Term): boolean {
+  return getFoodDefinition(term.category)?.isMeat === true;
+}
+
+function isMarker(term: Term): boolean {
+  return term.category === 'vegetarian' || term.category === 'veg';
+}
+
+/** "Vegan chicken" and "veggie sausage" are imitations, but "chicken veg soup" is not. */
+function namesRealMeat(terms: Term[]): boolean {
+  return (
+    !hasCategory(terms, 'vegetarian') &&
+    terms.some(
+      (term, index) => isMeat(term) && terms[index - 1]?.category !== 'veg',
+    )
+  );
+}
+
+function isContradicted(name: ParsedName): boolean {
+  return (
+    hasCategory(listTerms(name), 'notVegetarian') ||
+    [...name.phrases, name.accompaniments, ...name.remarks].some(namesRealMeat)
+  );
+}
+
+/** "Lasagne (vegan)" marks the dish, but "Burger (vegan cheese)" only a part of it. */
+function hasVegetarianRemark(name: ParsedName): boolean {
+  return name.remarks.some(
+    remark => remark.length > 0 && remark.every(isMarker),
+  );
+}
+
+function isVegetarianName(name: ParsedName): boolean {
+  return name.phrases[0]?.some(isMarker) === true || hasVegetarianRemark(name);
+}
+
+/** "Vegan & vegetarian" covers every dish under it, but "Salads & vegetarian" does not. */
+function isVegetarianSection(section: ParsedName): boolean {
+  return (
+    !isContradicted(section) &&
+    (section.phrases.every(phrase => phrase.some(isMarker)) ||
+      hasVegetarianRemark(section))
+  );
+}
+
+function parseText(text: string): ParsedName {
+  return parseName(text.replace(CHAY_HOMOGRAPH, ''), NO_COUNTRY);
+}
+
+/** Whether the menu's mark, the name or the section says that a dish is vegetarian or vegan. */
+export function hasVegetarianEvidence({
+  dishName,
+  section,
+}: MenuDish): boolean {
+  if (MENU_MARK.test(dishName)) {
+    return true;
+  }
+  const name = parseText(dishName);
+  return (
+    !isContradicted(name) &&
+    (isVegetarianName(name) ||
+      (!!section && isVegetarianSection(parseText(section))))
+  );
+}
