@@ -11,6 +11,7 @@ import { ApiError } from './http/api-error.js';
 import { createApiRouter } from './http/api-router.js';
 import { createErrorHandler } from './http/error-handler.js';
 import { serializeError } from './logger.js';
+import { findViewer } from './modules/auth/sessions.js';
 import { createMediaRouter } from './modules/photos/media-router.js';
 import { routes } from './routes.js';
 import { createWebRouter } from './web/router.js';
@@ -48,8 +49,8 @@ export function createApp(
       },
     }),
     ...extraHandlers,
-    createApiRouter(routes, dependencies),
-    createMediaRouter(dependencies),
+    createApiRouter(routes, dependencies, findViewer),
+    createMediaRouter(dependencies.mediaStorage, findViewer),
     createWebRouter(dependencies),
     (request: Request) => {
       throw new ApiError(

@@ -6,7 +6,7 @@ import { createApp } from './app.js';
 import { disconnectDatabase } from './database/connection.js';
 import type { Dependencies } from './dependencies.js';
 import { runJobs } from './jobs/index.js';
-import { startRealtime } from './modules/realtime/index.js';
+import { startRealtime } from './socket/index.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 

@@ -7,8 +7,8 @@ import {
 } from '../../src/modules/foodlists/edit-foodlists.js';
 import { addListItem } from '../../src/modules/foodlists/edit-items.js';
 import { followFoodlist } from '../../src/modules/foodlists/follows.js';
-import { refreshRestaurantSummaries } from '../../src/modules/summaries/refresh-summaries.js';
-import { recountListVotes } from '../../src/modules/votes/vote-counts.js';
+import { recountListVotes } from '../../src/modules/foodlists/vote-counts.js';
+import { refreshRestaurantSummaries } from '../../src/modules/summaries/queries.js';
 import { getDateDaysAgo } from '../../src/time.js';
 import { DEMO_FOODLISTS, type DemoFoodlist } from './foodlist-data.js';
 

@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../src/dependencies.js';
+import type { Viewer } from '../../src/http/authentication.js';
 import type { MediaStorage } from '../../src/integrations/media/index.js';
-import type { Viewer } from '../../src/modules/auth/sessions.js';
 import { getCity } from '../../src/modules/cities/get-city.js';
 import { AUSTIN, DEMO_CITIES } from './data/cities.js';
 import type { DemoCity } from './data/types.js';

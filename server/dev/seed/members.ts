@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { Viewer } from '../../src/http/authentication.js';
 import { FOOD_FRIENDS, User } from '../../src/models/user.js';
-import type { Viewer } from '../../src/modules/auth/sessions.js';
 import type { CityResponse } from '../../src/modules/cities/city-response.js';
 import { grantTeamRole } from '../../src/modules/team/roles.js';
 import { followUser } from '../../src/modules/users/follows.js';

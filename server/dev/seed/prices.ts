@@ -1,7 +1,7 @@
 import { runInTransaction } from '../../src/database/connection.js';
-import type { Viewer } from '../../src/modules/auth/sessions.js';
+import type { Viewer } from '../../src/http/authentication.js';
 import { recordPrices } from '../../src/modules/prices/record-prices.js';
-import { lockRestaurant } from '../../src/modules/summaries/lock-restaurant.js';
+import { changeRestaurant } from '../../src/modules/restaurant-changes/change-restaurants.js';
 import { getDateDaysAgo } from '../../src/time.js';
 import { PRICE_HISTORIES, type DemoReport } from './data/price-histories.js';
 import type { DemoRestaurant } from './data/types.js';
@@ -19,29 +19,30 @@ export function seedPrices(
   { meals = [], sidesAndDrinks = [] }: DemoRestaurant,
   { members, firstMemberIndex, priceStep }: PriceOptions,
 ): Promise<void> {
-  return runInTransaction(async transaction => {
-    const restaurant = await lockRestaurant(restaurantId, transaction);
-    for (const [mealIndex, [dishName, currentPrice, historyName]] of [
-      ...meals,
-      ...sidesAndDrinks,
-    ].entries()) {
-      const reports: DemoReport[] = PRICE_HISTORIES[historyName];
-      let memberIndex = firstMemberIndex + mealIndex;
-      for (const { source, daysAgo, stepsLower = 0 } of reports) {
-        const price = (Number(currentPrice) - stepsLower * priceStep).toFixed(
-          restaurant.city.currencyDigits,
-        );
-        const isByMember = source === 'user' || source === 'menu_scan';
-        const userId = isByMember
-          ? pickMember(members, memberIndex++).id
-          : null;
-        await recordPrices(
-          restaurant,
-          [{ dishName, price, isSideOrDrink: mealIndex >= meals.length }],
-          { source, userId, observedAt: getDateDaysAgo(daysAgo) },
-          transaction,
-        );
+  return runInTransaction(transaction =>
+    changeRestaurant(restaurantId, transaction, async restaurant => {
+      for (const [mealIndex, [dishName, currentPrice, historyName]] of [
+        ...meals,
+        ...sidesAndDrinks,
+      ].entries()) {
+        const reports: DemoReport[] = PRICE_HISTORIES[historyName];
+        let memberIndex = firstMemberIndex + mealIndex;
+        for (const { source, daysAgo, stepsLower = 0 } of reports) {
+          const price = (Number(currentPrice) - stepsLower * priceStep).toFixed(
+            restaurant.city.currencyDigits,
+          );
+          const isByMember = source === 'user' || source === 'menu_scan';
+          const userId = isByMember
+            ? pickMember(members, memberIndex++).id
+            : null;
+          await recordPrices(
+            restaurant,
+            [{ dishName, price, isSideOrDrink: mealIndex >= meals.length }],
+            { source, userId, observedAt: getDateDaysAgo(daysAgo) },
+            transaction,
+          );
+        }
       }
-    }
-  });
+    }),
+  );
 }

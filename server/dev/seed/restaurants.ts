@@ -1,12 +1,12 @@
 import { runInTransaction } from '../../src/database/connection.js';
 import { normalizeSearchText } from '../../src/domain/search-text.js';
+import type { Viewer } from '../../src/http/authentication.js';
 import { Restaurant } from '../../src/models/restaurant.js';
-import type { Viewer } from '../../src/modules/auth/sessions.js';
 import type { CityResponse } from '../../src/modules/cities/city-response.js';
 import type { Position } from '../../src/modules/geo/position.js';
 import { parseOpeningHours } from '../../src/modules/opening-hours/parse-opening-hours.js';
 import { createRecommendation } from '../../src/modules/restaurants/recommendations.js';
-import { refreshRestaurantSummaries } from '../../src/modules/summaries/refresh-summaries.js';
+import { refreshRestaurantSummaries } from '../../src/modules/summaries/queries.js';
 import type { DemoCity, DemoRestaurant } from './data/types.js';
 import { seedPrices } from './prices.js';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import type { Viewer } from '../../src/http/authentication.js';
 import type { MediaStorage } from '../../src/integrations/media/index.js';
 import { Meal } from '../../src/models/meal.js';
 import { Restaurant } from '../../src/models/restaurant.js';
-import type { Viewer } from '../../src/modules/auth/sessions.js';
 import type { CityResponse } from '../../src/modules/cities/city-response.js';
 import { createReport } from '../../src/modules/moderation/reports.js';
 import { submitProfilePhoto } from '../../src/modules/photos/profile-photos.js';

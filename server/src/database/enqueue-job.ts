@@ -1,6 +1,6 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
-import { selectRows } from './query.js';
+import { executeStatement } from './query.js';
 
 interface JobOptions {
   transaction?: Transaction;
@@ -15,7 +15,7 @@ export async function enqueueJob(
   payload: object,
   options: JobOptions = {},
 ): Promise<void> {
-  await selectRows(
+  await executeStatement(
     sql`SELECT 1 FROM graphile_worker.add_job(${taskName}::text, ${JSON.stringify(payload)}::json,
       run_at => ${options.runAt ?? null}::timestamptz, job_key => ${options.jobKey ?? null}::text)`,
     options.transaction,

@@ -13,10 +13,10 @@ function getStatementName(text: string): string {
 }
 
 /**
- * Runs bound SQL and returns its rows. Outside a transaction it runs as a prepared statement on Sequelize's pool, so
- * PostgreSQL reuses its plan. The text of `query` must therefore come from a finite set: bind lists as one array.
+ * Runs a bound statement and returns its result rows. Outside a transaction it runs as a prepared statement on Sequelize's
+ * pool, so PostgreSQL reuses its plan. The text of `query` must therefore come from a finite set: bind lists as one array.
  */
-export async function selectRows<Row extends QueryResultRow>(
+export async function executeStatement<Row extends QueryResultRow>(
   query: Sql,
   transaction?: Transaction,
 ): Promise<Row[]> {
@@ -41,8 +41,16 @@ export async function selectRows<Row extends QueryResultRow>(
   }
 }
 
+/** `executeStatement` for a query without side effects. */
+export function selectRows<Row extends QueryResultRow>(
+  query: Sql,
+  transaction?: Transaction,
+): Promise<Row[]> {
+  return executeStatement<Row>(query, transaction);
+}
+
 /**
- * Runs several reads in one round trip, and returns the rows of each under its key in `queries`. Their columns must be
+ * Runs several queries in one round trip, and returns the rows of each under its key in `queries`. Their columns must be
  * of JSON types: each result comes as one JSON value, which is faster to parse than its fields one by one.
  */
 export async function selectRowSets<RowSets extends Record<string, object[]>>(

@@ -1,18 +1,19 @@
 import { z } from 'zod';
+import { ERROR_CODES, type ErrorCode } from './error-codes.js';
 
 export const errorSchema = z
   .object({
-    code: z.string(),
+    code: z.enum(ERROR_CODES).meta({ id: 'ErrorCode' }),
     message: z.string(),
     fieldErrors: z.record(z.string(), z.string()).optional(),
   })
   .meta({ id: 'Error' });
 
-/** A refusal that the client can act on. `code` is stable; `message` is technical and names the parameter and value. */
+/** An error response that the client can act on. `code` is stable; `message` is technical and names the parameter and value. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: ErrorCode,
     message: string,
     readonly fieldErrors?: Record<string, string>,
   ) {
@@ -20,8 +21,12 @@ export class ApiError extends Error {
   }
 }
 
+type ResourceName<Code = ErrorCode> = Code extends `${infer Name}_not_found`
+  ? Name
+  : never;
+
 export function createNotFoundError(
-  resourceName: string,
+  resourceName: ResourceName,
   id: string,
 ): ApiError {
   return new ApiError(
@@ -32,7 +37,7 @@ export function createNotFoundError(
 }
 
 export function createFieldError(
-  code: string,
+  code: ErrorCode,
   fieldName: string,
   message: string,
 ): ApiError {

@@ -57,7 +57,11 @@ function describeRoute(route: RouteDescription): RouteConfig {
   };
 }
 
-export function createOpenApiDocument(routes: RouteDescription[]): object {
+/** `extraSchemas` are published as components although no route refers to them. */
+export function createOpenApiDocument(
+  routes: RouteDescription[],
+  extraSchemas: z.ZodType[],
+): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'bearerAuth', {
     type: 'http',
@@ -66,7 +70,10 @@ export function createOpenApiDocument(routes: RouteDescription[]): object {
   for (const route of routes) {
     registry.registerPath(describeRoute(route));
   }
-  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+  return new OpenApiGeneratorV31([
+    ...registry.definitions,
+    ...extraSchemas,
+  ]).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Fairplate API', version: '1.0.0' },
   });

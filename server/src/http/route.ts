@@ -1,8 +1,12 @@
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
-import { findViewer, type Viewer } from '../modules/auth/sessions.js';
 import { ApiError } from './api-error.js';
+import {
+  authenticateRequest,
+  type FindViewer,
+  type Viewer,
+} from './authentication.js';
 import { getNetworkKey, type RateLimit } from './rate-limit.js';
 import { sendJsonText } from './send-json.js';
 import { readUploadedPhoto } from './upload.js';
@@ -35,6 +39,7 @@ export interface Route extends RouteDescription {
     request: Request,
     response: Response,
     dependencies: Dependencies,
+    findViewer: FindViewer,
   ): Promise<void>;
 }
 
@@ -47,25 +52,6 @@ interface RouteContext<RouteAccess, Params, Query, Body, HasPhoto> {
   dependencies: Dependencies;
   request: Request;
   response: Response;
-}
-
-/** The member whose bearer token the request carries, or null for a guest. A token that is not valid is a 401. */
-export async function authenticateRequest(
-  request: Request,
-): Promise<Viewer | null> {
-  const { authorization } = request.headers;
-  if (authorization === undefined) {
-    return null;
-  }
-  const viewer = await findViewer(authorization.replace(/^Bearer /i, ''));
-  if (!viewer) {
-    throw new ApiError(
-      401,
-      'unauthorized',
-      'The bearer token in the Authorization header is not a valid session',
-    );
-  }
-  return viewer;
 }
 
 /** One definition gives a route its validation, its handler's types and its OpenAPI entry. */
@@ -96,10 +82,10 @@ export function defineRoute<
 ): Route {
   return {
     ...definition,
-    async handleRequest(request, response, dependencies) {
+    async handleRequest(request, response, dependencies, findViewer) {
       // Without it, iOS writes responses to its disk cache, with their tokens and the position in their URL.
       response.set('Cache-Control', 'no-store');
-      const viewer = await authenticateRequest(request);
+      const viewer = await authenticateRequest(request, findViewer);
       if (!viewer && definition.access === 'member') {
         throw new ApiError(
           401,

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { NOTIFY_LIST_FOLLOWERS_JOB } from '../modules/foodlists/list-changes.js';
+import { removeVotedOutItems } from '../modules/foodlists/vote-removal.js';
 import {
   deleteExpiredListNotifications,
   DELIVER_NOTIFICATIONS_JOB,
@@ -6,13 +8,11 @@ import {
 } from '../modules/notifications/delivery.js';
 import {
   listChangeSchema,
-  NOTIFY_LIST_FOLLOWERS_JOB,
-  NOTIFY_UPVOTE_JOB,
   notifyListFollowers,
   notifyUpvote,
   upvoteSchema,
 } from '../modules/notifications/triggers.js';
-import { removeVotedOutItems } from '../modules/votes/removal.js';
+import { NOTIFY_UPVOTE_JOB } from '../modules/votes/votes.js';
 import type { Job } from './job.js';
 
 const recipientSchema = z.object({ userId: z.string() });

@@ -1,8 +1,8 @@
 import type { PriceSource } from '../models/price-report.js';
 import {
   findMatchingReports,
-  type Evidence,
-} from '../modules/prices/evidence.js';
+  type ReportFacts,
+} from '../modules/prices/report-pairs.js';
 import { DAY_MS } from '../time.js';
 
 export function getDateOnDay(day: number) {
@@ -16,9 +16,9 @@ interface ReportOptions {
   isOverHeatLimit?: boolean;
 }
 
-/** The reports of one meal in memory, paired on arrival as the write path pairs them. */
+/** The reports of one meal in memory, paired on newReport as the write path pairs them. */
 export class ReportHistory {
-  reports: Evidence[] = [];
+  reports: ReportFacts[] = [];
   private reportCount = 0;
 
   /** `author` is a member's name, or one of the sources team, website and owner. */
@@ -32,20 +32,24 @@ export class ReportHistory {
       isOverHeatLimit = false,
     }: ReportOptions = {},
   ) {
-    const origin: Pick<Evidence, 'userId' | 'source'> =
+    const origin: Pick<ReportFacts, 'userId' | 'source'> =
       author === 'team' || author === 'website' || author === 'owner'
         ? { userId: null, source: author }
         : { userId: author, source };
-    const arrival = {
+    const newReport = {
       ...origin,
       id: String(this.reportCount++),
       price: String(price),
       observedAt: getDateOnDay(day),
       isOverHeatLimit,
     };
-    const matches = findMatchingReports(arrival, this.reports, blockedUserIds);
+    const matches = findMatchingReports(
+      newReport,
+      this.reports,
+      blockedUserIds,
+    );
     this.reports.push({
-      ...arrival,
+      ...newReport,
       matchedReportIds: matches.map(match => match.id),
     });
     return this;

@@ -10,8 +10,8 @@ import {
   type PriceLine,
   type PriceOrigin,
 } from '../modules/prices/record-prices.js';
-import { lockRestaurant } from '../modules/summaries/lock-restaurant.js';
-import { refreshRestaurantSummaries } from '../modules/summaries/refresh-summaries.js';
+import { changeRestaurant } from '../modules/restaurant-changes/change-restaurants.js';
+import { refreshRestaurantSummaries } from '../modules/summaries/queries.js';
 import { getDateDaysAgo } from '../time.js';
 
 export function createCity(attributes: Partial<CreationAttributes<City>> = {}) {
@@ -86,12 +86,16 @@ export function createPrice(
     observedAt,
   };
   return runInTransaction(async transaction => {
-    const lockedRestaurant = await lockRestaurant(restaurant.id, transaction);
-    const [recordedPrice] = await recordPrices(
-      lockedRestaurant,
-      [{ dishName, price, isSideOrDrink }],
-      origin,
+    const [recordedPrice] = await changeRestaurant(
+      restaurant.id,
       transaction,
+      lockedRestaurant =>
+        recordPrices(
+          lockedRestaurant,
+          [{ dishName, price, isSideOrDrink }],
+          origin,
+          transaction,
+        ),
     );
     return recordedPrice!;
   });

@@ -1,4 +1,4 @@
-import type { MealResponse } from '../modules/prices/meal-response.js';
+import type { MealResponse } from '../modules/cards/meal-response.js';
 
 export const LABELS: Record<
   MealResponse['label'],

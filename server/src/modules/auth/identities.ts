@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { enqueueJob } from '../../database/enqueue-job.js';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 import { Identity, PROVIDERS } from '../../models/identity.js';
 
 export const REVOKE_APPLE_GRANT_JOB = 'revoke_apple_grant';
@@ -77,7 +77,7 @@ export async function deleteMemberIdentities(
   const identities = await Identity.findAll({ where: { userId }, transaction });
   const subjects = identities.map(identity => identity.subject);
   const emails = identities.flatMap(identity => identity.email ?? []);
-  await selectRows(
+  await executeStatement(
     sql`DELETE FROM one_time_tokens
       WHERE payload #>> '{claims,subject}' = ANY(${subjects}::text[])
         OR coalesce(payload #>> '{claims,email}', payload ->> 'unprovenEmail') = ANY(${emails}::text[])`,

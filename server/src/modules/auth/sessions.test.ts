@@ -1,11 +1,11 @@
 import type { AddressInfo } from 'node:net';
 import { beforeAll, expect, it } from 'vitest';
+import { banUser } from '../../commands/ban-user.js';
 import { runInTransaction } from '../../database/connection.js';
+import { startRealtime } from '../../socket/index.js';
 import { useTestApp } from '../../test/app.js';
 import { createMember } from '../../test/factories.js';
 import { openMemberSocket } from '../../test/socket-client.js';
-import { startRealtime } from '../realtime/index.js';
-import { banUser } from '../users/members.js';
 
 type Member = Awaited<ReturnType<typeof createMember>>;
 

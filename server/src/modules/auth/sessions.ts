@@ -1,19 +1,10 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
+import type { Viewer } from '../../http/authentication.js';
 import { Session } from '../../models/session.js';
 import { closeSockets } from '../realtime/events.js';
 import { generateSecret, hashToken } from './secrets.js';
-
-/** The member who makes a request. */
-export interface Viewer {
-  id: string;
-  username: string;
-  createdAt: Date;
-  sessionId: string;
-  /** Members whose profiles and content are hidden from this one. */
-  blockedUserIds: string[];
-}
 
 export async function createSession(
   userId: string,

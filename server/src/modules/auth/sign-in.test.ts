@@ -1,5 +1,6 @@
 import type { JWTPayload } from 'jose';
 import { describe, expect, it } from 'vitest';
+import { banUser, unbanUser } from '../../commands/ban-user.js';
 import { runInTransaction } from '../../database/connection.js';
 import { createAppleProvider } from '../../integrations/sign-in/apple.js';
 import { Identity } from '../../models/identity.js';
@@ -13,7 +14,6 @@ import {
   createSignInFlows,
   EMAIL,
 } from '../../test/sign-in/flows.js';
-import { banUser, unbanUser } from '../users/members.js';
 import { createSession } from './sessions.js';
 
 const { request, dependencies } = useTestApp();

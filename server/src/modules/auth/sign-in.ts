@@ -7,7 +7,7 @@ import type {
   AppleProvider,
 } from '../../integrations/sign-in/types.js';
 import { User } from '../../models/user.js';
-import { createMember } from '../users/members.js';
+import { createAccount } from '../users/accounts.js';
 import type { NewMember } from '../users/schemas.js';
 import {
   identityClaimsSchema,
@@ -72,7 +72,7 @@ export async function registerMember(
     // The same person can have registered on another phone since the token was issued.
     const userId =
       (await matchAccount(claims, transaction)) ??
-      (await createMember(member, transaction)).id;
+      (await createAccount(member, transaction)).id;
     return startSession(userId, claims, transaction);
   });
 }

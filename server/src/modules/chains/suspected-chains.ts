@@ -29,7 +29,9 @@ for (const [name, areas] of Object.entries(chainBrands.brandAreas)) {
 /** Whether `name` is, or starts with, the name of a brand that operates where `city` is. */
 export function isSuspectedChain(name: string, city: CityLocation): boolean {
   return matchesChainName(name, key =>
-    (areasByBrandKey.get(key) ?? []).some(area => isInArea(city, area)),
+    (areasByBrandKey.get(key) ?? []).some(area =>
+      buildAreaCondition(city, area),
+    ),
   );
 }
 
@@ -81,7 +83,7 @@ function matchesChainName(
   );
 }
 
-function isInArea(
+function buildAreaCondition(
   { countryCode, lat, lng }: CityLocation,
   area: string,
 ): boolean {

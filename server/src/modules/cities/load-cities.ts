@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { sequelize } from '../../database/connection.js';
-import { selectRows } from '../../database/query.js';
+import { executeStatement, selectRows } from '../../database/query.js';
 import { readCityDataset, type CityRecord } from './city-dataset.js';
 import { getAreaSearchText, getNameWeights } from './city-names.js';
 import { getCountry } from './countries.js';
@@ -32,7 +32,7 @@ export async function insertCities(records: CityRecord[]): Promise<void> {
   );
 
   // The names go last: they mark the load as complete, so an interrupted one is repeated.
-  await selectRows(
+  await executeStatement(
     sql`INSERT INTO cities (
           id, name, region, country_code, country_name, area_search_text, currency, currency_digits, max_price,
           time_zone, population, lat, lng)
@@ -41,7 +41,7 @@ export async function insertCities(records: CityRecord[]): Promise<void> {
           "currencyDigits" smallint, "maxPrice" numeric, "timeZone" text, population integer, lat float8, lng float8)
         ON CONFLICT DO NOTHING`,
   );
-  await selectRows(
+  await executeStatement(
     sql`INSERT INTO city_names (search_text, city_id, weight)
         SELECT * FROM json_to_recordset(${JSON.stringify(names)}) AS name (text text, id text, weight integer)
         ON CONFLICT DO NOTHING`,

@@ -1,4 +1,4 @@
-import type { Viewer } from '../auth/sessions.js';
+import type { Viewer } from '../../http/authentication.js';
 
 /** Limits an ISO time from a phone's clock to between the account's creation and now. Without one, it is now. */
 export function clampClientTime(

@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { runInTransaction } from '../../database/connection.js';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 
 export const clientIdSchema = z.string().min(1).max(100);
 
@@ -22,7 +22,7 @@ export function runOnce<Result extends object>(
 ): Promise<Result> {
   return runInTransaction(async transaction => {
     // On a conflict, the update waits for the first transaction and returns the row that it wrote.
-    const [claim] = await selectRows<{ result: Result | null }>(
+    const [claim] = await executeStatement<{ result: Result | null }>(
       sql`INSERT INTO client_mutations (user_id, operation, client_id) VALUES (${userId}, ${operation}, ${clientId})
         ON CONFLICT (user_id, operation, client_id) DO UPDATE SET result = client_mutations.result RETURNING result`,
       transaction,
@@ -31,7 +31,7 @@ export function runOnce<Result extends object>(
       return claim.result;
     }
     const result = await mutate(transaction);
-    await selectRows(
+    await executeStatement(
       sql`UPDATE client_mutations SET result = ${JSON.stringify(result)}
         WHERE user_id = ${userId} AND operation = ${operation} AND client_id = ${clientId}`,
       transaction,

@@ -24,8 +24,8 @@ import {
   createVotes,
   NO_ITEM_FIELDS,
 } from '../../test/foodlist-factories.js';
-import { followFoodlist } from './follows.js';
-import { deleteMemberVotesAndFollows } from './member-data.js';
+import { deleteUserVotes } from '../votes/votes.js';
+import { followFoodlist, unfollowAllFoodlists } from './follows.js';
 import { moveListItemsAndVotes } from './merge-restaurants.js';
 import { getFoodlist } from './read-foodlists.js';
 
@@ -130,7 +130,7 @@ describe('editing a list', () => {
   });
 });
 
-describe('deleteMemberVotesAndFollows', () => {
+describe('deleteUserVotes and unfollowAllFoodlists', () => {
   it('corrects the vote, follower and Local favourites counts', async () => {
     const { list, item } = await createListedRestaurant();
     const deletedMember = await createMember();
@@ -139,9 +139,10 @@ describe('deleteMemberVotesAndFollows', () => {
       await followFoodlist(member.id, list.id);
     }
 
-    await runInTransaction(transaction =>
-      deleteMemberVotesAndFollows(deletedMember.id, transaction),
-    );
+    await runInTransaction(async transaction => {
+      await deleteUserVotes(deletedMember.id, transaction);
+      await unfollowAllFoodlists(deletedMember.id, transaction);
+    });
 
     expect(await getList(list)).toMatchObject({
       followerCount: 1,

@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
-import { type PriceRules } from '../../domain/parse-price.js';
+import type { PriceRules } from '../../domain/parse-price.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
 import {
   ApiError,
@@ -13,12 +13,12 @@ import type { Foodlist } from '../../models/foodlist.js';
 import { ListItem } from '../../models/list-item.js';
 import type { RestaurantStatus } from '../../models/restaurant.js';
 import { parsePriceField } from '../prices/parse-price.js';
-import { lockRestaurant } from '../summaries/lock-restaurant.js';
+import { changeRestaurant } from '../restaurant-changes/change-restaurants.js';
 import { defineNameSchema } from '../text/schemas.js';
-import { selectEligibleDownvoteCount } from '../votes/removal.js';
-import { recountListVotes } from '../votes/vote-counts.js';
 import { lockFoodlist } from './edit-foodlists.js';
 import { announceListChange } from './list-changes.js';
+import { recountListVotes } from './vote-counts.js';
+import { buildEligibleDownvoteCount } from './vote-removal.js';
 
 export const MAX_LIST_ITEM_COUNT = 50;
 
@@ -51,7 +51,7 @@ export function listEditableItems(listId: string): Promise<EditableItem[]> {
   return selectRows<EditableItem>(sql`
     SELECT restaurant_id AS "restaurantId", name AS "restaurantName", status AS "restaurantStatus", address,
       dish_name AS "dishName", thread_price AS "threadPrice", upvote_count AS "upvoteCount",
-      downvote_count AS "downvoteCount", ${selectEligibleDownvoteCount(new Date())} AS "eligibleDownvoteCount",
+      downvote_count AS "downvoteCount", ${buildEligibleDownvoteCount(new Date())} AS "eligibleDownvoteCount",
       removed_at AS "removedAt"
     FROM list_items JOIN restaurants ON restaurants.id = restaurant_id
     WHERE list_id = ${listId} ORDER BY position, restaurant_id`);
@@ -114,41 +114,46 @@ export async function addListItem(
   transaction: Transaction,
 ): Promise<void> {
   const list = await lockFoodlist(listId, transaction);
-  const { status, city } = await lockRestaurant(restaurantId, transaction);
-  const items = await listItemsInOrder(listId, transaction);
-  if (status !== 'active' || city.id !== list.cityId) {
-    throw createFieldError(
-      'restaurant_not_listable',
-      'restaurantId',
-      `"${restaurantId}" is not an active restaurant of city "${list.cityId}"`,
-    );
-  }
-  if (items.some(item => item.restaurantId === restaurantId)) {
-    throw createFieldError(
-      'duplicate_list_item',
-      'restaurantId',
-      `"${restaurantId}" is already on the list`,
-    );
-  }
-  if (items.length >= MAX_LIST_ITEM_COUNT) {
-    throw new ApiError(
-      422,
-      'foodlist_full',
-      `Foodlist "${listId}" already has ${MAX_LIST_ITEM_COUNT} restaurants`,
-    );
-  }
-  const position = (items.at(-1)?.position ?? 0) + 1;
-  await ListItem.create(
-    {
-      listId,
-      restaurantId,
-      position,
-      ...convertItemFields(fields, list, city),
+  await changeRestaurant(
+    restaurantId,
+    transaction,
+    async ({ status, city }) => {
+      const items = await listItemsInOrder(listId, transaction);
+      if (status !== 'active' || city.id !== list.cityId) {
+        throw createFieldError(
+          'restaurant_not_listable',
+          'restaurantId',
+          `"${restaurantId}" is not an active restaurant of city "${list.cityId}"`,
+        );
+      }
+      if (items.some(item => item.restaurantId === restaurantId)) {
+        throw createFieldError(
+          'duplicate_list_item',
+          'restaurantId',
+          `"${restaurantId}" is already on the list`,
+        );
+      }
+      if (items.length >= MAX_LIST_ITEM_COUNT) {
+        throw new ApiError(
+          422,
+          'foodlist_full',
+          `Foodlist "${listId}" already has ${MAX_LIST_ITEM_COUNT} restaurants`,
+        );
+      }
+      const position = (items.at(-1)?.position ?? 0) + 1;
+      await ListItem.create(
+        {
+          listId,
+          restaurantId,
+          position,
+          ...convertItemFields(fields, list, city),
+        },
+        { transaction },
+      );
+      // The restaurant keeps its votes if it was on this list before.
+      await recountListVotes([restaurantId], transaction);
     },
-    { transaction },
   );
-  // The restaurant keeps its votes if it was on this list before.
-  await recountListVotes([restaurantId], transaction);
   await announceListChange(
     listId,
     { haveRestaurantsChanged: true },
@@ -163,9 +168,10 @@ export async function updateListItem(
   transaction: Transaction,
 ): Promise<void> {
   const list = await lockFoodlist(listId, transaction);
-  const { city } = await lockRestaurant(restaurantId, transaction);
-  const item = await getItem(listId, restaurantId, transaction);
-  await item.update(convertItemFields(fields, list, city), { transaction });
+  await changeRestaurant(restaurantId, transaction, async ({ city }) => {
+    const item = await getItem(listId, restaurantId, transaction);
+    await item.update(convertItemFields(fields, list, city), { transaction });
+  });
   await announceListChange(
     listId,
     { haveRestaurantsChanged: false },
@@ -179,14 +185,15 @@ export async function deleteListItem(
   transaction: Transaction,
 ): Promise<void> {
   await lockFoodlist(listId, transaction);
-  await lockRestaurant(restaurantId, transaction);
-  const item = await getItem(listId, restaurantId, transaction);
-  await item.destroy({ transaction });
-  await announceListChange(
-    listId,
-    { haveRestaurantsChanged: item.removedAt === null },
-    transaction,
-  );
+  await changeRestaurant(restaurantId, transaction, async () => {
+    const item = await getItem(listId, restaurantId, transaction);
+    await item.destroy({ transaction });
+    await announceListChange(
+      listId,
+      { haveRestaurantsChanged: item.removedAt === null },
+      transaction,
+    );
+  });
 }
 
 /** Moves an item to the zero-based `index` among all of the list's items. An index past either end means that end. */

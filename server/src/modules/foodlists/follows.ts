@@ -1,14 +1,15 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
+import { Follow } from '../../models/follow.js';
 
 /** Following a list twice changes nothing. */
 export async function followFoodlist(
   userId: string,
   listId: string,
 ): Promise<void> {
-  const lists = await selectRows(sql`
+  const lists = await executeStatement(sql`
     WITH list AS (
       SELECT id FROM foodlists WHERE id = ${listId} AND published_at IS NOT NULL
     ), inserted AS (
@@ -29,12 +30,27 @@ export async function unfollowFoodlists(
   listIds: string[],
   transaction?: Transaction,
 ): Promise<void> {
-  await selectRows(
+  await executeStatement(
     sql`WITH deleted AS (
         DELETE FROM follows WHERE follower_id = ${userId} AND target_type = 'list' AND target_id = ANY(${listIds}::uuid[])
         RETURNING target_id
       )
       UPDATE foodlists SET follower_count = follower_count - 1 FROM deleted WHERE id = target_id`,
+    transaction,
+  );
+}
+
+export async function unfollowAllFoodlists(
+  userId: string,
+  transaction: Transaction,
+): Promise<void> {
+  const follows = await Follow.findAll({
+    where: { followerId: userId, targetType: 'list' },
+    transaction,
+  });
+  await unfollowFoodlists(
+    userId,
+    follows.map(follow => follow.targetId),
     transaction,
   );
 }

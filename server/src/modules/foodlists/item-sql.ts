@@ -1,7 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
-import type { Viewer } from '../auth/sessions.js';
-import { isMealVisible } from '../prices/meal-response.js';
-import { selectCheapestMealId } from '../summaries/restaurant-summary.js';
+import type { Viewer } from '../../http/authentication.js';
+import { buildCheapestMealId } from '../summaries/queries.js';
+import { buildMealVisibilityCondition } from '../visibility/queries.js';
 
 /** The items that lists show, with their restaurants, for a FROM clause. */
 export const VISIBLE_ITEMS = sql`list_items JOIN restaurants
@@ -11,10 +11,10 @@ export const VISIBLE_ITEMS = sql`list_items JOIN restaurants
  * The id of the meal on an item's row, for a query that joins `list_items` and `restaurant_summaries AS summaries`:
  * none if the thread gave a price, else the item's dish, else the cheapest meal.
  */
-export function selectItemMealId(viewer: Viewer | null): Sql {
+export function buildItemMealId(viewer: Viewer | null): Sql {
   return sql`CASE WHEN list_items.thread_price IS NULL THEN COALESCE(
     (SELECT id FROM meals WHERE restaurant_id = list_items.restaurant_id
-      AND search_text = list_items.dish_search_text AND ${isMealVisible(viewer)}),
-    ${selectCheapestMealId(viewer)}
+      AND search_text = list_items.dish_search_text AND ${buildMealVisibilityCondition(viewer)}),
+    ${buildCheapestMealId(viewer)}
   ) END`;
 }

@@ -2,8 +2,9 @@ import type { Transaction } from 'sequelize';
 import { enqueueJob } from '../../database/enqueue-job.js';
 import { Foodlist } from '../../models/foodlist.js';
 import { ListItem } from '../../models/list-item.js';
-import { NOTIFY_LIST_FOLLOWERS_JOB } from '../notifications/triggers.js';
 import { publishEvent } from '../realtime/events.js';
+
+export const NOTIFY_LIST_FOLLOWERS_JOB = 'notify_list_followers';
 
 /**
  * Records that a list changed and tells open apps to refetch it. Followers are notified only if its restaurants changed.

@@ -1,10 +1,10 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 import { ListItem } from '../../models/list-item.js';
 import { Vote } from '../../models/vote.js';
-import { recountListVotes } from '../votes/vote-counts.js';
 import { announceListChange } from './list-changes.js';
+import { recountListVotes } from './vote-counts.js';
 
 /**
  * Gives a duplicate restaurant's list items and votes to the surviving one. Where a member voted on both, the later vote
@@ -20,12 +20,12 @@ export async function moveListItemsAndVotes(
     order: ['listId'],
     transaction,
   });
-  await selectRows(
+  await executeStatement(
     sql`UPDATE list_items SET restaurant_id = ${survivorId} WHERE restaurant_id = ${duplicateId}
       AND list_id NOT IN (SELECT list_id FROM list_items WHERE restaurant_id = ${survivorId})`,
     transaction,
   );
-  await selectRows(
+  await executeStatement(
     sql`INSERT INTO votes (user_id, list_id, restaurant_id, value, created_at)
       SELECT user_id, list_id, ${survivorId}, value, created_at FROM votes WHERE restaurant_id = ${duplicateId}
       ON CONFLICT (restaurant_id, user_id, list_id) DO UPDATE SET value = EXCLUDED.value, created_at = EXCLUDED.created_at

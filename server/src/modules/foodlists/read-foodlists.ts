@@ -2,20 +2,17 @@ import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
 import {
   createPage,
   decodeCursor,
   PAGE_SIZE,
   type Page,
 } from '../../http/pagination.js';
-import type { Viewer } from '../auth/sessions.js';
+import { presentMeal, type MealRow } from '../cards/meal-response.js';
+import { MEAL_COLUMNS } from '../cards/queries.js';
 import { CITY_JSON } from '../cities/city-response.js';
-import {
-  MEAL_COLUMNS,
-  presentMeal,
-  type MealRow,
-} from '../prices/meal-response.js';
-import { selectItemMealId, VISIBLE_ITEMS } from './item-sql.js';
+import { buildItemMealId, VISIBLE_ITEMS } from './item-sql.js';
 import type {
   FoodlistItem,
   FoodlistResponse,
@@ -44,8 +41,8 @@ export function getShareUrl(publicUrl: string, listId: string): string {
   return `${publicUrl}/lists/${listId}`;
 }
 
-// A guest gets literals here and in `selectMyVote`: with a bound NULL, PostgreSQL would plan the query on every request.
-function selectListColumns(viewer: Viewer | null): Sql {
+// A guest gets literals here and in `buildMyVote`: with a bound NULL, PostgreSQL would plan the query on every request.
+function buildListColumns(viewer: Viewer | null): Sql {
   const isFollowing = viewer
     ? sql`EXISTS (SELECT FROM follows WHERE follower_id = ${viewer.id} AND target_type = 'list' AND target_id = foodlists.id)`
     : sql`false`;
@@ -53,7 +50,7 @@ function selectListColumns(viewer: Viewer | null): Sql {
     updated_at AS "updatedAt", ${isFollowing} AS "isFollowing"`;
 }
 
-function selectMyVote(viewer: Viewer | null): Sql {
+function buildMyVote(viewer: Viewer | null): Sql {
   return viewer
     ? sql`COALESCE((
         SELECT value FROM votes WHERE restaurant_id = restaurants.id AND user_id = ${viewer.id} AND list_id = list_items.list_id
@@ -109,7 +106,7 @@ export async function getFoodlist(
   { viewer, publicUrl }: ReadContext,
 ): Promise<FoodlistResponse> {
   const [list] = await selectRows<ListRow<FoodlistResponse>>(sql`
-    SELECT ${selectListColumns(viewer)}, ${CITY_JSON} AS city
+    SELECT ${buildListColumns(viewer)}, ${CITY_JSON} AS city
     FROM foodlists JOIN cities ON cities.id = foodlists.city_id
     WHERE foodlists.id = ${listId} AND published_at IS NOT NULL`);
   if (!list) {
@@ -118,10 +115,10 @@ export async function getFoodlist(
   const itemRows = await selectRows<ItemRow>(sql`
     SELECT restaurants.id, restaurants.name, restaurants.category, address, lat, lng, ${MEAL_COLUMNS},
       thread_price AS "threadPrice", list_items.dish_name AS "threadDishName", upvote_count - downvote_count AS "netVotes",
-      ${selectMyVote(viewer)} AS "myVote"
+      ${buildMyVote(viewer)} AS "myVote"
     FROM ${VISIBLE_ITEMS}
     JOIN restaurant_summaries AS summaries ON summaries.restaurant_id = restaurants.id
-    LEFT JOIN meals ON meals.id = ${selectItemMealId(viewer)}
+    LEFT JOIN meals ON meals.id = ${buildItemMealId(viewer)}
     WHERE list_id = ${listId} ORDER BY list_items.position, restaurants.id`);
   return {
     ...presentSharedFields(list, publicUrl),
@@ -141,7 +138,7 @@ async function listSummaries(
   const rows = await selectRows<
     ListRow<FoodlistSummary> & { sortedAt: Date }
   >(sql`
-    SELECT ${selectListColumns(viewer)}, sorted_at AS "sortedAt",
+    SELECT ${buildListColumns(viewer)}, sorted_at AS "sortedAt",
       json_build_object('id', cities.id, 'name', cities.name) AS city,
       (SELECT COALESCE(json_agg(
           json_build_object('id', restaurants.id, 'lat', lat, 'lng', lng) ORDER BY position, restaurants.id

@@ -1,8 +1,11 @@
 import { z } from 'zod';
+import { mealSchema } from '../cards/meal-response.js';
+import { categorySchema } from '../cards/restaurant-summary.js';
 import { citySchema } from '../cities/city-response.js';
-import { mealSchema } from '../prices/meal-response.js';
-import { categorySchema } from '../summaries/restaurant-summary.js';
-import { voteValueSchema } from '../votes/schemas.js';
+
+export const voteValueSchema = z
+  .union([z.literal(1), z.literal(-1), z.literal(0)], 'must be 1, -1 or 0')
+  .meta({ id: 'VoteValue', description: '0 is no vote.' });
 
 const sharedFields = {
   id: z.string(),

@@ -8,12 +8,12 @@ const EARTH_RADIUS_METERS = 6_371_008.8;
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 /** The cell of the row in `tableName`, from its `lat` and `lng`. */
-export function selectGridCell(tableName: string): Sql {
+export function buildGridCell(tableName: string): Sql {
   return raw(`floor((${tableName}.lat + 90) * ${CELLS_PER_DEGREE})::int * ${COLUMN_COUNT}
     + floor((${tableName}.lng + 180) * ${CELLS_PER_DEGREE})::int % ${COLUMN_COUNT}`);
 }
 
-/** The cell that `selectGridCell` gives a row at `position`. */
+/** The cell that `buildGridCell` gives a row at `position`. */
 export function getGridCell({ lat, lng }: Position): number {
   const row = Math.floor((lat + 90) * CELLS_PER_DEGREE);
   const column = Math.floor((lng + 180) * CELLS_PER_DEGREE) % COLUMN_COUNT;

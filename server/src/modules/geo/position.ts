@@ -43,6 +43,6 @@ export function readPosition({ lat, lng }: Partial<Position>): Position | null {
 }
 
 /** `position` as a `cube` that PostgreSQL computes once per query. `<->` between two gives metres. */
-export function selectPoint(position: Position | null): Sql {
+export function buildPoint(position: Position | null): Sql {
   return sql`(SELECT to_cartesian(${position?.lat ?? null}, ${position?.lng ?? null}))`;
 }

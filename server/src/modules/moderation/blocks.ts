@@ -1,9 +1,9 @@
 import sql from 'sql-template-tag';
 import { runInTransaction } from '../../database/connection.js';
+import type { Viewer } from '../../http/authentication.js';
 import type { Page } from '../../http/pagination.js';
 import { Block } from '../../models/block.js';
 import { Follow } from '../../models/follow.js';
-import type { Viewer } from '../auth/sessions.js';
 import { lockUserPair } from '../users/lock-user-pair.js';
 import { selectUserPage } from '../users/user-page.js';
 import type { UserSummary } from '../users/user-summary.js';

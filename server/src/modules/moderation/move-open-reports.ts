@@ -1,6 +1,6 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 
 /** Points the open reports about a merged row at the one that absorbed it. A report that would then be a repeat is dropped. */
 export async function moveOpenReports(
@@ -8,7 +8,7 @@ export async function moveOpenReports(
   targetId: string,
   transaction: Transaction,
 ): Promise<void> {
-  await selectRows(
+  await executeStatement(
     sql`WITH moved AS (DELETE FROM reports WHERE target_id = ${duplicateId} AND status = 'open' RETURNING *)
       INSERT INTO reports (reporter_id, target_type, target_id, reason, created_at)
       SELECT reporter_id, target_type, ${targetId}, reason, created_at FROM moved ON CONFLICT DO NOTHING`,

@@ -1,9 +1,9 @@
 import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import { createFieldError, createNotFoundError } from '../../http/api-error.js';
-import type { Viewer } from '../auth/sessions.js';
+import type { Viewer } from '../../http/authentication.js';
 import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
-import { selectCityIdAt } from '../geo/city-at-position.js';
+import { buildCityIdAt } from '../geo/city-at-position.js';
 import { readPosition, type Position } from '../geo/position.js';
 import { choosePriceSteps } from './price-steps.js';
 import { listCheapestMeals, listTopVotedRestaurants } from './rankings.js';
@@ -19,7 +19,7 @@ export async function getCityOverview(
   cityId: string | undefined,
   position: Position | null,
 ): Promise<CityOverview> {
-  const selectedId = cityId ?? (position && selectCityIdAt(position));
+  const selectedId = cityId ?? (position && buildCityIdAt(position));
   if (!selectedId) {
     throw createFieldError(
       'invalid_input',

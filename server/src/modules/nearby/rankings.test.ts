@@ -1,12 +1,12 @@
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { runInTransaction, sequelize } from '../../database/connection.js';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 import type { City } from '../../models/city.js';
 import { useTestDatabase } from '../../test/database.js';
 import { createCity } from '../../test/factories.js';
 import { countRowsRead } from '../../test/rows-read.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import { refreshRestaurantSummaries } from '../summaries/queries.js';
 import { listCheapestMeals, listTopVotedRestaurants } from './rankings.js';
 
 const databaseUrl = useTestDatabase();
@@ -16,7 +16,7 @@ const SCATTERED_COUNT = 5_000;
 /** One dense cell at the city's centre, among many cells of about 50 restaurants in 20 currencies. */
 async function createSkewedRestaurants(city: City) {
   await runInTransaction(async transaction => {
-    const restaurants = await selectRows<{ id: string }>(
+    const restaurants = await executeStatement<{ id: string }>(
       sql`INSERT INTO restaurants (id, city_id, name, search_text, category, lat, lng, status, created_at)
         SELECT md5(index::text)::uuid, ${city.id}, '', '', CASE WHEN index % 10 = 0 THEN 'pizza' ELSE 'other' END,
           ${city.lat}::float8 + CASE WHEN index > ${DENSE_COUNT} THEN 1 + index % 100 / 10.0 ELSE 0 END, ${city.lng},
@@ -29,7 +29,7 @@ async function createSkewedRestaurants(city: City) {
       transaction,
     );
   });
-  await selectRows(sql`UPDATE restaurant_summaries
+  await executeStatement(sql`UPDATE restaurant_summaries
     SET cheapest_price = 5 + abs(hashtext(id::text) % 40), verified_price = 5 + abs(hashtext(id::text) % 40),
       net_votes = 1 + abs(hashtext(id::text) % 40), open_minutes = '{[0,10080)}',
       currency = CASE WHEN lat = ${city.lat} THEN currency ELSE (hashtext(id::text) % 10)::text END

@@ -7,19 +7,19 @@ import {
   PAGE_SIZE,
   type Page,
 } from '../../http/pagination.js';
-import { getGridCell, listGridCells } from '../geo/grid.js';
-import { MEAL_COLUMNS, selectBlockedUserIds } from '../prices/meal-response.js';
+import { buildRestaurantCardColumns, MEAL_COLUMNS } from '../cards/queries.js';
 import {
   presentRestaurantSummary,
-  selectCheapestMealId,
-  selectRestaurantCardColumns,
   type RestaurantSummary,
   type RestaurantSummaryRow,
-} from '../summaries/restaurant-summary.js';
+} from '../cards/restaurant-summary.js';
+import { getGridCell, listGridCells } from '../geo/grid.js';
+import { buildCheapestMealId } from '../summaries/queries.js';
+import { buildBlockedUserIds } from '../visibility/queries.js';
 import {
-  appendRestaurantFilters,
+  buildAreaCondition,
+  buildRestaurantFilters,
   hideSelectivity,
-  isInArea,
   RADIUS_METERS,
   type Scope,
 } from './scope.js';
@@ -40,28 +40,28 @@ type Cursor = [rank: string, restaurantId: string] | undefined;
  * Selects the rows of `summaries` that pass `condition`, by ascending `rank`, from `cursor` on. The planner takes a
  * limit in a subquery as a tenth of the rows, so it reads an index in order even where it expects less than a page.
  */
-function selectRanked(rank: Sql, condition: Sql, cursor: Cursor): Sql {
+function buildRankedQuery(rank: Sql, condition: Sql, cursor: Cursor): Sql {
   return sql`SELECT summaries.*, ${rank} AS rank FROM restaurant_summaries summaries
     WHERE ${condition} ${cursor ? sql`AND (${rank}, summaries.restaurant_id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY rank, restaurant_id LIMIT (SELECT ${ROW_LIMIT})`;
 }
 
 /** Reads only the head of an index for each grid cell, so the cost does not grow with the number of restaurants. */
-function selectListedCandidates(
+function buildListedCandidatesQuery(
   scope: Scope,
   rank: Sql,
   rankCondition: Sql,
   cursor: Cursor,
 ): Sql {
-  const isAccepted = sql`summaries.is_listed AND ${rankCondition} ${appendRestaurantFilters(scope.filters)}`;
+  const isAccepted = sql`summaries.is_listed AND ${rankCondition} ${buildRestaurantFilters(scope.filters)}`;
   if (!scope.position) {
-    return selectRanked(
+    return buildRankedQuery(
       rank,
-      sql`${isAccepted} AND ${isInArea(scope)}`,
+      sql`${isAccepted} AND ${buildAreaCondition(scope)}`,
       cursor,
     );
   }
-  const condition = sql`${isAccepted} AND ${hideSelectivity(isInArea(scope))}`;
+  const condition = sql`${isAccepted} AND ${hideSelectivity(buildAreaCondition(scope))}`;
   const centerCell = getGridCell(scope.position);
   const otherCells = listGridCells(scope.position, RADIUS_METERS).filter(
     cell => cell !== centerCell,
@@ -69,12 +69,12 @@ function selectListedCandidates(
   // A full page from the centre's cell bounds the others, which would be read whole where they barely touch the circle.
   const isWithinBound = sql`(${rank}, summaries.restaurant_id)
     < (COALESCE(bound.rank, ${MAX_RANK}), COALESCE(bound.restaurant_id, ${NIL_UUID}))`;
-  return sql`WITH center AS (${selectRanked(rank, sql`summaries.grid_cell = ${centerCell} AND ${condition}`, cursor)})
+  return sql`WITH center AS (${buildRankedQuery(rank, sql`summaries.grid_cell = ${centerCell} AND ${condition}`, cursor)})
     SELECT * FROM center
     UNION ALL
     SELECT candidates.* FROM unnest((SELECT ${otherCells}::int[])) cell
     LEFT JOIN (SELECT * FROM center ORDER BY rank, restaurant_id OFFSET ${ROW_LIMIT} - 1) bound ON true,
-    LATERAL (${selectRanked(rank, sql`summaries.grid_cell = cell AND ${isWithinBound} AND ${condition}`, cursor)}) candidates`;
+    LATERAL (${buildRankedQuery(rank, sql`summaries.grid_cell = cell AND ${isWithinBound} AND ${condition}`, cursor)}) candidates`;
 }
 
 async function listRankedPage(
@@ -83,12 +83,12 @@ async function listRankedPage(
 ): Promise<Page<RestaurantSummary>> {
   const mealId = scope.filters.verifiedOnly
     ? sql`summaries.verified_meal_id`
-    : selectCheapestMealId(scope.viewer);
+    : buildCheapestMealId(scope.viewer);
   const { rows } = await selectRowSets<{
     rows: (RestaurantSummaryRow & { rank: string })[];
   }>({
     rows: sql`
-    SELECT summaries.rank::text, ${selectRestaurantCardColumns(scope.position)}, ${MEAL_COLUMNS}
+    SELECT summaries.rank::text, ${buildRestaurantCardColumns(scope.position)}, ${MEAL_COLUMNS}
     FROM (SELECT * FROM (${candidates}) candidates ORDER BY rank, restaurant_id LIMIT ${ROW_LIMIT}) summaries
     JOIN restaurants ON restaurants.id = summaries.restaurant_id
     LEFT JOIN meals ON meals.id = ${mealId}
@@ -101,20 +101,23 @@ async function listRankedPage(
   );
 }
 
-function selectStoredPrice({ filters }: Scope): Sql {
+function buildStoredPrice({ filters }: Scope): Sql {
   return filters.verifiedOnly
     ? sql`summaries.verified_price`
     : sql`summaries.cheapest_price`;
 }
 
 /** The price on the viewer's card, which is not the stored one where a blocked member spotted that. */
-function selectVisiblePrice(scope: Scope): Sql {
+function buildVisiblePrice(scope: Scope): Sql {
   return scope.filters.verifiedOnly || !scope.viewer?.blockedUserIds.length
-    ? selectStoredPrice(scope)
-    : sql`(SELECT current_price FROM meals visible WHERE visible.id = ${selectCheapestMealId(scope.viewer)})`;
+    ? buildStoredPrice(scope)
+    : sql`(SELECT current_price FROM meals visible WHERE visible.id = ${buildCheapestMealId(scope.viewer)})`;
 }
 
-function isPriceAccepted(price: Sql, { filters: { maxPrice } }: Scope): Sql {
+function buildPriceCondition(
+  price: Sql,
+  { filters: { maxPrice } }: Scope,
+): Sql {
   return maxPrice === undefined
     ? sql`${price} IS NOT NULL`
     : sql`${price} <= ${maxPrice}`;
@@ -127,29 +130,29 @@ export function listCheapestMeals(
 ): Promise<Page<RestaurantSummary>> {
   const cursor = decodeCursor(priceCursorSchema, encodedCursor);
   const { viewer, cityId, filters } = scope;
-  const storedPrice = selectStoredPrice(scope);
+  const storedPrice = buildStoredPrice(scope);
   if (!viewer) {
     return listRankedPage(
       scope,
-      selectListedCandidates(
+      buildListedCandidatesQuery(
         scope,
         storedPrice,
-        isPriceAccepted(storedPrice, scope),
+        buildPriceCondition(storedPrice, scope),
         cursor,
       ),
     );
   }
   // Two kinds of row are the viewer's alone: those repriced by a block, and the viewer's own pending restaurants.
-  const isRepriced = sql`summaries.cheapest_spotted_by = ANY(${selectBlockedUserIds(viewer)})`;
-  const sharedCondition = sql`${isPriceAccepted(storedPrice, scope)} AND (${isRepriced}) IS NOT TRUE`;
-  const visiblePrice = selectVisiblePrice(scope);
+  const isRepriced = sql`summaries.cheapest_spotted_by = ANY(${buildBlockedUserIds(viewer)})`;
+  const sharedCondition = sql`${buildPriceCondition(storedPrice, scope)} AND (${isRepriced}) IS NOT TRUE`;
+  const visiblePrice = buildVisiblePrice(scope);
   const personalCondition = sql`(summaries.is_listed AND ${isRepriced} OR summaries.pending_author_id = ${viewer.id})
-    AND COALESCE(${isInArea(scope)}, summaries.city_id = ${cityId})
-    AND ${isPriceAccepted(visiblePrice, scope)} ${appendRestaurantFilters(filters)}`;
+    AND COALESCE(${buildAreaCondition(scope)}, summaries.city_id = ${cityId})
+    AND ${buildPriceCondition(visiblePrice, scope)} ${buildRestaurantFilters(filters)}`;
   return listRankedPage(
     scope,
-    sql`(${selectListedCandidates(scope, storedPrice, sharedCondition, cursor)})
-      UNION ALL (${selectRanked(visiblePrice, personalCondition, cursor)})`,
+    sql`(${buildListedCandidatesQuery(scope, storedPrice, sharedCondition, cursor)})
+      UNION ALL (${buildRankedQuery(visiblePrice, personalCondition, cursor)})`,
   );
 }
 
@@ -162,9 +165,14 @@ export function listTopVotedRestaurants(
   const hasPriceFilter =
     scope.filters.verifiedOnly || scope.filters.maxPrice !== undefined;
   const condition = sql`summaries.net_votes > 0
-    ${hasPriceFilter ? sql`AND ${isPriceAccepted(selectVisiblePrice(scope), scope)}` : empty}`;
+    ${hasPriceFilter ? sql`AND ${buildPriceCondition(buildVisiblePrice(scope), scope)}` : empty}`;
   return listRankedPage(
     scope,
-    selectListedCandidates(scope, sql`-summaries.net_votes`, condition, cursor),
+    buildListedCandidatesQuery(
+      scope,
+      sql`-summaries.net_votes`,
+      condition,
+      cursor,
+    ),
   );
 }

@@ -12,7 +12,7 @@ import {
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import { refreshRestaurantSummaries } from '../summaries/queries.js';
 
 const { request } = useTestApp();
 const DEGREES_PER_KILOMETER = 1 / 111.195;

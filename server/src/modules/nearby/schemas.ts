@@ -4,12 +4,12 @@ import {
   definePageSchema,
 } from '../../http/pagination.js';
 import { booleanParameterSchema } from '../../http/validation.js';
-import { cityIdSchema, citySchema } from '../cities/city-response.js';
-import { positionParameters } from '../geo/position.js';
 import {
   categorySchema,
   restaurantSummarySchema,
-} from '../summaries/restaurant-summary.js';
+} from '../cards/restaurant-summary.js';
+import { cityIdSchema, citySchema } from '../cities/city-response.js';
+import { positionParameters } from '../geo/position.js';
 
 const filtersSchema = z.object({
   category: categorySchema.optional(),

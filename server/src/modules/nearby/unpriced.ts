@@ -6,16 +6,16 @@ import {
   PAGE_SIZE,
   type Page,
 } from '../../http/pagination.js';
-import { selectPoint } from '../geo/position.js';
+import { buildRestaurantCardColumns } from '../cards/queries.js';
 import {
   presentRestaurantCard,
-  selectRestaurantCardColumns,
   type RestaurantCardRow,
   type RestaurantSummary,
-} from '../summaries/restaurant-summary.js';
+} from '../cards/restaurant-summary.js';
+import { buildPoint } from '../geo/position.js';
 import {
-  appendRestaurantFilters,
-  isInArea,
+  buildAreaCondition,
+  buildRestaurantFilters,
   RADIUS_METERS,
   type Scope,
 } from './scope.js';
@@ -32,15 +32,15 @@ export async function listUnpricedRestaurants(
     return { items: [], nextCursor: null };
   }
   const center = position
-    ? selectPoint(position)
+    ? buildPoint(position)
     : sql`(SELECT to_cartesian(lat, lng) FROM cities WHERE id = ${cityId})`;
   const rows = await selectRows<RestaurantCardRow>(sql`
-    SELECT ${selectRestaurantCardColumns(position)}
+    SELECT ${buildRestaurantCardColumns(position)}
     FROM (
       SELECT summaries.*, summaries.position <-> ${center} AS distance FROM restaurant_summaries summaries
-      WHERE summaries.is_listed AND summaries.cheapest_price IS NULL AND ${isInArea(scope)}
+      WHERE summaries.is_listed AND summaries.cheapest_price IS NULL AND ${buildAreaCondition(scope)}
         ${position ? sql`AND summaries.position <@ cube_enlarge(${center}, ${RADIUS_METERS}, 3)` : empty}
-        ${appendRestaurantFilters(filters)}
+        ${buildRestaurantFilters(filters)}
       ORDER BY distance LIMIT ${PAGE_SIZE + 1} OFFSET ${offset}
     ) summaries
     JOIN restaurants ON restaurants.id = summaries.restaurant_id

@@ -6,7 +6,8 @@ import { selectRows } from '../../database/query.js';
 import { Notification } from '../../models/notification.js';
 import { User } from '../../models/user.js';
 import { DAY_MS, getDateDaysAgo } from '../../time.js';
-import { publishEvent, type NotificationContent } from '../realtime/events.js';
+import { publishEvent } from '../realtime/events.js';
+import type { NotificationContent } from '../realtime/schemas.js';
 import { getQuietHoursEnd } from './quiet-hours.js';
 
 export const DELIVER_NOTIFICATIONS_JOB = 'deliver_notifications';

@@ -1,12 +1,9 @@
 import sql from 'sql-template-tag';
 import { z } from 'zod';
-import { selectRows } from '../../database/query.js';
-import { selectItemMealId } from '../foodlists/item-sql.js';
+import { executeStatement } from '../../database/query.js';
+import { buildItemMealId } from '../foodlists/item-sql.js';
 import { publishEvent } from '../realtime/events.js';
 import { deliverNotifications } from './delivery.js';
-
-export const NOTIFY_LIST_FOLLOWERS_JOB = 'notify_list_followers';
-export const NOTIFY_UPVOTE_JOB = 'notify_upvote';
 
 export const listChangeSchema = z.object({
   listId: z.string(),
@@ -24,7 +21,7 @@ export async function notifyListFollowers({
   changedAt,
 }: z.output<typeof listChangeSchema>): Promise<void> {
   // A notification that is still waiting for quiet hours to end covers this change too.
-  const followers = await selectRows<{ userId: string }>(sql`
+  const followers = await executeStatement<{ userId: string }>(sql`
     WITH followers AS (
       SELECT users.id FROM follows JOIN users ON users.id = follower_id
       WHERE target_type = 'list' AND target_id = ${listId} AND follows.created_at <= ${changedAt} AND notify_list_changes
@@ -51,14 +48,14 @@ export async function notifyUpvote({
   listId,
   restaurantId,
 }: z.output<typeof upvoteSchema>): Promise<void> {
-  const recipients = await selectRows<{ userId: string }>(sql`
+  const recipients = await executeStatement<{ userId: string }>(sql`
     WITH contributors AS (
       SELECT created_by AS id FROM restaurants WHERE id = ${restaurantId}
       UNION SELECT user_id FROM votes WHERE restaurant_id = ${restaurantId} AND list_id IS NULL AND value = 1
       UNION (
         SELECT price_reports.user_id FROM list_items
         JOIN restaurant_summaries AS summaries USING (restaurant_id)
-        JOIN meals ON meals.id = ${selectItemMealId(null)}
+        JOIN meals ON meals.id = ${buildItemMealId(null)}
         JOIN price_reports ON meal_id = meals.id AND price = current_price AND source IN ('user', 'menu_scan')
         WHERE list_id = ${listId} AND list_items.restaurant_id = ${restaurantId}
         ORDER BY price_reports.observed_at, receipt_order LIMIT 1

@@ -3,7 +3,7 @@ import { selectRows } from '../../database/query.js';
 import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
 import { findCity } from '../cities/get-city.js';
 import { searchCities } from '../cities/search-cities.js';
-import { selectPoint } from '../geo/position.js';
+import { buildPoint } from '../geo/position.js';
 import type { OsmElement } from './osm-file.js';
 
 const SUGGESTION_COUNT = 5;
@@ -45,7 +45,7 @@ export async function describeCitiesNear(
   const medianPosition = positions[Math.floor(positions.length / 2)] ?? null;
   const rows = await selectRows<{ city: CityResponse }>(
     sql`SELECT ${CITY_JSON} AS city FROM cities
-      WHERE to_cartesian(lat, lng) <-> ${selectPoint(medianPosition)} <= ${SUGGESTION_RADIUS_METERS}
+      WHERE to_cartesian(lat, lng) <-> ${buildPoint(medianPosition)} <= ${SUGGESTION_RADIUS_METERS}
       ORDER BY population DESC LIMIT ${SUGGESTION_COUNT}`,
   );
   return formatCityList(
@@ -76,7 +76,7 @@ async function findEnclosingCity(
 ): Promise<CityResponse | undefined> {
   const [row] = await selectRows<{ city: CityResponse }>(
     sql`SELECT ${CITY_JSON} AS city FROM restaurant_summaries JOIN cities ON cities.id = city_id COLLATE "default"
-      WHERE is_listed AND position <-> ${selectPoint(city)} <= ${SUBURB_RADIUS_METERS}
+      WHERE is_listed AND position <-> ${buildPoint(city)} <= ${SUBURB_RADIUS_METERS}
         AND country_code = ${city.countryCode}
         AND population > (SELECT population FROM cities WHERE id = ${city.id})
         AND NOT EXISTS (SELECT FROM restaurants WHERE city_id = ${city.id} AND status = 'active')

@@ -14,7 +14,7 @@ import {
 } from '../../test/factories.js';
 import { createPublishedList } from '../../test/foodlist-factories.js';
 import { followFoodlist } from '../foodlists/follows.js';
-import { lockRestaurant } from '../summaries/lock-restaurant.js';
+import { lockRestaurants } from '../restaurant-changes/queries.js';
 import { importRestaurants } from './import-restaurants.js';
 import type { OsmElement, Tags } from './osm-file.js';
 
@@ -156,7 +156,7 @@ describe('a repeated import', () => {
     const { id } = await getOnlyRestaurant();
 
     const counts = await runInTransaction(async transaction => {
-      await lockRestaurant(id, transaction);
+      await lockRestaurants([id], transaction);
       return runImport([buildNode(1), buildNode(2, { name: 'Cocina Rosa' })]);
     });
 

@@ -3,7 +3,7 @@ import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { runInTransaction } from '../../database/connection.js';
 import type { CityResponse } from '../cities/city-response.js';
 import { announceRestaurantStatusChange } from '../foodlists/list-changes.js';
-import { lockRestaurants } from '../summaries/lock-restaurant.js';
+import { lockRestaurants } from '../restaurant-changes/queries.js';
 import { readCandidate, type Candidate } from './candidates.js';
 import {
   describeCitiesNear,

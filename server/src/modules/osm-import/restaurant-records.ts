@@ -1,8 +1,8 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
+import { executeStatement, selectRows } from '../../database/query.js';
 import { Restaurant } from '../../models/restaurant.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
 import type { RestaurantRecord } from './plan-import.js';
 
 /** The city's restaurants, and those that an overlapping extract already gave to another city. */
@@ -29,45 +29,54 @@ export async function saveRestaurantRecords(
   records: RestaurantRecord[],
   transaction: Transaction,
 ): Promise<void> {
-  await Restaurant.bulkCreate(
-    records.map(
-      ({ id, cityId, externalPlaceId, status, isSuspectedChain, fields }) => ({
-        id,
-        cityId,
-        externalPlaceId,
-        status,
-        isSuspectedChain,
-        ...fields,
-      }),
-    ),
-    {
-      conflictAttributes: ['id'],
-      updateOnDuplicate: [
-        'status',
-        'isSuspectedChain',
-        'name',
-        'searchText',
-        'lat',
-        'lng',
-        'category',
-        'address',
-        'addressSearchText',
-        'phone',
-        'whatsapp',
-        'website',
-        'menuUrl',
-        'hours',
-      ],
-      returning: false,
-      transaction,
-    },
-  );
   const ids = records.map(record => record.id);
-  await selectRows(
-    sql`INSERT INTO osm_imports (restaurant_id, fields)
+  await changeRestaurants(ids, transaction, async () => {
+    await Restaurant.bulkCreate(
+      records.map(
+        ({
+          id,
+          cityId,
+          externalPlaceId,
+          status,
+          isSuspectedChain,
+          fields,
+        }) => ({
+          id,
+          cityId,
+          externalPlaceId,
+          status,
+          isSuspectedChain,
+          ...fields,
+        }),
+      ),
+      {
+        conflictAttributes: ['id'],
+        updateOnDuplicate: [
+          'status',
+          'isSuspectedChain',
+          'name',
+          'searchText',
+          'lat',
+          'lng',
+          'category',
+          'address',
+          'addressSearchText',
+          'phone',
+          'whatsapp',
+          'website',
+          'menuUrl',
+          'hours',
+        ],
+        returning: false,
+        transaction,
+      },
+    );
+
+    await executeStatement(
+      sql`INSERT INTO osm_imports (restaurant_id, fields)
       SELECT * FROM unnest(${ids}::uuid[], ${records.map(record => JSON.stringify(record.importedFields))}::jsonb[])
       ON CONFLICT (restaurant_id) DO UPDATE SET fields = EXCLUDED.fields`,
-    transaction,
-  );
-  await refreshRestaurantSummaries(ids, transaction);
+      transaction,
+    );
+  });
 }

@@ -1,17 +1,17 @@
 import { Router, type Response } from 'express';
-import sql from 'sql-template-tag';
 import { z } from 'zod';
-import { selectRows } from '../../database/query.js';
-import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../http/api-error.js';
-import { authenticateRequest } from '../../http/route.js';
+import {
+  authenticateRequest,
+  type FindViewer,
+} from '../../http/authentication.js';
 import { idSchema, parseInput } from '../../http/validation.js';
 import {
   IMAGE_SIZES,
   type ImageSize,
   type MediaStorage,
 } from '../../integrations/media/index.js';
-import type { Photo } from '../../models/photo.js';
+import { isPhotoVisible } from '../visibility/queries.js';
 
 /** A file never changes, but a photo can be taken down, and caches must let go of it. */
 const PUBLIC_MAX_AGE_SECONDS = 24 * 60 * 60;
@@ -44,15 +44,15 @@ export async function sendPrivatePhoto(
 }
 
 /** Serves the URLs that `getPhotoUrl` builds. */
-export function createMediaRouter({ mediaStorage }: Dependencies): Router {
+export function createMediaRouter(
+  mediaStorage: MediaStorage,
+  findViewer: FindViewer,
+): Router {
   return Router().get('/media/:id/:size.jpg', async (request, response) => {
     // A cached 404 would outlast the photo's approval.
     response.set('Cache-Control', 'no-store');
     const { id, size } = parseInput(paramsSchema, request.params);
-    const [photo] = await selectRows<Pick<Photo, 'status' | 'userId'>>(
-      sql`SELECT status, user_id AS "userId" FROM photos WHERE id = ${id}`,
-    );
-    if (photo?.status === 'approved') {
+    if (await isPhotoVisible(id, null)) {
       const file = await readPhotoFile(id, size, mediaStorage);
       response
         .set({
@@ -64,8 +64,8 @@ export function createMediaRouter({ mediaStorage }: Dependencies): Router {
         .send(file);
       return;
     }
-    const viewer = await authenticateRequest(request);
-    if (!photo || photo.userId !== viewer?.id) {
+    const viewer = await authenticateRequest(request, findViewer);
+    if (!(await isPhotoVisible(id, viewer))) {
       throw createNotFoundError('photo', id);
     }
     await sendPrivatePhoto(response, id, size, mediaStorage);

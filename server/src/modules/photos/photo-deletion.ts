@@ -1,12 +1,7 @@
 import type { Transaction } from 'sequelize';
 import type { MediaStorage } from '../../integrations/media/index.js';
 import { Photo } from '../../models/photo.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
-import {
-  listRestaurantIds,
-  lockPhotos,
-  type PhotoFilter,
-} from './lock-photos.js';
+import { changePhotos, type PhotoFilter } from './change-photos.js';
 import { deletePhotoFiles } from './photo-files.js';
 
 /** Deletes the photos that match `where`, and their files after the commit. Returns their count. */
@@ -15,13 +10,14 @@ export async function deletePhotos(
   mediaStorage: MediaStorage,
   transaction: Transaction,
 ): Promise<number> {
-  const photos = await lockPhotos(where, transaction);
-  if (photos.length === 0) {
-    return 0;
-  }
-  const photoIds = photos.map(photo => photo.id);
-  await Photo.destroy({ where: { id: photoIds }, transaction });
-  await refreshRestaurantSummaries(listRestaurantIds(photos), transaction);
-  await deletePhotoFiles(photoIds, mediaStorage, transaction);
-  return photos.length;
+  return changePhotos(where, transaction, async photos => {
+    if (photos.length === 0) {
+      return 0;
+    }
+    const photoIds = photos.map(photo => photo.id);
+    await Photo.destroy({ where: { id: photoIds }, transaction });
+
+    await deletePhotoFiles(photoIds, mediaStorage, transaction);
+    return photos.length;
+  });
 }

@@ -1,12 +1,13 @@
 import type { Transaction } from 'sequelize';
 import sql, { type Sql } from 'sql-template-tag';
 import { ApiError, createNotFoundError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
 import type { MediaStorage } from '../../integrations/media/index.js';
 import { Meal } from '../../models/meal.js';
 import { Photo, type PhotoCategory } from '../../models/photo.js';
-import type { Viewer } from '../auth/sessions.js';
 import { runOnce } from '../client-mutations/run-once.js';
-import { lockRestaurantForMember } from '../summaries/lock-restaurant.js';
+import { changeRestaurantAsUser } from '../restaurant-changes/change-restaurants.js';
+import { buildPhotoVisibilityCondition } from '../visibility/queries.js';
 import { storePhotoFiles } from './photo-files.js';
 import { presentPhoto, type RestaurantPhoto } from './schemas.js';
 
@@ -65,39 +66,40 @@ export async function addRestaurantPhoto(
   const stored = await storePhotoFiles(upload, mediaStorage, photoId =>
     runOnce(
       { userId, operation: 'photo', clientId: clientId ?? photoId },
-      async transaction => {
-        const restaurant = await lockRestaurantForMember(
+      transaction =>
+        changeRestaurantAsUser(
           restaurantId,
           userId,
           transaction,
-        );
-        await assertBelowPhotoLimit(restaurant.id, userId, transaction);
-        if (
-          mealId &&
-          !(await Meal.count({
-            where: { id: mealId, restaurantId: restaurant.id },
-            transaction,
-          }))
-        ) {
-          throw createNotFoundError('meal', mealId);
-        }
-        const { status, createdAt } = await Photo.create(
-          {
-            id: photoId,
-            restaurantId: restaurant.id,
-            userId,
-            mealId,
-            category,
+          async restaurant => {
+            await assertBelowPhotoLimit(restaurant.id, userId, transaction);
+            if (
+              mealId &&
+              !(await Meal.count({
+                where: { id: mealId, restaurantId: restaurant.id },
+                transaction,
+              }))
+            ) {
+              throw createNotFoundError('meal', mealId);
+            }
+            const { status, createdAt } = await Photo.create(
+              {
+                id: photoId,
+                restaurantId: restaurant.id,
+                userId,
+                mealId,
+                category,
+              },
+              { transaction },
+            );
+            return {
+              id: photoId,
+              status,
+              category,
+              createdAt: createdAt.toISOString(),
+            };
           },
-          { transaction },
-        );
-        return {
-          id: photoId,
-          status,
-          category,
-          createdAt: createdAt.toISOString(),
-        };
-      },
+        ),
     ),
   );
   return presentRestaurantPhoto({
@@ -111,15 +113,14 @@ export async function addRestaurantPhoto(
  * summaries`. The order is the viewer's pending photos, the cover, the rest with menus after the others, and the viewer's
  * rejected photos. The limit never drops the viewer's own, which they may want to delete.
  */
-export function selectRestaurantPhotos(viewer: Viewer | null): Sql {
+export function buildRestaurantPhotosArray(viewer: Viewer | null): Sql {
   const viewerId = viewer?.id ?? null;
   return sql`ARRAY(
     SELECT json_build_object('id', photos.id, 'status', status, 'category', photos.category, 'createdAt', photos.created_at,
       'author', (SELECT json_build_object('id', id, 'username', username) FROM users WHERE id = user_id))
     FROM (
       SELECT * FROM photos
-      WHERE restaurant_id = summaries.restaurant_id AND (status = 'approved' OR user_id = ${viewerId})
-        AND user_id <> ALL(${viewer?.blockedUserIds ?? []}::uuid[])
+      WHERE restaurant_id = summaries.restaurant_id AND ${buildPhotoVisibilityCondition(viewer)}
       ORDER BY (user_id = ${viewerId} OR id = summaries.cover_photo_id) IS TRUE DESC, status = 'rejected', created_at DESC
       LIMIT ${MAX_LISTED_PHOTOS}
     ) photos

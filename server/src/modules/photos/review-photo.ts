@@ -2,8 +2,7 @@ import type { Transaction } from 'sequelize';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { MediaStorage } from '../../integrations/media/index.js';
 import { Photo } from '../../models/photo.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
-import { lockPhotos } from './lock-photos.js';
+import { changePhotos } from './change-photos.js';
 import { deletePhotos } from './photo-deletion.js';
 import { lockProfilePhotos } from './profile-photos.js';
 
@@ -31,17 +30,23 @@ export async function reviewPhoto(
   mediaStorage: MediaStorage,
   transaction: Transaction,
 ): Promise<void> {
-  const [photo] = await lockPhotos({ id: photoId }, transaction);
-  if (!photo) {
-    throw createNotFoundError('photo', photoId);
-  }
-  if (photo.restaurantId) {
-    await updateStatus(photoId, decision, transaction);
-    await refreshRestaurantSummaries([photo.restaurantId], transaction);
-    return;
-  }
+  await changePhotos({ id: photoId }, transaction, ([photo]) => {
+    if (!photo) {
+      throw createNotFoundError('photo', photoId);
+    }
+    return photo.restaurantId
+      ? updateStatus(photoId, decision, transaction)
+      : reviewProfilePhoto(photo, decision, mediaStorage, transaction);
+  });
+}
 
-  const user = await lockProfilePhotos(photo.userId, transaction);
+async function reviewProfilePhoto(
+  { id: photoId, userId }: Photo,
+  decision: Decision,
+  mediaStorage: MediaStorage,
+  transaction: Transaction,
+): Promise<void> {
+  const user = await lockProfilePhotos(userId, transaction);
   const previousPhotoId = user.photoId;
   await updateStatus(photoId, decision, transaction);
   if (decision === 'approved') {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { getPhotoUrl } from '../../http/photo-urls.js';
 import {
   PHOTO_CATEGORIES,
   PHOTO_STATUSES,
   type Photo,
 } from '../../models/photo.js';
-import { getPhotoUrl } from './photo-urls.js';
 
 export const photoCategorySchema = z.enum(PHOTO_CATEGORIES);
 

@@ -1,13 +1,13 @@
 import { normalizeSearchText } from '../../domain/search-text.js';
 import { createFieldError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
 import { User } from '../../models/user.js';
-import type { Viewer } from '../auth/sessions.js';
+import { presentMeal, type MealRow } from '../cards/meal-response.js';
 import { clampClientTime } from '../client-mutations/client-time.js';
 import { runOnce } from '../client-mutations/run-once.js';
-import { lockRestaurantForMember } from '../summaries/lock-restaurant.js';
+import { changeRestaurantAsUser } from '../restaurant-changes/change-restaurants.js';
 import { assertInoffensiveText } from '../text/offensive-text.js';
 import { presentUserSummary } from '../users/user-summary.js';
-import { presentMeal, type MealRow } from './meal-response.js';
 import { parsePriceField } from './parse-price.js';
 import {
   recordPrices,
@@ -93,45 +93,46 @@ export async function createPriceReports(
   const { clientId, restaurantId, source } = submission;
   const { items } = await runOnce(
     { userId: viewer.id, operation: `prices:${source}`, clientId },
-    async transaction => {
-      const restaurant = await lockRestaurantForMember(
+    transaction =>
+      changeRestaurantAsUser(
         restaurantId,
         viewer.id,
         transaction,
-      );
-      const dishKeys = submission.lines.map(line =>
-        normalizeSearchText(line.dishName),
-      );
-      const lines = submission.lines.map((line, index) => {
-        const fieldPrefix = source === 'menu_scan' ? `lines.${index}.` : '';
-        assertInoffensiveText(`${fieldPrefix}dishName`, line.dishName);
-        if (dishKeys.indexOf(normalizeSearchText(line.dishName)) < index) {
-          throw createFieldError(
-            'duplicate_dish',
-            `${fieldPrefix}dishName`,
-            `${JSON.stringify(line.dishName)} repeats an earlier line`,
+        async restaurant => {
+          const dishKeys = submission.lines.map(line =>
+            normalizeSearchText(line.dishName),
           );
-        }
-        return {
-          ...line,
-          price: parsePriceField(
-            `${fieldPrefix}price`,
-            line.price,
-            restaurant.city,
-          ),
-        };
-      });
-      const origin = {
-        source,
-        userId: viewer.id,
-        observedAt: clampClientTime(submission.observedAt, viewer),
-      };
-      return {
-        items: (await recordPrices(restaurant, lines, origin, transaction)).map(
-          toStoredResult,
-        ),
-      };
-    },
+          const lines = submission.lines.map((line, index) => {
+            const fieldPrefix = source === 'menu_scan' ? `lines.${index}.` : '';
+            assertInoffensiveText(`${fieldPrefix}dishName`, line.dishName);
+            if (dishKeys.indexOf(normalizeSearchText(line.dishName)) < index) {
+              throw createFieldError(
+                'duplicate_dish',
+                `${fieldPrefix}dishName`,
+                `${JSON.stringify(line.dishName)} repeats an earlier line`,
+              );
+            }
+            return {
+              ...line,
+              price: parsePriceField(
+                `${fieldPrefix}price`,
+                line.price,
+                restaurant.city,
+              ),
+            };
+          });
+          const origin = {
+            source,
+            userId: viewer.id,
+            observedAt: clampClientTime(submission.observedAt, viewer),
+          };
+          return {
+            items: (
+              await recordPrices(restaurant, lines, origin, transaction)
+            ).map(toStoredResult),
+          };
+        },
+      ),
   );
   return presentResults(items, viewer);
 }

@@ -9,6 +9,7 @@ import {
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
+import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
 import { correctMeal, moveMeals } from './edit-meals.js';
 
 useTestDatabase();
@@ -69,7 +70,9 @@ test('moving meals keeps distinct dishes and merges equal ones', async () => {
   });
   await createPrice(duplicate, { dishName: 'Torta' });
   await runInTransaction(transaction =>
-    moveMeals(duplicate.id, target.id, transaction),
+    changeRestaurants([duplicate.id, target.id], transaction, () =>
+      moveMeals(duplicate.id, target.id, transaction),
+    ),
   );
   expect(
     await Meal.findAll({

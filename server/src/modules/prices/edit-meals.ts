@@ -5,11 +5,7 @@ import { Meal } from '../../models/meal.js';
 import { Photo } from '../../models/photo.js';
 import { PriceReport } from '../../models/price-report.js';
 import { moveOpenReports } from '../moderation/move-open-reports.js';
-import {
-  lockRestaurant,
-  lockRestaurants,
-} from '../summaries/lock-restaurant.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import { changeRestaurantsOfRows } from '../restaurant-changes/change-restaurants.js';
 import { listMealReports, matchReport, saveMealState } from './meal-state.js';
 
 async function getMeal(
@@ -23,17 +19,17 @@ async function getMeal(
   return meal;
 }
 
-/** Locks a meal's restaurant, and returns the meal as `readMeal` finds it under that lock, since a merge can move it. */
-async function lockMeal(
+/** Runs `change` on the meal that `readMeal` returns, as a change to its restaurant. */
+function changeMeal<Result>(
   readMeal: () => Promise<Meal>,
   transaction: Transaction,
-): Promise<Meal> {
-  const { restaurantId } = await readMeal();
-  await lockRestaurant(restaurantId, transaction);
-  const meal = await readMeal();
-  return meal.restaurantId === restaurantId
-    ? meal
-    : lockMeal(readMeal, transaction);
+  change: (meal: Meal) => Promise<Result>,
+): Promise<Result> {
+  return changeRestaurantsOfRows(
+    async () => [await readMeal()],
+    transaction,
+    ([meal]) => change(meal!),
+  );
 }
 
 /** Deletes a report and recomputes what depended on it. With `userId`, only that member's own report is found. */
@@ -41,20 +37,21 @@ export async function deletePriceReport(
   where: { id: string; userId?: string },
   transaction: Transaction,
 ): Promise<void> {
-  const meal = await lockMeal(async () => {
+  const readMeal = async () => {
     const report = await PriceReport.findOne({ where, transaction });
     if (!report) {
       throw createNotFoundError('price_report', where.id);
     }
     return getMeal(report.mealId, transaction);
-  }, transaction);
-  await PriceReport.destroy({ where, transaction });
-  await saveMealState(
-    meal,
-    await listMealReports(meal.id, transaction),
-    transaction,
-  );
-  await refreshRestaurantSummaries([meal.restaurantId], transaction);
+  };
+  await changeMeal(readMeal, transaction, async meal => {
+    await PriceReport.destroy({ where, transaction });
+    await saveMealState(
+      meal,
+      await listMealReports(meal.id, transaction),
+      transaction,
+    );
+  });
 }
 
 /** Deletes a meal with all its reports. */
@@ -62,9 +59,11 @@ export async function deleteMeal(
   mealId: string,
   transaction: Transaction,
 ): Promise<void> {
-  const meal = await lockMeal(() => getMeal(mealId, transaction), transaction);
-  await meal.destroy({ transaction });
-  await refreshRestaurantSummaries([meal.restaurantId], transaction);
+  await changeMeal(
+    () => getMeal(mealId, transaction),
+    transaction,
+    meal => meal.destroy({ transaction }),
+  );
 }
 
 /** Moves the reports and photos of `duplicate` to `target`, where each report pairs as if it had just arrived. */
@@ -104,27 +103,30 @@ export async function correctMeal(
   correction: { dishName: string; isSideOrDrink: boolean },
   transaction: Transaction,
 ): Promise<Meal> {
-  const meal = await lockMeal(() => getMeal(mealId, transaction), transaction);
-  const where = {
-    restaurantId: meal.restaurantId,
-    searchText: normalizeSearchText(correction.dishName),
-  };
-  const target = (await Meal.findOne({ where, transaction })) ?? meal;
-  if (target.id !== meal.id) {
-    await mergeMeal(meal, target, transaction);
-  }
-  await target.update({ ...correction, isEditedByTeam: true }, { transaction });
-  await refreshRestaurantSummaries([meal.restaurantId], transaction);
-  return target;
+  const readMeal = () => getMeal(mealId, transaction);
+  return changeMeal(readMeal, transaction, async meal => {
+    const where = {
+      restaurantId: meal.restaurantId,
+      searchText: normalizeSearchText(correction.dishName),
+    };
+    const target = (await Meal.findOne({ where, transaction })) ?? meal;
+    if (target.id !== meal.id) {
+      await mergeMeal(meal, target, transaction);
+    }
+    await target.update(
+      { ...correction, isEditedByTeam: true },
+      { transaction },
+    );
+    return target;
+  });
 }
 
-/** Moves every meal of a duplicate restaurant to the surviving one, merging dishes of the same name. */
+/** Moves every meal of a duplicate restaurant to the surviving one, merging dishes of the same name. Both are locked. */
 export async function moveMeals(
   duplicateId: string,
   targetId: string,
   transaction: Transaction,
 ): Promise<void> {
-  await lockRestaurants([duplicateId, targetId], transaction);
   for (const meal of await Meal.findAll({
     where: { restaurantId: duplicateId },
     transaction,
@@ -137,5 +139,4 @@ export async function moveMeals(
       ? mergeMeal(meal, target, transaction)
       : meal.update({ restaurantId: targetId }, { transaction }));
   }
-  await refreshRestaurantSummaries([duplicateId, targetId], transaction);
 }

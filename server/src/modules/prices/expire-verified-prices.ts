@@ -2,8 +2,7 @@ import { Op } from 'sequelize';
 import { runInTransaction } from '../../database/connection.js';
 import { Meal } from '../../models/meal.js';
 import { getDateDaysAgo } from '../../time.js';
-import { lockRestaurants } from '../summaries/lock-restaurant.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
 import { VERIFIED_DAYS } from './label.js';
 import { listMealReports, saveMealState } from './meal-state.js';
 
@@ -20,21 +19,21 @@ export async function expireVerifiedPrices(): Promise<number> {
   for (let start = 0; start < expiredMeals.length; start += BATCH_SIZE) {
     const batch = expiredMeals.slice(start, start + BATCH_SIZE);
     const restaurantIds = batch.map(meal => meal.restaurantId);
-    await runInTransaction(async transaction => {
-      await lockRestaurants(restaurantIds, transaction);
-      const where = {
-        id: batch.map(meal => meal.id),
-        restaurantId: restaurantIds,
-      };
-      for (const meal of await Meal.findAll({ where, transaction })) {
-        await saveMealState(
-          meal,
-          await listMealReports(meal.id, transaction),
-          transaction,
-        );
-      }
-      await refreshRestaurantSummaries(restaurantIds, transaction);
-    });
+    await runInTransaction(transaction =>
+      changeRestaurants(restaurantIds, transaction, async () => {
+        const where = {
+          id: batch.map(meal => meal.id),
+          restaurantId: restaurantIds,
+        };
+        for (const meal of await Meal.findAll({ where, transaction })) {
+          await saveMealState(
+            meal,
+            await listMealReports(meal.id, transaction),
+            transaction,
+          );
+        }
+      }),
+    );
   }
   return expiredMeals.length;
 }

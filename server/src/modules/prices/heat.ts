@@ -1,4 +1,4 @@
-import { isMemberReport, listPairs, type Evidence } from './evidence.js';
+import { isMemberReport, listPairs, type ReportFacts } from './report-pairs.js';
 
 export const NEW_PRICE_HEAT = 1;
 const CONFIRMATION_HEAT = 2;
@@ -10,10 +10,10 @@ export interface ReportReward {
 }
 
 /** For each price, the first member's report that a pair or a later team check verified. */
-function findVerifiedReports(reports: Evidence[]): Set<Evidence> {
+function findVerifiedReports(reports: ReportFacts[]): Set<ReportFacts> {
   const pairedReports = new Set(listPairs(reports).flat());
   const teamPrices = new Set<string>();
-  const firstReportsByPrice = new Map<string, Evidence>();
+  const firstReportsByPrice = new Map<string, ReportFacts>();
   for (const report of reports.toReversed()) {
     if (report.source === 'team') {
       teamPrices.add(report.price);
@@ -28,7 +28,7 @@ function findVerifiedReports(reports: Evidence[]): Set<Evidence> {
 }
 
 /** What each of a meal's `reports`, which are in order of receipt, earns its author. */
-export function deriveRewards(reports: Evidence[]): ReportReward[] {
+export function deriveRewards(reports: ReportFacts[]): ReportReward[] {
   const verifiedReports = findVerifiedReports(reports);
   const reportersByPrice = new Map<string, Set<string | null>>();
   return reports.map(report => {

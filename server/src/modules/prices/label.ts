@@ -3,8 +3,8 @@ import {
   countWholeDays,
   isMemberReport,
   listPairs,
-  type Evidence,
-} from './evidence.js';
+  type ReportFacts,
+} from './report-pairs.js';
 
 export const VERIFIED_DAYS = 180;
 
@@ -15,8 +15,8 @@ export type MealState = Pick<
 
 /** The latest time at which the team or a pair verified the price that `currentReports` share. */
 function findVerifiedAt(
-  currentReports: Evidence[],
-  reports: Evidence[],
+  currentReports: ReportFacts[],
+  reports: ReportFacts[],
 ): Date | null {
   const current = new Set(currentReports);
   const times = [
@@ -35,7 +35,7 @@ function findVerifiedAt(
 
 /** A meal's price and label from its `reports`, which are in order of receipt. Null when there are none. */
 export function deriveMealState(
-  reports: Evidence[],
+  reports: ReportFacts[],
   now: Date,
 ): MealState | null {
   const timeline = reports.toSorted(

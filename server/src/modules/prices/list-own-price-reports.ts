@@ -1,6 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { selectRows } from '../../database/query.js';
+import type { Viewer } from '../../http/authentication.js';
 import {
   createPage,
   decodeCursor,
@@ -8,13 +9,12 @@ import {
   type Page,
 } from '../../http/pagination.js';
 import type { PriceReport } from '../../models/price-report.js';
-import type { Viewer } from '../auth/sessions.js';
+import { presentMeal, type MealRow } from '../cards/meal-response.js';
+import { buildRestaurantCardColumns, MEAL_COLUMNS } from '../cards/queries.js';
 import {
   presentRestaurantCard,
-  selectRestaurantCardColumns,
   type RestaurantCardRow,
-} from '../summaries/restaurant-summary.js';
-import { MEAL_COLUMNS, presentMeal, type MealRow } from './meal-response.js';
+} from '../cards/restaurant-summary.js';
 import type { OwnPriceReport } from './schemas.js';
 
 const cursorSchema = z.tuple([z.string().regex(/^\d{1,18}$/)]);
@@ -57,7 +57,7 @@ export async function listOwnPriceReports(
   const rows = await selectRows<Row>(sql`
     SELECT reports.id, reports.receipt_order AS "receiptOrder", reports.price, reports.source, reports.heat,
       reports.observed_at AS "reportedAt", cities.currency, cities.currency_digits AS "currencyDigits",
-      ${MEAL_COLUMNS}, ${selectRestaurantCardColumns(null)}
+      ${MEAL_COLUMNS}, ${buildRestaurantCardColumns(null)}
     FROM price_reports reports
     JOIN meals ON meals.id = reports.meal_id
     JOIN restaurants ON restaurants.id = meals.restaurant_id

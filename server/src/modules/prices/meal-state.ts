@@ -3,9 +3,9 @@ import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import type { Meal } from '../../models/meal.js';
 import { PriceReport } from '../../models/price-report.js';
-import { findMatchingReports, type Evidence } from './evidence.js';
 import { deriveRewards } from './heat.js';
 import { deriveMealState } from './label.js';
+import { findMatchingReports, type ReportFacts } from './report-pairs.js';
 
 export function listMealReports(
   mealId: string,
@@ -18,23 +18,23 @@ export function listMealReports(
   });
 }
 
-/** The reports that `arrival` pairs with, given the blocks and bans that exist now. */
+/** The reports that `newReport` pairs with, given the blocks and bans that exist now. */
 export async function matchReport(
-  arrival: Pick<Evidence, 'userId' | 'price' | 'source' | 'observedAt'>,
+  newReport: Pick<ReportFacts, 'userId' | 'price' | 'source' | 'observedAt'>,
   reports: PriceReport[],
   transaction: Transaction,
 ): Promise<PriceReport[]> {
-  if (findMatchingReports(arrival, reports, []).length === 0) {
+  if (findMatchingReports(newReport, reports, []).length === 0) {
     return [];
   }
   const excludedUsers = await selectRows<{ userId: string }>(
-    sql`SELECT blocked_id AS "userId" FROM blocks WHERE blocker_id = ${arrival.userId}
-      UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${arrival.userId}
+    sql`SELECT blocked_id AS "userId" FROM blocks WHERE blocker_id = ${newReport.userId}
+      UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${newReport.userId}
       UNION ALL SELECT id FROM users WHERE id = ANY(${reports.map(report => report.userId)}::uuid[]) AND banned_at IS NOT NULL`,
     transaction,
   );
   return findMatchingReports(
-    arrival,
+    newReport,
     reports,
     excludedUsers.map(user => user.userId),
   );

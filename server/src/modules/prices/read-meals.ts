@@ -1,21 +1,20 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
 import type { PriceReport } from '../../models/price-report.js';
-import type { Viewer } from '../auth/sessions.js';
-import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
+import { presentMeal, type MealRow } from '../cards/meal-response.js';
+import { buildRestaurantCardColumns, MEAL_COLUMNS } from '../cards/queries.js';
 import {
   presentRestaurantCard,
-  selectRestaurantCardColumns,
   type RestaurantCardRow,
-} from '../summaries/restaurant-summary.js';
+} from '../cards/restaurant-summary.js';
+import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
 import { presentUserSummary } from '../users/user-summary.js';
 import {
-  isMealVisible,
-  MEAL_COLUMNS,
-  presentMeal,
-  type MealRow,
-} from './meal-response.js';
+  buildMealVisibilityCondition,
+  buildRestaurantVisibilityCondition,
+} from '../visibility/queries.js';
 import type { PriceHistory, RestaurantMeal } from './schemas.js';
 
 const MAX_HISTORY_LENGTH = 30;
@@ -28,7 +27,7 @@ type HistoryRow = Pick<
 };
 
 /** A member is never invited to confirm a price that they reported themselves. */
-function selectCanConfirm(viewer: Viewer | null): Sql {
+function buildCanConfirmCondition(viewer: Viewer | null): Sql {
   return viewer
     ? sql`(SELECT count(*) = 0 FROM price_reports
         WHERE meal_id = meals.id AND user_id = ${viewer.id} AND price = meals.current_price)`
@@ -41,8 +40,8 @@ export async function listRestaurantMeals(
   viewer: Viewer | null,
 ): Promise<RestaurantMeal[]> {
   const rows = await selectRows<MealRow & { canConfirm: boolean }>(sql`
-    SELECT ${MEAL_COLUMNS}, ${selectCanConfirm(viewer)} AS "canConfirm"
-    FROM meals WHERE restaurant_id = ${restaurantId} AND ${isMealVisible(viewer)}
+    SELECT ${MEAL_COLUMNS}, ${buildCanConfirmCondition(viewer)} AS "canConfirm"
+    FROM meals WHERE restaurant_id = ${restaurantId} AND ${buildMealVisibilityCondition(viewer)}
     ORDER BY is_side_or_drink, current_price, search_text`);
   return rows.map(row => ({ ...presentMeal(row), canConfirm: row.canConfirm }));
 }
@@ -55,14 +54,14 @@ export async function getPriceHistory(
     selectRows<
       MealRow & RestaurantCardRow & { city: CityResponse; canConfirm: boolean }
     >(sql`
-      SELECT ${MEAL_COLUMNS}, ${selectRestaurantCardColumns(null)}, ${CITY_JSON} AS city,
-        ${selectCanConfirm(viewer)} AS "canConfirm"
+      SELECT ${MEAL_COLUMNS}, ${buildRestaurantCardColumns(null)}, ${CITY_JSON} AS city,
+        ${buildCanConfirmCondition(viewer)} AS "canConfirm"
       FROM meals
       JOIN restaurants ON restaurants.id = meals.restaurant_id
       JOIN restaurant_summaries summaries ON summaries.restaurant_id = restaurants.id
       JOIN cities ON cities.id = restaurants.city_id
-      WHERE meals.id = ${mealId} AND ${isMealVisible(viewer)}
-        AND (summaries.is_listed OR summaries.pending_author_id = ${viewer?.id ?? null})`),
+      WHERE meals.id = ${mealId} AND ${buildMealVisibilityCondition(viewer)}
+        AND restaurants.status <> 'removed' AND ${buildRestaurantVisibilityCondition(viewer?.id ?? null)}`),
     selectRows<HistoryRow>(sql`
       SELECT id, price, source, observed_at AS "observedAt", is_confirmation AS "isConfirmation",
         (SELECT json_build_object('id', id, 'username', username, 'photoId', photo_id, 'foodFriend', food_friend)

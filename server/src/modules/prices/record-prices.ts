@@ -2,8 +2,7 @@ import type { Transaction } from 'sequelize';
 import { normalizeSearchText } from '../../domain/search-text.js';
 import { Meal } from '../../models/meal.js';
 import { PriceReport, type PriceSource } from '../../models/price-report.js';
-import type { LockedRestaurant } from '../summaries/lock-restaurant.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import type { LockedRestaurant } from '../restaurant-changes/queries.js';
 import { NEW_PRICE_HEAT } from './heat.js';
 import { listMealReports, matchReport, saveMealState } from './meal-state.js';
 import { isSideOrDrinkName } from './side-or-drink.js';
@@ -71,7 +70,7 @@ async function recordPrice(
   return { meal, report, matchedUserId: matches.at(-1)?.userId ?? null };
 }
 
-/** The one write path for prices: stores a report per line, then the meals' labels and the restaurant's summary. */
+/** The one write path for prices: stores a report per line, and the meals' labels. Call it inside `changeRestaurant`. */
 export async function recordPrices(
   restaurant: LockedRestaurant,
   lines: PriceLine[],
@@ -94,6 +93,6 @@ export async function recordPrices(
       ),
     );
   }
-  await refreshRestaurantSummaries([restaurant.id], transaction);
+
   return recordedPrices;
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/validation.js';
 import { PRICE_SOURCES } from '../../models/price-report.js';
+import { mealSchema } from '../cards/meal-response.js';
+import { restaurantCardSchema } from '../cards/restaurant-summary.js';
 import { citySchema } from '../cities/city-response.js';
 import { clientIdSchema } from '../client-mutations/run-once.js';
-import { restaurantCardSchema } from '../summaries/restaurant-summary.js';
 import { defineNameSchema } from '../text/schemas.js';
 import { userSummarySchema } from '../users/user-summary.js';
-import { mealSchema } from './meal-response.js';
 
 export const MAX_MENU_LINES = 200;
 

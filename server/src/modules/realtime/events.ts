@@ -1,24 +1,9 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
+import type { RealtimeEvent } from './schemas.js';
 
 export const REALTIME_CHANNEL = 'realtime';
-
-export type NotificationContent =
-  | { id: string; type: 'list_changed'; listId: string; listTitle: string }
-  | {
-      id: string;
-      type: 'upvote';
-      restaurantId: string;
-      restaurantName: string;
-    };
-
-/** What a socket receives. Only `notification` is shown to the member; the others mark cached data as stale. */
-export type RealtimeEvent =
-  | { type: 'notification'; notification: NotificationContent }
-  | { type: 'list_changed'; listId: string; cityId: string }
-  | { type: 'upvote'; listId: string | null; restaurantId: string }
-  | { type: 'resync' };
 
 /** Selects the sockets of one member or one session. With neither field, it selects all sockets. */
 export interface SocketFilter {
@@ -35,7 +20,7 @@ async function publishCommand(
   command: RealtimeCommand,
   transaction?: Transaction,
 ): Promise<void> {
-  await selectRows(
+  await executeStatement(
     sql`SELECT pg_notify(${REALTIME_CHANNEL}, ${JSON.stringify(command)})`,
     transaction,
   );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
@@ -5,19 +6,20 @@ import { selectRows } from '../../database/query.js';
 import { SAME_SITE_METERS } from '../../domain/distance.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
 import { createNotFoundError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
 import { Restaurant } from '../../models/restaurant.js';
-import type { Viewer } from '../auth/sessions.js';
 import { isSuspectedChain } from '../chains/suspected-chains.js';
 import type { CityResponse } from '../cities/city-response.js';
 import { getCity } from '../cities/get-city.js';
 import { runOnce } from '../client-mutations/run-once.js';
-import { readPosition, selectPoint, type Position } from '../geo/position.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import { buildPoint, readPosition, type Position } from '../geo/position.js';
+import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
+import { buildRestaurantVisibilityCondition } from '../visibility/queries.js';
 import { geocodeAddress } from './geocode-address.js';
 import {
+  buildListItemColumns,
   presentListItem,
   RESTAURANT_TABLES,
-  selectListItemColumns,
   type ListItemRow,
 } from './list-item.js';
 import { resolveRestaurantCity } from './restaurant-city.js';
@@ -54,11 +56,11 @@ async function findDuplicate(
   viewer: Viewer,
   transaction?: Transaction,
 ): Promise<ListItemRow | undefined> {
-  const point = selectPoint(position);
+  const point = buildPoint(position);
   const [duplicate] = await selectRows<ListItemRow>(
-    sql`SELECT ${selectListItemColumns(position)} FROM ${RESTAURANT_TABLES}
+    sql`SELECT ${buildListItemColumns(position)} FROM ${RESTAURANT_TABLES}
       WHERE restaurants.search_text = ${normalizeSearchText(name)} AND summaries.currency = ${city.currency}
-        AND (summaries.is_listed OR summaries.pending_author_id = ${viewer.id})
+        AND restaurants.status <> 'removed' AND ${buildRestaurantVisibilityCondition(viewer.id)}
         AND (summaries.position <-> ${point} <= ${SAME_SITE_METERS}
           OR (restaurants.city_id = ${city.id} AND address_search_text = ${normalizeSearchText(address) || null}))
       ORDER BY summaries.is_listed DESC, "distanceMeters" LIMIT 1`,
@@ -96,25 +98,28 @@ export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
       if (duplicate) {
         return { restaurantId: duplicate.restaurantId, isDuplicate: true };
       }
-      const { id } = await Restaurant.create(
-        {
-          cityId: draft.city.id,
-          name: draft.name,
-          address: draft.address,
-          category: input.category,
-          ...draft.position,
-          status: 'pending',
-          isSuspectedChain: isChain,
-          createdBy: viewer.id,
-        },
-        { transaction },
+      const id = randomUUID();
+      await changeRestaurants([id], transaction, () =>
+        Restaurant.create(
+          {
+            id,
+            cityId: draft.city.id,
+            name: draft.name,
+            address: draft.address,
+            category: input.category,
+            ...draft.position,
+            status: 'pending',
+            isSuspectedChain: isChain,
+            createdBy: viewer.id,
+          },
+          { transaction },
+        ),
       );
-      await refreshRestaurantSummaries([id], transaction);
       return { restaurantId: id, isDuplicate: false };
     },
   );
   const [row] = await selectRows<ListItemRow>(
-    sql`SELECT ${selectListItemColumns(null)} FROM ${RESTAURANT_TABLES} WHERE restaurants.id = ${restaurantId}`,
+    sql`SELECT ${buildListItemColumns(null)} FROM ${RESTAURANT_TABLES} WHERE restaurants.id = ${restaurantId}`,
   );
   if (!row) {
     throw createNotFoundError('restaurant', restaurantId);

@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
 import type { OpeningHours, Restaurant } from '../../models/restaurant.js';
-import type { Viewer } from '../auth/sessions.js';
 import { CITY_JSON } from '../cities/city-response.js';
 import {
   getMinuteOfWeek,
@@ -11,16 +11,17 @@ import {
 } from '../opening-hours/opening-status.js';
 import { MINUTES_PER_DAY } from '../opening-hours/weekly-hours.js';
 import {
+  buildRestaurantPhotosArray,
   MAX_PHOTOS_PER_MEMBER,
   presentRestaurantPhoto,
-  selectRestaurantPhotos,
   type RestaurantPhotoRow,
 } from '../photos/restaurant-photos.js';
 import { listRestaurantMeals } from '../prices/read-meals.js';
+import { buildRestaurantVisibilityCondition } from '../visibility/queries.js';
 import {
+  buildListItemColumns,
   presentListItem,
   RESTAURANT_TABLES,
-  selectListItemColumns,
   type ListItemRow,
 } from './list-item.js';
 import type { RestaurantDetail } from './schemas.js';
@@ -62,15 +63,15 @@ export async function getRestaurantDetail(
   const viewerId = viewer?.id ?? null;
   const [[row], meals] = await Promise.all([
     selectRows<DetailRow>(sql`
-      SELECT ${selectListItemColumns(null)}, phone, whatsapp, website, menu_url AS "menuUrl", hours,
+      SELECT ${buildListItemColumns(null)}, phone, whatsapp, website, menu_url AS "menuUrl", hours,
         removal_reason AS "removalReason", merged_into_id AS "mergedIntoId", ${CITY_JSON} AS city,
         external_place_id IS NOT NULL AS "isFromOpenStreetMap",
         EXISTS (
           SELECT FROM votes WHERE restaurant_id = restaurants.id AND user_id = ${viewerId} AND list_id IS NULL AND value = 1
         ) AS "isRecommended",
-        ${selectRestaurantPhotos(viewer)} AS photos
+        ${buildRestaurantPhotosArray(viewer)} AS photos
       FROM ${RESTAURANT_TABLES} JOIN cities ON cities.id = restaurants.city_id
-      WHERE restaurants.id = ${restaurantId} AND (restaurants.status <> 'pending' OR created_by = ${viewerId})`),
+      WHERE restaurants.id = ${restaurantId} AND ${buildRestaurantVisibilityCondition(viewerId)}`),
     listRestaurantMeals(restaurantId, viewer),
   ]);
   if (!row) {

@@ -1,11 +1,11 @@
 import sql, { type Sql } from 'sql-template-tag';
-import type { Viewer } from '../auth/sessions.js';
-import type { Position } from '../geo/position.js';
+import type { Viewer } from '../../http/authentication.js';
+import { buildRestaurantCardColumns } from '../cards/queries.js';
 import {
   presentRestaurantCard,
-  selectRestaurantCardColumns,
   type RestaurantCardRow,
-} from '../summaries/restaurant-summary.js';
+} from '../cards/restaurant-summary.js';
+import type { Position } from '../geo/position.js';
 import type { RestaurantListItem } from './schemas.js';
 
 export type ListItemRow = RestaurantCardRow &
@@ -15,8 +15,8 @@ export const RESTAURANT_TABLES = sql`restaurants
   JOIN restaurant_summaries summaries ON summaries.restaurant_id = restaurants.id`;
 
 /** The columns of a `ListItemRow`, for a query on `RESTAURANT_TABLES`. */
-export function selectListItemColumns(position: Position | null): Sql {
-  return sql`${selectRestaurantCardColumns(position)}, restaurants.address, restaurants.lat, restaurants.lng`;
+export function buildListItemColumns(position: Position | null): Sql {
+  return sql`${buildRestaurantCardColumns(position)}, restaurants.address, restaurants.lat, restaurants.lng`;
 }
 
 export function presentListItem(

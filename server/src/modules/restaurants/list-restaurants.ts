@@ -1,20 +1,20 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
+import type { Viewer } from '../../http/authentication.js';
 import {
   createPage,
   decodeOffsetCursor,
   type Page,
 } from '../../http/pagination.js';
-import type { Viewer } from '../auth/sessions.js';
 import { getCity } from '../cities/get-city.js';
-import { selectPoint, type Position } from '../geo/position.js';
+import { buildPoint, type Position } from '../geo/position.js';
 import { parseTerms } from '../search/terms.js';
 import { findAlternativeTerms } from '../search/typos.js';
-import { selectMatches } from '../search/word-index.js';
+import { buildMatchesQuery } from '../search/word-index.js';
 import {
+  buildListItemColumns,
   presentListItem,
   RESTAURANT_TABLES,
-  selectListItemColumns,
   type ListItemRow,
 } from './list-item.js';
 import type { RestaurantListItem } from './schemas.js';
@@ -31,7 +31,7 @@ interface RestaurantScope {
   position: Position | null;
 }
 
-function hasCityCurrency(cityId: string): Sql {
+function buildCityCurrencyCondition(cityId: string): Sql {
   return sql`summaries.currency = (SELECT currency FROM cities WHERE id = ${cityId})`;
 }
 
@@ -41,18 +41,18 @@ function findListedRows(
 ): Promise<ListItemRow[]> {
   const page = sql`LIMIT ${raw(String(PAGE_SIZE + 1))} OFFSET ${offset}`;
   if (!position) {
-    return selectRows(sql`SELECT ${selectListItemColumns(null)} FROM ${RESTAURANT_TABLES}
+    return selectRows(sql`SELECT ${buildListItemColumns(null)} FROM ${RESTAURANT_TABLES}
       WHERE restaurants.status = 'active' AND restaurants.city_id = ${cityId}
       ORDER BY restaurants.search_text, restaurants.id ${page}`);
   }
   // The filters stay outside the nearest-first scan. Inside it, the planner sorts every restaurant in the radius instead.
-  return selectRows(sql`SELECT ${selectListItemColumns(position)}
+  return selectRows(sql`SELECT ${buildListItemColumns(position)}
     FROM (
       SELECT * FROM (
-        SELECT *, position <-> ${selectPoint(position)} AS distance FROM restaurant_summaries
+        SELECT *, position <-> ${buildPoint(position)} AS distance FROM restaurant_summaries
         WHERE is_listed ORDER BY distance LIMIT ${raw(String(MAX_NEAREST_COUNT))}
       ) summaries
-      WHERE distance <= ${MAX_DISTANCE_METERS} AND ${hasCityCurrency(cityId)} ORDER BY distance ${page}
+      WHERE distance <= ${MAX_DISTANCE_METERS} AND ${buildCityCurrencyCondition(cityId)} ORDER BY distance ${page}
     ) summaries
     JOIN restaurants ON restaurants.id = summaries.restaurant_id ORDER BY distance`);
 }
@@ -61,9 +61,9 @@ function findPendingRows(
   { cityId, position }: RestaurantScope,
   authorId: string,
 ): Promise<ListItemRow[]> {
-  return selectRows(sql`SELECT ${selectListItemColumns(position)} FROM ${RESTAURANT_TABLES}
-    WHERE summaries.pending_author_id = ${authorId} AND ${hasCityCurrency(cityId)}
-      AND (restaurants.city_id = ${cityId} OR summaries.position <-> ${selectPoint(position)} <= ${MAX_DISTANCE_METERS})
+  return selectRows(sql`SELECT ${buildListItemColumns(position)} FROM ${RESTAURANT_TABLES}
+    WHERE summaries.pending_author_id = ${authorId} AND ${buildCityCurrencyCondition(cityId)}
+      AND (restaurants.city_id = ${cityId} OR summaries.position <-> ${buildPoint(position)} <= ${MAX_DISTANCE_METERS})
     ORDER BY restaurants.created_at DESC`);
 }
 
@@ -71,8 +71,8 @@ function findMatchingRows(
   scope: RestaurantScope,
   terms: string[],
 ): Promise<ListItemRow[]> {
-  return selectRows(sql`SELECT ${selectListItemColumns(scope.position)} FROM ${RESTAURANT_TABLES}
-    JOIN (${selectMatches({ ...scope, terms }, 'restaurant', MAX_MATCH_COUNT)}) matches ON target_id = restaurants.id
+  return selectRows(sql`SELECT ${buildListItemColumns(scope.position)} FROM ${RESTAURANT_TABLES}
+    JOIN (${buildMatchesQuery({ ...scope, terms }, 'restaurant', MAX_MATCH_COUNT)}) matches ON target_id = restaurants.id
     ORDER BY "distanceMeters", is_partial, rank, target_id`);
 }
 

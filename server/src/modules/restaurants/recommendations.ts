@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { runInTransaction } from '../../database/connection.js';
 import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
 import {
   createPage,
   decodeCursor,
@@ -10,12 +11,11 @@ import {
   type Page,
 } from '../../http/pagination.js';
 import { idSchema } from '../../http/validation.js';
-import type { Viewer } from '../auth/sessions.js';
 import { castVote } from '../votes/votes.js';
 import {
+  buildListItemColumns,
   presentListItem,
   RESTAURANT_TABLES,
-  selectListItemColumns,
   type ListItemRow,
 } from './list-item.js';
 import type { Recommendation } from './schemas.js';
@@ -34,8 +34,8 @@ type RecommendationRow = ListItemRow &
   };
 
 /** One row for each restaurant that `viewer` recommended or added. */
-function selectRecommendations(viewer: Viewer): Sql {
-  return sql`SELECT ${selectListItemColumns(null)}, removal_reason AS "removalReason", merged_into_id AS "mergedIntoId",
+function buildRecommendationsQuery(viewer: Viewer): Sql {
+  return sql`SELECT ${buildListItemColumns(null)}, removal_reason AS "removalReason", merged_into_id AS "mergedIntoId",
       (created_by = ${viewer.id}) IS TRUE AS "isAuthor", entries.created_at AS "createdAt"
     FROM ${RESTAURANT_TABLES} JOIN (
       SELECT restaurant_id, max(created_at) AS created_at FROM (
@@ -66,7 +66,7 @@ export async function listRecommendations(
 ): Promise<Page<Recommendation>> {
   const after = decodeCursor(cursorSchema, cursor);
   const rows =
-    await selectRows<RecommendationRow>(sql`${selectRecommendations(viewer)}
+    await selectRows<RecommendationRow>(sql`${buildRecommendationsQuery(viewer)}
     WHERE ${after ? sql`(entries.created_at, restaurants.id) < (${after[0]}, ${after[1]})` : sql`true`}
     ORDER BY entries.created_at DESC, restaurants.id DESC LIMIT ${PAGE_SIZE + 1}`);
   return createPage(
@@ -87,7 +87,7 @@ export function createRecommendation(
       transaction,
     );
     const [row] = await selectRows<RecommendationRow>(
-      sql`${selectRecommendations(viewer)} WHERE restaurants.id = ${id}`,
+      sql`${buildRecommendationsQuery(viewer)} WHERE restaurants.id = ${id}`,
       transaction,
     );
     if (!row) {

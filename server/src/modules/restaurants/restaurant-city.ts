@@ -3,8 +3,8 @@ import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import { createFieldError } from '../../http/api-error.js';
 import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
-import { selectCityIdAt } from '../geo/city-at-position.js';
-import { selectPoint, type Position } from '../geo/position.js';
+import { buildCityIdAt } from '../geo/city-at-position.js';
+import { buildPoint, type Position } from '../geo/position.js';
 
 const MAX_DISTANCE_METERS = 25_000;
 
@@ -18,7 +18,7 @@ export async function resolveRestaurantCity(
   chosenCity: CityResponse,
   transaction?: Transaction,
 ): Promise<CityResponse> {
-  const point = selectPoint(position);
+  const point = buildPoint(position);
   const [row] = await selectRows<{ city: CityResponse }>(
     sql`SELECT ${CITY_JSON} AS city FROM cities WHERE currency = ${chosenCity.currency} AND id = COALESCE(
       (SELECT city_id COLLATE "default" FROM restaurant_summaries
@@ -26,7 +26,7 @@ export async function resolveRestaurantCity(
           AND position <@ cube_enlarge(${point}, ${MAX_DISTANCE_METERS}, 3) AND position <-> ${point} <= ${MAX_DISTANCE_METERS}
         ORDER BY position <-> ${point} LIMIT 1),
       (SELECT id FROM cities WHERE id = ${chosenCity.id} AND to_cartesian(lat, lng) <-> ${point} <= ${MAX_DISTANCE_METERS}),
-      ${selectCityIdAt(position)})`,
+      ${buildCityIdAt(position)})`,
     transaction,
   );
   if (!row) {

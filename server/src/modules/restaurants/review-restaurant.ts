@@ -1,11 +1,11 @@
 import type { Transaction } from 'sequelize';
 import { z } from 'zod';
-import { ApiError, createFieldError } from '../../http/api-error.js';
+import { createFieldError } from '../../http/api-error.js';
 import { REMOVAL_REASONS, Restaurant } from '../../models/restaurant.js';
+import type { CityResponse } from '../cities/city-response.js';
 import { announceRestaurantStatusChange } from '../foodlists/list-changes.js';
 import type { Position } from '../geo/position.js';
-import { lockRestaurant } from '../summaries/lock-restaurant.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import { changeRestaurantAsTeam } from '../restaurant-changes/change-restaurants.js';
 import { resolveRestaurantCity } from './restaurant-city.js';
 
 /** A duplicate is merged instead. */
@@ -18,46 +18,31 @@ export type RestaurantEdit = Pick<
   'name' | 'category' | 'phone' | 'whatsapp' | 'website' | 'menuUrl' | 'hours'
 > & { address: string; position: Position | null };
 
-/** A merged restaurant only points to its survivor, so the team cannot change it. */
-export async function lockForReview(
+/** Saves the attributes that `setAttributes` sets, and marks the restaurant as reviewed. */
+function saveReview(
   restaurantId: string,
   transaction: Transaction,
-) {
-  const { city, mergedIntoId } = await lockRestaurant(
-    restaurantId,
-    transaction,
-  );
-  if (mergedIntoId) {
-    throw new ApiError(
-      409,
-      'restaurant_merged',
-      `Restaurant "${restaurantId}" was merged into "${mergedIntoId}"`,
-    );
-  }
-  const restaurant = await Restaurant.findByPk(restaurantId, {
-    rejectOnEmpty: true,
-    transaction,
-  });
-  return { restaurant, city };
-}
-
-async function saveReview(
-  restaurant: Restaurant,
-  transaction: Transaction,
+  setAttributes: (restaurant: Restaurant, city: CityResponse) => unknown,
 ): Promise<void> {
-  if (restaurant.status === 'active' && restaurant.lat === null) {
-    throw createFieldError(
-      'position_required',
-      'position',
-      'is required for an active restaurant',
-    );
-  }
-  const wasActive = restaurant.previous('status') === 'active';
-  await restaurant.set({ reviewedAt: new Date() }).save({ transaction });
-  if (wasActive !== (restaurant.status === 'active')) {
-    await announceRestaurantStatusChange(restaurant.id, transaction);
-  }
-  await refreshRestaurantSummaries([restaurant.id], transaction);
+  return changeRestaurantAsTeam(restaurantId, transaction, async ({ city }) => {
+    const restaurant = await Restaurant.findByPk(restaurantId, {
+      rejectOnEmpty: true,
+      transaction,
+    });
+    await setAttributes(restaurant, city);
+    if (restaurant.status === 'active' && restaurant.lat === null) {
+      throw createFieldError(
+        'position_required',
+        'position',
+        'is required for an active restaurant',
+      );
+    }
+    const wasActive = restaurant.previous('status') === 'active';
+    await restaurant.set({ reviewedAt: new Date() }).save({ transaction });
+    if (wasActive !== (restaurant.status === 'active')) {
+      await announceRestaurantStatusChange(restaurant.id, transaction);
+    }
+  });
 }
 
 /** A new position can put a pending restaurant in another city. Any other stays in its city, whose lists may have it. */
@@ -66,28 +51,28 @@ export async function editRestaurant(
   { position, ...details }: RestaurantEdit,
   transaction: Transaction,
 ): Promise<void> {
-  const { restaurant, city } = await lockForReview(restaurantId, transaction);
-  restaurant.set({
-    ...details,
-    lat: position?.lat ?? null,
-    lng: position?.lng ?? null,
-  });
-  if (position && (restaurant.changed('lat') || restaurant.changed('lng'))) {
-    const { id: cityId } = await resolveRestaurantCity(
-      position,
-      city,
-      transaction,
-    );
-    if (cityId !== city.id && restaurant.status !== 'pending') {
-      throw createFieldError(
-        'position_outside_city',
-        'lat',
-        `the position is in city "${cityId}", not "${city.id}"`,
+  await saveReview(restaurantId, transaction, async (restaurant, city) => {
+    restaurant.set({
+      ...details,
+      lat: position?.lat ?? null,
+      lng: position?.lng ?? null,
+    });
+    if (position && (restaurant.changed('lat') || restaurant.changed('lng'))) {
+      const { id: cityId } = await resolveRestaurantCity(
+        position,
+        city,
+        transaction,
       );
+      if (cityId !== city.id && restaurant.status !== 'pending') {
+        throw createFieldError(
+          'position_outside_city',
+          'lat',
+          `the position is in city "${cityId}", not "${city.id}"`,
+        );
+      }
+      restaurant.set({ cityId });
     }
-    restaurant.set({ cityId });
-  }
-  await saveReview(restaurant, transaction);
+  });
 }
 
 /** Lists a pending restaurant, or a removed one again. */
@@ -95,9 +80,9 @@ export async function approveRestaurant(
   restaurantId: string,
   transaction: Transaction,
 ): Promise<void> {
-  const { restaurant } = await lockForReview(restaurantId, transaction);
-  restaurant.set({ status: 'active', removalReason: null });
-  await saveReview(restaurant, transaction);
+  await saveReview(restaurantId, transaction, restaurant =>
+    restaurant.set({ status: 'active', removalReason: null }),
+  );
 }
 
 /** Rejects a pending restaurant or takes a listed one down. Its prices, photos and votes return if it is approved later. */
@@ -106,7 +91,7 @@ export async function removeRestaurant(
   removalReason: z.output<typeof removalReasonSchema>,
   transaction: Transaction,
 ): Promise<void> {
-  const { restaurant } = await lockForReview(restaurantId, transaction);
-  restaurant.set({ status: 'removed', removalReason });
-  await saveReview(restaurant, transaction);
+  await saveReview(restaurantId, transaction, restaurant =>
+    restaurant.set({ status: 'removed', removalReason }),
+  );
 }

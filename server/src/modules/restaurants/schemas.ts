@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { cursorParameterSchema } from '../../http/pagination.js';
 import { REMOVAL_REASONS } from '../../models/restaurant.js';
+import {
+  categorySchema,
+  restaurantCardSchema,
+} from '../cards/restaurant-summary.js';
 import { cityIdSchema, citySchema } from '../cities/city-response.js';
 import { clientIdSchema } from '../client-mutations/run-once.js';
 import {
@@ -10,10 +14,6 @@ import {
 } from '../geo/position.js';
 import { restaurantPhotoSchema } from '../photos/schemas.js';
 import { restaurantMealSchema } from '../prices/schemas.js';
-import {
-  categorySchema,
-  restaurantCardSchema,
-} from '../summaries/restaurant-summary.js';
 import { defineNameSchema } from '../text/schemas.js';
 
 const MAX_NAME_LENGTH = 80;

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { sequelize } from '../../database/connection.js';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 import { useTestDatabase } from '../../test/database.js';
 import { createCity, createRestaurant } from '../../test/factories.js';
 import { countRowsRead } from '../../test/rows-read.js';
@@ -14,7 +14,7 @@ test.each([20, 200, 2_000])(
   async wordCount => {
     const city = await createCity();
     const restaurant = await createRestaurant(city);
-    await selectRows(sql`
+    await executeStatement(sql`
       INSERT INTO meals (restaurant_id, dish_name, search_text, is_side_or_drink, current_price, label, observed_at)
       SELECT ${restaurant.id}, '', 'chicken word' || index % ${wordCount} || ' word' || index / ${wordCount}, false,
         5 + index % 37, 'from_restaurant', now()

@@ -1,32 +1,28 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { hideTextFromPlanner, selectRowSets } from '../../database/query.js';
-import { VISIBLE_ITEMS } from '../foodlists/item-sql.js';
-import {
-  MEAL_COLUMNS,
-  presentMeal,
-  type MealRow,
-} from '../prices/meal-response.js';
+import { presentMeal, type MealRow } from '../cards/meal-response.js';
+import { buildRestaurantCardColumns, MEAL_COLUMNS } from '../cards/queries.js';
 import {
   presentRestaurantCard,
-  selectRestaurantCardColumns,
   type RestaurantCardRow,
-} from '../summaries/restaurant-summary.js';
+} from '../cards/restaurant-summary.js';
+import { VISIBLE_ITEMS } from '../foodlists/item-sql.js';
 import type { SearchResults } from './schemas.js';
 import { findCategory } from './terms.js';
-import { selectMatches, type SearchScope } from './word-index.js';
+import { buildMatchesQuery, type SearchScope } from './word-index.js';
 
 const MAX_RESTAURANT_COUNT = 15;
 const MAX_DISH_COUNT = 20;
 const MAX_LIST_COUNT = 5;
 
 /** The closest names, with priced and popular restaurants first, and the cheapest of a category that the terms name. */
-function selectRestaurants(scope: SearchScope): Sql {
+function buildRestaurantsQuery(scope: SearchScope): Sql {
   const limit = raw(String(MAX_RESTAURANT_COUNT));
   return sql`
-    SELECT ${selectRestaurantCardColumns(null)}, summaries.meal_count AS "mealCount"
+    SELECT ${buildRestaurantCardColumns(null)}, summaries.meal_count AS "mealCount"
     FROM (
       SELECT target_id, bool_and(is_partial) AS is_partial, min(rank) AS rank FROM (
-        (${selectMatches(scope, 'restaurant', MAX_RESTAURANT_COUNT)})
+        (${buildMatchesQuery(scope, 'restaurant', MAX_RESTAURANT_COUNT)})
         UNION ALL (
           SELECT restaurant_id, false, NULL FROM restaurant_summaries
           WHERE is_listed AND city_id = ${hideTextFromPlanner(scope.cityId)}
@@ -43,21 +39,21 @@ function selectRestaurants(scope: SearchScope): Sql {
 }
 
 /** Cheapest first, with drinks and sides after meals. */
-function selectDishes(scope: SearchScope): Sql {
+function buildDishesQuery(scope: SearchScope): Sql {
   return sql`
-    SELECT ${selectRestaurantCardColumns(null)}, ${MEAL_COLUMNS}
-    FROM (${selectMatches(scope, 'dish', MAX_DISH_COUNT)}) matches
+    SELECT ${buildRestaurantCardColumns(null)}, ${MEAL_COLUMNS}
+    FROM (${buildMatchesQuery(scope, 'dish', MAX_DISH_COUNT)}) matches
     JOIN meals ON meals.id = target_id
     JOIN restaurants ON restaurants.id = meals.restaurant_id
     JOIN restaurant_summaries summaries ON summaries.restaurant_id = meals.restaurant_id
     ORDER BY is_partial, rank, target_id`;
 }
 
-function selectLists(scope: SearchScope): Sql {
+function buildListsQuery(scope: SearchScope): Sql {
   return sql`
     SELECT id, title, official,
       (SELECT count(*)::int FROM ${VISIBLE_ITEMS} WHERE list_id = foodlists.id) AS "restaurantCount"
-    FROM (${selectMatches(scope, 'list', MAX_LIST_COUNT)}) matches
+    FROM (${buildMatchesQuery(scope, 'list', MAX_LIST_COUNT)}) matches
     JOIN foodlists ON foodlists.id = target_id
     ORDER BY is_partial, rank, target_id`;
 }
@@ -68,9 +64,9 @@ export async function findResults(scope: SearchScope): Promise<SearchResults> {
     dishes: (RestaurantCardRow & MealRow)[];
     lists: SearchResults['lists'];
   }>({
-    restaurants: selectRestaurants(scope),
-    dishes: selectDishes(scope),
-    lists: selectLists(scope),
+    restaurants: buildRestaurantsQuery(scope),
+    dishes: buildDishesQuery(scope),
+    lists: buildListsQuery(scope),
   });
   return {
     restaurants: restaurants.map(row => ({

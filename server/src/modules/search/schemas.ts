@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { mealSchema } from '../cards/meal-response.js';
+import { restaurantCardSchema } from '../cards/restaurant-summary.js';
 import { cityIdSchema } from '../cities/city-response.js';
-import { mealSchema } from '../prices/meal-response.js';
-import { restaurantCardSchema } from '../summaries/restaurant-summary.js';
 
 const MAX_QUERY_LENGTH = 100;
 

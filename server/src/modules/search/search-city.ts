@@ -1,4 +1,4 @@
-import type { Viewer } from '../auth/sessions.js';
+import type { Viewer } from '../../http/authentication.js';
 import { getCity } from '../cities/get-city.js';
 import { findResults } from './result-groups.js';
 import type { SearchResults } from './schemas.js';

@@ -1,7 +1,7 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import { removePluralEnding, toLikePattern } from './terms.js';
-import { startsWith, type SearchScope } from './word-index.js';
+import { buildPrefixCondition, type SearchScope } from './word-index.js';
 
 const MIN_CORRECTABLE_LENGTH = 4;
 const MIN_PART_LENGTH = 2;
@@ -26,7 +26,7 @@ function isOneEditApart(first: string, second: string): boolean {
   );
 }
 
-function selectUses(cityId: string, wordCondition: Sql): Sql {
+function buildUsesQuery(cityId: string, wordCondition: Sql): Sql {
   return sql`SELECT search_text FROM search_entries
     WHERE city_id = ${cityId} AND kind IN ('restaurant', 'dish', 'list') AND ${wordCondition}
     LIMIT ${raw(String(MAX_USE_COUNT))}`;
@@ -39,7 +39,7 @@ function listCandidates({ cityId, terms }: SearchScope) {
   return selectRows<{ term: string; candidate: string }>(sql`
     SELECT term, candidate
     FROM unnest((SELECT ${terms}::text[]), ${patterns}) AS terms (term, pattern),
-      LATERAL (SELECT count(*) FROM (${selectUses(cityId, startsWith(sql`word`, sql`term`))}) uses) term_uses,
+      LATERAL (SELECT count(*) FROM (${buildUsesQuery(cityId, buildPrefixCondition(sql`word`, sql`term`))}) uses) term_uses,
       LATERAL (
         SELECT DISTINCT word AS candidate FROM search_words
         WHERE city_id = ${cityId}
@@ -47,7 +47,7 @@ function listCandidates({ cityId, terms }: SearchScope) {
       ) candidates,
       LATERAL (
         SELECT count(*), bool_or(' ' || search_text LIKE ALL (array_remove(${patterns}, pattern))) AS has_other_terms
-        FROM (${selectUses(cityId, sql`word = candidate`)}) uses
+        FROM (${buildUsesQuery(cityId, sql`word = candidate`)}) uses
       ) candidate_uses
     WHERE length(term) >= ${MIN_CORRECTABLE_LENGTH} AND candidate_uses.count > ${CORRECTION_FACTOR} * term_uses.count
     ORDER BY has_other_terms DESC, candidate_uses.count DESC, candidate`);
@@ -76,8 +76,8 @@ async function splitTerm(
     FROM (SELECT ${term}::text AS term) typed,
       generate_series(${MIN_PART_LENGTH}, length(term) - ${MIN_PART_LENGTH}) head_length,
       left(term, head_length) head, substr(term, head_length + 1) tail
-    WHERE EXISTS (${selectUses(cityId, sql`word = head`)})
-      AND EXISTS (${selectUses(cityId, startsWith(sql`word`, sql`tail`))})
+    WHERE EXISTS (${buildUsesQuery(cityId, sql`word = head`)})
+      AND EXISTS (${buildUsesQuery(cityId, buildPrefixCondition(sql`word`, sql`tail`))})
     ORDER BY head_length DESC LIMIT 1`);
   return split?.terms ?? null;
 }

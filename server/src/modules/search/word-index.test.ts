@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { runInTransaction } from '../../database/connection.js';
-import { selectRows } from '../../database/query.js';
+import { executeStatement, selectRows } from '../../database/query.js';
 import { Meal } from '../../models/meal.js';
 import { Restaurant } from '../../models/restaurant.js';
 import { useTestApp } from '../../test/app.js';
@@ -13,7 +13,7 @@ import {
   createRestaurant,
 } from '../../test/factories.js';
 import { recordPrices } from '../prices/record-prices.js';
-import { lockRestaurant } from '../summaries/lock-restaurant.js';
+import { changeRestaurant } from '../restaurant-changes/change-restaurants.js';
 
 const { request } = useTestApp();
 
@@ -144,12 +144,13 @@ test('adding a new word does not wait for an open transaction that adds it too',
   ];
 
   await runInTransaction(async transaction => {
-    const lockedRestaurant = await lockRestaurant(first.id, transaction);
-    await recordPrices(
-      lockedRestaurant,
-      [{ dishName: 'Pupusa', price: '3' }],
-      origin,
-      transaction,
+    await changeRestaurant(first.id, transaction, restaurant =>
+      recordPrices(
+        restaurant,
+        [{ dishName: 'Pupusa', price: '3' }],
+        origin,
+        transaction,
+      ),
     );
     await createPrice(second, { dishName: 'Pupusa' });
   });
@@ -160,10 +161,10 @@ test('adding a new word does not wait for an open transaction that adds it too',
 test("adding a dish looks up its own words, not the city's whole vocabulary", async () => {
   const city = await createCity();
   const restaurant = await createRestaurant(city);
-  await selectRows(
+  await executeStatement(
     sql`INSERT INTO search_words SELECT ${city.id}, 'dish', 'word' || index FROM generate_series(1, 5000) index`,
   );
-  await selectRows(sql`ANALYZE search_words`);
+  await executeStatement(sql`ANALYZE search_words`);
 
   const readCount = await runInTransaction(async transaction => {
     async function countVocabularyReads() {
@@ -174,11 +175,13 @@ test("adding a dish looks up its own words, not the city's whole vocabulary", as
       return row!.count;
     }
     const countBefore = await countVocabularyReads();
-    await recordPrices(
-      await lockRestaurant(restaurant.id, transaction),
-      [{ dishName: 'Pupusa plate', price: '3' }],
-      origin,
-      transaction,
+    await changeRestaurant(restaurant.id, transaction, lockedRestaurant =>
+      recordPrices(
+        lockedRestaurant,
+        [{ dishName: 'Pupusa plate', price: '3' }],
+        origin,
+        transaction,
+      ),
     );
     return (await countVocabularyReads()) - countBefore;
   });

@@ -1,6 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { hideTextFromPlanner } from '../../database/query.js';
-import type { Viewer } from '../auth/sessions.js';
+import type { Viewer } from '../../http/authentication.js';
 import { listWholeWords, toLikePattern } from './terms.js';
 
 /** A prefix that starts more of a city's words than this searches the first ones, in alphabetical order. */
@@ -13,7 +13,7 @@ export interface SearchScope {
   terms: string[];
 }
 
-export function startsWith(column: Sql, prefix: Sql): Sql {
+export function buildPrefixCondition(column: Sql, prefix: Sql): Sql {
   // LIKE with a bound pattern cannot use an index in a prepared plan; a range can.
   return sql`${column} >= ${prefix} AND ${column} < ${prefix} || chr(1114111)`;
 }
@@ -22,7 +22,7 @@ export function startsWith(column: Sql, prefix: Sql): Sql {
  * Selects `target_id, is_partial, rank` of the best `limit` documents of `kind` that the viewer may see.
  * It reads at most `limit` index entries for each word that the longest term starts, and merges them.
  */
-export function selectMatches(
+export function buildMatchesQuery(
   { viewer, cityId, terms }: SearchScope,
   kind: 'restaurant' | 'dish' | 'list',
   limit: number,
@@ -35,7 +35,7 @@ export function selectMatches(
     SELECT target_id, bool_and(words.word <> ALL (${listWholeWords(longestTerm)}::text[])) AS is_partial, rank
     FROM (
       SELECT DISTINCT word FROM search_words
-      WHERE ${isInScope} AND ${startsWith(sql`word`, hideTextFromPlanner(longestTerm))}
+      WHERE ${isInScope} AND ${buildPrefixCondition(sql`word`, hideTextFromPlanner(longestTerm))}
       ORDER BY word LIMIT ${raw(String(MAX_WORD_COUNT))}
     ) words, LATERAL (
       SELECT target_id, rank FROM search_entries

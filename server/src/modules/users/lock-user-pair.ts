@@ -1,7 +1,7 @@
 import type { Transaction } from 'sequelize';
 import { createFieldError, createNotFoundError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
 import { User } from '../../models/user.js';
-import type { Viewer } from '../auth/sessions.js';
 
 /** Orders a follow against a block or a deletion of either member. Locks in id order, which rules out a deadlock. */
 export async function lockUserPair(

@@ -1,13 +1,13 @@
 import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
 import type { User } from '../../models/user.js';
-import type { Viewer } from '../auth/sessions.js';
+import { buildProfileVisibilityCondition } from '../visibility/queries.js';
 import { countContributions, listBadges } from './badges.js';
-import { selectFollowedUsers, selectFollowers } from './follows.js';
+import { buildFollowedUsersQuery, buildFollowersQuery } from './follows.js';
 import type { CurrentUser, Profile } from './schemas.js';
 import { presentUserSummary } from './user-summary.js';
-import { isProfileVisible } from './visibility.js';
 
 type ProfileRow = Pick<
   User,
@@ -25,13 +25,13 @@ async function getProfileRow(
   const [row] = await selectRows<ProfileRow>(sql`
     SELECT users.id, username, photo_id AS "photoId", food_friend AS "foodFriend", city_id AS "cityId",
       maps_app AS "mapsApp", cities.name AS "cityName",
-      (SELECT count(*) FROM (${selectFollowers(userId, viewer)}) followers)::integer AS "followerCount",
-      (SELECT count(*) FROM (${selectFollowedUsers(userId, viewer)}) followed)::integer AS "followingCount",
+      (SELECT count(*) FROM (${buildFollowersQuery(userId, viewer)}) followers)::integer AS "followerCount",
+      (SELECT count(*) FROM (${buildFollowedUsersQuery(userId, viewer)}) followed)::integer AS "followingCount",
       EXISTS (
         SELECT FROM follows WHERE follower_id = ${viewer?.id ?? null} AND target_type = 'user' AND target_id = users.id
       ) AS "isFollowing"
     FROM users LEFT JOIN cities ON cities.id = users.city_id
-    WHERE users.id = ${userId} AND ${isProfileVisible(viewer)}`);
+    WHERE users.id = ${userId} AND ${buildProfileVisibilityCondition(viewer)}`);
   if (!row) {
     throw createNotFoundError('user', userId);
   }

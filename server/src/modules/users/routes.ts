@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { deleteAccount } from '../../commands/delete-account.js';
 import { runInTransaction } from '../../database/connection.js';
 import {
   cursorParameterSchema,
@@ -7,14 +8,14 @@ import {
 import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
-import { deleteAccount } from './delete-account.js';
+import { assertProfileVisible } from '../visibility/queries.js';
+import { updateProfile } from './accounts.js';
 import {
+  buildFollowedUsersQuery,
+  buildFollowersQuery,
   followUser,
-  selectFollowedUsers,
-  selectFollowers,
   unfollowUser,
 } from './follows.js';
-import { updateMember } from './members.js';
 import { getCurrentUser, getProfile } from './profiles.js';
 import {
   currentUserSchema,
@@ -28,7 +29,6 @@ import {
   USERNAME_STATUSES,
   usernameSchema,
 } from './usernames.js';
-import { assertProfileVisible } from './visibility.js';
 
 const profileRateLimit = defineRateLimit({
   name: 'profile-changes',
@@ -61,7 +61,7 @@ export const userRoutes = [
     body: profileChangesSchema,
     response: currentUserSchema,
     async handle({ viewer, body }) {
-      await updateMember(viewer, body);
+      await updateProfile(viewer, body);
       return getCurrentUser(viewer);
     },
   }),
@@ -111,7 +111,10 @@ export const userRoutes = [
     response: definePageSchema(userSummarySchema),
     async handle({ viewer, params, query }) {
       await assertProfileVisible(params.id, viewer);
-      return selectUserPage(selectFollowers(params.id, viewer), query.cursor);
+      return selectUserPage(
+        buildFollowersQuery(params.id, viewer),
+        query.cursor,
+      );
     },
   }),
   defineRoute({
@@ -126,7 +129,7 @@ export const userRoutes = [
     async handle({ viewer, params, query }) {
       await assertProfileVisible(params.id, viewer);
       return selectUserPage(
-        selectFollowedUsers(params.id, viewer),
+        buildFollowedUsersQuery(params.id, viewer),
         query.cursor,
       );
     },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { getPhotoUrl } from '../../http/photo-urls.js';
 import { FOOD_FRIENDS, type User } from '../../models/user.js';
-import { getPhotoUrl } from '../photos/photo-urls.js';
 
 export const foodFriendSchema = z.enum(FOOD_FRIENDS).meta({ id: 'FoodFriend' });
 

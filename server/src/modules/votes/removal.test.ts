@@ -10,7 +10,7 @@ import {
 } from '../../test/foodlist-factories.js';
 import { listEditableItems } from '../foodlists/edit-items.js';
 import { getFoodlist } from '../foodlists/read-foodlists.js';
-import { removeVotedOutItems } from './removal.js';
+import { removeVotedOutItems } from '../foodlists/vote-removal.js';
 
 useTestDatabase();
 

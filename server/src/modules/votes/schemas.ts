@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { clientIdSchema } from '../client-mutations/run-once.js';
-
-export const voteValueSchema = z
-  .union([z.literal(1), z.literal(-1), z.literal(0)], 'must be 1, -1 or 0')
-  .meta({ id: 'VoteValue', description: '0 is no vote.' });
+import { voteValueSchema } from '../foodlists/schemas.js';
 
 export const voteBodySchema = z.object({
   clientId: clientIdSchema,

@@ -1,18 +1,22 @@
 import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { enqueueJob } from '../../database/enqueue-job.js';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
-import type { VoteValue } from '../../models/vote.js';
-import { NOTIFY_UPVOTE_JOB } from '../notifications/triggers.js';
-import { lockRestaurantForMember } from '../summaries/lock-restaurant.js';
-import { refreshRestaurantSummaries } from '../summaries/refresh-summaries.js';
+import { Vote, type VoteValue } from '../../models/vote.js';
+import { recountListVotes } from '../foodlists/vote-counts.js';
 import {
   applyRemovalRule,
   meetsRemovalThreshold,
   type VoteCounts,
-} from './removal.js';
+} from '../foodlists/vote-removal.js';
+import {
+  changeRestaurantAsUser,
+  changeRestaurants,
+} from '../restaurant-changes/change-restaurants.js';
 import type { VoteResult } from './schemas.js';
+
+export const NOTIFY_UPVOTE_JOB = 'notify_upvote';
 
 interface VoteInput {
   userId: string;
@@ -42,16 +46,16 @@ export async function castVote(
   }: VoteInput,
   transaction: Transaction,
 ): Promise<VoteChange> {
-  const { id: restaurantId } = await lockRestaurantForMember(
+  return changeRestaurantAsUser(
     requestedId,
     userId,
     transaction,
-  );
-  const [stored] = await selectRows<{
-    previousValue: VoteValue | null;
-    savedValue: VoteValue | null;
-  }>(
-    sql`WITH saved AS (
+    async ({ id: restaurantId }) => {
+      const [stored] = await executeStatement<{
+        previousValue: VoteValue | null;
+        savedValue: VoteValue | null;
+      }>(
+        sql`WITH saved AS (
         INSERT INTO votes (user_id, list_id, restaurant_id, value, created_at)
         SELECT ${userId}, ${listId}, ${restaurantId}, ${value}, ${votedAt}
         WHERE ${listId}::uuid IS NULL OR EXISTS (SELECT FROM foodlists WHERE id = ${listId})
@@ -62,19 +66,21 @@ export async function castVote(
         SELECT value FROM votes
         WHERE restaurant_id = ${restaurantId} AND user_id = ${userId} AND list_id IS NOT DISTINCT FROM ${listId}
       ) AS "previousValue"`,
-    transaction,
+        transaction,
+      );
+      const previousValue = stored?.previousValue ?? 0;
+      const currentValue = stored?.savedValue ?? previousValue;
+
+      if (currentValue === 1 && previousValue !== 1) {
+        await enqueueJob(
+          NOTIFY_UPVOTE_JOB,
+          { voterId: userId, listId, restaurantId },
+          { transaction },
+        );
+      }
+      return { restaurantId, previousValue, currentValue };
+    },
   );
-  const previousValue = stored?.previousValue ?? 0;
-  const currentValue = stored?.savedValue ?? previousValue;
-  await refreshRestaurantSummaries([restaurantId], transaction);
-  if (currentValue === 1 && previousValue !== 1) {
-    await enqueueJob(
-      NOTIFY_UPVOTE_JOB,
-      { voterId: userId, listId, restaurantId },
-      { transaction },
-    );
-  }
-  return { restaurantId, previousValue, currentValue };
 }
 
 /** Votes on an item of a published list, and applies the removal rule. */
@@ -89,7 +95,7 @@ export async function castListVote(
   );
   const getCountChange = (value: VoteValue) =>
     Number(currentValue === value) - Number(previousValue === value);
-  const [counts] = await selectRows<VoteCounts>(
+  const [counts] = await executeStatement<VoteCounts>(
     sql`UPDATE list_items
       SET upvote_count = upvote_count + ${getCountChange(1)}, downvote_count = downvote_count + ${getCountChange(-1)}
       FROM foodlists
@@ -112,4 +118,21 @@ export async function castListVote(
     myVote: currentValue,
     isRemoved,
   };
+}
+
+/** Deletes a user's votes and recommendations, and corrects every count that included them. */
+export async function deleteUserVotes(
+  userId: string,
+  transaction: Transaction,
+): Promise<void> {
+  const votes = await Vote.findAll({
+    attributes: ['restaurantId'],
+    where: { userId },
+    transaction,
+  });
+  const restaurantIds = votes.map(vote => vote.restaurantId);
+  await changeRestaurants(restaurantIds, transaction, async () => {
+    await Vote.destroy({ where: { userId }, transaction });
+    await recountListVotes(restaurantIds, transaction);
+  });
 }

@@ -7,7 +7,7 @@ import {
   createDatabaseIfAbsent,
   dropDatabase,
 } from '../../../dev/databases.js';
-import { getPhotoUrl } from '../../modules/photos/photo-urls.js';
+import { getPhotoUrl } from '../../http/photo-urls.js';
 import { dumpDatabase } from '../database.js';
 import {
   createCity,

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 import { useTestApp } from '../app.js';
 import { createMember, createPrice } from '../factories.js';
 import { createListedRestaurants } from '../foodlist-factories.js';
@@ -109,7 +109,7 @@ async function createSender(operation: Operation) {
   }
 
   return async (overrides: Record<string, unknown>) => {
-    await selectRows(sql`DELETE FROM rate_limits`);
+    await executeStatement(sql`DELETE FROM rate_limits`);
     const getValues = (location: Field['location']) =>
       operation.fields
         .filter(

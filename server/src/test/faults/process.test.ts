@@ -2,8 +2,8 @@ import { spawnSync } from 'node:child_process';
 import sql from 'sql-template-tag';
 import { expect, test, vi } from 'vitest';
 import { runInTransaction } from '../../database/connection.js';
-import { selectRows } from '../../database/query.js';
-import { lockRestaurant } from '../../modules/summaries/lock-restaurant.js';
+import { executeStatement, selectRows } from '../../database/query.js';
+import { lockRestaurants } from '../../modules/restaurant-changes/queries.js';
 import { getDateDaysAgo } from '../../time.js';
 import { createTestEnvironment } from '../app.js';
 import { setCurrentTime, useTestDatabase } from '../database.js';
@@ -23,7 +23,7 @@ test('SIGTERM lets a request in progress finish, then exits with status 0', asyn
   const { token } = await createMember();
   const server = await startProductionServer(databaseUrl);
   const { response, exitCode } = await runInTransaction(async transaction => {
-    await lockRestaurant(restaurant.id, transaction);
+    await lockRestaurants([restaurant.id], transaction);
     const blockedResponse = fetch(`${server.origin}/price-reports`, {
       method: 'POST',
       headers: {
@@ -55,7 +55,7 @@ test('a nightly run that was missed during downtime happens at the next start', 
   const { meal } = await createPrice(restaurant, { source: 'team' });
   vi.useRealTimers();
   const lastRun = getDateDaysAgo(9);
-  await selectRows(sql`INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution)
+  await executeStatement(sql`INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since, last_execution)
     VALUES ('expire_verified_prices', ${lastRun}, ${lastRun})
     ON CONFLICT (identifier) DO UPDATE SET known_since = ${lastRun}, last_execution = ${lastRun}`);
   await Promise.all([

@@ -1,12 +1,13 @@
 import type { Request } from 'express';
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error.js';
+import type { ErrorCode } from '../../http/error-codes.js';
 import { toApiError } from '../../http/error-handler.js';
 import { parseInput } from '../../http/validation.js';
 import { MAX_LIST_ITEM_COUNT } from '../../modules/foodlists/edit-items.js';
 
 /** What the team reads in place of a module's technical message. */
-const ERROR_TEXTS: Record<string, string> = {
+const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   address_locked: 'Too many wrong codes for this address. Try again tomorrow.',
   code_being_sent: 'A code is on its way. Try again in a moment.',
   code_expired: 'That code has expired. Ask for a new one.',

@@ -1,11 +1,11 @@
 import { describe, expect, test, vi } from 'vitest';
+import { deleteAccount } from '../../commands/delete-account.js';
 import { runInTransaction } from '../../database/connection.js';
 import { Photo } from '../../models/photo.js';
 import { Report } from '../../models/report.js';
 import { TeamAction } from '../../models/team-action.js';
 import { saveIdentity } from '../../modules/auth/identities.js';
 import { submitProfilePhoto } from '../../modules/photos/profile-photos.js';
-import { deleteAccount } from '../../modules/users/delete-account.js';
 import {
   readNotice,
   TEAM_EMAIL,

@@ -1,10 +1,10 @@
 import type { Transaction } from 'sequelize';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
+import { banUser, unbanUser } from '../../../commands/ban-user.js';
+import { deleteAccount } from '../../../commands/delete-account.js';
 import { ApiError, createNotFoundError } from '../../../http/api-error.js';
 import { User } from '../../../models/user.js';
-import { deleteAccount } from '../../../modules/users/delete-account.js';
-import { banUser, unbanUser } from '../../../modules/users/members.js';
 import { readListQuery, selectPage } from '../paging.js';
 import {
   defineForm,
@@ -22,7 +22,7 @@ const GROUP_CONDITIONS = {
 };
 
 /** A condition on `users`: part of the username, or a whole email address or WhatsApp number. */
-function matchesQuery(query: string): Sql {
+function buildUserSearchCondition(query: string): Sql {
   return sql`(strpos(lower(username), lower(${query.replace(/^@/, '')})) > 0 OR id IN (
     SELECT user_id FROM identities WHERE email = lower(${query}) OR phone = ${query.replace(/[\s().-]/g, '')}))`;
 }
@@ -55,7 +55,7 @@ export const memberRoutes = [
         sql`SELECT id, username, role, banned_at AS "bannedAt", created_at AS "createdAt",
             (SELECT name FROM cities WHERE id = city_id) AS "cityName",
             (SELECT min(email) FROM identities WHERE user_id = users.id AND role = 'team') AS "teamEmail"
-          FROM users WHERE ${matchesQuery(query)} ${GROUP_CONDITIONS[group]}
+          FROM users WHERE ${buildUserSearchCondition(query)} ${GROUP_CONDITIONS[group]}
           ORDER BY lower(username)`,
         page,
       ),

@@ -12,7 +12,7 @@ import {
 import { parsePriceField } from '../../../modules/prices/parse-price.js';
 import { recordPrices } from '../../../modules/prices/record-prices.js';
 import { dishNameSchema } from '../../../modules/prices/schemas.js';
-import { lockForReview } from '../../../modules/restaurants/review-restaurant.js';
+import { changeRestaurantAsTeam } from '../../../modules/restaurant-changes/change-restaurants.js';
 import type { TeamMember } from '../../../modules/team/console-sessions.js';
 import { parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
@@ -46,22 +46,24 @@ function savePrice(
   restaurantId: string,
   form: z.output<typeof newPriceFormSchema>,
 ) {
-  return runAction(actor, async transaction => {
-    const { restaurant, city } = await lockForReview(restaurantId, transaction);
-    const { dishName, source } = form;
-    const price = parsePriceField('price', form.price, city);
-    await recordPrices(
-      { ...restaurant.get(), city },
-      [{ dishName, price }],
-      { source, userId: null, observedAt: new Date() },
-      transaction,
-    );
-    return {
-      type: source === 'team' ? 'price_verified' : 'price_recorded',
-      restaurantId,
-      detail: `${dishName}, ${formatPrice(price, city)}`,
-    };
-  });
+  return runAction(actor, transaction =>
+    changeRestaurantAsTeam(restaurantId, transaction, async restaurant => {
+      const { city } = restaurant;
+      const { dishName, source } = form;
+      const price = parsePriceField('price', form.price, city);
+      await recordPrices(
+        restaurant,
+        [{ dishName, price }],
+        { source, userId: null, observedAt: new Date() },
+        transaction,
+      );
+      return {
+        type: source === 'team' ? 'price_verified' : 'price_recorded',
+        restaurantId,
+        detail: `${dishName}, ${formatPrice(price, city)}`,
+      };
+    }),
+  );
 }
 
 const menuPage = definePage(

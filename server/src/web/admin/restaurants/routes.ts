@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { mergeRestaurants } from '../../../commands/merge-restaurants.js';
 import { runInTransaction } from '../../../database/connection.js';
 import { idSchema, parseInput } from '../../../http/validation.js';
 import { CATEGORIES, RESTAURANT_STATUSES } from '../../../models/restaurant.js';
 import { cityIdSchema } from '../../../modules/cities/city-response.js';
 import { listDailyHours } from '../../../modules/opening-hours/opening-status.js';
-import { mergeRestaurant } from '../../../modules/restaurants/merge-restaurant.js';
 import {
   approveRestaurant,
   editRestaurant,
@@ -170,7 +170,7 @@ export const restaurantRoutes = [
     const { restaurant } = await getRestaurantAndCity(readIdParameter(request));
     const { survivorId } = parseForm(mergeSchema, request);
     const outcome = await runAction(actor, async transaction => {
-      await mergeRestaurant(restaurant.id, survivorId, transaction);
+      await mergeRestaurants(restaurant.id, survivorId, transaction);
       return {
         type: 'restaurant_merged',
         restaurantId: survivorId,

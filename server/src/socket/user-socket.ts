@@ -1,12 +1,16 @@
 import type { Logger } from 'pino';
 import type { RawData, WebSocket } from 'ws';
-import { z } from 'zod';
-import { findViewer, type Viewer } from '../auth/sessions.js';
+import type { Viewer } from '../http/authentication.js';
+import { findViewer } from '../modules/auth/sessions.js';
 import {
   acknowledgeNotification,
   redeliverMissedNotifications,
-} from '../notifications/delivery.js';
-import type { RealtimeEvent } from './events.js';
+} from '../modules/notifications/delivery.js';
+import {
+  clientMessageSchema,
+  type RealtimeEvent,
+  type ServerMessage,
+} from '../modules/realtime/schemas.js';
 
 export const CLOSE_CODES = {
   goingAway: 1001,
@@ -16,11 +20,6 @@ export const CLOSE_CODES = {
 };
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
-
-const clientMessageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('authenticate'), token: z.string() }),
-  z.object({ type: z.literal('acknowledge'), notificationId: z.string() }),
-]);
 
 function parseClientMessage(data: RawData) {
   try {
@@ -66,7 +65,7 @@ export class MemberSocket {
     if (event.type === 'notification') {
       this.unacknowledgedIds.add(event.notification.id);
     }
-    this.socket.send(JSON.stringify(event));
+    this.sendMessage(event);
   }
 
   /** Terminates the connection if the previous heartbeat got no answer. */
@@ -78,11 +77,15 @@ export class MemberSocket {
     this.isAwaitingPong = true;
     this.socket.ping();
     // React Native answers pings without exposing them, so the app watches for this message.
-    this.socket.send(JSON.stringify({ type: 'heartbeat' }));
+    this.sendMessage({ type: 'heartbeat' });
   }
 
   close(code: number): void {
     this.socket.close(code);
+  }
+
+  private sendMessage(message: ServerMessage): void {
+    this.socket.send(JSON.stringify(message));
   }
 
   private async handleMessage(data: RawData): Promise<void> {
@@ -105,7 +108,7 @@ export class MemberSocket {
       this.close(CLOSE_CODES.unauthorized);
       return;
     }
-    this.socket.send(JSON.stringify({ type: 'ready' }));
+    this.sendMessage({ type: 'ready' });
     await redeliverMissedNotifications(this.viewer.id);
   }
 }

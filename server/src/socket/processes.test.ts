@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest';
-import { Session } from '../../models/session.js';
-import { startDatabaseProxy } from '../../test/database-proxy.js';
-import { useTestDatabase } from '../../test/database.js';
-import { createMember } from '../../test/factories.js';
+import { Session } from '../models/session.js';
+import { followFoodlist } from '../modules/foodlists/follows.js';
+import { startDatabaseProxy } from '../test/database-proxy.js';
+import { useTestDatabase } from '../test/database.js';
+import { createMember } from '../test/factories.js';
 import {
   createListedRestaurant,
   createVotes,
-} from '../../test/foodlist-factories.js';
-import { startProductionServer } from '../../test/server-process.js';
-import { openMemberSocket } from '../../test/socket-client.js';
-import { followFoodlist } from '../foodlists/follows.js';
+} from '../test/foodlist-factories.js';
+import { startProductionServer } from '../test/server-process.js';
+import { openMemberSocket } from '../test/socket-client.js';
 
 const databaseUrl = useTestDatabase();
 

@@ -1,7 +1,7 @@
 import type { Transaction } from 'sequelize';
-import { createFieldError, createNotFoundError } from '../../http/api-error.js';
+import { createFieldError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
 import { User } from '../../models/user.js';
-import { revokeMemberSessions, type Viewer } from '../auth/sessions.js';
 import type { CityResponse } from '../cities/city-response.js';
 import { findCity } from '../cities/get-city.js';
 import type { NewMember, ProfileChanges } from './schemas.js';
@@ -22,7 +22,7 @@ async function requireCity(
   return city;
 }
 
-export async function createMember(
+export async function createAccount(
   member: NewMember,
   transaction?: Transaction,
 ): Promise<User> {
@@ -35,7 +35,7 @@ export async function createMember(
   );
 }
 
-export async function updateMember(
+export async function updateProfile(
   viewer: Viewer,
   changes: ProfileChanges,
 ): Promise<void> {
@@ -46,34 +46,4 @@ export async function updateMember(
   await (changes.username && changes.username !== viewer.username
     ? claimUsername(changes.username, save)
     : save());
-}
-
-/** Signs the member out everywhere, hides their profile and refuses their sign-ins. Their prices and photos stay. */
-export async function banUser(
-  userId: string,
-  transaction: Transaction,
-): Promise<void> {
-  await setBannedAt(userId, new Date(), transaction);
-  await revokeMemberSessions(userId, transaction);
-}
-
-export function unbanUser(
-  userId: string,
-  transaction: Transaction,
-): Promise<void> {
-  return setBannedAt(userId, null, transaction);
-}
-
-async function setBannedAt(
-  userId: string,
-  bannedAt: Date | null,
-  transaction: Transaction,
-): Promise<void> {
-  const [rowCount] = await User.update(
-    { bannedAt },
-    { where: { id: userId }, transaction },
-  );
-  if (rowCount === 0) {
-    throw createNotFoundError('user', userId);
-  }
 }

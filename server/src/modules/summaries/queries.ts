@@ -1,7 +1,12 @@
 import type { Transaction } from 'sequelize';
-import sql, { raw } from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
-import { selectGridCell } from '../geo/grid.js';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { executeStatement } from '../../database/query.js';
+import type { Viewer } from '../../http/authentication.js';
+import { buildGridCell } from '../geo/grid.js';
+import {
+  buildBlockedUserIds,
+  buildMealVisibilityCondition,
+} from '../visibility/queries.js';
 
 const COLUMN_NAMES = [
   'city_id',
@@ -29,19 +34,38 @@ const OLD_VALUES = raw(
 );
 const NEW_VALUES = raw(COLUMN_NAMES.map(name => `EXCLUDED.${name}`).join(', '));
 
-/** Recomputes the summaries of restaurants that `transaction` has locked or created. Unchanged rows are not rewritten. */
+/** Selects the cheapest ranking meal of `restaurantId` that passes `condition`. At equal prices a Verified one wins. */
+function buildCheapestMealQuery(restaurantId: Sql, condition = sql`true`): Sql {
+  return sql`SELECT * FROM meals WHERE restaurant_id = ${restaurantId} AND NOT is_side_or_drink AND ${condition}
+    ORDER BY current_price, label = 'verified' DESC, id LIMIT 1`;
+}
+
+/** The id of the cheapest meal that `viewer` may see, for a query that joins `restaurant_summaries AS summaries`. */
+export function buildCheapestMealId(viewer: Viewer | null): Sql {
+  if (!viewer?.blockedUserIds.length) {
+    return sql`summaries.cheapest_meal_id`;
+  }
+  const cheapestVisibleMeal = buildCheapestMealQuery(
+    sql`summaries.restaurant_id`,
+    buildMealVisibilityCondition(viewer),
+  );
+  return sql`CASE WHEN summaries.cheapest_spotted_by = ANY(${buildBlockedUserIds(viewer)})
+    THEN (SELECT id FROM (${cheapestVisibleMeal}) cheapest) ELSE summaries.cheapest_meal_id END`;
+}
+
+/** Recomputes the summaries of locked restaurants, skipping unchanged rows. Call it through `changeRestaurants`. */
 export async function refreshRestaurantSummaries(
   restaurantIds: string[],
   transaction: Transaction,
 ): Promise<void> {
-  await selectRows(
+  await executeStatement(
     sql`
     INSERT INTO restaurant_summaries (restaurant_id, ${COLUMNS})
     SELECT restaurants.id, restaurants.city_id, cities.currency, cities.time_zone, restaurants.category,
       restaurants.status = 'active',
       CASE WHEN restaurants.status = 'pending' THEN restaurants.created_by END,
       to_cartesian(restaurants.lat, restaurants.lng),
-      ${selectGridCell('restaurants')},
+      ${buildGridCell('restaurants')},
       (SELECT range_agg(int4range((bounds->>0)::int, (bounds->>1)::int))
         FROM jsonb_array_elements(restaurants.hours->'weeklyIntervals') bounds),
       (SELECT count(*) FROM meals WHERE restaurant_id = restaurants.id),
@@ -53,14 +77,8 @@ export async function refreshRestaurantSummaries(
       cover.id, cover.user_id
     FROM restaurants
     JOIN cities ON cities.id = restaurants.city_id
-    LEFT JOIN LATERAL (
-      SELECT id, current_price, spotted_by FROM meals WHERE restaurant_id = restaurants.id AND NOT is_side_or_drink
-      ORDER BY current_price, label = 'verified' DESC, id LIMIT 1
-    ) cheapest ON true
-    LEFT JOIN LATERAL (
-      SELECT id, current_price FROM meals WHERE restaurant_id = restaurants.id AND NOT is_side_or_drink AND label = 'verified'
-      ORDER BY current_price, id LIMIT 1
-    ) verified ON true
+    LEFT JOIN LATERAL (${buildCheapestMealQuery(sql`restaurants.id`)}) cheapest ON true
+    LEFT JOIN LATERAL (${buildCheapestMealQuery(sql`restaurants.id`, sql`label = 'verified'`)}) verified ON true
     LEFT JOIN LATERAL (
       SELECT id, user_id FROM photos WHERE restaurant_id = restaurants.id AND status = 'approved' AND category <> 'menu'
       ORDER BY (meal_id = cheapest.id) IS TRUE DESC, category = 'food' DESC, created_at, id LIMIT 1

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { mergeRestaurants } from '../../commands/merge-restaurants.js';
 import { runInTransaction } from '../../database/connection.js';
 import { waitForBlockedQueries } from '../../test/database.js';
 import {
@@ -8,7 +9,6 @@ import {
 } from '../../test/factories.js';
 import { usePhotoApp } from '../../test/photo-app.js';
 import { createPhoto, setPhotoStatus } from '../../test/photo-factories.js';
-import { mergeRestaurant } from '../restaurants/merge-restaurant.js';
 
 const { request, mediaStorage } = usePhotoApp();
 
@@ -33,7 +33,7 @@ test.each([
     const photo = await createPhoto(duplicate, author, mediaStorage);
 
     const { removal } = await runInTransaction(async transaction => {
-      await mergeRestaurant(duplicate.id, survivor.id, transaction);
+      await mergeRestaurants(duplicate.id, survivor.id, transaction);
       const removal = Promise.resolve(removePhoto(photo.id, author));
       await waitForBlockedQueries(1);
       return { removal };

@@ -1,32 +1,32 @@
 import { expect, it } from 'vitest';
-import { runInTransaction } from '../../database/connection.js';
-import { createAppleProvider } from '../../integrations/sign-in/apple.js';
-import { Report } from '../../models/report.js';
-import { User } from '../../models/user.js';
-import { useTestApp } from '../../test/app.js';
-import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
-import { waitForBlockedQueries } from '../../test/database.js';
-import { runDueJobs } from '../../test/due-jobs.js';
+import { runInTransaction } from '../database/connection.js';
+import { createAppleProvider } from '../integrations/sign-in/apple.js';
+import { Report } from '../models/report.js';
+import { User } from '../models/user.js';
+import { saveIdentity } from '../modules/auth/identities.js';
+import { lockRestaurants } from '../modules/restaurant-changes/queries.js';
+import { useTestApp } from '../test/app.js';
+import { expectDerivedDataToMatchSources } from '../test/consistency.js';
+import { waitForBlockedQueries } from '../test/database.js';
+import { runDueJobs } from '../test/due-jobs.js';
 import {
   createCity,
   createMember,
   createPrice,
   createRestaurant,
-} from '../../test/factories.js';
+} from '../test/factories.js';
 import {
   createListedRestaurant,
   createVote,
-} from '../../test/foodlist-factories.js';
+} from '../test/foodlist-factories.js';
 import {
   createPhoto,
   listMediaFiles,
   SIDEWAYS_JPEG,
-} from '../../test/photo-factories.js';
-import { startAppleServer } from '../../test/sign-in/apple-server.js';
-import { listTablesContaining } from '../../test/sign-in/database-text.js';
-import { createSignInFlows, EMAIL, PHONE } from '../../test/sign-in/flows.js';
-import { saveIdentity } from '../auth/identities.js';
-import { lockRestaurant } from '../summaries/lock-restaurant.js';
+} from '../test/photo-factories.js';
+import { startAppleServer } from '../test/sign-in/apple-server.js';
+import { listTablesContaining } from '../test/sign-in/database-text.js';
+import { createSignInFlows, EMAIL, PHONE } from '../test/sign-in/flows.js';
 
 const { request, dependencies } = useTestApp();
 const { signInWithWhatsApp, signInWithEmail, startEmailSignIn, register } =
@@ -145,7 +145,7 @@ it("succeeds together with an Undo that hands the label back to the member's pri
 
   // The Undo gets the restaurant and needs the member's row, which the deletion holds while it waits for the restaurant.
   const pendingStatuses = await runInTransaction(async transaction => {
-    await lockRestaurant(restaurant.id, transaction);
+    await lockRestaurants([restaurant.id], transaction);
     const undo = request(friend)
       .delete(`/price-reports/${report.id}`)
       .then(({ status }) => status);

@@ -1,18 +1,18 @@
 import type { AddressInfo } from 'node:net';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { Notification } from '../../models/notification.js';
-import { Session } from '../../models/session.js';
-import { useTestApp } from '../../test/app.js';
-import { runDueJobs } from '../../test/due-jobs.js';
-import { createMember } from '../../test/factories.js';
-import { unpublishFoodlist } from '../../test/foodlist-edits.js';
+import { Notification } from '../models/notification.js';
+import { Session } from '../models/session.js';
+import { createSession } from '../modules/auth/sessions.js';
+import { publishEvent } from '../modules/realtime/events.js';
+import { useTestApp } from '../test/app.js';
+import { runDueJobs } from '../test/due-jobs.js';
+import { createMember } from '../test/factories.js';
+import { unpublishFoodlist } from '../test/foodlist-edits.js';
 import {
   createListedRestaurant,
   createVotes,
-} from '../../test/foodlist-factories.js';
-import { openMemberSocket, openSocket } from '../../test/socket-client.js';
-import { createSession } from '../auth/sessions.js';
-import { publishEvent } from './events.js';
+} from '../test/foodlist-factories.js';
+import { openMemberSocket, openSocket } from '../test/socket-client.js';
 import { HEARTBEAT_INTERVAL_MS, startRealtime } from './index.js';
 
 const { dependencies, httpServer, request } = useTestApp();

@@ -5,7 +5,7 @@ import { selectRows } from '../../database/query.js';
 import { ListItem } from '../../models/list-item.js';
 import { DAY_MS } from '../../time.js';
 import { announceListChange } from '../foodlists/list-changes.js';
-import { lockRestaurant } from '../summaries/lock-restaurant.js';
+import { changeRestaurant } from '../restaurant-changes/change-restaurants.js';
 
 const MIN_DOWNVOTE_COUNT = 5;
 const MIN_ACCOUNT_AGE_MS = 7 * DAY_MS;
@@ -28,7 +28,7 @@ export function meetsRemovalThreshold({
 }
 
 /** How many down-votes count toward removal at `now`, for a query that joins `list_items`. */
-export function selectEligibleDownvoteCount(now: Date): Sql {
+export function buildEligibleDownvoteCount(now: Date): Sql {
   return sql`(
     SELECT count(*)::int FROM votes JOIN users ON users.id = votes.user_id
     WHERE votes.restaurant_id = list_items.restaurant_id AND votes.list_id = list_items.list_id AND value = -1
@@ -44,7 +44,7 @@ export async function applyRemovalRule(
 ): Promise<boolean> {
   const now = new Date();
   const [eligibleCounts] = await selectRows<VoteCounts>(
-    sql`SELECT upvote_count AS "upvoteCount", ${selectEligibleDownvoteCount(now)} AS "downvoteCount" FROM list_items
+    sql`SELECT upvote_count AS "upvoteCount", ${buildEligibleDownvoteCount(now)} AS "downvoteCount" FROM list_items
       WHERE list_id = ${listId} AND restaurant_id = ${restaurantId} AND removed_at IS NULL`,
     transaction,
   );
@@ -70,9 +70,10 @@ export async function removeVotedOutItems(): Promise<void> {
       downvote_count AS "downvoteCount"
     FROM list_items WHERE removed_at IS NULL AND downvote_count >= ${MIN_DOWNVOTE_COUNT}`);
   for (const item of items.filter(meetsRemovalThreshold)) {
-    await runInTransaction(async transaction => {
-      await lockRestaurant(item.restaurantId, transaction);
-      await applyRemovalRule(item, transaction);
-    });
+    await runInTransaction(transaction =>
+      changeRestaurant(item.restaurantId, transaction, () =>
+        applyRemovalRule(item, transaction),
+      ),
+    );
   }
 }

@@ -1,21 +1,13 @@
-import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
+import type { Viewer } from '../../http/authentication.js';
+import { getPhotoUrl } from '../../http/photo-urls.js';
 import {
   CATEGORIES,
   RESTAURANT_STATUSES,
   type Category,
   type RestaurantStatus,
 } from '../../models/restaurant.js';
-import type { Viewer } from '../auth/sessions.js';
-import { selectPoint, type Position } from '../geo/position.js';
-import { getPhotoUrl } from '../photos/photo-urls.js';
-import {
-  isMealVisible,
-  mealSchema,
-  presentMeal,
-  selectBlockedUserIds,
-  type MealRow,
-} from '../prices/meal-response.js';
+import { mealSchema, presentMeal, type MealRow } from './meal-response.js';
 
 export const categorySchema = z.enum(CATEGORIES).meta({ id: 'Category' });
 
@@ -54,24 +46,6 @@ export interface RestaurantCardRow {
 
 export type RestaurantSummaryRow = RestaurantCardRow &
   (MealRow | { mealId: null });
-
-/** The columns of a `RestaurantCardRow`, for a query that joins `restaurants` and `restaurant_summaries AS summaries`. */
-export function selectRestaurantCardColumns(position: Position | null): Sql {
-  return sql`restaurants.id AS "restaurantId", restaurants.name AS "restaurantName", restaurants.category,
-    restaurants.status, summaries.cover_photo_id AS "coverPhotoId", summaries.cover_photo_user_id AS "coverPhotoUserId",
-    (summaries.position <-> ${selectPoint(position)})::int AS "distanceMeters", summaries.net_votes AS "netVotes"`;
-}
-
-/** The id of the cheapest meal that `viewer` may see, for a query that joins `restaurant_summaries AS summaries`. */
-export function selectCheapestMealId(viewer: Viewer | null): Sql {
-  if (!viewer?.blockedUserIds.length) {
-    return sql`summaries.cheapest_meal_id`;
-  }
-  return sql`CASE WHEN summaries.cheapest_spotted_by = ANY(${selectBlockedUserIds(viewer)}) THEN (
-    SELECT id FROM meals WHERE restaurant_id = summaries.restaurant_id AND NOT is_side_or_drink AND ${isMealVisible(viewer)}
-    ORDER BY current_price, id LIMIT 1
-  ) ELSE summaries.cheapest_meal_id END`;
-}
 
 export function presentRestaurantCard(
   row: RestaurantCardRow,

@@ -2,12 +2,15 @@ import { EventEmitter, once } from 'node:events';
 import type { IncomingMessage, Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer } from 'ws';
-import type { Dependencies } from '../../dependencies.js';
-import { Session } from '../../models/session.js';
-import { redeliverMissedNotifications } from '../notifications/delivery.js';
+import type { Dependencies } from '../dependencies.js';
+import { Session } from '../models/session.js';
+import { redeliverMissedNotifications } from '../modules/notifications/delivery.js';
+import type {
+  RealtimeCommand,
+  SocketFilter,
+} from '../modules/realtime/events.js';
 import { listenForCommands } from './command-listener.js';
-import type { RealtimeCommand, SocketFilter } from './events.js';
-import { CLOSE_CODES, MemberSocket } from './member-socket.js';
+import { CLOSE_CODES, MemberSocket } from './user-socket.js';
 
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 /** `closeTimeout` bounds how long an unresponsive client can delay a shutdown. */

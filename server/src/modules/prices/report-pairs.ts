@@ -2,7 +2,7 @@ import type { PriceReport } from '../../models/price-report.js';
 import { DAY_MS } from '../../time.js';
 
 /** What the label and Heat rules read of a price report. */
-export type Evidence = Pick<
+export type ReportFacts = Pick<
   PriceReport,
   | 'id'
   | 'userId'
@@ -21,40 +21,42 @@ export function countWholeDays(start: Date, end: Date): number {
   return Math.trunc((end.getTime() - start.getTime()) / DAY_MS);
 }
 
-export function isMemberReport(report: Pick<Evidence, 'source'>): boolean {
+export function isMemberReport(report: Pick<ReportFacts, 'source'>): boolean {
   return report.source === 'user' || report.source === 'menu_scan';
 }
 
 /**
- * The reports that `arrival` forms a pair with, oldest first. `excludedUserIds` are the members who are banned, who block
+ * The reports that `newReport` forms a pair with, oldest first. `excludedUserIds` are the members who are banned, who block
  * its author or whom its author blocks.
  */
-export function findMatchingReports<Report extends Evidence>(
-  arrival: Pick<Evidence, 'userId' | 'price' | 'source' | 'observedAt'>,
+export function findMatchingReports<Report extends ReportFacts>(
+  newReport: Pick<ReportFacts, 'userId' | 'price' | 'source' | 'observedAt'>,
   reports: Report[],
   excludedUserIds: string[],
 ): Report[] {
-  if (!isMemberReport(arrival) || arrival.userId === null) {
+  if (!isMemberReport(newReport) || newReport.userId === null) {
     return [];
   }
   const matches = reports.filter(
     report =>
       isMemberReport(report) &&
       report.userId !== null &&
-      report.userId !== arrival.userId &&
+      report.userId !== newReport.userId &&
       !excludedUserIds.includes(report.userId) &&
-      report.price === arrival.price &&
-      Math.abs(countWholeDays(report.observedAt, arrival.observedAt)) <=
+      report.price === newReport.price &&
+      Math.abs(countWholeDays(report.observedAt, newReport.observedAt)) <=
         PAIR_WINDOW_DAYS,
   );
   return matches.slice(-MAX_PAIRS_PER_REPORT);
 }
 
 /** The stored pairs whose two reports both still exist. */
-export function listPairs(reports: Evidence[]): [Evidence, Evidence][] {
+export function listPairs(
+  reports: ReportFacts[],
+): [ReportFacts, ReportFacts][] {
   const reportsById = new Map(reports.map(report => [report.id, report]));
   return reports.flatMap(report =>
-    report.matchedReportIds.flatMap((id): [Evidence, Evidence][] => {
+    report.matchedReportIds.flatMap((id): [ReportFacts, ReportFacts][] => {
       const match = reportsById.get(id);
       return match ? [[match, report]] : [];
     }),
