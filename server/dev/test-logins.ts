@@ -11,7 +11,7 @@ export const testLoginRoute = defineRoute({
   method: 'post',
   path: '/dev/sessions',
   operationId: 'createTestSession',
-  summary: 'Sign in as any member, who is created if absent',
+  summary: 'Sign in as any user, who is created if absent',
   access: 'public',
   body: z.object({
     username: z.string().min(3).max(20),

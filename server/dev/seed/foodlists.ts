@@ -14,18 +14,18 @@ import { DEMO_FOODLISTS, type DemoFoodlist } from './foodlist-data.js';
 
 interface SeedOptions {
   cityId: string;
-  memberIds: string[];
+  userIds: string[];
 }
 
-/** Inserts the votes directly, because casting them would notify the demo members hundreds of times. */
+/** Inserts the votes directly, because casting them would notify the demo users hundreds of times. */
 function seedVotes(
   listId: string,
   restaurantId: string,
   netVotes: number,
-  memberIds: string[],
+  userIds: string[],
 ): Promise<void> {
   const downvoteCount = netVotes % 2;
-  const votes = memberIds
+  const votes = userIds
     .slice(0, netVotes + 2 * downvoteCount)
     .map((userId, index) => ({
       userId,
@@ -43,7 +43,7 @@ function seedVotes(
 
 async function seedFoodlist(
   { title, fromThread = false, followerCount, items }: DemoFoodlist,
-  { cityId, memberIds }: SeedOptions,
+  { cityId, userIds }: SeedOptions,
 ): Promise<void> {
   const list = await runInTransaction(transaction =>
     createFoodlist(
@@ -72,11 +72,11 @@ async function seedFoodlist(
         transaction,
       ),
     );
-    await seedVotes(list.id, restaurant.id, netVotes, memberIds);
+    await seedVotes(list.id, restaurant.id, netVotes, userIds);
   }
   await runInTransaction(transaction => publishFoodlist(list.id, transaction));
-  for (const memberId of memberIds.slice(0, followerCount)) {
-    await followFoodlist(memberId, list.id);
+  for (const userId of userIds.slice(0, followerCount)) {
+    await followFoodlist(userId, list.id);
   }
 }
 

@@ -5,43 +5,43 @@ import { getCity } from '../../src/modules/cities/get-city.js';
 import { AUSTIN, DEMO_CITIES } from './data/cities.js';
 import type { DemoCity } from './data/types.js';
 import { seedFoodlists } from './foodlists.js';
-import { seedFollows, seedMembers, seedTeamMember } from './members.js';
 import { seedPhotos } from './photos.js';
 import { seedRestaurants } from './restaurants.js';
 import { seedReviewQueues } from './review-queues.js';
+import { seedFollows, seedTeamMember, seedUsers } from './users.js';
 
-/** Fills a database that has only its cities with invented members, restaurants, prices and Foodlists. */
+/** Fills a database that has only its cities with invented users, restaurants, prices and Foodlists. */
 export async function seedDemoData(
   { mediaStorage }: Dependencies,
   { photoDirectory }: { photoDirectory?: string },
 ): Promise<void> {
   await seedTeamMember();
-  const membersByCity = await Promise.all(
+  const usersByCity = await Promise.all(
     DEMO_CITIES.map(demoCity =>
       seedCity(demoCity, mediaStorage, photoDirectory),
     ),
   );
-  const memberIds = membersByCity.flat().map(member => member.id);
+  const userIds = usersByCity.flat().map(user => user.id);
   await Promise.all(
-    DEMO_CITIES.map(({ id }) => seedFoodlists({ cityId: id, memberIds })),
+    DEMO_CITIES.map(({ id }) => seedFoodlists({ cityId: id, userIds })),
   );
 }
 
-/** Returns the city's members. */
+/** Returns the city's users. */
 async function seedCity(
   demoCity: DemoCity,
   mediaStorage: MediaStorage,
   photoDirectory: string | undefined,
 ): Promise<Viewer[]> {
   const city = await getCity(demoCity.id);
-  const members = await seedMembers(city, demoCity.usernames);
-  await seedFollows(members);
-  const restaurants = await seedRestaurants(demoCity, city, members);
+  const users = await seedUsers(city, demoCity.usernames);
+  await seedFollows(users);
+  const restaurants = await seedRestaurants(demoCity, city, users);
   if (photoDirectory) {
-    await seedPhotos(photoDirectory, restaurants, members, mediaStorage);
+    await seedPhotos(photoDirectory, restaurants, users, mediaStorage);
   }
   if (demoCity === AUSTIN) {
-    await seedReviewQueues(city, members, mediaStorage);
+    await seedReviewQueues(city, users, mediaStorage);
   }
-  return members;
+  return users;
 }

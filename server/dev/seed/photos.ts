@@ -7,8 +7,8 @@ import type { MediaStorage } from '../../src/integrations/media/index.js';
 import { Meal } from '../../src/models/meal.js';
 import { addRestaurantPhoto } from '../../src/modules/photos/restaurant-photos.js';
 import { reviewPhoto } from '../../src/modules/photos/review-photo.js';
-import { pickMember } from './members.js';
 import type { SeededRestaurant } from './restaurants.js';
+import { pickUser } from './users.js';
 
 const INTERIOR_FILE_PREFIX = 'interior';
 
@@ -23,7 +23,7 @@ interface PhotoMatch {
 export async function seedPhotos(
   photoDirectory: string,
   restaurants: SeededRestaurant[],
-  members: Viewer[],
+  users: Viewer[],
   mediaStorage: MediaStorage,
 ): Promise<void> {
   const fileNames = (await readdir(photoDirectory))
@@ -38,7 +38,7 @@ export async function seedPhotos(
       : null;
     const upload = await readFile(path.join(photoDirectory, fileName));
     const photo = await addRestaurantPhoto(
-      pickMember(members, index),
+      pickUser(users, index),
       {
         restaurantId,
         upload,

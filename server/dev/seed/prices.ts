@@ -5,19 +5,19 @@ import { changeRestaurant } from '../../src/modules/restaurant-changes/change-re
 import { getDateDaysAgo } from '../../src/time.js';
 import { PRICE_HISTORIES, type DemoReport } from './data/price-histories.js';
 import type { DemoRestaurant } from './data/types.js';
-import { pickMember } from './members.js';
+import { pickUser } from './users.js';
 
 interface PriceOptions {
-  members: Viewer[];
-  firstMemberIndex: number;
+  users: Viewer[];
+  firstUserIndex: number;
   priceStep: number;
 }
 
-/** Records the history of each of the restaurant's prices. Consecutive members report them. */
+/** Records the history of each of the restaurant's prices. Consecutive users report them. */
 export function seedPrices(
   restaurantId: string,
   { meals = [], sidesAndDrinks = [] }: DemoRestaurant,
-  { members, firstMemberIndex, priceStep }: PriceOptions,
+  { users, firstUserIndex, priceStep }: PriceOptions,
 ): Promise<void> {
   return runInTransaction(transaction =>
     changeRestaurant(restaurantId, transaction, async restaurant => {
@@ -26,15 +26,13 @@ export function seedPrices(
         ...sidesAndDrinks,
       ].entries()) {
         const reports: DemoReport[] = PRICE_HISTORIES[historyName];
-        let memberIndex = firstMemberIndex + mealIndex;
+        let userIndex = firstUserIndex + mealIndex;
         for (const { source, daysAgo, stepsLower = 0 } of reports) {
           const price = (Number(currentPrice) - stepsLower * priceStep).toFixed(
             restaurant.city.currencyDigits,
           );
-          const isByMember = source === 'user' || source === 'menu_scan';
-          const userId = isByMember
-            ? pickMember(members, memberIndex++).id
-            : null;
+          const isByUser = source === 'user' || source === 'menu_scan';
+          const userId = isByUser ? pickUser(users, userIndex++).id : null;
           await recordPrices(
             restaurant,
             [{ dishName, price, isSideOrDrink: mealIndex >= meals.length }],

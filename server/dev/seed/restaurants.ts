@@ -17,7 +17,7 @@ export type SeededRestaurant = DemoRestaurant & { id: string };
 export async function seedRestaurants(
   demoCity: DemoCity,
   city: CityResponse,
-  members: Viewer[],
+  users: Viewer[],
 ): Promise<SeededRestaurant[]> {
   const seededRestaurants: SeededRestaurant[] = [];
   for (const [index, restaurant] of demoCity.restaurants.entries()) {
@@ -46,15 +46,15 @@ export async function seedRestaurants(
       await refreshRestaurantSummaries([id], transaction);
       return id;
     });
-    // The first members start at every other restaurant, which makes them the most active.
-    const firstMemberIndex = index % 2 === 0 ? index / 2 : 0;
+    // The first users start at every other restaurant, which makes them the most active.
+    const firstUserIndex = index % 2 === 0 ? index / 2 : 0;
     await seedPrices(id, restaurant, {
-      members,
-      firstMemberIndex,
+      users,
+      firstUserIndex,
       priceStep: demoCity.priceStep,
     });
-    for (const member of members.toReversed().slice(0, recommendationCount)) {
-      await createRecommendation(id, member);
+    for (const user of users.toReversed().slice(0, recommendationCount)) {
+      await createRecommendation(id, user);
     }
     seededRestaurants.push({ ...restaurant, id });
   }

@@ -10,20 +10,20 @@ import { submitProfilePhoto } from '../../src/modules/photos/profile-photos.js';
 import { addRestaurantPhoto } from '../../src/modules/photos/restaurant-photos.js';
 import { createRestaurant } from '../../src/modules/restaurants/create-restaurant.js';
 import { createRecommendation } from '../../src/modules/restaurants/recommendations.js';
-import { pickMember } from './members.js';
 import { getOffsetPosition } from './restaurants.js';
+import { pickUser } from './users.js';
 
-/** Gives the admin console something in each queue. The authors are Austin's least active members. */
+/** Gives the admin console something in each queue. The authors are Austin's least active users. */
 export async function seedReviewQueues(
   austin: CityResponse,
-  members: Viewer[],
+  users: Viewer[],
   mediaStorage: MediaStorage,
 ): Promise<void> {
-  const author = pickMember(members, -2);
-  const reporter = pickMember(members, -3);
+  const author = pickUser(users, -2);
+  const reporter = pickUser(users, -3);
   await seedPendingRestaurants(austin, author);
   await seedPendingPhotos(author, mediaStorage);
-  await seedOpenReports(reporter, pickMember(members, -1));
+  await seedOpenReports(reporter, pickUser(users, -1));
 }
 
 /** One is ready to approve, one has no coordinates, and one is named like a chain. */
@@ -85,7 +85,7 @@ async function seedPendingPhotos(
 
 async function seedOpenReports(
   reporter: Viewer,
-  reportedMember: Viewer,
+  reportedUser: Viewer,
 ): Promise<void> {
   const meal = await Meal.findOne({
     where: { dishName: 'Sicilian pizza square' },
@@ -104,7 +104,7 @@ async function seedOpenReports(
   });
   await createReport(reporter.id, {
     targetType: 'profile',
-    targetId: reportedMember.id,
+    targetId: reportedUser.id,
     reason: 'spam',
   });
 }

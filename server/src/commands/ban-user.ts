@@ -1,15 +1,15 @@
 import type { Transaction } from 'sequelize';
 import { createNotFoundError } from '../http/api-error.js';
 import { User } from '../models/user.js';
-import { revokeMemberSessions } from '../modules/auth/sessions.js';
+import { revokeUserSessions } from '../modules/auth/sessions.js';
 
-/** Signs the member out everywhere, hides their profile and refuses their sign-ins. Their prices and photos stay. */
+/** Signs the user out everywhere, hides their profile and refuses their sign-ins. Their prices and photos stay. */
 export async function banUser(
   userId: string,
   transaction: Transaction,
 ): Promise<void> {
   await setBannedAt(userId, new Date(), transaction);
-  await revokeMemberSessions(userId, transaction);
+  await revokeUserSessions(userId, transaction);
 }
 
 export function unbanUser(

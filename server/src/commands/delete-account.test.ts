@@ -11,7 +11,7 @@ import { waitForBlockedQueries } from '../test/database.js';
 import { runDueJobs } from '../test/due-jobs.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../test/factories.js';
@@ -32,22 +32,22 @@ const { request, dependencies } = useTestApp();
 const { signInWithWhatsApp, signInWithEmail, startEmailSignIn, register } =
   createSignInFlows(request);
 
-type Member = Awaited<ReturnType<typeof createMember>>;
+type SignedInUser = Awaited<ReturnType<typeof createUser>>;
 
-function deleteAccount(member: { token: string }) {
-  return request(member).delete('/me').expect(204);
+function deleteAccount(user: { token: string }) {
+  return request(user).delete('/me').expect(204);
 }
 
-/** Gives `member` a row in every table that a member can reach. */
-async function addActivity(member: Member) {
+/** Gives `user` a row in every table that a user can reach. */
+async function addActivity(user: SignedInUser) {
   const { city, restaurant, list, item } = await createListedRestaurant();
-  const [friend, blocked] = [await createMember(), await createMember()];
+  const [friend, blocked] = [await createUser(), await createUser()];
   const price = {
     restaurantId: restaurant.id,
     dishName: 'Migas plate',
     price: '7.25',
   };
-  await request(member)
+  await request(user)
     .post('/price-reports')
     .send({ ...price, clientId: 'first' })
     .expect(201);
@@ -56,60 +56,60 @@ async function addActivity(member: Member) {
     .send({ ...price, clientId: 'second' })
     .expect(201);
   await createPrice(restaurant, {
-    userId: member.id,
+    userId: user.id,
     dishName: 'Taco',
     price: '3.00',
   });
-  await createRestaurant(city, { createdBy: member.id, status: 'pending' });
-  await createVote(item, member, 1);
+  await createRestaurant(city, { createdBy: user.id, status: 'pending' });
+  await createVote(item, user, 1);
   await createVote(item, friend, 1);
-  await createPhoto(restaurant, member, dependencies.mediaStorage);
-  await request(member)
+  await createPhoto(restaurant, user, dependencies.mediaStorage);
+  await request(user)
     .put('/me/photo')
     .attach('photo', SIDEWAYS_JPEG, 'me.jpg')
     .expect(200);
-  await request(member).put(`/foodlists/${list.id}/follow`).expect(204);
-  await request(member).put(`/users/${friend.id}/follow`).expect(204);
-  await request(friend).put(`/users/${member.id}/follow`).expect(204);
-  await request(member).put(`/users/${blocked.id}/block`).expect(204);
-  await request(member)
+  await request(user).put(`/foodlists/${list.id}/follow`).expect(204);
+  await request(user).put(`/users/${friend.id}/follow`).expect(204);
+  await request(friend).put(`/users/${user.id}/follow`).expect(204);
+  await request(user).put(`/users/${blocked.id}/block`).expect(204);
+  await request(user)
     .post('/reports')
     .send({ targetType: 'list', targetId: list.id, reason: 'spam' })
     .expect(204);
   await request(friend)
     .post('/reports')
-    .send({ targetType: 'profile', targetId: member.id, reason: 'spam' })
+    .send({ targetType: 'profile', targetId: user.id, reason: 'spam' })
     .expect(204);
   return { restaurant, list, friend };
 }
 
-async function deleteActiveMember() {
-  const member = await createMember();
-  const activity = await addActivity(member);
-  await deleteAccount(member);
+async function deleteActiveUser() {
+  const user = await createUser();
+  const activity = await addActivity(user);
+  await deleteAccount(user);
   return activity;
 }
 
-it('Acceptance check 11: signs the member out, and their profile is not found', async () => {
-  const member = await createMember();
+it('Acceptance check 11: signs the user out, and their profile is not found', async () => {
+  const user = await createUser();
 
-  await deleteAccount(member);
+  await deleteAccount(user);
 
-  await request(member).get('/me').expect(401);
-  await request().get(`/users/${member.id}`).expect(404);
+  await request(user).get('/me').expect(401);
+  await request().get(`/users/${user.id}`).expect(404);
 });
 
-it("leaves the member's email, phone and username in no table", async () => {
+it("leaves the user's email, phone and username in no table", async () => {
   const { token } = (await register(await signInWithEmail(), 'ana_eats')).body;
-  const member = Object.assign((await User.findOne())!, { token });
-  await saveIdentity(member.id, {
+  const user = Object.assign((await User.findOne())!, { token });
+  await saveIdentity(user.id, {
     provider: 'whatsapp',
     subject: PHONE,
     phone: PHONE,
   });
   await signInWithWhatsApp();
   await startEmailSignIn();
-  await addActivity(member);
+  await addActivity(user);
   const listTables = () =>
     Promise.all([EMAIL, PHONE.slice(1), 'ana_eats'].map(listTablesContaining));
   expect(await listTables()).toEqual([
@@ -118,13 +118,13 @@ it("leaves the member's email, phone and username in no table", async () => {
     ['public.users'],
   ]);
 
-  await deleteAccount(member);
+  await deleteAccount(user);
 
   expect(await listTables()).toEqual([[], [], []]);
 });
 
 it('keeps the prices, with their labels and without the name', async () => {
-  const { restaurant } = await deleteActiveMember();
+  const { restaurant } = await deleteActiveUser();
 
   expect(
     (await request().get(`/restaurants/${restaurant.id}`)).body.meals,
@@ -134,23 +134,23 @@ it('keeps the prices, with their labels and without the name', async () => {
   ]);
 });
 
-it("succeeds together with an Undo that hands the label back to the member's price", async () => {
+it("succeeds together with an Undo that hands the label back to the user's price", async () => {
   const restaurant = await createRestaurant(await createCity());
-  const [member, friend] = [await createMember(), await createMember()];
-  await createPrice(restaurant, { userId: member.id, price: '5.00' });
+  const [user, friend] = [await createUser(), await createUser()];
+  await createPrice(restaurant, { userId: user.id, price: '5.00' });
   const { report } = await createPrice(restaurant, {
     userId: friend.id,
     price: '6.00',
   });
 
-  // The Undo gets the restaurant and needs the member's row, which the deletion holds while it waits for the restaurant.
+  // The Undo gets the restaurant and needs the user's row, which the deletion holds while it waits for the restaurant.
   const pendingStatuses = await runInTransaction(async transaction => {
     await lockRestaurants([restaurant.id], transaction);
     const undo = request(friend)
       .delete(`/price-reports/${report.id}`)
       .then(({ status }) => status);
     await waitForBlockedQueries(1);
-    const deletion = request(member)
+    const deletion = request(user)
       .delete('/me')
       .then(({ status }) => status);
     await waitForBlockedQueries(2);
@@ -164,15 +164,15 @@ it("succeeds together with an Undo that hands the label back to the member's pri
 it('removes the photo files', async () => {
   const filesBefore = listMediaFiles(dependencies.config.mediaDirectory);
 
-  await deleteActiveMember();
+  await deleteActiveUser();
 
   expect(listMediaFiles(dependencies.config.mediaDirectory)).toEqual(
     filesBefore,
   );
 });
 
-it("takes the member's votes, photo and follow out of lists and summaries", async () => {
-  const { list, restaurant } = await deleteActiveMember();
+it("takes the user's votes, photo and follow out of lists and summaries", async () => {
+  const { list, restaurant } = await deleteActiveUser();
 
   expect((await request().get(`/foodlists/${list.id}`)).body).toMatchObject({
     followerCount: 0,
@@ -186,7 +186,7 @@ it("takes the member's votes, photo and follow out of lists and summaries", asyn
 });
 
 it('ends the follows in both directions', async () => {
-  const { friend } = await deleteActiveMember();
+  const { friend } = await deleteActiveUser();
 
   expect((await request(friend).get('/me')).body).toMatchObject({
     followerCount: 0,
@@ -194,8 +194,8 @@ it('ends the follows in both directions', async () => {
   });
 });
 
-it("anonymises the member's reports, and deletes those about them", async () => {
-  await deleteActiveMember();
+it("anonymises the user's reports, and deletes those about them", async () => {
+  await deleteActiveUser();
 
   expect(await Report.findAll()).toMatchObject([
     { targetType: 'list', reporterId: null },
@@ -212,11 +212,11 @@ it('revokes the Apple token in a job, so that the deletion does not wait for App
   const server = await startAppleServer();
   dependencies.signIn.apple = createAppleProvider(server.options);
   const credential = await server.createCredential();
-  const member = (
+  const user = (
     await register(await request().post('/auth/apple').send(credential))
   ).body;
 
-  await deleteAccount(member);
+  await deleteAccount(user);
   expect(server.revokedTokens).toEqual([]);
   await runDueJobs(dependencies);
 

@@ -1,20 +1,20 @@
 import type { Request } from 'express';
 import { ApiError } from './api-error.js';
 
-/** The member who makes a request. */
+/** The user who makes a request. */
 export interface Viewer {
   id: string;
   username: string;
   createdAt: Date;
   sessionId: string;
-  /** Members whose profiles and content are hidden from this one. */
+  /** Users whose profiles and content are hidden from this one. */
   blockedUserIds: string[];
 }
 
 /** Resolves a session token to its user, or to null if the session is not valid. */
 export type FindViewer = (token: string) => Promise<Viewer | null>;
 
-/** The member whose bearer token the request carries, or null for a guest. A token that is not valid is a 401. */
+/** The user whose bearer token the request carries, or null for a guest. A token that is not valid is a 401. */
 export async function authenticateRequest(
   request: Request,
   findViewer: FindViewer,

@@ -39,9 +39,7 @@ function describeRoute(route: RouteDescription): RouteConfig {
     operationId: route.operationId,
     summary: route.summary,
     security:
-      route.access === 'member'
-        ? [{ bearerAuth: [] }]
-        : [{}, { bearerAuth: [] }],
+      route.access === 'user' ? [{ bearerAuth: [] }] : [{}, { bearerAuth: [] }],
     request: {
       params: route.params,
       query: route.query,

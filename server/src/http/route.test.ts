@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { useTestApp } from '../test/app.js';
-import { createMember } from '../test/factories.js';
+import { createUser } from '../test/factories.js';
 
 const { request } = useTestApp();
 
-test("no cache may store a member's response", async () => {
-  const response = await request(await createMember())
+test("no cache may store a user's response", async () => {
+  const response = await request(await createUser())
     .get('/me')
     .expect(200);
 

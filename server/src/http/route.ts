@@ -12,7 +12,7 @@ import { sendJsonText } from './send-json.js';
 import { readUploadedPhoto } from './upload.js';
 import { parseInput } from './validation.js';
 
-type Access = 'public' | 'member';
+type Access = 'public' | 'user';
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
 export interface RouteDescription {
@@ -27,7 +27,7 @@ export interface RouteDescription {
   body?: z.ZodType;
   /** Makes the body multipart, with a file named `photo` beside the fields of `body`. */
   hasPhoto?: boolean;
-  /** Counted per member, or per IP address for a guest. */
+  /** Counted per user, or per IP address for a guest. */
   rateLimit?: RateLimit;
   /** Without it, the route answers 204. */
   response?: z.ZodType;
@@ -44,7 +44,7 @@ export interface Route extends RouteDescription {
 }
 
 interface RouteContext<RouteAccess, Params, Query, Body, HasPhoto> {
-  viewer: RouteAccess extends 'member' ? Viewer : Viewer | null;
+  viewer: RouteAccess extends 'user' ? Viewer : Viewer | null;
   params: Parsed<Params>;
   query: Parsed<Query>;
   body: Parsed<Body>;
@@ -86,7 +86,7 @@ export function defineRoute<
       // Without it, iOS writes responses to its disk cache, with their tokens and the position in their URL.
       response.set('Cache-Control', 'no-store');
       const viewer = await authenticateRequest(request, findViewer);
-      if (!viewer && definition.access === 'member') {
+      if (!viewer && definition.access === 'user') {
         throw new ApiError(
           401,
           'unauthorized',

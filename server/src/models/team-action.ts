@@ -26,7 +26,7 @@ export class TeamAction extends Model<
   /** Null for the command line, and once the actor's account is deleted. */
   declare actorId: string | null;
   declare type: TeamActionType;
-  declare memberId: string | null;
+  declare userId: string | null;
   declare restaurantId: string | null;
   declare listId: string | null;
   /** A dish, price or reason. Never a username, email address or phone number: this outlives an account. */
@@ -39,7 +39,7 @@ TeamAction.init(
     id: { type: DataTypes.BIGINT, primaryKey: true, autoIncrement: true },
     actorId: DataTypes.UUID,
     type: DataTypes.TEXT,
-    memberId: DataTypes.UUID,
+    userId: { type: DataTypes.UUID, field: 'member_id' },
     restaurantId: DataTypes.UUID,
     listId: DataTypes.UUID,
     detail: DataTypes.TEXT,

@@ -10,7 +10,7 @@ import type {
   SocketFilter,
 } from '../modules/realtime/events.js';
 import { listenForCommands } from './command-listener.js';
-import { CLOSE_CODES, MemberSocket } from './user-socket.js';
+import { CLOSE_CODES, UserSocket } from './user-socket.js';
 
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 /** `closeTimeout` bounds how long an unresponsive client can delay a shutdown. */
@@ -26,9 +26,9 @@ export async function startRealtime(
   httpServer: Server,
   { config, logger }: Dependencies,
 ): Promise<{ stop(): Promise<void> }> {
-  const sockets = new Set<MemberSocket>();
+  const sockets = new Set<UserSocket>();
 
-  function findSockets({ userId, sessionId }: SocketFilter): MemberSocket[] {
+  function findSockets({ userId, sessionId }: SocketFilter): UserSocket[] {
     return [...sockets].filter(
       ({ viewer }) =>
         viewer &&
@@ -96,7 +96,7 @@ export async function startRealtime(
     head: Buffer,
   ): void {
     socketServer.handleUpgrade(request, stream, head, webSocket => {
-      const socket = new MemberSocket(webSocket, logger);
+      const socket = new UserSocket(webSocket, logger);
       sockets.add(socket);
       webSocket.on('close', () => sockets.delete(socket));
     });

@@ -3,13 +3,13 @@ import { Session } from '../models/session.js';
 import { followFoodlist } from '../modules/foodlists/follows.js';
 import { startDatabaseProxy } from '../test/database-proxy.js';
 import { useTestDatabase } from '../test/database.js';
-import { createMember } from '../test/factories.js';
+import { createUser } from '../test/factories.js';
 import {
   createListedRestaurant,
   createVotes,
 } from '../test/foodlist-factories.js';
 import { startProductionServer } from '../test/server-process.js';
-import { openMemberSocket } from '../test/socket-client.js';
+import { openUserSocket } from '../test/socket-client.js';
 
 const databaseUrl = useTestDatabase();
 
@@ -17,7 +17,7 @@ const databaseUrl = useTestDatabase();
 async function setUpTwoProcesses() {
   const { item } = await createListedRestaurant();
   await createVotes(item, { count: 4, value: -1 });
-  const follower = await createMember({
+  const follower = await createUser({
     quietStart: '00:00',
     quietEnd: '00:00',
   });
@@ -34,7 +34,7 @@ async function setUpTwoProcesses() {
       {
         method: 'PUT',
         headers: {
-          authorization: `Bearer ${(await createMember()).token}`,
+          authorization: `Bearer ${(await createUser()).token}`,
           'content-type': 'application/json',
         },
         body: JSON.stringify({ clientId: 'fifth', value: -1 }),
@@ -42,7 +42,7 @@ async function setUpTwoProcesses() {
     );
     expect(await response.json()).toMatchObject({ isRemoved: true });
   }
-  const client = await openMemberSocket(socketServer.origin, follower);
+  const client = await openUserSocket(socketServer.origin, follower);
   return {
     listId: item.listId,
     origin: socketServer.origin,
@@ -82,11 +82,11 @@ describe('two server processes', { timeout: 120_000 }, () => {
   it('catch up on the notifications and sign-outs of an outage', async () => {
     const { listId, origin, proxy, client, removeItem } =
       await setUpTwoProcesses();
-    const otherMember = await createMember();
-    const otherClient = await openMemberSocket(origin, otherMember);
+    const otherUser = await createUser();
+    const otherClient = await openUserSocket(origin, otherUser);
     proxy.startOutage();
     await removeItem();
-    await Session.destroy({ where: { userId: otherMember.id } });
+    await Session.destroy({ where: { userId: otherUser.id } });
 
     await proxy.endOutage();
 

@@ -6,13 +6,13 @@ import { createSession } from '../modules/auth/sessions.js';
 import { publishEvent } from '../modules/realtime/events.js';
 import { useTestApp } from '../test/app.js';
 import { runDueJobs } from '../test/due-jobs.js';
-import { createMember } from '../test/factories.js';
+import { createUser } from '../test/factories.js';
 import { unpublishFoodlist } from '../test/foodlist-edits.js';
 import {
   createListedRestaurant,
   createVotes,
 } from '../test/foodlist-factories.js';
-import { openMemberSocket, openSocket } from '../test/socket-client.js';
+import { openUserSocket, openSocket } from '../test/socket-client.js';
 import { HEARTBEAT_INTERVAL_MS, startRealtime } from './index.js';
 
 const { dependencies, httpServer, request } = useTestApp();
@@ -71,31 +71,31 @@ describe('authentication', () => {
 
   it('sends no event to a socket that has not authenticated', async () => {
     const guestClient = await openSocket(url);
-    const memberClient = await openMemberSocket(url, await createMember());
+    const userClient = await openUserSocket(url, await createUser());
 
-    await waitForEarlierEvents(memberClient);
+    await waitForEarlierEvents(userClient);
 
     expect(guestClient.getMessages('resync')).toEqual([]);
   });
 
   it("closes only the signed-out session's socket", async () => {
-    const member = await createMember();
-    const client = await openMemberSocket(url, member);
-    const otherClient = await openMemberSocket(url, {
-      token: await createSession(member.id),
+    const user = await createUser();
+    const client = await openUserSocket(url, user);
+    const otherClient = await openUserSocket(url, {
+      token: await createSession(user.id),
     });
 
-    await request(member).delete('/auth/session').expect(204);
+    await request(user).delete('/auth/session').expect(204);
 
     expect(await client.closeCode).toBe(4401);
     await waitForEarlierEvents(otherClient);
   });
 
   it('closes the socket when the account is deleted', async () => {
-    const member = await createMember();
-    const client = await openMemberSocket(url, member);
+    const user = await createUser();
+    const client = await openUserSocket(url, user);
 
-    await request(member).delete('/me').expect(204);
+    await request(user).delete('/me').expect(204);
 
     expect(await client.closeCode).toBe(4401);
   });
@@ -103,7 +103,7 @@ describe('authentication', () => {
 
 describe('heartbeat', () => {
   it('is sent as a message', async () => {
-    const client = await openMemberSocket(url, await createMember());
+    const client = await openUserSocket(url, await createUser());
 
     vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
 
@@ -113,7 +113,7 @@ describe('heartbeat', () => {
   });
 
   it('terminates a client that does not answer', async () => {
-    const client = await openMemberSocket(url, await createMember(), {
+    const client = await openUserSocket(url, await createUser(), {
       autoPong: false,
     });
 
@@ -123,7 +123,7 @@ describe('heartbeat', () => {
   });
 
   it('closes a socket whose session no longer exists', async () => {
-    const client = await openMemberSocket(url, await createMember());
+    const client = await openUserSocket(url, await createUser());
     await Session.destroy({ where: {} });
 
     vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
@@ -133,9 +133,9 @@ describe('heartbeat', () => {
 });
 
 describe('events', () => {
-  it('tell every member that a list was unpublished', async () => {
+  it('tell every user that a list was unpublished', async () => {
     const { list, city } = await createListedRestaurant();
-    const client = await openMemberSocket(url, await createMember());
+    const client = await openUserSocket(url, await createUser());
 
     await unpublishFoodlist(list.id);
 
@@ -147,8 +147,8 @@ describe('events', () => {
   });
 
   it('are not capped, unlike notifications', async () => {
-    const author = await createMember(NO_QUIET_HOURS);
-    const client = await openMemberSocket(url, author);
+    const author = await createUser(NO_QUIET_HOURS);
+    const client = await openUserSocket(url, author);
 
     await triggerUpvotes(author, 5);
 
@@ -157,10 +157,10 @@ describe('events', () => {
     expect(client.getMessages('notification')).toHaveLength(3);
   });
 
-  it('about an up-vote reach no other member', async () => {
-    const client = await openMemberSocket(url, await createMember());
+  it('about an up-vote reach no other user', async () => {
+    const client = await openUserSocket(url, await createUser());
 
-    await triggerUpvotes(await createMember(NO_QUIET_HOURS), 1);
+    await triggerUpvotes(await createUser(NO_QUIET_HOURS), 1);
 
     await waitForEarlierEvents(client);
     expect([
@@ -172,10 +172,10 @@ describe('events', () => {
 
 describe('notifications', () => {
   it('that were missed arrive on the next connection', async () => {
-    const author = await createMember(NO_QUIET_HOURS);
+    const author = await createUser(NO_QUIET_HOURS);
     const { restaurantId } = await triggerUpvotes(author, 1);
 
-    const client = await openMemberSocket(url, author);
+    const client = await openUserSocket(url, author);
 
     expect(
       (await client.waitForMessage('notification')).notification,
@@ -187,9 +187,9 @@ describe('notifications', () => {
   });
 
   it('are marked as received when the client acknowledges them', async () => {
-    const author = await createMember(NO_QUIET_HOURS);
+    const author = await createUser(NO_QUIET_HOURS);
     await triggerUpvotes(author, 1);
-    const client = await openMemberSocket(url, author);
+    const client = await openUserSocket(url, author);
     const { notification } = await client.waitForMessage('notification');
 
     client.sendMessage({

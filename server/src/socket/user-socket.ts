@@ -32,7 +32,7 @@ function parseClientMessage(data: RawData) {
 }
 
 /** One client's connection. It receives nothing until its first message has authenticated it. */
-export class MemberSocket {
+export class UserSocket {
   viewer: Viewer | null = null;
   private hasSentToken = false;
   private isAwaitingPong = false;

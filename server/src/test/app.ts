@@ -26,7 +26,7 @@ export function createTestEnvironment(databaseUrl: string) {
   };
 }
 
-/** Serves the app on a database of its own for the test file. `request(member)` sends that member's token. */
+/** Serves the app on a database of its own for the test file. `request(user)` sends that user's token. */
 export function useTestApp(overrides: Partial<Dependencies> = {}) {
   const config = readConfig(createTestEnvironment(useTestDatabase()));
   const logger = createLogger(config.logLevel);
@@ -49,9 +49,9 @@ export function useTestApp(overrides: Partial<Dependencies> = {}) {
     rmSync(config.mediaDirectory, { recursive: true });
   });
 
-  function request(member?: { token: string }) {
+  function request(user?: { token: string }) {
     const agent = supertest.agent(httpServer);
-    return member ? agent.auth(member.token, { type: 'bearer' }) : agent;
+    return user ? agent.auth(user.token, { type: 'bearer' }) : agent;
   }
   return { dependencies, httpServer, request };
 }

@@ -21,7 +21,7 @@ export class ReportHistory {
   reports: ReportFacts[] = [];
   private reportCount = 0;
 
-  /** `author` is a member's name, or one of the sources team, website and owner. */
+  /** `author` is a user's name, or one of the sources team, website and owner. */
   add(
     author: string,
     price: number,

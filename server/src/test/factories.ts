@@ -32,8 +32,8 @@ export function createCity(attributes: Partial<CreationAttributes<City>> = {}) {
   });
 }
 
-/** A signed-in member whose account is a year old. */
-export async function createMember(
+/** A signed-in user whose account is a year old. */
+export async function createUser(
   attributes: Partial<CreationAttributes<User>> = {},
 ) {
   const user = await User.create({
@@ -44,7 +44,7 @@ export async function createMember(
   return Object.assign(user, { token: await createSession(user.id) });
 }
 
-/** An active restaurant at the centre of `city`, with its summary. */
+/** An active restaurant at the center of `city`, with its summary. */
 export function createRestaurant(
   city: City,
   attributes: Partial<CreationAttributes<Restaurant>> = {},
@@ -68,7 +68,7 @@ export function createRestaurant(
   });
 }
 
-/** A price from the member `userId`, or from the restaurant's website when there is none. */
+/** A price from the user `userId`, or from the restaurant's website when there is none. */
 export function createPrice(
   restaurant: { id: string },
   attributes: Partial<PriceLine & PriceOrigin> = {},

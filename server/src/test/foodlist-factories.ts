@@ -3,7 +3,7 @@ import type { City } from '../models/city.js';
 import type { VoteValue } from '../models/vote.js';
 import { castListVote } from '../modules/votes/votes.js';
 import { getDateDaysAgo } from '../time.js';
-import { createCity, createMember, createRestaurant } from './factories.js';
+import { createCity, createUser, createRestaurant } from './factories.js';
 import {
   addListItem,
   createFoodlist,
@@ -67,15 +67,15 @@ export async function createListedRestaurants(restaurantCount: number) {
 
 export function createVote(
   item: { listId: string; restaurantId: string },
-  member: { id: string },
+  user: { id: string },
   value: VoteValue,
 ) {
   return runInTransaction(transaction =>
-    castListVote({ ...item, userId: member.id, value }, transaction),
+    castListVote({ ...item, userId: user.id, value }, transaction),
   );
 }
 
-/** Casts `count` votes, each from a new member. */
+/** Casts `count` votes, each from a new user. */
 export async function createVotes(
   item: { listId: string; restaurantId: string },
   {
@@ -87,7 +87,7 @@ export async function createVotes(
   for (let index = 0; index < count; index++) {
     await createVote(
       item,
-      await createMember({ createdAt: getDateDaysAgo(accountAgeDays) }),
+      await createUser({ createdAt: getDateDaysAgo(accountAgeDays) }),
       value,
     );
   }

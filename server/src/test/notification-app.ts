@@ -4,7 +4,7 @@ import { Notification } from '../models/notification.js';
 import { useTestApp } from './app.js';
 import { setCurrentTime } from './database.js';
 import { runDueJobs } from './due-jobs.js';
-import { createMember, createRestaurant } from './factories.js';
+import { createUser, createRestaurant } from './factories.js';
 import { addListItem } from './foodlist-edits.js';
 import {
   createListedRestaurant,
@@ -13,9 +13,9 @@ import {
 } from './foodlist-factories.js';
 import { followFoodlist } from '../modules/foodlists/follows.js';
 
-export function countSentNotifications(member: { id: string }) {
+export function countSentNotifications(user: { id: string }) {
   return Notification.count({
-    where: { userId: member.id, sentAt: { [Op.ne]: null } },
+    where: { userId: user.id, sentAt: { [Op.ne]: null } },
   });
 }
 
@@ -30,9 +30,9 @@ export function useNotificationApp() {
     await runDueJobs(dependencies);
   }
 
-  /** A member who added a listed restaurant. Each `triggerUpvotes` call runs its jobs concurrently. */
+  /** A user who added a listed restaurant. Each `triggerUpvotes` call runs its jobs concurrently. */
   async function setUpAuthor(settings = {}) {
-    const author = await createMember(settings);
+    const author = await createUser(settings);
     const listed = await createListedRestaurant({
       restaurantFields: { createdBy: author.id },
     });
@@ -44,7 +44,7 @@ export function useNotificationApp() {
   }
 
   async function setUpFollower(settings = {}) {
-    const follower = await createMember(settings);
+    const follower = await createUser(settings);
     const listed = await createListedRestaurant();
     await runDueJobs(dependencies);
     await followFoodlist(follower.id, listed.list.id);

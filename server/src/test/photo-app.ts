@@ -15,12 +15,12 @@ export function usePhotoApp() {
   });
 
   function uploadPhoto(
-    member: { token: string },
+    user: { token: string },
     restaurant: { id: string },
     fields: Record<string, string> = {},
     file: Buffer = SIDEWAYS_JPEG,
   ) {
-    return request(member)
+    return request(user)
       .post(`/restaurants/${restaurant.id}/photos`)
       .field({ category: 'food', ...fields })
       .attach('photo', file, 'photo.jpg');

@@ -38,7 +38,7 @@ export async function openSocket(serverUrl: string, options?: ClientOptions) {
   };
 }
 
-export async function openMemberSocket(
+export async function openUserSocket(
   serverUrl: string,
   { token }: { token: string },
   options?: ClientOptions,

@@ -1,6 +1,6 @@
 import type { DemoRestaurant } from './types.js';
 
-/** The last few are more than 5 km from the centre, so they show for the whole city only. */
+/** The last few are more than 5 km from the center, so they show for the whole city only. */
 export const OUTER_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
   {
     name: 'Pupusería Las Tres Hermanas Salvadoreñas de Santa Ana',

@@ -5,7 +5,7 @@ export interface DemoReport {
   stepsLower?: number;
 }
 
-/** The reports behind a demo price, oldest first. Each report by a member is by a different one. */
+/** The reports behind a demo price, oldest first. Each report by a user is by a different one. */
 export const PRICE_HISTORIES = {
   spottedToday: [{ source: 'user', daysAgo: 0 }],
   spotted: [{ source: 'user', daysAgo: 1 }],

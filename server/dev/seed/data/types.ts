@@ -12,7 +12,7 @@ export interface DemoRestaurant {
   name: string;
   category: Category;
   address: string;
-  /** From the city's centre. */
+  /** From the city's center. */
   offsetMeters: [east: number, north: number];
   recommendationCount?: number;
   hours?: string;
@@ -27,7 +27,7 @@ export interface DemoCity {
   phonePrefix?: string;
   /** The amount by which an earlier price in a history was lower. */
   priceStep: number;
-  /** The members who live and report prices here. */
+  /** The users who live and report prices here. */
   usernames: string[];
   restaurants: DemoRestaurant[];
 }

@@ -9,7 +9,7 @@ const THUMBNAIL_SIZE_PIXELS = 480;
 
 /**
  * Encodes an upload as JPEG in each stored size. The full size keeps the aspect
- * ratio; the thumbnail is a centred square. Neither has any metadata, which
+ * ratio; the thumbnail is a centered square. Neither has any metadata, which
  * sharp omits unless asked to keep it.
  */
 export function createImageVariants(upload: Buffer): Promise<ImageVariants> {

@@ -21,7 +21,7 @@ export interface WordBox {
   characterConfidences: number[];
   left: number;
   right: number;
-  /** The y coordinate of the baseline at the word's horizontal centre. */
+  /** The y coordinate of the baseline at the word's horizontal center. */
   baseline: number;
   /** The height of capital letters, in pixels. */
   height: number;

@@ -69,8 +69,8 @@ export async function saveIdentity(
   await Identity.upsert({ ...claims, userId }, { transaction });
 }
 
-/** Deletes a member's identities and unfinished sign-ins, and queues the revocation of their Apple tokens. */
-export async function deleteMemberIdentities(
+/** Deletes a user's identities and unfinished sign-ins, and queues the revocation of their Apple tokens. */
+export async function deleteUserIdentities(
   userId: string,
   transaction: Transaction,
 ): Promise<void> {

@@ -8,7 +8,7 @@ import { createLogger } from '../../logger.js';
 import { useTestApp } from '../../test/app.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createRestaurant,
 } from '../../test/factories.js';
 import { startAppleServer } from '../../test/sign-in/apple-server.js';
@@ -60,11 +60,11 @@ it('omits the number, code and tokens of a WhatsApp sign-in', async () => {
   await sendWhatsAppCode();
   const code = sendCode.mock.lastCall![1];
   const signIn = await submitWhatsAppCode(code);
-  const { body: member } = await register(signIn);
-  await request(member).get('/me').expect(200);
+  const { body: user } = await register(signIn);
+  await request(user).get('/me').expect(200);
 
   await expectLogToOmit(
-    [PHONE.slice(1), code, signIn.body.registrationToken, member.token],
+    [PHONE.slice(1), code, signIn.body.registrationToken, user.token],
     '/me',
   );
 });
@@ -135,11 +135,11 @@ it('omits a position', async () => {
 });
 
 it('omits the position and token of a request whose query fails', async () => {
-  const member = await createMember();
+  const user = await createUser();
   await createRestaurant(await createCity());
   await sequelize.query('ALTER TABLE restaurant_summaries RENAME TO renamed');
-  await request(member).get('/nearby').query(POSITION).expect(500);
+  await request(user).get('/nearby').query(POSITION).expect(500);
   await sequelize.query('ALTER TABLE renamed RENAME TO restaurant_summaries');
 
-  await expectLogToOmit([...Object.values(POSITION), member.token], '/nearby');
+  await expectLogToOmit([...Object.values(POSITION), user.token], '/nearby');
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { definePageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
-import { newMemberSchema } from '../users/schemas.js';
+import { newUserSchema } from '../users/schemas.js';
 import { parsePhone, PHONE_COUNTRIES } from './addresses.js';
 import {
   listConfiguredProviders,
@@ -18,7 +18,7 @@ import {
   signInResultSchema,
 } from './schemas.js';
 import { revokeSession } from './sessions.js';
-import { registerMember, signIn, signInWithApple } from './sign-in.js';
+import { registerUser, signIn, signInWithApple } from './sign-in.js';
 import {
   consumeVerificationCode,
   sendVerificationCode,
@@ -140,11 +140,11 @@ export const authRoutes = [
     summary: 'Creates the account after a first sign-in',
     access: 'public',
     rateLimit: signInRateLimit,
-    body: newMemberSchema.extend({ registrationToken: secretSchema }),
+    body: newUserSchema.extend({ registrationToken: secretSchema }),
     response: z.object({ token: z.string() }),
     status: 201,
-    handle: async ({ body: { registrationToken, ...member } }) => ({
-      token: await registerMember(registrationToken, member),
+    handle: async ({ body: { registrationToken, ...user } }) => ({
+      token: await registerUser(registrationToken, user),
     }),
   }),
   defineRoute({
@@ -152,7 +152,7 @@ export const authRoutes = [
     path: '/auth/session',
     operationId: 'signOut',
     summary: "Revokes the request's token",
-    access: 'member',
+    access: 'user',
     handle: ({ viewer }) => revokeSession(viewer.sessionId),
   }),
 ];

@@ -4,10 +4,10 @@ import { banUser } from '../../commands/ban-user.js';
 import { runInTransaction } from '../../database/connection.js';
 import { startRealtime } from '../../socket/index.js';
 import { useTestApp } from '../../test/app.js';
-import { createMember } from '../../test/factories.js';
-import { openMemberSocket } from '../../test/socket-client.js';
+import { createUser } from '../../test/factories.js';
+import { openUserSocket } from '../../test/socket-client.js';
 
-type Member = Awaited<ReturnType<typeof createMember>>;
+type User = Awaited<ReturnType<typeof createUser>>;
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
@@ -19,22 +19,19 @@ beforeAll(async () => {
 });
 
 it.each([
-  ['signing out', (member: Member) => request(member).delete('/auth/session')],
-  ['deleting the account', (member: Member) => request(member).delete('/me')],
+  ['signing out', (user: User) => request(user).delete('/auth/session')],
+  ['deleting the account', (user: User) => request(user).delete('/me')],
   [
     'a ban',
-    (member: Member) =>
-      runInTransaction(transaction => banUser(member.id, transaction)),
+    (user: User) =>
+      runInTransaction(transaction => banUser(user.id, transaction)),
   ],
-])("closes the member's socket after %s", async (_name, endSession) => {
-  const member = await createMember();
+])("closes the user's socket after %s", async (_name, endSession) => {
+  const user = await createUser();
   const { port } = httpServer.address() as AddressInfo;
-  const { closeCode } = await openMemberSocket(
-    `http://127.0.0.1:${port}`,
-    member,
-  );
+  const { closeCode } = await openUserSocket(`http://127.0.0.1:${port}`, user);
 
-  await endSession(member);
+  await endSession(user);
 
   expect(await closeCode).toBe(UNAUTHORIZED_CLOSE_CODE);
 });

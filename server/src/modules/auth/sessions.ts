@@ -32,7 +32,7 @@ export async function revokeSession(sessionId: string): Promise<void> {
   await closeSockets({ sessionId });
 }
 
-export async function revokeMemberSessions(
+export async function revokeUserSessions(
   userId: string,
   transaction: Transaction,
 ): Promise<void> {

@@ -6,7 +6,7 @@ import { createAppleProvider } from '../../integrations/sign-in/apple.js';
 import { Identity } from '../../models/identity.js';
 import { User } from '../../models/user.js';
 import { useTestApp } from '../../test/app.js';
-import { createCity, createMember } from '../../test/factories.js';
+import { createCity, createUser } from '../../test/factories.js';
 import { startAppleServer } from '../../test/sign-in/apple-server.js';
 import { listTablesContaining } from '../../test/sign-in/database-text.js';
 import {
@@ -59,7 +59,7 @@ describe('registration', () => {
   });
 
   it('lets a newcomer try again after a taken username', async () => {
-    await createMember({ username: 'maya' });
+    await createUser({ username: 'maya' });
     const signIn = await signInWithWhatsApp();
 
     expect((await register(signIn, 'MAYA')).body.code).toBe('username_taken');
@@ -185,18 +185,18 @@ describe('sessions', () => {
   });
 
   it('revokes only the token that signs out', async () => {
-    const member = await createMember();
-    const otherPhone = { token: await createSession(member.id) };
+    const user = await createUser();
+    const otherPhone = { token: await createSession(user.id) };
 
-    await request(member).delete('/auth/session').expect(204);
+    await request(user).delete('/auth/session').expect(204);
 
-    await request(member).get('/me').expect(401);
+    await request(user).get('/me').expect(401);
     await request(otherPhone).get('/me').expect(200);
   });
 });
 
 describe('bans', () => {
-  async function createBannedMember() {
+  async function createBannedUser() {
     const { body } = await register(await signInWithWhatsApp());
     const { id } = (await request(body).get('/me')).body;
     await runInTransaction(transaction => banUser(id, transaction));
@@ -204,23 +204,23 @@ describe('bans', () => {
   }
 
   it('refuses a new sign-in', async () => {
-    await createBannedMember();
+    await createBannedUser();
 
     expect((await signInWithWhatsApp()).body.code).toBe('account_banned');
   });
 
   it('hides the profile', async () => {
-    const { id } = await createBannedMember();
+    const { id } = await createBannedUser();
 
     await request().get(`/users/${id}`).expect(404);
   });
 
   it('allows a new sign-in after the ban is lifted, but not the old token', async () => {
-    const member = await createBannedMember();
+    const user = await createBannedUser();
 
-    await runInTransaction(transaction => unbanUser(member.id, transaction));
+    await runInTransaction(transaction => unbanUser(user.id, transaction));
 
-    await request(member).get('/me').expect(401);
+    await request(user).get('/me').expect(401);
     expect(await getUsername(await signInWithWhatsApp())).toBe('ana_eats');
   });
 });

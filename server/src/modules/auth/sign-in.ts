@@ -8,7 +8,7 @@ import type {
 } from '../../integrations/sign-in/types.js';
 import { User } from '../../models/user.js';
 import { createAccount } from '../users/accounts.js';
-import type { NewMember } from '../users/schemas.js';
+import type { NewUser } from '../users/schemas.js';
 import {
   identityClaimsSchema,
   matchAccount,
@@ -62,9 +62,9 @@ export async function signInWithApple(
 }
 
 /** Creates the account and returns its session token. A refused username leaves `registrationToken` usable. */
-export async function registerMember(
+export async function registerUser(
   registrationToken: string,
-  member: NewMember,
+  user: NewUser,
 ): Promise<string> {
   const { claims } = await registrationTokens.readToken(registrationToken);
   return runInTransaction(async transaction => {
@@ -72,7 +72,7 @@ export async function registerMember(
     // The same person can have registered on another phone since the token was issued.
     const userId =
       (await matchAccount(claims, transaction)) ??
-      (await createAccount(member, transaction)).id;
+      (await createAccount(user, transaction)).id;
     return startSession(userId, claims, transaction);
   });
 }

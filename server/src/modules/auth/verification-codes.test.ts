@@ -69,13 +69,13 @@ describe('sending', () => {
     expect(await listTablesContaining(PHONE.slice(1))).toEqual([]);
   });
 
-  it('answers the same for a member and a stranger', async () => {
+  it('answers the same for a user and a stranger', async () => {
     await register(await signInWithWhatsApp()).expect(201);
 
-    const forMember = await sendWhatsAppCode();
+    const forUser = await sendWhatsAppCode();
     const forStranger = await sendWhatsAppCode('+15125550199');
 
-    expect(forMember.body).toEqual({
+    expect(forUser.body).toEqual({
       ...forStranger.body,
       phone: '+1 512 555 0123',
     });

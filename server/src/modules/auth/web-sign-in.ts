@@ -112,7 +112,7 @@ export async function finishGoogleSignIn(
   if (email && integrations.email && !(await findIdentity(claims))) {
     return requireEmailProof(email, claims, codeChallenge, context);
   }
-  // A returning member is known by subject. With no way to email a code, a newcomer's address links nothing.
+  // A returning user is known by subject. With no way to email a code, a newcomer's address links nothing.
   return exchangeCodes.createToken({ codeChallenge, claims });
 }
 

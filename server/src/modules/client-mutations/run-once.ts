@@ -14,7 +14,7 @@ interface MutationKey {
 
 /**
  * Runs `mutate` in a transaction, once per key. A repeat, also a concurrent one, gets the first result back. The result
- * is stored as JSON for as long as the account exists, so it must hold ids rather than other members' names.
+ * is stored as JSON for as long as the account exists, so it must hold ids rather than other users' names.
  */
 export function runOnce<Result extends object>(
   { userId, operation, clientId }: MutationKey,

@@ -4,7 +4,7 @@ import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
 import { useTestDatabase } from '../../test/database.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createRestaurant,
 } from '../../test/factories.js';
 import {
@@ -133,15 +133,15 @@ describe('editing a list', () => {
 describe('deleteUserVotes and unfollowAllFoodlists', () => {
   it('corrects the vote, follower and Local favourites counts', async () => {
     const { list, item } = await createListedRestaurant();
-    const deletedMember = await createMember();
-    for (const member of [deletedMember, await createMember()]) {
-      await createVote(item, member, 1);
-      await followFoodlist(member.id, list.id);
+    const deletedUser = await createUser();
+    for (const user of [deletedUser, await createUser()]) {
+      await createVote(item, user, 1);
+      await followFoodlist(user.id, list.id);
     }
 
     await runInTransaction(async transaction => {
-      await deleteUserVotes(deletedMember.id, transaction);
-      await unfollowAllFoodlists(deletedMember.id, transaction);
+      await deleteUserVotes(deletedUser.id, transaction);
+      await unfollowAllFoodlists(deletedUser.id, transaction);
     });
 
     expect(await getList(list)).toMatchObject({
@@ -167,13 +167,13 @@ describe('moveListItemsAndVotes', () => {
     ]);
   });
 
-  it("keeps a member's later vote when both restaurants are on the list", async () => {
+  it("keeps a user's later vote when both restaurants are on the list", async () => {
     const { city, list, item } = await createListedRestaurant();
     const survivor = await createRestaurant(city);
     await addListItem(list.id, survivor.id, NO_ITEM_FIELDS);
-    const member = await createMember();
-    await createVote({ ...item, restaurantId: survivor.id }, member, -1);
-    await createVote(item, member, 1);
+    const user = await createUser();
+    await createVote({ ...item, restaurantId: survivor.id }, user, -1);
+    await createVote(item, user, 1);
 
     await runInTransaction(transaction =>
       moveListItemsAndVotes(item.restaurantId, survivor.id, transaction),

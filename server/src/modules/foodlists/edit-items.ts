@@ -46,7 +46,7 @@ export interface EditableItem extends Pick<
   eligibleDownvoteCount: number;
 }
 
-/** Every item of a list in order, those that members cannot see included. */
+/** Every item of a list in order, those that users cannot see included. */
 export function listEditableItems(listId: string): Promise<EditableItem[]> {
   return selectRows<EditableItem>(sql`
     SELECT restaurant_id AS "restaurantId", name AS "restaurantName", status AS "restaurantStatus", address,

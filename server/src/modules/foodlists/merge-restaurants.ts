@@ -7,7 +7,7 @@ import { announceListChange } from './list-changes.js';
 import { recountListVotes } from './vote-counts.js';
 
 /**
- * Gives a duplicate restaurant's list items and votes to the surviving one. Where a member voted on both, the later vote
+ * Gives a duplicate restaurant's list items and votes to the surviving one. Where a user voted on both, the later vote
  * stays. The caller locks both restaurants first and refreshes their summaries afterwards.
  */
 export async function moveListItemsAndVotes(

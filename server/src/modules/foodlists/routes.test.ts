@@ -5,7 +5,7 @@ import { useTestApp } from '../../test/app.js';
 import { setCurrentTime } from '../../test/database.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -21,8 +21,8 @@ import {
 
 const { request } = useTestApp();
 
-async function getFirstItem(list: { id: string }, member?: { token: string }) {
-  return (await request(member).get(`/foodlists/${list.id}`).expect(200)).body
+async function getFirstItem(list: { id: string }, user?: { token: string }) {
+  return (await request(user).get(`/foodlists/${list.id}`).expect(200)).body
     .items[0];
 }
 
@@ -128,12 +128,9 @@ describe('GET /foodlists/{id}', () => {
     });
   });
 
-  it('hides a price that only a blocked member spotted', async () => {
+  it('hides a price that only a blocked user spotted', async () => {
     const { list, restaurant } = await createListedRestaurant();
-    const [viewer, blocked] = await Promise.all([
-      createMember(),
-      createMember(),
-    ]);
+    const [viewer, blocked] = await Promise.all([createUser(), createUser()]);
     await Block.create({ blockerId: viewer.id, blockedId: blocked.id });
     await createPrice(restaurant, { dishName: 'Pozole', price: '9.00' });
     await createPrice(restaurant, {
@@ -166,45 +163,45 @@ describe('GET /foodlists/{id}', () => {
 });
 
 describe('following a list', () => {
-  it('counts concurrent follows by one member once', async () => {
+  it('counts concurrent follows by one user once', async () => {
     const { list } = await createListedRestaurant();
-    const member = await createMember();
+    const user = await createUser();
 
     await Promise.all(
       [1, 2, 3].map(() =>
-        request(member).put(`/foodlists/${list.id}/follow`).expect(204),
+        request(user).put(`/foodlists/${list.id}/follow`).expect(204),
       ),
     );
 
-    expect(
-      (await request(member).get('/me/foodlists')).body.items,
-    ).toMatchObject([{ id: list.id, isFollowing: true, followerCount: 1 }]);
+    expect((await request(user).get('/me/foodlists')).body.items).toMatchObject(
+      [{ id: list.id, isFollowing: true, followerCount: 1 }],
+    );
   });
 
   it('counts a repeated unfollow once', async () => {
     const { list } = await createListedRestaurant();
-    const member = await createMember();
-    await request(member).put(`/foodlists/${list.id}/follow`);
+    const user = await createUser();
+    await request(user).put(`/foodlists/${list.id}/follow`);
 
-    await request(member).delete(`/foodlists/${list.id}/follow`).expect(204);
-    await request(member).delete(`/foodlists/${list.id}/follow`).expect(204);
+    await request(user).delete(`/foodlists/${list.id}/follow`).expect(204);
+    await request(user).delete(`/foodlists/${list.id}/follow`).expect(204);
 
     expect(
-      (await request(member).get(`/foodlists/${list.id}`)).body,
+      (await request(user).get(`/foodlists/${list.id}`)).body,
     ).toMatchObject({ isFollowing: false, followerCount: 0 });
   });
 
   it('omits an unpublished list from the saved lists', async () => {
     const { list } = await createListedRestaurant();
-    const member = await createMember();
-    await request(member).put(`/foodlists/${list.id}/follow`);
+    const user = await createUser();
+    await request(user).put(`/foodlists/${list.id}/follow`);
     await unpublishFoodlist(list.id);
 
-    expect((await request(member).get('/me/foodlists')).body.items).toEqual([]);
+    expect((await request(user).get('/me/foodlists')).body.items).toEqual([]);
   });
 
   it('answers 404 for an unknown list', async () => {
-    await request(await createMember())
+    await request(await createUser())
       .put(`/foodlists/${randomUUID()}/follow`)
       .expect(404);
   });

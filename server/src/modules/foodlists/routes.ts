@@ -43,7 +43,7 @@ export const foodlistRoutes = [
     operationId: 'listSavedFoodlists',
     summary:
       'List the followed Foodlists of every city, most recently followed first.',
-    access: 'member',
+    access: 'user',
     query: z.object({ cursor: cursorParameterSchema }),
     response: foodlistPageSchema,
     handle: ({ query, viewer, dependencies: { config } }) =>
@@ -65,7 +65,7 @@ export const foodlistRoutes = [
     path: '/foodlists/{id}/follow',
     operationId: 'followFoodlist',
     summary: 'Follow a Foodlist.',
-    access: 'member',
+    access: 'user',
     rateLimit: followRateLimit,
     params: idParamsSchema,
     handle: ({ params, viewer }) => followFoodlist(viewer.id, params.id),
@@ -75,7 +75,7 @@ export const foodlistRoutes = [
     path: '/foodlists/{id}/follow',
     operationId: 'unfollowFoodlist',
     summary: 'Stop following a Foodlist.',
-    access: 'member',
+    access: 'user',
     params: idParamsSchema,
     handle: ({ params, viewer }) => unfollowFoodlists(viewer.id, [params.id]),
   }),

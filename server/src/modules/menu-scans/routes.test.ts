@@ -6,7 +6,7 @@ import { PriceReport } from '../../models/price-report.js';
 import { useTestApp } from '../../test/app.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createRestaurant,
 } from '../../test/factories.js';
 import { renderMenuImage } from '../../test/menu-image.js';
@@ -29,16 +29,16 @@ const EXPECTED_PAIRS = [
 const menuPhoto = await renderMenuImage(MENU_ROWS);
 
 async function createScanner(cityAttributes = {}) {
-  const [city, member] = await Promise.all([
+  const [city, user] = await Promise.all([
     createCity(cityAttributes),
-    createMember(),
+    createUser(),
   ]);
   const scan = (photo = menuPhoto) =>
-    request(member)
+    request(user)
       .post('/menu-scans')
       .field('cityId', city.id)
       .attach('photo', photo, 'menu.jpg');
-  return { city, member, scan };
+  return { city, user, scan };
 }
 
 function listPairs(response: { body: { lines: MenuLine[] } }) {
@@ -46,10 +46,10 @@ function listPairs(response: { body: { lines: MenuLine[] } }) {
 }
 
 async function scanAndSave() {
-  const { city, member, scan } = await createScanner();
+  const { city, user, scan } = await createScanner();
   const restaurant = await createRestaurant(city);
   const lines: MenuLine[] = (await scan().expect(200)).body.lines;
-  await request(member)
+  await request(user)
     .post('/price-reports/batch')
     .send({
       clientId: randomUUID(),
@@ -60,30 +60,30 @@ async function scanAndSave() {
   const { body } = await request()
     .get(`/restaurants/${restaurant.id}`)
     .expect(200);
-  return { member, meals: body.meals };
+  return { user, meals: body.meals };
 }
 
 describe('reading a menu', () => {
-  it('Acceptance check 2: a menu scanned by one member is Spotted by them, not Verified', async () => {
-    const { member, meals } = await scanAndSave();
+  it('Acceptance check 2: a menu scanned by one user is Spotted by them, not Verified', async () => {
+    const { user, meals } = await scanAndSave();
 
     const spotted = {
       label: 'spotted',
-      spottedBy: { id: member.id, username: member.username },
+      spottedBy: { id: user.id, username: user.username },
     };
     expect(meals).toMatchObject([spotted, spotted, spotted]);
     expect(
       await PriceReport.count({
-        where: { userId: member.id, source: 'menu_scan' },
+        where: { userId: user.id, source: 'menu_scan' },
       }),
     ).toBe(3);
   });
 
   it('stores nothing until the lines are saved', async () => {
-    const { member, scan } = await createScanner();
+    const { user, scan } = await createScanner();
 
     expect(listPairs(await scan().expect(200))).toEqual(EXPECTED_PAIRS);
-    expect(await PriceReport.count({ where: { userId: member.id } })).toBe(0);
+    expect(await PriceReport.count({ where: { userId: user.id } })).toBe(0);
     expect(readdirSync(dependencies.config.mediaDirectory)).toEqual([]);
   });
 
@@ -153,7 +153,7 @@ describe('refusing a scan', () => {
   });
 
   it('refuses an unknown city', async () => {
-    const response = await request(await createMember())
+    const response = await request(await createUser())
       .post('/menu-scans')
       .field('cityId', '0')
       .attach('photo', menuPhoto, 'menu.jpg');
@@ -161,7 +161,7 @@ describe('refusing a scan', () => {
     expect(response.body.code).toBe('city_not_found');
   });
 
-  it("limits each member's scans per hour", async () => {
+  it("limits each user's scans per hour", async () => {
     const { scan } = await createScanner();
     for (let scanCount = 0; scanCount < MAX_SCANS_PER_HOUR; scanCount++) {
       await scan(Buffer.from('not an image')).expect(422);

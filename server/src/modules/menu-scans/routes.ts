@@ -15,7 +15,7 @@ export const menuScanRoutes = [
     path: '/menu-scans',
     operationId: 'scanMenu',
     summary: 'Read the dishes and prices of a menu photo. Nothing is stored.',
-    access: 'member',
+    access: 'user',
     rateLimit: defineRateLimit({
       name: 'menu-scans',
       points: MAX_SCANS_PER_HOUR,
@@ -25,7 +25,7 @@ export const menuScanRoutes = [
     body: z.object({ cityId: cityIdSchema }),
     response: menuScanSchema,
     async handle({ body, photo, dependencies, response }) {
-      // A member who cancels frees the worker for the next scan.
+      // A user who cancels frees the worker for the next scan.
       const cancellation = new AbortController();
       response.once('close', () => cancellation.abort());
       const city = await getCity(body.cityId);

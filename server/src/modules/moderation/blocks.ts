@@ -8,7 +8,7 @@ import { lockUserPair } from '../users/lock-user-pair.js';
 import { selectUserPage } from '../users/user-page.js';
 import type { UserSummary } from '../users/user-summary.js';
 
-/** Blocks a member and ends the follows in both directions. */
+/** Blocks a user and ends the follows in both directions. */
 export function blockUser(viewer: Viewer, userId: string): Promise<void> {
   return runInTransaction(async transaction => {
     await lockUserPair(viewer, userId, transaction);

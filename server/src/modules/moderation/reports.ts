@@ -36,8 +36,8 @@ export async function createReport(
   });
 }
 
-/** Deletes the reports about a member's profile and photos, which leave nothing to review once those are gone. */
-export async function deleteReportsAboutMember(
+/** Deletes the reports about a user's profile and photos, which leave nothing to review once those are gone. */
+export async function deleteReportsAboutUser(
   userId: string,
   transaction: Transaction,
 ): Promise<void> {

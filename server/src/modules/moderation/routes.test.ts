@@ -3,40 +3,40 @@ import { describe, expect, it } from 'vitest';
 import { Follow } from '../../models/follow.js';
 import { Report } from '../../models/report.js';
 import { useTestApp } from '../../test/app.js';
-import { createMember, createPrice } from '../../test/factories.js';
+import { createUser, createPrice } from '../../test/factories.js';
 import { createListedRestaurant } from '../../test/foodlist-factories.js';
 import { createPhoto } from '../../test/photo-factories.js';
 
 const { request, dependencies } = useTestApp();
 
-type Member = Awaited<ReturnType<typeof createMember>>;
+type User = Awaited<ReturnType<typeof createUser>>;
 
-function blockMember(blocker: Member, blocked: Member) {
+function blockUser(blocker: User, blocked: User) {
   return request(blocker).put(`/users/${blocked.id}/block`).expect(204);
 }
 
-function followMember(follower: Member, followed: Member) {
+function followUser(follower: User, followed: User) {
   return request(follower).put(`/users/${followed.id}/follow`);
 }
 
 async function createPair() {
   return {
-    blocker: await createMember(),
-    blocked: await createMember({ username: 'troll' }),
+    blocker: await createUser(),
+    blocked: await createUser({ username: 'troll' }),
   };
 }
 
 describe('blocks', () => {
   it('ends the follows both ways, and no others', async () => {
     const { blocker, blocked } = await createPair();
-    const friend = await createMember();
+    const friend = await createUser();
     await Promise.all([
-      followMember(blocker, blocked),
-      followMember(blocked, blocker),
-      followMember(blocker, friend),
+      followUser(blocker, blocked),
+      followUser(blocked, blocker),
+      followUser(blocker, friend),
     ]);
 
-    await blockMember(blocker, blocked);
+    await blockUser(blocker, blocked);
 
     expect(await Follow.findAll()).toMatchObject([{ targetId: friend.id }]);
   });
@@ -45,14 +45,14 @@ describe('blocks', () => {
     const pairs = await Promise.all(
       Array.from(
         { length: 10 },
-        async () => [await createMember(), await createMember()] as const,
+        async () => [await createUser(), await createUser()] as const,
       ),
     );
 
     await Promise.all(
       pairs.flatMap(([first, second]) => [
-        followMember(second, first),
-        blockMember(first, second),
+        followUser(second, first),
+        blockUser(first, second),
       ]),
     );
 
@@ -62,24 +62,24 @@ describe('blocks', () => {
   it('hides each profile from the other', async () => {
     const { blocker, blocked } = await createPair();
 
-    await blockMember(blocker, blocked);
+    await blockUser(blocker, blocked);
 
     await request(blocker).get(`/users/${blocked.id}`).expect(404);
     await request(blocked).get(`/users/${blocker.id}`).expect(404);
   });
 
-  it('stops the blocked member from following again', async () => {
+  it('stops the blocked user from following again', async () => {
     const { blocker, blocked } = await createPair();
-    await blockMember(blocker, blocked);
+    await blockUser(blocker, blocked);
 
-    await followMember(blocked, blocker).expect(404);
+    await followUser(blocked, blocker).expect(404);
   });
 
-  it('lists a blocked member once, however often they are blocked', async () => {
+  it('lists a blocked user once, however often they are blocked', async () => {
     const { blocker, blocked } = await createPair();
 
-    await blockMember(blocker, blocked);
-    await blockMember(blocker, blocked);
+    await blockUser(blocker, blocked);
+    await blockUser(blocker, blocked);
 
     expect((await request(blocker).get('/me/blocks')).body.items).toMatchObject(
       [{ username: 'troll' }],
@@ -88,19 +88,19 @@ describe('blocks', () => {
 
   it('shows the profile again after an unblock', async () => {
     const { blocker, blocked } = await createPair();
-    await blockMember(blocker, blocked);
+    await blockUser(blocker, blocked);
 
     await request(blocker).delete(`/users/${blocked.id}/block`).expect(204);
 
     await request(blocker).get(`/users/${blocked.id}`).expect(200);
   });
 
-  it("hides the blocked member's name, unchecked price and photo in every read that had them", async () => {
+  it("hides the blocked user's name, unchecked price and photo in every read that had them", async () => {
     const { blocker, blocked } = await createPair();
     const { city, restaurant, list } = await createListedRestaurant();
-    const friend = await createMember();
-    await followMember(blocked, friend);
-    await followMember(friend, blocked);
+    const friend = await createUser();
+    await followUser(blocked, friend);
+    await followUser(friend, blocked);
     await createPrice(restaurant, {
       userId: blocked.id,
       dishName: 'Troll taco',
@@ -124,28 +124,28 @@ describe('blocks', () => {
       `/users/${friend.id}/followers`,
       `/users/${friend.id}/following`,
     ];
-    async function listPathsShowingBlockedMember() {
+    async function listPathsShowingBlockedUser() {
       const trace = new RegExp(`troll|${blocked.id}|${photo.id}`, 'i');
       const responses = await Promise.all(
         paths.map(path => request(blocker).get(path).expect(200)),
       );
       return paths.filter((_path, index) => trace.test(responses[index]!.text));
     }
-    expect(await listPathsShowingBlockedMember()).toEqual(paths);
+    expect(await listPathsShowingBlockedUser()).toEqual(paths);
 
-    await blockMember(blocker, blocked);
+    await blockUser(blocker, blocked);
 
-    expect(await listPathsShowingBlockedMember()).toEqual([]);
+    expect(await listPathsShowingBlockedUser()).toEqual([]);
   });
 });
 
 describe('POST /reports', () => {
-  function sendReport(member: Member, report: object) {
-    return request(member).post('/reports').send(report);
+  function sendReport(user: User, report: object) {
+    return request(user).post('/reports').send(report);
   }
 
   it('files a report for each kind of target', async () => {
-    const [reporter, author] = [await createMember(), await createMember()];
+    const [reporter, author] = [await createUser(), await createUser()];
     const { restaurant, list } = await createListedRestaurant();
     const { meal } = await createPrice(restaurant);
     const photo = await createPhoto(
@@ -190,17 +190,17 @@ describe('POST /reports', () => {
   });
 
   it('refuses a reason that does not fit the target', async () => {
-    const member = await createMember();
+    const user = await createUser();
 
-    await sendReport(member, {
+    await sendReport(user, {
       targetType: 'profile',
-      targetId: member.id,
+      targetId: user.id,
       reason: 'chain',
     }).expect(422);
   });
 
   it('answers 404 for a target that does not exist', async () => {
-    await sendReport(await createMember(), {
+    await sendReport(await createUser(), {
       targetType: 'photo',
       targetId: randomUUID(),
       reason: 'spam',

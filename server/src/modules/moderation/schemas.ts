@@ -40,7 +40,7 @@ export const newReportSchema = z
   ])
   .meta({
     id: 'NewReport',
-    description: "For profile and profile_photo, targetId is the member's id",
+    description: "For profile and profile_photo, targetId is the user's id",
   });
 
 export type NewReport = z.output<typeof newReportSchema>;

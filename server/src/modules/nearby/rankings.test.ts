@@ -13,7 +13,7 @@ const databaseUrl = useTestDatabase();
 const DENSE_COUNT = 1_000;
 const SCATTERED_COUNT = 5_000;
 
-/** One dense cell at the city's centre, among many cells of about 50 restaurants in 20 currencies. */
+/** One dense cell at the city's center, among many cells of about 50 restaurants in 20 currencies. */
 async function createSkewedRestaurants(city: City) {
   await runInTransaction(async transaction => {
     const restaurants = await executeStatement<{ id: string }>(

@@ -66,7 +66,7 @@ function buildListedCandidatesQuery(
   const otherCells = listGridCells(scope.position, RADIUS_METERS).filter(
     cell => cell !== centerCell,
   );
-  // A full page from the centre's cell bounds the others, which would be read whole where they barely touch the circle.
+  // A full page from the center's cell bounds the others, which would be read whole where they barely touch the circle.
   const isWithinBound = sql`(${rank}, summaries.restaurant_id)
     < (COALESCE(bound.rank, ${MAX_RANK}), COALESCE(bound.restaurant_id, ${NIL_UUID}))`;
   return sql`WITH center AS (${buildRankedQuery(rank, sql`summaries.grid_cell = ${centerCell} AND ${condition}`, cursor)})
@@ -107,7 +107,7 @@ function buildStoredPrice({ filters }: Scope): Sql {
     : sql`summaries.cheapest_price`;
 }
 
-/** The price on the viewer's card, which is not the stored one where a blocked member spotted that. */
+/** The price on the viewer's card, which is not the stored one where a blocked user spotted that. */
 function buildVisiblePrice(scope: Scope): Sql {
   return scope.filters.verifiedOnly || !scope.viewer?.blockedUserIds.length
     ? buildStoredPrice(scope)

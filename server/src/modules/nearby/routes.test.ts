@@ -8,7 +8,7 @@ import { useTestApp } from '../../test/app.js';
 import { setCurrentTime } from '../../test/database.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -30,7 +30,7 @@ async function createPricedRestaurant(
 async function createVotes(restaurant: { id: string }, values: (1 | -1)[]) {
   for (const value of values) {
     await Vote.create({
-      userId: (await createMember()).id,
+      userId: (await createUser()).id,
       restaurantId: restaurant.id,
       value,
     });
@@ -53,12 +53,12 @@ const getPositionNorthOf = (city: City, kilometers: number) => ({
 async function listAllItems(
   path: string,
   query: object,
-  member?: { token: string },
+  user?: { token: string },
 ) {
   const items = [];
   let cursor;
   do {
-    const response = await request(member)
+    const response = await request(user)
       .get(path)
       .query({ ...query, cursor })
       .expect(200);
@@ -68,8 +68,8 @@ async function listAllItems(
   return items;
 }
 
-async function listPrices(query: object, member?: { token: string }) {
-  return (await listAllItems('/nearby/meals', query, member)).map(
+async function listPrices(query: object, user?: { token: string }) {
+  return (await listAllItems('/nearby/meals', query, user)).map(
     item => item.meal.currentPrice,
   );
 }
@@ -181,7 +181,7 @@ describe('GET /nearby/meals', () => {
     );
   });
 
-  test("merges neighbouring cells into a page that the centre's cell alone would fill", async () => {
+  test("merges neighbouring cells into a page that the center's cell alone would fill", async () => {
     const city = await createCity();
     const prices = Array.from({ length: 50 }, (_, index) => `${index + 1}.00`);
     await Promise.all(
@@ -241,9 +241,9 @@ describe('GET /nearby/meals', () => {
     ]);
   });
 
-  test('ranks a restaurant by its next meal when a blocked member spotted the cheapest', async () => {
+  test('ranks a restaurant by its next meal when a blocked user spotted the cheapest', async () => {
     const city = await createCity();
-    const [viewer, blocked] = [await createMember(), await createMember()];
+    const [viewer, blocked] = [await createUser(), await createUser()];
     await Block.create({ blockerId: viewer.id, blockedId: blocked.id });
     await createPrice(await createPricedRestaurant(city, '9.00'), {
       dishName: 'Torta',
@@ -263,7 +263,7 @@ describe('GET /nearby/meals', () => {
 
   test('shows a pending restaurant, even one with no coordinates, only to its author', async () => {
     const city = await createCity();
-    const author = await createMember();
+    const author = await createUser();
     await createPricedRestaurant(city, '5.00', {
       status: 'pending',
       createdBy: author.id,
@@ -271,9 +271,9 @@ describe('GET /nearby/meals', () => {
       lng: null,
     });
     expect(await listPrices(getCenterQuery(city), author)).toEqual(['5.00']);
-    expect(
-      await listPrices(getCenterQuery(city), await createMember()),
-    ).toEqual([]);
+    expect(await listPrices(getCenterQuery(city), await createUser())).toEqual(
+      [],
+    );
   });
 
   test.each([

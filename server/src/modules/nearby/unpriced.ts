@@ -20,7 +20,7 @@ import {
   type Scope,
 } from './scope.js';
 
-/** Restaurants that need a first price, nearest to the position or the city's centre first. */
+/** Restaurants that need a first price, nearest to the position or the city's center first. */
 export async function listUnpricedRestaurants(
   scope: Scope,
   cursor?: string,

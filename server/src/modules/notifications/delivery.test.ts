@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { Notification } from '../../models/notification.js';
 import { setCurrentTime } from '../../test/database.js';
 import { runDueJobs } from '../../test/due-jobs.js';
-import { createMember } from '../../test/factories.js';
+import { createUser } from '../../test/factories.js';
 import { createVote } from '../../test/foodlist-factories.js';
 import {
   countSentNotifications,
@@ -60,7 +60,7 @@ describe('the daily cap', () => {
     expect(await countSentNotifications(author)).toBe(3);
   });
 
-  it('applies to missed notifications on the day that the member opens the app', async () => {
+  it('applies to missed notifications on the day that the user opens the app', async () => {
     const { author, triggerUpvotes } = await setUpAuthor();
     await triggerUpvotes(3);
     setCurrentTime('2027-03-14T12:00:00Z');
@@ -103,7 +103,7 @@ describe('quiet hours', () => {
     expect(await countSentNotifications(author)).toBe(1);
   });
 
-  it('release queued notifications when the member turns them off', async () => {
+  it('release queued notifications when the user turns them off', async () => {
     const { author, triggerUpvotes } = await setUpAuthor();
     setCurrentTime('2027-03-12T23:00:00Z');
     await triggerUpvotes(1);
@@ -128,9 +128,9 @@ describe('quiet hours', () => {
     expect(await countSentNotifications(follower)).toBe(1);
   });
 
-  it('drop a queued notification about a voter whom the member has since blocked', async () => {
+  it('drop a queued notification about a voter whom the user has since blocked', async () => {
     const { author, item } = await setUpAuthor();
-    const voter = await createMember();
+    const voter = await createUser();
     setCurrentTime('2027-03-12T23:00:00Z');
     await createVote(item, voter, 1);
     await runDueJobs(dependencies);
@@ -141,7 +141,7 @@ describe('quiet hours', () => {
     expect(await countSentNotifications(author)).toBe(0);
   });
 
-  it('drop a queued notification about a list that the member unfollowed', async () => {
+  it('drop a queued notification about a list that the user unfollowed', async () => {
     const { follower, list, addRestaurant } = await setUpFollower();
     setCurrentTime('2027-03-12T23:00:00Z');
     await addRestaurant();

@@ -18,11 +18,11 @@ const MISSED_MAX_AGE_DAYS = 7;
 
 interface WaitingNotification {
   id: string;
-  /** Null if the member would no longer get it: its toggle is off, its list or restaurant is gone, or its voter is blocked. */
+  /** Null if the user would no longer get it: its toggle is off, its list or restaurant is gone, or its voter is blocked. */
   content: NotificationContent | null;
 }
 
-/** Serialises deliveries to one member, which makes the cap hold for concurrent triggers. */
+/** Serialises deliveries to one user, which makes the cap hold for concurrent triggers. */
 function lockRecipient(
   userId: string,
   transaction: Transaction,
@@ -112,7 +112,7 @@ async function deliverWaitingNotifications(
   }
 }
 
-/** Sends the member's waiting notifications up to the cap and drops the rest. In quiet hours it queues them all. */
+/** Sends the user's waiting notifications up to the cap and drops the rest. In quiet hours it queues them all. */
 export function deliverNotifications(userId: string): Promise<void> {
   return runInTransaction(async transaction => {
     const user = await lockRecipient(userId, transaction);
@@ -122,7 +122,7 @@ export function deliverNotifications(userId: string): Promise<void> {
   });
 }
 
-/** Delivers again what no phone acknowledged. Quiet hours and the cap apply as of now, when the member sees it. */
+/** Delivers again what no phone acknowledged. Quiet hours and the cap apply as of now, when the user sees it. */
 export function redeliverMissedNotifications(userId: string): Promise<void> {
   return runInTransaction(async transaction => {
     const user = await lockRecipient(userId, transaction);
@@ -149,7 +149,7 @@ export async function acknowledgeNotification(
   );
 }
 
-/** Up-vote rows stay, because they record which voters a member has heard about. */
+/** Up-vote rows stay, because they record which voters a user has heard about. */
 export async function deleteExpiredListNotifications(): Promise<void> {
   const cutoff = { [Op.lt]: getDateDaysAgo(MISSED_MAX_AGE_DAYS) };
   await Notification.destroy({

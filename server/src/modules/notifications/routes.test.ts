@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app.js';
-import { createMember } from '../../test/factories.js';
+import { createUser } from '../../test/factories.js';
 
 const { request } = useTestApp();
 const PATH = '/me/notification-settings';
 
 describe(PATH, () => {
   it('defaults to both toggles on and quiet hours from 22:00 to 08:00', async () => {
-    const response = await request(await createMember())
+    const response = await request(await createUser())
       .get(PATH)
       .expect(200);
 
@@ -25,12 +25,12 @@ describe(PATH, () => {
     { notifyUpvotes: false },
     { quietEnd: '06:30', timeZone: 'Asia/Calcutta' },
   ])('changes only %j', async changes => {
-    const member = await createMember();
-    const before = (await request(member).get(PATH)).body;
+    const user = await createUser();
+    const before = (await request(user).get(PATH)).body;
 
-    await request(member).patch(PATH).send(changes).expect(200);
+    await request(user).patch(PATH).send(changes).expect(200);
 
-    expect((await request(member).get(PATH)).body).toEqual({
+    expect((await request(user).get(PATH)).body).toEqual({
       ...before,
       ...changes,
     });
@@ -41,7 +41,7 @@ describe(PATH, () => {
     ['quietEnd', '8am'],
     ['timeZone', 'Mars/Olympus'],
   ])('refuses %s %j', async (field, value) => {
-    const response = await request(await createMember())
+    const response = await request(await createUser())
       .patch(PATH)
       .send({ [field]: value })
       .expect(422);

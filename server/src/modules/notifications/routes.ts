@@ -43,7 +43,7 @@ export const notificationRoutes = [
     path: '/me/notification-settings',
     operationId: 'getNotificationSettings',
     summary: 'Get the notification toggles and quiet hours.',
-    access: 'member',
+    access: 'user',
     response: settingsSchema,
     handle: ({ viewer }) => getSettings(viewer.id),
   }),
@@ -53,7 +53,7 @@ export const notificationRoutes = [
     operationId: 'updateNotificationSettings',
     summary:
       'Change the given notification settings. They also apply to queued notifications.',
-    access: 'member',
+    access: 'user',
     body: settingsSchema.partial(),
     response: settingsSchema,
     async handle({ viewer, body }) {

@@ -4,7 +4,7 @@ import { Block } from '../../models/block.js';
 import { Notification } from '../../models/notification.js';
 import { setCurrentTime } from '../../test/database.js';
 import { runDueJobs } from '../../test/due-jobs.js';
-import { createMember, createPrice } from '../../test/factories.js';
+import { createUser, createPrice } from '../../test/factories.js';
 import { updateFoodlist } from '../../test/foodlist-edits.js';
 import { createVote, createVotes } from '../../test/foodlist-factories.js';
 import {
@@ -80,9 +80,9 @@ describe('list_changed', () => {
 });
 
 describe('upvote', () => {
-  it('goes to a member who recommended the restaurant', async () => {
+  it('goes to a user who recommended the restaurant', async () => {
     const { restaurant, triggerUpvotes } = await setUpAuthor();
-    const recommender = await createMember();
+    const recommender = await createUser();
     await runInTransaction(transaction =>
       castVote(
         {
@@ -100,39 +100,35 @@ describe('upvote', () => {
     expect(await countSentNotifications(recommender)).toBe(1);
   });
 
-  it("goes only to the first of the members who reported the row's price", async () => {
+  it("goes only to the first of the users who reported the row's price", async () => {
     const { restaurant, triggerUpvotes } = await setUpAuthor();
-    const members = [
-      await createMember(),
-      await createMember(),
-      await createMember(),
-    ];
+    const users = [await createUser(), await createUser(), await createUser()];
     await createPrice(restaurant, {
-      userId: members[0]!.id,
+      userId: users[0]!.id,
       price: '6.00',
       observedAt: getDateDaysAgo(3),
     });
     await createPrice(restaurant, {
-      userId: members[1]!.id,
+      userId: users[1]!.id,
       price: '7.00',
       observedAt: getDateDaysAgo(2),
     });
     await createPrice(restaurant, {
-      userId: members[2]!.id,
+      userId: users[2]!.id,
       price: '7.00',
       observedAt: getDateDaysAgo(1),
     });
 
     await triggerUpvotes(1);
 
-    expect(await Promise.all(members.map(countSentNotifications))).toEqual([
+    expect(await Promise.all(users.map(countSentNotifications))).toEqual([
       0, 1, 0,
     ]);
   });
 
   it('is sent once per voter', async () => {
     const { author, item } = await setUpAuthor();
-    const voter = await createMember();
+    const voter = await createUser();
 
     for (const value of [1, 0, 1] as const) {
       await createVote(item, voter, value);
@@ -142,7 +138,7 @@ describe('upvote', () => {
     expect(await countSentNotifications(author)).toBe(1);
   });
 
-  it("is not sent for the member's own vote", async () => {
+  it("is not sent for the user's own vote", async () => {
     const { author, item } = await setUpAuthor();
 
     await createVote(item, author, 1);
@@ -153,7 +149,7 @@ describe('upvote', () => {
 
   it('is not sent for a blocked voter', async () => {
     const { author, item } = await setUpAuthor();
-    const voter = await createMember();
+    const voter = await createUser();
     await Block.create({ blockerId: author.id, blockedId: voter.id });
 
     await createVote(item, voter, 1);

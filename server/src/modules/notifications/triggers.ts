@@ -40,7 +40,7 @@ export async function notifyListFollowers({
 }
 
 /**
- * Notifies the members who added or recommended the restaurant, and the one who first reported the price on the voted
+ * Notifies the users who added or recommended the restaurant, and the one who first reported the price on the voted
  * row. Each hears about a voter once.
  */
 export async function notifyUpvote({

@@ -9,7 +9,7 @@ import type { OsmElement } from './osm-file.js';
 const SUGGESTION_COUNT = 5;
 const SUGGESTION_RADIUS_METERS = 25_000;
 
-/** A city whose centre is this close to a larger city's restaurant is a borough or suburb of it. */
+/** A city whose center is this close to a larger city's restaurant is a borough or suburb of it. */
 const SUBURB_RADIUS_METERS = 1_000;
 
 /** Returns the city to import into, or throws an error that names the ids to use instead. */

@@ -8,7 +8,7 @@ import { waitForBlockedQueries } from '../../test/database.js';
 import { runDueJobs } from '../../test/due-jobs.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -115,7 +115,7 @@ describe('a first import', () => {
     expect(await runImport(elements)).toEqual({ suspectedChain: 5 });
   });
 
-  test('does not duplicate a restaurant that a member added', async () => {
+  test('does not duplicate a restaurant that a user added', async () => {
     await createRestaurant(austin, { name: 'Cocina Chelo' });
     expect(await runImport([buildNode(0)])).toEqual({ duplicate: 1 });
   });
@@ -184,7 +184,7 @@ describe('a repeated import', () => {
   test('notifies the followers of a list when it holds back one of its restaurants', async () => {
     await runImport([buildNode(1)]);
     const list = await createPublishedList(austin, [await getOnlyRestaurant()]);
-    await followFoodlist((await createMember()).id, list.id);
+    await followFoodlist((await createUser()).id, list.id);
 
     await runImport([buildNode(1, { brand: 'Cocina Chelo' })]);
     await runDueJobs(dependencies);

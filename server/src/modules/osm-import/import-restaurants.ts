@@ -77,7 +77,7 @@ export async function importRestaurants(
   });
 }
 
-/** Locks only the restaurants that change: a lock on the whole city would stall its members' adds for the whole import. */
+/** Locks only the restaurants that change: a lock on the whole city would stall its users' adds for the whole import. */
 async function planAndLockChanges(
   candidates: Candidate[],
   city: CityResponse,

@@ -64,7 +64,7 @@ describe('GeoJSON', () => {
     point,
     { type: 'Polygon', coordinates: [ring] },
     { type: 'MultiPolygon', coordinates: [[ring]] },
-  ])('reads the centre of a $type', geometry => {
+  ])('reads the center of a $type', geometry => {
     expect(
       parseDocument({
         features: [{ id: 'way/1', properties: tags, geometry }],

@@ -209,7 +209,7 @@ function parseElementId(value: unknown): string | undefined {
   return type && `${type}/${number}`;
 }
 
-/** The centre of the bounding box, as Overpass computes `center`, to OpenStreetMap's 7 decimals. */
+/** The center of the bounding box, as Overpass computes `center`, to OpenStreetMap's 7 decimals. */
 function getCenter(points: Position[]): Position | null {
   const getMidpoint = (values: number[]) =>
     Number(((Math.min(...values) + Math.max(...values)) / 2).toFixed(7));

@@ -17,7 +17,7 @@ export interface RestaurantRecord {
   isSuspectedChain: boolean;
   isReviewed: boolean;
   fields: ImportedFields;
-  /** What the last import read. Null for a restaurant that a member or the team added. */
+  /** What the last import read. Null for a restaurant that a user or the team added. */
   importedFields: ImportedFields | null;
 }
 

@@ -4,7 +4,7 @@ import { runInTransaction } from '../../database/connection.js';
 import { waitForBlockedQueries } from '../../test/database.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createRestaurant,
 } from '../../test/factories.js';
 import { usePhotoApp } from '../../test/photo-app.js';
@@ -12,12 +12,12 @@ import { createPhoto, setPhotoStatus } from '../../test/photo-factories.js';
 
 const { request, mediaStorage } = usePhotoApp();
 
-type Member = Awaited<ReturnType<typeof createMember>>;
+type User = Awaited<ReturnType<typeof createUser>>;
 
 test.each([
   [
     'deleted',
-    (id: string, author: Member) =>
+    (id: string, author: User) =>
       request(author).delete(`/photos/${id}`).expect(204),
   ],
   ['rejected', (id: string) => setPhotoStatus(id, 'rejected', mediaStorage)],
@@ -29,7 +29,7 @@ test.each([
       await createRestaurant(city),
       await createRestaurant(city),
     ];
-    const author = await createMember();
+    const author = await createUser();
     const photo = await createPhoto(duplicate, author, mediaStorage);
 
     const { removal } = await runInTransaction(async transaction => {

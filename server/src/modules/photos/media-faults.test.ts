@@ -7,7 +7,7 @@ import { restaurantJobs } from '../../jobs/restaurants.js';
 import { Photo } from '../../models/photo.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createRestaurant,
 } from '../../test/factories.js';
 import { usePhotoApp } from '../../test/photo-app.js';
@@ -19,11 +19,11 @@ const { request, dependencies, mediaStorage, uploadPhoto, listFiles } =
 const { mediaDirectory } = dependencies.config;
 
 let restaurant: Awaited<ReturnType<typeof createRestaurant>>;
-let member: Awaited<ReturnType<typeof createMember>>;
+let user: Awaited<ReturnType<typeof createUser>>;
 
 beforeEach(async () => {
   restaurant = await createRestaurant(await createCity());
-  member = await createMember();
+  user = await createUser();
 });
 afterEach(() => {
   vi.restoreAllMocks();
@@ -59,7 +59,7 @@ async function runCleanupJobs() {
 test('a full media directory gives a clear error and leaves no row or file', async () => {
   simulateFullDisk();
 
-  const { body } = await uploadPhoto(member, restaurant).expect(507);
+  const { body } = await uploadPhoto(user, restaurant).expect(507);
 
   expect(body).toEqual({
     code: 'media_storage_failed',
@@ -74,7 +74,7 @@ test('an unwritable media directory gives a clear error and leaves no row', asyn
   rmSync(mediaDirectory, { recursive: true });
   writeFileSync(mediaDirectory, '');
 
-  const response = await uploadPhoto(member, restaurant);
+  const response = await uploadPhoto(user, restaurant);
 
   rmSync(mediaDirectory);
   mkdirSync(mediaDirectory);
@@ -87,13 +87,13 @@ test('an unwritable media directory gives a clear error and leaves no row', asyn
 
 test('a failed upload succeeds with the same client id once there is space', async () => {
   simulateFullDisk();
-  await uploadPhoto(member, restaurant, { clientId: 'retry' }).expect(507);
+  await uploadPhoto(user, restaurant, { clientId: 'retry' }).expect(507);
 
-  const { body } = await uploadPhoto(member, restaurant, {
+  const { body } = await uploadPhoto(user, restaurant, {
     clientId: 'retry',
   }).expect(201);
 
-  await request(member).get(body.url).expect(200);
+  await request(user).get(body.url).expect(200);
 });
 
 test('the cleanup job deletes the files that a failed upload could not', async () => {
@@ -101,7 +101,7 @@ test('the cleanup job deletes the files that a failed upload could not', async (
   vi.spyOn(mediaStorage, 'deleteImage').mockRejectedValueOnce(
     createSystemError('EIO'),
   );
-  await uploadPhoto(member, restaurant).expect(507);
+  await uploadPhoto(user, restaurant).expect(507);
   expect(listFiles()).toHaveLength(2);
 
   await runCleanupJobs();
@@ -110,7 +110,7 @@ test('the cleanup job deletes the files that a failed upload could not', async (
 });
 
 test('the cleanup job keeps the files of a stored photo', async () => {
-  await uploadPhoto(member, restaurant).expect(201);
+  await uploadPhoto(user, restaurant).expect(201);
 
   await runCleanupJobs();
 
@@ -118,12 +118,12 @@ test('the cleanup job keeps the files of a stored photo', async () => {
 });
 
 test('a photo deleted while the directory is read-only is unreadable at once, and its files go later', async () => {
-  const photo = await createPhoto(restaurant, member, mediaStorage);
+  const photo = await createPhoto(restaurant, user, mediaStorage);
   vi.spyOn(mediaStorage, 'deleteImage').mockRejectedValueOnce(
     createSystemError('EROFS'),
   );
 
-  await request(member).delete(`/photos/${photo.id}`).expect(204);
+  await request(user).delete(`/photos/${photo.id}`).expect(204);
 
   await request().get(photo.url).expect(404);
   await runCleanupJobs();
@@ -131,7 +131,7 @@ test('a photo deleted while the directory is read-only is unreadable at once, an
 });
 
 test('a deletion that rolls back keeps the files', async () => {
-  const { id, url } = await createPhoto(restaurant, member, mediaStorage);
+  const { id, url } = await createPhoto(restaurant, user, mediaStorage);
 
   const deletion = runInTransaction(async transaction => {
     await deletePhotos({ id }, mediaStorage, transaction);
@@ -143,7 +143,7 @@ test('a deletion that rolls back keeps the files', async () => {
 });
 
 test('a photo whose file is missing is a 404', async () => {
-  const { id, url } = await createPhoto(restaurant, member, mediaStorage);
+  const { id, url } = await createPhoto(restaurant, user, mediaStorage);
   await mediaStorage.deleteImage(id);
 
   await request().get(url).expect(404).expect('Cache-Control', 'no-store');

@@ -1,19 +1,19 @@
 import { beforeEach, expect, test } from 'vitest';
-import { createMember } from '../../test/factories.js';
+import { createUser } from '../../test/factories.js';
 import { usePhotoApp } from '../../test/photo-app.js';
 import { setPhotoStatus, SIDEWAYS_JPEG } from '../../test/photo-factories.js';
 
 const { request, mediaStorage, listFiles } = usePhotoApp();
 
-let member: Awaited<ReturnType<typeof createMember>>;
+let user: Awaited<ReturnType<typeof createUser>>;
 
 beforeEach(async () => {
-  member = await createMember();
+  user = await createUser();
 });
 
 async function submitPhoto() {
   return (
-    await request(member)
+    await request(user)
       .put('/me/photo')
       .attach('photo', SIDEWAYS_JPEG, 'me.jpg')
       .expect(200)
@@ -27,13 +27,13 @@ async function submitApprovedPhoto() {
 }
 
 async function getPublicPhotoUrl() {
-  return (await request().get(`/users/${member.id}`).expect(200)).body.photoUrl;
+  return (await request().get(`/users/${user.id}`).expect(200)).body.photoUrl;
 }
 
 test('a submitted photo is shown to its owner only', async () => {
   const photo = await submitPhoto();
 
-  await request(member).get('/me/photo').expect(200, { photo });
+  await request(user).get('/me/photo').expect(200, { photo });
   expect(await getPublicPhotoUrl()).toBeNull();
   await request().get(photo.thumbnailUrl).expect(404);
 });
@@ -73,9 +73,9 @@ test('deleting removes the approved and the pending photo', async () => {
   await submitApprovedPhoto();
   await submitPhoto();
 
-  await request(member).delete('/me/photo').expect(204);
+  await request(user).delete('/me/photo').expect(204);
 
-  await request(member).get('/me/photo').expect(200, { photo: null });
+  await request(user).get('/me/photo').expect(200, { photo: null });
   expect(await getPublicPhotoUrl()).toBeNull();
   expect(listFiles()).toEqual([]);
 });

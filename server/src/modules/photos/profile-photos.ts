@@ -7,7 +7,7 @@ import { User } from '../../models/user.js';
 import { deletePhotos } from './photo-deletion.js';
 import { storePhotoFiles } from './photo-files.js';
 
-/** Every change to a member's profile photos takes this lock first. */
+/** Every change to a user's profile photos takes this lock first. */
 export async function lockProfilePhotos(
   userId: string,
   transaction: Transaction,
@@ -22,7 +22,7 @@ export async function lockProfilePhotos(
   return user;
 }
 
-/** The photo that the member submitted last, whatever its status. */
+/** The photo that the user submitted last, whatever its status. */
 export function findLatestProfilePhoto(userId: string): Promise<Photo | null> {
   return Photo.findOne({
     where: { userId, category: 'profile' },

@@ -4,7 +4,7 @@ import { Block } from '../../models/block.js';
 import { Photo } from '../../models/photo.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -17,20 +17,20 @@ import {
 
 const { request, mediaStorage, uploadPhoto, listFiles } = usePhotoApp();
 
-type Member = Awaited<ReturnType<typeof createMember>>;
+type User = Awaited<ReturnType<typeof createUser>>;
 let city: Awaited<ReturnType<typeof createCity>>;
 let restaurant: Awaited<ReturnType<typeof createRestaurant>>;
-let author: Member;
-let otherMember: Member;
+let author: User;
+let otherUser: User;
 
 beforeEach(async () => {
   city = await createCity();
   restaurant = await createRestaurant(city);
-  author = await createMember();
-  otherMember = await createMember();
+  author = await createUser();
+  otherUser = await createUser();
 });
 
-async function getRestaurant(viewer?: Member) {
+async function getRestaurant(viewer?: User) {
   return (
     await request(viewer).get(`/restaurants/${restaurant.id}`).expect(200)
   ).body;
@@ -158,11 +158,11 @@ describe('the photo limit', () => {
     await uploadPhoto(author, restaurant).expect(201);
   });
 
-  test('applies per member and per restaurant', async () => {
+  test('applies per user and per restaurant', async () => {
     await createPhotos(5, 'pending');
 
     expect((await getRestaurant(author)).isPhotoLimitReached).toBe(true);
-    await uploadPhoto(otherMember, restaurant).expect(201);
+    await uploadPhoto(otherUser, restaurant).expect(201);
     await uploadPhoto(author, await createRestaurant(city)).expect(201);
   });
 });
@@ -179,7 +179,7 @@ describe('visibility', () => {
         photos: [],
         thumbnailUrl: null,
       });
-      expect(await getRestaurant(otherMember)).toMatchObject({
+      expect(await getRestaurant(otherUser)).toMatchObject({
         photos: [],
         thumbnailUrl: null,
       });
@@ -201,7 +201,7 @@ describe('visibility', () => {
           .get(url)
           .expect(404)
           .expect('Cache-Control', 'no-store');
-        await request(otherMember).get(url).expect(404);
+        await request(otherUser).get(url).expect(404);
         await request(author)
           .get(url)
           .expect(200)
@@ -244,25 +244,25 @@ describe('visibility', () => {
     await request().get(photo.url).expect(404);
   });
 
-  test("a blocked member's photos are hidden from the blocker", async () => {
+  test("a blocked user's photos are hidden from the blocker", async () => {
     await createPhoto(restaurant, author, mediaStorage);
-    await Block.create({ blockerId: otherMember.id, blockedId: author.id });
+    await Block.create({ blockerId: otherUser.id, blockedId: author.id });
 
-    expect(await getRestaurant(otherMember)).toMatchObject({
+    expect(await getRestaurant(otherUser)).toMatchObject({
       photos: [],
       thumbnailUrl: null,
     });
   });
 
   test('the order is own pending, the cover, other photos, menus, own rejected', async () => {
-    const cover = await createPhoto(restaurant, otherMember, mediaStorage);
+    const cover = await createPhoto(restaurant, otherUser, mediaStorage);
     const pending = await createPhoto(restaurant, author, mediaStorage, {
       status: 'pending',
     });
-    const front = await createPhoto(restaurant, otherMember, mediaStorage, {
+    const front = await createPhoto(restaurant, otherUser, mediaStorage, {
       category: 'front',
     });
-    const menu = await createPhoto(restaurant, otherMember, mediaStorage, {
+    const menu = await createPhoto(restaurant, otherUser, mediaStorage, {
       category: 'menu',
     });
     const rejected = await createPhoto(restaurant, author, mediaStorage, {
@@ -296,17 +296,17 @@ describe('deleting', () => {
     expect(listFiles()).toEqual([]);
   });
 
-  test("another member's photo is refused", async () => {
+  test("another user's photo is refused", async () => {
     const photo = await createPhoto(restaurant, author, mediaStorage);
 
-    await request(otherMember).delete(`/photos/${photo.id}`).expect(404);
+    await request(otherUser).delete(`/photos/${photo.id}`).expect(404);
 
     expect(listFiles()).toHaveLength(2);
   });
 
-  test("an account removes its member's files and no others", async () => {
+  test("an account removes its user's files and no others", async () => {
     await createPhotos(2, 'approved');
-    const otherPhoto = await createPhoto(restaurant, otherMember, mediaStorage);
+    const otherPhoto = await createPhoto(restaurant, otherUser, mediaStorage);
 
     await request(author).delete('/me').expect(204);
 

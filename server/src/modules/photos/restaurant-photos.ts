@@ -11,8 +11,8 @@ import { buildPhotoVisibilityCondition } from '../visibility/queries.js';
 import { storePhotoFiles } from './photo-files.js';
 import { presentPhoto, type RestaurantPhoto } from './schemas.js';
 
-/** Per member and restaurant. Rejected photos do not count. */
-export const MAX_PHOTOS_PER_MEMBER = 5;
+/** Per user and restaurant. Rejected photos do not count. */
+export const MAX_PHOTOS_PER_USER = 5;
 const MAX_LISTED_PHOTOS = 40;
 
 export type RestaurantPhotoRow = Omit<RestaurantPhoto, 'url' | 'thumbnailUrl'>;
@@ -47,11 +47,11 @@ async function assertBelowPhotoLimit(
     where: { restaurantId, userId, status: ['pending', 'approved'] },
     transaction,
   });
-  if (photoCount >= MAX_PHOTOS_PER_MEMBER) {
+  if (photoCount >= MAX_PHOTOS_PER_USER) {
     throw new ApiError(
       422,
       'photo_limit_reached',
-      `Limit of ${MAX_PHOTOS_PER_MEMBER} photos reached`,
+      `Limit of ${MAX_PHOTOS_PER_USER} photos reached`,
     );
   }
 }

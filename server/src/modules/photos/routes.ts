@@ -32,7 +32,7 @@ export const photoRoutes: Route[] = [
     operationId: 'createRestaurantPhoto',
     summary:
       'Add a JPEG or HEIC photo, hidden from others until it is approved',
-    access: 'member',
+    access: 'user',
     params: idParamsSchema,
     hasPhoto: true,
     body: z.object({
@@ -54,8 +54,8 @@ export const photoRoutes: Route[] = [
     method: 'delete',
     path: '/photos/{id}',
     operationId: 'deletePhoto',
-    summary: "Delete one of the member's own photos and its files",
-    access: 'member',
+    summary: "Delete one of the user's own photos and its files",
+    access: 'user',
     params: idParamsSchema,
     async handle({ viewer, params: { id }, dependencies }) {
       const photoCount = await runInTransaction(transaction =>
@@ -74,8 +74,8 @@ export const photoRoutes: Route[] = [
     method: 'get',
     path: '/me/photo',
     operationId: 'getProfilePhoto',
-    summary: "The member's latest profile photo and its review status",
-    access: 'member',
+    summary: "The user's latest profile photo and its review status",
+    access: 'user',
     response: z.object({ photo: z.union([photoSchema, z.null()]) }),
     async handle({ viewer }) {
       const photo = await findLatestProfilePhoto(viewer.id);
@@ -87,7 +87,7 @@ export const photoRoutes: Route[] = [
     path: '/me/photo',
     operationId: 'submitProfilePhoto',
     summary: 'Submit a profile photo for review',
-    access: 'member',
+    access: 'user',
     hasPhoto: true,
     rateLimit: uploadRateLimit,
     response: photoSchema,
@@ -100,8 +100,8 @@ export const photoRoutes: Route[] = [
     method: 'delete',
     path: '/me/photo',
     operationId: 'deleteProfilePhoto',
-    summary: "Delete the member's approved and pending profile photos",
-    access: 'member',
+    summary: "Delete the user's approved and pending profile photos",
+    access: 'user',
     handle: ({ viewer, dependencies }) =>
       deleteProfilePhotos(viewer.id, dependencies.mediaStorage),
   }),

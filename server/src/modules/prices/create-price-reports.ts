@@ -24,7 +24,7 @@ interface Submission {
   lines: PriceLine[];
 }
 
-/** A result as `runOnce` stores it. Members appear by id, so a deleted account leaves no username behind. */
+/** A result as `runOnce` stores it. Users appear by id, so a deleted account leaves no username behind. */
 interface StoredResult {
   id: string;
   meal: Omit<MealRow, 'spottedByUsername'>;
@@ -85,7 +85,7 @@ async function presentResults(
   });
 }
 
-/** Stores a member's prices, all or none, once per client id. */
+/** Stores a user's prices, all or none, once per client id. */
 export async function createPriceReports(
   viewer: Viewer,
   submission: Submission,

@@ -5,7 +5,7 @@ import { Report } from '../../models/report.js';
 import { useTestDatabase } from '../../test/database.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -18,11 +18,11 @@ test('renaming a dish to an existing one merges their reports and recomputes the
   const restaurant = await createRestaurant(await createCity());
   await createPrice(restaurant, {
     dishName: 'Pad Thai',
-    userId: (await createMember()).id,
+    userId: (await createUser()).id,
   });
   const { meal } = await createPrice(restaurant, {
     dishName: 'Pad Tai',
-    userId: (await createMember()).id,
+    userId: (await createUser()).id,
   });
   await runInTransaction(transaction =>
     correctMeal(
@@ -36,7 +36,7 @@ test('renaming a dish to an existing one merges their reports and recomputes the
   ]);
 });
 
-test("a member's report does not undo the team's drink-or-side correction", async () => {
+test("a user's report does not undo the team's drink-or-side correction", async () => {
   const restaurant = await createRestaurant(await createCity());
   const { meal } = await createPrice(restaurant, { dishName: 'Topo Chico' });
   await runInTransaction(transaction =>
@@ -49,7 +49,7 @@ test("a member's report does not undo the team's drink-or-side correction", asyn
   await createPrice(restaurant, {
     dishName: 'Topo Chico',
     isSideOrDrink: false,
-    userId: (await createMember()).id,
+    userId: (await createUser()).id,
   });
   expect((await meal.reload()).isSideOrDrink).toBe(true);
 });
@@ -62,11 +62,11 @@ test('moving meals keeps distinct dishes and merges equal ones', async () => {
   ];
   await createPrice(target, {
     dishName: 'Tacos',
-    userId: (await createMember()).id,
+    userId: (await createUser()).id,
   });
   await createPrice(duplicate, {
     dishName: 'Tacos',
-    userId: (await createMember()).id,
+    userId: (await createUser()).id,
   });
   await createPrice(duplicate, { dishName: 'Torta' });
   await runInTransaction(transaction =>

@@ -32,7 +32,7 @@ function changeMeal<Result>(
   );
 }
 
-/** Deletes a report and recomputes what depended on it. With `userId`, only that member's own report is found. */
+/** Deletes a report and recomputes what depended on it. With `userId`, only that user's own report is found. */
 export async function deletePriceReport(
   where: { id: string; userId?: string },
   transaction: Transaction,

@@ -1,4 +1,4 @@
-import { isMemberReport, listPairs, type ReportFacts } from './report-pairs.js';
+import { isUserReport, listPairs, type ReportFacts } from './report-pairs.js';
 
 export const NEW_PRICE_HEAT = 1;
 const CONFIRMATION_HEAT = 2;
@@ -9,7 +9,7 @@ export interface ReportReward {
   isConfirmation: boolean;
 }
 
-/** For each price, the first member's report that a pair or a later team check verified. */
+/** For each price, the first user's report that a pair or a later team check verified. */
 function findVerifiedReports(reports: ReportFacts[]): Set<ReportFacts> {
   const pairedReports = new Set(listPairs(reports).flat());
   const teamPrices = new Set<string>();
@@ -18,7 +18,7 @@ function findVerifiedReports(reports: ReportFacts[]): Set<ReportFacts> {
     if (report.source === 'team') {
       teamPrices.add(report.price);
     } else if (
-      isMemberReport(report) &&
+      isUserReport(report) &&
       (pairedReports.has(report) || teamPrices.has(report.price))
     ) {
       firstReportsByPrice.set(report.price, report);
@@ -34,7 +34,7 @@ export function deriveRewards(reports: ReportFacts[]): ReportReward[] {
   return reports.map(report => {
     const earlierReporters = reportersByPrice.get(report.price) ?? new Set();
     const isFirstByAuthor =
-      isMemberReport(report) && !earlierReporters.has(report.userId);
+      isUserReport(report) && !earlierReporters.has(report.userId);
     const isConfirmation = isFirstByAuthor && earlierReporters.size > 0;
     const isNewPrice =
       isFirstByAuthor && !isConfirmation && !report.isOverHeatLimit;

@@ -183,7 +183,7 @@ test('derives no state from no reports', () => {
   expect(deriveMealState([], getDateOnDay(0))).toBeNull();
 });
 
-test('never verifies a price from one member, the website and the owner alone', () => {
+test('never verifies a price from one user, the website and the owner alone', () => {
   const reportArbitrary = fc.tuple(
     fc.constantFrom('A', 'website', 'owner'),
     fc.constantFrom(5, 6),

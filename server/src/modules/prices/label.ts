@@ -1,7 +1,7 @@
 import type { Meal } from '../../models/meal.js';
 import {
   countWholeDays,
-  isMemberReport,
+  isUserReport,
   listPairs,
   type ReportFacts,
 } from './report-pairs.js';
@@ -50,7 +50,7 @@ export function deriveMealState(
     timeline.findLastIndex(report => report.price !== newest.price) + 1,
   );
   const verifiedAt = findVerifiedAt(currentReports, reports);
-  const memberReport = currentReports.findLast(isMemberReport);
+  const userReport = currentReports.findLast(isUserReport);
   const state = {
     currentPrice: newest.price,
     observedAt: newest.observedAt,
@@ -62,14 +62,14 @@ export function deriveMealState(
     return { ...state, label: 'verified' };
   }
   if (
-    memberReport &&
+    userReport &&
     (!verifiedAt ||
-      countWholeDays(verifiedAt, memberReport.observedAt) > VERIFIED_DAYS)
+      countWholeDays(verifiedAt, userReport.observedAt) > VERIFIED_DAYS)
   ) {
     return {
       ...state,
       label: 'spotted',
-      spottedBy: memberReport.userId,
+      spottedBy: userReport.userId,
       verifiedAt: null,
     };
   }

@@ -26,7 +26,7 @@ type HistoryRow = Pick<
   user: Parameters<typeof presentUserSummary>[0] | null;
 };
 
-/** A member is never invited to confirm a price that they reported themselves. */
+/** A user is never invited to confirm a price that they reported themselves. */
 function buildCanConfirmCondition(viewer: Viewer | null): Sql {
   return viewer
     ? sql`(SELECT count(*) = 0 FROM price_reports

@@ -6,7 +6,7 @@ import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
 import { useTestDatabase } from '../../test/database.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -15,13 +15,13 @@ import { deletePriceReport } from './edit-meals.js';
 
 useTestDatabase();
 
-const memberIndexArbitrary = fc.nat(2);
+const userIndexArbitrary = fc.nat(2);
 const actionArbitrary = fc.oneof(
   {
     weight: 4,
     arbitrary: fc.record({
       kind: fc.constant('report' as const),
-      memberIndex: memberIndexArbitrary,
+      userIndex: userIndexArbitrary,
       source: fc.constantFrom(
         'user',
         'user',
@@ -46,7 +46,7 @@ const actionArbitrary = fc.oneof(
     weight: 1,
     arbitrary: fc.record({
       kind: fc.constant('block' as const),
-      memberIndex: memberIndexArbitrary,
+      userIndex: userIndexArbitrary,
     }),
   },
 );
@@ -58,10 +58,10 @@ test('stored meals and summaries equal a recomputation after any sequence of rep
       fc.array(actionArbitrary, { minLength: 5, maxLength: 25, size: 'max' }),
       async actions => {
         const restaurant = await createRestaurant(city);
-        const memberIds = [
-          (await createMember()).id,
-          (await createMember()).id,
-          (await createMember()).id,
+        const userIds = [
+          (await createUser()).id,
+          (await createUser()).id,
+          (await createUser()).id,
         ];
         const reportIds: string[] = [];
         for (const action of actions) {
@@ -69,7 +69,7 @@ test('stored meals and summaries equal a recomputation after any sequence of rep
             const userId =
               action.source === 'website' || action.source === 'team'
                 ? null
-                : memberIds[action.memberIndex];
+                : userIds[action.userIndex];
             const { report } = await createPrice(restaurant, {
               ...action,
               userId,
@@ -78,8 +78,8 @@ test('stored meals and summaries equal a recomputation after any sequence of rep
             reportIds.push(report.id);
           } else if (action.kind === 'block') {
             await Block.upsert({
-              blockerId: memberIds[action.memberIndex]!,
-              blockedId: memberIds.at(action.memberIndex - 1)!,
+              blockerId: userIds[action.userIndex]!,
+              blockedId: userIds.at(action.userIndex - 1)!,
             });
           } else if (reportIds.length > 0) {
             const [id] = reportIds.splice(
@@ -100,7 +100,7 @@ test('stored meals and summaries equal a recomputation after any sequence of rep
 
 test('a verified price stays verified when one reporter later blocks the other', async () => {
   const restaurant = await createRestaurant(await createCity());
-  const [maya, theo] = [await createMember(), await createMember()];
+  const [maya, theo] = [await createUser(), await createUser()];
   await createPrice(restaurant, { userId: maya.id });
   await createPrice(restaurant, { userId: theo.id });
   await Block.create({ blockerId: maya.id, blockedId: theo.id });

@@ -21,12 +21,12 @@ export function countWholeDays(start: Date, end: Date): number {
   return Math.trunc((end.getTime() - start.getTime()) / DAY_MS);
 }
 
-export function isMemberReport(report: Pick<ReportFacts, 'source'>): boolean {
+export function isUserReport(report: Pick<ReportFacts, 'source'>): boolean {
   return report.source === 'user' || report.source === 'menu_scan';
 }
 
 /**
- * The reports that `newReport` forms a pair with, oldest first. `excludedUserIds` are the members who are banned, who block
+ * The reports that `newReport` forms a pair with, oldest first. `excludedUserIds` are the users who are banned, who block
  * its author or whom its author blocks.
  */
 export function findMatchingReports<Report extends ReportFacts>(
@@ -34,12 +34,12 @@ export function findMatchingReports<Report extends ReportFacts>(
   reports: Report[],
   excludedUserIds: string[],
 ): Report[] {
-  if (!isMemberReport(newReport) || newReport.userId === null) {
+  if (!isUserReport(newReport) || newReport.userId === null) {
     return [];
   }
   const matches = reports.filter(
     report =>
-      isMemberReport(report) &&
+      isUserReport(report) &&
       report.userId !== null &&
       report.userId !== newReport.userId &&
       !excludedUserIds.includes(report.userId) &&

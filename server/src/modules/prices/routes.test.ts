@@ -6,7 +6,7 @@ import { PriceReport } from '../../models/price-report.js';
 import { useTestApp } from '../../test/app.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -20,17 +20,17 @@ async function createScene() {
   return {
     city,
     restaurant: await createRestaurant(city),
-    maya: await createMember({ username: 'maya' }),
-    theo: await createMember({ username: 'theo' }),
+    maya: await createUser({ username: 'maya' }),
+    theo: await createUser({ username: 'theo' }),
   };
 }
 
 function postPrice(
-  member: { token: string },
+  user: { token: string },
   restaurant: { id: string },
   body: object = {},
 ) {
-  return request(member)
+  return request(user)
     .post('/price-reports')
     .send({
       clientId: randomUUID(),
@@ -42,11 +42,11 @@ function postPrice(
 }
 
 function postMenu(
-  member: { token: string },
+  user: { token: string },
   restaurant: { id: string },
   lines: object[],
 ) {
-  return request(member)
+  return request(user)
     .post('/price-reports/batch')
     .send({ clientId: randomUUID(), restaurantId: restaurant.id, lines });
 }
@@ -65,7 +65,7 @@ describe('POST /price-reports', () => {
     });
   });
 
-  test('Acceptance check 1: a second member reporting the same price makes it verified', async () => {
+  test('Acceptance check 1: a second user reporting the same price makes it verified', async () => {
     const { restaurant, maya, theo } = await createScene();
     await postPrice(maya, restaurant);
     const { body } = await postPrice(theo, restaurant, { price: '8.5' });
@@ -89,21 +89,21 @@ describe('POST /price-reports', () => {
     },
   );
 
-  test('forms no pair with a member who blocks the author', async () => {
+  test('forms no pair with a user who blocks the author', async () => {
     const { restaurant, maya, theo } = await createScene();
     await Block.create({ blockerId: maya.id, blockedId: theo.id });
     await postPrice(maya, restaurant);
     expect((await postPrice(theo, restaurant)).body.meal.label).toBe('spotted');
   });
 
-  test('forms no pair with a member whom the author blocks', async () => {
+  test('forms no pair with a user whom the author blocks', async () => {
     const { restaurant, maya, theo } = await createScene();
     await Block.create({ blockerId: theo.id, blockedId: maya.id });
     await postPrice(maya, restaurant);
     expect((await postPrice(theo, restaurant)).body.meal.label).toBe('spotted');
   });
 
-  test("forms no pair with a banned member's report", async () => {
+  test("forms no pair with a banned user's report", async () => {
     const { restaurant, maya, theo } = await createScene();
     await postPrice(maya, restaurant);
     await maya.update({ bannedAt: new Date() });
@@ -121,7 +121,7 @@ describe('POST /price-reports', () => {
     expect(await PriceReport.count()).toBe(1);
   });
 
-  test('produces one verified meal when two members post a new dish at once', async () => {
+  test('produces one verified meal when two users post a new dish at once', async () => {
     const { restaurant, maya, theo } = await createScene();
     await Promise.all([
       postPrice(maya, restaurant),
@@ -147,7 +147,7 @@ describe('POST /price-reports', () => {
     expect(await PriceReport.count()).toBe(0);
   });
 
-  test('keeps the client ids of different members apart', async () => {
+  test('keeps the client ids of different users apart', async () => {
     const { restaurant, maya, theo } = await createScene();
     await postPrice(maya, restaurant, { clientId: 'same' });
     await postPrice(theo, restaurant, { clientId: 'same' });
@@ -177,7 +177,7 @@ describe('POST /price-reports', () => {
       maxPrice: '10000000',
     });
     const { body } = await postPrice(
-      await createMember(),
+      await createUser(),
       await createRestaurant(jakarta),
       { price: '25000' },
     );
@@ -201,7 +201,7 @@ describe('POST /price-reports', () => {
     });
   });
 
-  test("refuses another member's pending restaurant", async () => {
+  test("refuses another user's pending restaurant", async () => {
     const { city, maya, theo } = await createScene();
     const restaurant = await createRestaurant(city, {
       status: 'pending',
@@ -286,7 +286,7 @@ describe('DELETE /price-reports/{id}', () => {
     expect(await Meal.count()).toBe(0);
   });
 
-  test('takes back the Heat that the report gave the other member', async () => {
+  test('takes back the Heat that the report gave the other user', async () => {
     const { restaurant, maya, theo } = await createScene();
     await createPrice(restaurant, { userId: maya.id });
     const { report } = await createPrice(restaurant, { userId: theo.id });
@@ -296,7 +296,7 @@ describe('DELETE /price-reports/{id}', () => {
     );
   });
 
-  test("refuses another member's report", async () => {
+  test("refuses another user's report", async () => {
     const { restaurant, maya, theo } = await createScene();
     const { report } = await createPrice(restaurant, { userId: maya.id });
     expect(
@@ -320,7 +320,7 @@ describe('GET /meals/{id}', () => {
     ]);
   });
 
-  test('invites only other members to confirm a price', async () => {
+  test('invites only other users to confirm a price', async () => {
     const { restaurant, maya, theo } = await createScene();
     const { meal } = await createPrice(restaurant, { userId: maya.id });
     expect((await request(maya).get(`/meals/${meal.id}`)).body.canConfirm).toBe(
@@ -331,7 +331,7 @@ describe('GET /meals/{id}', () => {
     );
   });
 
-  test('leaves a blocked member unnamed in the history', async () => {
+  test('leaves a blocked user unnamed in the history', async () => {
     const { restaurant, maya, theo } = await createScene();
     await createPrice(restaurant, { userId: maya.id });
     const { meal } = await createPrice(restaurant, { userId: theo.id });
@@ -343,7 +343,7 @@ describe('GET /meals/{id}', () => {
     ]);
   });
 
-  test('hides a meal that only a blocked member spotted', async () => {
+  test('hides a meal that only a blocked user spotted', async () => {
     const { restaurant, maya, theo } = await createScene();
     const { meal } = await createPrice(restaurant, { userId: maya.id });
     await Block.create({ blockerId: theo.id, blockedId: maya.id });
@@ -360,7 +360,7 @@ describe('GET /meals/{id}', () => {
   });
 });
 
-test("GET /me/price-reports pages through the member's reports, newest first", async () => {
+test("GET /me/price-reports pages through the user's reports, newest first", async () => {
   const { restaurant, maya } = await createScene();
   const dishNames = Array.from({ length: 25 }, (_, index) => `Dish ${index}`);
   await postMenu(

@@ -5,7 +5,7 @@ import type { RealtimeEvent } from './schemas.js';
 
 export const REALTIME_CHANNEL = 'realtime';
 
-/** Selects the sockets of one member or one session. With neither field, it selects all sockets. */
+/** Selects the sockets of one user or one session. With neither field, it selects all sockets. */
 export interface SocketFilter {
   userId?: string;
   sessionId?: string;

@@ -5,7 +5,7 @@ import { Restaurant } from '../../models/restaurant.js';
 import { useTestApp } from '../../test/app.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createRestaurant,
 } from '../../test/factories.js';
 
@@ -14,11 +14,11 @@ const { request } = useTestApp();
 const DEGREES_PER_METER = 1 / 111_195;
 
 let city: City;
-let member: Awaited<ReturnType<typeof createMember>>;
+let user: Awaited<ReturnType<typeof createUser>>;
 
 beforeEach(async () => {
   city = await createCity();
-  member = await createMember();
+  user = await createUser();
 });
 
 function getPositionNorth(meters: number) {
@@ -26,7 +26,7 @@ function getPositionNorth(meters: number) {
 }
 
 function postRestaurant(fields: object = {}) {
-  return request(member)
+  return request(user)
     .post('/restaurants')
     .send({
       clientId: randomUUID(),
@@ -54,7 +54,7 @@ test('a new restaurant is pending, at the position of "I’m here now"', async (
   expect(restaurant).toMatchObject({
     name: 'Rosa’s Cart',
     status: 'pending',
-    createdBy: member.id,
+    createdBy: user.id,
     ...position,
   });
 });
@@ -77,7 +77,7 @@ test.each([
 });
 
 test('a known chain warns the author and is flagged for the moderator', async () => {
-  const { body } = await request(member)
+  const { body } = await request(user)
     .get('/restaurants/check')
     .query({ cityId: city.id, name: 'Taco Bell' })
     .expect(200);
@@ -95,7 +95,7 @@ describe('duplicates', () => {
   ])('the same name %i m away is offered: %s', async (meters, isOffered) => {
     const existing = await createRestaurant(city, { name: 'Rosa’s Cart' });
 
-    const { body } = await request(member)
+    const { body } = await request(user)
       .get('/restaurants/check')
       .query({
         cityId: city.id,
@@ -121,8 +121,8 @@ describe('duplicates', () => {
     expect(await Restaurant.count()).toBe(1);
   });
 
-  test("another member's pending restaurant is not revealed", async () => {
-    const author = await createMember();
+  test("another user's pending restaurant is not revealed", async () => {
+    const author = await createUser();
     await createRestaurant(city, {
       name: 'Rosa’s Cart',
       status: 'pending',

@@ -12,7 +12,7 @@ import {
 import { MINUTES_PER_DAY } from '../opening-hours/weekly-hours.js';
 import {
   buildRestaurantPhotosArray,
-  MAX_PHOTOS_PER_MEMBER,
+  MAX_PHOTOS_PER_USER,
   presentRestaurantPhoto,
   type RestaurantPhotoRow,
 } from '../photos/restaurant-photos.js';
@@ -93,7 +93,7 @@ export async function getRestaurantDetail(
     hours: row.hours && presentOpeningHours(row.hours, row.city.timeZone),
     isFromOpenStreetMap: row.isFromOpenStreetMap,
     isRecommended: row.isRecommended,
-    isPhotoLimitReached: ownPhotos.length >= MAX_PHOTOS_PER_MEMBER,
+    isPhotoLimitReached: ownPhotos.length >= MAX_PHOTOS_PER_USER,
     meals: isRemoved ? [] : meals,
     photos: isRemoved ? [] : row.photos.map(presentRestaurantPhoto),
   };

@@ -5,7 +5,7 @@ import { useTestApp } from '../../test/app.js';
 import { setCurrentTime } from '../../test/database.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -74,14 +74,14 @@ describe('GET /restaurants/{id}', () => {
   });
 
   test('a pending restaurant is visible to its author only', async () => {
-    const author = await createMember();
+    const author = await createUser();
     const { id } = await createRestaurant(city, {
       status: 'pending',
       createdBy: author.id,
     });
 
     await request(author).get(`/restaurants/${id}`).expect(200);
-    await request(await createMember())
+    await request(await createUser())
       .get(`/restaurants/${id}`)
       .expect(404);
     await request().get(`/restaurants/${id}`).expect(404);
@@ -169,7 +169,7 @@ describe('GET /restaurants', () => {
   test.each([{}, { query: 'cart' }])(
     'lists a pending restaurant for its author only, given %o',
     async parameters => {
-      const author = await createMember();
+      const author = await createUser();
       await createRestaurant(city, {
         name: 'New Cart',
         status: 'pending',
@@ -179,7 +179,7 @@ describe('GET /restaurants', () => {
       });
 
       expect(await listNames(parameters, author)).toEqual(['New Cart']);
-      expect(await listNames(parameters, await createMember())).toEqual([]);
+      expect(await listNames(parameters, await createUser())).toEqual([]);
     },
   );
 

@@ -3,7 +3,7 @@ import type { City } from '../../models/city.js';
 import { useTestApp } from '../../test/app.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createRestaurant,
 } from '../../test/factories.js';
 import { getDateDaysAgo } from '../../time.js';
@@ -11,15 +11,15 @@ import { getDateDaysAgo } from '../../time.js';
 const { request } = useTestApp();
 
 let city: City;
-let member: Awaited<ReturnType<typeof createMember>>;
+let user: Awaited<ReturnType<typeof createUser>>;
 
 beforeEach(async () => {
   city = await createCity();
-  member = await createMember();
+  user = await createUser();
 });
 
 function recommendRestaurant({ id }: { id: string }) {
-  return request(member).post('/recommendations').send({ restaurantId: id });
+  return request(user).post('/recommendations').send({ restaurantId: id });
 }
 
 async function listFavourites() {
@@ -33,10 +33,7 @@ async function listFavourites() {
 
 async function listRecommendations(cursor?: string) {
   return (
-    await request(member)
-      .get('/me/recommendations')
-      .query({ cursor })
-      .expect(200)
+    await request(user).get('/me/recommendations').query({ cursor }).expect(200)
   ).body;
 }
 
@@ -51,12 +48,12 @@ test('a recommendation is one up-vote in Local favourites, however often it is s
   ]);
 });
 
-test('the restaurant page tells the member that they recommended it', async () => {
+test('the restaurant page tells the user that they recommended it', async () => {
   const restaurant = await createRestaurant(city);
   await recommendRestaurant(restaurant);
 
   expect(
-    (await request(member).get(`/restaurants/${restaurant.id}`)).body
+    (await request(user).get(`/restaurants/${restaurant.id}`)).body
       .isRecommended,
   ).toBe(true);
   expect(
@@ -68,7 +65,7 @@ test('withdrawing a recommendation removes its vote', async () => {
   const restaurant = await createRestaurant(city);
   await recommendRestaurant(restaurant);
 
-  await request(member).delete(`/recommendations/${restaurant.id}`).expect(204);
+  await request(user).delete(`/recommendations/${restaurant.id}`).expect(204);
 
   expect(await listFavourites()).toEqual([]);
   expect((await listRecommendations()).items).toEqual([]);
@@ -77,7 +74,7 @@ test('withdrawing a recommendation removes its vote', async () => {
 test('a recommended pending restaurant is listed once for its author, and not in Local favourites', async () => {
   const restaurant = await createRestaurant(city, {
     status: 'pending',
-    createdBy: member.id,
+    createdBy: user.id,
   });
 
   await recommendRestaurant(restaurant).expect(201);
@@ -88,8 +85,8 @@ test('a recommended pending restaurant is listed once for its author, and not in
   expect(await listFavourites()).toEqual([]);
 });
 
-test("a removed restaurant, or another member's pending one, cannot be recommended", async () => {
-  const author = await createMember();
+test("a removed restaurant, or another user's pending one, cannot be recommended", async () => {
+  const author = await createUser();
 
   await recommendRestaurant(
     await createRestaurant(city, { status: 'removed' }),
@@ -101,11 +98,11 @@ test("a removed restaurant, or another member's pending one, cannot be recommend
 
 test('the author sees how each review ended, newest first', async () => {
   await createRestaurant(city, {
-    createdBy: member.id,
+    createdBy: user.id,
     createdAt: getDateDaysAgo(2),
   });
   await createRestaurant(city, {
-    createdBy: member.id,
+    createdBy: user.id,
     status: 'removed',
     removalReason: 'chain',
   });
@@ -120,7 +117,7 @@ test('paging visits each restaurant once, also when their times are equal', asyn
   const createdAt = new Date();
   await Promise.all(
     Array.from({ length: 25 }, () =>
-      createRestaurant(city, { createdBy: member.id, createdAt }),
+      createRestaurant(city, { createdBy: user.id, createdAt }),
     ),
   );
 

@@ -60,7 +60,7 @@ export const restaurantRoutes: Route[] = [
     operationId: 'checkRestaurant',
     summary:
       'The duplicate and chain warnings for a restaurant that is about to be added',
-    access: 'member',
+    access: 'user',
     query: checkRestaurantQuerySchema,
     rateLimit: defineRateLimit({
       name: 'restaurant-checks',
@@ -86,7 +86,7 @@ export const restaurantRoutes: Route[] = [
     operationId: 'createRestaurant',
     summary:
       'Add a restaurant for review, or get the existing one that it duplicates',
-    access: 'member',
+    access: 'user',
     body: newRestaurantSchema,
     rateLimit: defineRateLimit({
       name: 'new-restaurants',
@@ -102,7 +102,7 @@ export const restaurantRoutes: Route[] = [
     path: '/recommendations',
     operationId: 'createRecommendation',
     summary: 'Recommend a restaurant, which is an up-vote with no list',
-    access: 'member',
+    access: 'user',
     body: z.object({ restaurantId: idSchema }),
     rateLimit: recommendationRateLimit,
     response: recommendationSchema,
@@ -115,7 +115,7 @@ export const restaurantRoutes: Route[] = [
     path: '/recommendations/{restaurantId}',
     operationId: 'deleteRecommendation',
     summary: 'Withdraw a recommendation',
-    access: 'member',
+    access: 'user',
     params: z.object({ restaurantId: idSchema }),
     rateLimit: recommendationRateLimit,
     handle: ({ viewer, params }) =>
@@ -126,8 +126,8 @@ export const restaurantRoutes: Route[] = [
     path: '/me/recommendations',
     operationId: 'listRecommendations',
     summary:
-      'The restaurants that the member recommended or added, with their review status',
-    access: 'member',
+      'The restaurants that the user recommended or added, with their review status',
+    access: 'user',
     query: z.object({ cursor: cursorParameterSchema }),
     response: definePageSchema(recommendationSchema),
     handle: ({ viewer, query }) => listRecommendations(viewer, query.cursor),

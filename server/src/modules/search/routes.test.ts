@@ -7,7 +7,7 @@ import { ListItem } from '../../models/list-item.js';
 import { useTestApp } from '../../test/app.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -18,9 +18,9 @@ const { request } = useTestApp();
 async function fetchResults(
   city: City,
   query: string,
-  member?: { token: string },
+  user?: { token: string },
 ): Promise<SearchResults> {
-  const response = await request(member)
+  const response = await request(user)
     .get('/search')
     .query({ cityId: city.id, query })
     .expect(200);
@@ -266,8 +266,8 @@ describe('visibility', () => {
   test('a pending restaurant and its dishes show to its author only', async () => {
     const [city, author, other] = await Promise.all([
       createCity(),
-      createMember(),
-      createMember(),
+      createUser(),
+      createUser(),
     ]);
     const restaurant = await createRestaurant(city, {
       name: 'Migas House',
@@ -288,12 +288,12 @@ describe('visibility', () => {
     expect(await fetchResults(city, 'migas')).toEqual(noResults);
   });
 
-  test("a blocked member's dish is hidden until someone else confirms it", async () => {
+  test("a blocked user's dish is hidden until someone else confirms it", async () => {
     const [city, viewer, blocked, other] = await Promise.all([
       createCity(),
-      createMember(),
-      createMember(),
-      createMember(),
+      createUser(),
+      createUser(),
+      createUser(),
     ]);
     const restaurant = await createRestaurant(city);
     await Block.create({ blockerId: viewer.id, blockedId: blocked.id });
@@ -313,11 +313,11 @@ describe('visibility', () => {
     ]);
   });
 
-  test("a blocked member's list is hidden", async () => {
+  test("a blocked user's list is hidden", async () => {
     const [city, viewer, blocked] = await Promise.all([
       createCity(),
-      createMember(),
-      createMember(),
+      createUser(),
+      createUser(),
     ]);
     await Block.create({ blockerId: viewer.id, blockedId: blocked.id });
     await createList(city, { ownerId: blocked.id });

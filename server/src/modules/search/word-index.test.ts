@@ -8,7 +8,7 @@ import { Restaurant } from '../../models/restaurant.js';
 import { useTestApp } from '../../test/app.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -61,21 +61,21 @@ const changeArbitrary = fc.oneof(
 
 test('the index equals a recomputation after any sequence of changes', async () => {
   const cities = [await createCity(), await createCity()];
-  const members = [await createMember(), await createMember()];
+  const users = [await createUser(), await createUser()];
 
   await fc.assert(
     fc.asyncProperty(
       fc.array(changeArbitrary, { minLength: 3, maxLength: 8 }),
       async changes => {
         const restaurant = await createRestaurant(cities[0]!, {
-          createdBy: members[0]!.id,
+          createdBy: users[0]!.id,
         });
         for (const change of changes) {
           if (change.type === 'report') {
             await createPrice(restaurant, {
               dishName: change.name,
               price: change.price,
-              userId: members[change.index]!.id,
+              userId: users[change.index]!.id,
             });
           } else if (change.type === 'deleteMeal') {
             await Meal.destroy({
@@ -96,18 +96,18 @@ test('the index equals a recomputation after any sequence of changes', async () 
   );
 });
 
-test("the index keeps no deleted member's id", async () => {
-  const member = await createMember();
+test("the index keeps no deleted user's id", async () => {
+  const user = await createUser();
   const restaurant = await createRestaurant(await createCity(), {
     status: 'pending',
-    createdBy: member.id,
+    createdBy: user.id,
   });
   await createPrice(restaurant);
   await createPrice(await createRestaurant(await createCity()), {
-    userId: member.id,
+    userId: user.id,
   });
 
-  await request(member).delete('/me').expect(204);
+  await request(user).delete('/me').expect(204);
 
   expect(await listIndexDifferences()).toEqual([]);
 });

@@ -38,10 +38,10 @@ export async function createConsoleSession(email: string): Promise<string> {
 export async function findTeamMember(
   token: string,
 ): Promise<TeamMember | undefined> {
-  const [member] = await selectRows<TeamMember>(sql`
+  const [user] = await selectRows<TeamMember>(sql`
     SELECT users.id, username FROM console_sessions JOIN users ON users.id = user_id
     WHERE token_hash = ${hashToken(token)} AND expires_at > ${new Date()} AND role = 'team' AND banned_at IS NULL`);
-  return member;
+  return user;
 }
 
 export async function revokeConsoleSession(token: string): Promise<void> {

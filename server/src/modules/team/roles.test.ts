@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { User } from '../../models/user.js';
 import { useTestDatabase } from '../../test/database.js';
-import { createMember } from '../../test/factories.js';
+import { createUser } from '../../test/factories.js';
 import { saveIdentity } from '../auth/identities.js';
 import { grantTeamRole, revokeTeamRole } from './roles.js';
 
@@ -16,12 +16,12 @@ test('granting twice on an empty database creates one team account', async () =>
 });
 
 test('granting promotes the account that has the address from another provider', async () => {
-  const { id } = await createMember();
+  const { id } = await createUser();
   await saveIdentity(id, { provider: 'apple', subject: 'apple-1', email });
   expect(await grantTeamRole(email)).toMatchObject({ id, role: 'team' });
 });
 
-test('revoking leaves a member', async () => {
+test('revoking leaves a user', async () => {
   await grantTeamRole(email);
   await revokeTeamRole(email);
   expect(await User.findAll()).toMatchObject([{ role: 'member' }]);

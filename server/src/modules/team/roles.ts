@@ -26,7 +26,7 @@ export function grantTeamRole(email: string): Promise<User> {
       await saveIdentity(user.id, claims, transaction);
       await user.update({ role: 'team' }, { transaction });
       await TeamAction.create(
-        { type: 'role_granted', memberId: user.id },
+        { type: 'role_granted', userId: user.id },
         { transaction },
       );
     }
@@ -34,7 +34,7 @@ export function grantTeamRole(email: string): Promise<User> {
   });
 }
 
-/** Ends the console sessions too. The account stays, as a member's. */
+/** Ends the console sessions too. The account stays, as a user's. */
 export function revokeTeamRole(email: string): Promise<User> {
   return runInTransaction(async transaction => {
     const userId = await findUserIdByEmail(email, transaction);
@@ -45,7 +45,7 @@ export function revokeTeamRole(email: string): Promise<User> {
     await user.update({ role: 'member' }, { transaction });
     await ConsoleSession.destroy({ where: { userId: user.id }, transaction });
     await TeamAction.create(
-      { type: 'role_revoked', memberId: user.id },
+      { type: 'role_revoked', userId: user.id },
       { transaction },
     );
     return user;

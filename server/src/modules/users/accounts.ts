@@ -4,7 +4,7 @@ import type { Viewer } from '../../http/authentication.js';
 import { User } from '../../models/user.js';
 import type { CityResponse } from '../cities/city-response.js';
 import { findCity } from '../cities/get-city.js';
-import type { NewMember, ProfileChanges } from './schemas.js';
+import type { NewUser, ProfileChanges } from './schemas.js';
 import { claimUsername } from './usernames.js';
 
 async function requireCity(
@@ -23,15 +23,15 @@ async function requireCity(
 }
 
 export async function createAccount(
-  member: NewMember,
+  user: NewUser,
   transaction?: Transaction,
 ): Promise<User> {
   // The city's time zone serves quiet hours until the phone reports its own.
-  const city = member.cityId
-    ? await requireCity(member.cityId, transaction)
+  const city = user.cityId
+    ? await requireCity(user.cityId, transaction)
     : undefined;
-  return claimUsername(member.username, () =>
-    User.create({ ...member, timeZone: city?.timeZone }, { transaction }),
+  return claimUsername(user.username, () =>
+    User.create({ ...user, timeZone: city?.timeZone }, { transaction }),
   );
 }
 

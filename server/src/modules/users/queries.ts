@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 
-/** The restaurants whose summaries can include the member's prices, votes, photos or authorship. */
+/** The restaurants whose summaries can include the user's prices, votes, photos or authorship. */
 export async function listAffectedRestaurantIds(
   userId: string,
   transaction: Transaction,

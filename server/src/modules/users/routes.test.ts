@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
@@ -19,9 +19,9 @@ function listUsernames(page: { items: { username: string }[] }) {
 describe('PATCH /me', () => {
   it('changes the given fields and keeps the others', async () => {
     const city = await createCity();
-    const member = await createMember({ username: 'maya', foodFriend: 'taco' });
+    const user = await createUser({ username: 'maya', foodFriend: 'taco' });
 
-    const { body } = await request(member)
+    const { body } = await request(user)
       .patch('/me')
       .send({ cityId: city.id, mapsApp: 'google' });
 
@@ -35,9 +35,9 @@ describe('PATCH /me', () => {
   });
 
   it('clears the food friend and the maps app with null', async () => {
-    const member = await createMember({ foodFriend: 'taco', mapsApp: 'apple' });
+    const user = await createUser({ foodFriend: 'taco', mapsApp: 'apple' });
 
-    const { body } = await request(member)
+    const { body } = await request(user)
       .patch('/me')
       .send({ foodFriend: null, mapsApp: null });
 
@@ -45,15 +45,15 @@ describe('PATCH /me', () => {
   });
 
   it('does not change the role', async () => {
-    const member = await createMember();
+    const user = await createUser();
 
-    await request(member).patch('/me').send({ role: 'team' }).expect(200);
+    await request(user).patch('/me').send({ role: 'team' }).expect(200);
 
-    expect((await member.reload()).role).toBe('member');
+    expect((await user.reload()).role).toBe('member');
   });
 
   it('refuses an unknown city', async () => {
-    const { body } = await request(await createMember())
+    const { body } = await request(await createUser())
       .patch('/me')
       .send({ cityId: 'nowhere' })
       .expect(422);
@@ -61,19 +61,19 @@ describe('PATCH /me', () => {
     expect(body.code).toBe('city_not_found');
   });
 
-  it('lets a member change the case of their own username', async () => {
-    const member = await createMember({ username: 'maya' });
+  it('lets a user change the case of their own username', async () => {
+    const user = await createUser({ username: 'maya' });
 
     expect(
-      (await request(member).patch('/me').send({ username: 'Maya' })).body
+      (await request(user).patch('/me').send({ username: 'Maya' })).body
         .username,
     ).toBe('Maya');
   });
 
-  it('lets a member keep a username that nobody could choose', async () => {
-    const member = await createMember({ username: 'fairplate_team' });
+  it('lets a user keep a username that nobody could choose', async () => {
+    const user = await createUser({ username: 'fairplate_team' });
 
-    await request(member)
+    await request(user)
       .patch('/me')
       .send({ username: 'fairplate_team', foodFriend: 'taco' })
       .expect(200);
@@ -90,9 +90,9 @@ describe('PATCH /me', () => {
     ['___', 'username_not_allowed'],
     ['shit_eater', 'username_not_allowed'],
   ])('refuses the username %j with %s', async (username, code) => {
-    await createMember({ username: 'theo' });
+    await createUser({ username: 'theo' });
 
-    const { body } = await request(await createMember())
+    const { body } = await request(await createUser())
       .patch('/me')
       .send({ username })
       .expect(422);
@@ -110,7 +110,7 @@ describe('GET /username-status', () => {
     ['Theo', 'taken'],
     ['admin', 'not_allowed'],
   ])('says that %s is %s', async (username, status) => {
-    await createMember({ username: 'theo' });
+    await createUser({ username: 'theo' });
 
     expect(
       (await request().get('/username-status').query({ username })).body,
@@ -120,9 +120,9 @@ describe('GET /username-status', () => {
 
 describe('GET /users/{id}', () => {
   it('shows a guest the public fields only', async () => {
-    const member = await createMember({ username: 'maya', mapsApp: 'apple' });
+    const user = await createUser({ username: 'maya', mapsApp: 'apple' });
 
-    const { body } = await request().get(`/users/${member.id}`);
+    const { body } = await request().get(`/users/${user.id}`);
 
     expect(Object.keys(body).sort()).toEqual([
       'badges',
@@ -138,19 +138,19 @@ describe('GET /users/{id}', () => {
     ]);
   });
 
-  it('answers 404 for an unknown member', async () => {
+  it('answers 404 for an unknown user', async () => {
     await request().get(`/users/${randomUUID()}`).expect(404);
   });
 });
 
 describe('Heat and badges', () => {
-  async function getProfile(member: { token: string }) {
-    return (await request(member).get('/me')).body;
+  async function getProfile(user: { token: string }) {
+    return (await request(user).get('/me')).body;
   }
 
-  it('gives 1 for a new price, 3 when it is verified, and 2 to the member who confirms it', async () => {
+  it('gives 1 for a new price, 3 when it is verified, and 2 to the user who confirms it', async () => {
     const restaurant = await createRestaurant(await createCity());
-    const [spotter, checker] = [await createMember(), await createMember()];
+    const [spotter, checker] = [await createUser(), await createUser()];
     await createPrice(restaurant, { userId: spotter.id });
     await createPrice(restaurant, { userId: checker.id });
 
@@ -162,31 +162,31 @@ describe('Heat and badges', () => {
 
   it('gives 2 for an approved photo and nothing for a pending one', async () => {
     const restaurant = await createRestaurant(await createCity());
-    const member = await createMember();
-    await createPhoto(restaurant, member, dependencies.mediaStorage);
-    await createPhoto(restaurant, member, dependencies.mediaStorage, {
+    const user = await createUser();
+    await createPhoto(restaurant, user, dependencies.mediaStorage);
+    await createPhoto(restaurant, user, dependencies.mediaStorage, {
       status: 'pending',
     });
 
-    expect((await getProfile(member)).heat).toBe(2);
+    expect((await getProfile(user)).heat).toBe(2);
   });
 
   it('gives 5 for an approved restaurant and nothing for a pending one', async () => {
     const city = await createCity();
-    const member = await createMember();
-    await createRestaurant(city, { createdBy: member.id });
-    await createRestaurant(city, { createdBy: member.id, status: 'pending' });
+    const user = await createUser();
+    await createRestaurant(city, { createdBy: user.id });
+    await createRestaurant(city, { createdBy: user.id, status: 'pending' });
 
-    expect((await getProfile(member)).heat).toBe(5);
+    expect((await getProfile(user)).heat).toBe(5);
   });
 
   it('counts a confirmation from a menu scan toward every badge', async () => {
     const restaurant = await createRestaurant(await createCity());
-    const member = await createMember();
-    await createPrice(restaurant, { userId: (await createMember()).id });
-    await createPrice(restaurant, { userId: member.id, source: 'menu_scan' });
+    const user = await createUser();
+    await createPrice(restaurant, { userId: (await createUser()).id });
+    await createPrice(restaurant, { userId: user.id, source: 'menu_scan' });
 
-    expect((await getProfile(member)).badges).toEqual([
+    expect((await getProfile(user)).badges).toEqual([
       { id: 'first_spot', progress: 1, goal: 1, isEarned: true },
       { id: 'price_checker', progress: 1, goal: 10, isEarned: false },
       { id: 'menu_reader', progress: 1, goal: 1, isEarned: true },
@@ -221,7 +221,7 @@ describe('Heat and badges', () => {
 
 describe('follows', () => {
   it('counts a repeated follow once, on both profiles', async () => {
-    const [maya, theo] = [await createMember(), await createMember()];
+    const [maya, theo] = [await createUser(), await createUser()];
 
     await request(maya).put(`/users/${theo.id}/follow`).expect(204);
     await request(maya).put(`/users/${theo.id}/follow`).expect(204);
@@ -237,7 +237,7 @@ describe('follows', () => {
   });
 
   it('removes the follower on unfollow', async () => {
-    const [maya, theo] = [await createMember(), await createMember()];
+    const [maya, theo] = [await createUser(), await createUser()];
     await request(maya).put(`/users/${theo.id}/follow`);
 
     await request(maya).delete(`/users/${theo.id}/follow`).expect(204);
@@ -248,29 +248,29 @@ describe('follows', () => {
   });
 
   it('refuses to follow oneself', async () => {
-    const member = await createMember();
+    const user = await createUser();
 
     expect(
-      (await request(member).put(`/users/${member.id}/follow`)).body.code,
+      (await request(user).put(`/users/${user.id}/follow`)).body.code,
     ).toBe('own_account');
   });
 
-  it('pages through the followed members by username', async () => {
-    const member = await createMember();
+  it('pages through the followed users by username', async () => {
+    const user = await createUser();
     const usernames = Array.from(
       { length: 22 },
       (_, index) => `${index % 2 ? 'L' : 'l'}ocal${10 + index}`,
     );
     for (const username of usernames.toReversed()) {
-      await request(member).put(
-        `/users/${(await createMember({ username })).id}/follow`,
+      await request(user).put(
+        `/users/${(await createUser({ username })).id}/follow`,
       );
     }
 
-    const first = (await request().get(`/users/${member.id}/following`)).body;
+    const first = (await request().get(`/users/${user.id}/following`)).body;
     const second = (
       await request()
-        .get(`/users/${member.id}/following`)
+        .get(`/users/${user.id}/following`)
         .query({ cursor: first.nextCursor })
     ).body;
 

@@ -31,7 +31,7 @@ export const profileSchema = z
     ...profileFields,
     isFollowing: z
       .boolean()
-      .meta({ description: 'Whether the viewer follows this member' }),
+      .meta({ description: 'Whether the viewer follows this user' }),
   })
   .meta({ id: 'Profile' });
 export type Profile = z.output<typeof profileSchema>;
@@ -45,14 +45,14 @@ export const currentUserSchema = z
   .meta({ id: 'CurrentUser' });
 export type CurrentUser = z.output<typeof currentUserSchema>;
 
-export const newMemberSchema = z.object({
+export const newUserSchema = z.object({
   username: usernameSchema,
   cityId: cityIdSchema.optional(),
   foodFriend: z.union([foodFriendSchema, z.null()]).optional(),
 });
-export type NewMember = z.output<typeof newMemberSchema>;
+export type NewUser = z.output<typeof newUserSchema>;
 
-export const profileChangesSchema = newMemberSchema
+export const profileChangesSchema = newUserSchema
   .extend({ mapsApp: mapsAppSchema })
   .partial();
 export type ProfileChanges = z.output<typeof profileChangesSchema>;

@@ -14,7 +14,7 @@ export const usernameSchema = z
 
 export const USERNAME_STATUSES = ['available', 'taken', 'not_allowed'] as const;
 
-// These would read as the service itself, or as the "a local" of a deleted member.
+// These would read as the service itself, or as the "a local" of a deleted user.
 const RESERVED_USERNAME =
   /fairplate|^(admin|administrator|moderator|official|support|team|alocal|you)\d*$/;
 
@@ -33,7 +33,7 @@ function findUserByUsername(username: string): Promise<User | null> {
   });
 }
 
-/** A member's own username, in any case, is available to them. */
+/** A user's own username, in any case, is available to them. */
 export async function getUsernameStatus(
   username: string,
   viewerId?: string,

@@ -14,7 +14,7 @@ export function buildRestaurantVisibilityCondition(userId: string | null): Sql {
   return sql`(restaurants.status <> 'pending' OR restaurants.created_by = ${userId}) IS TRUE`;
 }
 
-/** A condition on `meals`: one that is only Spotted by a member whom `viewer` has blocked is hidden. */
+/** A condition on `meals`: one that is only Spotted by a user whom `viewer` has blocked is hidden. */
 export function buildMealVisibilityCondition(viewer: Viewer | null): Sql {
   return viewer?.blockedUserIds.length
     ? sql`(meals.spotted_by = ANY(${buildBlockedUserIds(viewer)})) IS NOT TRUE`

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { setCurrentTime, useTestDatabase } from '../../test/database.js';
-import { createMember } from '../../test/factories.js';
+import { createUser } from '../../test/factories.js';
 import { restoreListItem } from '../../test/foodlist-edits.js';
 import {
   createListedRestaurant,
@@ -64,19 +64,19 @@ describe('removal by down-votes', () => {
 
   it('removes the item when a withdrawn up-vote breaks a tie', async () => {
     const { item } = await createListedRestaurant();
-    const member = await createMember();
-    await createVote(item, member, 1);
+    const user = await createUser();
+    await createVote(item, user, 1);
     await createVotes(item, { count: 4, value: 1 });
     await createVotes(item, { count: 5, value: -1 });
 
-    expect(await createVote(item, member, 0)).toMatchObject({
+    expect(await createVote(item, user, 0)).toMatchObject({
       isRemoved: true,
     });
   });
 
-  it('does not count the down-vote of a banned member', async () => {
+  it('does not count the down-vote of a banned user', async () => {
     const { item } = await createListedRestaurant();
-    await createVote(item, await createMember({ bannedAt: new Date() }), -1);
+    await createVote(item, await createUser({ bannedAt: new Date() }), -1);
 
     await createVotes(item, { count: 4, value: -1 });
 

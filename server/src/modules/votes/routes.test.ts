@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { Vote } from '../../models/vote.js';
 import { useTestApp } from '../../test/app.js';
 import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
-import { createMember, createRestaurant } from '../../test/factories.js';
+import { createUser, createRestaurant } from '../../test/factories.js';
 import { unpublishFoodlist } from '../../test/foodlist-edits.js';
 import {
   createListedRestaurant,
@@ -16,18 +16,18 @@ const { request } = useTestApp();
 
 async function setUpVoting() {
   const listed = await createListedRestaurant();
-  const member = await createMember();
+  const user = await createUser();
   const path = `/foodlists/${listed.list.id}/items/${listed.restaurant.id}/vote`;
   return {
     ...listed,
-    member,
+    user,
     path,
-    sendVote: (body: object, voter = member) =>
+    sendVote: (body: object, voter = user) =>
       request(voter)
         .put(path)
         .send({ clientId: randomUUID(), ...body }),
     getItem: async () =>
-      (await request(member).get(`/foodlists/${listed.list.id}`)).body.items[0],
+      (await request(user).get(`/foodlists/${listed.list.id}`)).body.items[0],
   };
 }
 
@@ -52,7 +52,7 @@ describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
     [[-1, 0], 0],
     [[1, 0, 1], 1],
   ])(
-    'keeps one vote per member after the values %j',
+    'keeps one vote per user after the values %j',
     async (values, expected) => {
       const { sendVote, getItem } = await setUpVoting();
 
@@ -99,15 +99,15 @@ describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
 
   it('keeps the counts right under concurrent votes', async () => {
     const { sendVote, getItem } = await setUpVoting();
-    const members = await Promise.all(
+    const users = await Promise.all(
       Array.from({ length: 8 }, () =>
-        createMember({ createdAt: getDateDaysAgo(1) }),
+        createUser({ createdAt: getDateDaysAgo(1) }),
       ),
     );
 
     await Promise.all(
-      members.flatMap(member =>
-        [1, -1, 0, 1].map(value => sendVote({ value }, member).expect(200)),
+      users.flatMap(user =>
+        [1, -1, 0, 1].map(value => sendVote({ value }, user).expect(200)),
       ),
     );
 
@@ -115,12 +115,12 @@ describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
     await expectDerivedDataToMatchSources();
   });
 
-  it('counts a member once in Local favourites, however many lists they vote on', async () => {
-    const { sendVote, city, restaurant, member } = await setUpVoting();
+  it('counts a user once in Local favourites, however many lists they vote on', async () => {
+    const { sendVote, city, restaurant, user } = await setUpVoting();
     const otherList = await createPublishedList(city, [restaurant]);
     await createVote(
       { listId: otherList.id, restaurantId: restaurant.id },
-      member,
+      user,
       1,
     );
     await sendVote({ value: 1 });
@@ -149,10 +149,10 @@ describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
   });
 
   it('stores nothing for a restaurant that is not on the list', async () => {
-    const { city, list, member } = await setUpVoting();
+    const { city, list, user } = await setUpVoting();
     const other = await createRestaurant(city);
 
-    const response = await request(member)
+    const response = await request(user)
       .put(`/foodlists/${list.id}/items/${other.id}/vote`)
       .send({ clientId: 'a', value: 1 });
 
@@ -161,9 +161,9 @@ describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
   });
 
   it('answers 404 for an unknown list', async () => {
-    const { restaurant, member } = await setUpVoting();
+    const { restaurant, user } = await setUpVoting();
 
-    await request(member)
+    await request(user)
       .put(`/foodlists/${randomUUID()}/items/${restaurant.id}/vote`)
       .send({ clientId: 'a', value: 1 })
       .expect(404);

@@ -13,7 +13,7 @@ export const voteRoutes = [
     operationId: 'castVote',
     summary:
       'Set, replace or withdraw a vote. A repeated clientId returns the first result.',
-    access: 'member',
+    access: 'user',
     rateLimit: defineRateLimit({
       name: 'votes',
       points: 600,

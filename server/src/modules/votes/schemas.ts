@@ -8,7 +8,7 @@ export const voteBodySchema = z.object({
   votedAt: z.iso
     .datetime({ offset: true })
     .optional()
-    .meta({ description: 'When the member tapped. The latest tap wins.' }),
+    .meta({ description: 'When the user tapped. The latest tap wins.' }),
 });
 
 export const voteResultSchema = z

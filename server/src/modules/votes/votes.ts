@@ -24,7 +24,7 @@ interface VoteInput {
   listId: string | null;
   restaurantId: string;
   value: VoteValue;
-  /** Defaults to now. A vote that is older than the member's stored one changes nothing. */
+  /** Defaults to now. A vote that is older than the user's stored one changes nothing. */
   votedAt?: Date;
 }
 
@@ -35,7 +35,7 @@ interface VoteChange {
   currentValue: VoteValue;
 }
 
-/** Stores a member's one vote on a restaurant for `listId`. For a list's vote use `castListVote`, which keeps its counts. */
+/** Stores a user's one vote on a restaurant for `listId`. For a list's vote use `castListVote`, which keeps its counts. */
 export async function castVote(
   {
     userId,

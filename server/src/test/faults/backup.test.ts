@@ -11,7 +11,7 @@ import { getPhotoUrl } from '../../http/photo-urls.js';
 import { dumpDatabase } from '../database.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../factories.js';
@@ -76,7 +76,7 @@ function listRows(url: string) {
 async function createPricedCity() {
   const city = await createCity();
   await createPrice(await createRestaurant(city), {
-    userId: (await createMember()).id,
+    userId: (await createUser()).id,
   });
   return city;
 }
@@ -102,11 +102,7 @@ test('the server answers from a restored backup', async () => {
 
 test('the server sends a photo from a restored backup', async () => {
   const restaurant = await createRestaurant(await createCity());
-  const photo = await createPhoto(
-    restaurant,
-    await createMember(),
-    mediaStorage,
-  );
+  const photo = await createPhoto(restaurant, await createUser(), mediaStorage);
   const server = await startRestoredServer();
 
   const response = await fetch(server.origin + getPhotoUrl(photo.id, 'full'));

@@ -5,7 +5,7 @@ import { PriceReport } from '../../models/price-report.js';
 import { Vote } from '../../models/vote.js';
 import { expectDerivedDataToMatchSources } from '../consistency.js';
 import { useTestDatabase } from '../database.js';
-import { createMember } from '../factories.js';
+import { createUser } from '../factories.js';
 import { createListedRestaurants } from '../foodlist-factories.js';
 import { startProductionServer } from '../server-process.js';
 
@@ -37,16 +37,16 @@ test(
   { timeout: TIMEOUT_MS },
   async () => {
     const { list, restaurants } = await createListedRestaurants(10);
-    const members = await Promise.all(
-      Array.from({ length: 50 }, () => createMember()),
+    const users = await Promise.all(
+      Array.from({ length: 50 }, () => createUser()),
     );
     const server = await startProductionServer(databaseUrl);
-    const requests = members.flatMap(({ token }, memberIndex) =>
+    const requests = users.flatMap(({ token }, userIndex) =>
       restaurants.flatMap(({ id }) => [
         sendUntilStored(`${server.origin}/price-reports`, 'POST', token, {
           restaurantId: id,
-          dishName: `Dish ${memberIndex % 7}`,
-          price: String(5 + (memberIndex % 3)),
+          dishName: `Dish ${userIndex % 7}`,
+          price: String(5 + (userIndex % 3)),
         }),
         sendUntilStored(
           `${server.origin}/foodlists/${list.id}/items/${id}/vote`,

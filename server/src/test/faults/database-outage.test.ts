@@ -12,7 +12,7 @@ import { startDatabaseProxy } from '../database-proxy.js';
 import { useTestDatabase } from '../database.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../factories.js';
@@ -39,7 +39,7 @@ async function startServerBehindProxy() {
 test('reads and writes in progress at an outage get a 503, never a 500', async () => {
   const city = await createCity();
   const restaurant = await createRestaurant(city);
-  const { token } = await createMember();
+  const { token } = await createUser();
   const { proxy, server } = await startServerBehindProxy();
   const requests = Array.from({ length: 100 }, () => [
     fetch(`${server.origin}/nearby?cityId=${city.id}`),
@@ -112,7 +112,7 @@ test('jobs recover from an outage during the start of their runner', async () =>
 });
 
 test('an open socket receives events again with no restart', async () => {
-  const { token } = await createMember();
+  const { token } = await createUser();
   const { server, causeOutage } = await startServerBehindProxy();
   const socket = new WebSocket(`ws://127.0.0.1:${server.port}/realtime`);
   onTestFinished(() => socket.terminate());

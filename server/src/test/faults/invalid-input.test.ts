@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { executeStatement } from '../../database/query.js';
 import { useTestApp } from '../app.js';
-import { createMember, createPrice } from '../factories.js';
+import { createUser, createPrice } from '../factories.js';
 import { createListedRestaurants } from '../foodlist-factories.js';
 import {
   listOperations,
@@ -59,13 +59,13 @@ async function createSender(operation: Operation) {
     list,
     restaurants: [restaurant],
   } = await createListedRestaurants(1);
-  const [member, otherMember] = [await createMember(), await createMember()];
-  const { meal } = await createPrice(restaurant!, { userId: otherMember.id });
+  const [user, otherUser] = [await createUser(), await createUser()];
+  const { meal } = await createPrice(restaurant!, { userId: otherUser.id });
   const idsByResource: Record<string, string> = {
     cities: city.id,
     foodlists: list.id,
     meals: meal.id,
-    users: otherMember.id,
+    users: otherUser.id,
   };
   const valuesByName: Record<string, unknown> = {
     id: idsByResource[operation.path.split('/')[1]!],
@@ -135,7 +135,7 @@ async function createSender(operation: Operation) {
     const path = operation.path.replace(/{(\w+)}/g, (_match, name) =>
       encodeURIComponent(getTexts('path')[name]!),
     );
-    const agent = request(member);
+    const agent = request(user);
     const pending = agent[operation.method](path).query(getTexts('query'));
     if (operation.contentType === 'multipart/form-data') {
       return pending
@@ -199,7 +199,7 @@ describe.each(
 test.each(listOperations().filter(operation => operation.contentType))(
   '$method $path answers 4xx to a malformed or oversized body',
   async ({ method, path, contentType }) => {
-    const agent = request(await createMember());
+    const agent = request(await createUser());
     const url = path.replace(/{\w+}/g, randomUUID());
     for (const body of [
       '{"a":',

@@ -9,7 +9,7 @@ import { createTestEnvironment } from '../app.js';
 import { setCurrentTime, useTestDatabase } from '../database.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../factories.js';
@@ -20,7 +20,7 @@ const POLLING = { timeout: 30_000 };
 
 test('SIGTERM lets a request in progress finish, then exits with status 0', async () => {
   const restaurant = await createRestaurant(await createCity());
-  const { token } = await createMember();
+  const { token } = await createUser();
   const server = await startProductionServer(databaseUrl);
   const { response, exitCode } = await runInTransaction(async transaction => {
     await lockRestaurants([restaurant.id], transaction);

@@ -28,7 +28,7 @@ export function getRedirectParameters(response: supertest.Response) {
 
 /** The app's side of each sign-in, against the logging code senders. */
 export function createSignInFlows(
-  request: (member?: { token: string }) => supertest.Agent,
+  request: (user?: { token: string }) => supertest.Agent,
 ) {
   async function readCode(address: string): Promise<string> {
     return (await request().get('/dev/codes').query({ address })).body.code;

@@ -10,7 +10,7 @@ import {
   TEAM_EMAIL,
   useConsoleApp,
 } from '../../test/console-app.js';
-import { createMember } from '../../test/factories.js';
+import { createUser } from '../../test/factories.js';
 import { advanceTime, getWrongCode } from '../../test/sign-in/flows.js';
 import { deriveCsrfToken } from './csrf.js';
 import { consoleRoutes } from './router.js';
@@ -59,7 +59,7 @@ describe('every console route', () => {
   test('refuses a guest who has a valid CSRF token', () =>
     expectEveryRouteToRefuse(createBrowser('guest')));
 
-  test('refuses a member, even one who holds a console session', async () => {
+  test('refuses a user, even one who holds a console session', async () => {
     const browser = await signInAsTeam();
     await browser.user.update({ role: 'member' });
     await expectEveryRouteToRefuse(browser);
@@ -68,7 +68,7 @@ describe('every console route', () => {
   test.each(['member', 'team'] as const)(
     'refuses an app token of role %s, as a header and as a cookie',
     async role => {
-      const { token } = await createMember({ role });
+      const { token } = await createUser({ role });
       await expectEveryRouteToRefuse(createBrowser(token), {
         Authorization: `Bearer ${token}`,
       });
@@ -127,9 +127,9 @@ describe('sign-in', () => {
     expect(await ConsoleSession.count()).toBe(0);
   });
 
-  test('a member with a correct code gets no session', async () => {
+  test('a user with a correct code gets no session', async () => {
     const email = 'ana@example.test';
-    await saveIdentity((await createMember()).id, {
+    await saveIdentity((await createUser()).id, {
       provider: 'email',
       subject: email,
       email,

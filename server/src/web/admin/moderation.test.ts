@@ -11,7 +11,7 @@ import {
   TEAM_EMAIL,
   useConsoleApp,
 } from '../../test/console-app.js';
-import { createMember, createPrice } from '../../test/factories.js';
+import { createUser, createPrice } from '../../test/factories.js';
 import { createListedRestaurant } from '../../test/foodlist-factories.js';
 import {
   createPhoto,
@@ -28,7 +28,7 @@ const LOG_FAILURE = new Error('team_actions is not writable');
 const APPROVAL = { status: 'pending', decision: 'approved' };
 
 async function createFixture() {
-  const author = await createMember({ username: 'theo_eats' });
+  const author = await createUser({ username: 'theo_eats' });
   const { restaurant, list } = await createListedRestaurant();
   const photo = await createPhoto(restaurant, author, mediaStorage, {
     status: 'pending',
@@ -151,7 +151,7 @@ describe('reports', () => {
     },
   );
 
-  test('a false price offers to ban its author, not a member who corrected it later', async () => {
+  test('a false price offers to ban its author, not a user who corrected it later', async () => {
     const { author, restaurant, browser } = await createFixture();
     const { meal } = await createPrice(restaurant, { userId: author.id });
     await Report.create({
@@ -160,7 +160,7 @@ describe('reports', () => {
       reason: 'false_price',
     });
     await createPrice(restaurant, {
-      userId: (await createMember()).id,
+      userId: (await createUser()).id,
       price: '9.00',
     });
     expect((await browser.get('/reports')).text).toContain('Ban theo_eats');
@@ -177,16 +177,16 @@ describe('reports', () => {
 });
 
 describe('bans', () => {
-  test('a ban ends the member’s sessions', async () => {
-    const member = await createMember();
-    await (await signInAsTeam()).post(`/members/${member.id}/ban`);
-    await request(member).get('/me').expect(401);
+  test('a ban ends the user’s sessions', async () => {
+    const user = await createUser();
+    await (await signInAsTeam()).post(`/members/${user.id}/ban`);
+    await request(user).get('/me').expect(401);
   });
 
   test('a ban can be lifted', async () => {
-    const member = await createMember({ bannedAt: new Date() });
-    await (await signInAsTeam()).post(`/members/${member.id}/unban`);
-    await request().get(`/users/${member.id}`).expect(200);
+    const user = await createUser({ bannedAt: new Date() });
+    await (await signInAsTeam()).post(`/members/${user.id}/unban`);
+    await request().get(`/users/${user.id}`).expect(200);
   });
 
   test.each(['ban', 'delete'])(
@@ -207,24 +207,18 @@ describe('deletion on request', () => {
       '+1 (512) 555-0123',
       { provider: 'whatsapp', subject: PHONE, phone: PHONE },
     ],
-  ] as const)(
-    'the member who writes from %s is found',
-    async (query, claims) => {
-      await saveIdentity(
-        (await createMember({ username: 'ana_eats' })).id,
-        claims,
-      );
-      const browser = await signInAsTeam();
-      expect((await browser.get('/members').query({ query })).text).toContain(
-        'ana_eats',
-      );
-    },
-  );
+  ] as const)('the user who writes from %s is found', async (query, claims) => {
+    await saveIdentity((await createUser({ username: 'ana_eats' })).id, claims);
+    const browser = await signInAsTeam();
+    expect((await browser.get('/members').query({ query })).text).toContain(
+      'ana_eats',
+    );
+  });
 
-  test('a banned member’s account is deleted', async () => {
-    const member = await createMember({ bannedAt: new Date() });
-    await (await signInAsTeam()).post(`/members/${member.id}/delete`);
-    expect(await listTablesContaining(member.id)).toEqual([]);
+  test('a banned user’s account is deleted', async () => {
+    const user = await createUser({ bannedAt: new Date() });
+    await (await signInAsTeam()).post(`/members/${user.id}/delete`);
+    expect(await listTablesContaining(user.id)).toEqual([]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app.js';
-import { createMember, createPrice } from '../../test/factories.js';
+import { createUser, createPrice } from '../../test/factories.js';
 import {
   unpublishFoodlist,
   updateListItem,
@@ -22,7 +22,7 @@ describe('GET /lists/{id}', () => {
   it('shows each price with its label', async () => {
     const { list, restaurant } = await createListedRestaurant();
     await createPrice(restaurant, {
-      userId: (await createMember({ username: 'maya' })).id,
+      userId: (await createUser({ username: 'maya' })).id,
     });
 
     expect(await getPage(list)).toMatch(

@@ -140,8 +140,8 @@ export function findBelow<Item extends Span>(
 export function groupIntoColumns<Item extends Span>(items: Item[]): Item[][] {
   const columns: Item[][] = [];
   for (const item of [...items].sort((a, b) => a.baseline - b.baseline)) {
-    const column = columns.find(members =>
-      members.slice(-2).some(member => overlapsHorizontally(member, item)),
+    const column = columns.find(users =>
+      users.slice(-2).some(user => overlapsHorizontally(user, item)),
     );
     if (column) column.push(item);
     else columns.push([item]);

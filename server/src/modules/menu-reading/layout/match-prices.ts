@@ -92,7 +92,7 @@ function matchToLeft(
   return best.at(-1)?.matches ?? [];
 }
 
-/** Matches prices that stand on a line of their own, centred or flush left under their dish. */
+/** Matches prices that stand on a line of their own, centered or flush left under their dish. */
 function matchToAbove(column: PriceToken[], page: Page): PriceMatch[] {
   return column.flatMap(price => {
     const phrase = findAbove(price, page.items, 3);

@@ -55,7 +55,7 @@ describe('layout', () => {
     ]);
   });
 
-  it('reads prices centred under their dishes', () => {
+  it('reads prices centered under their dishes', () => {
     const pairs = readPairs(`
             Pad Thai
       ~rice noodles, tamarind

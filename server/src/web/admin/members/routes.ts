@@ -28,18 +28,18 @@ function buildUserSearchCondition(query: string): Sql {
 }
 
 async function assertNotOnTeam(
-  memberId: string,
+  userId: string,
   transaction: Transaction,
 ): Promise<void> {
-  const { role } = await User.findByPk(memberId, {
+  const { role } = await User.findByPk(userId, {
     transaction,
-    rejectOnEmpty: createNotFoundError('user', memberId),
+    rejectOnEmpty: createNotFoundError('user', userId),
   });
   if (role === 'team') {
     throw new ApiError(
       409,
       'member_is_team',
-      `User "${memberId}" has the team role`,
+      `User "${userId}" has the team role`,
     );
   }
 }
@@ -64,27 +64,27 @@ export const memberRoutes = [
 
   defineForm('/members/:id/ban', ({ request, actor }) =>
     runAction(actor, async transaction => {
-      const memberId = readIdParameter(request);
-      await assertNotOnTeam(memberId, transaction);
-      await banUser(memberId, transaction);
-      return { type: 'member_banned', memberId };
+      const userId = readIdParameter(request);
+      await assertNotOnTeam(userId, transaction);
+      await banUser(userId, transaction);
+      return { type: 'member_banned', userId };
     }),
   ),
 
   defineForm('/members/:id/unban', ({ request, actor }) =>
     runAction(actor, async transaction => {
-      const memberId = readIdParameter(request);
-      await unbanUser(memberId, transaction);
-      return { type: 'member_unbanned', memberId };
+      const userId = readIdParameter(request);
+      await unbanUser(userId, transaction);
+      return { type: 'member_unbanned', userId };
     }),
   ),
 
-  // For a member who asks in writing, as a banned one must.
+  // For a user who asks in writing, as a banned one must.
   defineForm('/members/:id/delete', ({ request, actor, dependencies }) =>
     runAction(actor, async transaction => {
-      const memberId = readIdParameter(request);
-      await assertNotOnTeam(memberId, transaction);
-      await deleteAccount(memberId, dependencies.mediaStorage, transaction);
+      const userId = readIdParameter(request);
+      await assertNotOnTeam(userId, transaction);
+      await deleteAccount(userId, dependencies.mediaStorage, transaction);
       return { type: 'member_deleted' };
     }),
   ),

@@ -79,7 +79,7 @@ export const photoRoutes: ConsoleRoute[] = [
     for (const { id, userId, restaurantId } of photos) {
       await runAction(actor, async transaction => {
         await reviewPhoto(id, decision, dependencies.mediaStorage, transaction);
-        return { type: `photo_${decision}`, memberId: userId, restaurantId };
+        return { type: `photo_${decision}`, userId, restaurantId };
       });
     }
     const skippedCount = photoIds.length - photos.length;

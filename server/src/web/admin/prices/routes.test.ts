@@ -3,7 +3,7 @@ import { Meal } from '../../../models/meal.js';
 import { useConsoleApp } from '../../../test/console-app.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../../test/factories.js';
@@ -57,11 +57,11 @@ test('verifying takes a price off the list of those that need a check', async ()
 test('renaming a dish to an existing one merges them and opens the survivor', async () => {
   const { restaurant, browser } = await createFixture();
   const { meal } = await createPrice(restaurant, {
-    userId: (await createMember()).id,
+    userId: (await createUser()).id,
   });
   const typo = await createPrice(restaurant, {
     dishName: 'Migs',
-    userId: (await createMember()).id,
+    userId: (await createUser()).id,
   });
   await browser
     .post(`/meals/${typo.meal.id}`, { dishName: 'Migas plate' })
@@ -86,7 +86,7 @@ test('deleting a false report restores the earlier price', async () => {
   const { meal } = await createPrice(restaurant, { source: 'team' });
   const { report } = await createPrice(restaurant, {
     price: '1.00',
-    userId: (await createMember()).id,
+    userId: (await createUser()).id,
   });
   await browser.post(`/price-reports/${report.id}/delete`);
   expect(await meal.reload()).toMatchObject({

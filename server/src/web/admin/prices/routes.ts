@@ -172,7 +172,7 @@ export const priceRoutes = [
       return {
         type: 'price_deleted',
         restaurantId,
-        memberId: report.userId,
+        userId: report.userId,
         detail,
       };
     });

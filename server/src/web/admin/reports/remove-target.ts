@@ -17,7 +17,7 @@ import { REMOVAL_TEXTS } from '../texts.js';
 interface Removal {
   targetType: ReportTargetType;
   targetId: string;
-  /** The photo that the page showed, which a member may have replaced on their profile since. */
+  /** The photo that the page showed, which a user may have replaced on their profile since. */
   photoId?: string;
   reason: Exclude<RemovalReason, 'duplicate'>;
 }
@@ -37,12 +37,12 @@ export async function removeTarget(
     case 'profile_photo': {
       const { userId, restaurantId } = await Photo.findByPk(photoId, options);
       await reviewPhoto(photoId, 'rejected', mediaStorage, transaction);
-      return { type: 'photo_rejected', memberId: userId, restaurantId };
+      return { type: 'photo_rejected', userId, restaurantId };
     }
     case 'profile': {
       const user = await User.findByPk(targetId, options);
       await user.update({ username: generateUsername() }, { transaction });
-      return { type: 'member_renamed', memberId: targetId };
+      return { type: 'member_renamed', userId: targetId };
     }
     case 'list':
       await unpublishFoodlist(targetId, transaction);

@@ -51,7 +51,7 @@ export const reportRoutes = [
       const { targetType, targetId } = target;
       return {
         type: 'reports_closed',
-        memberId: targetType.startsWith('profile') ? targetId : null,
+        userId: targetType.startsWith('profile') ? targetId : null,
         restaurantId: targetType === 'restaurant' ? targetId : null,
         listId: targetType === 'list' ? targetId : null,
         detail: `${formatKey(targetType)}: ${reasons.map(formatKey).join(', ')}`,

@@ -4,7 +4,7 @@ import { expectDerivedDataToMatchSources } from '../../../test/consistency.js';
 import { readNotice, useConsoleApp } from '../../../test/console-app.js';
 import {
   createCity,
-  createMember,
+  createUser,
   createPrice,
   createRestaurant,
 } from '../../../test/factories.js';
@@ -93,7 +93,7 @@ describe('review', () => {
     );
   });
 
-  test('a member’s markup renders as text', async () => {
+  test('a user’s markup renders as text', async () => {
     const { path, browser } = await createFixture({
       name: '"><img src=x>',
       address: '<img src=x>',
@@ -159,11 +159,11 @@ describe('editing', () => {
 });
 
 describe('merging', () => {
-  test('two members’ equal prices become Verified on the survivor', async () => {
+  test('two users’ equal prices become Verified on the survivor', async () => {
     const { city, restaurant, browser } = await createFixture();
     const duplicate = await createRestaurant(city, UNLOCATED);
-    await createPrice(restaurant, { userId: (await createMember()).id });
-    await createPrice(duplicate, { userId: (await createMember()).id });
+    await createPrice(restaurant, { userId: (await createUser()).id });
+    await createPrice(duplicate, { userId: (await createUser()).id });
     await browser.post(`/restaurants/${duplicate.id}/merge`, {
       survivorId: restaurant.id,
     });
@@ -181,9 +181,9 @@ describe('merging', () => {
       item,
     } = await createListedRestaurant();
     const survivor = await createRestaurant(city);
-    const member = await createMember();
-    await createVote(item, member, 1);
-    await createPhoto(duplicate, member, dependencies.mediaStorage);
+    const user = await createUser();
+    await createVote(item, user, 1);
+    await createPhoto(duplicate, user, dependencies.mediaStorage);
     await (
       await signInAsTeam()
     ).post(`/restaurants/${duplicate.id}/merge`, { survivorId: survivor.id });

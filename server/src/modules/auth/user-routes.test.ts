@@ -23,11 +23,11 @@ const operations = Object.entries(document.paths).flatMap(([path, methods]) =>
     ),
   })),
 );
-const memberOperations = operations.filter(operation => !operation.allowsGuest);
+const userOperations = operations.filter(operation => !operation.allowsGuest);
 
 async function listOperationsNotAnswering401(caller?: { token: string }) {
   const failures = [];
-  for (const { method, path } of memberOperations) {
+  for (const { method, path } of userOperations) {
     const { status } = await request(caller)[method](
       path.replace(/{\w+}/g, randomUUID()),
     );
@@ -38,23 +38,23 @@ async function listOperationsNotAnswering401(caller?: { token: string }) {
   return failures;
 }
 
-it('refuses a guest on every member route of openapi.json', async () => {
-  expect(memberOperations).not.toEqual([]);
+it('refuses a guest on every user route of openapi.json', async () => {
+  expect(userOperations).not.toEqual([]);
   expect(await listOperationsNotAnswering401()).toEqual([]);
 });
 
-it('refuses an unknown token on every member route', async () => {
+it('refuses an unknown token on every user route', async () => {
   expect(await listOperationsNotAnswering401({ token: 'unknown' })).toEqual([]);
 });
 
 it('opens no write outside sign-in, and nothing under /me, to guests', () => {
-  const needsMember = ({ method, path }: (typeof operations)[number]) =>
+  const needsUser = ({ method, path }: (typeof operations)[number]) =>
     /^\/me(\/|$)/.test(path) ||
     (method !== 'get' && !path.startsWith('/auth/'));
 
   expect(
     operations.filter(
-      operation => operation.allowsGuest && needsMember(operation),
+      operation => operation.allowsGuest && needsUser(operation),
     ),
   ).toEqual([]);
 });

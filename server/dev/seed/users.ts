@@ -9,17 +9,17 @@ import { getDateDaysAgo } from '../../src/time.js';
 /** Older than any demo price. */
 const ACCOUNT_AGE_DAYS = 400;
 
-/** The member at `index`, wrapping around. */
-export function pickMember(members: Viewer[], index: number): Viewer {
-  const member = members.at(index % members.length);
-  if (!member) {
+/** The user at `index`, wrapping around. */
+export function pickUser(users: Viewer[], index: number): Viewer {
+  const user = users.at(index % users.length);
+  if (!user) {
     throw new Error('members is empty');
   }
-  return member;
+  return user;
 }
 
-/** Every ninth member has no food friend, and so shows an initial. */
-export async function seedMembers(
+/** Every ninth user has no food friend, and so shows an initial. */
+export async function seedUsers(
   city: CityResponse,
   usernames: string[],
 ): Promise<Viewer[]> {
@@ -41,13 +41,13 @@ export async function seedMembers(
   }));
 }
 
-/** Everyone follows the city's first member, who follows every other one back. */
-export async function seedFollows(members: Viewer[]): Promise<void> {
-  const firstMember = pickMember(members, 0);
-  for (const [index, member] of members.slice(1).entries()) {
-    await followUser(member, firstMember.id);
+/** Everyone follows the city's first user, who follows every other one back. */
+export async function seedFollows(users: Viewer[]): Promise<void> {
+  const firstUser = pickUser(users, 0);
+  for (const [index, user] of users.slice(1).entries()) {
+    await followUser(user, firstUser.id);
     if (index % 2 === 0) {
-      await followUser(firstMember, member.id);
+      await followUser(firstUser, user.id);
     }
   }
 }
