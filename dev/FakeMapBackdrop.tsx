@@ -1,4 +1,5 @@
 import { useId } from 'react';
+import { useTheme } from '../src/theme';
 
 interface FakeMapBackdropProps {
   width: number;
@@ -7,11 +8,22 @@ interface FakeMapBackdropProps {
   seed: number;
 }
 
-const LAND_COLOR = '#EEEDE7';
-const BLOCK_COLOR = '#E7E5DD';
-const STREET_COLOR = '#FFFFFF';
-const PARK_COLOR = '#CDE8C6';
-const WATER_COLOR = '#B5DAF0';
+const PALETTES = {
+  light: {
+    land: '#EEEDE7',
+    block: '#E7E5DD',
+    street: '#FFFFFF',
+    park: '#CDE8C6',
+    water: '#B5DAF0',
+  },
+  dark: {
+    land: '#2B3138',
+    block: '#30373F',
+    street: '#454E59',
+    park: '#24473A',
+    water: '#1D3557',
+  },
+};
 /** Keeps the river above a list's sheet. */
 const MAX_RIVER_Y = 380;
 const BLOCK_SIZE = 52;
@@ -24,6 +36,7 @@ function getNoise(seed: number, index: number): number {
 
 /** An invented street grid with parks and a river. */
 export function FakeMapBackdrop({ width, height, seed }: FakeMapBackdropProps) {
+  const palette = PALETTES[useTheme().scheme];
   const patternId = useId();
   const riverY =
     Math.min(height, MAX_RIVER_Y) * (0.45 + getNoise(seed, 1) * 0.45);
@@ -51,25 +64,25 @@ export function FakeMapBackdrop({ width, height, seed }: FakeMapBackdropProps) {
         patternUnits="userSpaceOnUse"
         patternTransform={`rotate(${rotation}) translate(${offsetX} ${offsetY})`}
       >
-        <rect width={TILE_SIZE * 2} height={TILE_SIZE} fill={LAND_COLOR} />
+        <rect width={TILE_SIZE * 2} height={TILE_SIZE} fill={palette.land} />
         <rect
           x={BLOCK_SIZE * 3}
           width={BLOCK_SIZE * 2}
           height={BLOCK_SIZE}
-          fill={BLOCK_COLOR}
+          fill={palette.block}
         />
         <rect
           x={BLOCK_SIZE * 6}
           y={BLOCK_SIZE * 2}
           width={BLOCK_SIZE}
           height={BLOCK_SIZE * 2}
-          fill={BLOCK_COLOR}
+          fill={palette.block}
         />
         {streetOffsets.map((offset, index) => (
           <path
             key={offset}
             d={`M 0 ${offset} h ${TILE_SIZE * 2} M ${offset} 0 v ${TILE_SIZE} M ${offset + TILE_SIZE} 0 v ${TILE_SIZE}`}
-            stroke={STREET_COLOR}
+            stroke={palette.street}
             strokeWidth={index % 5 === 0 ? 7 : 2.5}
           />
         ))}
@@ -79,7 +92,7 @@ export function FakeMapBackdrop({ width, height, seed }: FakeMapBackdropProps) {
           width={BLOCK_SIZE * 2 - 6}
           height={BLOCK_SIZE * 2 - 6}
           rx={5}
-          fill={PARK_COLOR}
+          fill={palette.park}
         />
         <rect
           x={BLOCK_SIZE * 8 + 3}
@@ -87,11 +100,11 @@ export function FakeMapBackdrop({ width, height, seed }: FakeMapBackdropProps) {
           width={BLOCK_SIZE - 6}
           height={BLOCK_SIZE - 6}
           rx={5}
-          fill={PARK_COLOR}
+          fill={palette.park}
         />
       </pattern>
       <rect width={width} height={height} fill={`url(#${patternId})`} />
-      <path d={riverPath} fill="none" stroke={WATER_COLOR} strokeWidth={24} />
+      <path d={riverPath} fill="none" stroke={palette.water} strokeWidth={24} />
     </svg>
   );
 }

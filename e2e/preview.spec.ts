@@ -1,6 +1,7 @@
 import { expect, test } from './fixtures';
 
-test.use({ viewport: { width: 1280, height: 900 } });
+// An emulated color scheme would override the appearance control.
+test.use({ viewport: { width: 1280, height: 900 }, colorScheme: null });
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -34,4 +35,14 @@ test('the text size control enlarges text', async ({ page }) => {
   await expect(
     page.frameLocator('iframe').getByText('Lowest price first').first(),
   ).toHaveCSS('font-size', /^2\dpx$/);
+});
+
+test('the appearance control turns the app dark', async ({ page }) => {
+  await page.getByRole('button', { name: 'Dark' }).click();
+
+  await expect(
+    page
+      .frameLocator('iframe')
+      .getByRole('heading', { name: 'Cheap eats', exact: true }),
+  ).toHaveCSS('color', 'rgb(242, 244, 246)');
 });

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import type { ColorScheme } from '../../src/theme';
 import {
   DEMO_POSITIONS,
   getDeviceState,
@@ -17,6 +18,7 @@ const SCREEN_SIZES = {
 export function Preview() {
   const [device, setDevice] = useState(getDeviceState);
   const [screenSize, setScreenSize] = useState(SCREEN_SIZES['390 × 844']);
+  const [colorScheme, setColorScheme] = useState<ColorScheme>('light');
   const [launchCount, setLaunchCount] = useState(0);
 
   useEffect(() => watchDeviceState(state => state, setDevice), []);
@@ -37,7 +39,8 @@ export function Preview() {
         key={launchCount}
         title="Fairplate"
         src={launchCount === 0 ? location.href : '/'}
-        style={screenSize}
+        // A frame's `prefers-color-scheme` follows this element's `color-scheme`.
+        style={{ ...screenSize, colorScheme }}
       />
       <aside>
         <h1>Fairplate preview</h1>
@@ -87,6 +90,12 @@ export function Preview() {
           }}
           value={device.network}
           onChange={network => updateDeviceState({ network })}
+        />
+        <Choice
+          label="Appearance"
+          options={{ Light: 'light', Dark: 'dark' }}
+          value={colorScheme}
+          onChange={setColorScheme}
         />
         <Choice
           label="Text size"

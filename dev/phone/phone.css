@@ -1,6 +1,7 @@
 @import '../fonts.css';
 
 :root {
+  color-scheme: light dark;
   --inset-top: 47px;
   --inset-bottom: 34px;
   --status-bar-margin: 30px;
@@ -107,7 +108,7 @@ body::after {
     display: grid;
     grid-template-columns: 1fr auto 1fr;
     align-items: center;
-    border-bottom: 1px solid #e1e4e8;
+    border-bottom: 1px solid light-dark(#e1e4e8, #363c44);
   }
 
   button {
@@ -116,7 +117,7 @@ body::after {
     border: 0;
     outline: none;
     background: none;
-    color: #0060df;
+    color: light-dark(#0060df, #7db4ff);
     font: inherit;
   }
 }

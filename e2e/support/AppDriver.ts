@@ -120,20 +120,29 @@ export class AppDriver {
     expect.soft(problems, `axe violations on ${screenName}`).toEqual([]);
   }
 
-  /** Writes the three variants to screenshots/<spec name>/, then runs the axe scan. */
+  /** Writes each variant to screenshots/<spec name>/, and runs the axe scan in dark and in light. */
   async takeScreenshot(name: string): Promise<void> {
-    const area = path.basename(test.info().file, '.spec.ts');
     await this.page.mouse.move(0, 0);
     for (const { suffix, screenSize, fontScale } of SCREENSHOT_VARIANTS) {
       await this.page.setViewportSize(screenSize);
       await this.setDevice({ fontScale });
       await this.waitForStableLayout();
-      await this.page.screenshot({
-        path: path.join(SCREENSHOT_DIRECTORY, area, `${name}${suffix}.png`),
-      });
+      await this.saveScreenshot(`${name}${suffix}`);
     }
     await this.setDevice({ fontScale: 1 });
+
+    await this.page.emulateMedia({ colorScheme: 'dark' });
+    await this.expectAccessible(`${name} in dark`);
+    await this.saveScreenshot(`${name}.dark`);
+    await this.page.emulateMedia({ colorScheme: 'light' });
     await this.expectAccessible(name);
+  }
+
+  private async saveScreenshot(name: string): Promise<void> {
+    const area = path.basename(test.info().file, '.spec.ts');
+    await this.page.screenshot({
+      path: path.join(SCREENSHOT_DIRECTORY, area, `${name}.png`),
+    });
   }
 
   /** Waits for the DOM to stop changing. The timeout covers endless animations. */
