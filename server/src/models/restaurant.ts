@@ -32,6 +32,17 @@ export const CATEGORIES = [
 ] as const;
 export type Category = (typeof CATEGORIES)[number];
 
+export const DIETS = [
+  'vegetarian',
+  'vegan',
+  'halal',
+  'kosher',
+  'jain',
+  'gluten_free',
+  'dairy_free',
+] as const;
+export type Diet = (typeof DIETS)[number];
+
 export const RESTAURANT_STATUSES = ['pending', 'active', 'removed'] as const;
 export type RestaurantStatus = (typeof RESTAURANT_STATUSES)[number];
 
@@ -58,7 +69,15 @@ export class Restaurant extends Model<
   declare cityId: string;
   declare name: string;
   declare searchText: CreationOptional<string>;
+  declare otherNames: CreationOptional<string[]>;
   declare category: Category;
+  declare otherCategories: CreationOptional<Category[]>;
+  /** OpenStreetMap's `cuisine` values, such as `south_indian`. */
+  declare cuisines: CreationOptional<string[]>;
+  /** The diets that it caters for, wholly or in part. */
+  declare diets: CreationOptional<Diet[]>;
+  /** Whether every dish is vegetarian or vegan. */
+  declare isWhollyVegetarian: CreationOptional<boolean>;
   declare lat: number | null;
   declare lng: number | null;
   declare address: CreationOptional<string>;
@@ -78,13 +97,22 @@ export class Restaurant extends Model<
   declare createdAt: CreationOptional<Date>;
 }
 
+function defineTextListColumn() {
+  return { type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: [] };
+}
+
 Restaurant.init(
   {
     id: defineIdColumn(),
     cityId: DataTypes.TEXT,
     name: defineSearchableColumn('name'),
     searchText: DataTypes.TEXT,
+    otherNames: defineTextListColumn(),
     category: DataTypes.TEXT,
+    otherCategories: defineTextListColumn(),
+    cuisines: defineTextListColumn(),
+    diets: defineTextListColumn(),
+    isWhollyVegetarian: { type: DataTypes.BOOLEAN, defaultValue: false },
     lat: DataTypes.DOUBLE,
     lng: DataTypes.DOUBLE,
     address: {
