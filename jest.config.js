@@ -4,7 +4,6 @@ const untranspiledPackages = [
   '@react-navigation',
   '@shopify/flash-list',
   '@invertase',
-  '@swan-io',
   '@noble',
   'react-error-boundary',
   'standard-navigation',

@@ -1,60 +1,97 @@
-import { closeBrowser, openBrowser } from '@swan-io/react-native-browser';
-import { Linking } from 'react-native';
+import { AppState, Linking, NativeModules, Platform } from 'react-native';
 import { authBrowser } from './authBrowser';
 
-jest.mock('@swan-io/react-native-browser', () => ({
-  openBrowser: jest.fn(async () => {}),
-  closeBrowser: jest.fn(),
-}));
-
-function openSession() {
-  const result = authBrowser.openSession(
-    'https://api.example.test/sign-in/google',
-    'fairplate://auth/callback',
-  );
-  const { calls, results } = jest.mocked(Linking.addEventListener).mock;
-  return {
-    result,
-    openLink: (url: string) => calls[0]![1]({ url }),
-    finishClosing: jest.mocked(openBrowser).mock.lastCall![1]!.onClose!,
-    subscription: results[0]!.value,
+jest.mock('react-native-inappbrowser-reborn', () => {
+  const reactNative = jest.requireActual('react-native');
+  reactNative.NativeModules.RNInAppBrowser = {
+    open: jest.fn(),
+    openAuth: jest.fn(),
+    close: jest.fn(),
   };
-}
+  return jest.requireActual('react-native-inappbrowser-reborn');
+});
+
+const native = NativeModules.RNInAppBrowser;
+const START_URL = 'https://api.example.test/sign-in/google';
+const REDIRECT_PREFIX = 'fairplate://auth/callback';
+const REDIRECT_URL = `${REDIRECT_PREFIX}?code=abc`;
+
+const openSession = () => authBrowser.openSession(START_URL, REDIRECT_PREFIX);
 
 beforeEach(() => jest.clearAllMocks());
 
-test('closes the browser on the redirect and resolves with its URL', async () => {
-  const { result, openLink, finishClosing } = openSession();
+if (Platform.OS === 'ios') {
+  beforeAll(() =>
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue('27.0'),
+  );
 
-  openLink('fairplate://auth/callback?code=abc');
-  finishClosing();
+  test('resolves with the callback URL of the authentication session', async () => {
+    native.openAuth.mockResolvedValue({ type: 'success', url: REDIRECT_URL });
 
-  expect(closeBrowser).toHaveBeenCalled();
-  expect(await result).toBe('fairplate://auth/callback?code=abc');
-});
+    expect(await openSession()).toBe(REDIRECT_URL);
+  });
 
-test('resolves with null when the user closes the browser', async () => {
-  const { result, finishClosing } = openSession();
+  test('resolves with null when the user cancels', async () => {
+    native.openAuth.mockResolvedValue({ type: 'cancel' });
 
-  finishClosing();
+    expect(await openSession()).toBeNull();
+  });
 
-  expect(await result).toBeNull();
-});
+  test('ignores another URL of the same scheme', async () => {
+    native.openAuth.mockResolvedValue({
+      type: 'success',
+      url: 'fairplate://lists/1',
+    });
 
-test('ignores other links', async () => {
-  const { result, openLink, finishClosing } = openSession();
+    expect(await openSession()).toBeNull();
+  });
+} else {
+  const emitLink = (url: string) =>
+    jest.mocked(Linking.addEventListener).mock.lastCall![1]({ url });
 
-  openLink('fairplate://lists/1');
-  finishClosing();
+  test('resolves with the redirect that reaches the app, not with another link', async () => {
+    native.open.mockReturnValue(new Promise(() => {}));
+    const result = openSession();
 
-  expect(closeBrowser).not.toHaveBeenCalled();
-  expect(await result).toBeNull();
-});
+    emitLink('fairplate://lists/1');
+    emitLink(REDIRECT_URL);
 
-test('rejects and stops listening when the browser cannot open', async () => {
-  jest.mocked(openBrowser).mockRejectedValueOnce(new Error('No activity'));
-  const { result, subscription } = openSession();
+    expect(await result).toBe(REDIRECT_URL);
+  });
 
-  await expect(result).rejects.toThrow('No activity');
-  expect(subscription.remove).toHaveBeenCalled();
-});
+  test('resolves with null when the user closes the tab', async () => {
+    native.open.mockResolvedValue({ type: 'cancel' });
+
+    expect(await openSession()).toBeNull();
+  });
+
+  test('resolves with null when the app returns to the foreground without a redirect', async () => {
+    native.open.mockResolvedValue({ type: 'dismiss' });
+    jest
+      .mocked(AppState.addEventListener)
+      .mockImplementationOnce((_type, listener) => {
+        setTimeout(() => listener('active'));
+        return { remove: jest.fn() };
+      });
+
+    expect(await openSession()).toBeNull();
+  });
+
+  test('keeps the tab open while the user is in another app', async () => {
+    native.open.mockResolvedValue({ type: 'cancel' });
+
+    await openSession();
+
+    expect(native.open).toHaveBeenCalledWith(
+      expect.objectContaining({ url: START_URL, showInRecents: true }),
+    );
+  });
+
+  test('can be retried after the browser failed to open', async () => {
+    native.open.mockRejectedValueOnce(new Error('No activity'));
+    native.open.mockResolvedValueOnce({ type: 'cancel' });
+
+    await expect(openSession()).rejects.toThrow('No activity');
+    expect(await openSession()).toBeNull();
+  });
+}

@@ -1,29 +1,24 @@
-import { closeBrowser, openBrowser } from '@swan-io/react-native-browser';
-import { Linking } from 'react-native';
+import InAppBrowser from 'react-native-inappbrowser-reborn';
 import type { AuthBrowserService } from '../signIn';
 
-/** Uses SFSafariViewController on iOS and a Custom Tab on Android. */
+const SESSION_OPTIONS = {
+  // iOS: shares Safari's cookies, so an account that is signed in there needs no password.
+  ephemeralWebSession: false,
+  // Android: without this, the tab closes when the user leaves it to approve the sign-in.
+  showInRecents: true,
+};
+
+/** Uses ASWebAuthenticationSession on iOS and a Custom Tab on Android. */
 export const authBrowser: AuthBrowserService = {
   async openSession(url, redirectPrefix) {
-    let redirectUrl: string | null = null;
-    const subscription = Linking.addEventListener('url', event => {
-      if (event.url.startsWith(redirectPrefix)) {
-        redirectUrl = event.url;
-        closeBrowser();
-      }
-    });
-    try {
-      // Both platforms deliver the link before they report that the browser closed. Waiting
-      // for the close lets iOS present the next screen.
-      await new Promise<void>((resolve, reject) => {
-        openBrowser(url, {
-          dismissButtonStyle: 'cancel',
-          onClose: resolve,
-        }).catch(reject);
-      });
-      return redirectUrl;
-    } finally {
-      subscription.remove();
-    }
+    const result = await InAppBrowser.openAuth(
+      url,
+      redirectPrefix,
+      SESSION_OPTIONS,
+    );
+    // iOS ends the session at any URL of the redirect's scheme.
+    return result.type === 'success' && result.url.startsWith(redirectPrefix)
+      ? result.url
+      : null;
   },
 };
