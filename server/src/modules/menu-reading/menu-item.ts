@@ -19,6 +19,8 @@ export interface MenuItem {
   name: string;
   section: string | null;
   description?: string;
+  /** The title of the page or file, for a restaurant with several menus: "Lunch". */
+  menuTitle?: string;
   prices: ItemPrice[];
   isLowConfidence: boolean;
   box?: ItemBox;
