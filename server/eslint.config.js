@@ -4,15 +4,6 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.ts', 'src/test/**'];
 
-function restrictImports(files, directories) {
-  const group = directories.map(directory => `**/${directory}/*`);
-  return {
-    files,
-    ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
-  };
-}
-
 export default defineConfig(
   globalIgnores(['dist', 'media', '.cache']),
   eslint.configs.recommended,
@@ -27,14 +18,24 @@ export default defineConfig(
     },
   },
   { files: TEST_FILES, extends: [typescript.configs.disableTypeChecked] },
-  // Imports run one way: web, jobs and cli, then modules, then models.
-  restrictImports(['src/**'], ['dev', 'benchmark', 'test']),
-  restrictImports(
-    ['src/modules/**', 'src/integrations/**'],
-    ['dev', 'benchmark', 'test', 'web', 'jobs', 'cli'],
-  ),
-  restrictImports(
-    ['src/models/**'],
-    ['dev', 'benchmark', 'test', 'web', 'jobs', 'cli', 'http', 'modules'],
-  ),
+  { files: ['*.cjs'], languageOptions: { sourceType: 'commonjs' } },
+  // dependency-cruiser checks the imports between directories.
+  {
+    files: ['src/**'],
+    ignores: [...TEST_FILES, 'src/modules/restaurant-changes/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/summaries/*'],
+              importNames: ['refreshRestaurantSummaries'],
+              message: 'Use changeRestaurants, which locks first.',
+            },
+          ],
+        },
+      ],
+    },
+  },
 );

@@ -13,7 +13,7 @@ const ACCOUNT_AGE_DAYS = 400;
 export function pickUser(users: Viewer[], index: number): Viewer {
   const user = users.at(index % users.length);
   if (!user) {
-    throw new Error('members is empty');
+    throw new Error('users is empty');
   }
   return user;
 }

@@ -6,10 +6,15 @@ import {
   type InferCreationAttributes,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
-import type { AppleGrant } from '../integrations/sign-in/types.js';
 
 export const PROVIDERS = ['apple', 'google', 'whatsapp', 'email'] as const;
 export type Provider = (typeof PROVIDERS)[number];
+
+/** Apple revokes a refresh token only for the client that it was issued to. */
+export interface AppleGrant {
+  clientId: string;
+  refreshToken: string;
+}
 
 export class Identity extends Model<
   InferAttributes<Identity>,

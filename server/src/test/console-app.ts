@@ -1,6 +1,6 @@
 import { createConsoleSession } from '../modules/team/console-sessions.js';
 import { grantTeamRole } from '../modules/team/roles.js';
-import { deriveCsrfToken } from '../web/admin/csrf.js';
+import { createCsrfToken } from '../web/admin/csrf.js';
 import { useTestApp } from './app.js';
 
 export const TEAM_EMAIL = 'team@fairplate.example';
@@ -12,7 +12,7 @@ export function useConsoleApp() {
 
   function createBrowser(cookieValue: string) {
     const cookie = `${SESSION_COOKIE_NAME}=${cookieValue}`;
-    const csrfToken = deriveCsrfToken(cookieValue);
+    const csrfToken = createCsrfToken(cookieValue);
     return {
       cookieValue,
       get: (path: string) =>

@@ -1,3 +1,5 @@
+import type { AppleGrant } from '../../models/identity.js';
+
 /** Delivers a one-time code to an email address or an E.164 phone number. */
 export interface CodeSender {
   sendCode(address: string, code: string): Promise<void>;
@@ -9,12 +11,6 @@ export interface AppleCredential {
   authorizationCode: string;
   /** The raw nonce. The token's claim is its hexadecimal SHA-256. */
   nonce: string;
-}
-
-/** Apple revokes a refresh token only for the client that it was issued to. */
-export interface AppleGrant {
-  clientId: string;
-  refreshToken: string;
 }
 
 export interface AppleAccount {

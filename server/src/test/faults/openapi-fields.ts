@@ -47,7 +47,7 @@ const document: {
   readFileSync(new URL('../../../openapi.json', import.meta.url), 'utf8'),
 );
 
-/** Follows references, and takes the first user of a union. */
+/** Follows references, and takes the first member of a union. */
 export function resolveSchema(schema: FieldSchema): FieldSchema {
   const target = schema.$ref
     ? document.components.schemas[schema.$ref.split('/').at(-1)!]

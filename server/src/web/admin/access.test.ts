@@ -12,7 +12,7 @@ import {
 } from '../../test/console-app.js';
 import { createUser } from '../../test/factories.js';
 import { advanceTime, getWrongCode } from '../../test/sign-in/flows.js';
-import { deriveCsrfToken } from './csrf.js';
+import { createCsrfToken } from './csrf.js';
 import { consoleRoutes } from './router.js';
 
 const { request, createBrowser, signInAsTeam } = useConsoleApp();
@@ -77,7 +77,7 @@ describe('every console route', () => {
 
   test.each([
     ['no CSRF token', undefined],
-    ['the CSRF token of another session', deriveCsrfToken('another')],
+    ['the CSRF token of another session', createCsrfToken('another')],
     ['a malformed CSRF token', 'é'.repeat(43)],
   ])('refuses a post with %s', async (_description, csrfToken) => {
     const browser = await signInAsTeam();

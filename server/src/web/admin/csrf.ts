@@ -1,28 +1,27 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { Tokens } from '@fastify/csrf';
 import type { RequestHandler } from 'express';
 import { z } from 'zod';
 import type { Config } from '../../config.js';
 import { ApiError } from '../../http/api-error.js';
 import { getSessionCookie } from './cookies.js';
 
-const bodySchema = z.object({ csrfToken: z.base64url().length(43) });
+const tokens = new Tokens({ userInfo: false });
+const bodySchema = z.object({ csrfToken: z.string() });
 
-/** Only a page served to the cookie's holder can contain this, and it does not reveal the cookie. */
-export function deriveCsrfToken(cookieValue: string): string {
-  return createHmac('sha256', cookieValue).update('csrf').digest('base64url');
+/** A salted hash of the session cookie, which only a page served to the cookie's holder can contain. */
+export function createCsrfToken(cookieValue: string): string {
+  return tokens.create(cookieValue);
 }
 
-/** Refuses any request but GET and HEAD whose form lacks the token of its session cookie. */
+/** Rejects any request but GET and HEAD whose form lacks the token of its session cookie. */
 export function requireCsrfToken(config: Config): RequestHandler {
   const sessionCookie = getSessionCookie(config);
   return (request, response, next) => {
     const cookieValue = sessionCookie.read(request);
-    const expectedToken = cookieValue && deriveCsrfToken(cookieValue);
+
     const receivedToken = bodySchema.safeParse(request.body).data?.csrfToken;
     const isValid =
-      expectedToken &&
-      receivedToken &&
-      timingSafeEqual(Buffer.from(expectedToken), Buffer.from(receivedToken));
+      cookieValue && receivedToken && tokens.verify(cookieValue, receivedToken);
     if (!isValid && !['GET', 'HEAD'].includes(request.method)) {
       throw new ApiError(
         403,
@@ -30,7 +29,7 @@ export function requireCsrfToken(config: Config): RequestHandler {
         'csrfToken is missing or does not match the session cookie',
       );
     }
-    response.locals.csrfToken = expectedToken;
+    response.locals.csrfToken = cookieValue && createCsrfToken(cookieValue);
     next();
   };
 }

@@ -15,7 +15,7 @@ import {
 } from '../../modules/team/console-sessions.js';
 import { renderPage } from '../render.js';
 import { getSessionCookie } from './cookies.js';
-import { deriveCsrfToken } from './csrf.js';
+import { createCsrfToken } from './csrf.js';
 import { describeFailure, parseForm } from './forms.js';
 import { createViewHelpers } from './view-helpers.js';
 
@@ -56,7 +56,7 @@ export function createConsoleSignInRouter({
     .get('/sign-in', (request, response) => {
       const cookieValue = sessionCookie.read(request) ?? generateSecret();
       sessionCookie.write(response, cookieValue);
-      showSignIn(response, { csrfToken: deriveCsrfToken(cookieValue) });
+      showSignIn(response, { csrfToken: createCsrfToken(cookieValue) });
     })
     .post('/sign-in', async (request, response) => {
       try {
