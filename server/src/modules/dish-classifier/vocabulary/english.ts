@@ -54,7 +54,7 @@ export const english: Vocabulary = {
       scampi, lobster, crab, scallop, mussel, clam, squid, octopus, eel, unagi, yellowtail, lox, crab cake, crabcake,
       fishcake, fish cake`,
     egg: `egg`,
-    protein: `tofu, tempeh, seitan, halloumi, fillet, filet, cutlet, roast, grill, bbq, barbecue, bean curd`,
+    protein: `tofu, dal, tempeh, seitan, halloumi, fillet, filet, cutlet, roast, grill, bbq, barbecue, bean curd`,
     soup: `soup, chowder, bisque, broth, minestrone, gazpacho, tom yum, tom kha, borscht, chili, chilli, consomme`,
     salad: `salad, caesar, cobb, nicoise, fattoush, larb, som tum`,
     dumpling: `dumpling, momo, pierogi, dim sum, bao, xiao long bao, mandu, pelmeni, khinkali`,
