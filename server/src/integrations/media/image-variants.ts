@@ -13,21 +13,21 @@ const THUMBNAIL_SIZE_PIXELS = 480;
  * sharp omits unless asked to keep it.
  */
 export function createImageVariants(upload: Buffer): Promise<ImageVariants> {
-  return processImage(upload, async image => ({
-    thumbnail: await image
-      .clone()
-      .resize(THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS, {
-        withoutEnlargement: true,
-      })
-      .jpeg({ quality: 72 })
-      .toBuffer(),
-    full: await image
-      .clone()
-      .resize(FULL_SIZE_PIXELS, FULL_SIZE_PIXELS, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .jpeg({ quality: 80, progressive: true })
-      .toBuffer(),
-  }));
+  return processImage(
+    upload,
+    async image => ({
+      thumbnail: await image
+        .clone()
+        .resize(THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS, {
+          withoutEnlargement: true,
+        })
+        .jpeg({ quality: 72 })
+        .toBuffer(),
+      full: await image
+        .clone()
+        .jpeg({ quality: 80, progressive: true })
+        .toBuffer(),
+    }),
+    FULL_SIZE_PIXELS,
+  );
 }
