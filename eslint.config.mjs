@@ -5,18 +5,6 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['src/**/*.test.{ts,tsx}', 'src/test/**'];
 
-/** Each layer of src/ may import from its own row and from the rows below it. */
-const LAYERS = [
-  ['navigation'],
-  ['features'],
-  ['api', 'offline', 'context', 'components', 'format'],
-  ['services', 'theme', 'i18n'],
-];
-
-const toolingImports = {
-  regex: '^(\\.\\./)+(dev|e2e|server)/',
-  message: 'src/ must not import from dev/, e2e/ or server/.',
-};
 const adapterImports = {
   regex: '/services/native(/|$)',
   message: 'Only index.js imports the native adapters. Call useServices().',
@@ -42,19 +30,6 @@ function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
 
-const layerConfigs = LAYERS.slice(1).map((directories, index) => {
-  const higherDirectories = LAYERS.slice(0, index + 1).flat();
-  return {
-    files: directories.map(directory => `src/${directory}/**`),
-    ignores: TEST_FILES,
-    rules: restrictImports(toolingImports, adapterImports, testImports, {
-      regex: `^(\\.\\./)+(${higherDirectories.join('|')})/`,
-      allowTypeImports: true,
-      message: `This layer must not import from ${higherDirectories.join(', ')}.`,
-    }),
-  };
-});
-
 export default defineConfig(
   globalIgnores([
     '.cache/',
@@ -69,7 +44,7 @@ export default defineConfig(
   ]),
   js.configs.recommended,
   {
-    files: ['*.config.js', '.prettierrc.js'],
+    files: ['*.config.js', '.prettierrc.js', '.dependency-cruiser.js'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { __dirname: 'readonly' },
@@ -105,7 +80,7 @@ export default defineConfig(
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__', 'process'],
-      ...restrictImports(toolingImports, adapterImports, testImports),
+      ...restrictImports(adapterImports, testImports),
     },
   },
   {
@@ -113,9 +88,7 @@ export default defineConfig(
     ignores: ['src/theme/**', ...TEST_FILES],
     rules: { 'no-restricted-syntax': ['error', ...colorLiteralRestrictions] },
   },
-  layerConfigs,
-  { files: ['src/domain.ts'], rules: { 'no-restricted-imports': 'off' } },
-  { files: TEST_FILES, rules: restrictImports(toolingImports) },
+  { files: TEST_FILES, rules: { 'no-restricted-imports': 'off' } },
   {
     // Playwright requires a fixture's first parameter to be an object pattern.
     files: ['e2e/**'],

@@ -7,6 +7,7 @@ const untranspiledPackages = [
   '@noble',
   'react-error-boundary',
   'standard-navigation',
+  'uuid',
 ];
 
 function createProject(platform, testMatch) {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { apiClient } from './client';
-import type { RequestBody, ResponseBody, Schema } from './types';
+import { api } from './request';
+import type { RequestBody, Schema } from './types';
 
 export type SignInResult = Schema<'SignInResult'>;
 export type SignInProvider = Schema<'SignInOptions'>['providers'][number];
@@ -14,67 +14,40 @@ const PROVIDER_REQUEST = { timeout: 30_000 };
 export function useSignInOptions() {
   return useQuery({
     queryKey: ['signInOptions'],
-    queryFn: async () => {
-      const { data } =
-        await apiClient.get<Schema<'SignInOptions'>>('/auth/options');
-      return data;
-    },
+    queryFn: () => api.get('/auth/options'),
   });
 }
 
 export function usePhoneCountries() {
   return useQuery({
     queryKey: ['phoneCountries'],
-    queryFn: async () => {
-      const { data } = await apiClient.get<
-        ResponseBody<'/auth/phone-countries'>
-      >('/auth/phone-countries');
-      return data.items;
-    },
+    queryFn: async () => (await api.get('/auth/phone-countries')).items,
     staleTime: 'static',
     meta: { persist: false },
   });
 }
 
-export async function sendWhatsAppCode(
-  body: RequestBody<'/auth/whatsapp/codes'>,
-) {
-  const { data } = await apiClient.post<
-    ResponseBody<'/auth/whatsapp/codes', 'post'>
-  >('/auth/whatsapp/codes', body, PROVIDER_REQUEST);
-  return data;
+export function sendWhatsAppCode(body: RequestBody<'/auth/whatsapp/codes'>) {
+  return api.post('/auth/whatsapp/codes', { body, ...PROVIDER_REQUEST });
 }
 
-export async function signInWithWhatsApp(body: RequestBody<'/auth/whatsapp'>) {
-  const { data } = await apiClient.post<SignInResult>('/auth/whatsapp', body);
-  return data;
+export function signInWithWhatsApp(body: RequestBody<'/auth/whatsapp'>) {
+  return api.post('/auth/whatsapp', { body });
 }
 
-export async function signInWithApple(body: RequestBody<'/auth/apple'>) {
-  const { data } = await apiClient.post<SignInResult>(
-    '/auth/apple',
-    body,
-    PROVIDER_REQUEST,
-  );
-  return data;
+export function signInWithApple(body: RequestBody<'/auth/apple'>) {
+  return api.post('/auth/apple', { body, ...PROVIDER_REQUEST });
 }
 
-export async function exchangeCode(body: RequestBody<'/auth/exchange'>) {
-  const { data } = await apiClient.post<SignInResult>('/auth/exchange', body);
-  return data;
+export function exchangeCode(body: RequestBody<'/auth/exchange'>) {
+  return api.post('/auth/exchange', { body });
 }
 
-export async function resendEmailCode(grant: ExchangeGrant) {
-  const { data } = await apiClient.post<
-    ResponseBody<'/auth/email/codes', 'post'>
-  >('/auth/email/codes', grant, PROVIDER_REQUEST);
-  return data;
+export function resendEmailCode(grant: ExchangeGrant) {
+  return api.post('/auth/email/codes', { body: grant, ...PROVIDER_REQUEST });
 }
 
-/** Returns the new member's session token. */
+/** Returns the new user's session token. */
 export async function registerMember(body: RequestBody<'/auth/registrations'>) {
-  const { data } = await apiClient.post<
-    ResponseBody<'/auth/registrations', 'post'>
-  >('/auth/registrations', body);
-  return data.token;
+  return (await api.post('/auth/registrations', { body })).token;
 }

@@ -1,12 +1,11 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { apiClient } from './client';
-import type { City, ResponseBody } from './types';
+import { api } from './request';
 
 export function useCity(cityId: string | null | undefined) {
   return useQuery({
     queryKey: ['city', cityId],
     queryFn: cityId
-      ? async () => (await apiClient.get<City>(`/cities/${cityId}`)).data
+      ? () => api.get('/cities/{id}', { path: { id: cityId } })
       : skipToken,
     meta: { persist: false },
   });
@@ -16,13 +15,8 @@ export function useCity(cityId: string | null | undefined) {
 export function useCitySearch(query: string) {
   return useQuery({
     queryKey: ['cities', query],
-    queryFn: async ({ signal }) => {
-      const response = await apiClient.get<ResponseBody<'/cities'>>('/cities', {
-        params: { query },
-        signal,
-      });
-      return response.data.items;
-    },
+    queryFn: async ({ signal }) =>
+      (await api.get('/cities', { query: { query }, signal })).items,
     placeholderData: keepPreviousData,
     meta: { persist: false },
   });

@@ -7,8 +7,9 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryClient,
+  type QueryKey,
 } from '@tanstack/react-query';
-import { apiClient } from './client';
+import { api } from './request';
 import type { ResponseBody, Schema } from './types';
 
 export type Foodlist = Schema<'Foodlist'>;
@@ -21,25 +22,23 @@ type FoodlistPage = ResponseBody<'/foodlists'>;
 export const foodlistKeys = {
   all: ['foodlists'],
   collections: ['foodlists', 'collection'],
-  city: (cityId: string) => ['foodlists', 'collection', 'city', cityId],
+  city: (cityId: string) =>
+    ['foodlists', 'collection', 'city', cityId] as const,
   saved: ['foodlists', 'collection', 'saved'],
-  detail: (listId: string) => ['foodlists', 'detail', listId],
+  detail: (listId: string) => ['foodlists', 'detail', listId] as const,
 } as const;
 
 function getCollectionOptions(
-  queryKey: readonly string[],
-  path: string,
-  params = {},
+  queryKey: QueryKey,
+  fetchPage: (
+    cursor: string | undefined,
+    signal: AbortSignal,
+  ) => Promise<FoodlistPage>,
 ) {
   return infiniteQueryOptions({
     queryKey,
-    queryFn: async ({ pageParam: cursor, signal }) => {
-      const response = await apiClient.get<FoodlistPage>(path, {
-        params: { ...params, cursor },
-        signal,
-      });
-      return response.data;
-    },
+    queryFn: ({ pageParam, signal }) =>
+      fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     select: selectFoodlists,
@@ -52,25 +51,26 @@ function selectFoodlists(data: InfiniteData<FoodlistPage>): FoodlistSummary[] {
 
 export function useCityFoodlists(cityId: string) {
   return useInfiniteQuery(
-    getCollectionOptions(foodlistKeys.city(cityId), '/foodlists', { cityId }),
+    getCollectionOptions(foodlistKeys.city(cityId), (cursor, signal) =>
+      api.get('/foodlists', { query: { cityId, cursor }, signal }),
+    ),
   );
 }
 
-/** For members only. */
+/** Requires a session. */
 export function useSavedFoodlists() {
   return useInfiniteQuery(
-    getCollectionOptions(foodlistKeys.saved, '/me/foodlists'),
+    getCollectionOptions(foodlistKeys.saved, (cursor, signal) =>
+      api.get('/me/foodlists', { query: { cursor }, signal }),
+    ),
   );
 }
 
 export function getFoodlistOptions(listId: string) {
   return queryOptions({
     queryKey: foodlistKeys.detail(listId),
-    queryFn: async ({ signal }) => {
-      // `listId` can come from a link, so it may hold any text.
-      const path = `/foodlists/${encodeURIComponent(listId)}`;
-      return (await apiClient.get<Foodlist>(path, { signal })).data;
-    },
+    queryFn: ({ signal }) =>
+      api.get('/foodlists/{id}', { path: { id: listId }, signal }),
   });
 }
 
@@ -131,10 +131,9 @@ export function useFollowFoodlist(onError: (error: Error) => void) {
     mutationKey,
     scope: { id: 'followFoodlist' },
     mutationFn: ({ listId, isFollowing }: FollowChange) =>
-      apiClient.request({
-        method: isFollowing ? 'put' : 'delete',
-        url: `/foodlists/${listId}/follow`,
-      }),
+      isFollowing
+        ? api.put('/foodlists/{id}/follow', { path: { id: listId } })
+        : api.delete('/foodlists/{id}/follow', { path: { id: listId } }),
     onMutate: async change => {
       await queryClient.cancelQueries({ queryKey: foodlistKeys.all });
       cacheFollowChange(queryClient, change);

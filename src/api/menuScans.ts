@@ -1,6 +1,6 @@
 import type { FileStore, LocalPhoto } from '../services';
-import { apiClient } from './client';
-import type { ResponseBody, Schema } from './types';
+import { api } from './request';
+import type { Schema } from './types';
 
 export type MenuLine = Schema<'MenuLine'>;
 
@@ -17,8 +17,10 @@ export async function scanMenu(
 ): Promise<MenuLine[]> {
   const form = await fileStore.createPhotoForm(photo);
   form.append('cityId', cityId);
-  const { data } = await apiClient.postForm<
-    ResponseBody<'/menu-scans', 'post'>
-  >('/menu-scans', form, { signal, timeout: 0 });
-  return data.lines;
+  const { lines } = await api.post('/menu-scans', {
+    body: form,
+    signal,
+    timeout: 0,
+  });
+  return lines;
 }

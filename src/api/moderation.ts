@@ -1,5 +1,6 @@
 import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
-import { apiClient } from './client';
+import { dependsOn } from './invalidation';
+import { api } from './request';
 import type { Schema } from './types';
 import { getProfileQueryKey, useUserList } from './users';
 
@@ -13,31 +14,34 @@ export function useCreateReport(
 ) {
   return useMutation({
     mutationFn: (reason: ReportReason) =>
-      apiClient.post('/reports', { ...target, reason }),
+      api.post('/reports', { body: { ...target, reason } as NewReport }),
   });
 }
 
 export function useBlockedUsers() {
-  return useUserList('/me/blocks');
+  return useUserList(['blocks'], cursor =>
+    api.get('/me/blocks', { query: { cursor } }),
+  );
 }
 
 export function useSetBlocked(userId: string) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (isBlocked: boolean) =>
-      apiClient.request({
-        method: isBlocked ? 'put' : 'delete',
-        url: `/users/${userId}/block`,
-      }),
+      isBlocked
+        ? api.put('/users/{id}/block', { path: { id: userId } })
+        : api.delete('/users/{id}/block', { path: { id: userId } }),
     onSuccess: (_, isBlocked) => {
       if (isBlocked) {
-        // A stale read would still show the member's content while it refetches, and offline.
+        // A stale query would still render the blocked user's content while it refetches, and offline.
         queryClient.removeQueries({ type: 'inactive' });
       }
       const queryKey = getProfileQueryKey(userId);
-      // A block changes every read. The profile is closing, so it is only marked stale.
+      // The profile screen is closing, so it is only marked stale.
       void queryClient.invalidateQueries({
-        predicate: query => query.queryHash !== hashKey(queryKey),
+        predicate: query =>
+          dependsOn(query, ['users', 'follows']) &&
+          query.queryHash !== hashKey(queryKey),
       });
       void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
     },

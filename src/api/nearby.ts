@@ -1,6 +1,6 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import type { Coordinates } from '../services';
-import { apiClient } from './client';
+import { api } from './request';
 import type { QueryParams, Schema } from './types';
 
 export type RestaurantSummary = Schema<'RestaurantSummary'>;
@@ -48,11 +48,10 @@ async function fetchFirstPage(
   filters: NearbyFilters,
   signal: AbortSignal,
 ): Promise<NearbyPage> {
-  const response = await apiClient.get<Schema<'Nearby'>>('/nearby', {
-    params: { ...area, ...filters },
+  const { meals, unpriced, ...overview } = await api.get('/nearby', {
+    query: { ...area, ...filters },
     signal,
   });
-  const { meals, unpriced, ...overview } = response.data;
   const params = { ...area, ...filters, cityId: overview.city.id };
   return {
     overview: { ...overview, area },
@@ -68,10 +67,10 @@ async function fetchPage(
   request: PageRequest,
   signal: AbortSignal,
 ): Promise<NearbyPage> {
-  const { data } = await apiClient.get<Schema<'RestaurantSummaryPage'>>(
-    `/nearby/${request.list}`,
-    { params: request.params, signal },
-  );
+  const data = await api.get(`/nearby/${request.list}`, {
+    query: request.params,
+    signal,
+  });
   return { items: data.items, nextPage: getNextPage(request, data.nextCursor) };
 }
 

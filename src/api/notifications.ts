@@ -4,20 +4,18 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { apiClient } from './client';
+import { api } from './request';
 import type { Schema } from './types';
 
 export type NotificationSettings = Schema<'NotificationSettings'>;
 
 const SETTINGS_PATH = '/me/notification-settings';
-const settingsQueryKey = ['notificationSettings'];
+const settingsQueryKey = ['notificationSettings'] as const;
 
 export function useNotificationSettings() {
   return useQuery({
     queryKey: settingsQueryKey,
-    queryFn: async ({ signal }) =>
-      (await apiClient.get<NotificationSettings>(SETTINGS_PATH, { signal }))
-        .data,
+    queryFn: ({ signal }) => api.get(SETTINGS_PATH, { signal }),
   });
 }
 
@@ -29,9 +27,8 @@ export function useUpdateNotificationSettings(
   return useMutation({
     mutationKey: settingsQueryKey,
     scope: { id: SETTINGS_PATH },
-    mutationFn: async (changes: Partial<NotificationSettings>) =>
-      (await apiClient.patch<NotificationSettings>(SETTINGS_PATH, changes))
-        .data,
+    mutationFn: (changes: Partial<NotificationSettings>) =>
+      api.patch(SETTINGS_PATH, { body: changes }),
     onMutate: () => queryClient.cancelQueries({ queryKey: settingsQueryKey }),
     onSuccess: settings => queryClient.setQueryData(settingsQueryKey, settings),
     onError,

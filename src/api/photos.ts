@@ -6,9 +6,11 @@ import {
 } from '@tanstack/react-query';
 import type { FileStore, LocalPhoto } from '../services';
 import { apiClient } from './client';
+import { invalidateDependentQueries } from './invalidation';
+import { api } from './request';
 import { getRestaurantQueryKey, type RestaurantDetail } from './restaurants';
 import { currentUserQueryKey } from './session';
-import type { ResponseBody, Schema } from './types';
+import type { Schema } from './types';
 
 export type Photo = Schema<'Photo'>;
 export type RestaurantPhoto = Schema<'RestaurantPhoto'>;
@@ -17,7 +19,7 @@ export type PhotoCategory = RestaurantPhoto['category'];
 /** A full-size photo takes minutes on a weak signal. */
 const UPLOAD_TIMEOUT_MS = 180_000;
 
-const profilePhotoQueryKey = ['profilePhoto'];
+const profilePhotoQueryKey = ['profilePhoto'] as const;
 
 interface RestaurantPhotoUpload {
   photo: LocalPhoto;
@@ -40,19 +42,16 @@ export async function uploadRestaurantPhoto(
   if (mealId) {
     form.append('mealId', mealId);
   }
-  const { data } = await apiClient.postForm<RestaurantPhoto>(
-    `/restaurants/${restaurantId}/photos`,
-    form,
-    {
-      timeout: UPLOAD_TIMEOUT_MS,
-      onUploadProgress: event => onProgress?.(event.progress ?? 0),
-    },
-  );
-  return data;
+  return api.post('/restaurants/{id}/photos', {
+    path: { id: restaurantId },
+    body: form,
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: event => onProgress?.(event.progress ?? 0),
+  });
 }
 
-export async function deletePhoto(photoId: string): Promise<void> {
-  await apiClient.delete(`/photos/${photoId}`);
+export function deletePhoto(photoId: string) {
+  return api.delete('/photos/{id}', { path: { id: photoId } });
 }
 
 export function useUploadRestaurantPhoto(
@@ -83,35 +82,27 @@ export function useDeleteRestaurantPhoto(restaurantId: string) {
             photos: restaurant.photos.filter(photo => photo.id !== photoId),
           },
       );
-      // The photo may be the restaurant's thumbnail in any list, and it earned Heat.
-      void queryClient.invalidateQueries();
+      void invalidateDependentQueries(queryClient, 'photos');
     },
   });
 }
 
-/** The member's latest profile photo, whatever its review status, or null. */
+/** The user's latest profile photo, whatever its review status, or null. */
 export function useProfilePhoto() {
   return useQuery({
     queryKey: profilePhotoQueryKey,
-    queryFn: async () => {
-      const { data } =
-        await apiClient.get<ResponseBody<'/me/photo'>>('/me/photo');
-      return data.photo;
-    },
+    queryFn: async () => (await api.get('/me/photo')).photo,
   });
 }
 
 export function useUploadProfilePhoto(fileStore: FileStore) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (photo: LocalPhoto) => {
-      const { data } = await apiClient.putForm<Photo>(
-        '/me/photo',
-        await fileStore.createPhotoForm(photo),
-        { timeout: UPLOAD_TIMEOUT_MS },
-      );
-      return data;
-    },
+    mutationFn: async (photo: LocalPhoto) =>
+      api.put('/me/photo', {
+        body: await fileStore.createPhotoForm(photo),
+        timeout: UPLOAD_TIMEOUT_MS,
+      }),
     onSuccess: photo => queryClient.setQueryData(profilePhotoQueryKey, photo),
   });
 }
@@ -119,7 +110,7 @@ export function useUploadProfilePhoto(fileStore: FileStore) {
 export function useDeleteProfilePhoto() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => apiClient.delete('/me/photo'),
+    mutationFn: () => api.delete('/me/photo'),
     onSuccess: () => {
       queryClient.setQueryData(profilePhotoQueryKey, null);
       return queryClient.invalidateQueries({ queryKey: currentUserQueryKey });

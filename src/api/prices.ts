@@ -4,7 +4,8 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { apiClient } from './client';
+import { invalidateDependentQueries } from './invalidation';
+import { api } from './request';
 import type { RequestBody, ResponseBody } from './types';
 
 export type CreatedPriceReport = ResponseBody<'/price-reports', 'post'>;
@@ -17,49 +18,36 @@ const priceKeys = {
   ownReports: ['ownPriceReports'] as const,
 };
 
-export async function createPriceReport(body: RequestBody<'/price-reports'>) {
-  const { data } = await apiClient.post<CreatedPriceReport>(
-    '/price-reports',
-    body,
-  );
-  return data;
+export function createPriceReport(body: RequestBody<'/price-reports'>) {
+  return api.post('/price-reports', { body });
 }
 
-export async function createPriceReportBatch(
+export function createPriceReportBatch(
   body: RequestBody<'/price-reports/batch'>,
 ) {
-  const { data } = await apiClient.post<
-    ResponseBody<'/price-reports/batch', 'post'>
-  >('/price-reports/batch', body);
-  return data;
+  return api.post('/price-reports/batch', { body });
 }
 
-export async function deletePriceReport(reportId: string): Promise<void> {
-  await apiClient.delete(`/price-reports/${reportId}`);
+export function deletePriceReport(reportId: string) {
+  return api.delete('/price-reports/{id}', { path: { id: reportId } });
 }
 
 export function usePriceHistory(mealId: string) {
   return useQuery({
     queryKey: priceKeys.history(mealId),
-    queryFn: async ({ signal }) => {
-      const { data } = await apiClient.get<PriceHistory>(`/meals/${mealId}`, {
-        signal,
-      });
-      return data;
-    },
+    queryFn: ({ signal }) =>
+      api.get('/meals/{id}', { path: { id: mealId }, signal }),
   });
 }
 
 export function useOwnPriceReports() {
   return useInfiniteQuery({
     queryKey: priceKeys.ownReports,
-    queryFn: async ({ pageParam, signal }) => {
-      const { data } = await apiClient.get<OwnPriceReportPage>(
-        '/me/price-reports',
-        { params: { cursor: pageParam || undefined }, signal },
-      );
-      return data;
-    },
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/me/price-reports', {
+        query: { cursor: pageParam || undefined },
+        signal,
+      }),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     select: data => data.pages.flatMap(page => page.items),
@@ -70,7 +58,7 @@ export function useDeletePriceReport() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: deletePriceReport,
-    // Labels and Heat change with it. The mutation stays pending until the lists show that.
-    onSuccess: () => queryClient.invalidateQueries(),
+    // The mutation stays pending until the mounted queries are refetched.
+    onSuccess: () => invalidateDependentQueries(queryClient, 'prices'),
   });
 }

@@ -1,25 +1,17 @@
-import { apiClient } from './client';
-import type { QueryParams, ResponseBody } from './types';
+import { api } from './request';
+import type { QueryParams } from './types';
 
 export async function listRestaurants(
-  params: QueryParams<'/restaurants'>,
+  query: QueryParams<'/restaurants'>,
   signal: AbortSignal,
 ) {
-  const { data } = await apiClient.get<ResponseBody<'/restaurants'>>(
-    '/restaurants',
-    { params, signal },
-  );
-  return data.items;
+  return (await api.get('/restaurants', { query, signal })).items;
 }
 
-/** Says whether a restaurant that is about to be added is a duplicate or a suspected chain. */
-export async function checkRestaurant(
-  params: QueryParams<'/restaurants/check'>,
+/** Returns whether a restaurant that is about to be created is a duplicate or a suspected chain. */
+export function checkRestaurant(
+  query: QueryParams<'/restaurants/check'>,
   signal: AbortSignal,
 ) {
-  const { data } = await apiClient.get<ResponseBody<'/restaurants/check'>>(
-    '/restaurants/check',
-    { params, signal },
-  );
-  return data;
+  return api.get('/restaurants/check', { query, signal });
 }

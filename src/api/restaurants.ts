@@ -5,8 +5,9 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { apiClient } from './client';
-import type { RequestBody, ResponseBody, Schema } from './types';
+import { invalidateDependentQueries } from './invalidation';
+import { api } from './request';
+import type { RequestBody, Schema } from './types';
 
 export type RestaurantDetail = Schema<'RestaurantDetail'>;
 export type Recommendation = Schema<'Recommendation'>;
@@ -19,36 +20,22 @@ export function useRestaurant(restaurantId: string | undefined) {
   return useQuery({
     queryKey: getRestaurantQueryKey(restaurantId),
     queryFn: restaurantId
-      ? async ({ signal }) => {
-          const { data } = await apiClient.get<RestaurantDetail>(
-            `/restaurants/${restaurantId}`,
-            { signal },
-          );
-          return data;
-        }
+      ? ({ signal }) =>
+          api.get('/restaurants/{id}', { path: { id: restaurantId }, signal })
       : skipToken,
   });
 }
 
-/** Safe to repeat: the same `clientId`, or a duplicate, returns the existing restaurant. */
-export async function createRestaurant(body: RequestBody<'/restaurants'>) {
-  const { data } = await apiClient.post<ResponseBody<'/restaurants', 'post'>>(
-    '/restaurants',
-    body,
-  );
-  return data;
+/** Idempotent: the same `clientId`, or a duplicate, returns the existing restaurant. */
+export function createRestaurant(body: RequestBody<'/restaurants'>) {
+  return api.post('/restaurants', { body });
 }
 
 export function useMyRecommendations() {
   return useInfiniteQuery({
     queryKey: ['myRecommendations'],
-    queryFn: async ({ pageParam, signal }) => {
-      const { data } = await apiClient.get<ResponseBody<'/me/recommendations'>>(
-        '/me/recommendations',
-        { params: { cursor: pageParam }, signal },
-      );
-      return data;
-    },
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/me/recommendations', { query: { cursor: pageParam }, signal }),
     initialPageParam: undefined as string | undefined,
     // A review can end, and Add meal can add a restaurant, at any time.
     staleTime: 0,
@@ -57,26 +44,28 @@ export function useMyRecommendations() {
   });
 }
 
-export async function createRecommendation(restaurantId: string) {
-  const { data } = await apiClient.post<Recommendation>('/recommendations', {
-    restaurantId,
-  });
-  return data;
+export function createRecommendation(restaurantId: string) {
+  return api.post('/recommendations', { body: { restaurantId } });
 }
 
-/** Vote counts show on most screens, so a change marks every read as stale. */
+/** Wraps a mutation that changes a recommendation, and may create its restaurant. */
 export function useRecommendationMutation<Variables, Result>(
   mutationFn: (variables: Variables) => Promise<Result>,
 ) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess: () =>
+      void invalidateDependentQueries(
+        queryClient,
+        'recommendations',
+        'restaurants',
+      ),
   });
 }
 
 export function useDeleteRecommendation() {
   return useRecommendationMutation((restaurantId: string) =>
-    apiClient.delete(`/recommendations/${restaurantId}`),
+    api.delete('/recommendations/{restaurantId}', { path: { restaurantId } }),
   );
 }

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { apiClient } from './client';
+import { api } from './request';
 import type { QueryParams, Schema } from './types';
 
 export type SearchResults = Schema<'SearchResults'>;
@@ -8,13 +8,7 @@ export type SearchResults = Schema<'SearchResults'>;
 export function useSearch(params: QueryParams<'/search'>) {
   return useQuery({
     queryKey: ['search', params],
-    queryFn: async ({ signal }) => {
-      const response = await apiClient.get<SearchResults>('/search', {
-        params,
-        signal,
-      });
-      return response.data;
-    },
+    queryFn: ({ signal }) => api.get('/search', { query: params, signal }),
     placeholderData: keepPreviousData,
     meta: { persist: false },
   });

@@ -1,17 +1,13 @@
-import { apiClient } from './client';
-import type { CurrentUser } from './types';
+import { api } from './request';
 
 export const currentUserQueryKey = ['me'] as const;
 
-export async function fetchCurrentUser(token: string): Promise<CurrentUser> {
-  const { data } = await apiClient.get<CurrentUser>('/me', {
-    headers: { Authorization: `Bearer ${token}` },
-  });
-  return data;
+export function fetchCurrentUser(token: string) {
+  return api.get('/me', { headers: { Authorization: `Bearer ${token}` } });
 }
 
-export async function revokeSession(token: string): Promise<void> {
-  await apiClient.delete('/auth/session', {
+export function revokeSession(token: string) {
+  return api.delete('/auth/session', {
     headers: { Authorization: `Bearer ${token}` },
   });
 }

@@ -1,6 +1,6 @@
 import type { components, paths } from './schema.generated';
 
-type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 type JsonContent<Message> = Message extends {
   content: { 'application/json': infer Body };
@@ -12,12 +12,14 @@ type JsonContent<Message> = Message extends {
 export type Schema<Name extends keyof components['schemas']> =
   components['schemas'][Name];
 
-/** The JSON body of an operation's 200 or 201 response: `ResponseBody<'/me', 'get'>`. */
+/** The JSON body of an operation's success response, or void for 204: `ResponseBody<'/me', 'get'>`. */
 export type ResponseBody<
   Path extends keyof paths,
   Verb extends Method = 'get',
 > = paths[Path][Verb] extends { responses: infer Responses }
-  ? JsonContent<Responses[keyof Responses & (200 | 201)]>
+  ? 204 extends keyof Responses
+    ? void
+    : JsonContent<Responses[keyof Responses & (200 | 201)]>
   : never;
 
 /** The JSON body of an operation's request: `RequestBody<'/price-reports', 'post'>`. */

@@ -5,50 +5,45 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { apiClient } from './client';
+import { invalidateDependentQueries } from './invalidation';
+import { api } from './request';
 import { currentUserQueryKey } from './session';
-import type { CurrentUser, RequestBody, ResponseBody, Schema } from './types';
+import type { RequestBody, ResponseBody, Schema } from './types';
 
 export type Profile = Schema<'Profile'>;
 export type Badge = Schema<'Badge'>;
 export type UserSummary = Schema<'UserSummary'>;
 export type FollowListKind = 'followers' | 'following';
 
-const userListsQueryKey = ['userLists'];
-
 export function getProfileQueryKey(userId: string) {
-  return ['profile', userId];
+  return ['profile', userId] as const;
 }
 
 export function useProfile(userId: string) {
   return useQuery({
     queryKey: getProfileQueryKey(userId),
-    queryFn: async () => {
-      const { data } = await apiClient.get<Profile>(`/users/${userId}`);
-      return data;
-    },
+    queryFn: () => api.get('/users/{id}', { path: { id: userId } }),
   });
 }
 
 export function useUpdateProfile() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (changes: RequestBody<'/me', 'patch'>) => {
-      const { data } = await apiClient.patch<CurrentUser>('/me', changes);
-      return data;
-    },
+    mutationFn: (changes: RequestBody<'/me', 'patch'>) =>
+      api.patch('/me', { body: changes }),
     onSuccess: (user, changes) => {
       queryClient.setQueryData(currentUserQueryKey, user);
-      // Any cached read can name the member.
-      void queryClient.invalidateQueries(
-        'username' in changes ? {} : { queryKey: getProfileQueryKey(user.id) },
-      );
+      void ('username' in changes
+        ? invalidateDependentQueries(queryClient, 'users')
+        : queryClient.invalidateQueries({
+            queryKey: getProfileQueryKey(user.id),
+          }));
     },
   });
 }
 
-export async function deleteAccount(): Promise<void> {
-  await apiClient.delete('/me');
+export function deleteAccount() {
+  return api.delete('/me');
 }
 
 /** Idle while `username` is null. */
@@ -56,28 +51,26 @@ export function useUsernameStatus(username: string | null) {
   return useQuery({
     queryKey: ['usernameStatus', username],
     queryFn: username
-      ? async ({ signal }) => {
-          const { data } = await apiClient.get<
-            ResponseBody<'/username-status'>
-          >('/username-status', { params: { username }, signal });
-          return data.status;
-        }
+      ? async ({ signal }) =>
+          (await api.get('/username-status', { query: { username }, signal }))
+            .status
       : skipToken,
     gcTime: 0,
     meta: { persist: false },
   });
 }
 
-/** Pages through any route that lists members. */
-export function useUserList(path: string) {
+/** Pages through any route that lists users. */
+export function useUserList(
+  listKey: string[],
+  fetchPage: (
+    cursor: string | undefined,
+  ) => Promise<ResponseBody<'/users/{id}/followers'>>,
+) {
   return useInfiniteQuery({
-    queryKey: [...userListsQueryKey, path],
-    queryFn: async ({ pageParam }: { pageParam: string | null }) => {
-      const { data } = await apiClient.get<
-        ResponseBody<'/users/{id}/followers'>
-      >(path, { params: { cursor: pageParam } });
-      return data;
-    },
+    queryKey: ['userLists', ...listKey],
+    queryFn: ({ pageParam }: { pageParam: string | null }) =>
+      fetchPage(pageParam ?? undefined),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     select: ({ pages }) => pages.flatMap(page => page.items),
@@ -86,15 +79,17 @@ export function useUserList(path: string) {
 }
 
 export function useFollowList(userId: string, kind: FollowListKind) {
-  return useUserList(`/users/${userId}/${kind}`);
+  return useUserList([kind, userId], cursor =>
+    api.get(`/users/{id}/${kind}`, { path: { id: userId }, query: { cursor } }),
+  );
 }
 
-/** Shows the change at once, and takes it back if the request fails. */
+/** Updates the profile optimistically, and rolls back if the request fails. */
 export function useSetFollowing(userId: string) {
   const queryClient = useQueryClient();
   const queryKey = getProfileQueryKey(userId);
 
-  function showFollowing(isFollowing: boolean) {
+  function cacheFollowing(isFollowing: boolean) {
     queryClient.setQueryData<Profile>(queryKey, profile =>
       profile && profile.isFollowing !== isFollowing
         ? {
@@ -107,21 +102,17 @@ export function useSetFollowing(userId: string) {
   }
 
   return useMutation({
-    // Quick taps reach the server in order.
+    // Serializes the requests of rapid taps.
     scope: { id: `follow:${userId}` },
     mutationFn: (isFollowing: boolean) =>
-      apiClient.request({
-        method: isFollowing ? 'put' : 'delete',
-        url: `/users/${userId}/follow`,
-      }),
+      isFollowing
+        ? api.put('/users/{id}/follow', { path: { id: userId } })
+        : api.delete('/users/{id}/follow', { path: { id: userId } }),
     onMutate: async isFollowing => {
       await queryClient.cancelQueries({ queryKey });
-      showFollowing(isFollowing);
+      cacheFollowing(isFollowing);
     },
-    onError: (_error, isFollowing) => showFollowing(!isFollowing),
-    onSuccess: () => {
-      void queryClient.invalidateQueries({ queryKey: currentUserQueryKey });
-      void queryClient.invalidateQueries({ queryKey: userListsQueryKey });
-    },
+    onError: (_error, isFollowing) => cacheFollowing(!isFollowing),
+    onSuccess: () => void invalidateDependentQueries(queryClient, 'follows'),
   });
 }

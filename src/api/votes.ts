@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { apiClient } from './client';
+import { api } from './request';
 import { foodlistKeys, invalidateFoodlist, type Foodlist } from './foodlists';
 import type { RequestBody, Schema } from './types';
 
@@ -10,7 +10,7 @@ type VoteRequest = RequestBody<
 export type VoteResult = Schema<'VoteResult'>;
 export type VoteValue = VoteRequest['value'];
 
-export async function sendVote({
+export function sendVote({
   listId,
   restaurantId,
   ...body
@@ -18,8 +18,10 @@ export async function sendVote({
   listId: string;
   restaurantId: string;
 }): Promise<VoteResult> {
-  const path = `/foodlists/${listId}/items/${restaurantId}/vote`;
-  return (await apiClient.put<VoteResult>(path, body)).data;
+  return api.put('/foodlists/{id}/items/{restaurantId}/vote', {
+    path: { id: listId, restaurantId },
+    body,
+  });
 }
 
 /** Writes `result` into the cached list. The other items keep their identity, so their rows do not render. */
@@ -40,10 +42,8 @@ export function applyVoteResult(
         ),
       },
   );
-  // A read that started before the vote would overwrite it, so that read starts again.
+  // A fetch that started before the vote would overwrite it, so it is restarted.
   if (isRemoved || queryClient.isFetching({ queryKey }) > 0) {
     invalidateFoodlist(queryClient, listId);
   }
-  // Local favourites ranks by votes.
-  void queryClient.invalidateQueries({ queryKey: ['nearby'] });
 }

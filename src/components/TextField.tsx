@@ -114,8 +114,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: {
     minHeight: 96,

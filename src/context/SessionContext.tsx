@@ -15,8 +15,6 @@ import {
   revokeSession,
 } from '../api/session';
 import type { CurrentUser } from '../api/types';
-import { showToast } from '../components/Toast';
-import { i18n } from '../i18n';
 import { useServices } from './ServicesContext';
 import {
   deleteSession,
@@ -28,16 +26,25 @@ import {
 interface SessionContextValue {
   /** Null for a guest. */
   user: CurrentUser | null;
-  /** Loads the token's member and stores the token. Rejects, changing nothing, on failure. */
+  /** Loads the token's user and stores the token. Rejects, changing nothing, on failure. */
   signIn: (token: string) => Promise<void>;
-  /** Also works offline. Screens use `useSignOut`, which first warns about queued adds. */
+  /** Also works offline. Screens use `useSignOut`, which first warns about queued mutations. */
   signOut: () => Promise<void>;
 }
 
 const SessionContext = createContext<SessionContextValue | null>(null);
 
+interface SessionProviderProps {
+  /** Called when the API rejects the token. Its identity must be stable. */
+  onSessionExpired: () => void;
+  children: ReactNode;
+}
+
 /** Renders its children once the stored session has been read. */
-export function SessionProvider({ children }: { children: ReactNode }) {
+export function SessionProvider({
+  onSessionExpired,
+  children,
+}: SessionProviderProps) {
   const { secureStore } = useServices();
   const queryClient = useQueryClient();
   const [session, setSession] = useState<Session | null | undefined>();
@@ -54,13 +61,13 @@ export function SessionProvider({ children }: { children: ReactNode }) {
       setCredentials({
         token: nextSession.token,
         onUnauthorized: () => {
-          showToast(i18n.t('sessionEnded'), 'info');
+          onSessionExpired();
           void endSession();
         },
       });
       setSession(nextSession);
     },
-    [endSession],
+    [endSession, onSessionExpired],
   );
 
   useEffect(() => {

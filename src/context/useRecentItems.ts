@@ -9,7 +9,7 @@ export function useRecentItems<Item>(
   getId: (item: Item) => string,
 ) {
   const queryClient = useQueryClient();
-  const queryKey = ['recentItems', storageKey];
+  const queryKey = ['recentItems', storageKey] as const;
   const { data: items = [] } = useQuery({
     queryKey,
     queryFn: async () =>

@@ -55,7 +55,7 @@ test('the copy is deleted with a discarded entry', async () => {
   expect(await fileStore.hasPhoto(storedPhoto)).toBe(false);
 });
 
-test('if the photo is missing, the price is saved and the member is told', async () => {
+test('if the photo is missing, the price is saved and the rejection is reported', async () => {
   const { fileStore, storedPhoto, reconnect, onBackgroundRejection } =
     await queuePhotoOffline();
   await fileStore.deletePhoto(storedPhoto);
@@ -64,11 +64,14 @@ test('if the photo is missing, the price is saved and the member is told', async
 
   expect(getSentDishNames()).toEqual(['Falafel wrap']);
   expect(onBackgroundRejection.mock.calls).toMatchObject([
-    [{ errorCode: 'photo_missing', payload: { kind: 'mealPhoto' } }],
+    [
+      { errorCode: 'photo_missing', payload: { kind: 'mealPhoto' } },
+      expect.anything(),
+    ],
   ]);
 });
 
-test('if the photo is refused, the price is saved and the member is told', async () => {
+test('if the photo is rejected, the price is saved and the rejection is reported', async () => {
   const { reconnect, onBackgroundRejection } = await queuePhotoOffline();
   mockApi({ [POST_PHOTO]: createErrorResponse(422, 'photo_limit_reached') });
 
@@ -76,7 +79,10 @@ test('if the photo is refused, the price is saved and the member is told', async
 
   expect(getSentDishNames()).toEqual(['Falafel wrap']);
   expect(onBackgroundRejection.mock.calls).toMatchObject([
-    [{ errorCode: 'photo_limit_reached', payload: { kind: 'mealPhoto' } }],
+    [
+      { errorCode: 'photo_limit_reached', payload: { kind: 'mealPhoto' } },
+      expect.anything(),
+    ],
   ]);
 });
 

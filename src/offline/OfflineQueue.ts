@@ -1,19 +1,15 @@
-import {
-  appendEntry,
-  createEntry,
-  discardEntry,
-  resetFailures,
-} from './queueEntries';
+import { invalidateDependentQueries } from '../api/invalidation';
+import { getHandler } from './mutations';
+import type { SendDependencies, StepResult } from './mutations/types';
+import { appendEntry, createEntry } from './queueEntries';
 import { QueueSender } from './QueueSender';
 import { QueueStore } from './QueueStore';
 import type {
-  MutationPayload,
-  PricesPayload,
   QueuedMutation,
+  QueuedPayload,
   SendResult,
   SubmitOutcome,
 } from './queueTypes';
-import type { SendDependencies, StepResult } from './sendEntry';
 
 /** How long a form waits for the server before its entry is shown as waiting to send. */
 export const SUBMIT_TIMEOUT_MS = 4_000;
@@ -26,12 +22,14 @@ function convertToRejection(error: unknown): SubmitOutcome {
 
 export interface QueueDependencies extends SendDependencies {
   /** Called for a rejection that no `submit` call was waiting for. */
-  onBackgroundRejection: (entry: QueuedMutation) => void;
+  onBackgroundRejection: (entry: QueuedMutation, error: unknown) => void;
+  /** Called for an error that retrying cannot fix, such as a programming error. */
+  onException: (error: unknown) => void;
 }
 
 /**
- * Persists each add, then sends it. One instance serves every account in turn, so a
- * callback that was created before sign-in still reaches the member's queue.
+ * Persists each mutation, then sends it. One instance serves every account in turn, so a
+ * callback that was created before sign-in still reaches the user's queue.
  */
 export class OfflineQueue {
   private account: { store: QueueStore; sender: QueueSender } | null = null;
@@ -50,7 +48,9 @@ export class OfflineQueue {
     const sender = new QueueSender(store, this.dependencies, {
       onStepSent: (entry, step) => this.handleStepSent(entry, step),
       onRejected: (entry, error) => this.handleRejected(entry, error),
-      onIdle: () => [...this.waiters.keys()].forEach(id => this.release(id)),
+      onException: this.dependencies.onException,
+      onIdle: () =>
+        [...this.waiters.keys()].forEach(id => this.resolveAsWaiting(id)),
     });
     this.account = { store, sender };
     await store.update(entries => entries);
@@ -81,7 +81,7 @@ export class OfflineQueue {
   }
 
   /** Resolves with the entry's client id once it is persisted. */
-  async enqueue(payload: MutationPayload): Promise<string> {
+  async enqueue(payload: QueuedPayload): Promise<string> {
     const { clientId } = await this.persist(payload);
     this.flush();
     return clientId;
@@ -91,19 +91,19 @@ export class OfflineQueue {
    * Enqueues, then waits briefly for the server. If the entry is rejected in that time, or
    * cannot be persisted, it is not kept, because the caller's form still holds it.
    */
-  submit(payload: PricesPayload): Promise<SubmitOutcome> {
+  submit(payload: QueuedPayload): Promise<SubmitOutcome> {
     return this.sendAndWait(payload).catch(convertToRejection);
   }
 
-  /** Submits a corrected entry. The original is undone only once the correction is accepted. */
+  /** Submits an edited entry. The original is undone only once the replacement is accepted. */
   async replace(
     original: QueuedMutation,
-    payload: PricesPayload,
+    payload: QueuedPayload,
   ): Promise<SubmitOutcome> {
     try {
-      await this.getStore().updateEntry(original.clientId, entry =>
-        entry.status === 'pending' ? { ...entry, status: 'setAside' } : entry,
-      );
+      await this.getStore().dispatch(original.clientId, {
+        type: 'replacementSubmitted',
+      });
       const outcome = await this.sendAndWait(payload, original.createdAt);
       if (outcome.status !== 'rejected') {
         await this.undo(original.clientId);
@@ -115,29 +115,24 @@ export class OfflineQueue {
   }
 
   async retry(clientId: string): Promise<void> {
-    await this.getStore().updateEntry(clientId, resetFailures);
+    await this.getStore().dispatch(clientId, { type: 'retried' });
     this.flush();
   }
 
-  /** Drops what is left of an entry, and whatever a lost response may have saved. */
+  /** Drops an entry's unsent steps, and reverts a step whose response was lost. */
   async discard(clientId: string): Promise<void> {
-    await this.getStore().updateEntry(clientId, discardEntry);
+    await this.getStore().dispatch(clientId, { type: 'discarded' });
     this.flush();
   }
 
-  /** Takes an entry back, whether it is waiting or sent. Works offline. */
+  /** Reverts an entry, whether it is queued or sent. Works offline. */
   async undo(clientId: string): Promise<void> {
     const store = this.getStore();
-    await store.updateEntry(clientId, discardEntry);
-    const result = store.results.get(clientId);
-    if (result) {
-      const removal = createEntry(this.dependencies.random.createUuid(), {
-        kind: 'removal',
-        reportIds: result.reportIds,
-        photoId: result.photoId ?? null,
-      });
-      await store.update(entries => [...entries, removal]);
-    }
+    await store.dispatch(clientId, { type: 'discarded' });
+    const undoEntries = (store.undoPayloads.get(clientId) ?? []).map(payload =>
+      createEntry(this.dependencies.random.createUuid(), payload),
+    );
+    await store.update(entries => [...entries, ...undoEntries]);
     this.flush();
   }
 
@@ -148,14 +143,17 @@ export class OfflineQueue {
 
   private getStore(): QueueStore {
     if (!this.account) {
-      throw new Error('The offline queue was used with no member signed in.');
+      throw new Error('The offline queue was used with no user signed in.');
     }
     return this.account.store;
   }
 
-  private async sendAndWait(payload: PricesPayload, createdAt?: string) {
+  private async sendAndWait(payload: QueuedPayload, createdAt?: string) {
     const { clientId } = await this.persist(payload, createdAt);
-    const timer = setTimeout(() => this.release(clientId), SUBMIT_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => this.resolveAsWaiting(clientId),
+      SUBMIT_TIMEOUT_MS,
+    );
     const outcome = await new Promise<SubmitOutcome>(resolve => {
       this.waiters.set(clientId, resolve);
       this.flush();
@@ -167,7 +165,7 @@ export class OfflineQueue {
     return outcome;
   }
 
-  private async persist(payload: MutationPayload, createdAt?: string) {
+  private async persist(payload: QueuedPayload, createdAt?: string) {
     const store = this.getStore();
     const entry = createEntry(
       this.dependencies.random.createUuid(),
@@ -178,41 +176,48 @@ export class OfflineQueue {
     return entry;
   }
 
-  /** If the copy fails, the price is still queued, and a lost photo is reported when it is sent. */
-  private async copyPhoto(payload: MutationPayload): Promise<MutationPayload> {
-    if (payload.kind !== 'priceReport' || !payload.photo) {
+  /** If the copy fails, the entry is still queued, and a missing file is reported when it is sent. */
+  private async copyPhoto(payload: QueuedPayload): Promise<QueuedPayload> {
+    if (!('photo' in payload) || !payload.photo) {
       return payload;
     }
+    const { photo: temporaryPhoto } = payload;
     const photo = await this.dependencies.fileStore
-      .persistPhoto(payload.photo)
-      .catch(() => payload.photo);
+      .persistPhoto(temporaryPhoto)
+      .catch(() => temporaryPhoto);
     return { ...payload, photo };
   }
 
-  private handleStepSent(entry: QueuedMutation, { result }: StepResult) {
-    if (result) {
-      const { clientId } = entry;
-      this.settle(clientId, { status: 'sent', clientId, result });
+  private handleStepSent(
+    { clientId, payload }: QueuedMutation,
+    { result, nextPayload }: StepResult,
+  ) {
+    if (result || !nextPayload) {
+      this.resolveWaiter(clientId, {
+        status: 'sent',
+        clientId,
+        result: result ?? {},
+      });
     }
-    if (entry.payload.kind !== 'vote') {
-      // A price shows on most screens. Only the mounted queries are refetched.
-      void this.dependencies.queryClient.invalidateQueries();
-    }
+    void invalidateDependentQueries(
+      this.dependencies.queryClient,
+      ...getHandler(payload).changes,
+    );
   }
 
   private handleRejected(entry: QueuedMutation, error: unknown): void {
     if (this.waiters.has(entry.clientId)) {
-      this.settle(entry.clientId, convertToRejection(error));
+      this.resolveWaiter(entry.clientId, convertToRejection(error));
     } else {
-      this.dependencies.onBackgroundRejection(entry);
+      this.dependencies.onBackgroundRejection(entry, error);
     }
   }
 
-  private release(clientId: string): void {
-    this.settle(clientId, { status: 'waiting', clientId });
+  private resolveAsWaiting(clientId: string): void {
+    this.resolveWaiter(clientId, { status: 'waiting', clientId });
   }
 
-  private settle(clientId: string, outcome: SubmitOutcome): void {
+  private resolveWaiter(clientId: string, outcome: SubmitOutcome): void {
     this.waiters.get(clientId)?.(outcome);
     this.waiters.delete(clientId);
   }

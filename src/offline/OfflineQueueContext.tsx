@@ -3,7 +3,6 @@ import {
   onlineManager,
   useQueryClient,
 } from '@tanstack/react-query';
-import { i18n } from '../i18n';
 import {
   createContext,
   useContext,
@@ -14,12 +13,13 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { getErrorCodeMessage, UNKNOWN_CODE } from '../api/errors';
+import { getErrorMessage } from '../api/errors';
 import { showToast } from '../components/Toast';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import { i18n } from '../i18n';
 import { OfflineQueue } from './OfflineQueue';
-import { isVisibleEntry, isVoteFor } from './queueEntries';
+import { isVisibleEntry } from './queueEntries';
 import type {
   QueuedMutation,
   SendResult,
@@ -29,12 +29,17 @@ import type {
 
 const OfflineQueueContext = createContext<OfflineQueue | null>(null);
 
-function showRejection({ payload, errorCode }: QueuedMutation): void {
-  const reason = getErrorCodeMessage(errorCode ?? UNKNOWN_CODE);
+function showRejection({ payload }: QueuedMutation, error: unknown): void {
+  const reason = getErrorMessage(error);
   showToast(
     i18n.t(`queue.rejected.${payload.kind}`, { ns: 'prices', reason }),
     'error',
   );
+}
+
+function logException(error: unknown): void {
+  // eslint-disable-next-line no-console -- The device log is the app's only error channel.
+  console.error('The offline queue threw an unexpected error.', error);
 }
 
 export function OfflineQueueProvider({ children }: { children: ReactNode }) {
@@ -48,6 +53,7 @@ export function OfflineQueueProvider({ children }: { children: ReactNode }) {
         random,
         queryClient,
         onBackgroundRejection: showRejection,
+        onException: logException,
       }),
   );
 
@@ -74,7 +80,7 @@ export function useOfflineQueue(): OfflineQueue {
   return queue;
 }
 
-/** The member's unsent entries, oldest first. */
+/** The user's unsent entries, oldest first. */
 export function useQueuedMutations(): VisibleEntry[] {
   const queue = useOfflineQueue();
   const entries = useSyncExternalStore(queue.subscribe, queue.getEntries);
@@ -99,7 +105,9 @@ export function useQueuedVote(
       .find(
         entry =>
           entry.status !== 'rejected' &&
-          isVoteFor(entry.payload, { listId, restaurantId }),
+          entry.payload.kind === 'vote' &&
+          entry.payload.listId === listId &&
+          entry.payload.restaurantId === restaurantId,
       )?.payload;
     return payload?.kind === 'vote' ? payload.value : undefined;
   });

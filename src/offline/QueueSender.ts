@@ -1,37 +1,29 @@
 import { onlineManager } from '@tanstack/react-query';
-import {
-  createEntry,
-  isRejection,
-  isRemovableStep,
-  recordFailure,
-} from './queueEntries';
+import { getErrorCode } from '../api/errors';
+import { getHandler } from './mutations';
+import type { SendDependencies, StepResult } from './mutations/types';
+import { applyEvent, getFailureCause } from './queueEntries';
+import { QueueStorageError } from './queueStorage';
 import type { QueueStore } from './QueueStore';
-import type { QueuedMutation, QueuedPayload } from './queueTypes';
-import { sendEntry, type SendDependencies, type StepResult } from './sendEntry';
+import type { QueuedMutation } from './queueTypes';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
+/** After `retryLater`, no later entry is sent before this one. */
+type StepOutcome = 'continue' | 'retryLater';
+
 export interface SenderListener {
   onStepSent: (entry: QueuedMutation, step: StepResult) => void;
   onRejected: (entry: QueuedMutation, error: unknown) => void;
+  /** Receives an error that is neither the API's nor the storage's. */
+  onException: (error: unknown) => void;
   /** Sending stopped, because the queue is empty or until a retry or reconnection. */
   onIdle: () => void;
 }
 
-/** `entry` is read after the response, as the member may have discarded it meanwhile. */
-function advanceEntry(
-  entry: QueuedMutation,
-  { nextPayload, result, photoId }: StepResult,
-): QueuedMutation | null {
-  const payload: QueuedPayload | null = entry.isDiscarded
-    ? {
-        kind: 'removal',
-        reportIds: result?.reportIds ?? [],
-        photoId: photoId ?? null,
-      }
-    : nextPayload;
-  return payload && createEntry(entry.clientId, payload, entry.createdAt);
+function isSendable({ status }: QueuedMutation): boolean {
+  return status === 'pending' || status === 'cancelled';
 }
 
 /** Sends one account's pending entries in order, one at a time, with exponential backoff. */
@@ -55,11 +47,13 @@ export class QueueSender {
     this.clearRetryTimer();
     this.isSending = true;
     try {
-      for (let entry = this.findNext(); entry; entry = this.findNext()) {
-        await this.sendStep(entry);
+      await this.sendEntries();
+    } catch (error) {
+      if (error instanceof QueueStorageError) {
+        this.scheduleRetry();
+      } else {
+        this.listener.onException(error);
       }
-    } catch {
-      this.scheduleRetry();
     }
     this.isSending = false;
     this.listener.onIdle();
@@ -71,66 +65,89 @@ export class QueueSender {
     this.clearRetryTimer();
   }
 
-  /** Photos go last, because on a weak signal one upload can take minutes. */
+  private async sendEntries(): Promise<void> {
+    for (let entry = this.findNext(); entry; entry = this.findNext()) {
+      if ((await this.sendStep(entry)) === 'retryLater') {
+        return this.scheduleRetry();
+      }
+    }
+  }
+
   private findNext(): QueuedMutation | undefined {
     if (this.isStopped || !onlineManager.isOnline()) {
       return undefined;
     }
-    const pending = this.store.entries.filter(
-      entry => entry.status === 'pending',
-    );
+    const entries = this.store.entries.filter(isSendable);
     return (
-      pending.find(entry => entry.payload.kind !== 'mealPhoto') ?? pending[0]
+      entries.find(({ payload }) => !getHandler(payload).isUpload) ?? entries[0]
     );
   }
 
-  /** Rejects if the entry must be retried before any later one is sent. */
-  private async sendStep(entry: QueuedMutation): Promise<void> {
-    const { clientId } = entry;
-    if (isRemovableStep(entry) && !entry.isPossiblySaved) {
+  private async sendStep(entry: QueuedMutation): Promise<StepOutcome> {
+    const { clientId, createdAt, payload } = entry;
+    const handler = getHandler(payload);
+    if (
+      entry.status === 'pending' &&
+      !entry.isPossiblySaved &&
+      handler.isUndoable?.(payload)
+    ) {
       // Persisted before the request leaves. The loop then reads the entry again.
-      return this.store.updateEntry(clientId, current => ({
-        ...current,
-        isPossiblySaved: true,
-      }));
+      await this.store.dispatch(clientId, { type: 'requestStarted' });
+      return 'continue';
     }
 
     let step: StepResult;
     try {
-      step = await sendEntry(entry, this.dependencies);
+      step = await handler.send(payload, {
+        ...this.dependencies,
+        clientId,
+        createdAt,
+      });
     } catch (error) {
-      return this.handleFailure(entry, error);
+      return this.handleFailure(clientId, error);
     }
     this.failureCount = 0;
-    await this.store.updateEntry(clientId, current => {
-      if (!current.isDiscarded) {
-        this.recordResult(clientId, step);
-      }
-      return advanceEntry(current, step);
-    });
-    this.listener.onStepSent(entry, step);
-  }
-
-  private recordResult(clientId: string, { result, photoId }: StepResult) {
-    const knownResult = result ?? this.store.results.get(clientId);
-    if (knownResult) {
-      this.store.results.set(clientId, { ...knownResult, photoId });
-    }
-  }
-
-  private async handleFailure(entry: QueuedMutation, error: unknown) {
-    await this.store.updateEntry(entry.clientId, current =>
-      current.isDiscarded && isRejection(error)
-        ? null
-        : recordFailure(current, error),
+    await this.store.updateEntry(clientId, current =>
+      this.completeStep(current, step),
     );
-    const failedEntry = this.store.findEntry(entry.clientId);
-    if (failedEntry?.status === 'pending') {
-      throw error;
+    this.listener.onStepSent(entry, step);
+    return 'continue';
+  }
+
+  /** `entry` is read after the response, because it may have been cancelled meanwhile. */
+  private completeStep(
+    entry: QueuedMutation,
+    step: StepResult,
+  ): QueuedMutation | null {
+    const isCancelled = entry.status === 'cancelled';
+    if (!isCancelled) {
+      this.store.recordStep(entry.clientId, step);
     }
-    if (failedEntry?.status === 'rejected') {
-      this.listener.onRejected(failedEntry, error);
+    const nextPayload = isCancelled ? step.undoPayload : step.nextPayload;
+    return applyEvent(
+      { ...entry, payload: nextPayload ?? entry.payload },
+      { type: 'requestSucceeded', hasNextStep: nextPayload !== undefined },
+    );
+  }
+
+  private async handleFailure(
+    clientId: string,
+    error: unknown,
+  ): Promise<StepOutcome> {
+    const cause = getFailureCause(error);
+    if (cause === 'exception') {
+      this.listener.onException(error);
     }
+    await this.store.dispatch(clientId, {
+      type: 'requestFailed',
+      cause,
+      errorCode: getErrorCode(error),
+    });
+    const entry = this.store.findEntry(clientId);
+    if (entry?.status === 'rejected') {
+      this.listener.onRejected(entry, error);
+    }
+    return entry && isSendable(entry) ? 'retryLater' : 'continue';
   }
 
   private scheduleRetry(): void {

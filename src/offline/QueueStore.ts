@@ -1,13 +1,17 @@
 import type { FileStore } from '../services';
-import { getPhoto } from './queueEntries';
+import type { EntryEvent } from './entryState';
+import type { StepResult } from './mutations/types';
+import { applyEvent, getPhoto } from './queueEntries';
 import { updateStoredQueue, type QueueUpdate } from './queueStorage';
-import type { QueuedMutation, SendResult } from './queueTypes';
+import type { QueuedMutation, QueuedPayload, SendResult } from './queueTypes';
 
 /** One account's queue. A change is persisted before subscribers see it. */
 export class QueueStore {
   entries: QueuedMutation[] = [];
   /** What the server returned for the entries sent since launch, by client id. */
   readonly results = new Map<string, SendResult>();
+  /** The mutations that revert the entries sent since launch, by client id, last step first. */
+  readonly undoPayloads = new Map<string, QueuedPayload[]>();
 
   constructor(
     readonly accountId: string,
@@ -32,10 +36,26 @@ export class QueueStore {
     for (const { payload } of previousEntries) {
       const photo = getPhoto(payload);
       if (photo && !usedUris.includes(photo.uri)) {
-        // A file that cannot be deleted only takes up space.
+        // A file that cannot be deleted only wastes storage.
         this.fileStore.deletePhoto(photo).catch(() => {});
       }
     }
+  }
+
+  recordStep(clientId: string, { result, undoPayload }: StepResult): void {
+    if (result) {
+      this.results.set(clientId, result);
+    }
+    if (undoPayload) {
+      this.undoPayloads.set(clientId, [
+        undoPayload,
+        ...(this.undoPayloads.get(clientId) ?? []),
+      ]);
+    }
+  }
+
+  dispatch(clientId: string, event: EntryEvent): Promise<void> {
+    return this.updateEntry(clientId, entry => applyEvent(entry, event));
   }
 
   /** Returning null removes the entry. An entry that has left the queue is not updated. */

@@ -1,4 +1,5 @@
 import { dehydrate, QueryClient } from '@tanstack/react-query';
+import type { QueryName } from '../api/invalidation';
 import {
   CACHE_MAX_AGE_MS,
   CACHE_MAX_LENGTH,
@@ -6,18 +7,20 @@ import {
   serializeCache,
 } from './cacheSerialization';
 
-interface CachedRead {
+interface CachedQuery {
   key: string;
   data: unknown;
   ageMs?: number;
 }
 
-function serializeReads(reads: CachedRead[]): string {
+function serializeQueries(queries: CachedQuery[]): string {
   const queryClient = new QueryClient({
     defaultOptions: { queries: { gcTime: Infinity } },
   });
-  for (const { key, data, ageMs = 0 } of reads) {
-    queryClient.setQueryData([key], data, { updatedAt: Date.now() - ageMs });
+  for (const { key, data, ageMs = 0 } of queries) {
+    queryClient.setQueryData([key as QueryName], data, {
+      updatedAt: Date.now() - ageMs,
+    });
   }
   return serializeCache({
     buster: '',
@@ -26,28 +29,28 @@ function serializeReads(reads: CachedRead[]): string {
   });
 }
 
-function restoreReads(reads: CachedRead[]) {
-  const { queries } = deserializeCache(serializeReads(reads)).clientState;
+function restoreQueries(queries: CachedQuery[]) {
+  const { clientState } = deserializeCache(serializeQueries(queries));
   return Object.fromEntries(
-    queries.map(({ queryKey, state }) => [queryKey[0], state.data]),
+    clientState.queries.map(({ queryKey, state }) => [queryKey[0], state.data]),
   );
 }
 
 const HALF_OF_LIMIT = 'x'.repeat(CACHE_MAX_LENGTH / 2);
 
 test('a full cache of three-byte characters stays under Android’s 2 MB limit', () => {
-  const reads = Array.from({ length: 300 }, (_, index) => ({
+  const queries = Array.from({ length: 300 }, (_, index) => ({
     key: `restaurant-${index}`,
     data: '麺'.repeat(10_000),
   }));
 
-  const json = serializeReads(reads);
+  const json = serializeQueries(queries);
 
   expect(new Blob([json]).size).toBeLessThan(2_000_000);
 });
 
-test('the oldest reads are dropped first', () => {
-  const restored = restoreReads([
+test('the oldest queries are dropped first', () => {
+  const restored = restoreQueries([
     { key: 'older', data: HALF_OF_LIMIT, ageMs: 2000 },
     { key: 'newer', data: HALF_OF_LIMIT, ageMs: 1000 },
   ]);
@@ -55,8 +58,8 @@ test('the oldest reads are dropped first', () => {
   expect(Object.keys(restored)).toEqual(['newer']);
 });
 
-test('Near me is kept ahead of newer reads', () => {
-  const restored = restoreReads([
+test('Near me is kept ahead of newer queries', () => {
+  const restored = restoreQueries([
     { key: 'nearby', data: HALF_OF_LIMIT, ageMs: 2000 },
     { key: 'restaurant', data: HALF_OF_LIMIT, ageMs: 1000 },
   ]);
@@ -64,8 +67,8 @@ test('Near me is kept ahead of newer reads', () => {
   expect(Object.keys(restored)).toEqual(['nearby']);
 });
 
-test('one oversized read does not push out the rest', () => {
-  const restored = restoreReads([
+test('one oversized query does not evict the rest', () => {
+  const restored = restoreQueries([
     { key: 'oversized', data: 'x'.repeat(CACHE_MAX_LENGTH) },
     { key: 'small', data: 'menu', ageMs: 1000 },
   ]);
@@ -73,8 +76,8 @@ test('one oversized read does not push out the rest', () => {
   expect(restored).toEqual({ small: 'menu' });
 });
 
-test('each read expires 30 days after its own fetch', () => {
-  const restored = restoreReads([
+test('each query expires 30 days after its own fetch', () => {
+  const restored = restoreQueries([
     { key: 'recent', data: 1, ageMs: CACHE_MAX_AGE_MS - 60_000 },
     { key: 'expired', data: 2, ageMs: CACHE_MAX_AGE_MS + 60_000 },
   ]);
@@ -85,7 +88,7 @@ test('each read expires 30 days after its own fetch', () => {
 test('a paged list keeps its first page', () => {
   const data = { pages: ['first', 'second'], pageParams: [null, 'cursor'] };
 
-  expect(restoreReads([{ key: 'list', data }])).toEqual({
+  expect(restoreQueries([{ key: 'list', data }])).toEqual({
     list: { pages: ['first'], pageParams: [null] },
   });
 });

@@ -47,10 +47,41 @@ test('a queue in format version 1 opens and is sent', async () => {
 });
 
 test.each([
+  [{ status: 'setAside', serverErrorCount: 5 }, 'failed'],
+  [{ status: 'setAside', serverErrorCount: 0 }, 'replacing'],
+  [{ isDiscarded: true, isPossiblySaved: true }, 'cancelled'],
+])('the version 1 state %j becomes %s', async (state, status) => {
+  const entries = [{ ...queueVersion1.entries[0], ...state }];
+  await AsyncStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify({ version: 1, entries }),
+  );
+  setDeviceConnected(false);
+
+  const { queue } = await openQueue();
+
+  expect(queue.getEntries()).toMatchObject([{ status }]);
+});
+
+test('an invalid entry does not affect the valid ones', async () => {
+  const [entry] = queueVersion1.entries;
+  const entries = [{ ...entry, payload: { kind: 'priceReport' } }, entry];
+  await AsyncStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify({ version: 1, entries }),
+  );
+  setDeviceConnected(false);
+
+  const { queue } = await openQueue();
+
+  expect(queue.getEntries()).toMatchObject([{ payload: entry!.payload }]);
+});
+
+test.each([
   ['truncated', '{"version":1,"entr'],
-  ['from a later format', '{"version":2,"entries":[{}]}'],
+  ['from a later format', '{"version":3,"entries":[{}]}'],
 ])(
-  'a queue that is %s is kept aside, and adding still works',
+  'a queue that is %s is backed up and does not block new entries',
   async (_, json) => {
     await AsyncStorage.setItem(STORAGE_KEY, json);
     const { queue } = await openQueue();
@@ -62,7 +93,7 @@ test.each([
   },
 );
 
-test('concurrent adds are all stored, in call order', async () => {
+test('concurrent entries are all stored, in call order', async () => {
   const dishNames = Array.from({ length: 20 }, (_, index) => `Dish ${index}`);
   setDeviceConnected(false);
   const { queue } = await openQueue();

@@ -1,117 +1,50 @@
-import type { ResponseBody, Schema } from '../api/types';
-import type { Coordinates, LocalPhoto } from '../services';
+import type { InferOutput } from 'valibot';
+import type { CreatedPriceReport } from '../api/prices';
+import type { EntryState } from './entryState';
+import type {
+  existingRestaurantSchema,
+  newRestaurantSchema,
+  payloadSchema,
+  priceLineSchema,
+} from './payloadSchemas';
 
-// The types down to QueuedMutation are the stored format. Phones keep queues across
-// updates, so a change needs an optional field or a new version in queueStorage.ts.
-
-/** What the price forms need to know of a restaurant's city. */
-export interface CurrencyRules {
-  currency: string;
-  currencyDigits: number;
-  maxPrice: string;
-}
-
-interface RestaurantChoiceBase {
-  name: string;
-  category: Schema<'RestaurantCard'>['category'];
-  city: CurrencyRules & { id: Schema<'City'>['id'] };
-}
-
-export interface ExistingRestaurant extends RestaurantChoiceBase {
-  type: 'existing';
-  id: string;
-  thumbnailUrl: string | null;
-}
-
-/** A restaurant that is created when the first entry that names it is sent. */
-export interface NewRestaurant extends RestaurantChoiceBase {
-  type: 'new';
-  clientId: string;
-  address: string;
-  position: Coordinates | null;
-}
-
+export type ExistingRestaurant = InferOutput<typeof existingRestaurantSchema>;
+export type NewRestaurant = InferOutput<typeof newRestaurantSchema>;
 export type RestaurantChoice = ExistingRestaurant | NewRestaurant;
+export type PriceLine = InferOutput<typeof priceLineSchema>;
 
-export interface PriceLine {
-  dishName: string;
-  /** A decimal string, as `parsePrice` returns it. */
-  price: string;
-  isSideOrDrink: boolean;
-}
+export type QueuedPayload = InferOutput<typeof payloadSchema>;
+export type MutationKind = QueuedPayload['kind'];
+export type Payload<Kind extends MutationKind> = Extract<
+  QueuedPayload,
+  { kind: Kind }
+>;
 
-export interface PriceReportPayload extends PriceLine {
-  kind: 'priceReport';
-  restaurant: RestaurantChoice;
-  photo: LocalPhoto | null;
-}
-
-export interface MenuLinesPayload {
-  kind: 'menuLines';
-  restaurant: RestaurantChoice;
-  lines: PriceLine[];
-}
-
+export type PriceReportPayload = Payload<'priceReport'>;
+export type MenuLinesPayload = Payload<'menuLines'>;
 export type PricesPayload = PriceReportPayload | MenuLinesPayload;
+export type VotePayload = Payload<'vote'>;
 
-export interface VotePayload {
-  kind: 'vote';
-  listId: string;
-  restaurantId: string;
-  restaurantName: string;
-  /** 0 removes the vote. */
-  value: 1 | -1 | 0;
-}
-
-/** What remains of a price report once its price is saved, so that a photo never blocks a price. */
-export interface MealPhotoPayload {
-  kind: 'mealPhoto';
-  restaurant: ExistingRestaurant;
-  mealId: string;
-  dishName: string;
-  photo: LocalPhoto;
-  photoClientId: string;
-}
-
-/** Deletes what an undone entry created on the server. */
-export interface RemovalPayload {
-  kind: 'removal';
-  reportIds: string[];
-  photoId: string | null;
-}
-
-/** What features add to the queue. */
-export type MutationPayload =
-  PriceReportPayload | MenuLinesPayload | VotePayload;
-
-/** The queue adds the last two kinds itself. */
-export type QueuedPayload = MutationPayload | MealPhotoPayload | RemovalPayload;
-
-export interface QueuedMutation<Payload = QueuedPayload> {
+export interface EntryIdentity {
+  /** The idempotency key. */
   clientId: string;
-  /** When the member saved it, as an ISO time. */
+  /** When the user saved the entry, as an ISO time on the phone's clock. */
   createdAt: string;
-  payload: Payload;
-  /** Only `pending` entries are sent. `rejected` is a 4xx; `setAside` waits for Retry. */
-  status: 'pending' | 'rejected' | 'setAside';
-  errorCode: string | null;
-  serverErrorCount: number;
-  /** Its request left the phone, so the server may have saved its prices or photo. */
-  isPossiblySaved: boolean;
-  /** Discarded while possibly saved: it is replayed to learn its ids, then removed. */
-  isDiscarded: boolean;
 }
 
-/** An entry that the member sees, as opposed to the queue's clean-up after Undo and Discard. */
-export type VisibleEntry = QueuedMutation<MutationPayload | MealPhotoPayload>;
+export type QueuedMutation = EntryIdentity &
+  EntryState & { payload: QueuedPayload };
 
+/** An entry that is rendered, as opposed to the queue's clean-up after Undo and Discard. */
+export type VisibleEntry = QueuedMutation & {
+  payload: Exclude<QueuedPayload, { kind: 'removal' }>;
+};
+
+/** What the server returned for an entry. Each kind sets its own fields. */
 export interface SendResult {
-  reportIds: string[];
-  heatEarned: number;
-  /** Set for a `priceReport`. */
-  priceReport?: ResponseBody<'/price-reports', 'post'>;
-  /** Set once a `priceReport`'s photo is uploaded. */
-  photoId?: string;
+  reportIds?: string[];
+  heatEarned?: number;
+  priceReport?: CreatedPriceReport;
 }
 
 export type SubmitOutcome =

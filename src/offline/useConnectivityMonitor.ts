@@ -1,16 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { apiClient } from '../api/client';
 import { setDeviceConnected } from '../api/connectivity';
+import { api } from '../api/request';
 import { useServices } from '../context/ServicesContext';
 import { useIsOffline } from './useIsOffline';
 
 export const PROBE_INTERVAL_MS = 5_000;
 
-/** The client's interceptors record whether the API answered, so the result is unused. */
+/** The client's interceptors record whether the API responded, so the result is unused. */
 function probeApi(): void {
-  apiClient.get('/health', { timeout: PROBE_INTERVAL_MS }).catch(() => {});
+  api.get('/health', { timeout: PROBE_INTERVAL_MS }).catch(() => {});
 }
 
 /** Tells React Query when the app is online and when it returns to the foreground. */

@@ -41,10 +41,12 @@ export function setUpQueueTests() {
     services = createTestServices(),
   ) {
     const onBackgroundRejection = jest.fn();
+    const onException = jest.fn();
     const queue = new OfflineQueue({
       ...services,
       queryClient: new QueryClient(),
       onBackgroundRejection,
+      onException,
     });
     queues.push(queue);
     await queue.open(accountId);
@@ -55,7 +57,7 @@ export function setUpQueueTests() {
       queue.flush();
       await advanceTime();
     }
-    return { queue, services, onBackgroundRejection, reconnect };
+    return { queue, services, onBackgroundRejection, onException, reconnect };
   }
 
   return { openQueue };

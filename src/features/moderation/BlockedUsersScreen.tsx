@@ -4,7 +4,7 @@ import { useBlockedUsers, useSetBlocked } from '../../api/moderation';
 import type { UserSummary } from '../../api/users';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/Toast';
-import { UserListLayout, UserRow } from '../profile/UserListLayout';
+import { UserListLayout, UserRow } from '../../components/UserListLayout';
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation('moderation');

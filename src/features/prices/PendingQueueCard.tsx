@@ -5,11 +5,12 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useQueuedMutations } from '../../offline/OfflineQueueContext';
+import { getRetryErrorCode } from '../../offline/queueEntries';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { spacing } from '../../theme';
 import { summarizeEntry } from './queue/describeEntry';
 
-/** Says what is waiting to send, and renders nothing if nothing is. */
+/** Summarizes the offline queue. Renders nothing if it is empty. */
 export function PendingQueueCard({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
@@ -17,7 +18,7 @@ export function PendingQueueCard({ style }: { style?: StyleProp<ViewStyle> }) {
   const entries = useQueuedMutations();
   // A first attempt online is over too soon to be worth moving the list for.
   const isDelayed =
-    isOffline || entries.some(entry => entry.errorCode !== null);
+    isOffline || entries.some(entry => getRetryErrorCode(entry) !== null);
   const failedEntries = entries.filter(entry => entry.status !== 'pending');
   const hasFailed = failedEntries.length > 0;
   const shownEntries = hasFailed ? failedEntries : entries;

@@ -42,7 +42,7 @@ test('signing out deletes the token and revokes it', async () => {
 
 test('with queued adds, a warning comes first', async () => {
   await storeQueue(user.id, [
-    { payload: createPricePayload(), status: 'setAside' },
+    { payload: createPricePayload(), status: 'failed' },
   ]);
 
   const { services } = await openDialog();

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFollowList, type FollowListKind } from '../../api/users';
-import { UserListLayout, UserRow } from './UserListLayout';
+import { UserListLayout, UserRow } from '../../components/UserListLayout';
 
 export function FollowListScreen({
   route,

@@ -220,7 +220,11 @@ export const prices = {
     menuLines_other: '{{count}} menu prices',
     mealPhoto: 'Photo of {{dishName}}',
     vote: { up: 'Up-vote', down: 'Down-vote', removed: 'Vote taken back' },
-    setAsideReason: 'We couldn’t get this through. Try it again.',
+    reasons: {
+      failed: 'We couldn’t get this through. Try it again.',
+      replacing:
+        'Your changes weren’t saved. Edit it again, or retry as it is.',
+    },
     rateLimited:
       'You’ve added a lot in a short time. We’ll send this a little later.',
     discardTitle: 'Discard this?',

@@ -1,4 +1,5 @@
 import type { CreatedPriceReport } from '../../api/prices';
+import type { EntryState } from '../../offline/entryState';
 import { createEntry } from '../../offline/queueEntries';
 import { updateStoredQueue } from '../../offline/queueStorage';
 import type {
@@ -6,6 +7,7 @@ import type {
   NewRestaurant,
   PriceReportPayload,
   QueuedMutation,
+  QueuedPayload,
   VotePayload,
 } from '../../offline/queueTypes';
 
@@ -85,12 +87,15 @@ export function createPriceReportResult(
 /** Stores a queue for `accountId`, as an earlier launch would have left it. */
 export async function storeQueue(
   accountId: string,
-  entries: (Partial<QueuedMutation> & Pick<QueuedMutation, 'payload'>)[],
+  entries: (Partial<EntryState> & { payload: QueuedPayload })[],
 ): Promise<void> {
   await updateStoredQueue(accountId, () =>
-    entries.map((entry, index) => ({
-      ...createEntry(`entry-${index + 1}`, entry.payload),
-      ...entry,
-    })),
+    entries.map(
+      (entry, index) =>
+        ({
+          ...createEntry(`entry-${index + 1}`, entry.payload),
+          ...entry,
+        }) as QueuedMutation,
+    ),
   );
 }

@@ -8,7 +8,7 @@ import { PriceField } from '../../../components/PriceField';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { useIsLargeText } from '../../../components/useIsLargeText';
-import type { CurrencyRules } from '../../../offline/queueTypes';
+import type { PriceRules } from '../../../domain';
 import { CONTROL_HEIGHT, createThemedStyles, spacing } from '../../../theme';
 import { isSideOrDrinkLine, type ReviewValues } from './reviewLines';
 import { useLineFields } from './useLineFields';
@@ -22,7 +22,7 @@ const PRICE_FRAME_WIDTH = 40;
 interface LineRowProps {
   control: Control<ReviewValues>;
   index: number;
-  rules: CurrencyRules;
+  rules: PriceRules;
   /** The line being edited shows its "Drink or side" switch. */
   isActive: boolean;
   onActivate: (index: number) => void;

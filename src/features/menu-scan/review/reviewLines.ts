@@ -1,7 +1,12 @@
 import type { MenuLine } from '../../../api/menuScans';
-import { isPriceOutlier, isSameDishName, parsePrice } from '../../../domain';
+import {
+  isPriceOutlier,
+  isSameDishName,
+  parsePrice,
+  type PriceRules,
+} from '../../../domain';
 import { i18n } from '../../../i18n';
-import type { CurrencyRules, PriceLine } from '../../../offline/queueTypes';
+import type { PriceLine } from '../../../offline/queueTypes';
 import { isSideOrDrinkName } from '../../prices/isSideOrDrinkName';
 import { collapseWhitespace, findMeal } from '../../prices/nameMatching';
 import { validateDishName } from '../../prices/validateDishName';
@@ -109,7 +114,7 @@ export function validateLineName(
 /** Converts the included lines of a valid form for the queue. */
 export function convertToPriceLines(
   lines: ReviewLine[],
-  rules: CurrencyRules,
+  rules: PriceRules,
 ): PriceLine[] {
   return lines.filter(isIncluded).map(line => ({
     dishName: collapseWhitespace(line.dishName),

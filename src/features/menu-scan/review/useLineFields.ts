@@ -1,5 +1,5 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
-import type { CurrencyRules } from '../../../offline/queueTypes';
+import type { PriceRules } from '../../../domain';
 import { validatePrice } from '../../prices/validatePrice';
 import { isIncluded, validateLineName, type ReviewValues } from './reviewLines';
 
@@ -7,7 +7,7 @@ import { isIncluded, validateLineName, type ReviewValues } from './reviewLines';
 export function useLineFields(
   control: Control<ReviewValues>,
   index: number,
-  rules: CurrencyRules,
+  rules: PriceRules,
 ) {
   const path = `lines.${index}` as const;
   const line = useWatch({ control, name: path });

@@ -25,7 +25,7 @@ export type ReviewSource =
       scannedLines: MenuLine[];
       knownMeals: readonly KnownMeal[];
     }
-  | { editedEntry: QueuedMutation<MenuLinesPayload> };
+  | { editedEntry: QueuedMutation & { payload: MenuLinesPayload } };
 
 /** Names the field that the server refused, or `root`. The server counts only the lines it was sent. */
 function getRejectedField(error: unknown, lines: ReviewLine[]) {

@@ -9,9 +9,9 @@ import {
   isSamePrice,
   MAX_PRICE_TEXT_LENGTH,
   parsePrice,
+  type PriceRules,
 } from '../../../domain';
 import { formatPrice } from '../../../format';
-import type { CurrencyRules } from '../../../offline/queueTypes';
 import { spacing } from '../../../theme';
 import { validatePrice } from '../validatePrice';
 import type { AddMealValues } from './useAddMealForm';
@@ -21,7 +21,7 @@ const PLAIN_PRICE_PATTERN = /^\d*[.,]?\d{0,2}$/;
 
 interface PaidPriceFieldProps {
   control: Control<AddMealValues>;
-  rules: CurrencyRules;
+  rules: PriceRules;
   knownMeal: Meal | undefined;
   autoFocus: boolean;
 }
@@ -33,7 +33,7 @@ function PriceComparison({
 }: {
   price: string;
   meal: Meal;
-  rules: CurrencyRules;
+  rules: PriceRules;
 }) {
   const { t } = useTranslation('prices');
   const { user } = useSession();

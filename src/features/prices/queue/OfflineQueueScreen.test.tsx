@@ -68,7 +68,7 @@ test('Discard removes an entry after a confirmation', async () => {
 });
 
 test('Retry sends an entry that was set aside', async () => {
-  await renderQueue([{ payload, status: 'setAside' }]);
+  await renderQueue([{ payload, status: 'failed' }]);
 
   await pressButton('Retry Falafel wrap');
 

@@ -13,6 +13,7 @@ import {
   useOfflineQueue,
   useQueuedMutations,
 } from '../../../offline/OfflineQueueContext';
+import { getRetryErrorCode } from '../../../offline/queueEntries';
 import type { VisibleEntry } from '../../../offline/queueTypes';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { createThemedStyles, spacing } from '../../../theme';
@@ -31,9 +32,9 @@ function EntryActions({ entry, onDiscard }: EntryActionsProps) {
   const queue = useOfflineQueue();
   const isOffline = useIsOffline();
   const isLargeText = useIsLargeText();
-  const { clientId, status, errorCode, payload } = entry;
+  const { clientId, status, payload } = entry;
   const { title } = describeEntry(entry);
-  const isDelayed = status === 'pending' && errorCode !== null && !isOffline;
+  const isDelayed = getRetryErrorCode(entry) !== null && !isOffline;
   const getButtonProps = (action: 'retry' | 'edit' | 'discard') =>
     ({
       title: t(`common:${action}`),
@@ -44,7 +45,7 @@ function EntryActions({ entry, onDiscard }: EntryActionsProps) {
 
   return (
     <View style={[styles.actions, !isLargeText && styles.actionRow]}>
-      {(status === 'setAside' || isDelayed) && (
+      {(status === 'failed' || status === 'replacing' || isDelayed) && (
         <Button
           {...getButtonProps('retry')}
           onPress={() => void queue.retry(clientId)}

@@ -7,6 +7,7 @@ import { RestaurantImage } from '../../../components/RestaurantImage';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { formatAge } from '../../../format';
+import { getRetryErrorCode } from '../../../offline/queueEntries';
 import type { VisibleEntry } from '../../../offline/queueTypes';
 import { spacing } from '../../../theme';
 import { PRICE_CARD_IMAGE_SIZE, PriceCard } from '../PriceCard';
@@ -68,7 +69,7 @@ export function QueuedEntryCard({ entry, actions }: QueuedEntryCardProps) {
       footer={
         <>
           {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          {entry.errorCode === 'rate_limited' && (
+          {getRetryErrorCode(entry) === 'rate_limited' && (
             <Notice tone="warning" message={t('queue.rateLimited')} />
           )}
           {actions}

@@ -49,19 +49,15 @@ export function summarizeEntry(entry: VisibleEntry): string {
 }
 
 /** Why the entry is no longer sent automatically, or null if it still is. */
-export function getEntryErrorMessage({
-  status,
-  errorCode,
-  payload,
-}: VisibleEntry): string | null {
-  if (status === 'pending') {
+export function getEntryErrorMessage(entry: VisibleEntry): string | null {
+  if (entry.status === 'pending' || entry.status === 'cancelled') {
     return null;
   }
   const reason =
-    status === 'rejected' && errorCode
-      ? getErrorCodeMessage(errorCode)
-      : t('queue.setAsideReason');
-  return payload.kind === 'mealPhoto'
+    entry.status === 'rejected'
+      ? getErrorCodeMessage(entry.errorCode)
+      : t(`queue.reasons.${entry.status}`);
+  return entry.payload.kind === 'mealPhoto'
     ? t('queue.rejected.mealPhoto', { reason })
     : reason;
 }

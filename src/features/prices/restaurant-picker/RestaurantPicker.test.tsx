@@ -87,7 +87,7 @@ test('offline, search covers the restaurants that were fetched online', async ()
 
 test('a new restaurant that is still queued can be chosen again', async () => {
   const payload = createPricePayload({ restaurant: NEW_RESTAURANT });
-  await storeQueue(user.id, [{ payload, status: 'setAside' }]);
+  await storeQueue(user.id, [{ payload, status: 'failed' }]);
   const { onSelect } = await renderPicker();
 
   pressText(NEW_RESTAURANT.name);

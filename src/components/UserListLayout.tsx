@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getErrorMessage } from '../../api/errors';
-import type { UserSummary, useUserList } from '../../api/users';
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
-import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { ListRow } from '../../components/ListRow';
-import { loadNextPage, PagingFooter } from '../../components/PagingFooter';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ListSkeleton } from '../../components/Skeleton';
-import { useIsLargeText } from '../../components/useIsLargeText';
-import { VirtualList } from '../../components/VirtualList';
-import { spacing } from '../../theme';
+import { getErrorMessage } from '../api/errors';
+import type { UserSummary, useUserList } from '../api/users';
+import { spacing } from '../theme';
+import { Avatar } from './Avatar';
+import { Card } from './Card';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { ListRow } from './ListRow';
+import { loadNextPage, PagingFooter } from './PagingFooter';
+import { ScreenHeader } from './ScreenHeader';
+import { ListSkeleton } from './Skeleton';
+import { useIsLargeText } from './useIsLargeText';
+import { VirtualList } from './VirtualList';
 
 const AVATAR_SIZE = 44;
 

@@ -125,7 +125,7 @@ describe('replace', () => {
     await queue.replace(original, correction);
 
     expect(queue.getEntries()).toMatchObject([
-      { payload: { dishName: 'Original' } },
+      { status: 'replacing', payload: { dishName: 'Original' } },
     ]);
   });
 

@@ -1,0 +1,93 @@
+import * as v from 'valibot';
+import type { Schema } from '../api/types';
+
+// These schemas are the stored format. Phones keep their queues across updates, so a
+// change needs an optional field, a new kind, or a new version in queueStorage.ts.
+
+/** One of the server's enums. Its values are not listed here, because the server validates them. */
+function defineServerEnum<Value extends string>() {
+  return v.custom<Value>(value => typeof value === 'string');
+}
+
+const restaurantFields = {
+  name: v.string(),
+  category: defineServerEnum<Schema<'RestaurantCard'>['category']>(),
+  city: v.object({
+    id: v.string(),
+    currency: v.string(),
+    currencyDigits: v.number(),
+    maxPrice: v.string(),
+  }),
+};
+
+export const existingRestaurantSchema = v.object({
+  ...restaurantFields,
+  type: v.literal('existing'),
+  id: v.string(),
+  thumbnailUrl: v.nullable(v.string()),
+});
+
+/** A restaurant that is created when the first entry that names it is sent. */
+export const newRestaurantSchema = v.object({
+  ...restaurantFields,
+  type: v.literal('new'),
+  clientId: v.string(),
+  address: v.string(),
+  position: v.nullable(v.object({ lat: v.number(), lng: v.number() })),
+});
+
+const restaurantSchema = v.variant('type', [
+  existingRestaurantSchema,
+  newRestaurantSchema,
+]);
+
+const photoSchema = v.object({
+  uri: v.string(),
+  fileName: v.string(),
+  mimeType: v.string(),
+  sizeBytes: v.number(),
+});
+
+export const priceLineSchema = v.object({
+  dishName: v.string(),
+  /** A decimal string, as `parsePrice` returns it. */
+  price: v.string(),
+  isSideOrDrink: v.boolean(),
+});
+
+export const payloadSchema = v.variant('kind', [
+  v.object({
+    kind: v.literal('priceReport'),
+    ...priceLineSchema.entries,
+    restaurant: restaurantSchema,
+    photo: v.nullable(photoSchema),
+  }),
+  v.object({
+    kind: v.literal('menuLines'),
+    restaurant: restaurantSchema,
+    lines: v.array(priceLineSchema),
+  }),
+  v.object({
+    kind: v.literal('vote'),
+    listId: v.string(),
+    restaurantId: v.string(),
+    restaurantName: v.string(),
+    /** 0 deletes the vote. */
+    value: v.picklist([1, -1, 0]),
+  }),
+  // The second step of a `priceReport` with a photo, so that an upload never blocks a price.
+  v.object({
+    kind: v.literal('mealPhoto'),
+    restaurant: existingRestaurantSchema,
+    mealId: v.string(),
+    dishName: v.string(),
+    photo: photoSchema,
+    photoClientId: v.string(),
+  }),
+  // Deletes what an undone entry created on the server.
+  v.object({
+    kind: v.literal('removal'),
+    reportIds: v.array(v.string()),
+    photoId: v.nullable(v.string()),
+  }),
+]);
