@@ -19,7 +19,11 @@ const layerRules = Object.entries(LAYERS).map(([name, path], index) => ({
 
 const rules = [
   ...layerRules,
-  { name: 'no-file-cycles', from: {}, to: { circular: true } },
+  {
+    name: 'no-file-cycles',
+    from: {},
+    to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+  },
   {
     name: 'src-imports-no-development-code',
     from: { path: '^src/' },

@@ -3,8 +3,10 @@ import {
   Model,
   type InferAttributes,
   type InferCreationAttributes,
+  type NonAttribute,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
+import { User } from './user.js';
 
 export class ConsoleSession extends Model<
   InferAttributes<ConsoleSession>,
@@ -13,6 +15,8 @@ export class ConsoleSession extends Model<
   declare tokenHash: string;
   declare userId: string;
   declare expiresAt: Date;
+
+  declare user?: NonAttribute<User>;
 }
 
 ConsoleSession.init(
@@ -23,3 +27,5 @@ ConsoleSession.init(
   },
   { sequelize, tableName: 'console_sessions', timestamps: false },
 );
+
+ConsoleSession.belongsTo(User, { as: 'user', foreignKey: 'userId' });

@@ -1,12 +1,16 @@
 import {
   DataTypes,
   Model,
+  Op,
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
+  type NonAttribute,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
+import { City } from './city.js';
 import { defineIdColumn, defineSearchableColumn } from './columns.js';
+import type { ListItem } from './list-item.js';
 
 export class Foodlist extends Model<
   InferAttributes<Foodlist>,
@@ -22,6 +26,10 @@ export class Foodlist extends Model<
   declare followerCount: CreationOptional<number>;
   declare publishedAt: Date | null;
   declare updatedAt: Date;
+
+  /** Associated in list-item.ts. */
+  declare items?: NonAttribute<ListItem[]>;
+  declare city?: NonAttribute<City>;
 }
 
 Foodlist.init(
@@ -39,3 +47,7 @@ Foodlist.init(
   },
   { sequelize, tableName: 'foodlists', timestamps: false },
 );
+
+Foodlist.belongsTo(City, { as: 'city', foreignKey: 'cityId' });
+
+Foodlist.addScope('published', { where: { publishedAt: { [Op.ne]: null } } });

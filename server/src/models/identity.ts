@@ -6,6 +6,7 @@ import {
   type InferCreationAttributes,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
+import { User } from './user.js';
 
 export const PROVIDERS = ['apple', 'google', 'whatsapp', 'email'] as const;
 export type Provider = (typeof PROVIDERS)[number];
@@ -41,3 +42,5 @@ Identity.init(
   },
   { sequelize, tableName: 'identities' },
 );
+
+User.hasMany(Identity, { as: 'identities', foreignKey: 'userId' });

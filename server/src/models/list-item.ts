@@ -6,6 +6,7 @@ import {
   type InferCreationAttributes,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
+import { Foodlist } from './foodlist.js';
 
 export class ListItem extends Model<
   InferAttributes<ListItem>,
@@ -38,3 +39,7 @@ ListItem.init(
   },
   { sequelize, tableName: 'list_items', timestamps: false },
 );
+
+Foodlist.hasMany(ListItem, { as: 'items', foreignKey: 'listId' });
+
+ListItem.addScope('notRemoved', { where: { removedAt: null } });

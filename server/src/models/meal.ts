@@ -4,9 +4,12 @@ import {
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
+  type NonAttribute,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn, defineSearchableColumn } from './columns.js';
+import { Restaurant } from './restaurant.js';
+import { User } from './user.js';
 
 export const MEAL_LABELS = [
   'verified',
@@ -31,6 +34,9 @@ export class Meal extends Model<
   declare spottedBy: string | null;
   declare verifiedAt: Date | null;
   declare observedAt: Date;
+
+  declare restaurant?: NonAttribute<Restaurant>;
+  declare spotter?: NonAttribute<User | null>;
 }
 
 Meal.init(
@@ -49,3 +55,6 @@ Meal.init(
   },
   { sequelize, tableName: 'meals', timestamps: false },
 );
+
+Meal.belongsTo(Restaurant, { as: 'restaurant', foreignKey: 'restaurantId' });
+Meal.belongsTo(User, { as: 'spotter', foreignKey: 'spottedBy' });

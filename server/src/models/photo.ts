@@ -1,12 +1,17 @@
 import {
   DataTypes,
   Model,
+  Op,
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
+  type NonAttribute,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn } from './columns.js';
+import { Meal } from './meal.js';
+import { Restaurant } from './restaurant.js';
+import { User } from './user.js';
 
 export const PHOTO_CATEGORIES = ['front', 'inside', 'menu', 'food'] as const;
 export type PhotoCategory = (typeof PHOTO_CATEGORIES)[number];
@@ -25,6 +30,10 @@ export class Photo extends Model<
   declare category: PhotoCategory | 'profile';
   declare status: CreationOptional<PhotoStatus>;
   declare createdAt: CreationOptional<Date>;
+
+  declare user?: NonAttribute<User>;
+  declare restaurant?: NonAttribute<Restaurant | null>;
+  declare meal?: NonAttribute<Meal | null>;
 }
 
 Photo.init(
@@ -39,3 +48,12 @@ Photo.init(
   },
   { sequelize, tableName: 'photos' },
 );
+
+Photo.belongsTo(User, { as: 'user', foreignKey: 'userId' });
+Photo.belongsTo(Restaurant, { as: 'restaurant', foreignKey: 'restaurantId' });
+Photo.belongsTo(Meal, { as: 'meal', foreignKey: 'mealId' });
+
+Photo.addScope('ofProfiles', { where: { category: 'profile' } });
+Photo.addScope('ofRestaurants', {
+  where: { category: { [Op.ne]: 'profile' } },
+});

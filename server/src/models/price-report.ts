@@ -4,9 +4,12 @@ import {
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
+  type NonAttribute,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn } from './columns.js';
+import { Meal } from './meal.js';
+import { User } from './user.js';
 
 export const PRICE_SOURCES = [
   'user',
@@ -33,6 +36,9 @@ export class PriceReport extends Model<
   declare heat: CreationOptional<number>;
   declare observedAt: Date;
   declare createdAt: CreationOptional<Date>;
+
+  declare meal?: NonAttribute<Meal>;
+  declare user?: NonAttribute<User | null>;
 }
 
 PriceReport.init(
@@ -52,3 +58,6 @@ PriceReport.init(
   },
   { sequelize, tableName: 'price_reports' },
 );
+
+PriceReport.belongsTo(Meal, { as: 'meal', foreignKey: 'mealId' });
+PriceReport.belongsTo(User, { as: 'user', foreignKey: 'userId' });

@@ -43,3 +43,5 @@ Report.init(
   },
   { sequelize, tableName: 'reports' },
 );
+
+Report.addScope('open', { where: { status: 'open' } });

@@ -4,9 +4,11 @@ import {
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
+  type NonAttribute,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { normalizeSearchText } from '../domain/search-text.js';
+import { City } from './city.js';
 import { defineIdColumn, defineSearchableColumn } from './columns.js';
 
 export const CATEGORIES = [
@@ -95,6 +97,8 @@ export class Restaurant extends Model<
   declare reviewedAt: Date | null;
   declare createdBy: string | null;
   declare createdAt: CreationOptional<Date>;
+
+  declare city?: NonAttribute<City>;
 }
 
 function defineTextListColumn() {
@@ -140,3 +144,8 @@ Restaurant.init(
   },
   { sequelize, tableName: 'restaurants' },
 );
+
+Restaurant.belongsTo(City, { as: 'city', foreignKey: 'cityId' });
+
+Restaurant.addScope('active', { where: { status: 'active' } });
+Restaurant.addScope('pending', { where: { status: 'pending' } });

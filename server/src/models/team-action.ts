@@ -4,8 +4,12 @@ import {
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
+  type NonAttribute,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
+import { Foodlist } from './foodlist.js';
+import { Restaurant } from './restaurant.js';
+import { User } from './user.js';
 
 export type TeamActionType =
   | `role_${'granted' | 'revoked'}`
@@ -32,6 +36,11 @@ export class TeamAction extends Model<
   /** A dish, price or reason. Never a username, email address or phone number: this outlives an account. */
   declare detail: string | null;
   declare createdAt: CreationOptional<Date>;
+
+  declare actor?: NonAttribute<User | null>;
+  declare user?: NonAttribute<User | null>;
+  declare restaurant?: NonAttribute<Restaurant | null>;
+  declare list?: NonAttribute<Foodlist | null>;
 }
 
 TeamAction.init(
@@ -47,3 +56,11 @@ TeamAction.init(
   },
   { sequelize, tableName: 'team_actions' },
 );
+
+TeamAction.belongsTo(User, { as: 'actor', foreignKey: 'actorId' });
+TeamAction.belongsTo(User, { as: 'user', foreignKey: 'userId' });
+TeamAction.belongsTo(Restaurant, {
+  as: 'restaurant',
+  foreignKey: 'restaurantId',
+});
+TeamAction.belongsTo(Foodlist, { as: 'list', foreignKey: 'listId' });

@@ -1,12 +1,16 @@
 import {
   DataTypes,
   Model,
+  Op,
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
+  type NonAttribute,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
+import { City } from './city.js';
 import { defineIdColumn } from './columns.js';
+import type { Identity } from './identity.js';
 
 export const FOOD_FRIENDS = [
   'avocado',
@@ -38,6 +42,10 @@ export class User extends Model<
   declare notifyUpvotes: CreationOptional<boolean>;
   declare bannedAt: Date | null;
   declare createdAt: CreationOptional<Date>;
+
+  /** Associated in identity.ts. */
+  declare identities?: NonAttribute<Identity[]>;
+  declare city?: NonAttribute<City | null>;
 }
 
 User.init(
@@ -59,3 +67,8 @@ User.init(
   },
   { sequelize, tableName: 'users' },
 );
+
+User.belongsTo(City, { as: 'city', foreignKey: 'cityId' });
+
+User.addScope('banned', { where: { bannedAt: { [Op.ne]: null } } });
+User.addScope('team', { where: { role: 'team' } });

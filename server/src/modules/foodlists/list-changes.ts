@@ -42,8 +42,8 @@ export async function announceRestaurantStatusChange(
   restaurantId: string,
   transaction: Transaction,
 ): Promise<void> {
-  const items = await ListItem.findAll({
-    where: { restaurantId, removedAt: null },
+  const items = await ListItem.scope('notRemoved').findAll({
+    where: { restaurantId },
     order: ['listId'],
     transaction,
   });

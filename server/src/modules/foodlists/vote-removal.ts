@@ -1,4 +1,4 @@
-import type { Transaction } from 'sequelize';
+import { Op, type Transaction } from 'sequelize';
 import sql, { type Sql } from 'sql-template-tag';
 import { runInTransaction } from '../../database/connection.js';
 import { selectRows } from '../../database/query.js';
@@ -65,10 +65,10 @@ export async function applyRemovalRule(
 
 /** Applies the rule to down-votes whose accounts have become old enough since they were cast. */
 export async function removeVotedOutItems(): Promise<void> {
-  const items = await selectRows<ItemKey & VoteCounts>(sql`
-    SELECT list_id AS "listId", restaurant_id AS "restaurantId", upvote_count AS "upvoteCount",
-      downvote_count AS "downvoteCount"
-    FROM list_items WHERE removed_at IS NULL AND downvote_count >= ${MIN_DOWNVOTE_COUNT}`);
+  const items = await ListItem.scope('notRemoved').findAll({
+    where: { downvoteCount: { [Op.gte]: MIN_DOWNVOTE_COUNT } },
+    raw: true,
+  });
   for (const item of items.filter(meetsRemovalThreshold)) {
     await runInTransaction(transaction =>
       changeRestaurant(item.restaurantId, transaction, () =>

@@ -1,6 +1,5 @@
-import sql from 'sql-template-tag';
 import { z } from 'zod';
-import { selectRows } from '../../database/query.js';
+import { sequelize } from '../../database/connection.js';
 import { defineRoute } from '../../http/route.js';
 
 export const healthRoutes = [
@@ -8,11 +7,11 @@ export const healthRoutes = [
     method: 'get',
     path: '/health',
     operationId: 'getHealth',
-    summary: 'Answer 200 when the database does',
+    summary: 'Respond with 200 when the database is reachable',
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
     async handle() {
-      await selectRows(sql`SELECT 1`);
+      await sequelize.authenticate();
       return { status: 'ok' as const };
     },
   }),

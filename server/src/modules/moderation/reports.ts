@@ -16,8 +16,7 @@ const TARGET_COUNTERS: Record<
   profile_photo: id =>
     User.count({ where: { id, photoId: { [Op.not]: null } } }),
   photo: id => Photo.count({ where: { id, status: 'approved' } }),
-  list: id =>
-    Foodlist.count({ where: { id, publishedAt: { [Op.not]: null } } }),
+  list: id => Foodlist.scope('published').count({ where: { id } }),
   restaurant: id => Restaurant.count({ where: { id } }),
   meal: id => Meal.count({ where: { id } }),
 };

@@ -24,8 +24,8 @@ export async function lockProfilePhotos(
 
 /** The photo that the user submitted last, whatever its status. */
 export function findLatestProfilePhoto(userId: string): Promise<Photo | null> {
-  return Photo.findOne({
-    where: { userId, category: 'profile' },
+  return Photo.scope('ofProfiles').findOne({
+    where: { userId },
     order: [['createdAt', 'DESC']],
   });
 }

@@ -1,6 +1,6 @@
-import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
+import { Op } from 'sequelize';
 import { getDistanceMeters } from '../../domain/distance.js';
+import { Restaurant } from '../../models/restaurant.js';
 import type { Position } from '../geo/position.js';
 import {
   listUnabbreviatedWords,
@@ -22,24 +22,32 @@ export async function geocodeAddress(
   if (!target) {
     return null;
   }
-  const rows = await selectRows<Position & { address: string }>(sql`
-    SELECT address, lat, lng FROM restaurants
-    WHERE city_id = ${cityId} AND status = 'active'
-      AND address_search_text LIKE ALL(${listUnabbreviatedWords(target).map(word => `%${word}%`)}::text[])`);
-  const neighbours = rows
+  const rows = await Restaurant.scope('active').findAll({
+    attributes: ['address', 'lat', 'lng'],
+    where: {
+      cityId,
+      [Op.and]: listUnabbreviatedWords(target).map(word => ({
+        addressSearchText: { [Op.substring]: word },
+      })),
+    },
+    raw: true,
+  });
+  const neighbors = rows
     .flatMap(({ address, lat, lng }) => {
       const parsed = parseStreetAddress(address);
-      return parsed?.streetWords.join() === target.streetWords.join()
+      return lat !== null &&
+        lng !== null &&
+        parsed?.streetWords.join() === target.streetWords.join()
         ? [{ houseNumber: parsed.houseNumber, lat, lng }]
         : [];
     })
     .sort((first, second) => first.houseNumber - second.houseNumber);
 
   // With several entries at the target's number, these are the last and the first of them.
-  const lower = neighbours.findLast(
+  const lower = neighbors.findLast(
     ({ houseNumber }) => houseNumber <= target.houseNumber,
   );
-  const higher = neighbours.find(
+  const higher = neighbors.find(
     ({ houseNumber }) => houseNumber >= target.houseNumber,
   );
   if (

@@ -1,6 +1,4 @@
 import { Op } from 'sequelize';
-import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
 import { ApiError } from '../../http/api-error.js';
 import { ConsoleSession } from '../../models/console-session.js';
 import { User } from '../../models/user.js';
@@ -38,10 +36,15 @@ export async function createConsoleSession(email: string): Promise<string> {
 export async function findTeamMember(
   token: string,
 ): Promise<TeamMember | undefined> {
-  const [user] = await selectRows<TeamMember>(sql`
-    SELECT users.id, username FROM console_sessions JOIN users ON users.id = user_id
-    WHERE token_hash = ${hashToken(token)} AND expires_at > ${new Date()} AND role = 'team' AND banned_at IS NULL`);
-  return user;
+  const session = await ConsoleSession.findOne({
+    where: { tokenHash: hashToken(token), expiresAt: { [Op.gt]: new Date() } },
+    include: {
+      model: User.scope('team'),
+      as: 'user',
+      where: { bannedAt: null },
+    },
+  });
+  return session?.user;
 }
 
 export async function revokeConsoleSession(token: string): Promise<void> {

@@ -1,8 +1,6 @@
 import type { Request } from 'express';
-import type { QueryResultRow } from 'pg';
-import sql, { type Sql } from 'sql-template-tag';
+import type { Attributes, FindOptions, Model, ModelStatic } from 'sequelize';
 import { z } from 'zod';
-import { selectRows } from '../../database/query.js';
 import { parseInput } from '../../http/validation.js';
 
 export const CONSOLE_PAGE_SIZE = 24;
@@ -23,14 +21,24 @@ export function readListQuery(request: Request) {
   return parseInput(listQuerySchema, request.query);
 }
 
-/** `query` must end with an ORDER BY that has no ties. */
-export async function selectPage<Row extends QueryResultRow>(
-  query: Sql,
+/** One page of `model`'s rows. `options.order` must have no ties. */
+export function findPage<Row extends Model>(
+  model: ModelStatic<Row>,
+  options: FindOptions<Attributes<Row>>,
   number: number,
 ): Promise<NumberedPage<Row>> {
-  const rows = await selectRows<Row>(
-    sql`${query} LIMIT ${CONSOLE_PAGE_SIZE + 1} OFFSET ${(number - 1) * CONSOLE_PAGE_SIZE}`,
-  );
+  return loadPage(range => model.findAll({ ...options, ...range }), number);
+}
+
+/** Loads one row more than a page, which shows whether another page follows. */
+export async function loadPage<Row>(
+  loadRows: (range: { limit: number; offset: number }) => Promise<Row[]>,
+  number: number,
+): Promise<NumberedPage<Row>> {
+  const rows = await loadRows({
+    limit: CONSOLE_PAGE_SIZE + 1,
+    offset: (number - 1) * CONSOLE_PAGE_SIZE,
+  });
   return {
     rows: rows.slice(0, CONSOLE_PAGE_SIZE),
     number,

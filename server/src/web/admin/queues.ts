@@ -1,35 +1,55 @@
-import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
+import { Meal } from '../../models/meal.js';
+import { Photo } from '../../models/photo.js';
+import { Report } from '../../models/report.js';
+import { Restaurant } from '../../models/restaurant.js';
 
 /** The review queues, as the sidebar and the overview show them. */
 export async function listQueues() {
-  const [counts] = await selectRows<Record<string, number>>(sql`SELECT
-    (SELECT count(*)::int FROM photos WHERE status = 'pending' AND category <> 'profile') AS photos,
-    (SELECT count(*)::int FROM photos WHERE status = 'pending' AND category = 'profile') AS "profilePhotos",
-    (SELECT count(*)::int FROM restaurants WHERE status = 'pending') AS restaurants,
-    (SELECT count(DISTINCT (target_type, target_id))::int FROM reports WHERE status = 'open') AS reports,
-    (SELECT count(*)::int FROM meals JOIN restaurants ON restaurants.id = restaurant_id
-      WHERE label = 'needs_check' AND status = 'active') AS prices`);
+  const [
+    photoCount,
+    profilePhotoCount,
+    restaurantCount,
+    reportCounts,
+    priceCount,
+  ] = await Promise.all([
+    Photo.scope('ofRestaurants').count({ where: { status: 'pending' } }),
+    Photo.scope('ofProfiles').count({ where: { status: 'pending' } }),
+    Restaurant.scope('pending').count(),
+    Report.scope('open').count({ group: ['targetType', 'targetId'] }),
+    Meal.count({
+      where: { label: 'needs_check' },
+      include: {
+        model: Restaurant.scope('active'),
+        as: 'restaurant',
+        required: true,
+      },
+    }),
+  ]);
   return [
-    { path: '/photos', text: 'Photos', icon: 'image', count: counts?.photos },
+    { path: '/photos', text: 'Photos', icon: 'image', count: photoCount },
     {
       path: '/profile-photos',
       text: 'Profile photos',
       icon: 'person-circle',
-      count: counts?.profilePhotos,
+      count: profilePhotoCount,
     },
     {
       path: '/pending-restaurants',
       text: 'New restaurants',
       icon: 'storefront',
-      count: counts?.restaurants,
+      count: restaurantCount,
     },
-    { path: '/reports', text: 'Reports', icon: 'flag', count: counts?.reports },
+    {
+      path: '/reports',
+      text: 'Reports',
+      icon: 'flag',
+      count: reportCounts.length,
+    },
     {
       path: '/prices',
       text: 'Prices to check',
       icon: 'pricetag',
-      count: counts?.prices,
+      count: priceCount,
     },
   ];
 }

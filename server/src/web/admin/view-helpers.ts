@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { formatPrice } from '../../domain/format-price.js';
+import { User } from '../../models/user.js';
 import { formatLabel } from '../price-text.js';
 import {
   ACTION_TEXTS,
@@ -13,6 +14,11 @@ export function formatKey(key: string): string {
   return key.replaceAll('_', ' ').replace(/^./, letter => letter.toUpperCase());
 }
 
+/** The alphabetically first email address of a user whose `identities` are loaded. */
+function getEmail(user: User): string | undefined {
+  return user.identities?.flatMap(identity => identity.email ?? []).sort()[0];
+}
+
 /** What every console template can use. `pageUrl` is the path and query of the page being shown. */
 export function createViewHelpers(pageUrl: string) {
   let idCount = 0;
@@ -22,6 +28,7 @@ export function createViewHelpers(pageUrl: string) {
     SOURCE_TEXTS,
     STATUS_TEXTS,
     pageUrl,
+    getEmail,
     formatKey,
     formatLabel,
     formatPrice,

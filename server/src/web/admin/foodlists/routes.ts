@@ -1,11 +1,11 @@
 import type { Request } from 'express';
-import type { Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
+import { Op, type Transaction } from 'sequelize';
 import { z } from 'zod';
 import { runInTransaction } from '../../../database/connection.js';
 import { normalizeSearchText } from '../../../domain/search-text.js';
 import { createNotFoundError } from '../../../http/api-error.js';
 import { Foodlist } from '../../../models/foodlist.js';
+import { ListItem } from '../../../models/list-item.js';
 import type { TeamActionType } from '../../../models/team-action.js';
 import { cityIdSchema } from '../../../modules/cities/city-response.js';
 import { getCity } from '../../../modules/cities/get-city.js';
@@ -28,8 +28,11 @@ import {
 } from '../../../modules/foodlists/edit-items.js';
 import { getShareUrl } from '../../../modules/foodlists/read-foodlists.js';
 import { allowBlank, parseForm } from '../forms.js';
-import { readListQuery, selectPage } from '../paging.js';
-import { listCityOptions, searchRestaurants } from '../restaurants/queries.js';
+import { findPage, readListQuery } from '../paging.js';
+import {
+  listCityOptions,
+  searchRestaurants,
+} from '../restaurants/read-restaurants.js';
 import {
   defineForm,
   definePage,
@@ -138,12 +141,20 @@ export const foodlistRoutes = [
     const { query, page } = readListQuery(request);
     return {
       query,
-      page: await selectPage(
-        sql`SELECT foodlists.id, title, official, from_thread AS "fromThread", follower_count AS "followerCount",
-            published_at AS "publishedAt", updated_at AS "updatedAt", cities.name AS "cityName",
-            (SELECT count(*)::int FROM list_items WHERE list_id = foodlists.id AND removed_at IS NULL) AS "itemCount"
-          FROM foodlists JOIN cities ON cities.id = city_id
-          WHERE strpos(search_text, ${normalizeSearchText(query)}) > 0 ORDER BY updated_at DESC, foodlists.id`,
+      page: await findPage(
+        Foodlist,
+        {
+          where: { searchText: { [Op.substring]: normalizeSearchText(query) } },
+          include: [
+            'city',
+            {
+              model: ListItem.scope('notRemoved'),
+              as: 'items',
+              separate: true,
+            },
+          ],
+          order: [['updatedAt', 'DESC'], 'id'],
+        },
         page,
       ),
     };

@@ -1,11 +1,11 @@
-import type { Transaction } from 'sequelize';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import { col, fn, Op, type Transaction } from 'sequelize';
 import { z } from 'zod';
 import { banUser, unbanUser } from '../../../commands/ban-user.js';
 import { deleteAccount } from '../../../commands/delete-account.js';
 import { ApiError, createNotFoundError } from '../../../http/api-error.js';
+import { Identity } from '../../../models/identity.js';
 import { User } from '../../../models/user.js';
-import { readListQuery, selectPage } from '../paging.js';
+import { findPage, readListQuery } from '../paging.js';
 import {
   defineForm,
   definePage,
@@ -15,16 +15,41 @@ import {
 
 const groupSchema = z.enum(['all', 'banned', 'team']).catch('all');
 
-const GROUP_CONDITIONS = {
-  all: empty,
-  banned: sql`AND banned_at IS NOT NULL`,
-  team: sql`AND role = 'team'`,
+const GROUPS = {
+  all: User,
+  banned: User.scope('banned'),
+  team: User.scope('team'),
 };
 
-/** A condition on `users`: part of the username, or a whole email address or WhatsApp number. */
-function buildUserSearchCondition(query: string): Sql {
-  return sql`(strpos(lower(username), lower(${query.replace(/^@/, '')})) > 0 OR id IN (
-    SELECT user_id FROM identities WHERE email = lower(${query}) OR phone = ${query.replace(/[\s().-]/g, '')}))`;
+/** `query` is part of a username, or a whole email address or WhatsApp number. */
+async function searchUsers(
+  query: string,
+  group: keyof typeof GROUPS,
+  pageNumber: number,
+) {
+  const identities = await Identity.findAll({
+    where: {
+      [Op.or]: {
+        email: query.toLowerCase(),
+        phone: query.replace(/[\s().-]/g, ''),
+      },
+    },
+  });
+  const escapedText = query.replace(/^@/, '').replace(/[\\%_]/g, '\\$&');
+  return findPage(
+    GROUPS[group],
+    {
+      where: {
+        [Op.or]: [
+          { username: { [Op.iLike]: `%${escapedText}%` } },
+          { id: identities.map(identity => identity.userId) },
+        ],
+      },
+      include: ['city', { association: 'identities', separate: true }],
+      order: [fn('lower', col('username'))],
+    },
+    pageNumber,
+  );
 }
 
 async function assertNotOnTeam(
@@ -51,14 +76,7 @@ export const memberRoutes = [
     return {
       query,
       group,
-      page: await selectPage(
-        sql`SELECT id, username, role, banned_at AS "bannedAt", created_at AS "createdAt",
-            (SELECT name FROM cities WHERE id = city_id) AS "cityName",
-            (SELECT min(email) FROM identities WHERE user_id = users.id AND role = 'team') AS "teamEmail"
-          FROM users WHERE ${buildUserSearchCondition(query)} ${GROUP_CONDITIONS[group]}
-          ORDER BY lower(username)`,
-        page,
-      ),
+      page: await searchUsers(query, group, page),
     };
   }),
 

@@ -1,4 +1,3 @@
-import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { ApiError } from '../../../http/api-error.js';
 import { idSchema, parseInput } from '../../../http/validation.js';
@@ -7,7 +6,7 @@ import { Photo, PHOTO_STATUSES } from '../../../models/photo.js';
 import { sendPrivatePhoto } from '../../../modules/photos/media-router.js';
 import { reviewPhoto } from '../../../modules/photos/review-photo.js';
 import { parseForm } from '../forms.js';
-import { CONSOLE_PAGE_SIZE, readListQuery, selectPage } from '../paging.js';
+import { CONSOLE_PAGE_SIZE, findPage, readListQuery } from '../paging.js';
 import {
   defineForm,
   definePage,
@@ -37,14 +36,13 @@ const reviewFormSchema = z.object({
 function definePhotoPage(path: string, isProfile: boolean): ConsoleRoute {
   return definePage(path, 'photos', async ({ request }) => {
     const { status, selected } = parseInput(querySchema, request.query);
-    const page = await selectPage(
-      sql`SELECT photos.id, photos.category, photos.created_at AS "createdAt", username,
-          photos.restaurant_id AS "restaurantId", restaurants.name AS "restaurantName", dish_name AS "dishName"
-        FROM photos JOIN users ON users.id = user_id
-        LEFT JOIN restaurants ON restaurants.id = photos.restaurant_id
-        LEFT JOIN meals ON meals.id = meal_id
-        WHERE photos.status = ${status} AND (photos.category = 'profile') = ${isProfile}
-        ORDER BY photos.created_at ${raw(status === 'pending' ? 'ASC' : 'DESC')}, photos.id`,
+    const page = await findPage(
+      Photo.scope(isProfile ? 'ofProfiles' : 'ofRestaurants'),
+      {
+        where: { status },
+        include: ['user', 'restaurant', 'meal'],
+        order: [['createdAt', status === 'pending' ? 'ASC' : 'DESC'], 'id'],
+      },
       readListQuery(request).page,
     );
     return { page, isProfile, status, isAllSelected: selected === 'all' };

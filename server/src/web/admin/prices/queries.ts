@@ -6,7 +6,7 @@ import {
   CITY_JSON,
   type CityResponse,
 } from '../../../modules/cities/city-response.js';
-import { selectPage } from '../paging.js';
+import { selectPage } from '../queries.js';
 
 export interface MealRow extends Pick<
   Meal,

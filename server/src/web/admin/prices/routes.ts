@@ -16,7 +16,7 @@ import { changeRestaurantAsTeam } from '../../../modules/restaurant-changes/chan
 import type { TeamMember } from '../../../modules/team/console-sessions.js';
 import { parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
-import { getRestaurantAndCity } from '../restaurants/queries.js';
+import { getRestaurantAndCity } from '../restaurants/read-restaurants.js';
 import {
   defineForm,
   definePage,

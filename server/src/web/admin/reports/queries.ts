@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { CITY_JSON } from '../../../modules/cities/city-response.js';
-import { selectPage } from '../paging.js';
+import { selectPage } from '../queries.js';
 
 /** One row for each target with open reports, the longest waiting first. A deleted target has `isLive` false. */
 export function listReportedTargets(pageNumber: number) {

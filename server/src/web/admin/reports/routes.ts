@@ -25,10 +25,10 @@ async function closeReports(
   { targetType, targetId }: z.output<typeof targetSchema>,
   transaction: Transaction,
 ): Promise<string[]> {
-  const [, reports] = await Report.update(
+  const [, reports] = await Report.scope('open').update(
     { status: 'closed' },
     {
-      where: { targetType, targetId, status: 'open' },
+      where: { targetType, targetId },
       returning: true,
       transaction,
     },

@@ -1,59 +1,9 @@
 import sql, { empty } from 'sql-template-tag';
 import { selectRows } from '../../../database/query.js';
-import { normalizeSearchText } from '../../../domain/search-text.js';
-import { createNotFoundError } from '../../../http/api-error.js';
-import {
-  Restaurant,
-  type RestaurantStatus,
-} from '../../../models/restaurant.js';
-import { getCity } from '../../../modules/cities/get-city.js';
-import { selectPage } from '../paging.js';
+import { selectPage } from '../queries.js';
 
 const SIMILAR_NAME_RADIUS_METERS = 1_000;
 const MIN_NAME_SIMILARITY = 0.4;
-
-export async function getRestaurantAndCity(restaurantId: string) {
-  const restaurant = await Restaurant.findByPk(restaurantId);
-  if (!restaurant) {
-    throw createNotFoundError('restaurant', restaurantId);
-  }
-  return { restaurant, city: await getCity(restaurant.cityId) };
-}
-
-/** The cities that have restaurants, as the options of a select. */
-export async function listCityOptions(): Promise<[id: string, name: string][]> {
-  const cities = await selectRows<{ id: string; name: string }>(sql`
-    SELECT id, concat_ws(', ', name, region, country_code) AS name FROM cities
-    WHERE id IN (SELECT city_id FROM restaurants) ORDER BY name`);
-  return cities.map(city => [city.id, city.name]);
-}
-
-/** Every word of `query` must occur in the name or the address. */
-export function searchRestaurants(
-  {
-    query,
-    cityId,
-    status,
-  }: {
-    query: string;
-    cityId?: string | null;
-    status?: RestaurantStatus | null;
-  },
-  pageNumber: number,
-) {
-  // Normalised text has no "%" or "_".
-  const patterns = normalizeSearchText(query)
-    .split(' ')
-    .map(word => `%${word}%`);
-  return selectPage(
-    sql`SELECT restaurants.id, restaurants.name, address, category, status, cities.name AS "cityName"
-      FROM restaurants JOIN cities ON cities.id = city_id
-      WHERE search_text || ' ' || address_search_text LIKE ALL(${patterns}::text[])
-        ${cityId ? sql`AND city_id = ${cityId}` : empty} ${status ? sql`AND status = ${status}` : empty}
-      ORDER BY search_text, restaurants.id`,
-    pageNumber,
-  );
-}
 
 const AUTHOR_NAME = sql`(SELECT username FROM users WHERE id = restaurants.created_by)`;
 

@@ -23,13 +23,12 @@ import {
 import { REMOVAL_TEXTS } from '../texts.js';
 import { formatKey } from '../view-helpers.js';
 import { defineDetailsFormSchema } from './details-form.js';
+import { getReviewHints, listPendingRestaurants } from './queries.js';
 import {
   getRestaurantAndCity,
-  getReviewHints,
   listCityOptions,
-  listPendingRestaurants,
   searchRestaurants,
-} from './queries.js';
+} from './read-restaurants.js';
 
 const CATEGORY_OPTIONS = CATEGORIES.map(category => [
   category,
