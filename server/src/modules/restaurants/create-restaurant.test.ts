@@ -68,6 +68,7 @@ test('a retry returns the first result', async () => {
 test.each([
   ['isIndependent', { isIndependent: false }],
   ['name', { name: '!!!' }],
+  ['name', { name: 'Fucking Good Burgers' }],
   ['address', { address: ' ' }],
   ['lng', { lat: 30 }],
 ])('an invalid %s is refused', async (fieldName, fields) => {

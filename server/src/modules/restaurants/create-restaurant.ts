@@ -15,6 +15,7 @@ import { runOnce } from '../client-mutations/run-once.js';
 import { buildPoint, readPosition, type Position } from '../geo/position.js';
 import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
 import { buildRestaurantVisibilityCondition } from '../visibility/queries.js';
+import { assertInoffensiveText } from '../text/offensive-text.js';
 import { geocodeAddress } from './geocode-address.js';
 import {
   buildListItemColumns,
@@ -84,6 +85,7 @@ export async function checkRestaurantDraft(
 
 /** Adds a pending restaurant, once per client id. A duplicate gives the existing one, so that a queued price is still saved. */
 export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
+  assertInoffensiveText('name', input.name);
   const draft = await locateDraft(input);
   const isChain = isSuspectedChain(draft.name, draft.city);
   const { restaurantId, isDuplicate } = await runOnce(

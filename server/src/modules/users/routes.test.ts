@@ -109,6 +109,12 @@ describe('GET /username-status', () => {
     ['shiitake_fan', 'available'],
     ['Theo', 'taken'],
     ['admin', 'not_allowed'],
+    ['official_team', 'not_allowed'],
+    ['The.Support.Team', 'not_allowed'],
+    ['adm1n_2', 'not_allowed'],
+    ['moderator_maya', 'not_allowed'],
+    ['team_taco', 'available'],
+    ['Dick_Jones', 'available'],
   ])('says that %s is %s', async (username, status) => {
     await createUser({ username: 'theo' });
 

@@ -2,7 +2,10 @@ import { col, fn, UniqueConstraintError, where } from 'sequelize';
 import { z } from 'zod';
 import { createFieldError } from '../../http/api-error.js';
 import { User } from '../../models/user.js';
-import { isOffensiveText } from '../text/offensive-text.js';
+import {
+  isOffensiveUsername,
+  resolveSubstitutes,
+} from '../text/offensive-text.js';
 
 /** ASCII only, so that no username can imitate another with letters from a second script. */
 export const usernameSchema = z
@@ -15,15 +18,17 @@ export const usernameSchema = z
 export const USERNAME_STATUSES = ['available', 'taken', 'not_allowed'] as const;
 
 // These would read as the service itself, or as the "a local" of a deleted user.
-const RESERVED_USERNAME =
-  /fairplate|^(admin|administrator|moderator|official|support|team|alocal|you)\d*$/;
+const RESERVED_NAME =
+  /fairplate|^(the|real|app)*(admin|administrator|mod|moderator|official|support|team|staff|help|desk|customer|service)+s?$|^(alocal|you)$/;
+const RESERVED_WORD = /(^|[_.])(admin|administrator|moderator)([_.\d]|$)/i;
 
 function isUsernameAllowed(username: string): boolean {
   const characters = username.toLowerCase().replace(/[_.]/g, '');
   return (
     characters !== '' &&
-    !RESERVED_USERNAME.test(characters) &&
-    !isOffensiveText(username.replace(/[_.]/g, ' '))
+    !RESERVED_NAME.test(resolveSubstitutes(characters.replace(/\d+$/, ''))) &&
+    !RESERVED_WORD.test(username) &&
+    !isOffensiveUsername(username)
   );
 }
 
