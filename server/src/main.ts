@@ -6,7 +6,7 @@ import { assertDatabaseIsUpgraded } from './upgrade-database.js';
 
 await runCommand(async () => {
   const dependencies = createDependencies(process.env);
-  await connectDatabase(dependencies.config.databaseUrl);
+  await connectDatabase(dependencies.config.databaseUrl, { hasTimeouts: true });
   await assertDatabaseIsUpgraded();
   await runServer(dependencies);
 });

@@ -1,3 +1,4 @@
+import type { Client } from 'pg';
 import { parse } from 'pg-connection-string';
 import {
   DatabaseError,
@@ -5,6 +6,11 @@ import {
   type Config,
   type Transaction,
 } from 'sequelize';
+import {
+  CONNECTION_TIMEOUT_MS,
+  POOL_TIMEOUT_MS,
+  setTimeouts,
+} from './timeouts.js';
 
 const DEADLOCK_SQLSTATE = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
@@ -13,17 +19,21 @@ export const sequelize = new Sequelize({
   dialect: 'postgres',
   logging: false,
   define: { underscored: true, updatedAt: false },
-  pool: { max: 10, acquire: 10_000, idle: 300_000 },
-  // JIT compilation costs more than any query here takes.
+  pool: { max: 10, acquire: POOL_TIMEOUT_MS, idle: 300_000 },
   dialectOptions: {
-    connectionTimeoutMillis: 3_000,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    options: '-c jit=off',
   },
 });
 
-/** Points the models at `databaseUrl` and checks the connection. Call once per process. */
-export async function connectDatabase(databaseUrl: string): Promise<void> {
+/**
+ * Points the models at `databaseUrl` and checks the connection. Call once per process. A process that serves requests
+ * sets `hasTimeouts`; migrations and imports may wait and run for as long as they need.
+ */
+export async function connectDatabase(
+  databaseUrl: string,
+  { hasTimeouts = false } = {},
+): Promise<void> {
   const { host, port, user, password, database, ssl } = parse(databaseUrl);
   sequelize.addHook('beforeConnect', (config: Config) => {
     const dialectOptions = { ...config.dialectOptions, ssl };
@@ -35,6 +45,15 @@ export async function connectDatabase(databaseUrl: string): Promise<void> {
       database,
       dialectOptions,
     });
+  });
+  // These are statements because PgBouncer rejects them as startup parameters.
+  sequelize.addHook('afterConnect', async connection => {
+    const client = connection as Client;
+    if (hasTimeouts) {
+      await setTimeouts(client);
+    }
+    // JIT compilation costs more than any query here takes.
+    await client.query('SET jit = off');
   });
   try {
     await sequelize.authenticate();

@@ -3,8 +3,9 @@ import { ConnectionError, DatabaseError } from 'sequelize';
 import { ApiError } from './api-error.js';
 import { RateLimitError } from './rate-limit.js';
 
-// SQLSTATE classes 08 (connection exception) and 57P (server shutdown), a deadlock, and socket errors.
-const TRANSIENT_DATABASE_CODE = /^(08|57P|40P01|ECONNRESET|EPIPE)/;
+// SQLSTATE classes 08 (connection exception) and 57 (statement timeout, server shutdown), a lock or idle-transaction
+// timeout, a deadlock, and socket errors.
+const TRANSIENT_DATABASE_CODE = /^(08|57|55P03|25P03|40P01|ECONNRESET|EPIPE)/;
 // pg reports a lost connection with these messages and no code.
 const LOST_CONNECTION_MESSAGE = /Connection terminated|is not queryable/;
 

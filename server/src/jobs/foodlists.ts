@@ -20,6 +20,7 @@ const recipientSchema = z.object({ userId: z.string() });
 export const foodlistJobs: Job[] = [
   {
     name: NOTIFY_LIST_FOLLOWERS_JOB,
+    isBatch: true,
     run: payload => notifyListFollowers(listChangeSchema.parse(payload)),
   },
   {
@@ -33,11 +34,13 @@ export const foodlistJobs: Job[] = [
   {
     name: 'remove_voted_out_items',
     schedule: '20 3 * * *',
+    isBatch: true,
     run: removeVotedOutItems,
   },
   {
     name: 'delete_expired_list_notifications',
     schedule: '25 3 * * *',
+    isBatch: true,
     run: deleteExpiredListNotifications,
   },
 ];

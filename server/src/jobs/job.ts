@@ -5,5 +5,12 @@ export interface Job {
   name: string;
   /** A cron expression in UTC. A run that was missed during downtime happens at the next start. */
   schedule?: string;
-  run: (payload: unknown, dependencies: Dependencies) => Promise<unknown>;
+  /** Long or numerous jobs have workers of their own, so that the other jobs never wait behind them. */
+  isBatch?: boolean;
+  /** `signal` aborts at shutdown. A job that throws is retried, so it must be safe to run again. */
+  run: (
+    payload: unknown,
+    dependencies: Dependencies,
+    signal: AbortSignal,
+  ) => Promise<unknown>;
 }

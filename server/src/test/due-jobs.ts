@@ -15,7 +15,9 @@ export async function runDueJobs(dependencies: Dependencies) {
     RETURNING tasks.identifier AS name, jobs.payload`);
   await Promise.all(
     dueJobs.map(({ name, payload }) =>
-      jobs.find(job => job.name === name)!.run(payload, dependencies),
+      jobs
+        .find(job => job.name === name)!
+        .run(payload, dependencies, new AbortController().signal),
     ),
   );
 }

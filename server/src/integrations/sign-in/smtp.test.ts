@@ -66,3 +66,13 @@ it('times out when the server does not answer', async () => {
 
   await expect(sendCodeThrough(url, 50)).rejects.toThrow(/ETIMEDOUT/);
 });
+
+it('times out when the replies are each within the timeout but their sum is not', async () => {
+  const { url } = await startSmtpServer({
+    onConnect: (_session, callback) => setTimeout(callback, 300),
+    onMailFrom: (_address, _session, callback) => setTimeout(callback, 300),
+    onRcptTo: (_address, _session, callback) => setTimeout(callback, 300),
+  });
+
+  await expect(sendCodeThrough(url, 800)).rejects.toThrow(/ETIMEDOUT/);
+});

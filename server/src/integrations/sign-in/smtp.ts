@@ -7,6 +7,7 @@ export interface SmtpOptions {
   /** `smtp://` or `smtps://`, with the credentials and any Nodemailer options. */
   url: string;
   from: string;
+  /** Covers the whole delivery, from the DNS lookup to the last reply. */
   timeoutMs: number;
 }
 
@@ -27,16 +28,14 @@ export function createSmtpCodeSender({
   const transport = createTransport({
     url,
     requireTLS: new URL(url).searchParams.get('requireTLS') !== 'false',
-    dnsTimeout: timeoutMs,
-    connectionTimeout: timeoutMs,
-    greetingTimeout: timeoutMs,
-    socketTimeout: timeoutMs,
   });
 
   return {
     async sendCode(email, code) {
+      const signal = AbortSignal.timeout(timeoutMs);
       try {
         await transport.sendMail({
+          signal,
           from,
           to: { name: '', address: email },
           subject: `${code} is your Fairplate code`,
@@ -47,7 +46,11 @@ export function createSmtpCodeSender({
           ].join('\n\n'),
         });
       } catch (error) {
-        throw translateSmtpError(error);
+        throw signal.aborted
+          ? new ProviderUnavailableError(
+              `SMTP delivery failed with ETIMEDOUT after ${timeoutMs} ms`,
+            )
+          : translateSmtpError(error);
       }
     },
   };

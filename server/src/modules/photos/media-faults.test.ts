@@ -52,7 +52,11 @@ async function runCleanupJobs() {
     sql`SELECT payload FROM graphile_worker._private_jobs`,
   );
   for (const { payload } of jobs) {
-    await restaurantJobs[0]!.run(payload, dependencies);
+    await restaurantJobs[0]!.run(
+      payload,
+      dependencies,
+      new AbortController().signal,
+    );
   }
 }
 
