@@ -21,6 +21,10 @@ export interface MenuItem {
   description?: string;
   /** The title of the page or file, for a restaurant with several menus: "Lunch". */
   menuTitle?: string;
+  /** Set by a spreadsheet that has a restaurant column. */
+  restaurantName?: string;
+  /** Set by a source that marks it apart from the name, such as a spreadsheet's column. */
+  isVegetarian?: boolean;
   prices: ItemPrice[];
   isLowConfidence: boolean;
   box?: ItemBox;

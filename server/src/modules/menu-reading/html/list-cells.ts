@@ -1,0 +1,232 @@
+import { isTag, isText, type AnyNode, type Element } from 'domhandler';
+import type { CellRole, TextCell } from '../text/text-cell.js';
+
+type Format = Pick<TextCell, 'style' | 'emphasis' | 'role' | 'columnHeading'>;
+
+const SKIPPED_TAGS = new Set(
+  'head script style noscript template svg iframe select textarea del s strike'.split(
+    ' ',
+  ),
+);
+const INLINE_TAGS = new Set(
+  'a abbr b big cite code data em font i ins label mark small span strong sub sup time u wbr bdi img'.split(
+    ' ',
+  ),
+);
+const SKIPPED_CLASS_PATTERN =
+  /sr-only|screen-reader|visually-?hidden|(?:old|original|compare|was)[-_]?price|price[-_]+(?:old|was)|material-(?:icons|symbols)/i;
+/** The first match decides. */
+const ROLE_PATTERNS: [CellRole, RegExp][] = [
+  [
+    'description',
+    /desc|ingredient|subtitle|allergen|zutaten|badge|\btags?\b|\bnotes?\b/,
+  ],
+  ['section', /(?:section|category|group|cat)\W?(?:title|name|head)/],
+  ['name', /(?:name|title|nombre|nome|titel|titulo)\b/],
+  ['price', /(?:price|cost|amount|preis|precio|prix|prezzo|preco)s?\b/],
+];
+const BOLD_PATTERN = /font-weight: ?(?:bold|[6-9]00)|\b(?:semi)?bold\b/;
+/** Within one element, text on a line belongs together more than text on two lines, and so on. */
+const DEPTH_OFFSETS = { sameLine: 0.75, nextLine: 0.5, afterEmptyLine: 0.25 };
+const MAX_STYLE_ANCESTORS = 3;
+
+function getFormat(element: Element, parent: Format): Format {
+  const {
+    class: className = '',
+    style = '',
+    itemprop = '',
+    color = '',
+    size = '',
+  } = element.attribs;
+  const words = `${className} ${itemprop}`
+    .replace(/([a-z])([A-Z])/g, '$1-$2')
+    .replaceAll('_', '-')
+    .toLowerCase();
+  const isInline = INLINE_TAGS.has(element.name);
+  const isBold =
+    ['b', 'strong', 'dt', 'th'].includes(element.name) ||
+    BOLD_PATTERN.test(`${style} ${words}`);
+  const isCell = element.name === 'td';
+  const ownStyle = [
+    element.name,
+    // Generated class names differ for each element, and hold digits.
+    words.split(/\s+/).find(name => !/\d/.test(name)),
+    style.match(/(?:font-size|(?<!-)color|background[\w-]*):[^;]+/g),
+    color,
+    size,
+    isCell ? listTableCells(element.parent).indexOf(element) : '',
+  ].join('.');
+  const isSmallPrint = element.name === 'small';
+  const role = isSmallPrint
+    ? 'description'
+    : ROLE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0];
+  const isHeading = /^(?:h[1-6]|caption|summary|legend)$/.test(element.name);
+  const emphasis = isHeading
+    ? 'heading'
+    : (parent.emphasis ?? (isBold ? 'bold' : null));
+  // A class describes the element's own text, not the blocks of a container.
+  const inheritsRole =
+    isInline || (element.parent?.children.filter(isTag).length ?? 0) === 1;
+  return {
+    style: [
+      ...parent.style.split(' ').slice(1 - MAX_STYLE_ANCESTORS),
+      ownStyle,
+    ].join(' '),
+    emphasis: isSmallPrint ? null : emphasis,
+    role: role ?? (inheritsRole ? parent.role : null),
+    columnHeading: parent.columnHeading,
+  };
+}
+
+function listTableCells(row: AnyNode | null): Element[] {
+  return row && isTag(row) ? row.children.filter(isTag) : [];
+}
+
+function getText(node: AnyNode): string {
+  if (isText(node)) return node.data;
+  return isTag(node) ? node.children.map(getText).join(' ') : '';
+}
+
+/** Returns the text of each column of `row` if the row holds headings, that is, no prices. */
+function readHeadingRow(row: Element): string[] | undefined {
+  const texts = listTableCells(row).flatMap(cell =>
+    Array<string>(Math.min(Number(cell.attribs.colspan) || 1, 10)).fill(
+      getText(cell).replace(/\s+/g, ' ').trim(),
+    ),
+  );
+  const labels = texts.slice(1).filter(Boolean);
+  const areHeadings =
+    new Set(labels).size >= 2 &&
+    labels.every(
+      text => text.length <= 24 && !/\p{Sc}|^[\d.,\s-]+$/u.test(text),
+    );
+  return areHeadings ? texts : undefined;
+}
+
+/** Whether `text` continues the word or the price that `previous` ends with. */
+function continuesCell(
+  previous: TextCell,
+  text: string,
+  style: string,
+): boolean {
+  const joint = `${previous.text.slice(-2)}\0${text.slice(0, 3)}`;
+  return (
+    (/^\s*\p{Sc}\s*$/u.test(previous.text) && /^\s*[\d.]/.test(text)) ||
+    (/\d\s?\0\s*\p{Sc}\s*$/u.test(joint) && text.trim().length === 1) ||
+    (/\p{Sc}\0\d|\d\0[.,]\d|\d[.,]\0\d|\p{L}\0['’]/u.test(joint) &&
+      !/\d\s?\p{Sc}\0/u.test(joint)) ||
+    (/^\p{Lu}$/u.test(previous.text.trim()) && /\p{Lu}\0\p{L}/u.test(joint)) ||
+    (previous.style === style &&
+      /\p{L}\0\p{Ll}|\d\0\d|\S\s\0\S|\S\0\s\S/u.test(joint))
+  );
+}
+
+/** Flattens the visible text under `root` to cells, in document order. */
+export function listCells(root: Element): TextCell[] {
+  const cells: TextCell[] = [];
+  let lineIndex = 0;
+  let columnHeadings: string[] = [];
+  // What lies between the last cell and the next one.
+  let gap = { depth: 0, breakCount: 0, hasBlockEdge: true, hasSpace: false };
+
+  function addText(text: string, format: Format, blockDepth: number) {
+    if (text.trim() === '') {
+      gap.hasSpace ||= text !== '';
+      return;
+    }
+    const previous = cells.at(-1);
+    const isSameLine = !gap.hasBlockEdge && gap.breakCount === 0;
+    const spacedText = gap.hasSpace ? `  ${text}` : text;
+    if (
+      previous &&
+      isSameLine &&
+      continuesCell(previous, spacedText, format.style)
+    ) {
+      previous.text += spacedText;
+    } else {
+      const lineOffset =
+        gap.breakCount > 1
+          ? DEPTH_OFFSETS.afterEmptyLine
+          : DEPTH_OFFSETS.nextLine;
+      const depthInBlock = isSameLine
+        ? gap.depth + DEPTH_OFFSETS.sameLine
+        : blockDepth + lineOffset;
+      cells.push({
+        ...format,
+        text,
+        lineIndex,
+        sharedDepth: gap.hasBlockEdge ? gap.depth : depthInBlock,
+      });
+    }
+    gap = {
+      depth: Infinity,
+      breakCount: 0,
+      hasBlockEdge: false,
+      hasSpace: false,
+    };
+  }
+
+  function addSuperscript(element: Element) {
+    const text = getText(element).trim();
+    const previous = cells.at(-1);
+    // Raised digits are cents after a number, and footnotes or allergen codes elsewhere.
+    if (
+      previous &&
+      /^\.?\d\d$/.test(text) &&
+      /(?<![.,]\d?)\d\.?$/.test(previous.text)
+    ) {
+      previous.text = `${previous.text.replace(/\.$/, '')}.${text.slice(-2)}`;
+    }
+  }
+
+  function crossEdge(element: Element) {
+    if (INLINE_TAGS.has(element.name)) return;
+    gap.hasBlockEdge = true;
+    if (element.name !== 'td' && element.name !== 'th') lineIndex++;
+  }
+
+  function visit(
+    element: Element,
+    parentFormat: Format,
+    depth: number,
+    parentBlockDepth: number,
+  ) {
+    const { name, attribs } = element;
+    if (
+      SKIPPED_TAGS.has(name) ||
+      SKIPPED_CLASS_PATTERN.test(attribs.class ?? '') ||
+      attribs.style?.includes('line-through')
+    )
+      return;
+    if (name === 'br') {
+      gap.breakCount++;
+      lineIndex++;
+      return;
+    }
+    if (name === 'sup' && !/\p{Sc}/u.test(getText(element)))
+      return addSuperscript(element);
+
+    const format = getFormat(element, parentFormat);
+    if (name === 'table') columnHeadings = [];
+    if (name === 'tr')
+      columnHeadings = readHeadingRow(element) ?? columnHeadings;
+    if (name === 'td')
+      format.columnHeading =
+        columnHeadings[listTableCells(element.parent).indexOf(element)];
+    const blockDepth = INLINE_TAGS.has(name) ? parentBlockDepth : depth;
+    crossEdge(element);
+    for (const child of element.children) {
+      gap.depth = Math.min(gap.depth, depth);
+      if (isText(child))
+        addText(child.data.replace(/[\s\u200b]+/g, ' '), format, blockDepth);
+      else if (isTag(child)) visit(child, format, depth + 1, blockDepth);
+    }
+    crossEdge(element);
+  }
+
+  visit(root, { style: '', emphasis: null, role: null }, 0, 0);
+  return cells.map(cell => ({
+    ...cell,
+    text: cell.text.replace(/\s+/g, ' ').trim(),
+  }));
+}
