@@ -13,7 +13,7 @@ const FIT_MARGIN = 26;
 /** About 200 m, so that a single pin has a finite scale. */
 const MIN_SPAN_DEGREES = 0.002;
 
-/** Returns a function that centres and scales `pins` into the unpadded area, north up. */
+/** Returns a function that centers and scales `pins` into the unpadded area, north up. */
 function createProjection(
   pins: readonly MapPin[],
   size: Size,
@@ -26,9 +26,9 @@ function createProjection(
   const longitudes = pins.map(pin => pin.lng);
   const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
   const [west, east] = [Math.min(...longitudes), Math.max(...longitudes)];
-  const centreLat = (south + north) / 2;
-  const centreLng = (west + east) / 2;
-  const longitudeScale = Math.cos((centreLat * Math.PI) / 180);
+  const centerLat = (south + north) / 2;
+  const centerLng = (west + east) / 2;
+  const longitudeScale = Math.cos((centerLat * Math.PI) / 180);
   const scale = Math.min(
     (width - 2 * FIT_MARGIN) /
       Math.max((east - west) * longitudeScale, MIN_SPAN_DEGREES),
@@ -36,8 +36,8 @@ function createProjection(
   );
 
   return (pin: MapPin) => ({
-    left: left + width / 2 + (pin.lng - centreLng) * longitudeScale * scale,
-    top: top + height / 2 - (pin.lat - centreLat) * scale,
+    left: left + width / 2 + (pin.lng - centerLng) * longitudeScale * scale,
+    top: top + height / 2 - (pin.lat - centerLat) * scale,
   });
 }
 

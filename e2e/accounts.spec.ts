@@ -1,7 +1,7 @@
 import { expect, test } from './accountFixtures';
 import { createPhoneNumber, createUsername } from './support/AccountDriver';
 
-test('a newcomer signs in by WhatsApp and returns to the action that asked for it', async ({
+test('a new user signs in by WhatsApp and returns to the action that asked for it', async ({
   account,
   app,
   page,
@@ -47,16 +47,14 @@ test('email, Google and Apple reach one account through one proven address', asy
 });
 
 test('signing out revokes the token', async ({ account, api, page }) => {
-  const member = await api.createMember();
-  await account.openProfileTab({ member });
+  const user = await api.createUser();
+  await account.openProfileTab({ user });
 
   await account.signOut();
 
   await expect(page.getByText('Become an Explorer')).toBeVisible();
   await expect
-    .poll(async () =>
-      (await api.sendRequest('GET', '/me', { member })).status(),
-    )
+    .poll(async () => (await api.sendRequest('GET', '/me', { user })).status())
     .toBe(401);
 });
 
@@ -65,11 +63,8 @@ test('a blocked follower disappears until unblocked', async ({
   api,
   page,
 }) => {
-  const [member, follower] = [
-    await api.createMember(),
-    await api.createMember(),
-  ];
-  await account.openFollowerProfile(member, follower);
+  const [user, follower] = [await api.createUser(), await api.createUser()];
+  await account.openFollowerProfile(user, follower);
 
   await account.tapButton('Block this person');
   await account.tapButton('Block');
@@ -81,20 +76,20 @@ test('a blocked follower disappears until unblocked', async ({
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
 });
 
-test('Acceptance check 11: deleting the account signs the member out, and their profile is not found', async ({
+test('Acceptance check 11: deleting the account signs the user out, and their profile is not found', async ({
   account,
   api,
   page,
 }) => {
-  const member = await api.createMember();
-  await account.openProfileTab({ member });
+  const user = await api.createUser();
+  await account.openProfileTab({ user });
 
   await account.tapButton('Delete account');
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await account.tapButton('Delete my account');
 
   await expect(page.getByText('Become an Explorer')).toBeVisible();
-  expect((await api.sendRequest('GET', `/users/${member.id}`)).status()).toBe(
+  expect((await api.sendRequest('GET', `/users/${user.id}`)).status()).toBe(
     404,
   );
 });
@@ -105,7 +100,7 @@ test('a city chosen in Edit profile is saved, and the form keeps its input', asy
   page,
 }) => {
   const username = createUsername();
-  await account.openProfileTab({ member: await api.createMember() });
+  await account.openProfileTab({ user: await api.createUser() });
   await account.tapButton('Edit profile');
   await page.getByLabel('Username').fill(username);
 

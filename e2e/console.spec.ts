@@ -16,8 +16,8 @@ test('a recommended restaurant and its photo reach guests once the team approves
   database,
 }) => {
   const photo = await drawPhoto(page);
-  const member = await api.createMember();
-  await app.openApp({ member, city: 'Lisbon' });
+  const user = await api.createUser();
+  await app.openApp({ user, city: 'Lisbon' });
   await recommendNewRestaurant(page, {
     name: 'Janela da Avó',
     address: 'Beco do Figo 9',
@@ -37,7 +37,7 @@ test('a recommended restaurant and its photo reach guests once the team approves
 
   await signInToConsole({ page, api, database });
   await openSection(page, 'Photos');
-  await page.getByRole('checkbox', { name: member.username }).check();
+  await page.getByRole('checkbox', { name: user.username }).check();
   await submitForm(page, 'Approve', '1 photo approved');
   await openSection(page, 'New restaurants');
   await page.getByRole('link', { name: 'Janela da Avó' }).click();
@@ -74,7 +74,7 @@ test('a price that the team verifies shows on the Official list that it publishe
     'Chattanooga',
     'Riverbend Tamales',
   );
-  await reportPrice(api, await api.createMember(), {
+  await reportPrice(api, await api.createUser(), {
     restaurantId: restaurant.id,
     dishName: 'Pork tamale plate',
     price: '6.40',

@@ -4,7 +4,7 @@ import { ApiDriver } from './support/ApiDriver';
 import { AppDriver } from './support/AppDriver';
 
 export { DEMO_POSITIONS } from '../dev/deviceState';
-export type { Member } from './support/ApiDriver';
+export type { TestUser } from './support/ApiDriver';
 export { expect, type ApiDriver, type AppDriver };
 
 /** Chromium logs every failed request, including those that the app handles. */

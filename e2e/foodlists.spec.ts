@@ -72,8 +72,8 @@ test('a saved list opens offline, where a vote waits until reconnection', async 
   database,
 }) => {
   const list = await createFoodlist(database);
-  const member = await createFollower(api, list);
-  await app.openApp({ member, city: 'Lisbon' });
+  const user = await createFollower(api, list);
+  await app.openApp({ user, city: 'Lisbon' });
   await waitUntilCached(page, `"detail","${list.id}"`);
   await app.goOffline();
   await app.restartApp();
@@ -93,7 +93,7 @@ test('a saved list opens offline, where a vote waits until reconnection', async 
   await expect
     .poll(
       async () =>
-        (await api.fetchJson('GET', `/foodlists/${list.id}`, { member }))
+        (await api.fetchJson('GET', `/foodlists/${list.id}`, { user }))
           .items[0],
     )
     .toMatchObject({ netVotes: 1, myVote: 1 });
@@ -107,7 +107,7 @@ test('a follower sees a restaurant leave the open list, and gets a banner', asyn
 }) => {
   const list = await createFoodlist(database);
   await app.openApp({
-    member: await createFollower(api, list),
+    user: await createFollower(api, list),
     city: 'Lisbon',
   });
   await app.restartApp(`/lists/${list.id}`);
@@ -126,10 +126,10 @@ test('a missed notification shows at the next open and leads to its list', async
   database,
 }) => {
   const list = await createFoodlist(database);
-  const member = await createFollower(api, list);
+  const user = await createFollower(api, list);
   await voteOutLastRestaurant(api, list);
 
-  await app.launchApp({ member });
+  await app.launchApp({ user });
   await page.getByText('A saved list changed').click();
 
   await expect(page.getByRole('heading', { name: list.title })).toBeVisible();

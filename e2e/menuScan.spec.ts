@@ -23,8 +23,8 @@ test('Acceptance check 10: only the ticked lines of a menu scan are stored', asy
   database,
 }) => {
   const restaurant = await createListedRestaurant({ api, database }, 'Dayton');
-  const member = await api.createMember();
-  await app.openApp({ member, position: restaurant.position });
+  const user = await api.createUser();
+  await app.openApp({ user, position: restaurant.position });
   await openSnapMenu(page);
   await takeMenuPhoto(page, app, MENU_ROWS);
   await waitForScanResult(page);
@@ -33,21 +33,21 @@ test('Acceptance check 10: only the ticked lines of a menu scan are stored', asy
   await getButton(page, 'Save 2 prices').click();
 
   await expect(page.getByText('2 prices added')).toBeVisible();
-  const reports = await listOwnReports(api, member);
+  const reports = await listOwnReports(api, user);
   expect(
     reports.map(({ meal, price }) => `${meal.dishName} ${price}`).sort(),
   ).toEqual(['Enchiladas verdes 10.50', 'Migas plate 7.25']);
 });
 
-test('a menu saved offline is sent on reconnection, and shows as Spotted by its member', async ({
+test('a menu saved offline is sent on reconnection, and shows as Spotted by its user', async ({
   page,
   app,
   api,
   database,
 }) => {
   const restaurant = await createListedRestaurant({ api, database }, 'Reno');
-  const member = await api.createMember();
-  await app.openApp({ member, position: restaurant.position });
+  const user = await api.createUser();
+  await app.openApp({ user, position: restaurant.position });
   await openSnapMenu(page);
   await takeMenuPhoto(page, app, MENU_ROWS);
   await waitForScanResult(page);
@@ -60,6 +60,6 @@ test('a menu saved offline is sent on reconnection, and shows as Spotted by its 
   await getButton(page, 'Done').click();
 
   await expect(page.getByTestId('meal-card').first()).toContainText(
-    `Spotted by ${member.username}`,
+    `Spotted by ${user.username}`,
   );
 });

@@ -48,7 +48,7 @@ test('scrolling pages on to the restaurants that need a first price', async ({
   }).toPass({ intervals: [0] });
 });
 
-test('a cold start offline in another city shows the last prices, then catches up', async ({
+test('a cold start offline in another city shows the last prices, then refetches on reconnection', async ({
   app,
   page,
 }) => {
@@ -67,20 +67,20 @@ test('a cold start offline in another city shows the last prices, then catches u
   await expect(page.getByTestId('meal-card').first()).toContainText('€');
 });
 
-test("a member's chosen city is restored after a reinstall", async ({
+test("a user's chosen city is restored after a reinstall", async ({
   app,
   api,
   page,
 }) => {
-  const member = await api.createMember();
-  await app.openApp({ member });
+  const user = await api.createUser();
+  await app.openApp({ user });
   await page.getByRole('button', { name: /^Near you/ }).click();
   await page.getByRole('button', { name: /^Mumbai/ }).click();
   await expect
-    .poll(() => api.fetchJson('GET', '/me', { member }))
+    .poll(() => api.fetchJson('GET', '/me', { user }))
     .toMatchObject({ cityName: 'Mumbai' });
 
-  await app.launchApp({ member });
+  await app.launchApp({ user });
 
   await expect(
     page.getByRole('button', { name: 'Mumbai Whole city' }),

@@ -10,20 +10,20 @@ import {
   waitUntilCached,
 } from './support/prices';
 
-test('Acceptance check 1: a second member’s equal price makes a meal Verified', async ({
+test('Acceptance check 1: a second user’s equal price makes a meal Verified', async ({
   page,
   app,
   api,
   database,
 }) => {
   const { position } = await createListedRestaurant({ api, database }, 'Tulsa');
-  const first = await api.createMember();
+  const first = await api.createUser();
   const card = page.getByTestId('meal-card').first();
-  await app.openApp({ member: first, position });
+  await app.openApp({ user: first, position });
   await addMeal(page, 'Chicken tinga', '8.50');
   await expect(card).toContainText(`Spotted by ${first.username}`);
 
-  await app.openApp({ member: await api.createMember(), position });
+  await app.openApp({ user: await api.createUser(), position });
   await addMeal(page, ' chicken  TINGA', '8,5');
 
   await expect(card).toContainText('Verified');
@@ -36,8 +36,8 @@ test('adding a meal at the restaurant one is in takes 4 taps', async ({
   database,
 }) => {
   const { position } = await createListedRestaurant({ api, database }, 'Omaha');
-  const member = await api.createMember();
-  await app.openApp({ member, position });
+  const user = await api.createUser();
+  await app.openApp({ user, position });
   await waitUntilCached(page, 'nearestRestaurants');
 
   await getButton(page, 'Add a meal, menu or place').click();
@@ -49,10 +49,10 @@ test('adding a meal at the restaurant one is in takes 4 taps', async ({
   await getButton(page, 'Save price').click();
 
   await expect(page.getByText('Price saved')).toBeVisible();
-  expect(await listOwnReports(api, member)).toMatchObject([{ price: '6.00' }]);
+  expect(await listOwnReports(api, user)).toMatchObject([{ price: '6.00' }]);
 });
 
-test('confirming a price takes 2 taps, and Undo takes it back', async ({
+test('confirming a price takes 2 taps, and Undo deletes the report', async ({
   page,
   app,
   api,
@@ -62,13 +62,13 @@ test('confirming a price takes 2 taps, and Undo takes it back', async ({
     { api, database },
     'Wichita',
   );
-  const spotter = await api.createMember();
+  const spotter = await api.createUser();
   await reportPrice(api, spotter, {
     restaurantId: id,
     dishName: 'Pozole',
     price: '9',
   });
-  await app.openApp({ member: await api.createMember(), position });
+  await app.openApp({ user: await api.createUser(), position });
   const card = page.getByTestId('meal-card').first();
 
   await card.getByRole('button', { name: /^Spotted by/ }).click();
@@ -80,7 +80,7 @@ test('confirming a price takes 2 taps, and Undo takes it back', async ({
   await expect(card).toContainText(`Spotted by ${spotter.username}`);
 });
 
-test('two offline adds survive restarts and a lost response, and are stored once each', async ({
+test('two offline mutations survive restarts and a lost response, and are stored once each', async ({
   page,
   app,
   api,
@@ -90,13 +90,13 @@ test('two offline adds survive restarts and a lost response, and are stored once
     { api, database },
     'Fresno',
   );
-  await reportPrice(api, await api.createMember(), {
+  await reportPrice(api, await api.createUser(), {
     restaurantId: id,
     dishName: 'Bean burrito',
     price: '5',
   });
-  const member = await api.createMember();
-  await app.openApp({ member, position });
+  const user = await api.createUser();
+  await app.openApp({ user, position });
   await waitUntilCached(page, 'Bean burrito');
   await waitUntilCached(page, 'nearestRestaurants');
 
@@ -119,7 +119,7 @@ test('two offline adds survive restarts and a lost response, and are stored once
 
   await expect.poll(() => postCount).toBe(3);
   await expect
-    .poll(() => listOwnReports(api, member))
+    .poll(() => listOwnReports(api, user))
     .toMatchObject([
       { meal: { dishName: 'Sopes' }, heat: 1 },
       { meal: { dishName: 'Tamales' }, heat: 1 },
@@ -127,15 +127,15 @@ test('two offline adds survive restarts and a lost response, and are stored once
   await expect(page.getByText(/waiting to send/)).toBeHidden();
 });
 
-test('a member starts an empty city with a new restaurant and a photo', async ({
+test('a user starts an empty city with a new restaurant and a photo', async ({
   page,
   app,
   api,
   database,
 }) => {
   const { position } = await findCity(api, 'Spokane');
-  const member = await api.createMember();
-  await app.openApp({ member, position });
+  const user = await api.createUser();
+  await app.openApp({ user, position });
 
   await getButton(page, 'Add a meal').click();
   await getButton(page, /^Where did you eat/).click();
@@ -162,7 +162,7 @@ test('a member starts an empty city with a new restaurant and a photo', async ({
     .poll(async () => {
       const { rows } = await database.query(
         'SELECT status FROM photos WHERE user_id = $1 AND meal_id IS NOT NULL',
-        [member.id],
+        [user.id],
       );
       return rows;
     })

@@ -34,16 +34,16 @@ test('Acceptance check 6: an uploaded photo shows to its author only, who can de
   app,
   api,
 }) => {
-  const member = await api.createMember();
+  const user = await api.createUser();
   const restaurantId = await findRestaurantId(api, 'Little Pho House');
-  const listPhotos = async (viewer?: typeof member) =>
+  const listPhotos = async (viewer?: typeof user) =>
     (
       await api.fetchJson('GET', `/restaurants/${restaurantId}`, {
-        member: viewer,
+        user: viewer,
       })
     ).photos;
   const photo = await drawPhoto(page);
-  await app.openApp({ member });
+  await app.openApp({ user });
   await app.restartApp(`/restaurants/${restaurantId}`);
 
   await page.getByRole('button', { name: 'Add photo' }).click();
@@ -61,7 +61,7 @@ test('Acceptance check 6: an uploaded photo shows to its author only, who can de
     'src',
     /^data:image\/jpeg/,
   );
-  const [{ id, url }] = await listPhotos(member);
+  const [{ id, url }] = await listPhotos(user);
   expect(await listPhotos()).not.toContainEqual(
     expect.objectContaining({ id }),
   );
@@ -72,7 +72,7 @@ test('Acceptance check 6: an uploaded photo shows to its author only, who can de
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
   await expect(page.getByText('Photo deleted')).toBeVisible();
-  expect((await api.sendRequest('GET', url, { member })).status()).toBe(404);
+  expect((await api.sendRequest('GET', url, { user })).status()).toBe(404);
 });
 
 test('swiping moves through the photos, on the page and full screen', async ({
@@ -80,15 +80,11 @@ test('swiping moves through the photos, on the page and full screen', async ({
   app,
   api,
 }) => {
-  const member = await api.createMember();
-  const restaurantId = await createPendingRestaurant(
-    api,
-    member,
-    'Swipe Stall',
-  );
+  const user = await api.createUser();
+  const restaurantId = await createPendingRestaurant(api, user, 'Swipe Stall');
   const photo = await drawPhoto(page);
   for (let index = 0; index < 3; index++) {
-    await uploadPhoto(api, member, restaurantId, photo);
+    await uploadPhoto(api, user, restaurantId, photo);
   }
   async function swipeLeft(y: number) {
     await page.mouse.move(350, y);
@@ -98,7 +94,7 @@ test('swiping moves through the photos, on the page and full screen', async ({
     await page.mouse.move(40, y, { steps: 20 });
     await page.mouse.up();
   }
-  await app.openApp({ member });
+  await app.openApp({ user });
   await app.restartApp(`/restaurants/${restaurantId}`);
   await expect(page.getByText('Food · 1/3')).toBeVisible();
 
@@ -114,12 +110,12 @@ test('swiping moves through the photos, on the page and full screen', async ({
   await expect(page.getByRole('heading', { name: 'Food · 3/3' })).toBeVisible();
 });
 
-test('a member recommends a new place and sees it waiting for review', async ({
+test('a user recommends a new place and sees it waiting for review', async ({
   page,
   app,
   api,
 }) => {
-  await app.openApp({ member: await api.createMember() });
+  await app.openApp({ user: await api.createUser() });
 
   await recommendNewRestaurant(page, {
     name: 'Abuela’s Window',

@@ -85,13 +85,13 @@ test('email', async ({ account, app, page }) => {
 });
 
 test('own profile', async ({ account, app, api, database, page }) => {
-  const member = await api.createMember({ username: 'maya' });
+  const user = await api.createUser({ username: 'maya' });
   // A waiting notification's banner would cover the header.
   await database.query('DELETE FROM notifications WHERE user_id = $1', [
-    member.id,
+    user.id,
   ]);
-  // A member who has a city skips onboarding.
-  await app.launchApp({ member });
+  // A user who has a city skips onboarding.
+  await app.launchApp({ user });
   await app.getTab('Profile').click();
   await app.takeScreenshot('profile');
   await account.tapButton(/^Heat/);
@@ -112,17 +112,17 @@ test('own profile', async ({ account, app, api, database, page }) => {
 });
 
 test('a revoked session', async ({ account, app, api, database, page }) => {
-  const member = await api.createMember();
-  await account.openProfileTab({ member });
-  await database.query('DELETE FROM sessions WHERE user_id = $1', [member.id]);
+  const user = await api.createUser();
+  await account.openProfileTab({ user });
+  await database.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
   await app.restartApp();
   await expect(page.getByText('no longer signed in')).toBeVisible();
   await app.takeScreenshot('session-ended');
 });
 
 test('editing the profile', async ({ account, app, api, database, page }) => {
-  const member = await api.createMember();
-  await account.openProfileTab({ member });
+  const user = await api.createUser();
+  await account.openProfileTab({ user });
   await account.tapButton('Edit profile');
   await app.takeScreenshot('edit-profile');
   await account.tapButton('Add photo');
@@ -137,7 +137,7 @@ test('editing the profile', async ({ account, app, api, database, page }) => {
   await database.query(
     `WITH photo AS (UPDATE photos SET status = 'approved' WHERE user_id = $1 RETURNING id)
       UPDATE users SET photo_id = photo.id FROM photo WHERE users.id = $1`,
-    [member.id],
+    [user.id],
   );
   await page.getByRole('radio', { name: 'Avocado' }).click();
   await account.tapButton('Save');
@@ -147,16 +147,14 @@ test('editing the profile', async ({ account, app, api, database, page }) => {
 });
 
 test('another profile', async ({ account, app, api, page }) => {
-  const member = await api.createMember();
-  const follower = await api.createMember({ username: 'eastside_taco_hunter' });
-  await account.openFollowerProfile(member, follower);
+  const user = await api.createUser();
+  const follower = await api.createUser({ username: 'eastside_taco_hunter' });
+  await account.openFollowerProfile(user, follower);
   await expect(page.getByText('Report profile').first()).toBeVisible();
   await app.takeScreenshot('other-profile');
   await account.tapButton('Follow');
   await account.tapButton(/^Follower/);
-  await expect(
-    page.getByRole('button', { name: member.username }),
-  ).toBeVisible();
+  await expect(page.getByRole('button', { name: user.username })).toBeVisible();
   await app.takeScreenshot('followers');
   await account.tapButton('Back');
 
@@ -176,27 +174,21 @@ test('another profile', async ({ account, app, api, page }) => {
 });
 
 test('a profile that is loading', async ({ account, app, api, page }) => {
-  const [member, follower] = [
-    await api.createMember(),
-    await api.createMember(),
-  ];
+  const [user, follower] = [await api.createUser(), await api.createUser()];
   await page.route(`${api.url}/users/${follower.id}`, () => {});
-  await account.openFollowerProfile(member, follower);
+  await account.openFollowerProfile(user, follower);
   await app.takeScreenshot('profile-loading');
 });
 
 test('a profile that is gone', async ({ account, app, api, page }) => {
-  const [member, follower] = [
-    await api.createMember(),
-    await api.createMember(),
-  ];
+  const [user, follower] = [await api.createUser(), await api.createUser()];
   await failRequests(
     page,
     `${api.url}/users/${follower.id}`,
     404,
     'user_not_found',
   );
-  await account.openFollowerProfile(member, follower);
+  await account.openFollowerProfile(user, follower);
   await expect(page.getByText('Profile not found')).toBeVisible();
   await app.takeScreenshot('profile-not-found');
 });

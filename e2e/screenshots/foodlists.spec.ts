@@ -19,7 +19,7 @@ function holdNextRequest(page: Page, url: string) {
 }
 
 test('Foodlists tab', async ({ app, api, page }) => {
-  await app.openApp({ member: await api.createMember() });
+  await app.openApp({ user: await api.createUser() });
   await app.getTab('Foodlists').click();
   await page.getByRole('tab', { name: 'Saved lists' }).click();
   await expect(page.getByText('No saved lists yet')).toBeVisible();
@@ -61,7 +61,7 @@ test('Foodlists tab, for a guest in an empty city', async ({
 });
 
 test('Foodlist', async ({ app, api, page }) => {
-  await app.openApp({ member: await api.createMember() });
+  await app.openApp({ user: await api.createUser() });
   await app.getTab('Foodlists').click();
   await page.getByRole('button', { name: /^Best tacos/ }).click();
   await page.getByRole('checkbox', { name: /^Up-vote Taquería/ }).click();
@@ -106,7 +106,7 @@ test('shared page', async ({ app, api, page }) => {
 });
 
 test('notifications', async ({ app, api, page, database }) => {
-  await app.openApp({ member: await api.createMember() });
+  await app.openApp({ user: await api.createUser() });
   await app.getTab('Profile').click();
   await page.getByRole('button', { name: 'Notifications' }).click();
   await expect(page.getByText('22:00')).toBeVisible();
@@ -117,7 +117,7 @@ test('notifications', async ({ app, api, page, database }) => {
 
   const list = await createFoodlist(database, 'Tascas worth the climb');
   await app.openApp({
-    member: await createFollower(api, list),
+    user: await createFollower(api, list),
     city: 'Lisbon',
   });
   await voteOutLastRestaurant(api, list);

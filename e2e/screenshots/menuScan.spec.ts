@@ -24,7 +24,7 @@ test('reviewing a menu', async ({ page, app, api, database }) => {
     { api, database },
     'Amarillo',
   );
-  await app.openApp({ member: await api.createMember(), position });
+  await app.openApp({ user: await api.createUser(), position });
   await openSnapMenu(page);
   await expect(page.getByText(/^Nearest to you/)).toBeVisible();
   await app.takeScreenshot('capture');
@@ -69,7 +69,7 @@ test('reading a menu, and failing to', async ({ page, app, api, database }) => {
     'Lubbock',
   );
   await app.openApp({
-    member: await api.createMember(),
+    user: await api.createUser(),
     position,
     camera: 'denied',
   });
@@ -83,7 +83,7 @@ test('reading a menu, and failing to', async ({ page, app, api, database }) => {
   await app.takeScreenshot('capture-offline');
   await app.goOnline();
 
-  // The request is held until the member cancels it.
+  // The request is held until the user cancels it.
   await page.route(`${api.url}/menu-scans`, () => {}, { times: 1 });
   await takeMenuPhoto(page, app, MENU_ROWS);
   await expect(page.getByText('Reading the menu…')).toBeVisible();

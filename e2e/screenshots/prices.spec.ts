@@ -19,7 +19,7 @@ test('adding a meal', async ({ page, app, api, database }) => {
     { api, database },
     'Tucson',
   );
-  const theo = await api.createMember({ username: 'theo' });
+  const theo = await api.createUser({ username: 'theo' });
   for (const [dishName, price] of [
     ['Migas plate', '7.25'],
     ['Pozole rojo', '9'],
@@ -27,8 +27,8 @@ test('adding a meal', async ({ page, app, api, database }) => {
   ] as const) {
     await reportPrice(api, theo, { restaurantId, dishName, price });
   }
-  const member = await api.createMember({ username: 'sam_eats' });
-  await app.openApp({ member, position });
+  const user = await api.createUser({ username: 'sam_eats' });
+  await app.openApp({ user, position });
 
   await getButton(page, 'Add a meal, menu or place').click();
   await app.takeScreenshot('add-sheet');
@@ -83,7 +83,7 @@ test('adding a meal', async ({ page, app, api, database }) => {
 });
 
 test('choosing a restaurant', async ({ page, app, api }) => {
-  await app.openApp({ member: await api.createMember(), accuracyMeters: 500 });
+  await app.openApp({ user: await api.createUser(), accuracyMeters: 500 });
   await openAddMeal(page);
   await app.takeScreenshot('add-meal-no-restaurant');
   await getButton(page, /^Where did you eat/).click();
@@ -150,7 +150,7 @@ test('waiting to send', async ({ page, app, api, database }) => {
     { api, database },
     'Albuquerque',
   );
-  await app.openApp({ member: await api.createMember(), position });
+  await app.openApp({ user: await api.createUser(), position });
   await waitUntilCached(page, 'nearestRestaurants');
   await app.goOffline();
 
@@ -196,7 +196,7 @@ test('waiting to send', async ({ page, app, api, database }) => {
 
 test('before the first price', async ({ page, app, api }) => {
   const { position } = await findCity(api, 'Duluth');
-  await app.openApp({ member: await api.createMember(), position });
+  await app.openApp({ user: await api.createUser(), position });
   await app.getTab('Profile').click();
   await failRequests(
     page,
@@ -227,12 +227,12 @@ test('saving after the session was revoked', async ({
     { api, database },
     'Spokane',
   );
-  const member = await api.createMember();
-  await app.openApp({ member, position });
+  const user = await api.createUser();
+  await app.openApp({ user, position });
   await openAddMeal(page);
   await expect(page.getByText(/^Nearest to you/)).toBeVisible();
   await fillMeal(page, 'Migas plate', '7.25');
-  await database.query('DELETE FROM sessions WHERE user_id = $1', [member.id]);
+  await database.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
   await getButton(page, 'Save price').click();
   await expect(page.getByText('You’ve been signed out')).toBeVisible();
   await app.takeScreenshot('saved-signed-out');

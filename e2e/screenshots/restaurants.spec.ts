@@ -47,8 +47,8 @@ test('restaurant page', async ({ page, app, api }) => {
 });
 
 test('restaurant states', async ({ page, app, api, database }) => {
-  const member = await api.createMember();
-  await app.openApp({ member });
+  const user = await api.createUser();
+  await app.openApp({ user });
   async function captureRestaurant(
     name: string,
     restaurantId: string,
@@ -71,12 +71,12 @@ test('restaurant states', async ({ page, app, api, database }) => {
   );
   await captureRestaurant(
     'pending',
-    await createPendingRestaurant(api, member, 'Basement Noodles'),
+    await createPendingRestaurant(api, user, 'Basement Noodles'),
     'Waiting for review',
   );
   const closedId = await createPendingRestaurant(
     api,
-    member,
+    user,
     'Lantern Noodle Bar',
   );
   await database.query(
@@ -84,7 +84,7 @@ test('restaurant states', async ({ page, app, api, database }) => {
     [closedId],
   );
   await captureRestaurant('removed', closedId, 'has closed');
-  await captureRestaurant('not-found', member.id, 'We can’t find this place');
+  await captureRestaurant('not-found', user.id, 'We can’t find this place');
 
   const restaurantId = await findRestaurantId(api, 'Saigon Corner');
   await page.route(`${api.url}/restaurants/${restaurantId}`, route =>
@@ -98,8 +98,8 @@ test('restaurant states', async ({ page, app, api, database }) => {
 });
 
 test('photos', async ({ page, app, api, database }) => {
-  const member = await api.createMember();
-  const author = await api.createMember({ username: 'eastside_photo_taker' });
+  const user = await api.createUser();
+  const author = await api.createUser({ username: 'eastside_photo_taker' });
   const restaurantId = await findRestaurantId(api, 'El Comal de Rosa');
   const photo = await drawPhoto(page, 'stew');
   const setStatus = (photoId: string, status: string) =>
@@ -112,10 +112,10 @@ test('photos', async ({ page, app, api, database }) => {
     'approved',
   );
   await setStatus(
-    await uploadPhoto(api, member, restaurantId, photo),
+    await uploadPhoto(api, user, restaurantId, photo),
     'rejected',
   );
-  await app.openApp({ member, camera: 'denied' });
+  await app.openApp({ user, camera: 'denied' });
   await app.restartApp(`/restaurants/${restaurantId}`);
 
   await pressButton(page, 'Add photo');
@@ -161,23 +161,17 @@ test('photos', async ({ page, app, api, database }) => {
 });
 
 test('recommendations', async ({ page, app, api, database }) => {
-  const member = await api.createMember();
-  await app.openApp({ member });
+  const user = await api.createUser();
+  await app.openApp({ user });
   await app.getTab('Profile').click();
   await pressButton(page, 'My recommendations');
   await expect(page.getByText('No recommendations yet')).toBeVisible();
   await app.takeScreenshot('recommendations-empty');
 
-  await createPendingRestaurant(api, member, 'Basement Noodles');
+  await createPendingRestaurant(api, user, 'Basement Noodles');
   await database.query(
     "UPDATE restaurants SET status = 'removed', removal_reason = 'chain' WHERE id = $1",
-    [
-      await createPendingRestaurant(
-        api,
-        member,
-        'Noodle Express International',
-      ),
-    ],
+    [await createPendingRestaurant(api, user, 'Noodle Express International')],
   );
   await pressButton(page, 'Recommend a place');
   await pressButton(page, 'Recommend');

@@ -1,6 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import type { ApiDriver, Member } from './ApiDriver';
+import type { ApiDriver, TestUser } from './ApiDriver';
 import type { AppDriver } from './AppDriver';
 
 export function createUsername(): string {
@@ -68,12 +68,12 @@ export class AccountDriver {
       .click();
   }
 
-  /** Opens the profile of `follower`, who is made to follow `member`, from `member`'s Profile tab. */
-  async openFollowerProfile(member: Member, follower: Member): Promise<void> {
-    await this.api.fetchJson('PUT', `/users/${member.id}/follow`, {
-      member: follower,
+  /** Opens the profile of `follower`, who is made to follow `user`, from `user`'s Profile tab. */
+  async openFollowerProfile(user: TestUser, follower: TestUser): Promise<void> {
+    await this.api.fetchJson('PUT', `/users/${user.id}/follow`, {
+      user: follower,
     });
-    await this.openProfileTab({ member });
+    await this.openProfileTab({ user });
     await this.tapButton(/^Follower/);
     await this.tapButton(follower.username);
   }

@@ -4,14 +4,14 @@ import type { DEMO_POSITIONS } from '../../dev/deviceState';
 
 export type DemoCity = keyof typeof DEMO_POSITIONS;
 
-export interface Member {
+export interface TestUser {
   id: string;
   username: string;
   token: string;
 }
 
 type RequestOptions = NonNullable<Parameters<APIRequestContext['fetch']>[1]> & {
-  member?: Pick<Member, 'token'>;
+  user?: Pick<TestUser, 'token'>;
 };
 
 /** Calls the real API, to arrange a test's data and to check what the server stored. */
@@ -23,10 +23,10 @@ export class ApiDriver {
 
   /** Returns the response, whatever its status. */
   sendRequest(method: string, path: string, options: RequestOptions = {}) {
-    const { member, ...fetchOptions } = options;
+    const { user, ...fetchOptions } = options;
     return this.request.fetch(`${this.url}${path}`, {
       method,
-      headers: member && { authorization: `Bearer ${member.token}` },
+      headers: user && { authorization: `Bearer ${user.token}` },
       ...fetchOptions,
     });
   }
@@ -48,16 +48,16 @@ export class ApiDriver {
     return JSON.parse(text || 'null') as Body;
   }
 
-  /** Signs in, creating the member if `username` is new. The default is a random name. */
-  async createMember({
+  /** Signs in, creating the user if `username` is new. The default is a random name. */
+  async createUser({
     username = `local_${randomBytes(3).toString('hex')}`,
     accountAgeDays = 30,
-  } = {}): Promise<Member> {
-    const { token } = await this.fetchJson<Member>('POST', '/dev/sessions', {
+  } = {}): Promise<TestUser> {
+    const { token } = await this.fetchJson<TestUser>('POST', '/dev/sessions', {
       data: { username, accountAgeDays },
     });
-    const { id } = await this.fetchJson<Member>('GET', '/me', {
-      member: { token },
+    const { id } = await this.fetchJson<TestUser>('GET', '/me', {
+      user: { token },
     });
     return { id, username, token };
   }

@@ -12,7 +12,7 @@ import {
   DEVICE_STATE_KEY,
   type DeviceState,
 } from '../../dev/deviceState';
-import type { DemoCity, Member } from './ApiDriver';
+import type { DemoCity, TestUser } from './ApiDriver';
 
 export const SCREEN_SIZE = { width: 390, height: 844 };
 
@@ -27,24 +27,24 @@ const LAYOUT_TIMEOUT_MS = 2000;
 
 interface LaunchOptions extends Partial<DeviceState> {
   /** Omit for a guest. */
-  member?: Member;
+  user?: TestUser;
 }
 
 interface OpenOptions extends LaunchOptions {
-  /** The city whose centre is the phone's position. The default is Austin. */
+  /** The city whose center is the phone's position. The default is Austin. */
   city?: DemoCity;
 }
 
-/** Operates the preview as a user operates a phone. */
+/** Drives the preview through its user interface. */
 export class AppDriver {
   constructor(private readonly page: Page) {}
 
   /** Starts a fresh install, which shows onboarding. */
-  async launchApp({ member, ...device }: LaunchOptions = {}): Promise<void> {
+  async launchApp({ user, ...device }: LaunchOptions = {}): Promise<void> {
     // localStorage is reachable only from a page of the same origin.
     await this.page.goto('/blank.html');
     await this.page.evaluate(() => localStorage.clear());
-    await this.setDevice({ sessionToken: member?.token ?? null, ...device });
+    await this.setDevice({ sessionToken: user?.token ?? null, ...device });
     await this.page.goto('/');
   }
 

@@ -10,7 +10,7 @@ interface ConsoleFixtures {
 
 /** Each test gets a team member of its own, because an address is sent only five codes an hour. */
 async function createTeamEmail({ api, database }: ConsoleFixtures) {
-  const { id, username } = await api.createMember();
+  const { id, username } = await api.createUser();
   const email = `${username}@fairplate.example`;
   await database.query(`UPDATE users SET role = 'team' WHERE id = $1`, [id]);
   await database.query(
@@ -47,7 +47,7 @@ export async function searchFor(page: Page, query: string) {
   await page.getByRole('button', { name: 'Search' }).click();
 }
 
-/** Presses a button that posts a form, and waits for the notice that answers it. */
+/** Presses a button that posts a form, and waits for the resulting notice. */
 export async function submitForm(
   page: Page,
   buttonName: string,

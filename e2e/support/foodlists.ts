@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Client } from 'pg';
-import type { ApiDriver, Member } from './ApiDriver';
+import type { ApiDriver, TestUser } from './ApiDriver';
 
 export interface TestFoodlist {
   id: string;
@@ -32,18 +32,18 @@ export async function createFoodlist(
   return { id, title, restaurants };
 }
 
-/** A member who follows `list` and has no quiet hours, so that tests pass at any time of day. */
+/** A user who follows `list` and has no quiet hours, so that tests pass at any time of day. */
 export async function createFollower(
   api: ApiDriver,
   list: { id: string },
-): Promise<Member> {
-  const member = await api.createMember();
-  await api.fetchJson('PUT', `/foodlists/${list.id}/follow`, { member });
+): Promise<TestUser> {
+  const user = await api.createUser();
+  await api.fetchJson('PUT', `/foodlists/${list.id}/follow`, { user });
   await api.fetchJson('PATCH', '/me/notification-settings', {
-    member,
+    user,
     data: { quietStart: '00:00', quietEnd: '00:00' },
   });
-  return member;
+  return user;
 }
 
 /** Casts the five down-votes that remove the list's last restaurant. */
@@ -56,7 +56,7 @@ export async function voteOutLastRestaurant(
       'PUT',
       `/foodlists/${list.id}/items/${list.restaurants.at(-1)?.id}/vote`,
       {
-        member: await api.createMember(),
+        user: await api.createUser(),
         data: { clientId: randomUUID(), value: -1 },
       },
     );

@@ -11,7 +11,7 @@ const FONT_PATH = path.resolve(
 /** The first scan also starts the server's OCR worker. */
 const SCAN_TIMEOUT_MS = 60_000;
 
-/** Renders a menu of `[dish, price]` rows as a JPEG, in a font that the project carries. */
+/** Renders a menu of `[dish, price]` rows as a JPEG, in a bundled font. */
 export async function renderMenuPhoto(page: Page, rows: string[][]) {
   const font = await readFile(FONT_PATH, 'base64');
   const menuPage = await page.context().newPage();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import type { Client } from 'pg';
-import type { ApiDriver, Member } from './ApiDriver';
+import type { ApiDriver, TestUser } from './ApiDriver';
 
 interface City {
   id: string;
@@ -17,16 +17,16 @@ export async function findCity(api: ApiDriver, name: string) {
   return { id, position: { lat, lng } };
 }
 
-/** Lists a restaurant at the centre of `cityName`. Give each test a city of its own. */
+/** Lists a restaurant at the center of `cityName`. Give each test a city of its own. */
 export async function createListedRestaurant(
   { api, database }: { api: ApiDriver; database: Client },
   cityName: string,
   name = 'Casa Marisol',
 ) {
   const { id: cityId, position } = await findCity(api, cityName);
-  const member = await api.createMember();
+  const user = await api.createUser();
   const { id } = await api.fetchJson<{ id: string }>('POST', '/restaurants', {
-    member,
+    user,
     data: {
       clientId: randomUUID(),
       cityId,
@@ -43,7 +43,7 @@ export async function createListedRestaurant(
   );
   // Lists read a summary row, which the server rebuilds on any change such as this one.
   await api.fetchJson('POST', '/recommendations', {
-    member,
+    user,
     data: { restaurantId: id },
   });
   return { id, name, position };
@@ -51,19 +51,19 @@ export async function createListedRestaurant(
 
 export async function reportPrice(
   api: ApiDriver,
-  member: Member,
+  user: TestUser,
   report: { restaurantId: string; dishName: string; price: string },
 ): Promise<void> {
   await api.fetchJson('POST', '/price-reports', {
-    member,
+    user,
     data: { clientId: randomUUID(), ...report },
   });
 }
 
-export async function listOwnReports(api: ApiDriver, member: Member) {
+export async function listOwnReports(api: ApiDriver, user: TestUser) {
   const { items } = await api.fetchJson<{
     items: { price: string; heat: number; meal: { dishName: string } }[];
-  }>('GET', '/me/price-reports', { member });
+  }>('GET', '/me/price-reports', { user });
   return items;
 }
 
@@ -92,7 +92,7 @@ export async function addMeal(page: Page, dishName: string, price: string) {
   await getButton(page, 'Done').click();
 }
 
-/** Cache writes are throttled, so a restart must wait for the read that it depends on. */
+/** Cache writes are throttled, so a restart must wait for the query that it depends on. */
 export async function waitUntilCached(page: Page, text: string) {
   await page.waitForFunction(
     expected => localStorage.getItem('queryCache')?.includes(expected),

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Answers every request to `url` with an API error. */
+/** Responds to every request to `url` with an API error. */
 export function failRequests(
   page: Page,
   url: string,

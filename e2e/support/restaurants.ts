@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import type { ApiDriver, Member } from './ApiDriver';
+import type { ApiDriver, TestUser } from './ApiDriver';
 
 const ILLUSTRATION_DIRECTORY = path.resolve(
   __dirname,
@@ -41,14 +41,14 @@ export async function findRestaurantId(
   return items[0].id;
 }
 
-/** Returns the id of a new restaurant in Austin, which only `member` can see. */
+/** Returns the id of a new restaurant in Austin, which only `user` can see. */
 export async function createPendingRestaurant(
   api: ApiDriver,
-  member: Member,
+  user: TestUser,
   name: string,
 ): Promise<string> {
   const { id } = await api.fetchJson<{ id: string }>('POST', '/restaurants', {
-    member,
+    user,
     data: {
       clientId: randomUUID(),
       cityId: await api.getCityId('Austin'),
@@ -64,7 +64,7 @@ export async function createPendingRestaurant(
 /** Returns the id of the pending photo. */
 export async function uploadPhoto(
   api: ApiDriver,
-  member: Member,
+  user: TestUser,
   restaurantId: string,
   photo: Awaited<ReturnType<typeof drawPhoto>>,
 ): Promise<string> {
@@ -72,7 +72,7 @@ export async function uploadPhoto(
     'POST',
     `/restaurants/${restaurantId}/photos`,
     {
-      member,
+      user,
       multipart: { category: 'food', photo },
     },
   );

@@ -21,7 +21,7 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** The address that the dev server would use, with `databaseName` as its database. */
+/** The dev server's database URL, with `databaseName` as its database. */
 function getDatabaseUrl(databaseName: string): string {
   const envPath = path.join(SERVER_DIRECTORY, '.env');
   const fileVariables: Partial<NodeJS.ProcessEnv> = existsSync(envPath)

@@ -48,6 +48,6 @@ export function resendEmailCode(grant: ExchangeGrant) {
 }
 
 /** Returns the new user's session token. */
-export async function registerMember(body: RequestBody<'/auth/registrations'>) {
+export async function registerUser(body: RequestBody<'/auth/registrations'>) {
   return (await api.post('/auth/registrations', { body })).token;
 }

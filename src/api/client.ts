@@ -11,7 +11,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 interface Credentials {
   token: string;
-  /** Called when the API answers 401 to a request that carried `token`. */
+  /** Called when the API responds with 401 to a request that carried `token`. */
   onUnauthorized: () => void;
 }
 
@@ -36,7 +36,7 @@ function getAuthHeaders(): Record<string, string> {
   return credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
 }
 
-/** Turns a media path from a response (`/media/...`) into a URL. */
+/** Converts a media path from a response (`/media/...`) into a URL. */
 export function resolveMediaUrl(path: string): string {
   return `${apiClient.defaults.baseURL}${path}`;
 }

@@ -1,22 +1,31 @@
 import type { AxiosError } from 'axios';
 import { i18n } from '../i18n';
 import { errors } from '../i18n/en/errors';
+import type { Schema } from './types';
 
-/** The client's own code for a request that the API never answered. */
+/** The client's own code for a request that received no response. */
 export const OFFLINE_CODE = 'offline';
 export const UNKNOWN_CODE = 'unknown';
 
+/** The server's codes and the client's own. */
+export type ErrorCode =
+  | Schema<'ErrorCode'>
+  | typeof OFFLINE_CODE
+  | typeof UNKNOWN_CODE
+  | 'photo_missing';
+
+/** The codes that have a message. A key of `errors` that is no `ErrorCode` is a type error here. */
+const TRANSLATED_CODES: readonly ErrorCode[] = Object.keys(
+  errors,
+) as (keyof typeof errors)[];
+
 const GATEWAY_STATUSES = [502, 503, 504];
 
-interface ErrorBody {
-  code: string;
-  message: string;
-  fieldErrors?: Record<string, string>;
-}
+type ErrorBody = Omit<Schema<'Error'>, 'code'> & { code: ErrorCode };
 
 /** The rejection of every failed API call. It holds no request headers, so it is safe to log. */
 export class ApiError extends Error {
-  readonly code: string;
+  readonly code: ErrorCode;
   /** Null if there was no response. */
   readonly status: number | null;
   readonly fieldErrors: Record<string, string>;
@@ -57,11 +66,11 @@ export function convertAxiosError({ response, message }: AxiosError): ApiError {
   });
 }
 
-export function getErrorCode(error: unknown): string {
+export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof ApiError ? error.code : UNKNOWN_CODE;
 }
 
-export function hasErrorCode(error: unknown, code: string): boolean {
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return getErrorCode(error) === code;
 }
 
@@ -69,8 +78,8 @@ export function isOfflineError(error: unknown): boolean {
   return hasErrorCode(error, OFFLINE_CODE);
 }
 
-function isTranslatedCode(code: string): code is keyof typeof errors {
-  return Object.keys(errors).includes(code);
+export function isTranslatedCode(code: string): code is keyof typeof errors {
+  return TRANSLATED_CODES.some(translatedCode => translatedCode === code);
 }
 
 /** Returns the text that users see for an API error code. */

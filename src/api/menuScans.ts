@@ -7,7 +7,7 @@ export type MenuLine = Schema<'MenuLine'>;
 interface MenuScanRequest {
   photo: LocalPhoto;
   cityId: string;
-  /** The only time limit: the client's own would report a slow scan as being offline. */
+  /** The only timeout: the client's own would report a slow scan as being offline. */
   signal: AbortSignal;
 }
 

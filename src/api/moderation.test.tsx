@@ -20,7 +20,7 @@ function BlockButton({
   return <Button title="Block" onPress={() => mutate(true)} />;
 }
 
-test('a block drops the cached reads of closed screens', async () => {
+test('a block removes inactive queries', async () => {
   const onMount = jest.fn<void, [QueryClient]>();
   await renderWithProviders(<BlockButton onMount={onMount} />, {
     user: createCurrentUser(),

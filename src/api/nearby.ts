@@ -10,7 +10,7 @@ export type NearbyFilters = Omit<
 >;
 export type NearbyArea = { cityId: string } | Coordinates;
 
-/** Names a page after the first. It repeats the first page's area, to which `cursor` belongs. */
+/** Identifies a page after the first. It repeats the first page's area, to which `cursor` belongs. */
 interface PageRequest {
   list: 'meals' | 'unpriced';
   params: QueryParams<'/nearby/meals'>;
@@ -75,7 +75,7 @@ async function fetchPage(
 }
 
 /**
- * The key leaves out the coordinates, so that a cold start offline finds the
+ * The key omits the coordinates, so that a cold start offline finds the
  * last results from any position. `useNearbyFeed` refetches after a move.
  */
 export function getNearbyQueryOptions(

@@ -131,7 +131,7 @@ function readDataUri(blob: Blob): Promise<string> {
 
 /**
  * Loads an image that only its owner may read, as a data URI. That keeps the file out of
- * the system's image cache, which outlives the session. Idle while `path` is null.
+ * the system's image cache, which outlives the session. Disabled while `path` is null.
  */
 export function usePrivateImage(path: string | null) {
   return useQuery({

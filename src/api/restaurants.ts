@@ -15,7 +15,7 @@ export type Recommendation = Schema<'Recommendation'>;
 export const getRestaurantQueryKey = (restaurantId: string | undefined) =>
   ['restaurant', restaurantId] as const;
 
-/** Idle while `restaurantId` is undefined. */
+/** Disabled while `restaurantId` is undefined. */
 export function useRestaurant(restaurantId: string | undefined) {
   return useQuery({
     queryKey: getRestaurantQueryKey(restaurantId),

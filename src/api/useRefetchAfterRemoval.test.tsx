@@ -19,7 +19,7 @@ function FoodlistsWithDetail() {
   ) : null;
 }
 
-test('a removal refetches the lists once, and not the failed read', async () => {
+test('a removal refetches the lists once, but not the failed query', async () => {
   await renderWithProviders(<FoodlistsWithDetail />, {
     api: {
       'GET /foodlists': { items: [], nextCursor: null },

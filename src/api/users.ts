@@ -46,7 +46,7 @@ export function deleteAccount() {
   return api.delete('/me');
 }
 
-/** Idle while `username` is null. */
+/** Disabled while `username` is null. */
 export function useUsernameStatus(username: string | null) {
   return useQuery({
     queryKey: ['usernameStatus', username],

@@ -17,13 +17,13 @@ interface AvatarUser {
 }
 
 interface AvatarProps {
-  /** null for a guest or a deleted member. */
+  /** null for a guest or a deleted user. */
   user: AvatarUser | null;
   size?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A member's photo, else their food friend, else their initial. */
+/** A user's photo, else their food friend, else their initial. */
 export function Avatar({ user, size = 40, style }: AvatarProps) {
   const styles = useStyles();
   return (

@@ -6,14 +6,14 @@ import { Touchable } from './Touchable';
 
 interface LabelChipProps {
   label: PriceLabel;
-  /** null for a deleted member, who reads "a local". */
+  /** null for a deleted user, who reads "a local". */
   spottedBy?: { username: string } | null;
   onPress?: () => void;
 }
 
 export function LabelChip({ label, spottedBy, onPress }: LabelChipProps) {
   const { t } = useTranslation();
-  const username = spottedBy?.username ?? t('anonymousMember');
+  const username = spottedBy?.username ?? t('anonymousUser');
   const tag = (
     <Tag text={t(`labels.${label}`, { username })} {...labelStyles[label]} />
   );

@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.primaryText, backgroundColor: colors.card },
   invalid: { borderColor: colors.danger },
-  // No lineHeight: on iOS it shifts a single-line input's text off centre.
+  // No lineHeight: on iOS it shifts a single-line input's text off center.
   input: {
     flex: 1,
     alignSelf: 'stretch',

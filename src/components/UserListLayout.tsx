@@ -23,7 +23,7 @@ interface UserListProps {
   renderUser: (user: UserSummary) => ReactElement;
 }
 
-/** A screen that pages through members, with its loading, error and empty states. */
+/** A screen that pages through users, with its loading, error and empty states. */
 export function UserListLayout({
   title,
   ...listProps

@@ -59,7 +59,7 @@ function applyResult(
   if (!state.position) {
     return state;
   }
-  // Without a fix the last position still serves; without permission it is forgotten.
+  // Without a fix the last position is kept; without permission it is cleared.
   const position = result.status === 'denied' ? null : state.position;
   return { ...state, position, accuracy: null, failure: result.status };
 }

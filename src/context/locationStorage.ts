@@ -19,7 +19,7 @@ const NO_LOCATION: StoredLocation = {
   prefersPosition: false,
 };
 
-/** An unreadable value counts as none, which leads to onboarding. */
+/** An unparseable value is treated as absent, which leads to onboarding. */
 export async function loadLocation(): Promise<StoredLocation> {
   try {
     const json = await AsyncStorage.getItem(STORAGE_KEY);

@@ -12,7 +12,7 @@ export async function loadMapsApp(): Promise<MapsApp | undefined> {
   return MAPS_APPS.find(mapsApp => mapsApp === value);
 }
 
-/** Null makes Directions ask again. */
+/** With null, Directions prompts again. */
 export function saveMapsApp(mapsApp: MapsApp | null): Promise<void> {
   return mapsApp
     ? AsyncStorage.setItem(STORAGE_KEY, mapsApp)

@@ -12,7 +12,7 @@ export interface Session {
   user: CurrentUser | null;
 }
 
-/** The member's last known profile, kept so that an offline cold start is signed in. */
+/** The user's last known profile, kept so that an offline cold start is signed in. */
 interface StoredUser {
   /** Ties the profile to one token, as the two are stored separately. */
   tokenHash: string;

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 const MAX_ITEM_COUNT = 6;
 
-/** A short list kept on the phone under `storageKey`, newest first, with one item per `getId` value. */
+/** A bounded list persisted under `storageKey`, newest first, with one item per `getId` value. */
 export function useRecentItems<Item>(
   storageKey: string,
   getId: (item: Item) => string,

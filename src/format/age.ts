@@ -32,7 +32,7 @@ export function formatAge(
   return i18n.t('age.years', { count: Math.floor(dayCount / 365) });
 }
 
-/** Gives "11:42" for a `timestamp` of today, and "3 Jan, 11:42" for an earlier one. */
+/** Returns "11:42" for a `timestamp` of today, and "3 Jan, 11:42" for an earlier one. */
 export function formatTimestamp(
   timestamp: string | number,
   now = new Date(),

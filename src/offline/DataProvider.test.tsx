@@ -55,15 +55,15 @@ async function launchApp(services = createTestServices()) {
   });
   await waitFor(() => expect(result.current).not.toBeNull());
   // Longer than the persister's throttle, so that the cache is written.
-  const settle = async () => {
+  const flushTimers = async () => {
     await advanceTime(0);
     await advanceTime(2000);
   };
-  await settle();
+  await flushTimers();
 
   async function signIn(username: string) {
     await act(() => result.current.signIn(username));
-    await settle();
+    await flushTimers();
   }
   async function restartOffline(delayMs = 0) {
     unmount();
@@ -71,10 +71,10 @@ async function launchApp(services = createTestServices()) {
     services.connectivity.setConnected(false);
     return (await launchApp(services)).result;
   }
-  return { result, services, settle, signIn, restartOffline };
+  return { result, services, flushTimers, signIn, restartOffline };
 }
 
-// In these tests a member's token and id are their username.
+// In these tests a user's token and id are their username.
 beforeEach(() => {
   jest.useFakeTimers();
   mockApi({
@@ -114,7 +114,7 @@ describe('an offline cold start', () => {
     const app = await launchApp();
     mockApi({ 'GET /meals': NETWORK_ERROR });
     await act(() => app.result.current.refetch());
-    await app.settle();
+    await app.flushTimers();
 
     const result = await app.restartOffline();
 
@@ -136,20 +136,23 @@ describe('an unreachable API on a connected network', () => {
   test.each([
     ['no response', NETWORK_ERROR],
     ['a proxy’s 502', new MockResponse(502, '<html>Bad gateway</html>')],
-  ])('with %s counts as offline and keeps cached data', async (_, answer) => {
-    const { result, settle } = await launchApp();
-    mockApi({ 'GET /meals': answer });
+  ])(
+    'with %s counts as offline and keeps cached data',
+    async (_, mockResponse) => {
+      const { result, flushTimers } = await launchApp();
+      mockApi({ 'GET /meals': mockResponse });
 
-    await act(() => result.current.refetch());
-    await settle();
+      await act(() => result.current.refetch());
+      await flushTimers();
 
-    expect(result.current).toMatchObject({
-      isOffline: true,
-      data: 'meals for guest',
-    });
-  });
+      expect(result.current).toMatchObject({
+        isOffline: true,
+        data: 'meals for guest',
+      });
+    },
+  );
 
-  test('is probed, and the queue is sent once it answers', async () => {
+  test('is probed, and the queue is sent once it responds', async () => {
     const { result, signIn } = await launchApp();
     await signIn('maya');
     mockApi({ [POST_PRICE]: NETWORK_ERROR });
@@ -191,7 +194,7 @@ describe('a 401', () => {
     ]);
   });
 
-  test('for an earlier token leaves the current session alone', async () => {
+  test('for an earlier token does not end the current session', async () => {
     const { result, signIn } = await launchApp();
     await signIn('maya');
     const response = createErrorResponse(401, 'unauthorized');
@@ -211,8 +214,8 @@ describe('a 401', () => {
   });
 });
 
-test('signing out, even offline, clears the account’s cached reads', async () => {
-  const { result, services, signIn, settle } = await launchApp();
+test('signing out, even offline, clears the account’s query cache', async () => {
+  const { result, services, signIn, flushTimers } = await launchApp();
   await signIn('maya');
   expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toContain(
     'for Bearer maya',
@@ -220,7 +223,7 @@ test('signing out, even offline, clears the account’s cached reads', async () 
   act(() => services.connectivity.setConnected(false));
 
   await act(() => result.current.signOut());
-  await settle();
+  await flushTimers();
 
   expect(result.current.data).toBeUndefined();
   expect((await AsyncStorage.getItem(CACHE_STORAGE_KEY)) ?? '').not.toContain(
@@ -228,14 +231,14 @@ test('signing out, even offline, clears the account’s cached reads', async () 
   );
 });
 
-test('signing out also clears reads that were restored from an earlier launch', async () => {
+test('signing out also clears queries that were restored from an earlier launch', async () => {
   const app = await launchApp();
   await app.signIn('maya');
   const result = await app.restartOffline();
   expect(result.current.data).toBe('meals for Bearer maya');
 
   await act(() => result.current.signOut());
-  await app.settle();
+  await app.flushTimers();
 
   expect(result.current.data).toBeUndefined();
 });

@@ -23,7 +23,7 @@ const DELETE_REPORT = 'DELETE /price-reports/report-1';
 beforeEach(() => mockApi({ [DELETE_REPORT]: null }));
 
 describe('undo', () => {
-  test('an entry that never left the phone causes no request', async () => {
+  test('an entry that was never sent causes no request', async () => {
     const { queue, reconnect } = await openQueue();
     setDeviceConnected(false);
     const clientId = await queue.enqueue(createPricePayload());

@@ -40,7 +40,7 @@ function createPersister(isCurrent = () => true) {
   });
 }
 
-/** Restores the account's cached reads before rendering its children, and keeps them stored. */
+/** Restores the account's query cache before rendering its children, and persists its changes. */
 export function PersistedCacheGate({ children }: { children: ReactNode }) {
   const queryClient = useQueryClient();
   const accountId = useSession().user?.id ?? null;
@@ -67,7 +67,7 @@ export function PersistedCacheGate({ children }: { children: ReactNode }) {
     const previousAccountId = cachedAccountId.current;
     cachedAccountId.current = accountId;
     if (previousAccountId === null && accountId !== null) {
-      // A guest's reads are public, so they stay on screen while the member's load.
+      // A guest's queries are public, so they stay rendered while they are refetched.
       void queryClient.invalidateQueries();
     } else if (previousAccountId !== accountId) {
       void persister.removeClient();

@@ -3,7 +3,7 @@ import { ApiError } from '../api/errors';
 
 const STALE_TIME_MS = 30_000;
 
-/** Repeating a 4xx changes nothing, and an offline read is repeated on reconnection. */
+/** Retrying a 4xx changes nothing, and a query that failed offline is refetched on reconnection. */
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
   return (
     failureCount === 0 && error instanceof ApiError && error.status === 500

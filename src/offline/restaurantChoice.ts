@@ -27,7 +27,7 @@ export function createRestaurantChoice(
   };
 }
 
-/** Creates a new restaurant, once however often it is called. A duplicate gives the original. */
+/** Creates a new restaurant, idempotently. For a duplicate, returns the existing one. */
 export async function saveRestaurantChoice(
   choice: RestaurantChoice,
 ): Promise<ExistingRestaurant> {

@@ -13,7 +13,7 @@ function probeApi(): void {
   api.get('/health', { timeout: PROBE_INTERVAL_MS }).catch(() => {});
 }
 
-/** Tells React Query when the app is online and when it returns to the foreground. */
+/** Publishes connectivity and foreground state to React Query. */
 export function useConnectivityMonitor(): void {
   const { connectivity } = useServices();
   const isOffline = useIsOffline();

@@ -10,7 +10,7 @@ export interface MapPin extends Coordinates {
 /** A map that fits all of its pins, and fits again when their coordinates change. */
 export interface MapProps {
   pins: readonly MapPin[];
-  /** Draws a pin, centred on its coordinates. */
+  /** Draws a pin, centered on its coordinates. */
   renderPin: (pin: MapPin, index: number, isSelected: boolean) => ReactElement;
   /** The selected pin is drawn above the others and brought into view. */
   selectedPinId?: string | null;

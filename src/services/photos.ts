@@ -6,7 +6,7 @@ export interface LocalPhoto {
   sizeBytes: number;
 }
 
-/** Images that a library can hold and the API refuses. A picker converts them to JPEG. */
+/** Images that a library can hold and the API rejects. A picker converts them to JPEG. */
 export const CONVERTED_MIME_TYPES = ['image/png', 'image/gif', 'image/webp'];
 
 export type PhotoSource = 'camera' | 'library';

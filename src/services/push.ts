@@ -1,20 +1,16 @@
-/** A notification that passed the member's toggles, quiet hours and daily cap. */
-export type PushNotification =
-  | { id: string; type: 'list_changed'; listId: string; listTitle: string }
-  | {
-      id: string;
-      type: 'upvote';
-      restaurantId: string;
-      restaurantName: string;
-    };
+import type { components } from '../api/schema.generated';
 
-/** Only `notification` is shown to the member. The other events mark cached data as stale. */
-export type PushEvent =
-  | { type: 'notification'; notification: PushNotification }
-  | { type: 'list_changed'; listId: string; cityId: string }
-  | { type: 'upvote'; listId: string | null; restaurantId: string }
-  /** Delivery started or resumed, so earlier data events may have been lost. */
-  | { type: 'resync' };
+export type ServerSocketMessage = components['schemas']['ServerSocketMessage'];
+export type ClientSocketMessage = components['schemas']['ClientSocketMessage'];
+
+/** A notification that passed the user's toggles, quiet hours and daily cap. */
+export type PushNotification = components['schemas']['Notification'];
+
+/** Only `notification` is shown to the user. The other events mark cached data as stale. */
+export type PushEvent = Exclude<
+  ServerSocketMessage,
+  { type: 'ready' | 'heartbeat' }
+>;
 
 export type PushListener = (event: PushEvent) => void;
 

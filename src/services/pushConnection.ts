@@ -1,6 +1,8 @@
-import type { PushEvent } from './push';
-
-type ServerMessage = PushEvent | { type: 'ready' } | { type: 'heartbeat' };
+import type {
+  ClientSocketMessage,
+  PushEvent,
+  ServerSocketMessage,
+} from './push';
 
 interface PushConnectionOptions {
   url: string;
@@ -57,7 +59,11 @@ export function openPushConnection({
     timer = setTimeout(scheduleReconnect, IDLE_TIMEOUT_MS);
   }
 
-  function handleMessage(message: ServerMessage) {
+  function sendMessage(message: ClientSocketMessage) {
+    socket.send(JSON.stringify(message));
+  }
+
+  function handleMessage(message: ServerSocketMessage) {
     resetIdleTimer();
     if (message.type === 'ready') {
       failureCount = 0;
@@ -67,7 +73,7 @@ export function openPushConnection({
     }
     if (message.type === 'notification') {
       const notificationId = message.notification.id;
-      socket.send(JSON.stringify({ type: 'acknowledge', notificationId }));
+      sendMessage({ type: 'acknowledge', notificationId });
     }
   }
 
@@ -76,11 +82,9 @@ export function openPushConnection({
     resetIdleTimer();
     // The token travels in the first message because proxies log URLs.
     socket.onopen = () =>
-      socket.send(
-        JSON.stringify({ type: 'authenticate', token: sessionToken }),
-      );
+      sendMessage({ type: 'authenticate', token: sessionToken });
     socket.onmessage = event =>
-      handleMessage(JSON.parse(String(event.data)) as ServerMessage);
+      handleMessage(JSON.parse(String(event.data)) as ServerSocketMessage);
     socket.onclose = event =>
       event.code === UNAUTHORIZED_CLOSE_CODE
         ? disconnect()

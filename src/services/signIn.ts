@@ -28,7 +28,7 @@ export interface AuthWebViewProps {
   accessibilityLabel: string;
   onRedirect: (url: string) => void;
   onLoad: () => void;
-  /** The page could not be loaded, or the server answered with a 5xx status. */
+  /** The page could not be loaded, or the server responded with a 5xx status. */
   onError: () => void;
 }
 

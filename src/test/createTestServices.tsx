@@ -123,7 +123,7 @@ function createTestAppleSignIn() {
   };
 }
 
-/** A phone on which everything succeeds. Override a method with `mockResolvedValue`. */
+/** Fake services whose methods all succeed. Override a method with `mockResolvedValue`. */
 export function createTestServices() {
   return {
     apiUrl: TEST_API_URL,

@@ -14,7 +14,7 @@ export const SCAN_ROUTE = 'POST /menu-scans';
 export const SAVE_ROUTE = 'POST /price-reports/batch';
 
 interface MenuScanOptions {
-  /** The API's answer to the scan. */
+  /** The API's response to the scan. */
   scan?: MockRoutes[string];
   /** The dishes that the restaurant already lists. */
   meals?: Meal[];

@@ -4,6 +4,7 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import { apiClient } from '../api/client';
+import type { ErrorCode } from '../api/errors';
 
 export interface MockRequest {
   /** The method and path, such as `GET /restaurants/1`. */
@@ -20,22 +21,27 @@ export class MockResponse {
   ) {}
 }
 
-/** An answer that makes the request fail as if the API were unreachable. */
+/** A response that makes the request fail as if the API were unreachable. */
 export const NETWORK_ERROR = Symbol('network error');
 
 /** A 200 body, a `MockResponse` or `NETWORK_ERROR`, or a promise or function that gives one. */
-type Answer = ((request: MockRequest) => unknown) | object | symbol | null;
+type RouteResponse =
+  ((request: MockRequest) => unknown) | object | symbol | null;
 
-export type MockRoutes = Record<string, Answer>;
+export type MockRoutes = Record<string, RouteResponse>;
 
-export function createErrorResponse(status: number, code: string, extra = {}) {
+export function createErrorResponse(
+  status: number,
+  code: ErrorCode,
+  extra = {},
+) {
   return new MockResponse(status, { code, message: code, ...extra });
 }
 
 let routes: MockRoutes = {};
 let requests: MockRequest[] = [];
 
-async function answerRequest(
+async function handleRequest(
   config: InternalAxiosRequestConfig,
 ): Promise<AxiosResponse> {
   const request: MockRequest = {
@@ -47,13 +53,13 @@ async function answerRequest(
   };
   requests.push(request);
 
-  const answer =
+  const mockResponse =
     request.route in routes
       ? routes[request.route]
-      : createErrorResponse(404, 'route_not_mocked');
-  const result = await (typeof answer === 'function'
-    ? answer(request)
-    : answer);
+      : createErrorResponse(404, 'route_not_found');
+  const result = await (typeof mockResponse === 'function'
+    ? mockResponse(request)
+    : mockResponse);
   if (result === NETWORK_ERROR) {
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, {});
   }
@@ -66,7 +72,7 @@ async function answerRequest(
   return response;
 }
 
-/** Adds or replaces routes until the end of the test. Any other route answers 404. */
+/** Adds or replaces routes until the end of the test. Any other route responds with 404. */
 export function mockApi(newRoutes: MockRoutes): void {
   Object.assign(routes, newRoutes);
 }
@@ -77,7 +83,7 @@ export function getRequests(route: string): MockRequest[] {
 }
 
 // Only the transport is replaced: the client's interceptors still run.
-apiClient.defaults.adapter = answerRequest;
+apiClient.defaults.adapter = handleRequest;
 
 afterEach(() => {
   routes = {};

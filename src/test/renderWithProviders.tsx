@@ -20,7 +20,7 @@ export const TEST_SESSION_TOKEN = 'test-session-token';
 const Stack = createNativeStackNavigator();
 
 interface RenderOptions {
-  /** The signed-in member. Omit for a guest. */
+  /** The signed-in user. Omit for a guest. */
   user?: CurrentUser;
   /** The selected city. Omit for an install that has not finished onboarding. */
   city?: StoredLocation['city'];

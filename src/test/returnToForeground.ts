@@ -12,7 +12,7 @@ beforeEach(() => {
     });
 });
 
-/** Acts as if the user came back from another app, such as Settings. */
+/** Simulates a return from another app, such as Settings. */
 export function returnToForeground() {
   return act(async () => listeners.forEach(listener => listener('active')));
 }

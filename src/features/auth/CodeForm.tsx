@@ -5,6 +5,7 @@ import {
   getErrorCode,
   getErrorMessage,
   isOfflineError,
+  type ErrorCode,
 } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
@@ -15,7 +16,7 @@ import { StepHeading } from './StepHeading';
 import { useCountdown } from './useCountdown';
 
 /** After these, neither another guess nor a new code can succeed. */
-const FINAL_ERROR_CODES = [
+const FINAL_ERROR_CODES: ErrorCode[] = [
   'sign_in_expired',
   'address_locked',
   'account_banned',

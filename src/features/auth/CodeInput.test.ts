@@ -6,11 +6,11 @@ test.each([
   ['042 517', '042517'],
   ['042-517\n', '042517'],
   ['Valid for 10 minutes: 042517 is your code', '042517'],
-])('reads %j as %s', (text, expected) => {
+])('parses %j as %s', (text, expected) => {
   expect(extractCode(text)).toBe(expected);
 });
 
-test('never gives more than 6 digits, or anything else', () => {
+test('returns at most 6 characters, all digits', () => {
   fc.assert(
     fc.property(fc.string(), text => /^\d{0,6}$/.test(extractCode(text))),
     { seed: 4 },

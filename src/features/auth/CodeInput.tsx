@@ -11,7 +11,7 @@ import {
 } from '../../theme';
 
 export const CODE_LENGTH = 6;
-/** Leaves room for a pasted "123 456" or a whole message. */
+/** Long enough for a pasted "123 456" or a whole message. */
 const MAX_PASTED_LENGTH = 200;
 
 /** The code in typed or pasted text. */

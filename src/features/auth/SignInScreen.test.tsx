@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { SignInReason } from '../../context/useRequireMember';
+import type { SignInReason } from '../../context/useRequireUser';
 import {
   createTestServices,
   TEST_API_URL,
@@ -139,7 +139,7 @@ describe('Apple', () => {
     await expectSignedIn(result);
   });
 
-  test('says that a dismissed sheet cancelled the sign-in', async () => {
+  test('shows that a dismissed sheet cancelled the sign-in', async () => {
     const { services } = await renderSignIn();
     services.appleSignIn.requestCredential.mockResolvedValue(null);
 
@@ -178,7 +178,7 @@ describe('Google', () => {
 });
 
 describe('email', () => {
-  async function openEmailCodeStep(answerToCode: object) {
+  async function openEmailCodeStep(codeResponse: object) {
     const result = await renderSignIn({
       'POST /auth/exchange': {
         status: 'email_code_required',
@@ -193,7 +193,7 @@ describe('email', () => {
       createRedirect(webView.props.url, 'code=abc'),
     );
     await screen.findByText('sam@example.test');
-    mockApi({ 'POST /auth/exchange': answerToCode });
+    mockApi({ 'POST /auth/exchange': codeResponse });
     return result;
   }
 
@@ -258,7 +258,7 @@ describe('WhatsApp', () => {
     ['wrong_code', /isn’t right/],
     ['code_expired', /has expired/],
     ['too_many_attempts', /Too many wrong tries/],
-  ])('explains %s and clears the code', async (code, message) => {
+  ] as const)('explains %s and clears the code', async (code, message) => {
     await openCodeStep({
       'POST /auth/whatsapp': createErrorResponse(422, code),
     });
@@ -324,7 +324,7 @@ describe('the username step', () => {
     ['sa', 'Use at least 3 characters.'],
     ['s'.repeat(21), 'Use 20 characters or fewer.'],
     ['josé', /Use only letters A to Z/],
-  ])('refuses %s without a request', async (username, message) => {
+  ])('rejects %s without a request', async (username, message) => {
     await openUsernameStep();
     await typeText('Username', username);
 
@@ -334,7 +334,7 @@ describe('the username step', () => {
     expect(getRequests('POST /auth/registrations')).toEqual([]);
   });
 
-  test('says that a username is taken while it is typed', async () => {
+  test('shows that a username is taken while it is typed', async () => {
     await openUsernameStep({ 'GET /username-status': { status: 'taken' } });
 
     await typeText('Username', 'maya');

@@ -20,13 +20,13 @@ export function SignInScreen({
   route,
 }: StaticScreenProps<SignInSteps['Providers'] | undefined>) {
   const navigation = useNavigation();
-  const isMember = useSession().user !== null;
+  const isSignedIn = useSession().user !== null;
 
   useEffect(() => {
-    if (isMember) {
+    if (isSignedIn) {
       navigation.goBack();
     }
-  }, [isMember, navigation]);
+  }, [isSignedIn, navigation]);
 
   return (
     <Steps.Navigator screenOptions={{ headerShown: false }}>

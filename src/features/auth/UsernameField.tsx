@@ -28,7 +28,7 @@ function findUsernameError(username: string) {
   return username.length < MIN_LENGTH ? 'tooShort' : null;
 }
 
-/** Shows a refused username under its field, and any other failure as the form's `root` error. */
+/** Renders a rejected username under its field, and any other failure as the form's `root` error. */
 export function showSaveError(
   error: unknown,
   setError: UseFormSetError<{ username: string }>,
@@ -63,7 +63,7 @@ export function UsernameField({ autoFocus }: { autoFocus?: boolean }) {
   );
 
   function getFieldError(): string | undefined {
-    // A short username is unfinished rather than wrong, until the form is submitted.
+    // The minimum length is validated only on submit.
     if (errorKey && errorKey !== 'tooShort') {
       return t(`username.${errorKey}`);
     }

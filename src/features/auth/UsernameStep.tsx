@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { registerMember } from '../../api/auth';
+import { registerUser } from '../../api/auth';
 import { hasErrorCode } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
@@ -18,7 +18,7 @@ import {
   UsernameField,
 } from './UsernameField';
 
-interface NewMemberForm {
+interface NewUserForm {
   username: string;
   foodFriend: FoodFriend | null;
 }
@@ -27,14 +27,14 @@ export function UsernameStep({ navigation, route }: StepProps<'Username'>) {
   const { t } = useTranslation('auth');
   const { signIn } = useSession();
   const { city } = useSelectedLocation();
-  const form = useForm<NewMemberForm>({
+  const form = useForm<NewUserForm>({
     defaultValues: { username: '', foodFriend: null },
   });
   const { errors, isDirty } = form.formState;
 
   const registration = useMutation({
-    mutationFn: async ({ username, foodFriend }: NewMemberForm) => {
-      const token = await registerMember({
+    mutationFn: async ({ username, foodFriend }: NewUserForm) => {
+      const token = await registerUser({
         registrationToken: route.params.registrationToken,
         username: normalizeUsername(username),
         foodFriend,

@@ -3,7 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ExchangeGrant, PhoneCountry } from '../../api/auth';
-import type { SignInReason } from '../../context/useRequireMember';
+import type { SignInReason } from '../../context/useRequireUser';
 
 /** The stack inside the SignIn route. */
 export type SignInSteps = {

@@ -7,7 +7,7 @@ import {
 import { useSession } from '../../context/SessionContext';
 import type { StepNavigation } from './signInSteps';
 
-/** Carries the server's answer to a sign-in on to the session, or to the step that it asks for. */
+/** Starts the session from a sign-in response, or navigates to the step that it requires. */
 export function useSignInActions(navigation: StepNavigation) {
   const { signIn } = useSession();
 
@@ -15,7 +15,7 @@ export function useSignInActions(navigation: StepNavigation) {
     if (result.status === 'signed_in') {
       await signIn(result.token);
     } else if (result.status === 'username_required') {
-      // The code is used up, so Back must not return to it.
+      // The code is consumed, so Back must not return to it.
       navigation.dispatch(state =>
         CommonActions.reset({
           ...state,

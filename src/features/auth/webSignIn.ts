@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { ExchangeGrant } from '../../api/auth';
-import { ApiError } from '../../api/errors';
+import { ApiError, isTranslatedCode, UNKNOWN_CODE } from '../../api/errors';
 import type { Services } from '../../services';
 
 // Hermes provides it, but React Native's types omit it.
@@ -64,7 +64,7 @@ export function readRedirect(
     return null;
   }
   throw new ApiError(null, {
-    code: errorCode,
+    code: isTranslatedCode(errorCode) ? errorCode : UNKNOWN_CODE,
     message: `The web sign-in ended with error ${errorCode}.`,
   });
 }

@@ -66,7 +66,7 @@ export function FoodlistContent({ list, updatedAt }: FoodlistContentProps) {
   const selectRow = useCallback(
     (id: string, index: number) => {
       setPosition('half');
-      // A row stays under the finger unless the sheet moves.
+      // A pressed row keeps its position unless the sheet moves.
       setSelection({ id, scrollIndex: position === 'half' ? null : index });
     },
     [position],

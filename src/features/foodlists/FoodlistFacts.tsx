@@ -8,7 +8,7 @@ import { useSelectedLocation } from '../../context/LocationContext';
 import { joinDetails } from '../../format';
 import { spacing } from '../../theme';
 
-/** A list's seals and counts, and its city when that is not the current one. */
+/** A list's tags and counts, and its city when that is not the current one. */
 export function FoodlistFacts({ list }: { list: FoodlistDetails }) {
   const { t } = useTranslation('foodlists');
   const { city } = useSelectedLocation();

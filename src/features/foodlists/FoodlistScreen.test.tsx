@@ -23,7 +23,7 @@ import * as voteControl from './VoteControl';
 
 const VOTE_ROUTE = 'PUT /foodlists/tacos/items/Luz/vote';
 
-function answerVote({ body }: MockRequest) {
+function respondToVote({ body }: MockRequest) {
   const { value } = body as { value: number };
   return {
     listId: 'tacos',
@@ -34,14 +34,14 @@ function answerVote({ body }: MockRequest) {
   };
 }
 
-async function renderScreen(api: MockRoutes = {}, { isMember = true } = {}) {
+async function renderScreen(api: MockRoutes = {}, { isSignedIn = true } = {}) {
   return renderWithProviders(
     <FoodlistScreen route={{ params: { listId: 'tacos' } }} />,
     {
-      user: isMember ? createCurrentUser() : undefined,
+      user: isSignedIn ? createCurrentUser() : undefined,
       api: {
         'GET /foodlists/tacos': createFoodlist(),
-        [VOTE_ROUTE]: answerVote,
+        [VOTE_ROUTE]: respondToVote,
         ...api,
       },
     },
@@ -112,7 +112,7 @@ describe('rows', () => {
 });
 
 describe('votes', () => {
-  test('show before the server answers', async () => {
+  test('show before the server responds', async () => {
     await renderScreen({ [VOTE_ROUTE]: new Promise(() => {}) });
 
     fireEvent.press(await screen.findByLabelText('Up-vote Luz'));
@@ -147,7 +147,7 @@ describe('votes', () => {
     );
   });
 
-  test('revert when the server refuses them', async () => {
+  test('revert when the server rejects them', async () => {
     await renderScreen({
       [VOTE_ROUTE]: createErrorResponse(404, 'list_item_not_found'),
     });
@@ -176,9 +176,9 @@ describe('votes', () => {
     expect(new Set(renderedIds)).toEqual(new Set(['Luz']));
   });
 
-  test('that remove a restaurant take its row away', async () => {
+  test('that remove a restaurant remove its row', async () => {
     await renderScreen({
-      [VOTE_ROUTE]: request => ({ ...answerVote(request), isRemoved: true }),
+      [VOTE_ROUTE]: request => ({ ...respondToVote(request), isRemoved: true }),
     });
     await screen.findByText('Luz');
     mockApi({
@@ -192,8 +192,8 @@ describe('votes', () => {
     expect(await screen.findByLabelText('Pin 1: Rosa')).toBeOnTheScreen();
   });
 
-  test('ask a guest to sign in', async () => {
-    const { onNavigate } = await renderScreen({}, { isMember: false });
+  test('prompt a guest to sign in', async () => {
+    const { onNavigate } = await renderScreen({}, { isSignedIn: false });
 
     fireEvent.press(await screen.findByLabelText('Up-vote Luz'));
 
@@ -207,7 +207,7 @@ describe('Send to WhatsApp', () => {
     async title => {
       const { services } = await renderScreen(
         { 'GET /foodlists/tacos': createFoodlist({ title }) },
-        { isMember: false },
+        { isSignedIn: false },
       );
 
       fireEvent.press(
@@ -221,7 +221,7 @@ describe('Send to WhatsApp', () => {
     },
   );
 
-  test('says when no app opens the link', async () => {
+  test('shows a message when no app opens the link', async () => {
     const { services } = await renderScreen();
     services.links.openUrl.mockRejectedValue(new Error('No handler'));
 
@@ -246,7 +246,7 @@ test('opens the report form', async () => {
   });
 });
 
-test('says when the list is gone', async () => {
+test('shows a message when the list is gone', async () => {
   await renderScreen({
     'GET /foodlists/tacos': createErrorResponse(404, 'foodlist_not_found'),
   });

@@ -14,15 +14,15 @@ import {
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { FoodlistsScreen } from './FoodlistsScreen';
 
-function renderScreen(api: MockRoutes = {}, { isMember = true } = {}) {
+function renderScreen(api: MockRoutes = {}, { isSignedIn = true } = {}) {
   return renderWithProviders(<FoodlistsScreen />, {
     city: createCity(),
-    user: isMember ? createCurrentUser() : undefined,
+    user: isSignedIn ? createCurrentUser() : undefined,
     api: { 'GET /foodlists': createFoodlistPage(createFoodlist()), ...api },
   });
 }
 
-test('shows a card with its map, seal and counts', async () => {
+test('shows a card with its map, tag and counts', async () => {
   await renderScreen();
 
   expect(await screen.findByTestId('foodlist-card')).toHaveTextContent(
@@ -41,20 +41,20 @@ test('opens a list from its card', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Foodlist', { listId: 'tacos' });
 });
 
-test('shows a follow before the server answers', async () => {
-  let sendAnswer = () => {};
-  const answer = new Promise<void>(resolve => (sendAnswer = resolve));
-  await renderScreen({ 'PUT /foodlists/tacos/follow': answer });
+test('shows a follow before the server responds', async () => {
+  let sendResponse = () => {};
+  const mockResponse = new Promise<void>(resolve => (sendResponse = resolve));
+  await renderScreen({ 'PUT /foodlists/tacos/follow': mockResponse });
 
   fireEvent.press(await screen.findByLabelText('Follow Best tacos'));
 
   expect(await screen.findByLabelText('Unfollow Best tacos')).toBeOnTheScreen();
   expect(screen.getByText(/4 followers/)).toBeOnTheScreen();
   // A mutation that never settles would keep a timer running after the test.
-  await act(async () => sendAnswer());
+  await act(async () => sendResponse());
 });
 
-test('reverts a follow that fails, and says so', async () => {
+test('reverts a follow that fails with an error message', async () => {
   await renderScreen({
     'PUT /foodlists/tacos/follow': createErrorResponse(429, 'rate_limited'),
   });
@@ -78,8 +78,8 @@ test('names the city of a saved list from elsewhere', async () => {
   expect(await screen.findByText(/Lisbon · 2 places/)).toBeOnTheScreen();
 });
 
-test('asks a guest to sign in for Saved lists', async () => {
-  const { onNavigate } = await renderScreen({}, { isMember: false });
+test('prompts a guest to sign in for Saved lists', async () => {
+  const { onNavigate } = await renderScreen({}, { isSignedIn: false });
 
   fireEvent.press(await screen.findByRole('tab', { name: 'Saved lists' }));
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
@@ -88,7 +88,7 @@ test('asks a guest to sign in for Saved lists', async () => {
   expect(getRequests('GET /me/foodlists')).toEqual([]);
 });
 
-test('says when a city has no lists', async () => {
+test('shows a message when a city has no lists', async () => {
   await renderScreen({ 'GET /foodlists': createFoodlistPage() });
 
   expect(

@@ -7,14 +7,14 @@ import { CityHeader } from '../../components/CityHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { useCurrentCity } from '../../context/LocationContext';
 import { useSession } from '../../context/SessionContext';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { CollectionTabs, type CollectionName } from './CollectionTabs';
 import { FoodlistCollection } from './FoodlistCollection';
 
 function CityFoodlists() {
   const { t } = useTranslation('foodlists');
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const city = useCurrentCity();
   return (
     <FoodlistCollection
@@ -28,7 +28,7 @@ function CityFoodlists() {
         action: {
           title: t('emptyCity.action'),
           onPress: () =>
-            requireMember(
+            requireUser(
               () => navigation.navigate('RecommendRestaurant'),
               'recommend',
             ),

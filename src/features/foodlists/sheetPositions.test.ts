@@ -6,7 +6,7 @@ test.each([
   ['a slow, long drag down', 500, 0, 'collapsed'],
   ['a short flick up', 280, -1500, 'expanded'],
   ['a short flick down', 320, 1500, 'collapsed'],
-])('settles the sheet after %s', (_title, offset, velocity, expected) => {
+])('snaps the sheet after %s', (_title, offset, velocity, expected) => {
   const offsets = { expanded: 0, half: 300, collapsed: 600 };
 
   expect(findNearestPosition(offsets, offset, velocity)).toBe(expected);

@@ -3,7 +3,7 @@ export type SheetPosition = 'expanded' | 'half' | 'collapsed';
 /** For each position, how far the sheet sits below its expanded position, in points. */
 export type SheetOffsets = Record<SheetPosition, number>;
 
-/** How long a released sheet is taken to keep its velocity. */
+/** The duration over which the release velocity is projected. */
 const MOMENTUM_SECONDS = 0.15;
 
 /** Returns the position nearest to where a drag released at `offset` with `velocity` (points/s) would stop. */

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import type { FoodlistItem } from '../../api/foodlists';
 import type { VoteValue } from '../../api/votes';
 import { showToast } from '../../components/Toast';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { useOfflineQueue } from '../../offline/OfflineQueueContext';
 
 /** Returns a function that adds a vote to the offline queue. A guest signs in first. */
 export function useCastVote(listId: string) {
   const { t } = useTranslation('foodlists');
   const queue = useOfflineQueue();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   return useCallback(
     ({ restaurant }: FoodlistItem, value: VoteValue) =>
-      requireMember(() => {
+      requireUser(() => {
         queue
           .enqueue({
             kind: 'vote',
@@ -24,6 +24,6 @@ export function useCastVote(listId: string) {
           })
           .catch(() => showToast(t('voteFailed'), 'error'));
       }, 'vote'),
-    [listId, queue, requireMember, t],
+    [listId, queue, requireUser, t],
   );
 }

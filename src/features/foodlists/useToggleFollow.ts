@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import { useFollowFoodlist, type FoodlistDetails } from '../../api/foodlists';
 import { showToast } from '../../components/Toast';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 
 /** Returns a function that follows or unfollows a list. A guest signs in first. */
 export function useToggleFollow() {
   const { t } = useTranslation('foodlists');
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const { mutate } = useFollowFoodlist(error =>
     showToast(t('followFailed', { reason: getErrorMessage(error) }), 'error'),
   );
   return useCallback(
     (list: FoodlistDetails) =>
-      requireMember(
+      requireUser(
         () => mutate({ listId: list.id, isFollowing: !list.isFollowing }),
         'follow',
       ),
-    [mutate, requireMember],
+    [mutate, requireUser],
   );
 }

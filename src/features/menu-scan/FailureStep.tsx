@@ -3,24 +3,24 @@ import { getErrorCodeMessage, OFFLINE_CODE } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/FormScreen';
-import { NO_LINES_CODE, TIMEOUT_CODE } from './useMenuScan';
+import { NO_LINES_CODE, TIMEOUT_CODE, type ScanErrorCode } from './useMenuScan';
 
 /** Sending the same photo again would fail in the same way. */
-const PHOTO_ERROR_CODES = [
+const PHOTO_ERROR_CODES: ScanErrorCode[] = [
   NO_LINES_CODE,
   'unsupported_image',
   'image_too_large',
   'photo_too_large',
 ];
 
-const CAUSES: Record<string, 'noLines' | 'timeout' | 'busy'> = {
+const CAUSES: Partial<Record<ScanErrorCode, 'noLines' | 'timeout' | 'busy'>> = {
   [NO_LINES_CODE]: 'noLines',
   [TIMEOUT_CODE]: 'timeout',
   menu_scan_busy: 'busy',
 };
 
 interface FailureStepProps {
-  errorCode: string;
+  errorCode: ScanErrorCode;
   onResend: () => void;
   onRetake: () => void;
   onAddManually: () => void;

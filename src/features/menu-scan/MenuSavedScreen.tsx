@@ -23,7 +23,7 @@ function getStatus(entry: QueuedMutation | undefined) {
   return entry.status === 'pending' ? 'waiting' : 'failed';
 }
 
-/** Follows its queue entry, so a menu that was waiting shows its Heat as soon as it is sent. */
+/** Follows its queue entry, so a queued menu shows its Heat as soon as it is sent. */
 export function MenuSavedScreen({ route }: Props) {
   const { clientId, payload } = route.params;
   const { t } = useTranslation('menuScan');

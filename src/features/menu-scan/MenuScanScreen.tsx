@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useRestaurant } from '../../api/restaurants';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { useOfflineQueue } from '../../offline/OfflineQueueContext';
 import type { RestaurantChoice } from '../../offline/queueTypes';
 import { useInitialRestaurant } from '../prices/restaurant-picker/useInitialRestaurant';
@@ -24,7 +24,7 @@ type MenuScanParams = {
 
 function NewScan({ params }: { params: MenuScanParams }) {
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const { scan, startScan, resetScan } = useMenuScan();
   const initial = useInitialRestaurant(params.restaurantId);
   const [chosenRestaurant, setChosenRestaurant] = useState(params.restaurant);
@@ -47,7 +47,7 @@ function NewScan({ params }: { params: MenuScanParams }) {
         <FailureStep
           errorCode={scan.errorCode}
           // The scan may have failed because the session ended.
-          onResend={() => requireMember(() => void startScan(scan), 'addPrice')}
+          onResend={() => requireUser(() => void startScan(scan), 'addPrice')}
           onRetake={resetScan}
           onAddManually={openAddMeal}
         />
@@ -82,7 +82,7 @@ export function MenuScanScreen({
 }: StaticScreenProps<MenuScanParams | undefined>) {
   const params = route.params ?? {};
   const queue = useOfflineQueue();
-  // Read once: the entry may be sent while the member is correcting it.
+  // Read once: the entry may be sent while the user is correcting it.
   const [entry] = useState(() =>
     queue
       .getEntries()

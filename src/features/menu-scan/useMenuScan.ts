@@ -1,14 +1,17 @@
 import { useEffect, useRef, useState } from 'react';
-import { getErrorCode } from '../../api/errors';
+import { getErrorCode, type ErrorCode } from '../../api/errors';
 import { scanMenu, type MenuLine } from '../../api/menuScans';
 import { useServices } from '../../context/ServicesContext';
 import type { RestaurantChoice } from '../../offline/queueTypes';
 import type { LocalPhoto } from '../../services';
 
-/** Leaves time for the upload on top of the server's own limit of 45 seconds. */
+/** The server's 45 s timeout, plus time for the upload. */
 export const SCAN_TIMEOUT_MS = 90_000;
 export const TIMEOUT_CODE = 'menu_scan_timeout';
 export const NO_LINES_CODE = 'no_lines';
+
+export type ScanErrorCode =
+  ErrorCode | typeof NO_LINES_CODE | typeof TIMEOUT_CODE;
 
 interface ScanInput {
   photo: LocalPhoto;
@@ -17,7 +20,7 @@ interface ScanInput {
 
 type ScanResult =
   | { status: 'read'; lines: MenuLine[] }
-  | { status: 'failed'; errorCode: string };
+  | { status: 'failed'; errorCode: ScanErrorCode };
 
 export type MenuScan = ScanInput & ({ status: 'reading' } | ScanResult);
 

@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/Toast';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 
 /** Asks for confirmation, blocks `user`, and calls `onBlocked` once the dialog has closed. */
 export function BlockRow({
@@ -18,7 +18,7 @@ export function BlockRow({
   onBlocked: () => void;
 }) {
   const { t } = useTranslation('moderation');
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const setBlocked = useSetBlocked(id);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -37,7 +37,7 @@ export function BlockRow({
         isDestructive
         icon="ban-outline"
         title={t('block.action')}
-        onPress={() => requireMember(() => setIsConfirming(true), 'block')}
+        onPress={() => requireUser(() => setIsConfirming(true), 'block')}
       />
       <ConfirmDialog
         isDestructive

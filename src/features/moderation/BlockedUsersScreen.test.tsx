@@ -10,14 +10,14 @@ import { BlockedUsersScreen } from './BlockedUsersScreen';
 const blockedUser = createUserSummary();
 const FULL_PAGE = { items: [blockedUser], nextCursor: null };
 
-function renderList(answer: object) {
+function renderList(mockResponse: object) {
   return renderWithProviders(<BlockedUsersScreen />, {
     user: createCurrentUser(),
-    api: { 'GET /me/blocks': answer },
+    api: { 'GET /me/blocks': mockResponse },
   });
 }
 
-test('removes a member from the list on Unblock', async () => {
+test('removes a user from the list on Unblock', async () => {
   await renderList(FULL_PAGE);
   const button = await screen.findByRole('button', { name: 'Unblock maya' });
   mockApi({

@@ -18,7 +18,7 @@ export function BlockedUsersScreen() {
         title: t('blockedUsers.emptyTitle'),
         message: t('blockedUsers.emptyMessage'),
       }}
-      // The key stops a recycled row from keeping another member's request state.
+      // The key stops a recycled row from keeping another user's request state.
       renderUser={user => (
         <UserRow
           user={user}

@@ -45,7 +45,7 @@ test('keeps the reason when sending fails', async () => {
   ).toBeChecked();
 });
 
-test('asks a guest to sign in first', async () => {
+test('prompts a guest to sign in first', async () => {
   const { onNavigate } = await reportFalsePrice({});
 
   expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'report' });

@@ -18,7 +18,7 @@ import { Notice } from '../../components/Notice';
 import { SheetScreen } from '../../components/SheetScreen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 const REASONS: { [Target in ReportTargetType]: ReportReason<Target>[] } = {
@@ -45,7 +45,7 @@ export function ReportScreen({ route }: ReportScreenProps) {
   const styles = useStyles();
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const report = useCreateReport(route.params);
   const [selectedReason, setSelectedReason] = useState<ReportReason | null>(
     null,
@@ -79,7 +79,7 @@ export function ReportScreen({ route }: ReportScreenProps) {
         isLoading={report.isPending}
         onPress={() =>
           selectedReason &&
-          requireMember(() => sendReport(selectedReason), 'report')
+          requireUser(() => sendReport(selectedReason), 'report')
         }
       />
     </>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 const BUTTON_SIZE = 58;
@@ -15,12 +15,12 @@ export function AddButton() {
   const styles = useStyles();
   const { t } = useTranslation('nearby');
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   return (
     <Touchable
       aria-label={t('add')}
       onPress={() =>
-        requireMember(() => navigation.navigate('AddSheet'), 'addPrice')
+        requireUser(() => navigation.navigate('AddSheet'), 'addPrice')
       }
       style={styles.button}
     >

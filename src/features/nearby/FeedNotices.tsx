@@ -11,7 +11,7 @@ import { useIsOffline } from '../../offline/useIsOffline';
 import { PendingQueueCard } from '../prices/PendingQueueCard';
 import type { NearbyFeed } from './useNearbyFeed';
 
-/** Says why the list may be out of date, and what is waiting to be sent. */
+/** Renders the reason that the list may be stale, and the offline queue's summary. */
 export function FeedNotices({
   feed: { query, refresh },
 }: {

@@ -23,7 +23,7 @@ const lisbon = createCity({
   lng: -9.1333,
 });
 
-function answerByArea({ params }: MockRequest) {
+function respondByArea({ params }: MockRequest) {
   const dishName = params.cityId ? 'City dish' : 'Nearby dish';
   return createNearby({
     city: params.lat === lisbon.lat ? lisbon : austin,
@@ -33,13 +33,13 @@ function answerByArea({ params }: MockRequest) {
 
 async function renderAtPosition(
   services = createTestServices(),
-  answer = answerByArea,
+  mockResponse = respondByArea,
 ) {
   return renderWithProviders(<NearbyScreen />, {
     city: austin,
     position: TEST_POSITION,
     services,
-    api: { 'GET /nearby': answer },
+    api: { 'GET /nearby': mockResponse },
   });
 }
 
@@ -73,14 +73,14 @@ test('with no price in range, the whole city is offered', async () => {
   );
   await screen.findByText('No prices within 5 km of you');
 
-  mockApi({ 'GET /nearby': answerByArea });
+  mockApi({ 'GET /nearby': respondByArea });
   fireEvent.press(screen.getByRole('button', { name: 'Show all of Austin' }));
 
   expect(await screen.findByText('City dish')).toBeOnTheScreen();
   expect(screen.getByText('Whole city')).toBeOnTheScreen();
 });
 
-test('revoking permission in Settings shows the whole city and says why', async () => {
+test('revoking permission in Settings shows the whole city, with the reason', async () => {
   const { services } = await renderAtPosition();
   await screen.findByText('Nearby dish');
 
@@ -123,7 +123,7 @@ test.each(['timeout', 'unavailable'] as const)(
 test('a chosen city never asks for the position', async () => {
   const { services } = await renderWithProviders(<NearbyScreen />, {
     city: austin,
-    api: { 'GET /nearby': answerByArea },
+    api: { 'GET /nearby': respondByArea },
   });
 
   await returnToForeground();

@@ -276,7 +276,7 @@ describe('states', () => {
     expect(await screen.findByText('$5.00')).toBeOnTheScreen();
   });
 
-  test('a failed refresh keeps the rows and says so', async () => {
+  test('a failed refresh keeps the rows with an error message', async () => {
     await renderNearby();
     await screen.findByText('$4.50');
     mockApi({ 'GET /nearby': createErrorResponse(503, 'service_unavailable') });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { NearbyOverview } from '../../api/nearby';
 import { EmptyState } from '../../components/EmptyState';
 import { useSelectedLocation } from '../../context/LocationContext';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { hasActiveFilter, type FiltersProps } from './filters';
 
 /** Wraps the title after its dash. */
@@ -15,7 +15,7 @@ interface NoMealsProps extends FiltersProps {
   isCompact?: boolean;
 }
 
-/** Explains why there are no cheap eats, and offers the way out. */
+/** Renders the reason that the list has no meals, with an action that widens it. */
 export function NoMeals({
   overview,
   filters,
@@ -24,7 +24,7 @@ export function NoMeals({
 }: NoMealsProps) {
   const { t } = useTranslation('nearby');
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const { mode, dispatchLocation } = useSelectedLocation();
   const { city, cityHasPrices } = overview;
 
@@ -69,7 +69,7 @@ export function NoMeals({
       action={{
         title: t('empty.action'),
         onPress: () =>
-          requireMember(() => navigation.navigate('AddMeal', {}), 'addPrice'),
+          requireUser(() => navigation.navigate('AddMeal', {}), 'addPrice'),
       }}
     />
   );

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { RestaurantImage } from '../../components/RestaurantImage';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { formatDistance, joinDetails } from '../../format';
 import { spacing } from '../../theme';
 
@@ -21,7 +21,7 @@ export const UnpricedRow = memo(function UnpricedRow({
 }) {
   const { t } = useTranslation(['nearby', 'common']);
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const { width, fontScale } = useWindowDimensions();
   const isSingleLine = width / fontScale >= SINGLE_LINE_MIN_WIDTH;
   const { id: restaurantId, name, category, distanceMeters } = restaurant;
@@ -45,7 +45,7 @@ export const UnpricedRow = memo(function UnpricedRow({
         variant="tinted"
         size="small"
         onPress={() =>
-          requireMember(
+          requireUser(
             () => navigation.navigate('AddMeal', { restaurantId }),
             'addPrice',
           )

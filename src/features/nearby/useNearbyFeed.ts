@@ -29,7 +29,7 @@ function isFarFrom(area: NearbyArea, position: Coordinates): boolean {
   );
 }
 
-/** Near me's pages for the selected location, kept in step with the position. */
+/** Near me's pages for the selected location, refetched when the position changes. */
 export function useNearbyFeed(filters: NearbyFilters) {
   const queryClient = useQueryClient();
   const navigation = useNavigation();

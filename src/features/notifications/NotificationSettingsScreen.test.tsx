@@ -30,7 +30,7 @@ function getSwitchValue(label: string) {
   return props.value ?? props.on;
 }
 
-test('says that notifications appear only while the app is open', async () => {
+test('shows that notifications appear only while the app is open', async () => {
   await renderScreen();
 
   expect(screen.getByText(/while Fairplate is open/)).toBeOnTheScreen();
@@ -51,7 +51,7 @@ test.each([
   ]);
 });
 
-test('reverts a change that fails, and says so', async () => {
+test('reverts a change that fails with an error message', async () => {
   await renderScreen({
     [SAVE_ROUTE]: createErrorResponse(503, 'service_unavailable'),
   });
@@ -82,7 +82,7 @@ test('saves a new start of quiet hours', async () => {
   ]);
 });
 
-test('refuses quiet hours that end when they start', async () => {
+test('rejects quiet hours that end when they start', async () => {
   await renderScreen();
 
   fireEvent.press(screen.getByText('Until'));

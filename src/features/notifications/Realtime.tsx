@@ -14,7 +14,7 @@ function invalidateChangedData(
   event: PushEvent,
 ): void {
   if (event.type === 'resync') {
-    // A read that is already under way is recent enough.
+    // A fetch that is in flight is not restarted.
     void queryClient.invalidateQueries(
       { queryKey: foodlistKeys.all },
       { cancelRefetch: false },
@@ -24,7 +24,7 @@ function invalidateChangedData(
   }
 }
 
-function MemberRealtime() {
+function UserRealtime() {
   const { push } = useServices();
   const queryClient = useQueryClient();
   const [notifications, setNotifications] = useState<PushNotification[]>([]);
@@ -65,8 +65,8 @@ function MemberRealtime() {
   ) : null;
 }
 
-/** Keeps a member's data current and shows their notifications, one at a time. Mounted once. */
+/** Keeps a user's data current and shows their notifications, one at a time. Mounted once. */
 export function Realtime() {
   const { user } = useSession();
-  return user ? <MemberRealtime key={user.id} /> : null;
+  return user ? <UserRealtime key={user.id} /> : null;
 }

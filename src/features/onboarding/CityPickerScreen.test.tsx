@@ -19,7 +19,7 @@ const portlands = [
   createCity({ id: '2', name: 'Portland', region: 'Maine' }),
 ];
 
-function answerCities({ params }: MockRequest) {
+function respondWithCities({ params }: MockRequest) {
   return {
     items: { '': [createCity()], port: portlands }[String(params.query)] ?? [],
     nextCursor: null,
@@ -30,7 +30,7 @@ async function renderPicker(failure?: LocationFailure) {
   const result = await renderWithProviders(
     <CityPickerScreen route={{ params: { failure } }} />,
     {
-      api: { 'GET /cities': answerCities, 'GET /nearby': createNearby() },
+      api: { 'GET /cities': respondWithCities, 'GET /nearby': createNearby() },
     },
   );
   await screen.findByText('Austin');
@@ -41,7 +41,7 @@ function typeQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Search for a city'), query);
 }
 
-test('cities of one name are told apart, and the choice is remembered', async () => {
+test('cities of one name are distinguished, and the choice is persisted', async () => {
   await renderPicker();
 
   typeQuery(' port ');
@@ -68,7 +68,7 @@ test('a chosen city is listed as recent next time', async () => {
   expect(await screen.findByText('Maine, United States')).toBeOnTheScreen();
 });
 
-test('a query with no city says so', async () => {
+test('a query with no city renders the empty state', async () => {
   await renderPicker();
 
   typeQuery('qqq');
@@ -112,13 +112,13 @@ test('allowing location in Settings switches to it on return', async () => {
 
 test('a slow fix does not replace a city that was chosen meanwhile', async () => {
   await renderPicker();
-  let answerRequest = (_body: object) => {};
-  mockApi({ 'GET /nearby': new Promise(resolve => (answerRequest = resolve)) });
+  let sendResponse = (_body: object) => {};
+  mockApi({ 'GET /nearby': new Promise(resolve => (sendResponse = resolve)) });
   await pressButton(/Use my location/);
   await waitFor(() => expect(getRequests('GET /nearby')).toHaveLength(1));
 
   await pressButton(/Austin/);
-  await act(async () => answerRequest(createNearby()));
+  await act(async () => sendResponse(createNearby()));
 
   expect(await loadLocation()).toMatchObject({ position: null });
 });

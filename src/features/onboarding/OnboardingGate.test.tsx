@@ -23,7 +23,7 @@ function pressUseLocation() {
   fireEvent.press(screen.getByRole('button', { name: 'Use my location' }));
 }
 
-test('a remembered city skips onboarding', async () => {
+test('a persisted city skips onboarding', async () => {
   await renderGate({ city: createCity() });
 
   expect(screen.getByText('Tabs')).toBeOnTheScreen();
@@ -45,7 +45,7 @@ test('an approximate position ends onboarding', async () => {
 });
 
 test.each(['denied', 'unavailable', 'timeout'] as const)(
-  '%s leads to the city picker with that reason',
+  '%s navigates to the city picker with that reason',
   async failure => {
     const { services, onNavigate } = await renderGate();
     services.location.getCurrentPosition.mockResolvedValue({ status: failure });
@@ -58,7 +58,7 @@ test.each(['denied', 'unavailable', 'timeout'] as const)(
   },
 );
 
-test('offline, onboarding stays and says why', async () => {
+test('offline, onboarding stays, with the reason', async () => {
   await renderGate({ api: { 'GET /nearby': NETWORK_ERROR } });
 
   pressUseLocation();
@@ -67,7 +67,7 @@ test('offline, onboarding stays and says why', async () => {
   expect(screen.queryByText('Tabs')).not.toBeOnTheScreen();
 });
 
-describe("a member's city", () => {
+describe("a user's city", () => {
   const city = createCity();
 
   test('a city chosen offline is saved to the account on reconnection', async () => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSelectedLocation } from '../../context/LocationContext';
 import { OnboardingScreen } from './OnboardingScreen';
-import { useMemberCity } from './useMemberCity';
+import { useUserCity } from './useUserCity';
 
 /**
  * Shows onboarding in place of `children` until there is a city. It wraps the
@@ -10,6 +10,6 @@ import { useMemberCity } from './useMemberCity';
  */
 export function OnboardingGate({ children }: { children: ReactNode }) {
   const { city } = useSelectedLocation();
-  useMemberCity();
+  useUserCity();
   return city ? children : <OnboardingScreen />;
 }

@@ -14,14 +14,16 @@ import { AddPhotoScreen } from './AddPhotoScreen';
 
 const ROUTE = 'POST /restaurants/restaurant-1/photos';
 
-function renderForm(answer: MockRoutes[string] = createRestaurantPhoto()) {
+function renderForm(
+  mockResponse: MockRoutes[string] = createRestaurantPhoto(),
+) {
   return renderWithProviders(
     <AddPhotoScreen
       route={{ params: { restaurantId: 'restaurant-1', photo: TEST_PHOTO } }}
     />,
     {
       user: createCurrentUser(),
-      api: { [ROUTE]: answer },
+      api: { [ROUTE]: mockResponse },
     },
   );
 }
@@ -49,7 +51,7 @@ test('uploads the photo with its category and closes', async () => {
   expect(screen.getByText(/^Photo added/)).toBeOnTheScreen();
 });
 
-test('needs a category', async () => {
+test('requires a category', async () => {
   await renderForm();
 
   await pressButton('Add photo');
@@ -73,7 +75,7 @@ test('shows progress until the upload ends', async () => {
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
 });
 
-test("shows the server's refusal", async () => {
+test("shows the server's rejection", async () => {
   await renderForm(createErrorResponse(422, 'photo_limit_reached'));
 
   await submitMenuPhoto();

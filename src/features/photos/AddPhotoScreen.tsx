@@ -16,7 +16,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import type { LocalPhoto } from '../../services';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { usePhotoPicker } from './usePhotoPicker';
@@ -40,7 +40,7 @@ export function AddPhotoScreen({ route: { params } }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const { fileStore, random } = useServices();
   const upload = useUploadRestaurantPhoto(fileStore, params.restaurantId);
   const previewHeight = useWindowDimensions().height / 3;
@@ -55,7 +55,7 @@ export function AddPhotoScreen({ route: { params } }: Props) {
     upload.reset();
   });
 
-  // An effect, so that the unsaved-changes guard has been lifted before leaving.
+  // An effect, so that the unsaved-changes guard is disabled before navigating.
   useEffect(() => {
     if (upload.isSuccess) {
       showToast(t('form.saved'));
@@ -73,7 +73,7 @@ export function AddPhotoScreen({ route: { params } }: Props) {
 
   // The session can end while the form is open.
   const submitForm = handleSubmit(values =>
-    requireMember(() => uploadPhoto(values), 'addPhoto'),
+    requireUser(() => uploadPhoto(values), 'addPhoto'),
   );
 
   return (

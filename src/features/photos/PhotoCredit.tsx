@@ -13,7 +13,7 @@ interface PhotoCreditProps {
   isOwn: boolean;
 }
 
-/** Who added the photo and when, or its review status. Another member's name opens their profile. */
+/** Who added the photo and when, or its review status. Another user's name opens their profile. */
 export function PhotoCredit({ photo, isOwn }: PhotoCreditProps) {
   const { t } = useTranslation('photos');
   const navigation = useNavigation();

@@ -24,7 +24,7 @@ interface PhotoStripProps {
   onAddPress: () => void;
 }
 
-/** The restaurant's thumbnails, including the member's own unapproved photos. */
+/** The restaurant's thumbnails, including the user's own unapproved photos. */
 export function PhotoStrip({
   restaurant: { id: restaurantId, photos },
   onAddPress,

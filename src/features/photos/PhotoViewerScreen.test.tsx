@@ -45,7 +45,7 @@ test('opens on the chosen photo and steps to the next', async () => {
   expect(screen.getByText('Menu · 3/3')).toBeOnTheScreen();
 });
 
-test("another member's photo can be reported, not deleted", async () => {
+test("another user's photo can be reported, not deleted", async () => {
   const { onNavigate } = await renderViewer([createRestaurantPhoto()]);
 
   await pressButton('Report photo');

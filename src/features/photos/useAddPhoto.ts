@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { getErrorCodeMessage } from '../../api/errors';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { showToast } from '../../components/Toast';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { usePhotoPicker } from './usePhotoPicker';
 
-/** Leads from Add photo through sign-in and the picker to the upload form. */
+/** Requires sign-in, opens the picker, then navigates to the upload form. */
 export function useAddPhoto(restaurant: RestaurantDetail) {
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const { openPhotoPicker, photoPickerOverlays } = usePhotoPicker(photo =>
     navigation.navigate('AddPhoto', { restaurantId: restaurant.id, photo }),
   );
@@ -17,7 +17,7 @@ export function useAddPhoto(restaurant: RestaurantDetail) {
     if (restaurant.isPhotoLimitReached) {
       showToast(getErrorCodeMessage('photo_limit_reached'), 'error');
     } else {
-      requireMember(openPhotoPicker, 'addPhoto');
+      requireUser(openPhotoPicker, 'addPhoto');
     }
   }
 

@@ -8,11 +8,11 @@ import { showToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
 import type { LocalPhoto, PhotoSource } from '../../services';
 
-/** The API's limit, checked here to spare the upload. */
+/** The API's limit, checked here to avoid the upload. */
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
 /**
- * Gets a photo from the camera or the library and explains each failure. Render
+ * Picks a photo from the camera or the library, with a dialog for each failure. Render
  * `photoPickerOverlays` once. `openPhotoPicker` asks for the source; `pickPhoto` takes it.
  */
 export function usePhotoPicker(onPicked: (photo: LocalPhoto) => void) {

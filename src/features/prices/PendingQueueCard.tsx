@@ -16,7 +16,7 @@ export function PendingQueueCard({ style }: { style?: StyleProp<ViewStyle> }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const entries = useQueuedMutations();
-  // A first attempt online is over too soon to be worth moving the list for.
+  // A first attempt online is too brief to justify a layout shift.
   const isDelayed =
     isOffline || entries.some(entry => getRetryErrorCode(entry) !== null);
   const failedEntries = entries.filter(entry => entry.status !== 'pending');

@@ -21,7 +21,7 @@ interface PriceCardProps {
   onPress?: () => void;
 }
 
-/** One of the member's own contributions. A price as everyone sees it is a `MealCard`. */
+/** One of the user's own contributions. A price as everyone sees it is a `MealCard`. */
 export function PriceCard({
   image,
   title,

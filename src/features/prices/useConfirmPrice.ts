@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import type { Meal } from '../../api/types';
 import { showToast } from '../../components/Toast';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { isSameDishName } from '../../domain';
 import {
   useOfflineQueue,
@@ -32,7 +32,7 @@ export interface MealSummary {
 export function useConfirmPrice(transition: 'push' | 'replace' = 'push') {
   const navigation = useNavigation();
   const queue = useOfflineQueue();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const isSubmitting = useRef(false);
 
   const submit = useCallback(
@@ -65,16 +65,16 @@ export function useConfirmPrice(transition: 'push' | 'replace' = 'push') {
     async (summary: MealSummary) => {
       // Stays undefined for a guest, whose confirmation starts only after sign-in.
       let submission: Promise<void> | undefined;
-      requireMember(() => {
+      requireUser(() => {
         submission = submit(summary);
       }, 'addPrice');
       await submission;
     },
-    [requireMember, submit],
+    [requireUser, submit],
   );
 }
 
-/** True while the member's own price for this dish is waiting to send. */
+/** True while the user's own price for this dish is queued. */
 export function useIsPriceQueued(
   restaurantId: string,
   dishName: string,

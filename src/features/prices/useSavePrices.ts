@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/Toast';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { useOfflineQueue } from '../../offline/OfflineQueueContext';
 import type { PricesPayload, QueuedMutation } from '../../offline/queueTypes';
 
@@ -10,7 +10,7 @@ const SAVED_ROUTES = { priceReport: 'PriceSaved', menuLines: 'MenuSaved' };
 
 /**
  * Saves a form's prices through the queue, then leaves the form. `editedEntry` is the entry
- * that they correct. `onRejected` receives the server's refusal while the form is open.
+ * that they correct. `onRejected` receives the server's rejection while the form is open.
  */
 export function useSavePrices(
   editedEntry: QueuedMutation | undefined,
@@ -19,7 +19,7 @@ export function useSavePrices(
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
   const queue = useOfflineQueue();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const [isSaving, setIsSaving] = useState(false);
   // Validation is asynchronous, so a second tap can arrive before the button is disabled.
   const isSaveStarted = useRef(false);
@@ -33,7 +33,7 @@ export function useSavePrices(
     const outcome = await (editedEntry
       ? queue.replace(editedEntry, payload)
       : queue.submit(payload));
-    // The member can close the form meanwhile. A navigation would then act on another route.
+    // The user can close the form meanwhile. A navigation would then act on another route.
     const isFormOpen = navigation.isFocused();
 
     if (outcome.status === 'rejected') {
@@ -60,7 +60,7 @@ export function useSavePrices(
 
   /** Asks for sign-in first if the session ended while the form was open. */
   function savePrices(payload: PricesPayload) {
-    requireMember(() => void submitPayload(payload), 'addPrice');
+    requireUser(() => void submitPayload(payload), 'addPrice');
   }
 
   return { savePrices, isSaving };

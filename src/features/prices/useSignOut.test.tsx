@@ -40,7 +40,7 @@ test('signing out deletes the token and revokes it', async () => {
   expect(await services.secureStore.getSessionToken()).toBeNull();
 });
 
-test('with queued adds, a warning comes first', async () => {
+test('with queued mutations, a warning comes first', async () => {
   await storeQueue(user.id, [
     { payload: createPricePayload(), status: 'failed' },
   ]);

@@ -4,7 +4,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useSession } from '../../context/SessionContext';
 import { useQueuedMutations } from '../../offline/OfflineQueueContext';
 
-/** Asks before signing out, with a warning if adds are unsent. Render `signOutDialog` once. */
+/** Asks before signing out, with a warning if mutations are queued. Render `signOutDialog` once. */
 export function useSignOut() {
   const { t } = useTranslation('prices');
   const { signOut } = useSession();

@@ -33,7 +33,7 @@ test('deletes nothing until DELETE is typed', async () => {
   expect(getRequests('DELETE /me')).toEqual([]);
 });
 
-test('deletes the account, forgets the token and closes', async () => {
+test('deletes the account, deletes the token and closes', async () => {
   const { services, navigation } = await submitConfirmation('Delete ');
 
   await waitFor(() =>
@@ -43,7 +43,7 @@ test('deletes the account, forgets the token and closes', async () => {
   expect(await services.secureStore.getSessionToken()).toBeNull();
 });
 
-test('stays signed in and says so when the request fails', async () => {
+test('stays signed in, with an error message, when the request fails', async () => {
   const { services } = await submitConfirmation('DELETE', {
     'DELETE /me': NETWORK_ERROR,
   });

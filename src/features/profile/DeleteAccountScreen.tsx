@@ -15,10 +15,10 @@ import { showToast } from '../../components/Toast';
 import { useSession } from '../../context/SessionContext';
 import { useOfflineQueue } from '../../offline/OfflineQueueContext';
 import { spacing } from '../../theme';
-import { MemberOnly } from './MemberOnly';
+import { SignedInOnly } from './SignedInOnly';
 
 export function DeleteAccountScreen() {
-  return <MemberOnly>{() => <DeleteAccountForm />}</MemberOnly>;
+  return <SignedInOnly>{() => <DeleteAccountForm />}</SignedInOnly>;
 }
 
 function DeleteAccountForm() {

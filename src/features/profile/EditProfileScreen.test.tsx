@@ -69,7 +69,7 @@ test('keeps the input when saving fails', async () => {
   expect(screen.getByLabelText('Username')).toHaveDisplayValue('sam_cooks');
 });
 
-test('asks before closing with unsaved changes', async () => {
+test('requires confirmation before closing with unsaved changes', async () => {
   await renderForm();
   fireEvent.changeText(screen.getByLabelText('Username'), 'sam_cooks');
 
@@ -78,7 +78,7 @@ test('asks before closing with unsaved changes', async () => {
   expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
 });
 
-test('says that a new photo awaits review', async () => {
+test('shows that a new photo awaits review', async () => {
   await renderForm({
     'GET /me/photo': {
       photo: {
@@ -93,7 +93,7 @@ test('says that a new photo awaits review', async () => {
   expect(await screen.findByText(/once it’s approved/)).toBeOnTheScreen();
 });
 
-test('Ask me also forgets the maps app that the phone remembers', async () => {
+test('Ask me also clears the stored maps app', async () => {
   await saveMapsApp('google');
   await renderForm({ 'PATCH /me': user });
   fireEvent.press(screen.getByRole('radio', { name: 'Ask me' }));

@@ -26,13 +26,13 @@ import {
   showSaveError,
   UsernameField,
 } from '../auth/UsernameField';
-import { MemberOnly } from './MemberOnly';
+import { SignedInOnly } from './SignedInOnly';
 import { ProfilePhotoField } from './ProfilePhotoField';
 
 type ProfileForm = Pick<CurrentUser, 'username' | 'foodFriend' | 'mapsApp'>;
 
 export function EditProfileScreen() {
-  return <MemberOnly>{user => <EditProfileForm user={user} />}</MemberOnly>;
+  return <SignedInOnly>{user => <EditProfileForm user={user} />}</SignedInOnly>;
 }
 
 function EditProfileForm({ user }: { user: CurrentUser }) {
@@ -49,7 +49,7 @@ function EditProfileForm({ user }: { user: CurrentUser }) {
   const { errors, isDirty } = form.formState;
   const foodFriend = useWatch({ control: form.control, name: 'foodFriend' });
 
-  // Leaves after the render that lifts the guard on unsaved changes.
+  // Navigates back after the render that disables the unsaved-changes guard.
   useEffect(() => {
     if (update.isSuccess) {
       navigation.goBack();

@@ -6,7 +6,7 @@ import { ProfileScreen } from './ProfileScreen';
 
 const user = createCurrentUser();
 
-test('invites a guest to sign in', async () => {
+test('prompts a guest to sign in', async () => {
   const { onNavigate } = await renderWithProviders(<ProfileScreen />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
@@ -20,7 +20,7 @@ test.each([
   'Following: 21',
   'First spot: Earned',
   'Price checker: 4 of 10',
-])('shows a member "%s"', async name => {
+])('shows a user "%s"', async name => {
   await renderWithProviders(<ProfileScreen />, { user });
 
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
@@ -47,7 +47,7 @@ test('explains Heat', async () => {
   ).toBeOnTheScreen();
 });
 
-test('says what an unearned badge takes', async () => {
+test('shows the requirement of an unearned badge', async () => {
   await renderWithProviders(<ProfileScreen />, { user });
 
   fireEvent.press(await screen.findByRole('button', { name: /Local legend/ }));
@@ -55,7 +55,7 @@ test('says what an unearned badge takes', async () => {
   expect(await screen.findByText('Reach 250 Heat')).toBeOnTheScreen();
 });
 
-test('returns to the guest state and forgets the token after a 401', async () => {
+test('returns to the guest state and deletes the token after a 401', async () => {
   const { services } = await renderWithProviders(<ProfileScreen />, {
     user,
     api: { 'GET /me': createErrorResponse(401, 'unauthorized') },
@@ -65,7 +65,7 @@ test('returns to the guest state and forgets the token after a 401', async () =>
   expect(await services.secureStore.getSessionToken()).toBeNull();
 });
 
-test('tells the member that a 401 ended their session', async () => {
+test('shows a toast when a 401 ends the session', async () => {
   await renderWithProviders(<ProfileScreen />, {
     user,
     api: { 'GET /me': createErrorResponse(401, 'unauthorized') },

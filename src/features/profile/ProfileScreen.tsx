@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { useSession } from '../../context/SessionContext';
 import { useSignOut } from '../prices/useSignOut';
 import { GuestProfile } from './GuestProfile';
-import { MemberProfile } from './MemberProfile';
+import { ProfileDetails } from './ProfileDetails';
 import { Section } from './Section';
 
 export function ProfileScreen() {
@@ -37,7 +37,7 @@ function OwnProfile({
   const navigation = useNavigation();
   const queryClient = useQueryClient();
 
-  // Other people change Heat and followers, and the tab stays mounted.
+  // Other users change Heat and followers, and the tab stays mounted.
   useFocusEffect(
     useCallback(() => {
       void queryClient.invalidateQueries({ queryKey: currentUserQueryKey });
@@ -45,7 +45,7 @@ function OwnProfile({
   );
 
   return (
-    <MemberProfile profile={user}>
+    <ProfileDetails profile={user}>
       <Section title={t('menu.title')}>
         <ListRow
           icon="pricetags-outline"
@@ -89,6 +89,6 @@ function OwnProfile({
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Section>
-    </MemberProfile>
+    </ProfileDetails>
   );
 }

@@ -25,10 +25,10 @@ function renderProfile(
   );
 }
 
-test('shows a follow before the server answers', async () => {
-  let answerRequest = (_body: object) => {};
+test('shows a follow before the server responds', async () => {
+  let sendResponse = (_body: object) => {};
   await renderProfile({
-    [`PUT ${PATH}/follow`]: new Promise(resolve => (answerRequest = resolve)),
+    [`PUT ${PATH}/follow`]: new Promise(resolve => (sendResponse = resolve)),
   });
 
   await pressButton('Follow');
@@ -36,10 +36,10 @@ test('shows a follow before the server answers', async () => {
   expect(
     await screen.findByRole('button', { name: 'Followers: 39' }),
   ).toBeOnTheScreen();
-  await act(async () => answerRequest({}));
+  await act(async () => sendResponse({}));
 });
 
-test('takes back a follow that fails', async () => {
+test('rolls back a follow that fails', async () => {
   await renderProfile({
     [`PUT ${PATH}/follow`]: createErrorResponse(500, 'internal_error'),
   });
@@ -52,7 +52,7 @@ test('takes back a follow that fails', async () => {
   ).toBeOnTheScreen();
 });
 
-test('asks a guest to sign in before following', async () => {
+test('prompts a guest to sign in before following', async () => {
   const { onNavigate } = await renderProfile({}, {});
 
   await pressButton('Follow');
@@ -90,7 +90,7 @@ test("offers Edit profile instead of Follow and Block on one's own profile", asy
   expect(screen.queryByText(/^(Follow|Block this person)$/)).toBeNull();
 });
 
-test('says that a deleted profile is not found', async () => {
+test('shows that a deleted profile is not found', async () => {
   await renderProfile({
     [`GET ${PATH}`]: createErrorResponse(404, 'user_not_found'),
   });

@@ -15,10 +15,10 @@ import { ListRow } from '../../components/ListRow';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { showToast } from '../../components/Toast';
 import { useSession } from '../../context/SessionContext';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme';
 import { BlockRow } from '../moderation/BlockRow';
-import { MemberProfile } from './MemberProfile';
+import { ProfileDetails } from './ProfileDetails';
 import { Section } from './Section';
 
 export function UserProfileScreen({
@@ -65,7 +65,7 @@ export function UserProfileScreen({
 
   const isOwnProfile = profile.id === user?.id;
   return (
-    <MemberProfile
+    <ProfileDetails
       profile={profile}
       topBar={
         <IconButton
@@ -91,13 +91,13 @@ export function UserProfileScreen({
       }
     >
       {!isOwnProfile && <SafetySection profile={profile} />}
-    </MemberProfile>
+    </ProfileDetails>
   );
 }
 
 function FollowButton({ profile: { id, isFollowing } }: { profile: Profile }) {
   const { t } = useTranslation('profile');
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const setFollowing = useSetFollowing(id);
 
   function toggleFollowing() {
@@ -111,7 +111,7 @@ function FollowButton({ profile: { id, isFollowing } }: { profile: Profile }) {
       title={isFollowing ? t('other.following') : t('other.follow')}
       icon={isFollowing ? 'checkmark' : 'person-add-outline'}
       variant={isFollowing ? 'secondary' : 'primary'}
-      onPress={() => requireMember(toggleFollowing, 'follow')}
+      onPress={() => requireUser(toggleFollowing, 'follow')}
     />
   );
 }

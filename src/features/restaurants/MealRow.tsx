@@ -68,7 +68,7 @@ export function MealRow({
         <PriceText price={meal.currentPrice} city={restaurant.city} />
       </View>
       <View style={lineStyle}>
-        <View style={styles.evidence}>
+        <View style={styles.labelGroup}>
           <LabelChip
             label={meal.label}
             spottedBy={meal.spottedBy}
@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   stackedLine: { alignItems: 'flex-start', gap: spacing.sm },
   dishName: { flexShrink: 1 },
-  evidence: {
+  labelGroup: {
     flexShrink: 1,
     maxWidth: '100%',
     flexDirection: 'row',

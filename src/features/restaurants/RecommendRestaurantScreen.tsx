@@ -22,7 +22,7 @@ import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import type { RestaurantChoice } from '../../offline/queueTypes';
 import {
   createRestaurantChoice,
@@ -88,7 +88,7 @@ export function RecommendRestaurantScreen({ route }: Props) {
   const isLargeText = useIsLargeText();
   // The restaurant page that passes an id has already cached this query.
   const { data: preselected } = useRestaurant(route.params?.restaurantId);
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const recommendation = useRecommendationMutation(recommendRestaurant);
   const {
     control,
@@ -104,7 +104,7 @@ export function RecommendRestaurantScreen({ route }: Props) {
   });
   // The session can end while the form is open.
   const submitForm = handleSubmit(({ restaurant }) =>
-    requireMember(() => recommendation.mutate(restaurant), 'recommend'),
+    requireUser(() => recommendation.mutate(restaurant), 'recommend'),
   );
 
   if (recommendation.data) {

@@ -9,7 +9,7 @@ import {
 import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetRow';
 import { showToast } from '../../components/Toast';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 
 interface RestaurantOptionsSheetProps {
   restaurant: RestaurantDetail;
@@ -27,7 +27,7 @@ export function RestaurantOptionsSheet({
 }: RestaurantOptionsSheetProps) {
   const { t } = useTranslation('restaurants');
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const deleteRecommendation = useDeleteRecommendation();
   const chosenAction = useRef<(() => void) | null>(null);
   const restaurantId = restaurant.id;
@@ -43,14 +43,14 @@ export function RestaurantOptionsSheet({
   }
 
   function openMenuScan() {
-    requireMember(
+    requireUser(
       () => navigation.navigate('MenuScan', { restaurantId }),
       'addPrice',
     );
   }
 
   function recommendRestaurant() {
-    requireMember(
+    requireUser(
       () => navigation.navigate('RecommendRestaurant', { restaurantId }),
       'recommend',
     );

@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenLink } from '../../components/useOpenLink';
 import { VirtualList } from '../../components/VirtualList';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { useIsOffline } from '../../offline/useIsOffline';
 import {
   createThemedStyles,
@@ -76,7 +76,7 @@ export function RestaurantPage({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const confirmPrice = useConfirmPrice();
   const openLink = useOpenLink();
   const { addPhoto, photoPickerOverlays } = useAddPhoto(restaurant);
@@ -91,7 +91,7 @@ export function RestaurantPage({
   const restaurantId = restaurant.id;
 
   function addMeal() {
-    requireMember(
+    requireUser(
       () => navigation.navigate('AddMeal', { restaurantId }),
       'addPrice',
     );

@@ -86,7 +86,7 @@ describe('details', () => {
 });
 
 describe('directions', () => {
-  test("the first use asks for a maps app and saves it to the member's account", async () => {
+  test("the first use asks for a maps app and saves it to the user's account", async () => {
     const { services } = await renderRestaurant(
       {},
       { user, api: { 'PATCH /me': { ...user, mapsApp: 'apple' } } },
@@ -170,7 +170,7 @@ describe('prices', () => {
     expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
   });
 
-  test('a member is not invited to confirm their own price', async () => {
+  test('a user is not prompted to confirm their own price', async () => {
     await renderRestaurant(
       { meals: [createRestaurantMeal({ canConfirm: false })] },
       { user },
@@ -237,7 +237,7 @@ describe('photos', () => {
     ).toBeOnTheScreen();
   });
 
-  test("the member's pending photo is marked as waiting for review", async () => {
+  test("the user's pending photo is marked as waiting for review", async () => {
     await renderRestaurant(
       { photos: [createRestaurantPhoto({ status: 'pending', author: user })] },
       { user },
@@ -280,7 +280,7 @@ describe('options', () => {
 });
 
 describe('states', () => {
-  test('a pending restaurant says that only its author sees it', async () => {
+  test('a pending restaurant shows that only its author sees it', async () => {
     await renderRestaurant({ status: 'pending' }, { user });
 
     expect(
@@ -288,7 +288,7 @@ describe('states', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a closed restaurant says so, and offers no directions', async () => {
+  test('a closed restaurant renders a notice instead of directions', async () => {
     await renderRestaurant({ status: 'removed', removalReason: 'closed' });
 
     expect(
@@ -314,8 +314,8 @@ describe('states', () => {
   test.each([
     [404, 'restaurant_not_found'],
     [422, 'invalid_input'],
-  ])(
-    'a link that the API answers with %i shows that the place is not found',
+  ] as const)(
+    'a %i response renders the not-found state',
     async (status, code) => {
       await renderWithProviders(element, {
         api: { [ROUTE]: createErrorResponse(status, code) },

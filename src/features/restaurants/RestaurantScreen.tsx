@@ -79,7 +79,7 @@ export function RestaurantScreen({
   const { refreshing, onRefresh } = usePullToRefresh(query.refetch);
   const { data: restaurant, error } = query;
 
-  // A mistyped link has an id that the API refuses as invalid.
+  // A mistyped link has an id that the API rejects as invalid.
   const isNotFound =
     hasErrorCode(error, 'restaurant_not_found') ||
     hasErrorCode(error, 'invalid_input');

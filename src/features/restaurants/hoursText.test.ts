@@ -8,7 +8,7 @@ test.each([
   ['00:30', '12:30 AM'],
   ['00:00', 'midnight'],
   ['24:00', 'midnight'],
-])('%s reads "%s"', (time, expectedText) => {
+])('%s renders as "%s"', (time, expectedText) => {
   expect(formatClockTime(time)).toBe(expectedText);
 });
 
@@ -21,7 +21,7 @@ test.each([
   [false, { weekday: 2, time: '08:00', daysAhead: 1 }, 'opens 8 AM tomorrow'],
   [false, { weekday: 7, time: '08:00', daysAhead: 6 }, 'opens Sunday 8 AM'],
 ])(
-  'isOpen %s with nextChange %j reads "%s"',
+  'isOpen %s with nextChange %j renders as "%s"',
   (isOpen, nextChange, expectedText) => {
     expect(formatNextChange(createOpeningHours({ isOpen, nextChange }))).toBe(
       expectedText,
@@ -39,6 +39,6 @@ test.each([
     ],
     '10 AM – 2 PM\n6 PM – 2 AM',
   ],
-])('the periods %j read %j', (periods, expectedText) => {
+])('the periods %j render as %j', (periods, expectedText) => {
   expect(formatPeriods({ weekday: 1, periods })).toBe(expectedText);
 });

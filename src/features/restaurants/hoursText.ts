@@ -10,7 +10,7 @@ export function formatWeekday(weekday: number): string {
   return t('hours.weekdays', { returnObjects: true })[weekday - 1] ?? '';
 }
 
-/** Turns `HH:MM` into "10 PM", "11:30 AM" or "midnight". */
+/** Formats `HH:MM` as "10 PM", "11:30 AM" or "midnight". */
 export function formatClockTime(time: string): string {
   const hour = Number(time.slice(0, 2)) % 24;
   const minutes = time.endsWith(':00') ? '' : time.slice(2);

@@ -56,7 +56,7 @@ describe('Recommend place', () => {
     ]);
   });
 
-  test('needs the "independent, not a chain" confirmation', async () => {
+  test('requires the "independent, not a chain" confirmation', async () => {
     await renderWithRestaurantChosen();
 
     await pressButton('Recommend');
@@ -67,7 +67,7 @@ describe('Recommend place', () => {
     expect(getRequests('POST /recommendations')).toEqual([]);
   });
 
-  test('says when the restaurant still needs a review', async () => {
+  test('shows a message when the restaurant still needs a review', async () => {
     const restaurant = createRestaurantListItem({ status: 'pending' });
     await renderWithRestaurantChosen({
       'POST /recommendations': createRecommendation({ restaurant }),
@@ -108,7 +108,7 @@ describe('My recommendations', () => {
     ['active', false, 'Recommended'],
     ['removed', true, 'Not listed'],
   ] as const)(
-    'status %s with isAuthor %s reads "%s"',
+    'status %s with isAuthor %s renders as "%s"',
     async (status, isAuthor, expectedText) => {
       await renderList([
         createRecommendation({
@@ -121,7 +121,7 @@ describe('My recommendations', () => {
     },
   );
 
-  test('a refused restaurant gives the reason', async () => {
+  test('a rejected restaurant gives the reason', async () => {
     await renderList([
       createRecommendation({
         restaurant: createRestaurantListItem({ status: 'removed' }),

@@ -16,7 +16,7 @@ import {
 import { useSession } from '../../context/SessionContext';
 import { getDirectionsUrl } from './restaurantLinks';
 
-/** A member's choice follows their account; the phone keeps it too, for guests and offline. */
+/** A user's choice follows their account; the phone keeps it too, for guests and offline. */
 function useMapsApp() {
   const { user } = useSession();
   const updateProfile = useUpdateProfile();
@@ -27,7 +27,7 @@ function useMapsApp() {
     void loadMapsApp().then(setStoredApp);
   }, []);
 
-  function rememberMapsApp(mapsApp: MapsApp) {
+  function saveMapsApp(mapsApp: MapsApp) {
     setChosenApp(mapsApp);
     void saveMapsApp(mapsApp);
     if (user) {
@@ -35,14 +35,14 @@ function useMapsApp() {
     }
   }
 
-  return { mapsApp: chosenApp ?? user?.mapsApp ?? storedApp, rememberMapsApp };
+  return { mapsApp: chosenApp ?? user?.mapsApp ?? storedApp, saveMapsApp };
 }
 
 /** `openDirections` asks for a maps app the first time. Render `mapsAppSheet` once. */
 export function useDirections(restaurant: RestaurantDetail) {
   const { t } = useTranslation('restaurants');
   const openLink = useOpenLink();
-  const { mapsApp, rememberMapsApp } = useMapsApp();
+  const { mapsApp, saveMapsApp } = useMapsApp();
   const [purpose, setPurpose] = useState<'directions' | 'setting' | null>(null);
 
   function openDirections() {
@@ -54,7 +54,7 @@ export function useDirections(restaurant: RestaurantDetail) {
   }
 
   function chooseMapsApp(app: MapsApp) {
-    rememberMapsApp(app);
+    saveMapsApp(app);
     setPurpose(null);
     if (purpose === 'directions') {
       openLink(getDirectionsUrl(restaurant, app));

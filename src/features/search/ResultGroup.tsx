@@ -21,7 +21,7 @@ export function ResultGroup({
   const [isExpanded, setIsExpanded] = useState(false);
   const rows = Children.toArray(children);
   const hiddenCount = rows.length - COLLAPSED_ROW_COUNT;
-  // The button would take the place of a single hidden row.
+  // A single hidden row would need no more height than the button.
   const isCollapsed = !isExpanded && hiddenCount > 1;
 
   if (rows.length === 0) {

@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ListSkeleton } from '../../components/Skeleton';
-import { useRequireMember } from '../../context/useRequireMember';
+import { useRequireUser } from '../../context/useRequireUser';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { ResultGroups } from './ResultGroups';
 
@@ -26,7 +26,7 @@ export function SearchOutcome({
 }: SearchOutcomeProps) {
   const { t } = useTranslation('search');
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const isOffline = useIsOffline();
   const search = useSearch({ cityId: city.id, query });
   const results = search.data;
@@ -69,7 +69,7 @@ export function SearchOutcome({
       action={{
         title: t('noMatches.action'),
         onPress: () =>
-          requireMember(
+          requireUser(
             () => navigation.navigate('RecommendRestaurant'),
             'recommend',
           ),

@@ -36,10 +36,10 @@ function createDishResults(...dishNames: string[]) {
   });
 }
 
-function renderSearch(answer: MockRoutes[string]) {
+function renderSearch(mockResponse: MockRoutes[string]) {
   return renderWithProviders(<SearchScreen />, {
     city,
-    api: { 'GET /search': answer },
+    api: { 'GET /search': mockResponse },
   });
 }
 

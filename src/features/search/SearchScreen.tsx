@@ -24,7 +24,7 @@ export function SearchScreen() {
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
-  function rememberQuery() {
+  function addRecentQuery() {
     if (text.trim() !== '') {
       recentSearches.addItem(text.trim());
     }
@@ -38,7 +38,7 @@ export function SearchScreen() {
           placeholder={t('placeholder')}
           value={text}
           onChangeText={setText}
-          onSubmitEditing={rememberQuery}
+          onSubmitEditing={addRecentQuery}
         />
       </CityHeader>
       <ScrollView
@@ -53,7 +53,7 @@ export function SearchScreen() {
           <SearchOutcome
             city={city}
             query={query}
-            onOpenResult={rememberQuery}
+            onOpenResult={addRecentQuery}
           />
         ) : (
           <>

@@ -30,7 +30,7 @@ export const common = {
     said_in_thread: 'Said in the thread',
   },
   labelHint: 'Shows how we know this price',
-  anonymousMember: 'a local',
+  anonymousUser: 'a local',
   categories: {
     mexican: 'Mexican',
     indian: 'Indian',

@@ -174,7 +174,7 @@ export const prices = {
         'People wrote this price in a local food group’s post. Nobody has checked it.',
     },
     viewer: 'You',
-    anonymousMember: 'A local',
+    anonymousUser: 'A local',
     confirmation: '{{name}} confirmed it',
     sources: {
       user: '{{name}} paid this',

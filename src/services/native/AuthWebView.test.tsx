@@ -50,7 +50,7 @@ test.each([
   expect(onError).toHaveBeenCalledWith();
 });
 
-test('keeps showing a form that the server answered with 422', () => {
+test('keeps showing a form that the server responded with 422', () => {
   const { webView, onError } = renderWebView();
 
   fireEvent(webView, 'httpError', { nativeEvent: { statusCode: 422 } });

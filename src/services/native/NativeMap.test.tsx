@@ -74,7 +74,7 @@ test('shows the streets around a single pin', () => {
   expect(northEast.latitude - southWest.latitude).toBeCloseTo(0.004);
 });
 
-test('centres the selected pin', () => {
+test('centers the selected pin', () => {
   renderReadyMap();
 
   screen.rerender(<TestMap selectedPinId="b" />);

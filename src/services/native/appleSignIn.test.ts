@@ -91,7 +91,7 @@ test('rejects an incomplete response', async () => {
   await expect(service.requestCredential()).rejects.toThrow('lacks');
 });
 
-test('needs a Services ID on Android only', () => {
+test('requires a Services ID on Android only', () => {
   const { isSupported } = createAppleSignInService({
     servicesId: undefined,
     redirectUri,

@@ -9,7 +9,7 @@ test.each([
 });
 
 test.each([undefined, '', 'api.example.test', 'https://api.example.test/v1'])(
-  'rejects API_URL %j and says where to set it',
+  'rejects API_URL %j with a message that names its file',
   value => {
     expect(() => parseBuildConfig({ API_URL: value })).toThrow(
       /^API_URL must be .* Set it in \.env/,

@@ -72,7 +72,7 @@ test('uploads a persisted photo from the new container after an app update', asy
   });
 });
 
-test('refuses to build a form for a missing file', async () => {
+test('rejects to build a form for a missing file', async () => {
   mockFileUris.clear();
 
   await expect(fileStore.createPhotoForm(TEST_PHOTO)).rejects.toThrow(

@@ -92,7 +92,7 @@ test('a name that was read twice starts ticked once', async () => {
   expect(await saveLines()).toMatchObject([{ price: '7.25' }]);
 });
 
-test('refuses two ticked lines with one name', async () => {
+test('rejects two ticked lines with one name', async () => {
   await renderReview();
   await typeText('Dish, line 2', 'MIGAS  plate');
   await pressButton('Save 2 prices');
@@ -113,7 +113,7 @@ test('unticking the first of two lines with one name clears the error on the sec
   expect(screen.queryByText(/^Another ticked line/)).toBeNull();
 });
 
-test('refuses an invalid price on a ticked line', async () => {
+test('rejects an invalid price on a ticked line', async () => {
   await renderReview();
   await typeText('Price, line 1', '0');
   await pressButton('Save 2 prices');
@@ -168,7 +168,7 @@ test('cannot save once every line is unticked', async () => {
   ).toBeDisabled();
 });
 
-test('marks the line that the server refused, past an unticked one', async () => {
+test('marks the line that the server rejected, past an unticked one', async () => {
   await renderReview();
   mockApi({
     [SAVE_ROUTE]: createErrorResponse(422, 'offensive_text', {
@@ -182,7 +182,7 @@ test('marks the line that the server refused, past an unticked one', async () =>
   expect(await screen.findByText(/words we don’t allow/)).toBeOnTheScreen();
 });
 
-test('asks before leaving', async () => {
+test('requires confirmation before leaving', async () => {
   await renderReview();
   await pressButton('Close');
 

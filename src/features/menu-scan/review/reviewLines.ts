@@ -21,7 +21,7 @@ export interface ReviewLine {
   dishName: string;
   /** As typed. */
   price: string;
-  /** Null on an added line until the member touches the switch; the name decides meanwhile. */
+  /** Null on an added line until the user touches the switch; the name decides meanwhile. */
   isSideOrDrink: boolean | null;
   flag: LineFlag | null;
 }

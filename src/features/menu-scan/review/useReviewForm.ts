@@ -27,7 +27,7 @@ export type ReviewSource =
     }
   | { editedEntry: QueuedMutation & { payload: MenuLinesPayload } };
 
-/** Names the field that the server refused, or `root`. The server counts only the lines it was sent. */
+/** Returns the field that the server rejected, or `root`. The server counts only the lines it was sent. */
 function getRejectedField(error: unknown, lines: ReviewLine[]) {
   const [path = ''] =
     error instanceof ApiError ? Object.keys(error.fieldErrors) : [];

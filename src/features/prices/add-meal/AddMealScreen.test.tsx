@@ -139,7 +139,7 @@ test.each([
   ['🌮 !', '8', 'Enter the name of the dish.'],
   ['a'.repeat(81), '8', 'Keep the name to 80 characters or fewer.'],
   ['Pad thai', '10000.01', 'The price can’t be more than $10,000.'],
-])('refuses the dish %j at %j with its cause', async (dish, price, message) => {
+])('rejects the dish %j at %j with its cause', async (dish, price, message) => {
   await renderAtRestaurant();
   await fillMeal(dish, price);
 
@@ -149,7 +149,7 @@ test.each([
   expect(getRequests(POST_PRICE)).toEqual([]);
 });
 
-test('a suggested dish fills the name, and an equal price says whose it matches', async () => {
+test('a suggested dish fills the name, and an equal price names its reporter', async () => {
   await renderAtRestaurant();
 
   await pressButton('Migas plate');
@@ -186,7 +186,7 @@ describe('an outlier', () => {
     );
   });
 
-  test('is not saved if the member goes back to change it', async () => {
+  test('is not saved if the user goes back to change it', async () => {
     await saveOutlier();
 
     await pressButton('Change the price');
@@ -206,7 +206,7 @@ describe('Drink or side', () => {
     expect(await saveAndGetBody()).toMatchObject({ isSideOrDrink: true });
   });
 
-  test('keeps the member’s choice when the name changes', async () => {
+  test('keeps the user’s choice when the name changes', async () => {
     await renderAtRestaurant();
     await fillMeal('Fries', '3');
     fireEvent(screen.getByLabelText('Drink or side'), 'valueChange', false);
@@ -216,7 +216,7 @@ describe('Drink or side', () => {
   });
 });
 
-test('a refusal shows its reason and keeps the input', async () => {
+test('a rejection shows its reason and keeps the input', async () => {
   await renderAtRestaurant();
   mockApi({
     [POST_PRICE]: createErrorResponse(422, 'offensive_text', {

@@ -32,7 +32,7 @@ export function AddMealScreen({
     knownMeal,
     isSideOrDrink,
     outlier,
-    answerOutlier,
+    handleOutlierClose,
     isSaving,
     submit,
   } = useAddMealForm(params);
@@ -70,7 +70,7 @@ export function AddMealScreen({
             value={restaurant}
             onChange={field.onChange}
             isLoading={isRestaurantLoading}
-            // A preselection that arrives late answers the missing-restaurant error.
+            // A preselection that arrives late clears the missing-restaurant error.
             error={
               restaurant && !field.value ? undefined : fieldState.error?.message
             }
@@ -115,7 +115,7 @@ export function AddMealScreen({
           price={outlier.price}
           currentPrice={knownMeal.currentPrice}
           city={outlier.restaurant.city}
-          onAnswer={answerOutlier}
+          onClose={handleOutlierClose}
         />
       )}
     </FormScreen>

@@ -8,7 +8,7 @@ interface OutlierDialogProps {
   currentPrice: string;
   city: CurrencyFormat;
   /** Called once the dialog has closed, when a field can take the focus again. */
-  onAnswer: (isRight: boolean) => void;
+  onClose: (isConfirmed: boolean) => void;
 }
 
 /** "Is $85.00 right?" Opens when it mounts. */
@@ -16,24 +16,24 @@ export function OutlierDialog({
   price,
   currentPrice,
   city,
-  onAnswer,
+  onClose,
 }: OutlierDialogProps) {
   const { t } = useTranslation('prices');
-  const [isRight, setIsRight] = useState<boolean | null>(null);
+  const [isConfirmed, setIsConfirmed] = useState<boolean | null>(null);
   const prices = {
     price: formatPrice(price, city),
     currentPrice: formatPrice(currentPrice, city),
   };
   return (
     <ConfirmDialog
-      isVisible={isRight === null}
+      isVisible={isConfirmed === null}
       title={t('outlier.title', prices)}
       message={t('outlier.message', prices)}
       confirmLabel={t('outlier.confirm', prices)}
       cancelLabel={t('outlier.cancel')}
-      onConfirm={() => setIsRight(true)}
-      onCancel={() => setIsRight(false)}
-      onHidden={() => onAnswer(isRight === true)}
+      onConfirm={() => setIsConfirmed(true)}
+      onCancel={() => setIsConfirmed(false)}
+      onHidden={() => onClose(isConfirmed === true)}
     />
   );
 }

@@ -58,7 +58,7 @@ function PriceComparison({
   );
 }
 
-/** Compares only after a price is typed, so the listed price does not lead the answer. */
+/** Compares only after a price is typed, so that the listed price does not bias the input. */
 export function PaidPriceField({
   control,
   rules,

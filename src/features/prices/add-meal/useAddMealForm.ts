@@ -24,11 +24,11 @@ export type AddMealParams = {
 };
 
 export interface AddMealValues {
-  /** Null until the member picks one; the preselected restaurant applies meanwhile. */
+  /** Null until the user picks one; the preselected restaurant applies meanwhile. */
   restaurant: RestaurantChoice | null;
   dishName: string;
   price: string;
-  /** Null until the member touches the switch; the dish's preset applies meanwhile. */
+  /** Null until the user touches the switch; the dish's preset applies meanwhile. */
   isSideOrDrink: boolean | null;
   photo: LocalPhoto | null;
 }
@@ -55,7 +55,7 @@ const FORM_FIELDS: Record<string, keyof AddMealValues | undefined> = {
   lat: 'restaurant',
 };
 
-/** Names the field that the server's rejection is about, or `root` for the whole form. */
+/** Returns the field that the server's rejection is about, or `root` for the whole form. */
 function getRejectedField(error: unknown) {
   const [requestField = ''] =
     error instanceof ApiError ? Object.keys(error.fieldErrors) : [];
@@ -66,7 +66,7 @@ function getRejectedField(error: unknown) {
 export function useAddMealForm(params: AddMealParams) {
   const queue = useOfflineQueue();
 
-  // Read once: the entry may be sent while the member is correcting it.
+  // Read once: the entry may be sent while the user is correcting it.
   const [editedEntry] = useState(() =>
     queue.getEntries().find(entry => entry.clientId === params.editedClientId),
   );
@@ -131,9 +131,9 @@ export function useAddMealForm(params: AddMealParams) {
     }
   }
 
-  function answerOutlier(isRight: boolean) {
+  function handleOutlierClose(isConfirmed: boolean) {
     setOutlier(null);
-    if (isRight && outlier) {
+    if (isConfirmed && outlier) {
       savePrices(outlier);
     } else {
       form.setFocus('price');
@@ -149,7 +149,7 @@ export function useAddMealForm(params: AddMealParams) {
     knownMeal,
     isSideOrDrink,
     outlier,
-    answerOutlier,
+    handleOutlierClose,
     isSaving,
     submit: () => form.handleSubmit(handleValidValues, handleErrors)(),
   };

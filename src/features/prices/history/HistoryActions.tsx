@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { useRequireMember } from '../../../context/useRequireMember';
+import { useRequireUser } from '../../../context/useRequireUser';
 import { formatPrice } from '../../../format';
 import { createRestaurantChoice } from '../../../offline/restaurantChoice';
 import { spacing } from '../../../theme';
@@ -23,7 +23,7 @@ export function HistoryActions({ summary, canConfirm }: HistoryActionsProps) {
   const { restaurant, meal, city } = summary;
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const confirmation = useMutation({ mutationFn: useConfirmPrice('replace') });
   const isQueued =
     useIsPriceQueued(restaurant.id, meal.dishName) && !confirmation.isPending;
@@ -53,7 +53,7 @@ export function HistoryActions({ summary, canConfirm }: HistoryActionsProps) {
       <Button
         title={t('history.differentPrice')}
         variant="secondary"
-        onPress={() => requireMember(openAddMeal, 'addPrice')}
+        onPress={() => requireUser(openAddMeal, 'addPrice')}
       />
     </View>
   );

@@ -13,7 +13,7 @@ import {
 interface LabelMeaningProps {
   label: PriceLabel;
   username?: string;
-  /** Replaces the label's general meaning with one that fits the evidence. */
+  /** Replaces the label's general meaning with one that fits the reports. */
   variant?: 'verifiedByLocals' | 'verifiedByTeam' | 'spottedByViewer';
 }
 
@@ -30,7 +30,7 @@ export function LabelMeaning({ label, username, variant }: LabelMeaningProps) {
         <Icon name={icon} size={18} color={color} />
         <Text weight="bold" color={color} style={styles.title}>
           {t(`common:labels.${label}`, {
-            username: username ?? t('common:anonymousMember'),
+            username: username ?? t('common:anonymousUser'),
           })}
         </Text>
       </View>

@@ -124,7 +124,7 @@ test('a guest who confirms is asked to sign in', async () => {
   );
 });
 
-test('a member is not invited to confirm their own report', async () => {
+test('a user is not prompted to confirm their own report', async () => {
   await renderSheet(createPriceHistory({ canConfirm: false }));
 
   await screen.findByText('theo paid this');
@@ -160,8 +160,8 @@ describe('offline, with no cached history', () => {
   });
 
   test.each([
-    ['spotted by the member', { spottedBy: user }],
-    ['verified, perhaps by the member', { label: 'verified', spottedBy: null }],
+    ['spotted by the user', { spottedBy: user }],
+    ['verified, perhaps by the user', { label: 'verified', spottedBy: null }],
   ] as const)('a price that is %s offers no confirmation', async (_, meal) => {
     await renderOffline(createSpottedMeal(meal));
 

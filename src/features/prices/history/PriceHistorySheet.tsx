@@ -22,7 +22,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { SheetScreen } from '../../../components/SheetScreen';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useSession } from '../../../context/SessionContext';
-import { useRequireMember } from '../../../context/useRequireMember';
+import { useRequireUser } from '../../../context/useRequireUser';
 import { isSamePrice } from '../../../domain';
 import { formatPrice } from '../../../format';
 import { useIsOffline } from '../../../offline/useIsOffline';
@@ -52,7 +52,7 @@ function isSpottedBy(meal: Meal, userId: string): boolean {
   return meal.label === 'spotted' && meal.spottedBy?.id === userId;
 }
 
-/** Without the history, a verified price may rest on the member's own report. */
+/** Without the history, a verified price may rest on the user's own report. */
 function inferCanConfirm({ meal }: MealSummary, userId: string | undefined) {
   if (!userId) {
     return true;
@@ -67,7 +67,7 @@ export function PriceHistorySheet({ route }: Props) {
   const { mealId } = route.params;
   const { t } = useTranslation(['prices', 'common']);
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const { user } = useSession();
   const isOffline = useIsOffline();
   const query = usePriceHistory(mealId);
@@ -173,7 +173,7 @@ export function PriceHistorySheet({ route }: Props) {
               icon="flag-outline"
               variant="textMuted"
               size="small"
-              onPress={() => requireMember(openReport, 'report')}
+              onPress={() => requireUser(openReport, 'report')}
               style={styles.report}
             />
           )}

@@ -33,15 +33,15 @@ export function ReportRow({
 }: ReportRowProps) {
   const { t } = useTranslation('prices');
   const { source, user, isOwn, isConfirmation } = report;
-  const isFromMember = source === 'user' || source === 'menu_scan';
+  const isFromUser = source === 'user' || source === 'menu_scan';
   const name = isOwn
     ? t('history.viewer')
-    : (user?.username ?? t('history.anonymousMember'));
+    : (user?.username ?? t('history.anonymousUser'));
   const Container = onPress ? Touchable : View;
 
   return (
     <Container accessible onPress={onPress} style={styles.row}>
-      {isFromMember ? (
+      {isFromUser ? (
         <Avatar user={user} size={IMAGE_SIZE} />
       ) : (
         <Illustration {...SOURCE_ARTWORK[source]} size={IMAGE_SIZE} />

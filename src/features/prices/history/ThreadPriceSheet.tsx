@@ -6,7 +6,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { SheetScreen } from '../../../components/SheetScreen';
-import { useRequireMember } from '../../../context/useRequireMember';
+import { useRequireUser } from '../../../context/useRequireUser';
 import { formatPrice, type CurrencyFormat } from '../../../format';
 import { LabelMeaning } from './LabelMeaning';
 import { PriceHeading } from './PriceHeading';
@@ -23,7 +23,7 @@ export function ThreadPriceSheet({ route }: Props) {
   const { restaurantId, restaurantName, price, city } = route.params;
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   const openAddMeal = () =>
     navigation.dispatch(StackActions.replace('AddMeal', { restaurantId }));
 
@@ -33,7 +33,7 @@ export function ThreadPriceSheet({ route }: Props) {
         <Button
           title={t('thread.addPrice')}
           icon="add"
-          onPress={() => requireMember(openAddMeal, 'addPrice')}
+          onPress={() => requireUser(openAddMeal, 'addPrice')}
         />
       }
     >

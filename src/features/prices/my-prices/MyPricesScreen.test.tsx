@@ -40,7 +40,7 @@ test('removing the last report leaves the empty state', async () => {
   expect(await screen.findByText('No prices yet')).toBeVisible();
 });
 
-test('a removal that fails says so and keeps the report', async () => {
+test('a failed removal keeps the report, with an error message', async () => {
   await renderMyPrices();
   mockApi({ [DELETE_ROUTE]: NETWORK_ERROR });
 

@@ -35,7 +35,7 @@ export function OwnPriceCard({ report, onRemove }: OwnPriceCardProps) {
         <View style={styles.status}>
           <View style={styles.details}>
             <View style={styles.label}>
-              {/* The label describes the current price, which may no longer be the member's. */}
+              {/* The label describes the current price, which may no longer be the user's. */}
               {!isSamePrice(report.price, meal.currentPrice) && (
                 <Text variant="captionStrong" color="textSecondary">
                   {t('myPrices.currentPrice', {

@@ -35,7 +35,7 @@ async function renderQueue(
   });
 }
 
-test('an add from before a force-quit is listed, and sent on reconnection', async () => {
+test('an entry from before a force-quit is listed, and sent on reconnection', async () => {
   const { services } = await renderQueue([{ payload }], { isConnected: false });
   await screen.findByText('Falafel wrap');
 
@@ -67,7 +67,7 @@ test('Discard removes an entry after a confirmation', async () => {
   expect(getRequests('POST /price-reports')).toEqual([]);
 });
 
-test('Retry sends an entry that was set aside', async () => {
+test('Retry sends a failed entry', async () => {
   await renderQueue([{ payload, status: 'failed' }]);
 
   await pressButton('Retry Falafel wrap');
@@ -85,7 +85,7 @@ describe('PendingQueueCard', () => {
       [{ payload: createVotePayload() }, { payload }],
     ],
     ['1 meal couldn’t be sent', [rejectedEntry, { payload }]],
-  ])('says %j', async (title, entries) => {
+  ])('renders %j', async (title, entries) => {
     await renderQueue(entries, options);
 
     expect(await screen.findByText(title)).toBeVisible();

@@ -50,14 +50,14 @@ export interface BackHandle {
 interface NewRestaurantFormProps {
   city: City;
   initialName: string;
-  /** A new restaurant that the member entered earlier, to correct. */
+  /** A new restaurant that the user entered earlier, to correct. */
   draft?: NewRestaurant;
   onSelect: (restaurant: RestaurantChoice) => void;
   onBack: () => void;
   ref?: Ref<BackHandle>;
 }
 
-/** Sends nothing itself: the restaurant is created with whatever the member adds to it. */
+/** Sends no request: the restaurant is created with whatever the user adds to it. */
 export function NewRestaurantForm({
   city,
   initialName,

@@ -96,7 +96,7 @@ test('a new restaurant that is still queued can be chosen again', async () => {
 });
 
 describe('a new restaurant', () => {
-  test('starts from the search text and takes the member’s position', async () => {
+  test('starts from the search text and takes the user’s position', async () => {
     const { onSelect } = await renderPicker();
     typeInto('Search restaurants', 'Nadia’s ');
     pressText('Add a new place');
@@ -118,7 +118,7 @@ describe('a new restaurant', () => {
     });
   });
 
-  test('needs a name, an address and the independence confirmation', async () => {
+  test('requires a name, an address and the independence confirmation', async () => {
     const { onSelect } = await renderNewRestaurantForm();
 
     pressText('Use this place');
@@ -167,7 +167,7 @@ describe('a new restaurant', () => {
     expect(screen.queryByText('Pinned where you are')).not.toBeOnTheScreen();
   });
 
-  test('asks before going back discards it', async () => {
+  test('requires confirmation before going back discards it', async () => {
     await renderNewRestaurantForm();
     typeInto('Address', '4 River Road');
 

@@ -6,7 +6,7 @@ function NearestRestaurantsObserver() {
   return null;
 }
 
-/** Keeps a member's nearest restaurants cached, so that Add meal can search them offline. */
+/** Keeps a user's nearest restaurants cached, so that Add meal can search them offline. */
 export function RestaurantPrefetch() {
   return useSession().user && <NearestRestaurantsObserver />;
 }

@@ -9,7 +9,7 @@ interface Locatable {
   lng: number | null;
 }
 
-/** Measures on the phone, because a cached list may have been fetched somewhere else. */
+/** Computes distances locally, because a cached list may have been fetched at another position. */
 export function sortByDistance<Item extends Locatable>(
   items: readonly Item[],
   position: Coordinates | null,

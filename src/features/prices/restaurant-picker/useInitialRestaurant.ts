@@ -18,7 +18,7 @@ export function useInitialRestaurant(restaurantId?: string): {
   const nearest = useNearestRestaurants();
   const detail = useRestaurant(restaurantId);
 
-  // The member may have walked to another restaurant since the last fix.
+  // The user may have walked to another restaurant since the last fix.
   const onOpen = useEffectEvent(() => restaurantId ?? void refreshPosition());
   useEffect(() => {
     onOpen();

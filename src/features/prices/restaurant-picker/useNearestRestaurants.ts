@@ -15,7 +15,7 @@ function hasMoved(from: Coordinates | null, to: Coordinates | null): boolean {
     : from !== to;
 }
 
-/** The 200 restaurants nearest to the member, priced or not, nearest first. */
+/** The 200 restaurants nearest to the user, priced or not, nearest first. */
 export function useNearestRestaurants() {
   const { city, position } = useSelectedLocation();
   // The key has no position, so the last list is still there offline from anywhere in the city.

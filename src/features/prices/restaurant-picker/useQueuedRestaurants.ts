@@ -1,7 +1,7 @@
 import { useQueuedMutations } from '../../../offline/OfflineQueueContext';
 import type { NewRestaurant } from '../../../offline/queueTypes';
 
-/** New restaurants that are waiting to send, so that a second dish needs no second form. */
+/** New restaurants in the offline queue, so that a second dish needs no second form. */
 export function useQueuedRestaurants(): NewRestaurant[] {
   const restaurants = new Map<string, NewRestaurant>();
   for (const { payload, status } of useQueuedMutations()) {

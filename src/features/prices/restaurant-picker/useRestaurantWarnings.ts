@@ -15,7 +15,7 @@ interface RestaurantDraft {
   position: Coordinates | null;
 }
 
-/** Looks for a duplicate and a chain's name as the member types. Offline, only for a duplicate. */
+/** Looks for a duplicate and a chain's name as the user types. Offline, only for a duplicate. */
 export function useRestaurantWarnings(city: City, draft: RestaurantDraft) {
   const name = useDebouncedValue(draft.name.trim(), CHECK_DELAY_MS);
   const address = useDebouncedValue(draft.address.trim(), CHECK_DELAY_MS);

@@ -90,7 +90,7 @@ test.each([
     createErrorResponse(404, 'restaurant_not_found'),
     'This price wasn’t sent',
   ],
-])('a report that %s says so', async (_, response, message) => {
+])('a report that %s has its own message', async (_, response, message) => {
   await renderSheet({ response });
 
   expect(await screen.findByText(message)).toBeVisible();
@@ -105,7 +105,7 @@ test('a waiting price shows its label once the connection returns', async () => 
   expect(await screen.findByText('Spotted by sam_eats')).toBeVisible();
 });
 
-test('a refused photo is explained beside the saved price', async () => {
+test('a rejected photo is explained beside the saved price', async () => {
   await renderSheet({ payload: createPricePayload({ photo: TEST_PHOTO }) });
 
   expect(

@@ -30,7 +30,7 @@ type Props = StaticScreenProps<{
   payload: PriceReportPayload;
 }>;
 
-/** Follows its queue entry, so a price that was waiting shows its label as soon as it is sent. */
+/** Follows its queue entry, so a queued price shows its label as soon as it is sent. */
 export function PriceSavedScreen({ route }: Props) {
   const { clientId, payload } = route.params;
   const { restaurant } = payload;
@@ -49,7 +49,7 @@ export function PriceSavedScreen({ route }: Props) {
       title={t(`saved.${variant}.title`)}
       message={t(`saved.${variant}.message`, {
         price: formatPrice(payload.price, restaurant.city),
-        username: report?.matchedUser?.username ?? t('common:anonymousMember'),
+        username: report?.matchedUser?.username ?? t('common:anonymousUser'),
       })}
       isFailed={variant === 'failed'}
       addMore={{ title: t('saved.addAnother'), route: 'AddMeal' }}

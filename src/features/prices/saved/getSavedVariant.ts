@@ -21,7 +21,7 @@ interface SavedState {
   isOffline: boolean;
 }
 
-/** Chooses what the saved sheet says. It claims only what the server has confirmed. */
+/** Selects the saved sheet's variant. Only a server response selects a success variant. */
 export function getSavedVariant({
   payload,
   report,

@@ -7,17 +7,17 @@ import { createTestServices } from '../test/createTestServices';
 import { createCurrentUser } from '../test/factories/users';
 import { mockApi } from '../test/mockApi';
 import { useSession } from './SessionContext';
-import { useRequireMember } from './useRequireMember';
+import { useRequireUser } from './useRequireUser';
 
 const Stack = createNativeStackNavigator();
 const action = jest.fn();
 
 function HomeScreen() {
   const navigation = useNavigation();
-  const requireMember = useRequireMember();
+  const requireUser = useRequireUser();
   return (
     <>
-      <Text onPress={() => requireMember(action)}>Add</Text>
+      <Text onPress={() => requireUser(action)}>Add</Text>
       <Text onPress={() => navigation.navigate('SignIn', {})}>Profile</Text>
     </>
   );

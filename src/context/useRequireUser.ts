@@ -13,34 +13,34 @@ export type SignInReason =
   | 'block';
 
 /**
- * Returns a function that runs `action` at once for a member. A guest goes to sign-in, and
+ * Returns a function that runs `action` at once for a user. A guest goes to sign-in, and
  * the action runs if they come back to this screen signed in. The action is the closure
  * from before sign-in, so it must not read `user` from its render.
  */
-export function useRequireMember() {
+export function useRequireUser() {
   const navigation = useNavigation();
-  const isMember = useSession().user !== null;
+  const isSignedIn = useSession().user !== null;
   const pendingAction = useRef<(() => void) | null>(null);
 
   useFocusEffect(
     useCallback(() => {
       const action = pendingAction.current;
       pendingAction.current = null;
-      if (isMember) {
+      if (isSignedIn) {
         action?.();
       }
-    }, [isMember]),
+    }, [isSignedIn]),
   );
 
   return useCallback(
     (action: () => void, reason?: SignInReason) => {
-      if (isMember) {
+      if (isSignedIn) {
         action();
         return;
       }
       pendingAction.current = action;
       navigation.navigate('SignIn', { reason });
     },
-    [isMember, navigation],
+    [isSignedIn, navigation],
   );
 }

@@ -3,8 +3,8 @@ import { useEffect, type ReactNode } from 'react';
 import type { CurrentUser } from '../../api/types';
 import { useSession } from '../../context/SessionContext';
 
-/** Closes the screen when the session ends under it. */
-export function MemberOnly({
+/** Closes the screen if the session ends while it is mounted. */
+export function SignedInOnly({
   children,
 }: {
   children: (user: CurrentUser) => ReactNode;

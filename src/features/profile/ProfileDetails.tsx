@@ -7,7 +7,7 @@ import { BadgesSection } from './BadgesSection';
 import { ProfileLayout } from './ProfileLayout';
 import { ProfileStats } from './ProfileStats';
 
-interface MemberProfileProps {
+interface ProfileDetailsProps {
   profile: Omit<Profile, 'isFollowing'>;
   topBar?: ReactNode;
   /** Shown between the statistics and the badges. */
@@ -15,13 +15,13 @@ interface MemberProfileProps {
   children: ReactNode;
 }
 
-/** What a member's own profile and another's have in common. */
-export function MemberProfile({
+/** What a user's own profile and another's have in common. */
+export function ProfileDetails({
   profile,
   topBar,
   action,
   children,
-}: MemberProfileProps) {
+}: ProfileDetailsProps) {
   const { t } = useTranslation('profile');
   const isOffline = useIsOffline();
   const { username, cityName } = profile;

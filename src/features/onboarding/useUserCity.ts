@@ -5,8 +5,8 @@ import { useSelectedLocation } from '../../context/LocationContext';
 import { useSession } from '../../context/SessionContext';
 import { useIsOffline } from '../../offline/useIsOffline';
 
-/** Saves a member's chosen city to their account, and restores it on a phone that has none. */
-export function useMemberCity(): void {
+/** Saves a user's chosen city to their account, and restores it on a phone that has none. */
+export function useUserCity(): void {
   const { user } = useSession();
   const { city, mode, dispatchLocation } = useSelectedLocation();
   const isOffline = useIsOffline();
