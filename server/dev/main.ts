@@ -10,7 +10,7 @@ import { createMediaStorage } from '../src/integrations/media/index.js';
 import { createTextRecognizer } from '../src/integrations/ocr/index.js';
 import { createLogger } from '../src/logger.js';
 import { Restaurant } from '../src/models/restaurant.js';
-import { findViewer } from '../src/modules/auth/sessions.js';
+import { findViewer } from '../src/modules/auth/queries.js';
 import { runServer } from '../src/server.js';
 import { upgradeDatabase } from '../src/upgrade-database.js';
 import { createDatabaseIfAbsent } from './databases.js';

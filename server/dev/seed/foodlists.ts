@@ -6,8 +6,8 @@ import {
   publishFoodlist,
 } from '../../src/modules/foodlists/edit-foodlists.js';
 import { addListItem } from '../../src/modules/foodlists/edit-items.js';
-import { followFoodlist } from '../../src/modules/foodlists/follows.js';
-import { recountListVotes } from '../../src/modules/foodlists/vote-counts.js';
+import { followFoodlist } from '../../src/modules/foodlists/follow-queries.js';
+import { recountListVotes } from '../../src/modules/foodlists/vote-queries.js';
 import { refreshRestaurantSummaries } from '../../src/modules/summaries/queries.js';
 import { getDateDaysAgo } from '../../src/time.js';
 import { DEMO_FOODLISTS, type DemoFoodlist } from './foodlist-data.js';

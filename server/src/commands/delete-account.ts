@@ -4,7 +4,7 @@ import { Follow } from '../models/follow.js';
 import { User } from '../models/user.js';
 import { deleteUserIdentities } from '../modules/auth/identities.js';
 import { revokeUserSessions } from '../modules/auth/sessions.js';
-import { unfollowAllFoodlists } from '../modules/foodlists/follows.js';
+import { unfollowAllFoodlists } from '../modules/foodlists/follow-queries.js';
 import { deleteReportsAboutUser } from '../modules/moderation/reports.js';
 import { deletePhotos } from '../modules/photos/photo-deletion.js';
 import { changeRestaurants } from '../modules/restaurant-changes/change-restaurants.js';

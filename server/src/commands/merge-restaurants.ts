@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import { createFieldError } from '../http/api-error.js';
 import { Photo } from '../models/photo.js';
 import { Restaurant } from '../models/restaurant.js';
-import { moveListItemsAndVotes } from '../modules/foodlists/merge-restaurants.js';
+import { moveListItemsAndVotes } from '../modules/foodlists/move-list-items.js';
 import { moveMeals } from '../modules/prices/edit-meals.js';
 import {
   changeRestaurantAsTeam,

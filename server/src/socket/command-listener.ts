@@ -1,10 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import {
-  REALTIME_CHANNEL,
-  type RealtimeCommand,
-} from '../modules/realtime/events.js';
+import { REALTIME_CHANNEL } from '../modules/realtime/queries.js';
+import type { RealtimeCommand } from '../modules/realtime/schemas.js';
 
 const RECONNECT_DELAY_MS = 500;
 const QUERY_TIMEOUT_MS = 5_000;

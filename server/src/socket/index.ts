@@ -8,7 +8,7 @@ import { redeliverMissedNotifications } from '../modules/notifications/delivery.
 import type {
   RealtimeCommand,
   SocketFilter,
-} from '../modules/realtime/events.js';
+} from '../modules/realtime/schemas.js';
 import { listenForCommands } from './command-listener.js';
 import { CLOSE_CODES, UserSocket } from './user-socket.js';
 

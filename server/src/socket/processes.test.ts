@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { Session } from '../models/session.js';
-import { followFoodlist } from '../modules/foodlists/follows.js';
+import { followFoodlist } from '../modules/foodlists/follow-queries.js';
 import { startDatabaseProxy } from '../test/database-proxy.js';
 import { useTestDatabase } from '../test/database.js';
 import { createUser } from '../test/factories.js';

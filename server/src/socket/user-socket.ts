@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { RawData, WebSocket } from 'ws';
 import type { Viewer } from '../http/authentication.js';
-import { findViewer } from '../modules/auth/sessions.js';
+import { findViewer } from '../modules/auth/queries.js';
 import {
   acknowledgeNotification,
   redeliverMissedNotifications,

@@ -1,17 +1,17 @@
 import { Op } from 'sequelize';
 import { beforeEach } from 'vitest';
 import { Notification } from '../models/notification.js';
+import { followFoodlist } from '../modules/foodlists/follow-queries.js';
 import { useTestApp } from './app.js';
 import { setCurrentTime } from './database.js';
 import { runDueJobs } from './due-jobs.js';
-import { createUser, createRestaurant } from './factories.js';
+import { createRestaurant, createUser } from './factories.js';
 import { addListItem } from './foodlist-edits.js';
 import {
   createListedRestaurant,
   createVotes,
   NO_ITEM_FIELDS,
 } from './foodlist-factories.js';
-import { followFoodlist } from '../modules/foodlists/follows.js';
 
 export function countSentNotifications(user: { id: string }) {
   return Notification.count({

@@ -1,10 +1,9 @@
 import type { Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { enqueueJob } from '../../database/enqueue-job.js';
-import { executeStatement } from '../../database/query.js';
 import { Identity, PROVIDERS } from '../../models/identity.js';
+import { deleteUnfinishedSignIns } from './queries.js';
 
 export const REVOKE_APPLE_GRANT_JOB = 'revoke_apple_grant';
 
@@ -77,12 +76,7 @@ export async function deleteUserIdentities(
   const identities = await Identity.findAll({ where: { userId }, transaction });
   const subjects = identities.map(identity => identity.subject);
   const emails = identities.flatMap(identity => identity.email ?? []);
-  await executeStatement(
-    sql`DELETE FROM one_time_tokens
-      WHERE payload #>> '{claims,subject}' = ANY(${subjects}::text[])
-        OR coalesce(payload #>> '{claims,email}', payload ->> 'unprovenEmail') = ANY(${emails}::text[])`,
-    transaction,
-  );
+  await deleteUnfinishedSignIns(subjects, emails, transaction);
   await Identity.destroy({ where: { userId }, transaction });
   for (const { appleGrant } of identities) {
     if (appleGrant) {

@@ -4,8 +4,8 @@ import { expectDerivedDataToMatchSources } from '../../test/consistency.js';
 import { useTestDatabase } from '../../test/database.js';
 import {
   createCity,
-  createUser,
   createRestaurant,
+  createUser,
 } from '../../test/factories.js';
 import {
   addListItem,
@@ -25,8 +25,8 @@ import {
   NO_ITEM_FIELDS,
 } from '../../test/foodlist-factories.js';
 import { deleteUserVotes } from '../votes/votes.js';
-import { followFoodlist, unfollowAllFoodlists } from './follows.js';
-import { moveListItemsAndVotes } from './merge-restaurants.js';
+import { followFoodlist, unfollowAllFoodlists } from './follow-queries.js';
+import { moveListItemsAndVotes } from './move-list-items.js';
 import { getFoodlist } from './read-foodlists.js';
 
 useTestDatabase();

@@ -1,8 +1,6 @@
 import { Op, type Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
-import { selectRows } from '../../database/query.js';
 import {
   ApiError,
   createFieldError,
@@ -12,8 +10,8 @@ import { Foodlist } from '../../models/foodlist.js';
 import { ListItem } from '../../models/list-item.js';
 import { getCity } from '../cities/get-city.js';
 import { defineNameSchema } from '../text/schemas.js';
-import { VISIBLE_ITEMS } from './item-sql.js';
 import { announceListChange } from './list-changes.js';
+import { hasVisibleItems } from './queries.js';
 
 export const foodlistFieldsSchema = z.object({
   title: defineNameSchema(80),
@@ -74,11 +72,7 @@ export async function publishFoodlist(
   transaction: Transaction,
 ): Promise<void> {
   const list = await lockFoodlist(listId, transaction);
-  const visibleItems = await selectRows(
-    sql`SELECT FROM ${VISIBLE_ITEMS} WHERE list_id = ${listId}`,
-    transaction,
-  );
-  if (visibleItems.length === 0) {
+  if (!(await hasVisibleItems(listId, transaction))) {
     throw new ApiError(
       422,
       'foodlist_empty',

@@ -1,7 +1,5 @@
 import type { Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
 import { z } from 'zod';
-import { selectRows } from '../../database/query.js';
 import type { PriceRules } from '../../domain/parse-price.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
 import {
@@ -11,14 +9,12 @@ import {
 } from '../../http/api-error.js';
 import type { Foodlist } from '../../models/foodlist.js';
 import { ListItem } from '../../models/list-item.js';
-import type { RestaurantStatus } from '../../models/restaurant.js';
 import { parsePriceField } from '../prices/parse-price.js';
 import { changeRestaurant } from '../restaurant-changes/change-restaurants.js';
 import { defineNameSchema } from '../text/schemas.js';
 import { lockFoodlist } from './edit-foodlists.js';
 import { announceListChange } from './list-changes.js';
-import { recountListVotes } from './vote-counts.js';
-import { buildEligibleDownvoteCount } from './vote-removal.js';
+import { recountListVotes } from './vote-queries.js';
 
 export const MAX_LIST_ITEM_COUNT = 50;
 
@@ -30,32 +26,6 @@ export const listItemFieldsSchema = z.object({
 });
 
 type ListItemFields = z.output<typeof listItemFieldsSchema>;
-
-export interface EditableItem extends Pick<
-  ListItem,
-  | 'restaurantId'
-  | 'dishName'
-  | 'threadPrice'
-  | 'upvoteCount'
-  | 'downvoteCount'
-  | 'removedAt'
-> {
-  restaurantName: string;
-  restaurantStatus: RestaurantStatus;
-  address: string;
-  eligibleDownvoteCount: number;
-}
-
-/** Every item of a list in order, those that users cannot see included. */
-export function listEditableItems(listId: string): Promise<EditableItem[]> {
-  return selectRows<EditableItem>(sql`
-    SELECT restaurant_id AS "restaurantId", name AS "restaurantName", status AS "restaurantStatus", address,
-      dish_name AS "dishName", thread_price AS "threadPrice", upvote_count AS "upvoteCount",
-      downvote_count AS "downvoteCount", ${buildEligibleDownvoteCount(new Date())} AS "eligibleDownvoteCount",
-      removed_at AS "removedAt"
-    FROM list_items JOIN restaurants ON restaurants.id = restaurant_id
-    WHERE list_id = ${listId} ORDER BY position, restaurant_id`);
-}
 
 function listItemsInOrder(
   listId: string,

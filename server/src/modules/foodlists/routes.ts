@@ -7,7 +7,7 @@ import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { cityIdSchema } from '../cities/city-response.js';
-import { followFoodlist, unfollowFoodlists } from './follows.js';
+import { followFoodlist, unfollowFoodlists } from './follow-queries.js';
 import {
   getFoodlist,
   listCityFoodlists,

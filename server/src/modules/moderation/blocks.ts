@@ -1,10 +1,10 @@
-import sql from 'sql-template-tag';
 import { runInTransaction } from '../../database/connection.js';
 import type { Viewer } from '../../http/authentication.js';
 import type { Page } from '../../http/pagination.js';
 import { Block } from '../../models/block.js';
 import { Follow } from '../../models/follow.js';
 import { lockUserPair } from '../users/lock-user-pair.js';
+import { buildBlockedUsersQuery } from '../users/queries.js';
 import { selectUserPage } from '../users/user-page.js';
 import type { UserSummary } from '../users/user-summary.js';
 
@@ -35,8 +35,5 @@ export function listBlockedUsers(
   viewer: Viewer,
   cursor: string | undefined,
 ): Promise<Page<UserSummary>> {
-  return selectUserPage(
-    sql`SELECT * FROM users WHERE id = ANY(${viewer.blockedUserIds}::uuid[])`,
-    cursor,
-  );
+  return selectUserPage(buildBlockedUsersQuery(viewer), cursor);
 }

@@ -8,7 +8,7 @@ import {
   countSentNotifications,
   useNotificationApp,
 } from '../../test/notification-app.js';
-import { unfollowFoodlists } from '../foodlists/follows.js';
+import { unfollowFoodlists } from '../foodlists/follow-queries.js';
 import {
   acknowledgeNotification,
   redeliverMissedNotifications,

@@ -1,13 +1,11 @@
 import { Op, type Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
 import { runInTransaction } from '../../database/connection.js';
 import { enqueueJob } from '../../database/enqueue-job.js';
-import { selectRows } from '../../database/query.js';
 import { Notification } from '../../models/notification.js';
 import { User } from '../../models/user.js';
 import { DAY_MS, getDateDaysAgo } from '../../time.js';
 import { publishEvent } from '../realtime/events.js';
-import type { NotificationContent } from '../realtime/schemas.js';
+import { listWaitingNotifications } from './queries.js';
 import { getQuietHoursEnd } from './quiet-hours.js';
 
 export const DELIVER_NOTIFICATIONS_JOB = 'deliver_notifications';
@@ -15,12 +13,6 @@ export const DELIVER_NOTIFICATIONS_JOB = 'deliver_notifications';
 const DAILY_NOTIFICATION_CAP = 3;
 /** A missed notification that is older than this is no longer news. */
 const MISSED_MAX_AGE_DAYS = 7;
-
-interface WaitingNotification {
-  id: string;
-  /** Null if the user would no longer get it: its toggle is off, its list or restaurant is gone, or its voter is blocked. */
-  content: NotificationContent | null;
-}
 
 /** Serialises deliveries to one user, which makes the cap hold for concurrent triggers. */
 function lockRecipient(
@@ -31,27 +23,6 @@ function lockRecipient(
     transaction,
     lock: transaction.LOCK.NO_KEY_UPDATE,
   });
-}
-
-function listWaitingNotifications(
-  user: User,
-  transaction: Transaction,
-): Promise<WaitingNotification[]> {
-  return selectRows<WaitingNotification>(
-    sql`SELECT notifications.id, CASE
-        WHEN type = 'list_changed' AND ${user.notifyListChanges} THEN (
-          SELECT json_build_object('id', notifications.id, 'type', type, 'listId', ref_id, 'listTitle', title)
-          FROM foodlists JOIN follows ON (follower_id, target_type, target_id) = (user_id, 'list', foodlists.id)
-          WHERE foodlists.id = ref_id AND published_at IS NOT NULL)
-        WHEN type = 'upvote' AND ${user.notifyUpvotes} THEN (
-          SELECT json_build_object('id', notifications.id, 'type', type, 'restaurantId', ref_id, 'restaurantName', name)
-          FROM restaurants WHERE restaurants.id = ref_id AND status = 'active'
-            AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = user_id AND blocked_id = voter_id))
-      END AS content
-      FROM notifications WHERE user_id = ${user.id} AND sent_at IS NULL AND dropped_at IS NULL
-      ORDER BY created_at, id`,
-    transaction,
-  );
 }
 
 async function deliverWaitingNotifications(

@@ -8,12 +8,12 @@ import { waitForBlockedQueries } from '../../test/database.js';
 import { runDueJobs } from '../../test/due-jobs.js';
 import {
   createCity,
-  createUser,
   createPrice,
   createRestaurant,
+  createUser,
 } from '../../test/factories.js';
 import { createPublishedList } from '../../test/foodlist-factories.js';
-import { followFoodlist } from '../foodlists/follows.js';
+import { followFoodlist } from '../foodlists/follow-queries.js';
 import { lockRestaurants } from '../restaurant-changes/queries.js';
 import { importRestaurants } from './import-restaurants.js';
 import type { OsmElement, Tags } from './osm-file.js';

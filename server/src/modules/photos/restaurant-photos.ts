@@ -1,21 +1,16 @@
 import type { Transaction } from 'sequelize';
-import sql, { type Sql } from 'sql-template-tag';
 import { ApiError, createNotFoundError } from '../../http/api-error.js';
-import type { Viewer } from '../../http/authentication.js';
 import type { MediaStorage } from '../../integrations/media/index.js';
 import { Meal } from '../../models/meal.js';
 import { Photo, type PhotoCategory } from '../../models/photo.js';
 import { runOnce } from '../client-mutations/run-once.js';
 import { changeRestaurantAsUser } from '../restaurant-changes/change-restaurants.js';
-import { buildPhotoVisibilityCondition } from '../visibility/queries.js';
 import { storePhotoFiles } from './photo-files.js';
+import type { RestaurantPhotoRow } from './queries.js';
 import { presentPhoto, type RestaurantPhoto } from './schemas.js';
 
 /** Per user and restaurant. Rejected photos do not count. */
 export const MAX_PHOTOS_PER_USER = 5;
-const MAX_LISTED_PHOTOS = 40;
-
-export type RestaurantPhotoRow = Omit<RestaurantPhoto, 'url' | 'thumbnailUrl'>;
 
 interface PhotoSubmission {
   restaurantId: string;
@@ -106,24 +101,4 @@ export async function addRestaurantPhoto(
     ...stored,
     author: { id: userId, username: author.username },
   });
-}
-
-/**
- * The `RestaurantPhotoRow`s that `viewer` may see, as an array, for a query that joins `restaurant_summaries AS
- * summaries`. The order is the viewer's pending photos, the cover, the rest with menus after the others, and the viewer's
- * rejected photos. The limit never drops the viewer's own, which they may want to delete.
- */
-export function buildRestaurantPhotosArray(viewer: Viewer | null): Sql {
-  const viewerId = viewer?.id ?? null;
-  return sql`ARRAY(
-    SELECT json_build_object('id', photos.id, 'status', status, 'category', photos.category, 'createdAt', photos.created_at,
-      'author', (SELECT json_build_object('id', id, 'username', username) FROM users WHERE id = user_id))
-    FROM (
-      SELECT * FROM photos
-      WHERE restaurant_id = summaries.restaurant_id AND ${buildPhotoVisibilityCondition(viewer)}
-      ORDER BY (user_id = ${viewerId} OR id = summaries.cover_photo_id) IS TRUE DESC, status = 'rejected', created_at DESC
-      LIMIT ${MAX_LISTED_PHOTOS}
-    ) photos
-    ORDER BY status = 'rejected', status = 'approved', photos.id IS DISTINCT FROM summaries.cover_photo_id,
-      status = 'approved' AND photos.category = 'menu', photos.created_at DESC)`;
 }

@@ -4,7 +4,7 @@ import { createNotFoundError } from '../../http/api-error.js';
 import { Meal } from '../../models/meal.js';
 import { Photo } from '../../models/photo.js';
 import { PriceReport } from '../../models/price-report.js';
-import { moveOpenReports } from '../moderation/move-open-reports.js';
+import { moveOpenReports } from '../moderation/queries.js';
 import { changeRestaurantsOfRows } from '../restaurant-changes/change-restaurants.js';
 import { listMealReports, matchReport, saveMealState } from './meal-state.js';
 

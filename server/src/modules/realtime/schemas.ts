@@ -61,3 +61,13 @@ export type RealtimeEvent = Exclude<
   ServerMessage,
   { type: 'ready' | 'heartbeat' }
 >;
+
+/** Selects the sockets of one user or one session. With neither field, it selects all sockets. */
+export interface SocketFilter {
+  userId?: string;
+  sessionId?: string;
+}
+
+export type RealtimeCommand =
+  | { action: 'send'; filter: SocketFilter; event: RealtimeEvent }
+  | { action: 'close'; filter: SocketFilter };

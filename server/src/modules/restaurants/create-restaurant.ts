@@ -1,28 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import type { Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
-import { selectRows } from '../../database/query.js';
-import { SAME_SITE_METERS } from '../../domain/distance.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
 import { Restaurant } from '../../models/restaurant.js';
 import { isSuspectedChain } from '../chains/suspected-chains.js';
-import type { CityResponse } from '../cities/city-response.js';
 import { getCity } from '../cities/get-city.js';
 import { runOnce } from '../client-mutations/run-once.js';
-import { buildPoint, readPosition, type Position } from '../geo/position.js';
+import { readPosition, type Position } from '../geo/position.js';
 import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
-import { buildRestaurantVisibilityCondition } from '../visibility/queries.js';
 import { assertInoffensiveText } from '../text/offensive-text.js';
 import { geocodeAddress } from './geocode-address.js';
+import { presentListItem } from './list-item.js';
 import {
-  buildListItemColumns,
-  presentListItem,
-  RESTAURANT_TABLES,
-  type ListItemRow,
-} from './list-item.js';
+  findDuplicate,
+  findListItemRow,
+  type LocatedDraft,
+} from './queries.js';
 import { resolveRestaurantCity } from './restaurant-city.js';
 import type { NewRestaurant } from './schemas.js';
 
@@ -30,14 +24,6 @@ interface RestaurantDraft extends Partial<Position> {
   cityId: string;
   name: string;
   address?: string;
-}
-
-interface LocatedDraft {
-  name: string;
-  address: string;
-  city: CityResponse;
-  /** Null if the moderator has to set it. */
-  position: Position | null;
 }
 
 async function locateDraft(draft: RestaurantDraft): Promise<LocatedDraft> {
@@ -49,25 +35,6 @@ async function locateDraft(draft: RestaurantDraft): Promise<LocatedDraft> {
     ? await resolveRestaurantCity(position, chosenCity)
     : chosenCity;
   return { name, address, city, position };
-}
-
-/** A restaurant that `viewer` can see, with the same name, within 100 m or at the same address. */
-async function findDuplicate(
-  { name, address, city, position }: LocatedDraft,
-  viewer: Viewer,
-  transaction?: Transaction,
-): Promise<ListItemRow | undefined> {
-  const point = buildPoint(position);
-  const [duplicate] = await selectRows<ListItemRow>(
-    sql`SELECT ${buildListItemColumns(position)} FROM ${RESTAURANT_TABLES}
-      WHERE restaurants.search_text = ${normalizeSearchText(name)} AND summaries.currency = ${city.currency}
-        AND restaurants.status <> 'removed' AND ${buildRestaurantVisibilityCondition(viewer.id)}
-        AND (summaries.position <-> ${point} <= ${SAME_SITE_METERS}
-          OR (restaurants.city_id = ${city.id} AND address_search_text = ${normalizeSearchText(address) || null}))
-      ORDER BY summaries.is_listed DESC, "distanceMeters" LIMIT 1`,
-    transaction,
-  );
-  return duplicate;
 }
 
 /** The warnings that the form shows before saving. */
@@ -120,9 +87,7 @@ export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
       return { restaurantId: id, isDuplicate: false };
     },
   );
-  const [row] = await selectRows<ListItemRow>(
-    sql`SELECT ${buildListItemColumns(null)} FROM ${RESTAURANT_TABLES} WHERE restaurants.id = ${restaurantId}`,
-  );
+  const row = await findListItemRow(restaurantId);
   if (!row) {
     throw createNotFoundError('restaurant', restaurantId);
   }

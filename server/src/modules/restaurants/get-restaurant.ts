@@ -1,9 +1,6 @@
-import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
-import type { OpeningHours, Restaurant } from '../../models/restaurant.js';
-import { CITY_JSON } from '../cities/city-response.js';
+import type { OpeningHours } from '../../models/restaurant.js';
 import {
   getMinuteOfWeek,
   getOpeningStatus,
@@ -11,35 +8,13 @@ import {
 } from '../opening-hours/opening-status.js';
 import { MINUTES_PER_DAY } from '../opening-hours/weekly-hours.js';
 import {
-  buildRestaurantPhotosArray,
   MAX_PHOTOS_PER_USER,
   presentRestaurantPhoto,
-  type RestaurantPhotoRow,
 } from '../photos/restaurant-photos.js';
 import { listRestaurantMeals } from '../prices/read-meals.js';
-import { buildRestaurantVisibilityCondition } from '../visibility/queries.js';
-import {
-  buildListItemColumns,
-  presentListItem,
-  RESTAURANT_TABLES,
-  type ListItemRow,
-} from './list-item.js';
+import { presentListItem } from './list-item.js';
+import { findDetailRow } from './queries.js';
 import type { RestaurantDetail } from './schemas.js';
-
-type DetailRow = ListItemRow &
-  Pick<
-    Restaurant,
-    | 'phone'
-    | 'whatsapp'
-    | 'website'
-    | 'menuUrl'
-    | 'hours'
-    | 'removalReason'
-    | 'mergedIntoId'
-  > &
-  Pick<RestaurantDetail, 'city' | 'isFromOpenStreetMap' | 'isRecommended'> & {
-    photos: RestaurantPhotoRow[];
-  };
 
 function presentOpeningHours(
   hours: OpeningHours,
@@ -61,17 +36,8 @@ export async function getRestaurantDetail(
   viewer: Viewer | null,
 ): Promise<RestaurantDetail> {
   const viewerId = viewer?.id ?? null;
-  const [[row], meals] = await Promise.all([
-    selectRows<DetailRow>(sql`
-      SELECT ${buildListItemColumns(null)}, phone, whatsapp, website, menu_url AS "menuUrl", hours,
-        removal_reason AS "removalReason", merged_into_id AS "mergedIntoId", ${CITY_JSON} AS city,
-        external_place_id IS NOT NULL AS "isFromOpenStreetMap",
-        EXISTS (
-          SELECT FROM votes WHERE restaurant_id = restaurants.id AND user_id = ${viewerId} AND list_id IS NULL AND value = 1
-        ) AS "isRecommended",
-        ${buildRestaurantPhotosArray(viewer)} AS photos
-      FROM ${RESTAURANT_TABLES} JOIN cities ON cities.id = restaurants.city_id
-      WHERE restaurants.id = ${restaurantId} AND ${buildRestaurantVisibilityCondition(viewerId)}`),
+  const [row, meals] = await Promise.all([
+    findDetailRow(restaurantId, viewer),
     listRestaurantMeals(restaurantId, viewer),
   ]);
   if (!row) {

@@ -1,23 +1,16 @@
-import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { runInTransaction } from '../../database/connection.js';
-import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
-import {
-  createPage,
-  decodeCursor,
-  PAGE_SIZE,
-  type Page,
-} from '../../http/pagination.js';
+import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { idSchema } from '../../http/validation.js';
 import { castVote } from '../votes/votes.js';
+import { presentListItem } from './list-item.js';
 import {
-  buildListItemColumns,
-  presentListItem,
-  RESTAURANT_TABLES,
-  type ListItemRow,
-} from './list-item.js';
+  findRecommendationRow,
+  listRecommendationRows,
+  type RecommendationRow,
+} from './recommendation-queries.js';
 import type { Recommendation } from './schemas.js';
 
 const cursorSchema = z.tuple([
@@ -27,23 +20,6 @@ const cursorSchema = z.tuple([
     .transform(text => new Date(Number(text))),
   idSchema,
 ]);
-
-type RecommendationRow = ListItemRow &
-  Pick<Recommendation, 'removalReason' | 'mergedIntoId' | 'isAuthor'> & {
-    createdAt: Date;
-  };
-
-/** One row for each restaurant that `viewer` recommended or added. */
-function buildRecommendationsQuery(viewer: Viewer): Sql {
-  return sql`SELECT ${buildListItemColumns(null)}, removal_reason AS "removalReason", merged_into_id AS "mergedIntoId",
-      (created_by = ${viewer.id}) IS TRUE AS "isAuthor", entries.created_at AS "createdAt"
-    FROM ${RESTAURANT_TABLES} JOIN (
-      SELECT restaurant_id, max(created_at) AS created_at FROM (
-        SELECT restaurant_id, created_at FROM votes WHERE user_id = ${viewer.id} AND list_id IS NULL AND value = 1
-        UNION ALL SELECT id, created_at FROM restaurants WHERE created_by = ${viewer.id}
-      ) contributions GROUP BY restaurant_id
-    ) entries ON entries.restaurant_id = restaurants.id`;
-}
 
 function presentRecommendation(
   row: RecommendationRow,
@@ -65,10 +41,7 @@ export async function listRecommendations(
   cursor?: string,
 ): Promise<Page<Recommendation>> {
   const after = decodeCursor(cursorSchema, cursor);
-  const rows =
-    await selectRows<RecommendationRow>(sql`${buildRecommendationsQuery(viewer)}
-    WHERE ${after ? sql`(entries.created_at, restaurants.id) < (${after[0]}, ${after[1]})` : sql`true`}
-    ORDER BY entries.created_at DESC, restaurants.id DESC LIMIT ${PAGE_SIZE + 1}`);
+  const rows = await listRecommendationRows(viewer, after);
   return createPage(
     rows,
     row => presentRecommendation(row, viewer),
@@ -86,10 +59,7 @@ export function createRecommendation(
       { userId: viewer.id, listId: null, restaurantId, value: 1 },
       transaction,
     );
-    const [row] = await selectRows<RecommendationRow>(
-      sql`${buildRecommendationsQuery(viewer)} WHERE restaurants.id = ${id}`,
-      transaction,
-    );
+    const row = await findRecommendationRow(viewer, id, transaction);
     if (!row) {
       throw createNotFoundError('restaurant', id);
     }

@@ -1,10 +1,10 @@
 import type { Viewer } from '../../http/authentication.js';
 import { getCity } from '../cities/get-city.js';
-import { findResults } from './result-groups.js';
+import { findResults } from './result-queries.js';
 import type { SearchResults } from './schemas.js';
 import { parseTerms } from './terms.js';
-import { findAlternativeTerms } from './typos.js';
-import type { SearchScope } from './word-index.js';
+import { findAlternativeTerms } from './typo-queries.js';
+import type { SearchScope } from './word-index-queries.js';
 
 /** With fewer results than this, the query may hold a typo, even one that some dish name shares. */
 const FEW_RESULTS_COUNT = 3;

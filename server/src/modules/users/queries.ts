@@ -1,6 +1,107 @@
 import type { Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
+import { createNotFoundError } from '../../http/api-error.js';
+import type { Viewer } from '../../http/authentication.js';
+import { PAGE_SIZE } from '../../http/pagination.js';
+import { User } from '../../models/user.js';
+import { buildProfileVisibilityCondition } from '../visibility/queries.js';
+import type { Profile } from './schemas.js';
+
+const HEAT_PER_APPROVED_PHOTO = 2;
+
+const HEAT_PER_APPROVED_RESTAURANT = 5;
+
+export interface Contributions {
+  heat: number;
+  priceCount: number;
+  confirmationCount: number;
+  menuLineCount: number;
+}
+
+export type ProfileRow = Pick<
+  User,
+  'id' | 'username' | 'photoId' | 'foodFriend' | 'cityId' | 'mapsApp'
+> &
+  Pick<
+    Profile,
+    'cityName' | 'followerCount' | 'followingCount' | 'isFollowing'
+  >;
+
+export type UserSummaryRow = Pick<
+  User,
+  'id' | 'username' | 'photoId' | 'foodFriend'
+>;
+
+/** Heat is derived on each read, so that undoing a price or removing a photo needs no second write. */
+export async function countContributions(
+  userId: string,
+): Promise<Contributions> {
+  const [contributions] = await selectRows<Contributions>(sql`
+    SELECT
+      (coalesce(sum(heat), 0)
+        + ${HEAT_PER_APPROVED_PHOTO} * (
+          SELECT count(*) FROM photos WHERE user_id = ${userId} AND status = 'approved' AND restaurant_id IS NOT NULL)
+        + ${HEAT_PER_APPROVED_RESTAURANT} * (
+          SELECT count(*) FROM restaurants WHERE created_by = ${userId} AND status = 'active')
+      )::integer AS heat,
+      count(*)::integer AS "priceCount",
+      count(*) FILTER (WHERE is_confirmation)::integer AS "confirmationCount",
+      count(*) FILTER (WHERE source = 'menu_scan')::integer AS "menuLineCount"
+    FROM price_reports WHERE user_id = ${userId}`);
+  // An aggregate without GROUP BY returns exactly one row.
+  return contributions!;
+}
+
+export function buildFollowersQuery(
+  userId: string,
+  viewer: Viewer | null,
+): Sql {
+  return sql`SELECT users.* FROM follows JOIN users ON users.id = follows.follower_id
+    WHERE target_type = 'user' AND target_id = ${userId} AND ${buildProfileVisibilityCondition(viewer)}`;
+}
+
+export function buildFollowedUsersQuery(
+  userId: string,
+  viewer: Viewer | null,
+): Sql {
+  return sql`SELECT users.* FROM follows JOIN users ON users.id = follows.target_id
+    WHERE target_type = 'user' AND follower_id = ${userId} AND ${buildProfileVisibilityCondition(viewer)}`;
+}
+
+export async function getProfileRow(
+  userId: string,
+  viewer: Viewer | null,
+): Promise<ProfileRow> {
+  const [row] = await selectRows<ProfileRow>(sql`
+    SELECT users.id, username, photo_id AS "photoId", food_friend AS "foodFriend", city_id AS "cityId",
+      maps_app AS "mapsApp", cities.name AS "cityName",
+      (SELECT count(*) FROM (${buildFollowersQuery(userId, viewer)}) followers)::integer AS "followerCount",
+      (SELECT count(*) FROM (${buildFollowedUsersQuery(userId, viewer)}) followed)::integer AS "followingCount",
+      EXISTS (
+        SELECT FROM follows WHERE follower_id = ${viewer?.id ?? null} AND target_type = 'user' AND target_id = users.id
+      ) AS "isFollowing"
+    FROM users LEFT JOIN cities ON cities.id = users.city_id
+    WHERE users.id = ${userId} AND ${buildProfileVisibilityCondition(viewer)}`);
+  if (!row) {
+    throw createNotFoundError('user', userId);
+  }
+  return row;
+}
+
+export function buildBlockedUsersQuery(viewer: Viewer): Sql {
+  return sql`SELECT * FROM users WHERE id = ANY(${viewer.blockedUserIds}::uuid[])`;
+}
+
+/** One more than a page of the rows of `users` that `query` selects, by username. */
+export function selectUsersAfter(
+  query: Sql,
+  lastUsername: string,
+): Promise<UserSummaryRow[]> {
+  return selectRows(sql`
+    SELECT id, username, photo_id AS "photoId", food_friend AS "foodFriend" FROM (${query}) users
+    WHERE lower(username) > lower(${lastUsername}) ORDER BY lower(username) LIMIT ${PAGE_SIZE + 1}`);
+}
 
 /** The restaurants whose summaries can include the user's prices, votes, photos or authorship. */
 export async function listAffectedRestaurantIds(

@@ -10,13 +10,9 @@ import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { assertProfileVisible } from '../visibility/queries.js';
 import { updateProfile } from './accounts.js';
-import {
-  buildFollowedUsersQuery,
-  buildFollowersQuery,
-  followUser,
-  unfollowUser,
-} from './follows.js';
+import { followUser, unfollowUser } from './follows.js';
 import { getCurrentUser, getProfile } from './profiles.js';
+import { buildFollowedUsersQuery, buildFollowersQuery } from './queries.js';
 import {
   currentUserSchema,
   profileChangesSchema,

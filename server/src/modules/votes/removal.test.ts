@@ -8,8 +8,8 @@ import {
   createVote,
   createVotes,
 } from '../../test/foodlist-factories.js';
-import { listEditableItems } from '../foodlists/edit-items.js';
 import { getFoodlist } from '../foodlists/read-foodlists.js';
+import { listEditableItems } from '../foodlists/vote-queries.js';
 import { removeVotedOutItems } from '../foodlists/vote-removal.js';
 
 useTestDatabase();

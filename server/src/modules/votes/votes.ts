@@ -1,19 +1,17 @@
 import type { Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
 import { enqueueJob } from '../../database/enqueue-job.js';
-import { executeStatement } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import { Vote, type VoteValue } from '../../models/vote.js';
-import { recountListVotes } from '../foodlists/vote-counts.js';
+import { recountListVotes } from '../foodlists/vote-queries.js';
 import {
   applyRemovalRule,
   meetsRemovalThreshold,
-  type VoteCounts,
 } from '../foodlists/vote-removal.js';
 import {
   changeRestaurantAsUser,
   changeRestaurants,
 } from '../restaurant-changes/change-restaurants.js';
+import { incrementVoteCounts, upsertVote } from './queries.js';
 import type { VoteResult } from './schemas.js';
 
 export const NOTIFY_UPVOTE_JOB = 'notify_upvote';
@@ -51,21 +49,8 @@ export async function castVote(
     userId,
     transaction,
     async ({ id: restaurantId }) => {
-      const [stored] = await executeStatement<{
-        previousValue: VoteValue | null;
-        savedValue: VoteValue | null;
-      }>(
-        sql`WITH saved AS (
-        INSERT INTO votes (user_id, list_id, restaurant_id, value, created_at)
-        SELECT ${userId}, ${listId}, ${restaurantId}, ${value}, ${votedAt}
-        WHERE ${listId}::uuid IS NULL OR EXISTS (SELECT FROM foodlists WHERE id = ${listId})
-        ON CONFLICT (restaurant_id, user_id, list_id) DO UPDATE SET value = EXCLUDED.value, created_at = EXCLUDED.created_at
-        WHERE EXCLUDED.created_at >= votes.created_at RETURNING value
-      )
-      SELECT (SELECT value FROM saved) AS "savedValue", (
-        SELECT value FROM votes
-        WHERE restaurant_id = ${restaurantId} AND user_id = ${userId} AND list_id IS NOT DISTINCT FROM ${listId}
-      ) AS "previousValue"`,
+      const stored = await upsertVote(
+        { userId, listId, restaurantId, value, createdAt: votedAt },
         transaction,
       );
       const previousValue = stored?.previousValue ?? 0;
@@ -95,13 +80,9 @@ export async function castListVote(
   );
   const getCountChange = (value: VoteValue) =>
     Number(currentValue === value) - Number(previousValue === value);
-  const [counts] = await executeStatement<VoteCounts>(
-    sql`UPDATE list_items
-      SET upvote_count = upvote_count + ${getCountChange(1)}, downvote_count = downvote_count + ${getCountChange(-1)}
-      FROM foodlists
-      WHERE list_id = ${listId} AND restaurant_id = ${restaurantId} AND removed_at IS NULL
-        AND foodlists.id = list_id AND published_at IS NOT NULL
-      RETURNING upvote_count AS "upvoteCount", downvote_count AS "downvoteCount"`,
+  const counts = await incrementVoteCounts(
+    { listId, restaurantId },
+    { upvoteCount: getCountChange(1), downvoteCount: getCountChange(-1) },
     transaction,
   );
   if (!counts) {

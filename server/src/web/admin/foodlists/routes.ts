@@ -19,7 +19,6 @@ import {
 import {
   addListItem,
   deleteListItem,
-  listEditableItems,
   listItemFieldsSchema,
   MAX_LIST_ITEM_COUNT,
   moveListItem,
@@ -27,6 +26,7 @@ import {
   updateListItem,
 } from '../../../modules/foodlists/edit-items.js';
 import { getShareUrl } from '../../../modules/foodlists/read-foodlists.js';
+import { listEditableItems } from '../../../modules/foodlists/vote-queries.js';
 import { allowBlank, parseForm } from '../forms.js';
 import { findPage, readListQuery } from '../paging.js';
 import {

@@ -1,7 +1,10 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import { removePluralEnding, toLikePattern } from './terms.js';
-import { buildPrefixCondition, type SearchScope } from './word-index.js';
+import {
+  buildPrefixCondition,
+  type SearchScope,
+} from './word-index-queries.js';
 
 const MIN_CORRECTABLE_LENGTH = 4;
 const MIN_PART_LENGTH = 2;

@@ -6,10 +6,10 @@ import {
   presentRestaurantCard,
   type RestaurantCardRow,
 } from '../cards/restaurant-summary.js';
-import { VISIBLE_ITEMS } from '../foodlists/item-sql.js';
+import { VISIBLE_ITEMS } from '../foodlists/queries.js';
 import type { SearchResults } from './schemas.js';
 import { findCategory } from './terms.js';
-import { buildMatchesQuery, type SearchScope } from './word-index.js';
+import { buildMatchesQuery, type SearchScope } from './word-index-queries.js';
 
 const MAX_RESTAURANT_COUNT = 15;
 const MAX_DISH_COUNT = 20;

@@ -5,7 +5,7 @@ import { executeStatement } from '../../database/query.js';
 import { useTestDatabase } from '../../test/database.js';
 import { createCity, createRestaurant } from '../../test/factories.js';
 import { countRowsRead } from '../../test/rows-read.js';
-import { findResults } from './result-groups.js';
+import { findResults } from './result-queries.js';
 
 const databaseUrl = useTestDatabase();
 

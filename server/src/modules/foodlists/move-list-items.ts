@@ -1,0 +1,45 @@
+import { Op, type Transaction } from 'sequelize';
+import { ListItem } from '../../models/list-item.js';
+import { Vote } from '../../models/vote.js';
+import { announceListChange } from './list-changes.js';
+import { copyVotes, recountListVotes } from './vote-queries.js';
+
+/**
+ * Gives a duplicate restaurant's list items and votes to the surviving one. Call it inside `changeRestaurants` for both.
+ */
+export async function moveListItemsAndVotes(
+  duplicateId: string,
+  survivorId: string,
+  transaction: Transaction,
+): Promise<void> {
+  const items = await ListItem.findAll({
+    where: { restaurantId: duplicateId },
+    order: ['listId'],
+    transaction,
+  });
+  const survivorItems = await ListItem.findAll({
+    where: { restaurantId: survivorId },
+    transaction,
+  });
+  await ListItem.update(
+    { restaurantId: survivorId },
+    {
+      where: {
+        restaurantId: duplicateId,
+        listId: { [Op.notIn]: survivorItems.map(item => item.listId) },
+      },
+      transaction,
+    },
+  );
+  await copyVotes(duplicateId, survivorId, transaction);
+  await ListItem.destroy({ where: { restaurantId: duplicateId }, transaction });
+  await Vote.destroy({ where: { restaurantId: duplicateId }, transaction });
+  await recountListVotes([survivorId], transaction);
+  for (const { listId } of items) {
+    await announceListChange(
+      listId,
+      { haveRestaurantsChanged: false },
+      transaction,
+    );
+  }
+}

@@ -1,0 +1,28 @@
+import sql, { type Sql } from 'sql-template-tag';
+import type { Viewer } from '../../http/authentication.js';
+import { buildPhotoVisibilityCondition } from '../visibility/queries.js';
+import type { RestaurantPhoto } from './schemas.js';
+
+const MAX_LISTED_PHOTOS = 40;
+
+export type RestaurantPhotoRow = Omit<RestaurantPhoto, 'url' | 'thumbnailUrl'>;
+
+/**
+ * The `RestaurantPhotoRow`s that `viewer` may see, as an array, for a query that joins `restaurant_summaries AS
+ * summaries`. The order is the viewer's pending photos, the cover, the rest with menus after the others, and the viewer's
+ * rejected photos. The limit never drops the viewer's own, which they may want to delete.
+ */
+export function buildRestaurantPhotosArray(viewer: Viewer | null): Sql {
+  const viewerId = viewer?.id ?? null;
+  return sql`ARRAY(
+    SELECT json_build_object('id', photos.id, 'status', status, 'category', photos.category, 'createdAt', photos.created_at,
+      'author', (SELECT json_build_object('id', id, 'username', username) FROM users WHERE id = user_id))
+    FROM (
+      SELECT * FROM photos
+      WHERE restaurant_id = summaries.restaurant_id AND ${buildPhotoVisibilityCondition(viewer)}
+      ORDER BY (user_id = ${viewerId} OR id = summaries.cover_photo_id) IS TRUE DESC, status = 'rejected', created_at DESC
+      LIMIT ${MAX_LISTED_PHOTOS}
+    ) photos
+    ORDER BY status = 'rejected', status = 'approved', photos.id IS DISTINCT FROM summaries.cover_photo_id,
+      status = 'approved' AND photos.category = 'menu', photos.created_at DESC)`;
+}
