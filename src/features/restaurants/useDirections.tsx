@@ -27,7 +27,7 @@ function useMapsApp() {
     void loadMapsApp().then(setStoredApp);
   }, []);
 
-  function saveMapsApp(mapsApp: MapsApp) {
+  function persistMapsApp(mapsApp: MapsApp) {
     setChosenApp(mapsApp);
     void saveMapsApp(mapsApp);
     if (user) {
@@ -35,14 +35,14 @@ function useMapsApp() {
     }
   }
 
-  return { mapsApp: chosenApp ?? user?.mapsApp ?? storedApp, saveMapsApp };
+  return { mapsApp: chosenApp ?? user?.mapsApp ?? storedApp, persistMapsApp };
 }
 
 /** `openDirections` asks for a maps app the first time. Render `mapsAppSheet` once. */
 export function useDirections(restaurant: RestaurantDetail) {
   const { t } = useTranslation('restaurants');
   const openLink = useOpenLink();
-  const { mapsApp, saveMapsApp } = useMapsApp();
+  const { mapsApp, persistMapsApp } = useMapsApp();
   const [purpose, setPurpose] = useState<'directions' | 'setting' | null>(null);
 
   function openDirections() {
@@ -54,7 +54,7 @@ export function useDirections(restaurant: RestaurantDetail) {
   }
 
   function chooseMapsApp(app: MapsApp) {
-    saveMapsApp(app);
+    persistMapsApp(app);
     setPurpose(null);
     if (purpose === 'directions') {
       openLink(getDirectionsUrl(restaurant, app));
