@@ -42,7 +42,7 @@ function convertCapitals(text: string): string {
 export function formatName(text: string): string {
   const name = convertCapitals(
     text
-      .replace(/[\p{Extended_Pictographic}\uFE0F*†]/gu, '')
+      .replace(/[\p{Extended_Pictographic}*†∞Δ]\uFE0F?/gu, '')
       .replace(ALLERGEN_CODES_PATTERN, '')
       .replace(DIET_MARKS_PATTERN, '')
       .replace(/\s+/g, ' ')

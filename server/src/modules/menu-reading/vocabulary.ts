@@ -24,7 +24,7 @@ const UNITS = `
 const SIZES = `
   s m l xl xxl p g sm sml md med lg lge lrg reg small medium large regular mini big jumbo x_?large extra_large half full
   quarter single double triple family personal individual party cup bowl glass gl bottle btl carafe pitcher jug can
-  pint pt quart qt gallon slice pie whole dozen doz tray pan order size portion side entree starter main lunch dinner
+  pint pt quart qt gallon pound slice pie whole dozen doz tray pan order size portion side entree starter main lunch dinner
   chic[oa] median[oa] grande pequen[oa] medi[oa] meia inteira enter[oa] broto familiar racion tapa copa botella dose
   piccol[oa] maxi normale? calice bottiglia petite? moyenne grand demi verre bouteille kleine? mittel grosse? glas
   flasche \\d+(_\\d+)?(_?(${joinAlternatives(UNITS)}))?
@@ -57,7 +57,7 @@ const FILLING = `(${joinAlternatives(`
 
 /** Whether `text` only names what a dish is made with: "Chicken or tofu". */
 export const isFillingName = matchWhole(
-  `((with|w)_)?${FILLING}((_or|_and)?_${FILLING})*`,
+  `((with|w|mixed)_)?${FILLING}((_or|_and)?_${FILLING})*`,
 );
 
 const ADD_ON_WORDS = `
@@ -86,7 +86,7 @@ export const isSectionName = matchWhole(`
 /** Whether `text` is a control or a column heading, which stands beside prices but is no dish. */
 export const isInterfaceText = matchWhole(`
   (regular_|sale_|unit_|our_)?prices? cost precios? precos? prix preise? prezz[oi] items? name description qty quantity
-  add add_to_(cart|basket|order|bag) order(_now|_online)? buy(_now)? (read|view|see|learn|show)_(more|details|menu|all)
+  add add_to_(cart|basket|order|bag) order(_now|_online|_take_?out)? contact(_us)? book(_a_table|_now)? buy(_now)? (read|view|see|learn|show)_(more|details|menu|all)
   quick_view select(_options)? sold_out new popular featured best_?seller spicy top back_to_top menu home total subtotal
   cart basket from only each just starting_(at|from) desde ab a_partir_de per_person market_price mp v vg ve gf df
 `);

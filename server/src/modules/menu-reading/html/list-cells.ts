@@ -103,22 +103,32 @@ function readHeadingRow(row: Element): string[] | undefined {
   return areHeadings ? texts : undefined;
 }
 
-/** Whether `text` continues the word or the price that `previous` ends with. */
+/** Pairs of a cell's end and the start of the text after it, where markup splits a price or a word. */
+const CONTINUATIONS: [RegExp, RegExp][] = [
+  [/^\s*\p{Sc}\s*$|(?<!\d\s?)\p{Sc}$/u, /^\s*[\d.]/],
+  [/\d\s?$/, /^\s*\p{Sc}\s*$/u],
+  [/\d$/, /^[.,]\d/],
+  [/\d[.,]$/, /^\d/],
+  [/\p{L}$/u, /^['’]/],
+  [/^\s*\p{Lu}$/u, /^\p{L}/u],
+];
+/** The same for text in one style, which visual editors split at random. */
+const SAME_STYLE_CONTINUATIONS: [RegExp, RegExp][] = [
+  [/\p{L}$/u, /^\p{Ll}/u],
+  [/(?<![.,]\d)\d$/, /^\d(?!\d*[.,]\d)/],
+  [/\S\s$/, /^\S/],
+  [/\S$/, /^\s\S/],
+];
+
 function continuesCell(
   previous: TextCell,
   text: string,
   style: string,
 ): boolean {
-  const joint = `${previous.text.slice(-2)}\0${text.slice(0, 3)}`;
-  return (
-    (/^\s*\p{Sc}\s*$/u.test(previous.text) && /^\s*[\d.]/.test(text)) ||
-    (/\d\s?\0\s*\p{Sc}\s*$/u.test(joint) && text.trim().length === 1) ||
-    (/\p{Sc}\0\d|\d\0[.,]\d|\d[.,]\0\d|\p{L}\0['’]/u.test(joint) &&
-      !/\d\s?\p{Sc}\0/u.test(joint)) ||
-    (/^\p{Lu}$/u.test(previous.text.trim()) && /\p{Lu}\0\p{L}/u.test(joint)) ||
-    (previous.style === style &&
-      /\p{L}\0\p{Ll}|\d\0\d|\S\s\0\S|\S\0\s\S/u.test(joint))
-  );
+  return [
+    ...CONTINUATIONS,
+    ...(previous.style === style ? SAME_STYLE_CONTINUATIONS : []),
+  ].some(([end, start]) => start.test(text) && end.test(previous.text));
 }
 
 /** Flattens the visible text under `root` to cells, in document order. */

@@ -15,21 +15,24 @@ import { readSchemaOrgMenu } from './schema-org.js';
 
 const MIN_MENU_ITEMS = 3;
 const MIN_FOOD_SHARE = 0.3;
-/** So many priced names are a menu even in a language that the vocabulary lacks. */
-const MIN_ITEMS_WITHOUT_VOCABULARY = 20;
+/** A long list of prices needs fewer known words, since its language may be missing from the vocabulary. */
+const MIN_LONG_MENU_ITEMS = 20;
+const MIN_LONG_MENU_FOOD_SHARE = 0.08;
 const MENU_TITLE_PATTERN =
   /\b(breakfast|brunch|lunch|dinner|kids|catering|happy hour|take-?(?:out|away)|sunday|bar|mittag|almuerzo|cena)/i;
 
 /** Whether `items` are food and drink, as opposed to other text that stands beside numbers. */
 function isMenu(items: MenuItem[], { countryCode }: MenuLocale): boolean {
+  const isLong = items.length >= MIN_LONG_MENU_ITEMS;
   const foodCount = items.filter(
     ({ name, section }) =>
-      findTerms(`${name} ${section ?? ''}`, countryCode).length > 0,
+      findTerms(`${name} ${section ?? ''}`, countryCode).length > 0 ||
+      (isLong && /^[^\p{Script=Latin}]+$/u.test(name)),
   ).length;
+  const minShare = isLong ? MIN_LONG_MENU_FOOD_SHARE : MIN_FOOD_SHARE;
   return (
-    items.length >= MIN_ITEMS_WITHOUT_VOCABULARY ||
-    (items.length >= MIN_MENU_ITEMS &&
-      foodCount >= Math.max(2, MIN_FOOD_SHARE * items.length))
+    items.length >= MIN_MENU_ITEMS &&
+    foodCount >= Math.max(2, minShare * items.length)
   );
 }
 

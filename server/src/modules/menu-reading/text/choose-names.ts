@@ -15,6 +15,7 @@ interface Candidate {
   score: number;
   /** The token's style and its side of the price. */
   pattern: string;
+  isFirstInOwnNode: boolean;
   positionScore: number;
 }
 
@@ -22,8 +23,10 @@ const MAX_CANDIDATES_PER_SIDE = 8;
 /** The number of items on each side of an item that vote on its name. */
 const NEIGHBOUR_COUNT = 4;
 const COVERAGE_WEIGHT = 3;
+const MIN_COVERAGE_IN_OWN_NODE = 0.8;
 const OWN_NODE_SCORE = 0.4;
 const FIRST_IN_NODE_SCORE = 0.25;
+const REPETITION_PENALTY = 1.5;
 const DISTANCE_PENALTY = 0.03;
 
 /** Returns the token range of the largest node that holds `groups[index]` and no other price. */
@@ -65,6 +68,7 @@ function listCandidates(tokens: Token[], groups: PriceGroup[]): Candidate[][] {
         token,
         index,
         score: scoreName(token),
+        isFirstInOwnNode: index === firstInNode?.index,
         pattern: `${token.cell.style} ${index < group.start} ${isOnPriceLine}`,
         positionScore:
           (index >= node.start ? OWN_NODE_SCORE : 0) +
@@ -75,8 +79,19 @@ function listCandidates(tokens: Token[], groups: PriceGroup[]): Candidate[][] {
   });
 }
 
+/** Text that several neighbours share is a badge, a category or a button. */
+function isRepeated({ token }: Candidate, neighbours: Candidate[][]): boolean {
+  const repeats = neighbours.filter(candidates =>
+    candidates.some(other => other.token.text === token.text),
+  );
+  return repeats.length >= 3;
+}
+
 /** A pattern scores for each neighbour that has it, and for how much it looks like a name there. */
-function scorePattern(pattern: string, neighbours: Candidate[][]): number {
+function scorePattern(
+  { pattern, isFirstInOwnNode }: Candidate,
+  neighbours: Candidate[][],
+): number {
   const scores = neighbours.flatMap(candidates => {
     const matches = candidates.filter(other => other.pattern === pattern);
     return matches.length > 0
@@ -85,7 +100,12 @@ function scorePattern(pattern: string, neighbours: Candidate[][]): number {
   });
   const meanScore =
     scores.reduce((sum, score) => sum + score, 0) / scores.length;
-  return (COVERAGE_WEIGHT * scores.length) / neighbours.length + meanScore;
+  // The text that opens the item's own node may be its name even if it is styled unlike the others.
+  const coverage = Math.max(
+    scores.length / neighbours.length,
+    isFirstInOwnNode ? MIN_COVERAGE_IN_OWN_NODE : 0,
+  );
+  return COVERAGE_WEIGHT * coverage + meanScore;
 }
 
 /**
@@ -106,7 +126,8 @@ export function chooseNames(
         total:
           candidate.score +
           candidate.positionScore +
-          scorePattern(candidate.pattern, neighbours),
+          scorePattern(candidate, neighbours) -
+          (isRepeated(candidate, neighbours) ? REPETITION_PENALTY : 0),
       }))
       .sort((first, second) => second.total - first.total);
     return best

@@ -37,6 +37,8 @@ const OTHER_NUMBERS_PATTERN = new RegExp(
 const YEAR_PATTERN = /^(?:19|20)\d\d$/;
 /** Menus in currencies with a limit this high often print thousands: "25" for 25,000. */
 const MIN_LIMIT_FOR_THOUSANDS = 10_000_000;
+/** A whole number with no sign, above this fraction of the limit, is a postcode or the like. */
+const MAX_BARE_PRICE_DIVISOR = 4;
 const MAX_SIZE_PRICE_RATIO = 2.5;
 
 function parseAmount(match: RegExpExecArray, locale: MenuLocale): ParsedPrice {
@@ -49,10 +51,12 @@ function parseAmount(match: RegExpExecArray, locale: MenuLocale): ParsedPrice {
   return parsePrice(`${sign}${number}${isInThousands ? 'k' : ''}`, locale);
 }
 
-function isQuantity(textAfter: string): boolean {
+function isQuantity(number: string, textAfter: string): boolean {
   const nextWord = /^[ -]?([\p{L}%]+)/u.exec(textAfter)?.[1];
   // The L of "8.50 L 10.50" is a size.
-  const isSizeLabel = /^ [a-z]{1,2}:? ?\p{Sc}?\d/iu.test(textAfter);
+  const isSizeLabel =
+    Number.parseFloat(number) > 2 &&
+    /^ [a-z]{1,2}:? ?\p{Sc}?\d/iu.test(textAfter);
   return (
     /^(?:["”″°]|''|\p{L})/u.test(textAfter) ||
     (nextWord !== undefined && isUnit(nextWord) && !isSizeLabel)
@@ -64,7 +68,7 @@ function isInPricePosition(text: string, amount: Amount, next?: Amount) {
   const before = text.slice(0, amount.start);
   const after = text.slice(amount.end, next?.start);
   if (
-    /(?:\b(?:for|serves|of|no|nr|para|für|pour|x)\.? |\d ?[-–] ?|\()$/i.test(
+    /(?:\b(?:for|serves|of|no|nr|para|für|pour|x|page|seite)\.? |\d ?[-–] ?|\()$/i.test(
       before,
     )
   ) {
@@ -72,7 +76,8 @@ function isInPricePosition(text: string, amount: Amount, next?: Amount) {
   }
   if (!next) {
     return (
-      /^[\s.*|]*(?:\(?(?:each|ea|pp|v|vg|gf)\b.{0,8})?$/i.test(after) ||
+      /^[\s*|]*(?:\(?(?:each|ea|pp|v|vg|gf)\b.{0,8})?$/i.test(after) ||
+      (before !== '' && after === '.') ||
       (/\p{L}.*[-–—|.…] ?$/u.test(before) && /^ [-–—|(]/.test(after)) ||
       (/[/|] ?$/.test(before) && isSizeName(after))
     );
@@ -81,7 +86,10 @@ function isInPricePosition(text: string, amount: Amount, next?: Amount) {
   return after.trim() === ''
     ? !next.isMarked && ratio > 1 && ratio < MAX_SIZE_PRICE_RATIO
     : /^ ?[/|] ?$/.test(after) ||
-        (/\p{L}{2}/u.test(after) && isSizeName(after));
+        (/\p{L}{2}/u.test(after) &&
+          isSizeName(after) &&
+          ratio > 1 / MAX_SIZE_PRICE_RATIO &&
+          ratio < MAX_SIZE_PRICE_RATIO);
 }
 
 /** Finds the numbers of `text` that are written and placed like prices. */
@@ -96,9 +104,11 @@ export function findAmounts(text: string, locale: MenuLocale): Amount[] {
     const hasSign = Boolean(prefix ?? suffix ?? trailingSign);
     if (
       !hasSign &&
-      (isQuantity(maskedText.slice(end)) ||
+      (isQuantity(number, maskedText.slice(end)) ||
         YEAR_PATTERN.test(number) ||
-        /^0\d/.test(number))
+        /^0\d/.test(number) ||
+        (/^\d+$/.test(number) &&
+          Number(number) > Number(locale.maxPrice) / MAX_BARE_PRICE_DIVISOR))
     ) {
       return [];
     }

@@ -21,6 +21,7 @@ import {
 import { shortenNames } from './shorten-names.js';
 import type { TextCell } from './text-cell.js';
 import { tokenize, type Token } from './tokenize.js';
+import { mergeVariants } from './variants.js';
 
 const MIN_NAME_SCORE = 0.35;
 /** A name below this score is kept only in a style that the page uses for names. */
@@ -104,7 +105,7 @@ export function readCells(cells: TextCell[], locale: MenuLocale): MenuItem[] {
   const tokens = tokenize(cells, locale);
   const namedGroups = pairColumns(
     tokens,
-    chooseNames(tokens, groupPrices(tokens)),
+    mergeVariants(tokens, chooseNames(tokens, groupPrices(tokens))),
   );
   const nameStyles = findNameStyles(tokens, namedGroups);
   const groups = applyHeadingPrices(tokens, namedGroups, nameStyles).filter(

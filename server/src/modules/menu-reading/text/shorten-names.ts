@@ -5,8 +5,8 @@ import type { Token } from './tokenize.js';
 
 const SERVING_PATTERN =
   /(?<=\p{Ll}{4})\.\s|,?\s(?:served|topped|comes|servido|serviert)\s/u;
-const ACCOMPANIMENT_PATTERN = /,?\s(?:with|w\/|in an?|on an?)\s(?=\p{Ll})/u;
-const MAX_COMPLETE_NAME_WORDS = 6;
+const ACCOMPANIMENT_PATTERN = /,?\s(?:with|w\/)\s(?=\p{Ll})/u;
+const MAX_COMPLETE_NAME_WORDS = 5;
 
 function shortenName({ text, cell }: Token): string {
   const [name = ''] = splitName(text).name.split(SERVING_PATTERN);

@@ -48,7 +48,7 @@ function isSequence(entries: CellAmounts[]): boolean {
   const stepCount = values.filter(
     (value, index) => value - 1 === values[index - 1],
   ).length;
-  return values.length >= 4 && stepCount > 0.6 * values.length;
+  return values.length >= 4 && stepCount > 0.5 * values.length;
 }
 
 /**
@@ -66,6 +66,7 @@ function findBarePriceCells(entries: CellAmounts[]): Set<TextCell> {
     groups.set(key, group);
   });
 
+  const markedCellCount = entries.filter(hasMarkedAmount).length;
   const cells = new Set<TextCell>();
   for (const indexes of groups.values()) {
     const members = indexes.flatMap(index => entries[index] ?? []);
@@ -82,9 +83,12 @@ function findBarePriceCells(entries: CellAmounts[]): Set<TextCell> {
             (hasMarkedAmount(other) ||
               (other.cell.role === 'price' && other.amounts.length > 0)),
         );
+    // A few numbers in a style of their own, on a page of many marked prices, are page numbers and the like.
+    const isRare = members.length < Math.min(3, markedCellCount / 10);
     const arePrices =
       members[0]?.cell.role === 'price' ||
-      (!isSequence(members) &&
+      (!isRare &&
+        !isSequence(members) &&
         (members.filter(hasMarkedAmount).length > members.length / 4 ||
           indexes.filter(isBesideOtherPrice).length <= members.length / 2));
     if (arePrices) members.forEach(member => cells.add(member.cell));
