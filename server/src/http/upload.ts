@@ -34,6 +34,9 @@ export async function readUploadedPhoto(
         `must be at most ${MAX_PHOTO_BYTES} bytes`,
       );
     }
+    if (error instanceof multer.MulterError && error.field) {
+      throw createFieldError('invalid_input', error.field, error.message);
+    }
     throw new ApiError(
       422,
       'invalid_input',

@@ -20,12 +20,16 @@ async function emptyTables() {
   const tables = await selectRows<{ name: string }>(
     sql`SELECT quote_ident(tablename) AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`,
   );
+  // A killed server leaves its jobs locked, and `complete_jobs` skips locked ones.
+  await sequelize.query(`
+    SELECT graphile_worker.force_unlock_workers(ARRAY(SELECT locked_by FROM graphile_worker.jobs));
+    SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))`);
   await sequelize.query(
-    `TRUNCATE graphile_worker._private_jobs, ${tables.map(table => table.name).join(', ')}`,
+    `TRUNCATE ${tables.map(table => table.name).join(', ')}`,
   );
 }
 
-/** Gives the test file a migrated database of its own, emptied after each test, and returns its address. */
+/** Gives the test file a migrated database of its own, emptied after each test, and returns its URL. */
 export function useTestDatabase(): string {
   const templateUrl = inject('templateDatabaseUrl');
   const databaseUrl = `${templateUrl}_${randomBytes(4).toString('hex')}`;

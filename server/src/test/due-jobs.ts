@@ -10,9 +10,9 @@ export async function runDueJobs(dependencies: Dependencies) {
     name: string;
     payload: unknown;
   }>(sql`
-    DELETE FROM graphile_worker._private_jobs AS jobs USING graphile_worker._private_tasks AS tasks
-    WHERE tasks.id = jobs.task_id AND (jobs.run_at = jobs.created_at OR jobs.run_at <= ${new Date()})
-    RETURNING tasks.identifier AS name, jobs.payload`);
+    SELECT task_identifier AS name, (SELECT payload FROM graphile_worker.complete_jobs(ARRAY[jobs.id]))
+    FROM graphile_worker.jobs
+    WHERE jobs.run_at = jobs.created_at OR jobs.run_at <= ${new Date()}`);
   await Promise.all(
     dueJobs.map(({ name, payload }) =>
       jobs

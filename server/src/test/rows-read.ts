@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import pg from 'pg';
 import { onTestFinished, vi } from 'vitest';
 
@@ -21,5 +22,8 @@ export async function countRowsRead(
     'SELECT (seq_tup_read + idx_tup_fetch)::int AS count FROM pg_stat_xact_user_tables WHERE relname = $1',
     [tableName],
   );
-  return rows[0].count as number;
+  const rowCount: number = rows[0].count;
+  // A statement that never reads the table would pass any upper bound.
+  assert(rowCount > 0, `The last statement reads no row of ${tableName}`);
+  return rowCount;
 }

@@ -136,7 +136,7 @@ export const authRoutes = [
   defineRoute({
     method: 'post',
     path: '/auth/registrations',
-    operationId: 'registerMember',
+    operationId: 'registerUser',
     summary: 'Creates the account after a first sign-in',
     access: 'public',
     rateLimit: signInRateLimit,

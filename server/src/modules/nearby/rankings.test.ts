@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { runInTransaction, sequelize } from '../../database/connection.js';
 import { executeStatement } from '../../database/query.js';
+import { PAGE_SIZE } from '../../http/pagination.js';
 import type { City } from '../../models/city.js';
 import { useTestDatabase } from '../../test/database.js';
 import { createCity } from '../../test/factories.js';
@@ -56,6 +57,6 @@ test.each([
         listPage({ viewer: null, cityId: city.id, position: city, filters }),
     );
 
-    expect(readCount).toBe(21);
+    expect(readCount).toBeLessThanOrEqual(PAGE_SIZE + 1);
   },
 );

@@ -1,17 +1,17 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
-import sql from 'sql-template-tag';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { runInTransaction } from '../../database/connection.js';
-import { selectRows } from '../../database/query.js';
-import { restaurantJobs } from '../../jobs/restaurants.js';
 import { Photo } from '../../models/photo.js';
+import { setCurrentTime } from '../../test/database.js';
+import { runDueJobs } from '../../test/due-jobs.js';
 import {
   createCity,
-  createUser,
   createRestaurant,
+  createUser,
 } from '../../test/factories.js';
 import { usePhotoApp } from '../../test/photo-app.js';
 import { createPhoto } from '../../test/photo-factories.js';
+import { DAY_MS } from '../../time.js';
 import { deletePhotos } from './photo-deletion.js';
 
 const { request, dependencies, mediaStorage, uploadPhoto, listFiles } =
@@ -47,17 +47,9 @@ function simulateFullDisk() {
   );
 }
 
-async function runCleanupJobs() {
-  const jobs = await selectRows<{ payload: unknown }>(
-    sql`SELECT payload FROM graphile_worker._private_jobs`,
-  );
-  for (const { payload } of jobs) {
-    await restaurantJobs[0]!.run(
-      payload,
-      dependencies,
-      new AbortController().signal,
-    );
-  }
+function runCleanupJobs() {
+  setCurrentTime(new Date(Date.now() + DAY_MS));
+  return runDueJobs(dependencies);
 }
 
 test('a full media directory gives a clear error and leaves no row or file', async () => {

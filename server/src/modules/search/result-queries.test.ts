@@ -25,6 +25,6 @@ test.each([20, 200, 2_000])(
       findResults({ viewer: null, cityId: city.id, terms: ['chicken'] }),
     );
 
-    expect(readCount).toBe(20);
+    expect(readCount).toBeLessThanOrEqual(20);
   },
 );

@@ -5,16 +5,16 @@ import { expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { runInTransaction } from '../../database/connection.js';
 import { enqueueJob } from '../../database/enqueue-job.js';
-import { selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 import { publishEvent } from '../../modules/realtime/events.js';
 import { getDateDaysAgo } from '../../time.js';
 import { startDatabaseProxy } from '../database-proxy.js';
-import { useTestDatabase } from '../database.js';
+import { useTestDatabase, waitForBlockedQueries } from '../database.js';
 import {
   createCity,
-  createUser,
   createPrice,
   createRestaurant,
+  createUser,
 } from '../factories.js';
 import { startProductionServer } from '../server-process.js';
 
@@ -96,16 +96,10 @@ test('jobs recover with no restart', async () => {
 
 test('jobs recover from an outage during the start of their runner', async () => {
   await runInTransaction(async transaction => {
-    await selectRows(
-      sql`LOCK TABLE graphile_worker._private_tasks`,
-      transaction,
-    );
+    // Locking the view locks its tables, which blocks the first query of a runner.
+    await executeStatement(sql`LOCK TABLE graphile_worker.jobs`, transaction);
     const { causeOutage } = await startServerBehindProxy();
-    const waitingQuery = sql`SELECT 1 FROM pg_stat_activity
-      WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE 'insert into %_private_tasks%'`;
-    await expect
-      .poll(() => selectRows(waitingQuery), POLLING)
-      .not.toHaveLength(0);
+    await waitForBlockedQueries(1);
     await causeOutage();
   });
   await expectJobToRun();
