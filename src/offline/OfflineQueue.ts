@@ -95,7 +95,7 @@ export class OfflineQueue {
     return this.sendAndWait(payload).catch(convertToRejection);
   }
 
-  /** Submits an edited entry. The original is undone only once the replacement is accepted. */
+  /** Submits an edited entry. An unsent original is kept until the replacement is accepted. */
   async replace(
     original: QueuedMutation,
     payload: QueuedPayload,
@@ -104,9 +104,10 @@ export class OfflineQueue {
       await this.getStore().dispatch(original.clientId, {
         type: 'replacementSubmitted',
       });
+      await this.enqueueUndoPayloads(original.clientId);
       const outcome = await this.sendAndWait(payload, original.createdAt);
       if (outcome.status !== 'rejected') {
-        await this.undo(original.clientId);
+        await this.discard(original.clientId);
       }
       return outcome;
     } catch (error) {
@@ -127,12 +128,8 @@ export class OfflineQueue {
 
   /** Reverts an entry, whether it is queued or sent. Works offline. */
   async undo(clientId: string): Promise<void> {
-    const store = this.getStore();
-    await store.dispatch(clientId, { type: 'discarded' });
-    const undoEntries = (store.undoPayloads.get(clientId) ?? []).map(payload =>
-      createEntry(this.dependencies.random.createUuid(), payload),
-    );
-    await store.update(entries => [...entries, ...undoEntries]);
+    await this.getStore().dispatch(clientId, { type: 'discarded' });
+    await this.enqueueUndoPayloads(clientId);
     this.flush();
   }
 
@@ -146,6 +143,15 @@ export class OfflineQueue {
       throw new Error('The offline queue was used with no user signed in.');
     }
     return this.account.store;
+  }
+
+  private async enqueueUndoPayloads(clientId: string): Promise<void> {
+    const store = this.getStore();
+    const undoEntries = (store.undoPayloads.get(clientId) ?? []).map(payload =>
+      createEntry(this.dependencies.random.createUuid(), payload),
+    );
+    await store.update(entries => [...entries, ...undoEntries]);
+    store.undoPayloads.delete(clientId);
   }
 
   private async sendAndWait(payload: QueuedPayload, createdAt?: string) {

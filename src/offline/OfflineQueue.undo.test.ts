@@ -129,6 +129,22 @@ describe('replace', () => {
     ]);
   });
 
+  test('deletes an original whose response was lost before it sends the correction', async () => {
+    const { queue, original, reconnect } = await openQueueWithEntry();
+    mockApi({ [POST_PRICE]: NETWORK_ERROR });
+    await reconnect();
+    let dishNamesAtDeletion;
+    mockApi({
+      [POST_PRICE]: createPriceReportResult(),
+      [DELETE_REPORT]: () => (dishNamesAtDeletion = getSentDishNames()),
+    });
+    setDeviceConnected(true);
+
+    await queue.replace(original, correction);
+
+    expect(dishNamesAtDeletion).toEqual(['Original', 'Original']);
+  });
+
   test('deletes the original if it was sent while being edited', async () => {
     const { queue, original, reconnect } = await openQueueWithEntry();
     await reconnect();

@@ -10,7 +10,7 @@ const UNSENT = INITIAL_STATE;
 const SENT: EntryState = { ...INITIAL_STATE, isPossiblySaved: true };
 const REJECTED: EntryState = { status: 'rejected', errorCode: 'code' };
 const FAILED: EntryState = { status: 'failed', isPossiblySaved: true };
-const REPLACING: EntryState = { status: 'replacing', isPossiblySaved: true };
+const REPLACING: EntryState = { status: 'replacing', isPossiblySaved: false };
 const CANCELLED: EntryState = { status: 'cancelled', serverErrorCount: 0 };
 
 function createFailure(cause: FailureCause): EntryEvent {
@@ -64,8 +64,14 @@ test.each<[string, EntryState, EntryEvent, EntryState | null]>([
     CANCELLED,
   ],
   [
-    'a replacement withholds the original',
+    'a replacement cancels an original that may be saved',
     SENT,
+    { type: 'replacementSubmitted' },
+    CANCELLED,
+  ],
+  [
+    'a replacement withholds an unsent original',
+    UNSENT,
     { type: 'replacementSubmitted' },
     REPLACING,
   ],

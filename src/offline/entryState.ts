@@ -97,8 +97,12 @@ export function getNextState(
     case 'requestSucceeded':
       return event.hasNextStep ? INITIAL_STATE : null;
     case 'replacementSubmitted':
+      // A saved original is reverted first: the server would merge an equal price into it.
+      if (mayBeSaved(state)) {
+        return { status: 'cancelled', serverErrorCount: 0 };
+      }
       return state.status === 'pending'
-        ? { status: 'replacing', isPossiblySaved: state.isPossiblySaved }
+        ? { status: 'replacing', isPossiblySaved: false }
         : state;
     case 'retried':
       return state.status === 'cancelled'

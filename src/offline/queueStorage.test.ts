@@ -14,36 +14,49 @@ const { openQueue } = setUpQueueTests();
 const STORAGE_KEY = 'offlineQueue:user-1';
 
 // Phones hold queues that earlier releases wrote. Never edit this fixture; add another.
-test('a queue in format version 1 opens and is sent', async () => {
+describe('a queue in format version 1', () => {
   const VOTE_ROUTE = 'PUT /foodlists/list-1/items/restaurant-1/vote';
   const PHOTO_ROUTE = 'POST /restaurants/restaurant-1/photos';
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(queueVersion1));
-  mockApi({
-    'POST /restaurants': EXISTING_RESTAURANT,
-    'POST /price-reports/batch': { items: [], heatEarned: 0 },
-    'DELETE /price-reports/report-9': null,
-    [VOTE_ROUTE]: {},
-    [PHOTO_ROUTE]: { id: 'photo-1' },
+  const observedAt = '2027-01-10T12:00:00.000Z';
+
+  beforeEach(async () => {
+    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(queueVersion1));
+    mockApi({
+      'POST /restaurants': EXISTING_RESTAURANT,
+      'POST /price-reports/batch': { items: [], heatEarned: 0 },
+      'DELETE /price-reports/report-9': null,
+      [VOTE_ROUTE]: {},
+      [PHOTO_ROUTE]: { id: 'photo-1' },
+    });
   });
 
-  const { queue } = await openQueue();
+  test.each([
+    [
+      'POST /restaurants',
+      { body: { clientId: 'new-restaurant', cityId: '4671654', lat: 30.27 } },
+    ],
+    [POST_PRICE, { body: { clientId: 'price', price: '7.25', observedAt } }],
+    [
+      'POST /price-reports/batch',
+      { body: { clientId: 'menu', lines: [{ dishName: 'Mint tea' }] } },
+    ],
+    [
+      VOTE_ROUTE,
+      { body: { clientId: 'vote', value: -1, votedAt: observedAt } },
+    ],
+    [PHOTO_ROUTE, {}],
+    ['DELETE /price-reports/report-9', {}],
+  ])('sends %s once', async (route, request) => {
+    await openQueue();
 
-  const observedAt = '2027-01-10T12:00:00.000Z';
-  expect(getRequests('POST /restaurants')).toMatchObject([
-    { body: { clientId: 'new-restaurant', cityId: '4671654', lat: 30.27 } },
-  ]);
-  expect(getRequests(POST_PRICE)).toMatchObject([
-    { body: { clientId: 'price', price: '7.25', observedAt } },
-  ]);
-  expect(getRequests('POST /price-reports/batch')).toMatchObject([
-    { body: { clientId: 'menu', lines: [{ dishName: 'Mint tea' }] } },
-  ]);
-  expect(getRequests(VOTE_ROUTE)).toMatchObject([
-    { body: { clientId: 'vote', value: -1, votedAt: observedAt } },
-  ]);
-  expect(getRequests(PHOTO_ROUTE)).toHaveLength(1);
-  expect(getRequests('DELETE /price-reports/report-9')).toHaveLength(1);
-  expect(queue.getEntries()).toMatchObject([{ clientId: 'rejected' }]);
+    expect(getRequests(route)).toMatchObject([request]);
+  });
+
+  test('keeps its rejected entry', async () => {
+    const { queue } = await openQueue();
+
+    expect(queue.getEntries()).toMatchObject([{ clientId: 'rejected' }]);
+  });
 });
 
 test.each([

@@ -14,10 +14,13 @@ test('derives the challenge of the example in RFC 7636', () => {
   ).toBe('E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM');
 });
 
-test('puts the challenge in the URL, and never the verifier', () => {
+test('puts the challenge in the URL', () => {
   expect(request.url).toContain(
     `codeChallenge=${createCodeChallenge(request.codeVerifier)}`,
   );
+});
+
+test('omits the verifier from the URL', () => {
   expect(request.url).not.toContain(request.codeVerifier);
 });
 

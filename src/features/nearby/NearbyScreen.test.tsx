@@ -111,7 +111,31 @@ describe('paging', () => {
     unpriced: null,
   });
 
-  test('further meals load, then restaurants that need a price', async () => {
+  test('the next page of meals is requested with its cursor', async () => {
+    mockApi({
+      'GET /nearby/meals': createSummaryPage([
+        createSummary({ dishName: 'Pozole' }),
+      ]),
+      'GET /nearby/unpriced': createSummaryPage([
+        {
+          restaurant: createRestaurantCard({ name: 'Little Pho House' }),
+          meal: null,
+        },
+      ]),
+    });
+    await renderNearby(firstPage);
+
+    expect(
+      await screen.findByRole('button', {
+        name: 'Add a price at Little Pho House',
+      }),
+    ).toBeOnTheScreen();
+    expect(getRequests('GET /nearby/meals')).toMatchObject([
+      { params: { cityId: city.id, cursor: 'page-2' } },
+    ]);
+  });
+
+  test('unpriced restaurants follow the last page of meals', async () => {
     mockApi({
       'GET /nearby/meals': createSummaryPage([
         createSummary({ dishName: 'Pozole' }),
@@ -131,9 +155,6 @@ describe('paging', () => {
       }),
     ).toBeOnTheScreen();
     expect(screen.getByText('Pozole')).toBeOnTheScreen();
-    expect(getRequests('GET /nearby/meals')).toMatchObject([
-      { params: { cityId: city.id, cursor: 'page-2' } },
-    ]);
   });
 
   test('a restaurant that is on two pages shows once', async () => {

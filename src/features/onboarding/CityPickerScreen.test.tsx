@@ -41,7 +41,7 @@ function typeQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Search for a city'), query);
 }
 
-test('cities of one name are distinguished, and the choice is persisted', async () => {
+test('choosing among cities of one name persists the chosen one', async () => {
   await renderPicker();
 
   typeQuery(' port ');

@@ -39,7 +39,7 @@ function listSentValues(fieldName: string) {
   );
 }
 
-test('uploads the photo with its category and closes', async () => {
+test('uploads the photo with its category', async () => {
   await renderForm();
 
   await submitMenuPhoto();
@@ -48,6 +48,16 @@ test('uploads the photo with its category and closes', async () => {
     expect(screen.queryByText('What does it show?')).toBeNull(),
   );
   expect(listSentValues('category')).toEqual(['menu']);
+});
+
+test('a successful upload closes the form with a toast', async () => {
+  await renderForm();
+
+  await submitMenuPhoto();
+
+  await waitFor(() =>
+    expect(screen.queryByText('What does it show?')).toBeNull(),
+  );
   expect(screen.getByText(/^Photo added/)).toBeOnTheScreen();
 });
 

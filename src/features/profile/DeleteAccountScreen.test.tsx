@@ -33,13 +33,21 @@ test('deletes nothing until DELETE is typed', async () => {
   expect(getRequests('DELETE /me')).toEqual([]);
 });
 
-test('deletes the account, deletes the token and closes', async () => {
-  const { services, navigation } = await submitConfirmation('Delete ');
+test('deletes the account', async () => {
+  const { navigation } = await submitConfirmation('Delete ');
 
   await waitFor(() =>
     expect(navigation.getCurrentRoute()?.name).toBe('Previous'),
   );
   expect(getRequests('DELETE /me')).toHaveLength(1);
+});
+
+test('deletes the session token', async () => {
+  const { services, navigation } = await submitConfirmation('Delete ');
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()?.name).toBe('Previous'),
+  );
   expect(await services.secureStore.getSessionToken()).toBeNull();
 });
 

@@ -56,7 +56,7 @@ describe('details', () => {
     ).toBeOnTheScreen();
   });
 
-  test('offline, the prices stay and the page no longer claims to be open', async () => {
+  test('offline, the cached prices stay rendered', async () => {
     const { services } = await renderRestaurant({
       hours: createOpeningHours(),
     });
@@ -66,6 +66,17 @@ describe('details', () => {
 
     expect(await screen.findByText(/Prices as of/)).toBeOnTheScreen();
     expect(screen.getByText('$4.50')).toBeOnTheScreen();
+  });
+
+  test('offline, the opening status is hidden', async () => {
+    const { services } = await renderRestaurant({
+      hours: createOpeningHours(),
+    });
+    await screen.findByText('$4.50');
+
+    act(() => services.connectivity.setConnected(false));
+
+    expect(await screen.findByText(/Prices as of/)).toBeOnTheScreen();
     expect(screen.queryByText(/closes 10 PM/)).toBeNull();
   });
 

@@ -207,7 +207,7 @@ test('corrects a menu that the queue holds as rejected', async () => {
   expect(await saveLines()).toMatchObject([{ price: '7.75' }]);
 });
 
-test('saving after the session ended asks for sign-in and keeps the lines', async () => {
+test('saving after the session ended requires sign-in', async () => {
   const { onNavigate, services } = await renderReview();
   mockApi({ 'GET /me': createErrorResponse(401, 'unauthorized') });
   await act(() => apiClient.get('/me').catch(() => {}));
@@ -218,5 +218,17 @@ test('saving after the session ended asks for sign-in and keeps the lines', asyn
   await pressButton('Save 2 prices');
 
   expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'addPrice' });
+});
+
+test('the lines outlast an ended session', async () => {
+  const { services } = await renderReview();
+  mockApi({ 'GET /me': createErrorResponse(401, 'unauthorized') });
+  await act(() => apiClient.get('/me').catch(() => {}));
+  await waitFor(() =>
+    expect(services.secureStore.deleteSessionToken).toHaveBeenCalled(),
+  );
+
+  await pressButton('Save 2 prices');
+
   expect(getTickBox('Migas plate')).toBeChecked();
 });

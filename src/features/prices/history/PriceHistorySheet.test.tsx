@@ -150,7 +150,7 @@ describe('offline, with no cached history', () => {
     expect(screen.getByText(/Take it as a tip/)).toBeVisible();
   });
 
-  test('a confirmation is queued, and is not offered twice', async () => {
+  test('a queued confirmation replaces the Confirm button with a notice', async () => {
     await renderOffline();
 
     await pressText(CONFIRM);

@@ -35,7 +35,7 @@ async function renderQueue(
   });
 }
 
-test('an entry from before a force-quit is listed, and sent on reconnection', async () => {
+test('a listed entry is sent on reconnection', async () => {
   const { services } = await renderQueue([{ payload }], { isConnected: false });
   await screen.findByText('Falafel wrap');
 
