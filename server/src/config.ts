@@ -1,5 +1,21 @@
 import { z } from 'zod';
 
+export const appleBundleIdSetting = z.string().default('app.fairplate');
+
+const fingerprintsSetting = z
+  .string()
+  .transform(list => list.toUpperCase().split(/\s*,\s*/))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(
+          /^([\dA-F]{2}:){31}[\dA-F]{2}$/,
+          'is not a SHA-256 fingerprint: 32 hexadecimal bytes with colons between them',
+        ),
+    ),
+  );
+
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -8,6 +24,9 @@ const configSchema = z.object({
   OPERATOR_NAME: z.string(),
   CONTACT_EMAIL: z.email(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_BUNDLE_ID: appleBundleIdSetting,
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintsSetting.optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
@@ -22,6 +41,10 @@ export interface Config {
   operatorName: string;
   contactEmail: string;
   trustedProxyCount: number;
+  /** `<team ID>.<bundle ID>` of the iOS app that shared links open. */
+  appleAppId?: string;
+  /** Of the certificates that sign the Android app that shared links open. */
+  androidCertificateFingerprints?: string[];
   logLevel: string;
 }
 
@@ -60,6 +83,10 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     operatorName: variables.OPERATOR_NAME,
     contactEmail: variables.CONTACT_EMAIL,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    appleAppId:
+      variables.APPLE_TEAM_ID &&
+      `${variables.APPLE_TEAM_ID}.${variables.APPLE_BUNDLE_ID}`,
+    androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -5,6 +5,7 @@ import express, { Router } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { createErrorHandler } from '../http/error-handler.js';
 import { createAdminRouter } from './admin/router.js';
+import { createAppLinksRouter } from './app-links/router.js';
 import { createLegalRouter } from './legal/router.js';
 import { renderPage } from './render.js';
 import { createSharedListRouter } from './shared-lists/router.js';
@@ -23,6 +24,7 @@ export function createWebRouter(dependencies: Dependencies): Router {
     .use('/assets/inter', express.static(FONT_DIRECTORY, { maxAge: '30d' }))
     .use(
       createSignInRouter(dependencies),
+      createAppLinksRouter(dependencies.config),
       createLegalRouter(dependencies),
       createSharedListRouter(dependencies),
       createAdminRouter(dependencies),

@@ -1,6 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
-import { parseEnvironment } from '../../config.js';
+import { appleBundleIdSetting, parseEnvironment } from '../../config.js';
 
 const privateKeySetting = z.string().transform((pem, context) => {
   try {
@@ -16,7 +16,7 @@ export const appleSettingsSchema = z.object({
   APPLE_TEAM_ID: z.string(),
   APPLE_KEY_ID: z.string(),
   APPLE_PRIVATE_KEY: privateKeySetting,
-  APPLE_BUNDLE_ID: z.string().default('app.fairplate'),
+  APPLE_BUNDLE_ID: appleBundleIdSetting,
   APPLE_SERVICES_ID: z.string().optional(),
 });
 

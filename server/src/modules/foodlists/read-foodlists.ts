@@ -1,5 +1,6 @@
 import type { Sql } from 'sql-template-tag';
 import { z } from 'zod';
+import { SHARE_PATH_SEGMENTS } from '../../domain/share-paths.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
@@ -27,7 +28,7 @@ interface ReadContext {
 const cursorSchema = z.tuple([z.iso.datetime().regex(/^[1-9]/), z.guid()]);
 
 export function getShareUrl(publicUrl: string, listId: string): string {
-  return `${publicUrl}/lists/${listId}`;
+  return `${publicUrl}/${SHARE_PATH_SEGMENTS.foodlist}/${listId}`;
 }
 
 function presentSharedFields(
