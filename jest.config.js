@@ -38,5 +38,10 @@ module.exports = {
     createProject('ios', ['**/*.test.{ts,tsx}']),
     // Only components and native adapters depend on the platform.
     createProject('android', ['**/*.test.tsx', '**/native/*.test.ts']),
+    {
+      displayName: 'scripts',
+      roots: ['<rootDir>/scripts'],
+      transformIgnorePatterns: ['node_modules/(?!plist)'],
+    },
   ],
 };

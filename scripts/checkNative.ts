@@ -3,6 +3,9 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { dependencies } from '../package.json';
+import { checkAndroidProject } from './native/androidChecks';
+import { checkIosProject } from './native/iosChecks';
+import { APP_ID } from './native/project';
 
 const CODEGEN_DIRECTORY = '.cache/codegen';
 const PLATFORMS = ['ios', 'android'] as const;
@@ -31,7 +34,7 @@ function checkAutolinking(packageNames: string[]): void {
   const config = JSON.parse(
     execFileSync('react-native', ['config'], { encoding: 'utf8' }),
   ) as AutolinkingConfig;
-  assert.equal(config.project.android.applicationId, 'app.fairplate');
+  assert.equal(config.project.android.applicationId, APP_ID);
   assert.match(config.project.ios.xcodeProject.name, /^Fairplate\./);
   for (const packageName of packageNames) {
     for (const platform of PLATFORMS) {
@@ -71,6 +74,9 @@ const specNames = nativePackageNames.flatMap(
   packageName => readCodegenName(packageName) ?? [],
 );
 
+checkIosProject('.');
+checkAndroidProject('.');
+console.log('The iOS and Android projects are consistent.');
 checkAutolinking(nativePackageNames);
 for (const platform of PLATFORMS) {
   checkCodegen(platform, specNames);

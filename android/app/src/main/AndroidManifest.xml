@@ -40,6 +40,15 @@
           <category android:name="android.intent.category.BROWSABLE" />
           <data android:scheme="fairplate" />
         </intent-filter>
+        <intent-filter android:autoVerify="true">
+          <action android:name="android.intent.action.VIEW" />
+          <category android:name="android.intent.category.DEFAULT" />
+          <category android:name="android.intent.category.BROWSABLE" />
+          <data android:scheme="https" />
+          <data android:host="${appLinkHost}" />
+          <data android:pathPrefix="/lists/" />
+          <data android:pathPrefix="/places/" />
+        </intent-filter>
       </activity>
 
       <!-- Asks Google Play services to install the photo picker on Android 12 and earlier. -->

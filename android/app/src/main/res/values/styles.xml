@@ -1,9 +1,8 @@
 <resources xmlns:tools="http://schemas.android.com/tools">
 
-    <!-- The app has one appearance, which it keeps when the phone is set to dark. -->
-    <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
-        <item name="colorPrimary">@color/primary</item>
-        <item name="colorAccent">@color/primary</item>
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="colorPrimary">@color/accent</item>
+        <item name="colorAccent">@color/accent</item>
         <item name="android:windowBackground">@color/background</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
@@ -12,8 +11,8 @@
     <!-- MainActivity replaces this with AppTheme. Android 12 and later use the last two items. -->
     <style name="LaunchTheme" parent="AppTheme">
         <item name="android:windowBackground">@drawable/launch_screen</item>
-        <item name="android:statusBarColor">@color/primary</item>
-        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/primary</item>
+        <item name="android:statusBarColor">@color/gradient_start</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/gradient_start</item>
         <item name="android:windowSplashScreenAnimatedIcon" tools:targetApi="31">@drawable/ic_launcher_foreground</item>
     </style>
 
