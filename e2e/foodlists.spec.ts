@@ -37,9 +37,7 @@ test('a link opens its list on a cold start, before onboarding', async ({
 
   await expect(page.getByRole('heading', { name: list.title })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(
-    page.getByRole('button', { name: 'Use my location' }),
-  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeVisible();
 });
 
 test('a pin scrolls to its row, and the sheet can be dragged', async ({

@@ -6,7 +6,7 @@ test('Acceptance check 3: denying location shows the city picker, and Near me li
 }) => {
   await app.launchApp({ location: 'denied' });
 
-  await page.getByRole('button', { name: 'Use my location' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
   await expect(
     page.getByRole('heading', { name: 'Pick a city' }),
   ).toBeVisible();

@@ -6,7 +6,7 @@ test.use({ viewport: { width: 1280, height: 900 }, colorScheme: null });
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
   const phone = page.frameLocator('iframe');
-  await phone.getByRole('button', { name: 'Use my location' }).click();
+  await phone.getByRole('button', { name: 'Continue' }).click();
   await expect(phone.getByRole('tab', { name: 'Near me' })).toBeVisible();
 });
 

@@ -1,5 +1,4 @@
 import { ErrorBoundary } from 'react-error-boundary';
-import { StatusBar } from 'react-native';
 import { AppProviders } from './AppProviders';
 import { CrashScreen } from './components/CrashScreen';
 import { Navigation } from './navigation/Navigation';
@@ -9,7 +8,6 @@ import { ThemeProvider } from './theme';
 export function App({ services }: { services: Services }) {
   return (
     <ThemeProvider>
-      <StatusBar barStyle="dark-content" />
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <AppProviders services={services}>
           <Navigation />

@@ -7,3 +7,4 @@ export * from '../server/src/domain/format-price.ts';
 export * from '../server/src/domain/limits.ts';
 export * from '../server/src/domain/parse-price.ts';
 export * from '../server/src/domain/search-text.ts';
+export * from '../server/src/domain/share-paths.ts';

@@ -116,7 +116,7 @@ test('a revoked session', async ({ account, app, api, database, page }) => {
   await account.openProfileTab({ user });
   await database.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
   await app.restartApp();
-  await expect(page.getByText('no longer signed in')).toBeVisible();
+  await expect(page.getByText('been signed out')).toBeVisible();
   await app.takeScreenshot('session-ended');
 });
 

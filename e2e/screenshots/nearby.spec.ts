@@ -5,7 +5,7 @@ test('onboarding and the city picker', async ({ app, page }) => {
   await expect(page.getByText('No account needed')).toBeVisible();
   await app.takeScreenshot('onboarding');
 
-  await page.getByRole('button', { name: 'Use my location' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByText('Open Settings')).toBeVisible();
   await app.takeScreenshot('city-picker-denied');
 

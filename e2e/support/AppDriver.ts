@@ -51,7 +51,7 @@ export class AppDriver {
   /** Starts a fresh install and grants location, which shows Near me. */
   async openApp({ city = 'Austin', ...options }: OpenOptions = {}) {
     await this.launchApp({ position: DEMO_POSITIONS[city], ...options });
-    await this.page.getByRole('button', { name: 'Use my location' }).click();
+    await this.page.getByRole('button', { name: 'Continue' }).click();
     await expect(this.getTab('Near me')).toBeVisible();
   }
 

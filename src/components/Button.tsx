@@ -19,6 +19,7 @@ const variants = {
   tinted: { color: 'primaryText', background: 'primaryTint' },
   danger: { color: 'textInverse', background: 'dangerFill' },
   black: { color: 'textInverse', background: 'black' },
+  white: { color: 'black', background: 'white' },
   text: { color: 'primaryText', background: null },
   textMuted: { color: 'textSecondary', background: null },
   textDanger: { color: 'danger', background: null },

@@ -10,6 +10,7 @@ import { spacing, type IllustrationName, type TintName } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
+import { useHideDuplicateToast } from './Toast';
 
 const SHORT_WINDOW_HEIGHT = 700;
 /** In points at the default text size. */
@@ -40,6 +41,7 @@ export function EmptyState({
   style,
   children,
 }: EmptyStateProps) {
+  useHideDuplicateToast(message);
   const { height, fontScale } = useWindowDimensions();
   const isShortWindow = height / fontScale < SHORT_WINDOW_HEIGHT;
   return (

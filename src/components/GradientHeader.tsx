@@ -1,7 +1,6 @@
 import { StyleSheet, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../theme';
-import { FocusedStatusBar } from './FocusedStatusBar';
 import { Gradient } from './Gradient';
 
 /** The top of a tab. It extends under the status bar. */
@@ -12,7 +11,6 @@ export function GradientHeader({ style, children, ...viewProps }: ViewProps) {
       {...viewProps}
       style={[styles.header, { paddingTop: insets.top + spacing.xs }, style]}
     >
-      <FocusedStatusBar barStyle="light-content" />
       {children}
     </Gradient>
   );

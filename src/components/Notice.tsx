@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useHideDuplicateToast } from './Toast';
 import { Touchable } from './Touchable';
 import { useErrorAnnouncement } from './useErrorAnnouncement';
 
@@ -30,6 +31,7 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   useErrorAnnouncement(tone === 'danger' ? message : undefined);
+  useHideDuplicateToast(message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -28,6 +28,7 @@ const tones = {
 
 // The library's own timer outlives its component if that unmounts during the opening animation.
 let hideTimer: ReturnType<typeof setTimeout> | undefined;
+let lastMessage: string | undefined;
 
 export function showToast(
   message: string,
@@ -46,9 +47,19 @@ export function showToast(
       />
     ),
   });
+  lastMessage = message;
   clearTimeout(hideTimer);
   hideTimer = setTimeout(hideMessage, duration);
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** For a component that shows `message` itself: hides a toast that says the same. */
+export function useHideDuplicateToast(message: string | undefined): void {
+  useEffect(() => {
+    if (message && message === lastMessage) {
+      hideMessage();
+    }
+  }, [message]);
 }
 
 function Toast(props: MessageComponentProps) {

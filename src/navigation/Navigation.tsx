@@ -4,6 +4,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useServices } from '../context/ServicesContext';
 import { useTheme, type Theme } from '../theme';
 import { RootStack } from './RootStack';
 
@@ -25,13 +26,14 @@ function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 }
 
 export function Navigation() {
+  const { apiUrl } = useServices();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <StaticNavigation
       theme={navigationTheme}
       linking={{
-        prefixes: ['fairplate://'],
+        prefixes: ['fairplate://', apiUrl],
         // Puts the tabs under a linked screen, so that Back stays in the app.
         config: { initialRouteName: 'Tabs' },
       }}

@@ -14,10 +14,14 @@ import { photosScreens } from '../features/photos/screens';
 import { pricesScreens } from '../features/prices/screens';
 import { profileScreens } from '../features/profile/screens';
 import { restaurantsScreens } from '../features/restaurants/screens';
+import { getStatusBarStyle } from '../theme';
 import { Tabs } from './Tabs';
 
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: ({ theme }) => ({
+    headerShown: false,
+    statusBarStyle: getStatusBarStyle(theme.dark),
+  }),
   // Inside the navigator, so that a notification can open its screen.
   layout: ({ children }) => (
     <>
@@ -28,6 +32,8 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs: createNativeStackScreen({
       screen: Tabs,
+      // Onboarding and every tab start with the gradient.
+      options: { statusBarStyle: 'light' },
       layout: ({ children }) => <OnboardingGate>{children}</OnboardingGate>,
     }),
     ...authScreens,

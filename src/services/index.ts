@@ -6,6 +6,7 @@ import type { FileStore, PhotoPickerService } from './photos';
 import type { PushService } from './push';
 import type { RandomService } from './random';
 import type {
+  AppleButtonProps,
   AppleSignInService,
   AuthBrowserService,
   AuthWebViewProps,
@@ -45,6 +46,8 @@ export interface Services {
   connectivity: ConnectivityService;
   links: LinkService;
   appleSignIn: AppleSignInService;
+  /** The system's Sign in with Apple button, on a platform that has one. */
+  AppleButton?: ComponentType<AppleButtonProps>;
   authBrowser: AuthBrowserService;
   push: PushService;
   /** Fills its parent. */

@@ -3,6 +3,9 @@ export interface Coordinates {
   lng: number;
 }
 
+/** A restaurant this close is where the user is. A less accurate fix cannot tell. */
+export const HERE_RADIUS_METERS = 100;
+
 /** `unavailable` means that location is switched off or that no provider has a fix. */
 export type LocationFailure = 'denied' | 'unavailable' | 'timeout';
 

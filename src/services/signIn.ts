@@ -13,9 +13,13 @@ export interface AppleSignInService {
   requestCredential: () => Promise<AppleCredential | null>;
 }
 
+export interface AppleButtonProps {
+  onPress: () => void;
+}
+
 export interface AuthBrowserService {
   /**
-   * Opens `url` in the system's in-app browser. Resolves with the first URL that starts
+   * Opens `url` in the system's authentication session. Resolves with the first URL that starts
    * with `redirectPrefix`, or with null if the user closes the browser.
    */
   openSession: (url: string, redirectPrefix: string) => Promise<string | null>;

@@ -6,6 +6,7 @@ export {
   type PriceLabel,
   type TintName,
 } from './colors';
+export * from './darkMapStyle';
 export * from './illustrations';
 export * from './layout';
 export * from './screenOptions';

@@ -8,6 +8,8 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 export const sheetScreenOptions = {
   presentation: 'transparentModal',
   animation: 'fade',
+  // Over the dimmed backdrop.
+  statusBarStyle: 'light',
   contentStyle: { backgroundColor: 'transparent' },
 } satisfies NativeStackNavigationOptions;
 
@@ -15,3 +17,7 @@ export const sheetScreenOptions = {
 export const modalScreenOptions = {
   presentation: 'fullScreenModal',
 } satisfies NativeStackNavigationOptions;
+
+export function getStatusBarStyle(isBackgroundDark: boolean): 'light' | 'dark' {
+  return isBackgroundDark ? 'light' : 'dark';
+}

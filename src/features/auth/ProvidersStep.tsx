@@ -6,17 +6,16 @@ import {
   useSignInOptions,
   type SignInProvider,
 } from '../../api/auth';
-
 import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
-import type { IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme';
 import { ConsentText } from './ConsentText';
+import { PROVIDER_ICONS, ProviderButton } from './ProviderButton';
 import { SignInArtwork } from './SignInArtwork';
 import type { StepProps } from './signInSteps';
 import { useSignInActions } from './useSignInActions';
@@ -25,13 +24,6 @@ import {
   readRedirect,
   REDIRECT_PREFIX,
 } from './webSignIn';
-
-const PROVIDER_ICONS: Record<SignInProvider, IconName> = {
-  apple: 'logo-apple',
-  google: 'logo-google',
-  whatsapp: 'logo-whatsapp',
-  email: 'mail-outline',
-};
 
 export function ProvidersStep({ navigation, route }: StepProps<'Providers'>) {
   const { t } = useTranslation(['auth', 'common']);
@@ -95,11 +87,9 @@ export function ProvidersStep({ navigation, route }: StepProps<'Providers'>) {
           <Notice tone="warning" message={t('noProviders')} />
         )}
         {providers?.map(provider => (
-          <Button
+          <ProviderButton
             key={provider}
-            title={t(`providers.${provider}`)}
-            icon={PROVIDER_ICONS[provider]}
-            variant={provider === 'apple' ? 'black' : 'secondary'}
+            provider={provider}
             isLoading={attempt.isPending && attempt.variables === provider}
             disabled={attempt.isPending && attempt.variables !== provider}
             onPress={() => attempt.mutate(provider)}

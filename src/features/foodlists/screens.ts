@@ -1,9 +1,10 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
+import { SHARE_PATH_SEGMENTS } from '../../domain';
 import { FoodlistScreen } from './FoodlistScreen';
 
 export const foodlistsScreens = {
   Foodlist: createNativeStackScreen({
     screen: FoodlistScreen,
-    linking: 'lists/:listId',
+    linking: `${SHARE_PATH_SEGMENTS.foodlist}/:listId`,
   }),
 };

@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
 import { createThemedStyles, spacing } from '../../theme';
 import { ZoomableView } from '../photos/ZoomableView';
@@ -19,7 +18,6 @@ export function MenuPhotoScreen({ route }: StaticScreenProps<{ uri: string }>) {
   const [isZoomed, setIsZoomed] = useState(false);
   return (
     <SafeAreaView style={styles.screen}>
-      <FocusedStatusBar barStyle="light-content" />
       <View style={styles.bar}>
         <IconButton
           icon="close"

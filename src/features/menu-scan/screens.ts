@@ -11,7 +11,7 @@ export const menuScanScreens = {
   }),
   MenuPhoto: createNativeStackScreen({
     screen: MenuPhotoScreen,
-    options: modalScreenOptions,
+    options: { ...modalScreenOptions, statusBarStyle: 'light' },
   }),
   MenuSaved: createNativeStackScreen({
     screen: MenuSavedScreen,

@@ -20,7 +20,7 @@ function renderGate(options?: Parameters<typeof renderWithProviders>[1]) {
 }
 
 function pressUseLocation() {
-  fireEvent.press(screen.getByRole('button', { name: 'Use my location' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
 }
 
 test('a persisted city skips onboarding', async () => {

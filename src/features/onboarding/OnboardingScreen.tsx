@@ -34,9 +34,12 @@ export function OnboardingScreen() {
         <Text color="textSecondary" align="center" style={styles.message}>
           {t('message')}
         </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('locationPurpose')}
+        </Text>
+        {/* App Review guideline 5.1.1(iv): a button that opens a permission prompt has a neutral title. */}
         <Button
-          title={t('useLocation')}
-          icon="navigate"
+          title={t('continue')}
           isLoading={isLocating}
           onPress={handleUseLocation}
         />

@@ -116,12 +116,23 @@ test('closing asks before discarding the photo', async () => {
   expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
 });
 
+test('an ended session is reported once, in the form', async () => {
+  await renderForm(createErrorResponse(401, 'unauthorized'));
+
+  await submitMenuPhoto();
+
+  await screen.findByRole('button', { name: 'Add photo', busy: false });
+  await waitFor(() =>
+    expect(screen.getAllByText(/signed out/)).toHaveLength(1),
+  );
+});
+
 test('a retry after the session ended asks for sign-in', async () => {
   const { onNavigate } = await renderForm(
     createErrorResponse(401, 'unauthorized'),
   );
   await submitMenuPhoto();
-  await screen.findByText(/signed out/);
+  await screen.findAllByText(/signed out/);
 
   await pressButton('Add photo');
 

@@ -9,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RestaurantPhoto } from '../../api/photos';
 import { useRestaurant } from '../../api/restaurants';
-import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/SessionContext';
@@ -68,7 +67,6 @@ export function PhotoViewerScreen({ route: { params } }: Props) {
         { paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
-      <FocusedStatusBar barStyle="light-content" />
       <View style={styles.bar}>
         <IconButton
           icon="close"

@@ -10,6 +10,10 @@ export const photosScreens = {
   }),
   PhotoViewer: createNativeStackScreen({
     screen: PhotoViewerScreen,
-    options: { ...modalScreenOptions, animation: 'fade' },
+    options: {
+      ...modalScreenOptions,
+      animation: 'fade',
+      statusBarStyle: 'light',
+    },
   }),
 };

@@ -10,7 +10,7 @@ import { Illustration } from '../../components/Illustration';
 import { Notice } from '../../components/Notice';
 import { SheetScreen } from '../../components/SheetScreen';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
+import { showToast, useHideDuplicateToast } from '../../components/Toast';
 import { useSession } from '../../context/SessionContext';
 import {
   useOfflineQueue,
@@ -61,6 +61,8 @@ export function SavedSheet({
   });
   const replaceRoute = (name: string, params?: object) =>
     navigation.dispatch(StackActions.replace(name, params));
+
+  useHideDuplicateToast(isSignedIn ? undefined : t('common:sessionEnded'));
 
   // A 401 ended the session. The entry stays queued for this account.
   if (!isSignedIn) {

@@ -3,7 +3,6 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { UserSummary } from '../../api/users';
 import { Avatar } from '../../components/Avatar';
-import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { Gradient } from '../../components/Gradient';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
@@ -48,7 +47,6 @@ export function ProfileLayout({
   const foodFriend = user?.photoUrl ? user.foodFriend : null;
   return (
     <View style={styles.screen}>
-      <FocusedStatusBar barStyle="light-content" />
       <Gradient style={{ paddingTop: insets.top }}>{topBar}</Gradient>
       <ScrollView
         bounces={false}

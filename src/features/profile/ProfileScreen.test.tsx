@@ -71,5 +71,5 @@ test('shows a toast when a 401 ends the session', async () => {
     api: { 'GET /me': createErrorResponse(401, 'unauthorized') },
   });
 
-  expect(await screen.findByText(/no longer signed in/)).toBeOnTheScreen();
+  expect(await screen.findByText(/been signed out/)).toBeOnTheScreen();
 });

@@ -14,6 +14,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { showToast } from '../../components/Toast';
+import { useLightStatusBar } from '../../components/useLightStatusBar';
 import { useSession } from '../../context/SessionContext';
 import { useRequireUser } from '../../context/useRequireUser';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme';
@@ -34,8 +35,10 @@ export function UserProfileScreen({
     refetch,
   } = useProfile(route.params.userId);
   const goBack = () => navigation.goBack();
+  const isMissing = hasErrorCode(error, 'user_not_found');
+  useLightStatusBar(Boolean(profile) && !isMissing);
 
-  if (hasErrorCode(error, 'user_not_found')) {
+  if (isMissing) {
     return (
       <FormScreen>
         <EmptyState

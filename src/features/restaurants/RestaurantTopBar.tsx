@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useLightStatusBar } from '../../components/useLightStatusBar';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
@@ -39,6 +39,7 @@ export function RestaurantTopBar({
   const { t } = useTranslation(['restaurants', 'photos', 'common']);
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  useLightStatusBar(backdrop === 'photo');
   const variant = BUTTON_VARIANTS[backdrop];
   return (
     <View
@@ -48,9 +49,6 @@ export function RestaurantTopBar({
         backdrop === 'page' ? styles.opaque : styles.transparent,
       ]}
     >
-      <FocusedStatusBar
-        barStyle={backdrop === 'photo' ? 'light-content' : 'dark-content'}
-      />
       <IconButton
         icon="chevron-back"
         label={t('common:back')}

@@ -1,4 +1,5 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
+import { SHARE_PATH_SEGMENTS } from '../../domain';
 import { modalScreenOptions } from '../../theme';
 import { MyRecommendationsScreen } from './MyRecommendationsScreen';
 import { RecommendRestaurantScreen } from './RecommendRestaurantScreen';
@@ -7,7 +8,10 @@ import { RestaurantScreen } from './RestaurantScreen';
 export const restaurantsScreens = {
   Restaurant: createNativeStackScreen({
     screen: RestaurantScreen,
-    linking: 'restaurants/:restaurantId',
+    linking: {
+      path: 'restaurants/:restaurantId',
+      alias: [`${SHARE_PATH_SEGMENTS.restaurant}/:restaurantId`],
+    },
   }),
   RecommendRestaurant: createNativeStackScreen({
     screen: RecommendRestaurantScreen,

@@ -1,3 +1,5 @@
+import { errors } from './errors';
+
 export const common = {
   appName: 'Fairplate',
   back: 'Back',
@@ -15,7 +17,8 @@ export const common = {
   optional: '(optional)',
   clearSearch: 'Clear search',
   changeCity: 'Change city, now {{city}}',
-  sessionEnded: 'You’re no longer signed in.',
+  // The same words as a form's error, which then replaces the toast.
+  sessionEnded: errors.unauthorized,
   tabs: {
     nearby: 'Near me',
     foodlists: 'Foodlists',

@@ -2,6 +2,9 @@ export const onboarding = {
   title: 'Know the price\nbefore you go',
   message:
     'What meals cost at family-run places near you, checked by locals. Never chains.',
+  locationPurpose:
+    'Next, your phone asks about location, which we use to show meals near you.',
+  continue: 'Continue',
   useLocation: 'Use my location',
   pickCity: 'Pick a city instead',
   noAccount: 'No account needed to look around.',

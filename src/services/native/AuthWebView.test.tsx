@@ -1,7 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { nativeModules } from '../../test/nativeModules';
 import { AuthWebView } from './AuthWebView';
 
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+const { shouldStartLoadWithLockIdentifier } = nativeModules.RNCWebViewModule;
+const LOCK_IDENTIFIER = 7;
 
 function renderWebView() {
   const handlers = {
@@ -17,43 +20,76 @@ function renderWebView() {
       {...handlers}
     />,
   );
-  return { webView: screen.getByLabelText('Sign in'), ...handlers };
+  return handlers;
+}
+
+/** Sends an event of the native view, which the library translates into a callback. */
+function emitEvent(eventName: string, nativeEvent: object) {
+  fireEvent(screen.getByLabelText('Sign in'), eventName, {
+    nativeEvent,
+    persist: jest.fn(),
+    isDefaultPrevented: () => false,
+  });
+}
+
+function requestNavigation(url: string) {
+  emitEvent('shouldStartLoadWithRequest', {
+    url,
+    lockIdentifier: LOCK_IDENTIFIER,
+  });
 }
 
 test('cancels the redirect and reports its URL', () => {
-  const { webView, onRedirect } = renderWebView();
-  const url = 'fairplate://auth/callback?code=abc';
+  const { onRedirect } = renderWebView();
 
-  expect(webView.props.originWhitelist).toContain('fairplate://*');
-  expect(webView.props.onShouldStartLoadWithRequest({ url })).toBe(false);
-  expect(onRedirect).toHaveBeenCalledWith(url);
+  requestNavigation('fairplate://auth/callback?code=abc');
+
+  expect(shouldStartLoadWithLockIdentifier).toHaveBeenLastCalledWith(
+    false,
+    LOCK_IDENTIFIER,
+  );
+  expect(onRedirect).toHaveBeenCalledWith('fairplate://auth/callback?code=abc');
 });
 
 test('loads a page that only mentions the redirect prefix', () => {
-  const { webView, onRedirect } = renderWebView();
-  const url = 'https://api.example.test/?next=fairplate://auth/callback';
+  const { onRedirect } = renderWebView();
 
-  expect(webView.props.onShouldStartLoadWithRequest({ url })).toBe(true);
+  requestNavigation('https://api.example.test/?next=fairplate://auth/callback');
+
+  expect(shouldStartLoadWithLockIdentifier).toHaveBeenLastCalledWith(
+    true,
+    LOCK_IDENTIFIER,
+  );
   expect(onRedirect).not.toHaveBeenCalled();
 });
 
-test.each([
-  ['error', { code: -1009, description: 'The connection is offline.' }],
-  ['httpError', { statusCode: 503, description: 'Service Unavailable' }],
-  ['contentProcessDidTerminate', {}],
-  ['renderProcessGone', { didCrash: true }],
-])('reports the event %s as an error', (eventName, nativeEvent) => {
-  const { webView, onError } = renderWebView();
+test('reports a loaded page', () => {
+  const { onLoad } = renderWebView();
 
-  fireEvent(webView, eventName, { nativeEvent });
+  emitEvent('loadingFinish', { url: 'https://api.example.test/sign-in/email' });
+
+  expect(onLoad).toHaveBeenCalledWith();
+});
+
+test.each([
+  ['loadingError', { code: -1001, description: 'The request timed out.' }],
+  ['httpError', { statusCode: 503, description: 'Service Unavailable' }],
+  [
+    Platform.OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone',
+    {},
+  ],
+])('reports the event %s as an error', (eventName, nativeEvent) => {
+  const { onError } = renderWebView();
+
+  emitEvent(eventName, nativeEvent);
 
   expect(onError).toHaveBeenCalledWith();
 });
 
-test('keeps showing a form that the server responded with 422', () => {
-  const { webView, onError } = renderWebView();
+test('keeps showing a form after a 422 response', () => {
+  const { onError } = renderWebView();
 
-  fireEvent(webView, 'httpError', { nativeEvent: { statusCode: 422 } });
+  emitEvent('httpError', { statusCode: 422 });
 
   expect(onError).not.toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import { WebView } from 'react-native-webview';
+import { useTheme } from '../../theme';
 import type { AuthWebViewProps } from '../signIn';
 
 /** The library hands any other scheme to the system and never asks the component. */
@@ -12,8 +13,10 @@ export function AuthWebView({
   onLoad,
   onError,
 }: AuthWebViewProps) {
+  const { colors } = useTheme();
   return (
     <WebView
+      style={{ backgroundColor: colors.card }}
       source={{ uri: url }}
       accessibilityLabel={accessibilityLabel}
       originWhitelist={ORIGIN_ALLOWLIST}

@@ -1,18 +1,28 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Text, useColorScheme } from 'react-native';
+import { dispatchCommand } from '../../test/nativeModules';
+import { darkMapStyle, ThemeProvider } from '../../theme';
 import type { MapProps } from '../map';
 import { NativeMap } from './NativeMap';
 
-const mockCamera = { fitToCoordinates: jest.fn(), animateCamera: jest.fn() };
+let mockIsFocused = true;
 
-jest.mock('react-native-maps', () => {
-  const React = jest.requireActual('react');
-  function MapView({ ref, ...props }: { ref: unknown }) {
-    React.useImperativeHandle(ref, () => mockCamera);
-    return React.createElement('MapView', { testID: 'map', ...props });
-  }
-  return { __esModule: true, default: MapView, Marker: 'Marker' };
-});
+jest.mock('@react-navigation/native', () => ({
+  useIsFocused: () => mockIsFocused,
+}));
+
+/** Returns the first argument of each `commandName` command, which the library sends as JSON. */
+function listCommands(commandName: string) {
+  return dispatchCommand.mock.calls
+    .filter(([, name]) => name === commandName)
+    .map(([, , [json]]) => JSON.parse(json));
+}
+
+function queryMapView() {
+  return screen.UNSAFE_root.findAll(
+    node => String(node.type) === 'RNMapsMapView',
+  )[0];
+}
 
 const PINS = [
   { id: 'a', lat: 30.2, lng: -97.8, accessibilityLabel: '1. Doña Luz' },
@@ -31,29 +41,32 @@ function TestMap(props: Partial<MapProps>) {
 }
 
 function renderReadyMap(props: Partial<MapProps> = {}) {
-  render(<TestMap {...props} />);
-  fireEvent(screen.getByTestId('map'), 'mapReady');
-  fireEvent(screen.getByTestId('map'), 'layout');
+  render(<TestMap {...props} />, { wrapper: ThemeProvider });
+  fireEvent(queryMapView()!, 'mapReady');
+  fireEvent(queryMapView()!, 'layout');
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  dispatchCommand.mockClear();
+  mockIsFocused = true;
+  jest.mocked(useColorScheme).mockReturnValue('light');
+});
 
 test.each(['mapReady', 'layout'])(
   'does not move the camera after %s alone',
   eventName => {
     render(<TestMap selectedPinId="a" />);
 
-    fireEvent(screen.getByTestId('map'), eventName);
+    fireEvent(queryMapView()!, eventName);
 
-    expect(mockCamera.fitToCoordinates).not.toHaveBeenCalled();
-    expect(mockCamera.animateCamera).not.toHaveBeenCalled();
+    expect(dispatchCommand).not.toHaveBeenCalled();
   },
 );
 
 test('fits the pins once the map is ready and laid out', () => {
   renderReadyMap();
 
-  expect(mockCamera.fitToCoordinates.mock.lastCall[0]).toEqual([
+  expect(listCommands('fitToCoordinates')[0]).toEqual([
     { latitude: 30.2, longitude: -97.8 },
     { latitude: 30.3, longitude: -97.7 },
   ]);
@@ -64,13 +77,13 @@ test('keeps the camera when a refetch returns the same coordinates', () => {
 
   screen.rerender(<TestMap pins={PINS.map(pin => ({ ...pin }))} />);
 
-  expect(mockCamera.fitToCoordinates).toHaveBeenCalledTimes(1);
+  expect(listCommands('fitToCoordinates')).toHaveLength(1);
 });
 
 test('shows the streets around a single pin', () => {
   renderReadyMap({ pins: PINS.slice(0, 1) });
 
-  const [southWest, northEast] = mockCamera.fitToCoordinates.mock.lastCall[0];
+  const [southWest, northEast] = listCommands('fitToCoordinates')[0];
   expect(northEast.latitude - southWest.latitude).toBeCloseTo(0.004);
 });
 
@@ -79,7 +92,7 @@ test('centers the selected pin', () => {
 
   screen.rerender(<TestMap selectedPinId="b" />);
 
-  expect(mockCamera.animateCamera).toHaveBeenCalledWith({
+  expect(listCommands('animateCamera')).toContainEqual({
     center: { latitude: 30.3, longitude: -97.7 },
   });
 });
@@ -88,7 +101,7 @@ test('reports a pressed pin', () => {
   const onPinPress = jest.fn();
   renderReadyMap({ onPinPress });
 
-  fireEvent.press(screen.getByLabelText('2. El Comal'));
+  fireEvent.press(screen.getByLabelText('2. El Comal'), { nativeEvent: {} });
 
   expect(onPinPress).toHaveBeenCalledWith('b');
 });
@@ -107,5 +120,47 @@ test('stops redrawing a pin after its layout', () => {
 test('mounts no map without pins', () => {
   render(<TestMap pins={[]} />);
 
-  expect(screen.queryByTestId('map')).toBeNull();
+  expect(queryMapView()).toBeUndefined();
+});
+
+function setFocus(isFocused: boolean) {
+  mockIsFocused = isFocused;
+  screen.rerender(<TestMap />);
+}
+
+test('unmounts a map that is hidden before it is ready', () => {
+  render(<TestMap />);
+
+  setFocus(false);
+
+  expect(queryMapView()).toBeUndefined();
+});
+
+test('draws the pins when a map that was hidden before it was ready is shown again', () => {
+  render(<TestMap />);
+  setFocus(false);
+
+  setFocus(true);
+  fireEvent(queryMapView()!, 'mapReady');
+
+  expect(screen.getByLabelText('1. Doña Luz')).toBeOnTheScreen();
+});
+
+test('keeps a ready map while it is hidden', () => {
+  renderReadyMap();
+
+  setFocus(false);
+
+  expect(screen.getByLabelText('1. Doña Luz')).toBeOnTheScreen();
+});
+
+test('styles both Apple Maps and Google Maps for the dark theme', () => {
+  jest.mocked(useColorScheme).mockReturnValue('dark');
+
+  renderReadyMap();
+
+  expect(queryMapView()!.props).toMatchObject({
+    userInterfaceStyle: 'dark',
+    customMapStyleString: JSON.stringify(darkMapStyle),
+  });
 });

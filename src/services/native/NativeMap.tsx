@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
+import { darkMapStyle, useTheme } from '../../theme';
 import type { MapPin, MapProps } from '../map';
 import { getBounds } from './mapBounds';
 
@@ -34,6 +36,11 @@ function PinMarker({ pin, isSelected, onPress, children }: PinMarkerProps) {
   );
 }
 
+interface PinnedMapProps extends MapProps {
+  isMapReady: boolean;
+  onMapReady: () => void;
+}
+
 function PinnedMap({
   pins,
   renderPin,
@@ -41,9 +48,11 @@ function PinnedMap({
   onPinPress,
   isInteractive,
   padding,
-}: MapProps) {
+  isMapReady,
+  onMapReady,
+}: PinnedMapProps) {
+  const { scheme } = useTheme();
   const mapRef = useRef<MapView>(null);
-  const [isMapReady, setIsMapReady] = useState(false);
   const [hasLayout, setHasLayout] = useState(false);
   // Android ignores a camera change before the map is ready, and throws before layout.
   const canMoveCamera = isMapReady && hasLayout;
@@ -82,13 +91,15 @@ function PinnedMap({
       }}
       mapPadding={{ top: 0, right: 0, bottom: 0, left: 0, ...padding }}
       liteMode={!isInteractive}
-      userInterfaceStyle="light"
+      userInterfaceStyle={scheme}
+      // Android ignores `userInterfaceStyle` when `liteMode` is given, even as false.
+      customMapStyle={scheme === 'dark' ? darkMapStyle : undefined}
       showsPointsOfInterests={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       rotateEnabled={false}
       pitchEnabled={false}
-      onMapReady={() => setIsMapReady(true)}
+      onMapReady={onMapReady}
       onLayout={() => setHasLayout(true)}
     >
       {pins.map((pin, index) => {
@@ -109,14 +120,32 @@ function PinnedMap({
   );
 }
 
+/**
+ * On Android, a map that leaves the window before it is ready never draws markers. So a map
+ * that is not ready when its screen loses focus is unmounted until the screen regains it.
+ */
+function FocusAwareMap(props: MapProps) {
+  const isFocused = useIsFocused();
+  const [isMapReady, setIsMapReady] = useState(false);
+  return isFocused || isMapReady ? (
+    <PinnedMap
+      {...props}
+      isMapReady={isMapReady}
+      onMapReady={() => setIsMapReady(true)}
+    />
+  ) : null;
+}
+
 /** Apple Maps on iOS and Google Maps on Android. With no pins there is no region to show. */
 export function NativeMap(props: MapProps) {
+  const { scheme } = useTheme();
   return (
     <View
       style={props.style}
       pointerEvents={props.isInteractive ? 'auto' : 'none'}
     >
-      {props.pins.length > 0 && <PinnedMap {...props} />}
+      {/* Markers are drawn once, so another theme needs a new map. */}
+      {props.pins.length > 0 && <FocusAwareMap key={scheme} {...props} />}
     </View>
   );
 }

@@ -1,33 +1,6 @@
-import { NativeModules, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { nativeModules } from '../../test/nativeModules';
 import { createAppleSignInService } from './appleSignIn';
-
-// The library's own JavaScript runs, over a mock of this platform's native module.
-jest.mock('@invertase/react-native-apple-authentication', () => {
-  const reactNative = jest.requireActual('react-native');
-  Object.assign(
-    reactNative.NativeModules,
-    reactNative.Platform.select({
-      ios: {
-        RNAppleAuthModule: {
-          isSupported: true,
-          performRequest: jest.fn(),
-          addListener: jest.fn(),
-          removeListeners: jest.fn(),
-        },
-      },
-      android: {
-        RNAppleAuthModuleAndroid: {
-          isSupported: true,
-          configure: jest.fn(),
-          signIn: jest.fn(),
-          E_SIGNIN_CANCELLED_ERROR: 'E_SIGNIN_CANCELLED_ERROR',
-          Scope: { EMAIL: 'EMAIL' },
-        },
-      },
-    }),
-  );
-  return jest.requireActual('@invertase/react-native-apple-authentication');
-});
 
 function createNativeError(code: string, message: string) {
   return Object.assign(new Error(message), { code });
@@ -36,7 +9,7 @@ function createNativeError(code: string, message: string) {
 const native =
   Platform.OS === 'ios'
     ? {
-        request: NativeModules.RNAppleAuthModule.performRequest,
+        request: nativeModules.RNAppleAuthModule.performRequest,
         response: {
           user: '001234.abcd',
           email: null,
@@ -48,7 +21,7 @@ const native =
         failure: createNativeError('1000', 'The operation failed.'),
       }
     : {
-        request: NativeModules.RNAppleAuthModuleAndroid.signIn,
+        request: nativeModules.RNAppleAuthModuleAndroid.signIn,
         response: { id_token: 'token', code: 'code', nonce: 'nonce' },
         cancellation: createNativeError(
           'EUNSPECIFIED',

@@ -1,17 +1,8 @@
-import { AppState, Linking, NativeModules, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
+import { nativeModules } from '../../test/nativeModules';
 import { authBrowser } from './authBrowser';
 
-jest.mock('react-native-inappbrowser-reborn', () => {
-  const reactNative = jest.requireActual('react-native');
-  reactNative.NativeModules.RNInAppBrowser = {
-    open: jest.fn(),
-    openAuth: jest.fn(),
-    close: jest.fn(),
-  };
-  return jest.requireActual('react-native-inappbrowser-reborn');
-});
-
-const native = NativeModules.RNInAppBrowser;
+const native = nativeModules.RNInAppBrowser;
 const START_URL = 'https://api.example.test/sign-in/google';
 const REDIRECT_PREFIX = 'fairplate://auth/callback';
 const REDIRECT_URL = `${REDIRECT_PREFIX}?code=abc`;

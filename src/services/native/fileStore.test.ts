@@ -1,39 +1,40 @@
+import { nativeModules } from '../../test/nativeModules';
 import { Dirs } from 'react-native-file-access';
+import { setDeviceConnected } from '../../api/connectivity';
 import { createTestServices, TEST_PHOTO } from '../../test/createTestServices';
+import { createPricePayload } from '../../test/factories/queue';
+import { getRequests, mockApi } from '../../test/mockApi';
+import { setUpQueueTests } from '../../test/queueHarness';
 import { createFileStore } from './fileStore';
 
-const mockFileUris = new Set<string>();
+const fileUris = new Set<string>();
 
 // Like the native modules, cp and unlink reject for a missing file.
-jest.mock('react-native-file-access', () => ({
-  Dirs: { DocumentDir: '' },
-  FileSystem: {
-    exists: async (uri: string) => mockFileUris.has(uri),
-    async cp(source: string, target: string) {
-      if (!mockFileUris.has(source)) {
-        throw new Error(`Failed to copy '${source}' to '${target}'.`);
-      }
-      mockFileUris.add(target);
-    },
-    async unlink(uri: string) {
-      if (!mockFileUris.delete(uri)) {
-        throw new Error(`Failed to unlink '${uri}'.`);
-      }
-    },
-  },
-}));
+const native = nativeModules.FileAccess;
+native.exists.mockImplementation(async uri => fileUris.has(uri));
+native.cp.mockImplementation(async (source, target) => {
+  if (!fileUris.has(source)) {
+    throw new Error(`Failed to copy '${source}' to '${target}'.`);
+  }
+  fileUris.add(target);
+});
+native.unlink.mockImplementation(async uri => {
+  if (!fileUris.delete(uri)) {
+    throw new Error(`Failed to unlink '${uri}'.`);
+  }
+});
 
 const fileStore = createFileStore(createTestServices().random);
 
 beforeEach(() => {
   Dirs.DocumentDir = '/container-1/Documents';
-  mockFileUris.clear();
-  mockFileUris.add(TEST_PHOTO.uri);
+  fileUris.clear();
+  fileUris.add(TEST_PHOTO.uri);
 });
 
 test('a persisted photo outlives the temporary file', async () => {
   const photo = await fileStore.persistPhoto(TEST_PHOTO);
-  mockFileUris.delete(TEST_PHOTO.uri);
+  fileUris.delete(TEST_PHOTO.uri);
 
   expect(await fileStore.hasPhoto(photo)).toBe(true);
   expect(await fileStore.hasPhoto(TEST_PHOTO)).toBe(false);
@@ -50,7 +51,7 @@ test('deleting one copy of a photo keeps another', async () => {
 });
 
 test('deleting a missing photo succeeds', async () => {
-  mockFileUris.clear();
+  fileUris.clear();
 
   await expect(fileStore.deletePhoto(TEST_PHOTO)).resolves.toBeUndefined();
 });
@@ -59,8 +60,8 @@ test('uploads a persisted photo from the new container after an app update', asy
   const photo = await fileStore.persistPhoto(TEST_PHOTO);
   const movedUri = photo.uri.replace('container-1', 'container-2');
   Dirs.DocumentDir = '/container-2/Documents';
-  mockFileUris.clear();
-  mockFileUris.add(movedUri);
+  fileUris.clear();
+  fileUris.add(movedUri);
   const append = jest.spyOn(FormData.prototype, 'append');
 
   await fileStore.createPhotoForm(photo);
@@ -72,10 +73,43 @@ test('uploads a persisted photo from the new container after an app update', asy
   });
 });
 
-test('rejects to build a form for a missing file', async () => {
-  mockFileUris.clear();
+test('createPhotoForm rejects for a missing file', async () => {
+  fileUris.clear();
 
   await expect(fileStore.createPhotoForm(TEST_PHOTO)).rejects.toThrow(
     'photo.jpg does not exist',
   );
+});
+
+describe('after a restart with a queued photo', () => {
+  const POST_PHOTO = 'POST /restaurants/restaurant-1/photos';
+  const { openQueue } = setUpQueueTests();
+  function openWithFileStore() {
+    const services = createTestServices();
+    Object.assign(services.fileStore, fileStore);
+    return openQueue('user-1', services);
+  }
+
+  beforeEach(async () => {
+    mockApi({ [POST_PHOTO]: { id: 'photo-1' } });
+    const { queue } = await openWithFileStore();
+    setDeviceConnected(false);
+    await queue.enqueue(createPricePayload({ photo: TEST_PHOTO }));
+    queue.close();
+    // The system clears temporary files between launches.
+    fileUris.delete(TEST_PHOTO.uri);
+    setDeviceConnected(true);
+  });
+
+  test('the photo is uploaded', async () => {
+    await openWithFileStore();
+
+    expect(getRequests(POST_PHOTO)).toHaveLength(1);
+  });
+
+  test('no file remains after the upload', async () => {
+    await openWithFileStore();
+
+    expect([...fileUris]).toEqual([]);
+  });
 });

@@ -1,9 +1,10 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import Config from 'react-native-config';
 import 'react-native-get-random-values';
 import type { Services } from '..';
 import { createSocketPushService } from '../pushSocket';
 import { createRandomService } from '../random';
+import { AppleButton } from './AppleButton';
 import { createAppleSignInService } from './appleSignIn';
 import { authBrowser } from './authBrowser';
 import { AuthWebView } from './AuthWebView';
@@ -40,6 +41,7 @@ export function createNativeServices(): Services {
       servicesId: appleServicesId,
       redirectUri: `${apiUrl}/sign-in/apple/callback`,
     }),
+    AppleButton: Platform.OS === 'ios' ? AppleButton : undefined,
     authBrowser,
     push: createSocketPushService(apiUrl),
     WebView: AuthWebView,

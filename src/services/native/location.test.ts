@@ -1,133 +1,203 @@
-import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
-import { checkMultiple, requestMultiple } from 'react-native-permissions';
+import { nativeModules } from '../../test/nativeModules';
 import { createLocationService } from './location';
 
-jest.mock('@react-native-community/geolocation', () => ({
-  setRNConfiguration: jest.fn(),
-  getCurrentPosition: jest.fn(),
-}));
-jest.mock('react-native-permissions', () =>
-  jest.requireActual('react-native-permissions/mock'),
-);
+const { RNCGeolocation, RNPermissions } = nativeModules;
+const FINE_PERMISSION = 'android.permission.ACCESS_FINE_LOCATION';
+const COARSE_PERMISSION = 'android.permission.ACCESS_COARSE_LOCATION';
+const IOS_PERMISSION = 'ios.permission.LOCATION_WHEN_IN_USE';
 
-/** The last permission is the one that approximate location grants. */
-const PERMISSION_NAMES =
-  Platform.OS === 'ios'
-    ? ['ios.permission.LOCATION_WHEN_IN_USE']
-    : [
-        'android.permission.ACCESS_FINE_LOCATION',
-        'android.permission.ACCESS_COARSE_LOCATION',
-      ];
+interface Fix {
+  delayMs: number;
+  accuracy: number;
+}
 
-const POSITION = {
-  coords: {
-    latitude: 30.26,
-    longitude: -97.74,
-    accuracy: 35,
-    altitude: 150,
-    altitudeAccuracy: 10,
-    heading: -1,
-    speed: -1,
-  },
-  timestamp: 1_700_000_000_000,
-};
+/** Grants `permissions` at once, or only after a prompt. */
+function mockPermissions(
+  permissions: string[],
+  { needsPrompt = false, refusal = 'denied' } = {},
+) {
+  const request = async (name: string) =>
+    permissions.includes(name) ? 'granted' : refusal;
+  const check = async (name: string) =>
+    needsPrompt ? 'denied' : request(name);
+  const mapNames = (getStatus: typeof check) => async (names: string[]) =>
+    Object.fromEntries(
+      await Promise.all(names.map(async name => [name, await getStatus(name)])),
+    );
+  RNPermissions.check.mockImplementation(check);
+  RNPermissions.request.mockImplementation(request);
+  RNPermissions.checkMultiple.mockImplementation(mapNames(check));
+  RNPermissions.requestMultiple.mockImplementation(mapNames(request));
+}
 
-function mockStatus(method: typeof checkMultiple, status: string) {
-  const statuses = PERMISSION_NAMES.map(name => [
-    name,
-    name === PERMISSION_NAMES.at(-1) ? status : 'denied',
-  ]);
-  jest.mocked(method).mockResolvedValue(Object.fromEntries(statuses));
+/** A provider without a fix fails at the request's timeout, as the native modules do. */
+function mockProviders({ network, gps }: { network?: Fix; gps?: Fix }) {
+  RNCGeolocation.getCurrentPosition.mockImplementation(
+    (options, onSuccess, onError) => {
+      const fix = options.enableHighAccuracy ? gps : network;
+      if (fix) {
+        const coords = {
+          latitude: 30.26,
+          longitude: -97.74,
+          accuracy: fix.accuracy,
+        };
+        setTimeout(() => onSuccess({ coords }), fix.delayMs);
+      } else {
+        setTimeout(() => onError({ code: 3 }), options.timeout);
+      }
+    },
+  );
+}
+
+/** Returns the result with the simulated time that it took. */
+async function locate() {
+  const startedAt = Date.now();
+  const result = createLocationService()
+    .getCurrentPosition()
+    .then(value => ({ ...value, elapsedMs: Date.now() - startedAt }));
+  await jest.runAllTimersAsync();
+  return result;
+}
+
+function countPrompts(): number {
+  return (
+    RNPermissions.request.mock.calls.length +
+    RNPermissions.requestMultiple.mock.calls.length
+  );
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
-  mockStatus(checkMultiple, 'granted');
-  jest
-    .mocked(Geolocation.getCurrentPosition)
-    .mockImplementation(onSuccess => onSuccess(POSITION));
+  jest.useFakeTimers();
+  mockPermissions([IOS_PERMISSION, COARSE_PERMISSION, FINE_PERMISSION]);
+  mockProviders({ network: { delayMs: 500, accuracy: 35 } });
 });
+afterEach(() => jest.useRealTimers());
 
-test('returns the position and its accuracy', async () => {
-  expect(await createLocationService().getCurrentPosition()).toEqual({
+test('returns a precise fix from one request', async () => {
+  expect(await locate()).toEqual({
     status: 'granted',
     position: { lat: 30.26, lng: -97.74 },
     accuracyMeters: 35,
+    elapsedMs: 500,
   });
+  expect(RNCGeolocation.getCurrentPosition).toHaveBeenCalledTimes(1);
 });
 
-test('limits the wait to 10 seconds and the age of a fix to a minute', async () => {
-  await createLocationService().getCurrentPosition();
+test('accepts a cached fix for a minute at most', async () => {
+  await locate();
 
-  expect(
-    jest.mocked(Geolocation.getCurrentPosition).mock.lastCall![2],
-  ).toMatchObject({ timeout: 10_000, maximumAge: 60_000 });
+  expect(RNCGeolocation.getCurrentPosition.mock.lastCall[0].maximumAge).toBe(
+    60_000,
+  );
+});
+
+test('times out after 10 seconds without a fix', async () => {
+  mockProviders({});
+
+  expect(await locate()).toEqual({ status: 'timeout', elapsedMs: 10_000 });
 });
 
 test('does not prompt again when approximate location is granted', async () => {
-  await createLocationService().getCurrentPosition();
+  mockPermissions([IOS_PERMISSION, COARSE_PERMISSION]);
 
-  expect(requestMultiple).not.toHaveBeenCalled();
-  expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith(
+  await locate();
+
+  expect(countPrompts()).toBe(0);
+  expect(RNCGeolocation.setConfiguration).toHaveBeenCalledWith(
     expect.objectContaining({ skipPermissionRequests: true }),
   );
 });
 
-test("prompts for the platform's permissions on first use", async () => {
-  mockStatus(checkMultiple, 'denied');
-  mockStatus(requestMultiple, 'granted');
+test('prompts once on first use', async () => {
+  mockPermissions([IOS_PERMISSION, COARSE_PERMISSION], { needsPrompt: true });
 
-  const result = await createLocationService().getCurrentPosition();
-
-  expect(requestMultiple).toHaveBeenCalledWith(PERMISSION_NAMES);
-  expect(result.status).toBe('granted');
+  expect((await locate()).status).toBe('granted');
+  expect(countPrompts()).toBe(1);
 });
 
 test.each(['denied', 'blocked'])(
   'reports denied when the prompt ends as %s',
-  async status => {
-    mockStatus(checkMultiple, 'denied');
-    mockStatus(requestMultiple, status);
+  async refusal => {
+    mockPermissions([], { refusal });
 
-    expect(await createLocationService().getCurrentPosition()).toEqual({
-      status: 'denied',
-    });
+    expect((await locate()).status).toBe('denied');
   },
 );
 
 test('hasPermission never prompts', async () => {
-  mockStatus(checkMultiple, 'denied');
+  mockPermissions([]);
 
   expect(await createLocationService().hasPermission()).toBe(false);
-  expect(requestMultiple).not.toHaveBeenCalled();
+  expect(countPrompts()).toBe(0);
 });
 
 test.each([
-  [1, 'User denied access to location services.', 'denied'],
-  [2, 'No location provider available.', 'unavailable'],
-  [3, 'Location request timed out', 'timeout'],
-  [4, 'Activity is null', 'unavailable'],
-])('maps error code %i (%s) to %s', async (code, message, status) => {
-  jest.mocked(Geolocation.getCurrentPosition).mockImplementation((_, onError) =>
-    onError!({
-      code,
-      message,
-      PERMISSION_DENIED: 1,
-      POSITION_UNAVAILABLE: 2,
-      TIMEOUT: 3,
-    }),
+  [1, 'denied'],
+  [2, 'unavailable'],
+  [4, 'unavailable'],
+])('maps error code %i to %s', async (code, status) => {
+  RNCGeolocation.getCurrentPosition.mockImplementation(
+    (_options, _onSuccess, onError) => onError({ code }),
   );
 
-  expect(await createLocationService().getCurrentPosition()).toEqual({
-    status,
-  });
+  expect(await locate()).toEqual({ status, elapsedMs: 0 });
 });
 
-test('reports unavailable when the permission library rejects', async () => {
-  jest.mocked(checkMultiple).mockRejectedValue(new Error('E_INVALID_ACTIVITY'));
+test('reports unavailable when the permission module rejects', async () => {
+  RNPermissions.check.mockRejectedValue(new Error('E_INVALID_ACTIVITY'));
+  RNPermissions.checkMultiple.mockRejectedValue(
+    new Error('E_INVALID_ACTIVITY'),
+  );
 
-  expect(await createLocationService().getCurrentPosition()).toEqual({
-    status: 'unavailable',
-  });
+  expect((await locate()).status).toBe('unavailable');
 });
+
+if (Platform.OS === 'android') {
+  const CELL_FIX = { delayMs: 500, accuracy: 2000 };
+  const GPS_FIX = { delayMs: 2000, accuracy: 8 };
+
+  test('uses GPS when the network gives no fix', async () => {
+    mockProviders({ gps: GPS_FIX });
+
+    expect(await locate()).toMatchObject({
+      accuracyMeters: 8,
+      elapsedMs: 5000,
+    });
+  });
+
+  test('replaces a coarse fix with one from GPS', async () => {
+    mockProviders({ network: CELL_FIX, gps: GPS_FIX });
+
+    expect(await locate()).toMatchObject({
+      accuracyMeters: 8,
+      elapsedMs: 2500,
+    });
+  });
+
+  test('keeps a coarse fix when GPS gives none', async () => {
+    mockProviders({ network: CELL_FIX });
+
+    expect(await locate()).toMatchObject({ accuracyMeters: 2000 });
+  });
+
+  test('takes a late network fix without waiting for GPS', async () => {
+    mockProviders({ network: { delayMs: 6000, accuracy: 35 } });
+
+    expect(await locate()).toMatchObject({
+      accuracyMeters: 35,
+      elapsedMs: 6000,
+    });
+  });
+
+  test('does not ask GPS with approximate permission', async () => {
+    mockPermissions([COARSE_PERMISSION]);
+    mockProviders({ network: CELL_FIX, gps: GPS_FIX });
+
+    expect(await locate()).toMatchObject({
+      accuracyMeters: 2000,
+      elapsedMs: 500,
+    });
+  });
+}

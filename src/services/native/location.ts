@@ -3,15 +3,17 @@ import Geolocation, {
 } from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import {
+  check,
   checkMultiple,
   PERMISSIONS,
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
-import type {
-  LocationFailure,
-  LocationResult,
-  LocationService,
+import {
+  HERE_RADIUS_METERS,
+  type LocationFailure,
+  type LocationResult,
+  type LocationService,
 } from '../location';
 
 const LOCATION_PERMISSIONS =
@@ -22,12 +24,10 @@ const LOCATION_PERMISSIONS =
         PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
       ];
 
-const POSITION_OPTIONS = {
-  timeout: 10_000,
-  maximumAge: 60_000,
-  // On Android, high accuracy means GPS alone, which fails indoors and with approximate permission.
-  enableHighAccuracy: false,
-};
+const TIMEOUT_MS = 10_000;
+const MAX_FIX_AGE_MS = 60_000;
+/** How long Android's network provider runs before GPS joins it. */
+const GPS_DELAY_MS = 3000;
 
 const FAILURES_BY_CODE: Partial<
   Record<GeolocationError['code'], LocationFailure>
@@ -45,7 +45,10 @@ function requestPermission(): Promise<boolean> {
   return requestMultiple(LOCATION_PERMISSIONS).then(hasGrantedStatus);
 }
 
-function readPosition(): Promise<LocationResult> {
+function readPosition(options: {
+  enableHighAccuracy: boolean;
+  timeout: number;
+}): Promise<LocationResult> {
   return new Promise(resolve => {
     Geolocation.getCurrentPosition(
       ({ coords }) =>
@@ -56,16 +59,79 @@ function readPosition(): Promise<LocationResult> {
         }),
       error =>
         resolve({ status: FAILURES_BY_CODE[error.code] ?? 'unavailable' }),
-      POSITION_OPTIONS,
+      { ...options, maximumAge: MAX_FIX_AGE_MS },
     );
   });
+}
+
+/** A failure has infinite inaccuracy, so that any fix compares as better. */
+function getAccuracyMeters(result: LocationResult): number {
+  return result.status === 'granted' ? result.accuracyMeters : Infinity;
+}
+
+function isPrecise(result: LocationResult): boolean {
+  return getAccuracyMeters(result) <= HERE_RADIUS_METERS;
+}
+
+/** Resolves with the first precise result, or else with the more accurate of the two. */
+function selectBestResult(
+  requests: [Promise<LocationResult>, Promise<LocationResult>],
+): Promise<LocationResult> {
+  const bestResult = Promise.all(requests).then(([first, second]) =>
+    getAccuracyMeters(second) < getAccuracyMeters(first) ? second : first,
+  );
+  return Promise.race(
+    requests.map(request =>
+      request.then(result => (isPrecise(result) ? result : bestResult)),
+    ),
+  );
+}
+
+function waitForResult(
+  request: Promise<LocationResult>,
+  timeoutMs: number,
+): Promise<LocationResult> {
+  return new Promise(resolve => {
+    const timer = setTimeout(() => resolve({ status: 'timeout' }), timeoutMs);
+    void request.then(resolve).finally(() => clearTimeout(timer));
+  });
+}
+
+/** iOS chooses its own sources, and Android's GPS needs the precise location permission. */
+async function canRequestGps(): Promise<boolean> {
+  return (
+    Platform.OS === 'android' &&
+    (await check(PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION)) === RESULTS.GRANTED
+  );
+}
+
+/**
+ * On Android, high accuracy means GPS alone, which fails indoors, and low accuracy means the
+ * network alone, which fails without a signal. So GPS joins a slow or coarse network request.
+ */
+async function findPosition(): Promise<LocationResult> {
+  const networkRequest = readPosition({
+    enableHighAccuracy: false,
+    timeout: TIMEOUT_MS,
+  });
+  if (
+    !(await canRequestGps()) ||
+    isPrecise(await waitForResult(networkRequest, GPS_DELAY_MS))
+  ) {
+    return networkRequest;
+  }
+  const gpsRequest = readPosition({
+    enableHighAccuracy: true,
+    timeout: TIMEOUT_MS - GPS_DELAY_MS,
+  });
+  return selectBestResult([networkRequest, gpsRequest]);
 }
 
 async function getCurrentPosition(): Promise<LocationResult> {
   try {
     // Checked first because a request would ask Android users to upgrade to precise each time.
     const isGranted = (await hasPermission()) || (await requestPermission());
-    return isGranted ? await readPosition() : { status: 'denied' };
+    return isGranted ? await findPosition() : { status: 'denied' };
   } catch {
     return { status: 'unavailable' };
   }

@@ -1,19 +1,14 @@
-import ImageEditor from '@react-native-community/image-editor';
 import { Platform } from 'react-native';
-import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { request } from 'react-native-permissions';
+import { nativeModules } from '../../test/nativeModules';
 import { photoPicker } from './photoPicker';
 
-jest.mock('@react-native-community/image-editor', () => ({
-  cropImage: jest.fn(),
-}));
-jest.mock('react-native-image-picker', () => ({
-  launchCamera: jest.fn(),
-  launchImageLibrary: jest.fn(),
-}));
-jest.mock('react-native-permissions', () =>
-  jest.requireActual('react-native-permissions/mock'),
-);
+const { launchCamera, launchImageLibrary } = nativeModules.ImagePicker;
+const { cropImage } = nativeModules.RNCImageEditor;
+const { request } = nativeModules.RNPermissions;
+
+function mockResponse(method: jest.Mock, response: object) {
+  method.mockImplementation((_options, onResponse) => onResponse(response));
+}
 
 const ASSET = {
   uri: 'file:///tmp/5B1C.jpg',
@@ -26,9 +21,9 @@ const ASSET = {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.mocked(request).mockResolvedValue('granted');
-  jest.mocked(launchCamera).mockResolvedValue({ assets: [ASSET] });
-  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [ASSET] });
+  request.mockResolvedValue('granted');
+  mockResponse(launchCamera, { assets: [ASSET] });
+  mockResponse(launchImageLibrary, { assets: [ASSET] });
 });
 
 test.each(['camera', 'library'] as const)(
@@ -47,10 +42,10 @@ test.each(['camera', 'library'] as const)(
 );
 
 test('converts a PNG to a JPEG of the same size', async () => {
-  jest.mocked(launchImageLibrary).mockResolvedValue({
+  mockResponse(launchImageLibrary, {
     assets: [{ ...ASSET, uri: 'file:///tmp/a.png', type: 'image/png' }],
   });
-  jest.mocked(ImageEditor.cropImage).mockResolvedValue({
+  cropImage.mockResolvedValue({
     uri: 'file:///cache/b.jpg',
     path: '/cache/b.jpg',
     base64: '',
@@ -70,7 +65,7 @@ test('converts a PNG to a JPEG of the same size', async () => {
       sizeBytes: 90_000,
     },
   });
-  expect(ImageEditor.cropImage).toHaveBeenCalledWith(
+  expect(cropImage).toHaveBeenCalledWith(
     'file:///tmp/a.png',
     expect.objectContaining({
       format: 'jpeg',
@@ -92,13 +87,15 @@ test.each([
   [{ assets: [] }, 'failed'],
   [{ assets: [{ ...ASSET, fileSize: undefined }] }, 'failed'],
 ])('maps the response %j to %s', async (response, status) => {
-  jest.mocked(launchCamera).mockResolvedValue(response);
+  mockResponse(launchCamera, response);
 
   expect(await photoPicker.pickPhoto('camera')).toEqual({ status });
 });
 
-test('reports failed when the library rejects', async () => {
-  jest.mocked(launchImageLibrary).mockRejectedValue(new Error('No activity'));
+test('reports failed when the native module throws', async () => {
+  launchImageLibrary.mockImplementation(() => {
+    throw new Error('No activity');
+  });
 
   expect(await photoPicker.pickPhoto('library')).toEqual({ status: 'failed' });
 });
@@ -110,7 +107,7 @@ if (Platform.OS === 'ios') {
   ] as const)(
     'does not open a camera whose permission is %s',
     async (permissionStatus, status) => {
-      jest.mocked(request).mockResolvedValue(permissionStatus);
+      request.mockResolvedValue(permissionStatus);
 
       expect(await photoPicker.pickPhoto('camera')).toEqual({ status });
       expect(launchCamera).not.toHaveBeenCalled();

@@ -1,26 +1,37 @@
-import { setGenericPassword } from 'react-native-keychain';
+import { nativeModules } from '../../test/nativeModules';
 import { secureStore } from './secureStore';
 
-// The library returns false, not null, for a missing entry.
-jest.mock('react-native-keychain', () => {
+const native = nativeModules.RNKeychainManager;
+
+// The native modules return false, not null, for a missing entry.
+beforeEach(() => {
   const entries = new Map<string, object>();
-  return {
-    ACCESSIBLE: {},
-    getGenericPassword: async ({ service }: { service: string }) =>
-      entries.get(service) ?? false,
-    setGenericPassword: jest.fn(async (username, password, { service }) => {
+  native.getGenericPasswordForOptions.mockImplementation(
+    async ({ service }) => entries.get(service) ?? false,
+  );
+  native.setGenericPasswordForOptions.mockImplementation(
+    async ({ service }, username, password) => {
       entries.set(service, { service, username, password });
       return { service, storage: 'keychain' };
-    }),
-    resetGenericPassword: async ({ service }: { service: string }) =>
-      entries.delete(service),
-  };
+    },
+  );
+  native.resetGenericPasswordForOptions.mockImplementation(
+    async ({ service }) => entries.delete(service),
+  );
 });
 
 test('returns the stored token', async () => {
   await secureStore.setSessionToken('token');
 
   expect(await secureStore.getSessionToken()).toBe('token');
+});
+
+test('keeps the token out of backups', async () => {
+  await secureStore.setSessionToken('token');
+
+  expect(native.setGenericPasswordForOptions.mock.lastCall[0].accessible).toBe(
+    'AccessibleAfterFirstUnlockThisDeviceOnly',
+  );
 });
 
 test('returns null after the token is deleted', async () => {
@@ -31,9 +42,17 @@ test('returns null after the token is deleted', async () => {
 });
 
 test('rejects when the keychain does not store the token', async () => {
-  jest.mocked(setGenericPassword).mockResolvedValueOnce(false);
+  native.setGenericPasswordForOptions.mockResolvedValueOnce(false);
 
   await expect(secureStore.setSessionToken('token')).rejects.toThrow(
     'did not store',
   );
+});
+
+test('rejects when the keychain denies access', async () => {
+  native.getGenericPasswordForOptions.mockRejectedValueOnce(
+    new Error('User interaction is not allowed.'),
+  );
+
+  await expect(secureStore.getSessionToken()).rejects.toThrow('not allowed');
 });

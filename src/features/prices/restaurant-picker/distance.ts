@@ -1,8 +1,8 @@
 import { getDistanceMeters } from '../../../domain';
-import type { Coordinates } from '../../../services';
-
-/** How close a restaurant, and how accurate a position, must be to count as "here". */
-const HERE_RADIUS_METERS = 100;
+import {
+  HERE_RADIUS_METERS,
+  type Coordinates,
+} from '../../../services/location';
 
 interface Locatable {
   lat: number | null;
