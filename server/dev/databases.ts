@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { DatabaseConnectionError } from '../src/database/connection.js';
 
-/** The address of the database named `databaseName` on the server at `databaseUrl`. */
+/** The URL of the database named `databaseName` on the server at `databaseUrl`. */
 export function replaceDatabaseName(
   databaseUrl: string,
   databaseName: string,

@@ -21,7 +21,7 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** Runs `node <nodeArguments>` as a server, and returns once its `/health` answers. */
+/** Runs `node <nodeArguments>` as a server, and returns once its `/health` responds. */
 export async function startServerProcess(
   nodeArguments: string[],
   environment: NodeJS.ProcessEnv,

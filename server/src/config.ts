@@ -91,7 +91,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
   };
 }
 
-/** The address that development, tests and commands use when `DATABASE_URL` is unset. */
+/** The URL that development, tests and commands use when `DATABASE_URL` is unset. */
 const LOCAL_DATABASE_URL =
   'postgres://postgres:postgres@localhost:5432/fairplate';
 

@@ -4,7 +4,7 @@ import type { MediaStorage } from './integrations/media/index.js';
 import type { TextRecognizer } from './integrations/ocr/index.js';
 import type { SignInIntegrations } from './integrations/sign-in/index.js';
 
-/** Everything that an entry point chooses and hands to the server. */
+/** Everything that an entry point constructs and injects into the server. */
 export interface Dependencies {
   config: Config;
   logger: Logger;

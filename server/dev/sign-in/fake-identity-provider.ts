@@ -14,7 +14,7 @@ interface FakeUser {
 
 const INITIAL_EMAILS = ['ada.explorer@gmail.com', 'ravi@example.com'];
 
-/** Stands in for Apple and Google, with an in-memory user table. */
+/** A fake of Apple and Google, with an in-memory user table. */
 export class FakeIdentityProvider implements AppleProvider, GoogleProvider {
   private readonly usersByEmail = new Map<string, FakeUser>();
   private readonly usersByAuthorizationCode = new Map<string, FakeUser>();

@@ -14,7 +14,7 @@ const emailSchema = z.object({ email: z.email() });
 const stateSchema = z.object({ state: z.string() });
 const addressSchema = z.object({ address: z.string().optional() });
 
-/** Stand-ins for all four providers. Mount `router` at the root, before the app. */
+/** Fakes of all four providers. Mount `router` at the root, before the app. */
 export function createFakeSignIn({
   publicUrl,
   logger,

@@ -134,7 +134,7 @@ it('keeps the prices, with their labels and without the name', async () => {
   ]);
 });
 
-it("succeeds together with an Undo that hands the label back to the user's price", async () => {
+it("succeeds together with an Undo that reverts the label to the user's price", async () => {
   const restaurant = await createRestaurant(await createCity());
   const [user, friend] = [await createUser(), await createUser()];
   await createPrice(restaurant, { userId: user.id, price: '5.00' });
@@ -143,7 +143,7 @@ it("succeeds together with an Undo that hands the label back to the user's price
     price: '6.00',
   });
 
-  // The Undo gets the restaurant and needs the user's row, which the deletion holds while it waits for the restaurant.
+  // Deadlock: the report's deletion locks the restaurant and then the user, the account's deletion the reverse.
   const pendingStatuses = await runInTransaction(async transaction => {
     await lockRestaurants([restaurant.id], transaction);
     const undo = request(friend)
@@ -171,7 +171,7 @@ it('removes the photo files', async () => {
   );
 });
 
-it("takes the user's votes, photo and follow out of lists and summaries", async () => {
+it("removes the user's votes, photo and follow from lists and summaries", async () => {
   const { list, restaurant } = await deleteActiveUser();
 
   expect((await request().get(`/foodlists/${list.id}`)).body).toMatchObject({

@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { executeStatement } from './query.js';
 
-/** Serialises transactions on `key` where no row exists yet to lock. */
+/** Serializes transactions on `key` where no row exists yet to lock. */
 export async function acquireAdvisoryLock(
   key: string,
   transaction: Transaction,

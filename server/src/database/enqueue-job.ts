@@ -5,7 +5,7 @@ import { executeStatement } from './query.js';
 interface JobOptions {
   transaction?: Transaction;
   runAt?: Date;
-  /** A waiting job with the same key is replaced. */
+  /** A queued job with the same key is replaced. */
   jobKey?: string;
 }
 

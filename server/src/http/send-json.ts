@@ -5,7 +5,7 @@ import type { Response } from 'express';
 const MIN_COMPRESSED_LENGTH = 1024;
 
 /**
- * Sends `jsonText`, compressed if the client accepts gzip. For a few kilobytes, one synchronous call takes less of the
+ * Sends `jsonText`, compressed if the client accepts gzip. For a few kilobytes, one synchronous call blocks less of the
  * event loop than the `compression` middleware's stream, and the response leaves in one write.
  */
 export function sendJsonText(response: Response, jsonText: string): void {

@@ -13,7 +13,7 @@ export function defineIdColumn(): ModelAttributeColumnOptions {
   };
 }
 
-/** A text column that keeps the model's `searchText` in step with it. */
+/** A text column that keeps the model's `searchText` synchronized with it. */
 export function defineSearchableColumn(
   attributeName: string,
 ): ModelAttributeColumnOptions {

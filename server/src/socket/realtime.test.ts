@@ -112,7 +112,7 @@ describe('heartbeat', () => {
     });
   });
 
-  it('terminates a client that does not answer', async () => {
+  it('terminates a client that does not respond', async () => {
     const client = await openUserSocket(url, await createUser(), {
       autoPong: false,
     });
@@ -133,7 +133,7 @@ describe('heartbeat', () => {
 });
 
 describe('events', () => {
-  it('tell every user that a list was unpublished', async () => {
+  it('about an unpublished list reach every user', async () => {
     const { list, city } = await createListedRestaurant();
     const client = await openUserSocket(url, await createUser());
 

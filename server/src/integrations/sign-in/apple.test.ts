@@ -68,7 +68,7 @@ describe('verifyCredential', () => {
     ['nonce', { nonce: 'other' }],
     ['missing nonce', { nonce: undefined }],
     ['expiry', { exp: 1 }],
-  ])('refuses a token for its %s', async (_name, claims) => {
+  ])('rejects a token for its %s', async (_name, claims) => {
     const { server, provider } = await setUpApple();
     const credential = await server.createCredential(claims);
 
@@ -77,7 +77,7 @@ describe('verifyCredential', () => {
     );
   });
 
-  it('refuses a token signed with another key', async () => {
+  it('rejects a token signed with another key', async () => {
     const { server, provider } = await setUpApple();
     const credential = await server.createCredential();
     const otherKey = await createSigningKey();
@@ -90,7 +90,7 @@ describe('verifyCredential', () => {
     ).rejects.toThrow(InvalidCredentialError);
   });
 
-  it('refuses a credential that was already used', async () => {
+  it('rejects a credential that was already used', async () => {
     const { server, provider } = await setUpApple();
     const credential = await server.createCredential();
     await provider.verifyCredential(credential);
@@ -100,7 +100,7 @@ describe('verifyCredential', () => {
     );
   });
 
-  it("refuses another subject's authorization code", async () => {
+  it("rejects another subject's authorization code", async () => {
     const { server, provider } = await setUpApple();
     const credential = await server.createCredential();
     const { authorizationCode } = await server.createCredential({
@@ -112,7 +112,7 @@ describe('verifyCredential', () => {
     ).rejects.toThrow(InvalidCredentialError);
   });
 
-  it("reports a private key that Apple refuses as the provider's failure", async () => {
+  it("reports a private key that Apple rejects as the provider's failure", async () => {
     const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
     const { server, provider } = await setUpApple({ privateKey });
 
@@ -125,7 +125,7 @@ describe('verifyCredential', () => {
     );
   });
 
-  it('times out when Apple does not answer', async () => {
+  it('times out when Apple does not respond', async () => {
     const { server, provider } = await setUpApple({
       issuerUrl: `http://${await startUnresponsiveServer()}`,
       timeoutMs: 50,

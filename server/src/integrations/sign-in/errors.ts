@@ -1,7 +1,7 @@
 // These errors are logged. They take no `cause`, because the client libraries'
 // errors carry tokens, claims and recipient addresses.
 
-/** The provider timed out, failed, or refused this server's configuration. */
+/** The provider timed out, failed, or rejected this server's configuration. */
 export class ProviderUnavailableError extends Error {
   override name = 'ProviderUnavailableError';
 }

@@ -32,7 +32,7 @@ describe('createAuthorizationUrl', () => {
     });
   });
 
-  it('times out when discovery does not answer', async () => {
+  it('times out when discovery does not respond', async () => {
     const { options } = await startOpenIdServer();
     const provider = createGoogleProvider({
       ...options,
@@ -68,7 +68,7 @@ describe('verifyCallback', () => {
     ['issuer', { iss: 'https://issuer.test' }],
     ['nonce', { nonce: 'other' }],
     ['expiry', { exp: 1 }],
-  ])('refuses an ID token for its %s', async (_name, claims) => {
+  ])('rejects an ID token for its %s', async (_name, claims) => {
     const { server, provider, authorizationUrl } = await setUpGoogle();
     const callback = server.authorize(authorizationUrl, claims);
 
@@ -80,7 +80,7 @@ describe('verifyCallback', () => {
   it.each([
     ['state', { state: 'other' }],
     ['PKCE verifier', { codeVerifier: 'w'.repeat(43) }],
-  ])('refuses a callback with another %s', async (_name, overrides) => {
+  ])('rejects a callback with another %s', async (_name, overrides) => {
     const { server, provider, authorizationUrl } = await setUpGoogle();
     const callback = server.authorize(authorizationUrl);
 
@@ -89,7 +89,7 @@ describe('verifyCallback', () => {
     ).rejects.toThrow(InvalidCredentialError);
   });
 
-  it("reports a client secret that Google refuses as the provider's failure", async () => {
+  it("reports a client secret that Google rejects as the provider's failure", async () => {
     const { server, provider, authorizationUrl } = await setUpGoogle({
       clientSecret: 'outdated',
     });

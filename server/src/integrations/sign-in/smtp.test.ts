@@ -40,7 +40,7 @@ it('sends without TLS when the URL has requireTLS=false', async () => {
   expect(messages).toHaveLength(1);
 });
 
-it('reports a refused recipient without naming the address', async () => {
+it('reports a rejected recipient without naming the address', async () => {
   const { url } = await startSmtpServer({
     onRcptTo: ({ address }, _session, callback) =>
       callback(new Error(`No mailbox ${address}`)),
@@ -53,7 +53,7 @@ it('reports a refused recipient without naming the address', async () => {
   );
 });
 
-it("reports a refused login as the provider's failure", async () => {
+it("reports a rejected login as the provider's failure", async () => {
   const { url } = await startSmtpServer();
 
   await expect(
@@ -61,7 +61,7 @@ it("reports a refused login as the provider's failure", async () => {
   ).rejects.toThrow(/EAUTH/);
 });
 
-it('times out when the server does not answer', async () => {
+it('times out when the server does not respond', async () => {
   const url = `smtp://${await startUnresponsiveServer()}`;
 
   await expect(sendCodeThrough(url, 50)).rejects.toThrow(/ETIMEDOUT/);

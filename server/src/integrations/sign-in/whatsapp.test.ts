@@ -60,7 +60,7 @@ it.each([
   await expect(sendCodeWith(options)).rejects.toThrow(expectedError);
 });
 
-it('times out when the API does not answer', async () => {
+it('times out when the API does not respond', async () => {
   const { options } = await startWhatsAppServer();
   const apiUrl = `http://${await startUnresponsiveServer()}`;
 

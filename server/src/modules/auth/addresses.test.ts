@@ -22,7 +22,7 @@ describe('parsePhone', () => {
     ['not a number', 'US'],
     ['5125550123', undefined],
     ['5125550123', 'ZZ'],
-  ])('refuses %j in %s', (text, countryCode) => {
+  ])('rejects %j in %s', (text, countryCode) => {
     expect(() => parsePhone(text, countryCode)).toThrow(
       'is not a phone number',
     );
@@ -36,7 +36,7 @@ describe('parsePhone', () => {
     }
   });
 
-  it('reads its own international form back, or refuses with an ApiError', () => {
+  it('reads its own international form back, or rejects with an ApiError', () => {
     const typedText = fc.stringMatching(/^\+?[\d ()-]{8,16}$/);
     fc.assert(
       fc.property(
@@ -72,7 +72,7 @@ describe('emailSchema', () => {
     'ana@gmail',
     'a@x.test, b@x.test',
     'a@x.test\r\nBcc: b@x.test',
-  ])('refuses %j', text => {
+  ])('rejects %j', text => {
     expect(emailSchema.safeParse(text).success).toBe(false);
   });
 });

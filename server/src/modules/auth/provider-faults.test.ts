@@ -37,7 +37,7 @@ async function configureUnresponsiveWhatsApp() {
   });
 }
 
-it('answers 503 and keeps no code when WhatsApp times out', async () => {
+it('responds with 503 and keeps no code when WhatsApp times out', async () => {
   await configureUnresponsiveWhatsApp();
 
   const response = await sendWhatsAppCode().expect(503);
@@ -49,7 +49,7 @@ it('answers 503 and keeps no code when WhatsApp times out', async () => {
   expect(await VerificationCode.count()).toBe(0);
 });
 
-it('sends at once when WhatsApp recovers', async () => {
+it('sends without a cooldown when WhatsApp recovers', async () => {
   await configureUnresponsiveWhatsApp();
   await sendWhatsAppCode().expect(503);
   const { options, requests } = await startWhatsAppServer();
@@ -91,7 +91,7 @@ it('offers only the configured providers', async () => {
   ]);
 });
 
-it('refuses a provider that is not configured', async () => {
+it('rejects a provider that is not configured', async () => {
   configureProviders({});
 
   expect((await sendWhatsAppCode().expect(404)).body.code).toBe(

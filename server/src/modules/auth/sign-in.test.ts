@@ -58,7 +58,7 @@ describe('registration', () => {
     });
   });
 
-  it('lets a newcomer try again after a taken username', async () => {
+  it('accepts a retry after a username conflict', async () => {
     await createUser({ username: 'maya' });
     const signIn = await signInWithWhatsApp();
 
@@ -66,7 +66,7 @@ describe('registration', () => {
     await register(signIn, 'maya2').expect(201);
   });
 
-  it('gives a username to one of two concurrent newcomers', async () => {
+  it('grants a username to one of two concurrent registrations', async () => {
     const signIns = [await signInWithWhatsApp(), await signInWithEmail()];
 
     const responses = await Promise.all(
@@ -88,7 +88,7 @@ describe('registration', () => {
     expect(responses.filter(response => response.ok)).toHaveLength(1);
   });
 
-  it('refuses a registration token after 30 minutes', async () => {
+  it('rejects a registration token after 30 minutes', async () => {
     const signIn = await signInWithWhatsApp();
     advanceTime({ minutes: 30 });
 
@@ -112,13 +112,13 @@ describe('registration', () => {
 });
 
 describe('account matching', () => {
-  it('reaches the same account by the same WhatsApp number', async () => {
+  it('matches the same account by the same WhatsApp number', async () => {
     await register(await signInWithWhatsApp());
 
     expect(await getUsername(await signInWithWhatsApp())).toBe('ana_eats');
   });
 
-  it('reaches the same account however the email is capitalised', async () => {
+  it('matches the same account however the email is capitalised', async () => {
     await register(await signInWithEmail());
 
     expect(await getUsername(await signInWithEmail(' Ana@Example.TEST '))).toBe(
@@ -158,7 +158,7 @@ describe('account matching', () => {
     expect((await signInWithEmail()).body.status).toBe('username_required');
   });
 
-  it('knows an Apple account by its subject when the token has no email', async () => {
+  it('identifies an Apple account by its subject when the token has no email', async () => {
     await register(
       await signInWithApple({ email: EMAIL, email_verified: true }),
     );
@@ -167,7 +167,7 @@ describe('account matching', () => {
     expect(await Identity.findOne()).toMatchObject({ email: EMAIL });
   });
 
-  it('refuses an Apple token for another app', async () => {
+  it('rejects an Apple token for another app', async () => {
     const response = await signInWithApple({ aud: 'app.other' });
 
     expect([response.status, response.body.code]).toEqual([
@@ -203,7 +203,7 @@ describe('bans', () => {
     return { id, token: body.token };
   }
 
-  it('refuses a new sign-in', async () => {
+  it('rejects a new sign-in', async () => {
     await createBannedUser();
 
     expect((await signInWithWhatsApp()).body.code).toBe('account_banned');

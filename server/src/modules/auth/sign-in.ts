@@ -26,7 +26,7 @@ const registrationTokens = defineTokenStore({
   payloadSchema: z.object({ claims: identityClaimsSchema }),
 });
 
-/** Starts a session for proven `claims`. A newcomer gets a registration token instead, and no account until they use it. */
+/** Starts a session for proven `claims`. An unregistered user gets a registration token instead, and no account until they use it. */
 export function signIn(claims: IdentityClaims): Promise<SignInResult> {
   return runInTransaction(async transaction => {
     const userId = await matchAccount(claims, transaction);
@@ -61,7 +61,7 @@ export async function signInWithApple(
   });
 }
 
-/** Creates the account and returns its session token. A refused username leaves `registrationToken` usable. */
+/** Creates the account and returns its session token. A rejected username leaves `registrationToken` usable. */
 export async function registerUser(
   registrationToken: string,
   user: NewUser,

@@ -38,16 +38,16 @@ async function listOperationsNotAnswering401(caller?: { token: string }) {
   return failures;
 }
 
-it('refuses a guest on every user route of openapi.json', async () => {
+it('rejects a guest on every user route of openapi.json', async () => {
   expect(userOperations).not.toEqual([]);
   expect(await listOperationsNotAnswering401()).toEqual([]);
 });
 
-it('refuses an unknown token on every user route', async () => {
+it('rejects an unknown token on every user route', async () => {
   expect(await listOperationsNotAnswering401({ token: 'unknown' })).toEqual([]);
 });
 
-it('opens no write outside sign-in, and nothing under /me, to guests', () => {
+it('requires a token for every mutation outside /auth and every route under /me', () => {
   const needsUser = ({ method, path }: (typeof operations)[number]) =>
     /^\/me(\/|$)/.test(path) ||
     (method !== 'get' && !path.startsWith('/auth/'));

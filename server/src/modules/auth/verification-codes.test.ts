@@ -69,7 +69,7 @@ describe('sending', () => {
     expect(await listTablesContaining(PHONE.slice(1))).toEqual([]);
   });
 
-  it('answers the same for a user and a stranger', async () => {
+  it('responds identically for a registered and an unknown address', async () => {
     await register(await signInWithWhatsApp()).expect(201);
 
     const forUser = await sendWhatsAppCode();
@@ -130,14 +130,14 @@ describe('sending', () => {
 });
 
 describe('guessing', () => {
-  it('accepts the right code on the fifth attempt', async () => {
+  it('accepts the correct code on the fifth attempt', async () => {
     const code = await sendAndReadCode();
     await guessWrongly(code, 4);
 
     await submitWhatsAppCode(code).expect(200);
   });
 
-  it('refuses the right code after 5 wrong guesses', async () => {
+  it('rejects the correct code after 5 wrong guesses', async () => {
     const code = await sendAndReadCode();
     await guessWrongly(code, 5);
 
@@ -170,14 +170,14 @@ describe('guessing', () => {
     await submitWhatsAppCode(code).expect(200);
   });
 
-  it('refuses a code after 10 minutes', async () => {
+  it('rejects a code after 10 minutes', async () => {
     const code = await sendAndReadCode();
     advanceTime({ minutes: 10 });
 
     expect((await submitWhatsAppCode(code)).body.code).toBe('code_expired');
   });
 
-  it('refuses an earlier code once its replacement is used', async () => {
+  it('rejects an earlier code once its replacement is used', async () => {
     const firstCode = await sendAndReadCode();
     advanceTime({ seconds: 30 });
     await submitWhatsAppCode(await sendAndReadCode()).expect(200);
@@ -185,7 +185,7 @@ describe('guessing', () => {
     await submitWhatsAppCode(firstCode).expect(422);
   });
 
-  it("refuses another address's code", async () => {
+  it("rejects another address's code", async () => {
     await submitWhatsAppCode(await sendAndReadCode(), '+15125550199').expect(
       422,
     );

@@ -14,13 +14,13 @@ import { hashToken } from './secrets.js';
 
 const RESEND_INTERVAL_MS = 30_000;
 const CODE_LIFETIME_MS = 10 * 60_000;
-// A code takes guesses until it expires, so it counts for 24 hours from then.
+// A code accepts attempts until it expires, so it counts for 24 hours from then.
 const RETENTION_MS = DAY_MS + CODE_LIFETIME_MS;
 const MAX_GUESSES_PER_CODE = 5;
 const MAX_CODES_PER_HOUR = 5;
 const MAX_WRONG_GUESSES_PER_DAY = 20;
 
-// Mobile carriers put many customers behind one IP address, so these are wider than the limits per address.
+// Mobile carriers put many customers behind one IP address, so these are higher than the limits per address.
 const sendRateLimit = defineRateLimit({
   name: 'code-sends',
   points: 40,
@@ -102,7 +102,7 @@ export async function sendVerificationCode(
   };
 }
 
-/** Uses up the newest code sent to `address`, or throws the reason that `code` is refused. */
+/** Consumes the newest code sent to `address`, or throws the reason that `code` is rejected. */
 export async function consumeVerificationCode(
   code: string,
   { address, ipAddress }: CodeRequest,
@@ -148,7 +148,7 @@ export async function deleteExpiredVerificationCodes(): Promise<void> {
   });
 }
 
-/** A million possible codes would fall at once to a fast hash, so this one is slow. */
+/** A slow hash, because a million possible codes are trivial to brute-force with a fast one. */
 function hashCode(code: string, salt: string): Promise<Buffer> {
   return deriveKey(code, salt, 32);
 }

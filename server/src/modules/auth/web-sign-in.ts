@@ -66,7 +66,7 @@ export function startEmailSignIn(
   );
 }
 
-/** Returns the address of Google's consent page. */
+/** Returns the URL of Google's consent page. */
 export async function startGoogleSignIn(
   appRequest: AppRequest,
   { integrations }: RequestContext,
@@ -79,7 +79,7 @@ export async function startGoogleSignIn(
     .catch(throwProviderError);
 }
 
-/** Uses up the `state` of Google's callback, and returns what `startGoogleSignIn` stored under it. */
+/** Consumes the `state` of Google's callback, and returns what `startGoogleSignIn` stored under it. */
 export async function consumeGoogleState(state: string) {
   const authorization = await googleStates.readToken(state);
   await googleStates.consumeToken(state);
@@ -112,7 +112,7 @@ export async function finishGoogleSignIn(
   if (email && integrations.email && !(await findIdentity(claims))) {
     return requireEmailProof(email, claims, codeChallenge, context);
   }
-  // A returning user is known by subject. With no way to email a code, a newcomer's address links nothing.
+  // A returning user is known by subject. With no way to email a code, a new user's email address links nothing.
   return exchangeCodes.createToken({ codeChallenge, claims });
 }
 
@@ -152,7 +152,7 @@ export async function resendEmailCode(
   });
 }
 
-/** Google vouches only for mailboxes that it hosts. Any other address can have changed hands since Google checked it. */
+/** Google is authoritative only for mailboxes that it hosts. Any other address can have changed owner since its verification. */
 function isEmailProvenByGoogle({
   email,
   isEmailVerified,

@@ -7,7 +7,7 @@ import { publishEvent } from '../realtime/events.js';
 export const NOTIFY_LIST_FOLLOWERS_JOB = 'notify_list_followers';
 
 /**
- * Records that a list changed and tells open apps to refetch it. Followers are notified only if its restaurants changed.
+ * Records that a list changed and publishes an invalidation event. Followers are notified only if its restaurants changed.
  * Call it after writing the items: every transaction locks item rows before their list's row.
  */
 export async function announceListChange(

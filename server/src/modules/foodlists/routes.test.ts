@@ -76,7 +76,7 @@ describe('GET /foodlists', () => {
     expect(second).toMatchObject({ items: { length: 2 }, nextCursor: null });
   });
 
-  it('refuses a cursor that it did not issue', async () => {
+  it('rejects a cursor that it did not issue', async () => {
     await request()
       .get('/foodlists')
       .query({ cityId: '1', cursor: 'abc' })
@@ -153,7 +153,7 @@ describe('GET /foodlists/{id}', () => {
     expect(await getFirstItem(list)).toBeUndefined();
   });
 
-  it('answers 404 for a draft', async () => {
+  it('responds with 404 for a draft', async () => {
     const draft = await createDraftList(await createCity());
 
     expect(
@@ -200,7 +200,7 @@ describe('following a list', () => {
     expect((await request(user).get('/me/foodlists')).body.items).toEqual([]);
   });
 
-  it('answers 404 for an unknown list', async () => {
+  it('responds with 404 for an unknown list', async () => {
     await request(await createUser())
       .put(`/foodlists/${randomUUID()}/follow`)
       .expect(404);

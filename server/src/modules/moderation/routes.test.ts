@@ -95,7 +95,7 @@ describe('blocks', () => {
     await request(blocker).get(`/users/${blocked.id}`).expect(200);
   });
 
-  it("hides the blocked user's name, unchecked price and photo in every read that had them", async () => {
+  it("hides the blocked user's name, unchecked price and photo in every query that returned them", async () => {
     const { blocker, blocked } = await createPair();
     const { city, restaurant, list } = await createListedRestaurant();
     const friend = await createUser();
@@ -144,7 +144,7 @@ describe('POST /reports', () => {
     return request(user).post('/reports').send(report);
   }
 
-  it('files a report for each kind of target', async () => {
+  it('stores a report for each kind of target', async () => {
     const [reporter, author] = [await createUser(), await createUser()];
     const { restaurant, list } = await createListedRestaurant();
     const { meal } = await createPrice(restaurant);
@@ -189,7 +189,7 @@ describe('POST /reports', () => {
     expect(await Report.count()).toBe(1);
   });
 
-  it('refuses a reason that does not fit the target', async () => {
+  it('rejects a reason that does not fit the target', async () => {
     const user = await createUser();
 
     await sendReport(user, {
@@ -199,7 +199,7 @@ describe('POST /reports', () => {
     }).expect(422);
   });
 
-  it('answers 404 for a target that does not exist', async () => {
+  it('responds with 404 for a target that does not exist', async () => {
     await sendReport(await createUser(), {
       targetType: 'photo',
       targetId: randomUUID(),

@@ -27,7 +27,7 @@ export async function getCityOverview(
       'is required when lat and lng are absent',
     );
   }
-  // Restaurant ids are random, so the first hundred in id order are a fair sample.
+  // Restaurant ids are random, so the first hundred in id order are an unbiased sample.
   const [overview] = await selectRows<CityOverview>(sql`
     SELECT ${CITY_JSON} AS city, to_json(ARRAY(
       SELECT cheapest_price FROM restaurant_summaries

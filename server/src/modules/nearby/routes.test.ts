@@ -94,7 +94,7 @@ describe('GET /nearby/meals', () => {
     expect(await listPrices({ cityId: city.id })).toEqual(['12.00']);
   });
 
-  test('keeps to 5 km around a position', async () => {
+  test('limits results to 5 km around a position', async () => {
     const city = await createCity();
     await createPricedRestaurant(city, '5.00', getPositionNorthOf(city, 4.99));
     await createPricedRestaurant(city, '6.00', getPositionNorthOf(city, 5.01));
@@ -181,7 +181,7 @@ describe('GET /nearby/meals', () => {
     );
   });
 
-  test("merges neighbouring cells into a page that the center's cell alone would fill", async () => {
+  test("merges neighboring cells into a page that the center's cell alone would fill", async () => {
     const city = await createCity();
     const prices = Array.from({ length: 50 }, (_, index) => `${index + 1}.00`);
     await Promise.all(
@@ -282,7 +282,7 @@ describe('GET /nearby/meals', () => {
     [{ lat: 91, lng: 0 }, 422],
     [{ cursor: 'abc' }, 422],
     [{ cityId: 'nowhere' }, 404],
-  ])('refuses %j with %i', async (query, status) => {
+  ])('rejects %j with %i', async (query, status) => {
     const city = await createCity();
     expect(
       (
@@ -341,7 +341,7 @@ describe('GET /nearby', () => {
     ).toBe('Georgetown');
   });
 
-  test('says that the city has prices when none is within 5 km', async () => {
+  test('sets cityHasPrices when none is within 5 km', async () => {
     const city = await createCity();
     await createPricedRestaurant(city, '5.00');
     const { body } = await request()
@@ -363,7 +363,7 @@ describe('GET /nearby', () => {
     ).toEqual(['70.00', '120.00', '200.00', '250.00']);
   });
 
-  test('needs a city or a position', async () => {
+  test('requires cityId or a position', async () => {
     expect((await request().get('/nearby')).body.fieldErrors).toHaveProperty(
       'cityId',
     );

@@ -34,7 +34,7 @@ function definePageRoute(
         query.cursor,
       );
       if (page.items.length === 0) {
-        // Tells an unknown cityId, a 404, from an empty city without slowing the usual case.
+        // Distinguishes an unknown cityId, a 404, from an empty city without slowing the usual case.
         await getCityOverview(query.cityId, null);
       }
       return page;

@@ -40,7 +40,7 @@ describe(PATH, () => {
     ['quietStart', '24:00'],
     ['quietEnd', '8am'],
     ['timeZone', 'Mars/Olympus'],
-  ])('refuses %s %j', async (field, value) => {
+  ])('rejects %s %j', async (field, value) => {
     const response = await request(await createUser())
       .patch(PATH)
       .send({ [field]: value })

@@ -19,7 +19,7 @@ import { notifyListFollowers } from './triggers.js';
 const { dependencies, setUpAuthor, setUpFollower } = useNotificationApp();
 
 describe('list_changed', () => {
-  it('goes to a follower when a restaurant is added', async () => {
+  it('is sent to a follower when a restaurant is added', async () => {
     const { follower, addRestaurant } = await setUpFollower();
 
     await addRestaurant();
@@ -27,7 +27,7 @@ describe('list_changed', () => {
     expect(await countSentNotifications(follower)).toBe(1);
   });
 
-  it('goes to a follower when a restaurant is voted out', async () => {
+  it('is sent to a follower when a restaurant is voted out', async () => {
     const { follower, item } = await setUpFollower();
 
     await createVotes(item, { count: 5, value: -1 });
@@ -80,7 +80,7 @@ describe('list_changed', () => {
 });
 
 describe('upvote', () => {
-  it('goes to a user who recommended the restaurant', async () => {
+  it('is sent to a user who recommended the restaurant', async () => {
     const { restaurant, triggerUpvotes } = await setUpAuthor();
     const recommender = await createUser();
     await runInTransaction(transaction =>
@@ -100,7 +100,7 @@ describe('upvote', () => {
     expect(await countSentNotifications(recommender)).toBe(1);
   });
 
-  it("goes only to the first of the users who reported the row's price", async () => {
+  it("is sent only to the first of the users who reported the row's price", async () => {
     const { restaurant, triggerUpvotes } = await setUpAuthor();
     const users = [await createUser(), await createUser(), await createUser()];
     await createPrice(restaurant, {

@@ -52,7 +52,7 @@ function runCleanupJobs() {
   return runDueJobs(dependencies);
 }
 
-test('a full media directory gives a clear error and leaves no row or file', async () => {
+test('a full media directory responds with a 507 and leaves no row or file', async () => {
   simulateFullDisk();
 
   const { body } = await uploadPhoto(user, restaurant).expect(507);
@@ -65,8 +65,8 @@ test('a full media directory gives a clear error and leaves no row or file', asy
   expect(listFiles()).toEqual([]);
 });
 
-test('an unwritable media directory gives a clear error and leaves no row', async () => {
-  // Permissions do not bind the root user, but nobody can write inside a file.
+test('an unwritable media directory responds with a 507 and leaves no row', async () => {
+  // File permissions do not apply to root, so the directory is replaced by a regular file.
   rmSync(mediaDirectory, { recursive: true });
   writeFileSync(mediaDirectory, '');
 

@@ -13,7 +13,7 @@ import {
 } from '../../integrations/media/index.js';
 import { isPhotoVisible } from '../visibility/queries.js';
 
-/** A file never changes, but a photo can be taken down, and caches must let go of it. */
+/** A file never changes, but a photo can be removed, so cached copies must expire. */
 const PUBLIC_MAX_AGE_SECONDS = 24 * 60 * 60;
 
 const paramsSchema = z.object({ id: idSchema, size: z.enum(IMAGE_SIZES) });

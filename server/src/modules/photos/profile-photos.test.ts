@@ -61,7 +61,7 @@ test('concurrent submissions leave one pending photo', async () => {
   expect(listFiles()).toHaveLength(2);
 });
 
-test('rejecting the approved photo takes it off the profile', async () => {
+test('rejecting the approved photo removes it from the profile', async () => {
   const photo = await submitApprovedPhoto();
 
   await setPhotoStatus(photo.id, 'rejected', mediaStorage);

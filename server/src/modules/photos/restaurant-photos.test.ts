@@ -79,7 +79,7 @@ describe('uploading', () => {
       Buffer.alloc(10 * 1024 * 1024 + 1),
       'photo_too_large',
     ],
-  ])('%s is refused and leaves nothing on disk', async (_, file, code) => {
+  ])('%s is rejected and leaves nothing on disk', async (_, file, code) => {
     const { body } = await uploadPhoto(author, restaurant, {}, file).expect(
       422,
     );
@@ -100,7 +100,7 @@ describe('uploading', () => {
     expect(listFiles()).toHaveLength(2);
   });
 
-  test("a photo of another restaurant's meal is refused", async () => {
+  test("a photo of another restaurant's meal is rejected", async () => {
     const { meal } = await createPrice(await createRestaurant(city));
 
     const { body } = await uploadPhoto(author, restaurant, {
@@ -118,7 +118,7 @@ describe('uploading', () => {
 });
 
 describe('the photo limit', () => {
-  test('Acceptance check 5: a sixth photo is refused with "Limit of 5 photos reached"', async () => {
+  test('Acceptance check 5: a sixth photo is rejected with "Limit of 5 photos reached"', async () => {
     await createPhotos(3, 'approved');
     await createPhotos(2, 'pending');
 
@@ -276,7 +276,7 @@ describe('visibility', () => {
     );
   });
 
-  test('a media path that names no photo size is refused', async () => {
+  test('a media path that names no photo size is rejected', async () => {
     const { id } = await createPhoto(restaurant, author, mediaStorage);
 
     await request().get(`/media/${id}/..%2Foriginal.jpg`).expect(422);
@@ -296,7 +296,7 @@ describe('deleting', () => {
     expect(listFiles()).toEqual([]);
   });
 
-  test("another user's photo is refused", async () => {
+  test("another user's photo is rejected", async () => {
     const photo = await createPhoto(restaurant, author, mediaStorage);
 
     await request(otherUser).delete(`/photos/${photo.id}`).expect(404);

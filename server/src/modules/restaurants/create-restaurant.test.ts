@@ -71,7 +71,7 @@ test.each([
   ['name', { name: 'Fucking Good Burgers' }],
   ['address', { address: ' ' }],
   ['lng', { lat: 30 }],
-])('an invalid %s is refused', async (fieldName, fields) => {
+])('an invalid %s is rejected', async (fieldName, fields) => {
   const { body } = await postRestaurant(fields).expect(422);
 
   expect(body.fieldErrors).toHaveProperty(fieldName);
@@ -150,7 +150,7 @@ describe('geocoding', () => {
     expect(restaurant).toMatchObject(getPositionNorth(300));
   });
 
-  test('a number between two close neighbours is interpolated', async () => {
+  test('a number between two close neighbors is interpolated', async () => {
     await createRestaurant(city, {
       address: '400 Mesquite St',
       ...getPositionNorth(0),
@@ -174,7 +174,7 @@ describe('geocoding', () => {
       'one address in two districts',
       { '410 Mesquite St': 0, '410 Mesquite Street': 5000 },
     ],
-  ])('%s leaves the position to the moderator', async (_, metersByAddress) => {
+  ])('%s leaves the position null', async (_, metersByAddress) => {
     for (const [address, meters] of Object.entries(metersByAddress)) {
       await createRestaurant(city, { address, ...getPositionNorth(meters) });
     }
@@ -238,7 +238,7 @@ describe("a new restaurant's city", () => {
     expect((await addRestaurant(getPositionNorth(1000))).cityId).toBe(city.id);
   });
 
-  test('is refused when the position is in a distant city with another currency', async () => {
+  test('is rejected when the position is in a distant city with another currency', async () => {
     await createCity({ currency: 'CAD', ...getPositionNorth(2_000_000) });
 
     const { body } = await postRestaurant(getPositionNorth(2_000_000)).expect(

@@ -52,7 +52,7 @@ describe('GET /restaurants/{id}', () => {
     });
   });
 
-  test("gives today's status in the city's time zone", async () => {
+  test("returns today's status in the city's time zone", async () => {
     const restaurant = await createRestaurant(city, {
       hours: parseOpeningHours('Mo 18:00-02:00'),
     });
@@ -87,7 +87,7 @@ describe('GET /restaurants/{id}', () => {
     await request().get(`/restaurants/${id}`).expect(404);
   });
 
-  test('a removed restaurant gives its reason and no meals', async () => {
+  test('a removed restaurant returns its reason and no meals', async () => {
     const restaurant = await createRestaurant(city);
     await createPrice(restaurant);
     await restaurant.update({ status: 'removed', removalReason: 'closed' });

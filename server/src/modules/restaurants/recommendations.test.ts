@@ -48,7 +48,7 @@ test('a recommendation is one up-vote in Local favourites, however often it is s
   ]);
 });
 
-test('the restaurant page tells the user that they recommended it', async () => {
+test('the restaurant response sets isRecommended for the user', async () => {
   const restaurant = await createRestaurant(city);
   await recommendRestaurant(restaurant);
 

@@ -11,7 +11,7 @@ const MAX_DISTANCE_METERS = 25_000;
 /**
  * The city of a restaurant at `position` that was entered under `chosenCity`: that of the nearest listed restaurant within
  * 25 km, so never a suburb of a city with restaurants there; else `chosenCity` within 25 km; else the nearest city.
- * Its prices were typed in the currency of `chosenCity`, so a city with another currency is refused.
+ * Its prices were typed in the currency of `chosenCity`, so a city with another currency is rejected.
  */
 export async function resolveRestaurantCity(
   position: Position,

@@ -85,7 +85,7 @@ export async function approveRestaurant(
   );
 }
 
-/** Rejects a pending restaurant or takes a listed one down. Its prices, photos and votes return if it is approved later. */
+/** Rejects a pending restaurant or removes an active one. Its prices, photos and votes return if it is approved later. */
 export async function removeRestaurant(
   restaurantId: string,
   removalReason: z.output<typeof removalReasonSchema>,

@@ -160,7 +160,7 @@ describe('spelling', () => {
     expect(await fetchDishNames(city, 'bahn')).toEqual(['Bánh mì']);
   });
 
-  test('a typo is corrected to the word that goes with the other terms', async () => {
+  test('a typo is corrected to the word that co-occurs with the other terms', async () => {
     const { city } = await createCityWithDishes({
       'Bánh mì': '6',
       'Barn burger': '9',
@@ -212,7 +212,7 @@ describe('ranking', () => {
     ]);
   });
 
-  test('a whole word beats a cheaper dish that only starts with it', async () => {
+  test('a whole word ranks above a cheaper dish that only starts with it', async () => {
     const { city } = await createCityWithDishes({
       'Phoenix roll': '5',
       'Beef pho': '9',

@@ -21,13 +21,13 @@ test('granting promotes the account that has the address from another provider',
   expect(await grantTeamRole(email)).toMatchObject({ id, role: 'team' });
 });
 
-test('revoking leaves a user', async () => {
+test('revoking keeps the account with the role member', async () => {
   await grantTeamRole(email);
   await revokeTeamRole(email);
   expect(await User.findAll()).toMatchObject([{ role: 'member' }]);
 });
 
-test('revoking an address that is not on the team says so', async () => {
+test('revoking an address that is not on the team throws', async () => {
   await expect(revokeTeamRole(email)).rejects.toThrow(
     'ana@example.test is not on the team',
   );

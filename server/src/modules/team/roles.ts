@@ -34,7 +34,7 @@ export function grantTeamRole(email: string): Promise<User> {
   });
 }
 
-/** Ends the console sessions too. The account stays, as a user's. */
+/** Ends the console sessions too. The account remains, with the role `member`. */
 export function revokeTeamRole(email: string): Promise<User> {
   return runInTransaction(async transaction => {
     const userId = await findUserIdByEmail(email, transaction);

@@ -3,7 +3,7 @@ import { createFieldError, createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
 import { User } from '../../models/user.js';
 
-/** Orders a follow against a block or a deletion of either user. Locks in id order, which rules out a deadlock. */
+/** Serializes a follow with a block or a deletion of either user. Locks in id order, which rules out a deadlock. */
 export async function lockUserPair(
   viewer: Viewer,
   userId: string,

@@ -52,7 +52,7 @@ describe('PATCH /me', () => {
     expect((await user.reload()).role).toBe('member');
   });
 
-  it('refuses an unknown city', async () => {
+  it('rejects an unknown city', async () => {
     const { body } = await request(await createUser())
       .patch('/me')
       .send({ cityId: 'nowhere' })
@@ -89,7 +89,7 @@ describe('PATCH /me', () => {
     ['a_local', 'username_not_allowed'],
     ['___', 'username_not_allowed'],
     ['shit_eater', 'username_not_allowed'],
-  ])('refuses the username %j with %s', async (username, code) => {
+  ])('rejects the username %j with %s', async (username, code) => {
     await createUser({ username: 'theo' });
 
     const { body } = await request(await createUser())
@@ -115,7 +115,7 @@ describe('GET /username-status', () => {
     ['moderator_maya', 'not_allowed'],
     ['team_taco', 'available'],
     ['Dick_Jones', 'available'],
-  ])('says that %s is %s', async (username, status) => {
+  ])('reports %s as %s', async (username, status) => {
     await createUser({ username: 'theo' });
 
     expect(
@@ -144,7 +144,7 @@ describe('GET /users/{id}', () => {
     ]);
   });
 
-  it('answers 404 for an unknown user', async () => {
+  it('responds with 404 for an unknown user', async () => {
     await request().get(`/users/${randomUUID()}`).expect(404);
   });
 });
@@ -154,7 +154,7 @@ describe('Heat and badges', () => {
     return (await request(user).get('/me')).body;
   }
 
-  it('gives 1 for a new price, 3 when it is verified, and 2 to the user who confirms it', async () => {
+  it('awards 1 for a new price, 3 when it is verified, and 2 to the user who confirms it', async () => {
     const restaurant = await createRestaurant(await createCity());
     const [spotter, checker] = [await createUser(), await createUser()];
     await createPrice(restaurant, { userId: spotter.id });
@@ -166,7 +166,7 @@ describe('Heat and badges', () => {
     ]).toEqual([4, 2]);
   });
 
-  it('gives 2 for an approved photo and nothing for a pending one', async () => {
+  it('awards 2 for an approved photo and nothing for a pending one', async () => {
     const restaurant = await createRestaurant(await createCity());
     const user = await createUser();
     await createPhoto(restaurant, user, dependencies.mediaStorage);
@@ -177,7 +177,7 @@ describe('Heat and badges', () => {
     expect((await getProfile(user)).heat).toBe(2);
   });
 
-  it('gives 5 for an approved restaurant and nothing for a pending one', async () => {
+  it('awards 5 for an approved restaurant and nothing for a pending one', async () => {
     const city = await createCity();
     const user = await createUser();
     await createRestaurant(city, { createdBy: user.id });
@@ -253,7 +253,7 @@ describe('follows', () => {
     ).toEqual([]);
   });
 
-  it('refuses to follow oneself', async () => {
+  it('rejects to follow oneself', async () => {
     const user = await createUser();
 
     expect(

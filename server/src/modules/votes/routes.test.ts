@@ -97,7 +97,7 @@ describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
     expect((await sendVote({ value: -1 })).body.myVote).toBe(-1);
   });
 
-  it('keeps the counts right under concurrent votes', async () => {
+  it('keeps the counts consistent under concurrent votes', async () => {
     const { sendVote, getItem } = await setUpVoting();
     const users = await Promise.all(
       Array.from({ length: 8 }, () =>
@@ -134,13 +134,13 @@ describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
     ]);
   });
 
-  it('refuses a guest', async () => {
+  it('rejects a guest', async () => {
     const { path } = await setUpVoting();
 
     await request().put(path).send({ clientId: 'a', value: 1 }).expect(401);
   });
 
-  it.each([2, 0.5, '1', null])('refuses the value %j', async value => {
+  it.each([2, 0.5, '1', null])('rejects the value %j', async value => {
     const { sendVote } = await setUpVoting();
 
     expect(
@@ -160,7 +160,7 @@ describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
     expect(await Vote.count()).toBe(0);
   });
 
-  it('answers 404 for an unknown list', async () => {
+  it('responds with 404 for an unknown list', async () => {
     const { restaurant, user } = await setUpVoting();
 
     await request(user)
@@ -169,7 +169,7 @@ describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
       .expect(404);
   });
 
-  it('answers 404 for an unpublished list', async () => {
+  it('responds with 404 for an unpublished list', async () => {
     const { sendVote, list } = await setUpVoting();
     await unpublishFoodlist(list.id);
 

@@ -89,7 +89,7 @@ test('a restored backup holds every row of the original', async () => {
   expect(listRows(restored.DATABASE_URL)).toEqual(listRows(databaseUrl));
 });
 
-test('the server answers from a restored backup', async () => {
+test('the server responds from a restored backup', async () => {
   const { lat, lng } = await createPricedCity();
   const server = await startRestoredServer();
 

@@ -33,7 +33,7 @@ function sendUntilStored(
 }
 
 test(
-  '1,000 concurrent adds and votes are each stored once when the server is killed among them',
+  '1,000 concurrent price reports and votes are each stored once when the server is killed among them',
   { timeout: TIMEOUT_MS },
   async () => {
     const { list, restaurants } = await createListedRestaurants(10);

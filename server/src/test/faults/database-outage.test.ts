@@ -36,7 +36,7 @@ async function startServerBehindProxy() {
   return { proxy, server, getHealthStatus, causeOutage };
 }
 
-test('reads and writes in progress at an outage get a 503, never a 500', async () => {
+test('queries and mutations in progress at an outage get a 503, never a 500', async () => {
   const city = await createCity();
   const restaurant = await createRestaurant(city);
   const { token } = await createUser();

@@ -67,7 +67,7 @@ test('a nightly run that was missed during downtime happens at the next start', 
     .toBe('needs_check');
 });
 
-test('a refused database login names the address, without its password, and the setting', () => {
+test('a rejected database login names the address, without its password, and the setting', () => {
   const url = Object.assign(new URL(databaseUrl), {
     username: 'unknown_role',
     password: 'secret',

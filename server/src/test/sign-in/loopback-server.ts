@@ -18,7 +18,7 @@ export async function startHttpServer(listener: RequestListener) {
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
-/** Accepts connections and never answers. Returns its host and port. */
+/** Accepts connections and never responds. Returns its host and port. */
 export async function startUnresponsiveServer() {
   const sockets: Socket[] = [];
   const server = createTcpServer(socket => sockets.push(socket));

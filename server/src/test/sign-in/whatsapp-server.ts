@@ -4,7 +4,7 @@ import { startHttpServer } from './loopback-server.js';
 
 const ACCEPTED = { status: 200, body: { messages: [{ id: 'wamid.1' }] } };
 
-/** The Cloud API's messages endpoint, giving `reply` to every request. */
+/** The Cloud API's messages endpoint, responding to every request with `reply`. */
 export async function startWhatsAppServer(
   reply: { status: number; body: unknown } = ACCEPTED,
 ) {

@@ -32,7 +32,7 @@ const postPaths = [
   '/sign-out',
 ];
 
-async function expectEveryRouteToRefuse(
+async function expectEveryRouteToReject(
   browser: ReturnType<typeof createBrowser>,
   headers = {},
 ) {
@@ -46,7 +46,7 @@ async function expectEveryRouteToRefuse(
 }
 
 describe('every console route', () => {
-  test('refuses a guest with no cookie', async () => {
+  test('rejects a guest with no cookie', async () => {
     for (const { method, path } of routes) {
       const response = await request()[method](`/admin${path}`);
       expect(
@@ -56,20 +56,20 @@ describe('every console route', () => {
     }
   });
 
-  test('refuses a guest who has a valid CSRF token', () =>
-    expectEveryRouteToRefuse(createBrowser('guest')));
+  test('rejects a guest who has a valid CSRF token', () =>
+    expectEveryRouteToReject(createBrowser('guest')));
 
-  test('refuses a user, even one who holds a console session', async () => {
+  test('rejects a user, even one who holds a console session', async () => {
     const browser = await signInAsTeam();
     await browser.user.update({ role: 'member' });
-    await expectEveryRouteToRefuse(browser);
+    await expectEveryRouteToReject(browser);
   });
 
   test.each(['member', 'team'] as const)(
-    'refuses an app token of role %s, as a header and as a cookie',
+    'rejects an app token of role %s, as a header and as a cookie',
     async role => {
       const { token } = await createUser({ role });
-      await expectEveryRouteToRefuse(createBrowser(token), {
+      await expectEveryRouteToReject(createBrowser(token), {
         Authorization: `Bearer ${token}`,
       });
     },
@@ -79,14 +79,14 @@ describe('every console route', () => {
     ['no CSRF token', undefined],
     ['the CSRF token of another session', createCsrfToken('another')],
     ['a malformed CSRF token', 'é'.repeat(43)],
-  ])('refuses a post with %s', async (_description, csrfToken) => {
+  ])('rejects a post with %s', async (_description, csrfToken) => {
     const browser = await signInAsTeam();
     for (const path of postPaths) {
       expect((await browser.post(path, { csrfToken })).status, path).toBe(403);
     }
   });
 
-  test('answers unknown ids and empty forms without a server error or a logged action', async () => {
+  test('handles unknown ids and empty forms without a server error or a logged action', async () => {
     const browser = await signInAsTeam();
     for (const { method, path } of routes) {
       expect(
@@ -120,7 +120,7 @@ describe('sign-in', () => {
     await createBrowser(token!).get('/').expect(200);
   });
 
-  test('a wrong code is refused beside its form', async () => {
+  test('a wrong code is rejected beside its form', async () => {
     await grantTeamRole(TEAM_EMAIL);
     const response = await submitCode(TEAM_EMAIL, getWrongCode);
     expect(response.text).toContain('That code isn’t right');

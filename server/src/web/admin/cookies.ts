@@ -25,7 +25,7 @@ export function getSessionCookie(config: Config) {
   return defineCookie('fairplate_console', z.string().min(1), config);
 }
 
-/** Carries a form's outcome across the redirect that answers it. */
+/** Carries a form's outcome across the redirect that follows it. */
 export function getNoticeCookie(config: Config) {
   return defineCookie(
     'fairplate_notice',

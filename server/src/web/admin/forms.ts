@@ -37,9 +37,9 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   wrong_code: 'That code isn’t right. Check the newest email.',
 };
 
-/** A refused form, as the templates show it. */
+/** A rejected form, as the templates show it. */
 export interface FormFailure {
-  /** Tells the forms of one page apart. */
+  /** Identifies the form among those of its page. */
   action: string;
   status: number;
   values: unknown;

@@ -71,7 +71,7 @@ describe('photos', () => {
     );
   });
 
-  test('approving with nothing selected says so', async () => {
+  test('approving with nothing selected renders an error notice', async () => {
     const browser = await signInAsTeam();
     expect(readNotice(await browser.post('/photos/review', APPROVAL))).toBe(
       'Select at least one photo.',
@@ -126,7 +126,7 @@ async function createReportedTarget(targetType: (typeof TARGET_TYPES)[number]) {
 
 describe('reports', () => {
   test.each(TARGET_TYPES)(
-    'removing a reported %s takes it out of the app',
+    'removing a reported %s hides it from the API',
     async targetType => {
       const { path, text, removeTarget } =
         await createReportedTarget(targetType);
@@ -190,7 +190,7 @@ describe('bans', () => {
   });
 
   test.each(['ban', 'delete'])(
-    '%s is refused for a team member',
+    '%s is rejected for a team member',
     async action => {
       const browser = await signInAsTeam();
       expect(

@@ -74,7 +74,7 @@ export function definePage(
         listQueues(),
       ]);
       const helpers = createViewHelpers(getPageUrl(request));
-      // Dealing with the last rows of a queue leaves its last page empty.
+      // Processing the last rows of a queue leaves its last page empty.
       if (data.page?.rows.length === 0 && data.page.number > 1) {
         response.redirect(303, helpers.getUrlWith('page', '1'));
         return;

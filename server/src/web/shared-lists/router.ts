@@ -11,7 +11,7 @@ export function createSharedListRouter({
   config: { publicUrl },
 }: Dependencies): Router {
   return Router().get('/lists/:id', async (request, response) => {
-    // A link that a chat app cut short is a missing page, not invalid input.
+    // A link that a chat app truncated is a missing page, not invalid input.
     const listId = idSchema.safeParse(request.params.id).data;
     if (!listId) {
       throw createNotFoundError('foodlist', request.params.id);

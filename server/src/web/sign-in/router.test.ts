@@ -74,7 +74,7 @@ describe('the email page', () => {
     );
   });
 
-  it('refuses a request with no PKCE challenge', async () => {
+  it('rejects a request with no PKCE challenge', async () => {
     await request()
       .get('/sign-in/email')
       .query({ state: generateSecret() })
@@ -107,7 +107,7 @@ describe('the email page', () => {
     );
   });
 
-  it('refuses a state that could add to the redirect', async () => {
+  it('rejects a state that could add to the redirect', async () => {
     const { query } = createAppRequest();
 
     await submitEmailForm(
@@ -140,7 +140,7 @@ describe('POST /auth/exchange', () => {
     await exchange({ ...grant, emailCode }).expect(200);
   });
 
-  it('refuses the code of another address', async () => {
+  it('rejects the code of another address', async () => {
     const grant = await startEmailSignIn('owner@example.test');
     await startEmailSignIn('other@example.test');
 
@@ -162,7 +162,7 @@ describe('POST /auth/exchange', () => {
     );
   });
 
-  it('refuses a wrong PKCE verifier', async () => {
+  it('rejects a wrong PKCE verifier', async () => {
     const response = await exchange({
       ...(await getGoogleGrant()),
       codeVerifier: generateSecret(),
@@ -181,7 +181,7 @@ describe('POST /auth/exchange', () => {
     expect(responses.filter(response => response.ok)).toHaveLength(1);
   });
 
-  it('refuses a code after 10 minutes', async () => {
+  it('rejects a code after 10 minutes', async () => {
     const grant = await getGoogleGrant();
     advanceTime({ minutes: 10 });
 
@@ -258,7 +258,7 @@ describe('Google', () => {
     );
   });
 
-  it('tells the app that the user cancelled', async () => {
+  it('redirects to the app with an error when the user cancels', async () => {
     const { state, callback } = await consentAtGoogle();
 
     const response = await returnFromGoogle({
@@ -272,7 +272,7 @@ describe('Google', () => {
     });
   });
 
-  it('tells the app that the ID token was refused', async () => {
+  it('redirects to the app with an error when the ID token is rejected', async () => {
     const { state, callback } = await consentAtGoogle({ nonce: 'other' });
 
     expect(getRedirectParameters(await returnFromGoogle(callback))).toEqual({
@@ -281,7 +281,7 @@ describe('Google', () => {
     });
   });
 
-  it('tells the app about an outage', async () => {
+  it('redirects to the app with an error during an outage', async () => {
     vi.spyOn(
       dependencies.signIn.google!,
       'createAuthorizationUrl',

@@ -21,7 +21,7 @@ import {
 } from '../../modules/auth/web-sign-in.js';
 import { renderPage } from '../render.js';
 
-/** The only place that a web sign-in ends. No parameter changes it. */
+/** The only redirect target of a web sign-in. No parameter changes it. */
 const APP_REDIRECT_URL = 'fairplate://auth/callback';
 
 const emailFormSchema = z.object({ email: z.string().default('') });
@@ -30,7 +30,7 @@ const callbackSchema = z.object({
   error: z.string().optional(),
 });
 
-// Browsers apply form-action to the redirect that answers a form, too.
+// Browsers apply form-action to the redirect that follows a form submission, too.
 const allowAppRedirect = helmet.contentSecurityPolicy({
   directives: {
     formAction: ["'self'", 'fairplate:'],

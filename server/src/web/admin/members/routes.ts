@@ -97,7 +97,7 @@ export const memberRoutes = [
     }),
   ),
 
-  // For a user who asks in writing, as a banned one must.
+  // For a deletion requested by email, the only way for a banned user.
   defineForm('/members/:id/delete', ({ request, actor, dependencies }) =>
     runAction(actor, async transaction => {
       const userId = readIdParameter(request);

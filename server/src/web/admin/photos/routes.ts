@@ -24,7 +24,7 @@ const reviewFormSchema = z.object({
   decision: z.enum(['approved', 'rejected']),
   /** The status that the page showed. */
   status: z.enum(PHOTO_STATUSES),
-  // One ticked box arrives as a string, and several as an array.
+  // One checked checkbox arrives as a string, and several as an array.
   photoIds: z
     .preprocess(
       value => [value ?? []].flat(),
@@ -68,7 +68,7 @@ export const photoRoutes: ConsoleRoute[] = [
     if (photoIds.length === 0) {
       throw new ApiError(422, 'no_photo_selected', 'photoIds is empty');
     }
-    // A photo that was deleted, or that a teammate decided on since the page loaded, is left alone.
+    // A photo that was deleted, or that a teammate decided on since the page loaded, is skipped.
     const photos = await Photo.findAll({
       where: { id: photoIds, status },
       order: ['createdAt'],

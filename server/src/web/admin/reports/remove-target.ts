@@ -22,7 +22,7 @@ interface Removal {
   reason: Exclude<RemovalReason, 'duplicate'>;
 }
 
-/** Takes a reported target out of the app. For a profile, that is its username. */
+/** Removes a reported target. For a profile, it resets the username. */
 export async function removeTarget(
   { targetType, targetId, photoId = targetId, reason }: Removal,
   mediaStorage: MediaStorage,

@@ -137,7 +137,7 @@ describe('editing', () => {
     [{ position: '' }, 'A listed restaurant needs coordinates'],
     [{ address: 'a\0b' }, 'must not contain NUL'],
   ])(
-    '%j is refused with its cause, and the typed name is kept',
+    '%j is rejected with its cause, and the typed name is kept',
     async (fields, message) => {
       const { restaurant, path, browser } = await createFixture();
       const { text } = await browser
@@ -149,7 +149,7 @@ describe('editing', () => {
     },
   );
 
-  test('a missing minus sign is refused', async () => {
+  test('a missing minus sign is rejected', async () => {
     const { path, browser } = await createFixture(UNLOCATED);
     await createCity({ name: 'Chamdo', currency: 'CNY', lat: 31.1, lng: 97.2 });
     expect(
