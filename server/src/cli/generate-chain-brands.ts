@@ -3,6 +3,7 @@
 import { writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { z } from 'zod';
+import { getOwnDomain } from '../modules/chains/websites.js';
 
 const OUTPUT_URL = new URL(
   '../modules/chains/chain-brands.json',
@@ -13,10 +14,24 @@ const CATEGORIES = [
   'brands/amenity/fast_food',
   'brands/amenity/cafe',
   'brands/amenity/ice_cream',
+  'brands/amenity/bar',
+  'brands/amenity/pub',
   'brands/shop/bakery',
+  'brands/shop/chocolate',
+  'brands/shop/coffee',
+  'brands/shop/confectionery',
+  'brands/shop/deli',
   'brands/shop/pastry',
+  'brands/shop/tea',
 ];
-const NAME_TAGS = ['name', 'name:en', 'brand', 'brand:en', 'official_name'];
+const NAME_TAGS = [
+  'name',
+  'name:en',
+  'brand',
+  'brand:en',
+  'official_name',
+  'alt_name',
+];
 const WORLD_CODE = '001';
 
 const categorySchema = z.object({
@@ -29,6 +44,12 @@ const categorySchema = z.object({
   ),
 });
 const indexSchema = z.object({ nsi: z.record(z.string(), z.unknown()) });
+const wikidataSchema = z.object({
+  wikidata: z.record(
+    z.string(),
+    z.object({ officialWebsites: z.array(z.string()).default([]) }),
+  ),
+});
 const regionsSchema = z.object({
   features: z.array(
     z.object({
@@ -46,44 +67,52 @@ const { features } = regionsSchema.parse(
   require('name-suggestion-index/dist/json/featureCollection.min.json'),
 );
 
-const areasByName = new Map<string, Set<string>>();
-for (const brand of CATEGORIES.flatMap(
-  category => categorySchema.parse(nsi[category]).items,
-)) {
-  const areas = brand.locationSet.include.flatMap(
-    location => parseArea(String(location)) ?? [],
-  );
-  const names = [
-    ...NAME_TAGS.flatMap(tag => brand.tags[tag] ?? []),
-    ...brand.matchNames,
-  ];
-  for (const name of areas.length > 0 ? names : []) {
-    areasByName.set(
-      name,
-      new Set([...(areasByName.get(name) ?? []), ...areas]),
-    );
-  }
-}
-
-const usedAreas = new Set(
-  [...areasByName.values()].flatMap(areas => [...areas]),
+const { wikidata } = wikidataSchema.parse(
+  require('name-suggestion-index/dist/wikidata/wikidata.min.json'),
 );
+
+const brands = CATEGORIES.flatMap(
+  category => categorySchema.parse(nsi[category]).items,
+)
+  .map(({ tags, matchNames, locationSet }) => ({
+    names: [...NAME_TAGS.flatMap(tag => tags[tag] ?? []), ...matchNames],
+    areas: locationSet.include.flatMap(
+      location => parseArea(String(location)) ?? [],
+    ),
+    identifiers: listIdentifiers(tags['brand:wikidata']),
+  }))
+  .filter(brand => brand.areas.length > 0);
+
+const usedAreas = new Set(brands.flatMap(brand => brand.areas));
 const regionBounds = features
   .filter(feature => usedAreas.has(feature.id))
   .map(
     feature => [feature.id, getBounds(feature.geometry.coordinates)] as const,
   );
-const brandAreas = [...areasByName].map(
-  ([name, areas]) => [name, [...areas].join(' ')] as const,
-);
 
 const output = {
   source:
     'name-suggestion-index, BSD-3-Clause, © name-suggestion-index contributors',
   regionBounds: Object.fromEntries(regionBounds),
-  brandAreas: Object.fromEntries(brandAreas),
+  // One line per brand keeps the file small and its diffs readable.
+  brands: brands.map(({ names, areas, identifiers }) =>
+    [
+      [...new Set(names)].join('|'),
+      [...new Set(areas)].join(' '),
+      [...new Set(identifiers)].join(' '),
+    ].join('\t'),
+  ),
 };
 await writeFile(OUTPUT_URL, `${JSON.stringify(output, null, 2)}\n`);
+
+/** A brand's Wikidata id and the domains of its official websites. */
+function listIdentifiers(wikidataId: string | undefined): string[] {
+  if (!wikidataId) {
+    return [];
+  }
+  const websites = wikidata[wikidataId]?.officialWebsites ?? [];
+  return [wikidataId, ...websites.flatMap(url => getOwnDomain(url) ?? [])];
+}
 
 /** Returns `world`, a region's id or a country code. Continents and circles are left out. */
 function parseArea(location: string): string | undefined {

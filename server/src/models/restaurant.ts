@@ -56,11 +56,20 @@ export const REMOVAL_REASONS = [
 ] as const;
 export type RemovalReason = (typeof REMOVAL_REASONS)[number];
 
+export type ChainEvidence =
+  'brand' | 'sites' | 'website' | 'operator' | 'branch' | 'other_cities';
+
+export type ReviewReason = 'closed' | 'missing' | 'facility';
+
 export interface OpeningHours {
   /** The hours in OpenStreetMap's `opening_hours` syntax. */
   source: string;
   /** Half-open intervals in minutes from Monday 00:00, in the city's time zone. */
   weeklyIntervals: [startMinute: number, endMinute: number][];
+  /** Where `weeklyIntervals` has no opening, the state within these is unknown rather than closed. */
+  uncertainIntervals?: [startMinute: number, endMinute: number][];
+  /** Set when `source` has seasons or dates. The intervals then describe the coming days, and a daily job renews them. */
+  isDateDependent?: true;
 }
 
 export class Restaurant extends Model<
@@ -92,6 +101,11 @@ export class Restaurant extends Model<
   declare externalPlaceId: string | null;
   declare status: RestaurantStatus;
   declare isSuspectedChain: CreationOptional<boolean>;
+  /** The same for the sites of one suspected chain in a city. */
+  declare chainKey: string | null;
+  declare chainEvidence: ChainEvidence | null;
+  /** Why an import asks the team to review the restaurant. */
+  declare reviewReason: ReviewReason | null;
   declare removalReason: RemovalReason | null;
   declare mergedIntoId: string | null;
   declare reviewedAt: Date | null;
@@ -136,6 +150,9 @@ Restaurant.init(
     externalPlaceId: DataTypes.TEXT,
     status: DataTypes.TEXT,
     isSuspectedChain: { type: DataTypes.BOOLEAN, defaultValue: false },
+    chainKey: DataTypes.TEXT,
+    chainEvidence: DataTypes.TEXT,
+    reviewReason: DataTypes.TEXT,
     removalReason: DataTypes.TEXT,
     mergedIntoId: DataTypes.UUID,
     reviewedAt: DataTypes.DATE,

@@ -1,4 +1,4 @@
-import { getChainKey } from './chain-keys.js';
+import { getChainKey, listNameWords } from './chain-keys.js';
 
 const COMMON_NAMES = `
   365, Abby's, Aida, Alex, Alice, Amato's, Amici, Amigos, Ange, Anker, Anytime, Arabica, Aroma,
@@ -14,19 +14,12 @@ const COMMON_NAMES = `
   Pepe's, Pho, Pinchos, Pomodoro, Ponderosa, Pops, Pressed, Presto, Prime, Pronto, Pumpkin, Pure,
   Quick, Ribs, Rita's, Rolls, Rosa's, Shake's, Skippers, Skyline, Smiley's, Smitty's, Spartan,
   Speedway, Sphinx, Stand, Sumo, Taro, Thyme, Tonkotsu, Tortilla, Toscana, Twisters, Udon, Vincent,
-  Wasabi, Waves, Wolf, Works, Yolk`;
-
-/** What mappers enter when they do not know the name, often at many sites. */
-const GENERIC_NAMES = `
-  Bakery, Bar, Bistro, Buffet, Burger, Cafe, Cafeteria, Caffè, Canteen, Cantina, Chai, Dhaba, Diner,
-  Döner, Grill, Hotel, Imbiss, Kebab, Kiosk, Lanchonete, Osteria, Pastelaria, Pizza, Pizzeria,
-  Restaurant, Restaurante, Ristorante, Snack Bar, Sushi, Tacos, Taqueria, Taverna, Tea, Trattoria,
-  Warung`;
+  Wasabi, Waves, Wolf, Works, Yolk, Cheddar's, Drake's, Roosters, Social, Snooze`;
 
 /**
  * Brands named with ordinary words or personal names. Independent restaurants often start
  * their names with these, so "Costa" is suspected but "Costa Brava" is not.
  */
 export const COMMON_NAME_KEYS: ReadonlySet<string> = new Set(
-  `${COMMON_NAMES},${GENERIC_NAMES}`.split(',').map(getChainKey),
+  COMMON_NAMES.split(',').map(name => getChainKey(listNameWords(name))),
 );

@@ -1,4 +1,6 @@
+import { iso1A2Codes } from '@rapideditor/country-coder';
 import countryToCurrency from 'country-to-currency';
+import type { Position } from '../../domain/distance.js';
 import type { City } from '../../models/city.js';
 
 export type Country = Pick<
@@ -49,4 +51,9 @@ export function getCountry(countryCode: string): Country {
     throw new Error(`No currency is known for countryCode "${countryCode}"`);
   }
   return country;
+}
+
+/** The smallest territory with a currency that contains `position`: HK before CN. Undefined at sea. */
+export function findCountryCode({ lat, lng }: Position): string | undefined {
+  return iso1A2Codes([lng, lat]).find(code => countriesByCode.has(code));
 }

@@ -15,14 +15,27 @@ export interface LocalWeekTime {
 
 export interface OpeningStatus {
   state: 'open' | 'closed' | 'unknown';
-  /** The next closing or opening. Null when the hours are unknown or it never closes. */
-  nextChange: (LocalWeekTime & { daysAhead: number }) | null;
+  /** The next closing or opening. Null when the state is unknown or never changes. */
+  nextChange:
+    | (LocalWeekTime & {
+        daysAhead: number;
+        /** Set for the assumed end of an opening that has no closing time. */
+        isEstimated?: true;
+      })
+    | null;
 }
 
 export interface DailyHours {
   weekday: number;
   /** Empty when closed. A period that ends after midnight belongs to the day it starts. */
-  periods: { opens: string; closes: string }[];
+  periods: {
+    opens: string;
+    closes: string;
+    /** Set when no closing time is known, so that `closes` is an estimate. */
+    isOpenEnded?: true;
+  }[];
+  /** Set when the source gives this day's hours as unknown. */
+  isUnknown?: true;
 }
 
 /** The position of `now` in `weeklyIntervals` for a city in `timeZone`. */
@@ -38,13 +51,11 @@ export function getOpeningStatus(
   timeZone: string,
   now: Date,
 ): OpeningStatus {
-  if (!hours) {
+  const minute = getMinuteOfWeek(timeZone, now);
+  const isOpen = includesMinute(hours?.weeklyIntervals, minute);
+  if (!hours || (!isOpen && includesMinute(hours.uncertainIntervals, minute))) {
     return { state: 'unknown', nextChange: null };
   }
-  const minute = getMinuteOfWeek(timeZone, now);
-  const isOpen = hours.weeklyIntervals.some(
-    ([start, end]) => start <= minute && minute < end,
-  );
   const changeMinute = listChangeMinutes(hours.weeklyIntervals).find(
     change => change > minute,
   );
@@ -57,6 +68,8 @@ export function getOpeningStatus(
             weekday: (getDayIndex(changeMinute) % 7) + 1,
             time: formatTime(changeMinute),
             daysAhead: getDayIndex(changeMinute) - getDayIndex(minute),
+            ...(isOpen &&
+              isOpenEnd(hours, changeMinute) && { isEstimated: true }),
           },
   };
 }
@@ -87,13 +100,37 @@ export function listDailyHours(hours: OpeningHours): DailyHours[] {
     }
   });
 
-  return intervalsByDay.map((intervals, dayIndex) => ({
-    weekday: dayIndex + 1,
-    periods: intervals.map(([start, end]) => ({
-      opens: formatTime(start),
-      closes: end === MINUTES_PER_DAY ? '24:00' : formatTime(end),
-    })),
-  }));
+  return intervalsByDay.map((intervals, dayIndex) => {
+    const midnight = dayIndex * MINUTES_PER_DAY;
+    const noon = midnight + MINUTES_PER_DAY / 2;
+    return {
+      weekday: dayIndex + 1,
+      periods: intervals.map(([start, end]) => ({
+        opens: formatTime(start),
+        closes: end === MINUTES_PER_DAY ? '24:00' : formatTime(end),
+        ...(isOpenEnd(hours, midnight + end) && { isOpenEnded: true }),
+      })),
+      ...(intervals.length === 0 &&
+        includesMinute(hours.uncertainIntervals, noon) && { isUnknown: true }),
+    };
+  });
+}
+
+function includesMinute(
+  intervals: WeeklyInterval[] | undefined,
+  minute: number,
+): boolean {
+  const minuteOfWeek = minute % MINUTES_PER_WEEK;
+  return (intervals ?? []).some(
+    ([start, end]) => start <= minuteOfWeek && minuteOfWeek < end,
+  );
+}
+
+/** Whether the restaurant may stay open after the opening that ends at `endMinute`. */
+function isOpenEnd(hours: OpeningHours, endMinute: number): boolean {
+  return [endMinute - 1, endMinute].every(minute =>
+    includesMinute(hours.uncertainIntervals, minute),
+  );
 }
 
 /** The openings and closings of this week and the next, in order. */

@@ -1,139 +1,109 @@
 import OpeningHoursParser from 'opening_hours';
 import type { OpeningHours } from '../../models/restaurant.js';
 import {
-  MINUTES_PER_DAY,
-  MINUTES_PER_WEEK,
-  type WeeklyInterval,
-} from './weekly-hours.js';
+  evaluateWeek,
+  getCalendarWeek,
+  ORDINARY_WEEK,
+} from './evaluate-week.js';
 
 /** OpenStreetMap's limit for a tag value. */
 export const MAX_OPENING_HOURS_LENGTH = 255;
 
+/** After an opening with no closing time, `17:00+`, a restaurant counts as open for this long. */
+const OPEN_END_HOUR_COUNT = 4;
+/** From then until 04:00 of the next day its state is unknown. */
+const LATEST_CLOSING_HOUR = 28;
+
 const WEEKDAY = '(?:Mo|Tu|We|Th|Fr|Sa|Su)';
 const HOLIDAY = '(?:PH|SH)';
-const DATE = String.raw`(?:easter|(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d\d?(?:-\d\d?)?(?![\d:-]))`;
 
 const HOLIDAY_IN_WEEKDAY_LIST = new RegExp(
   String.raw`\b(?:${HOLIDAY}, ?)+(?=${WEEKDAY})|(?<=${WEEKDAY})(?:, ?${HOLIDAY})+\b`,
   'gi',
 );
-const HOLIDAY_OR_DATE_RULE = new RegExp(
-  String.raw`(?:^|[;,]) *(?:${HOLIDAY}|${DATE})\b.*?(?=$|;|, *${WEEKDAY})`,
+const HOLIDAY_RULE = new RegExp(
+  String.raw`(?:^|[;,]) *${HOLIDAY}\b.*?(?=$|;|, *${WEEKDAY})`,
   'gi',
 );
-const COMMENT_AFTER_TIME = /(?<=\d) *"[^"]*"/g;
-const TIME_RANGE = /(\d\d:\d\d)-(\d\d:\d\d)/g;
+const COMMENT_AFTER_TIME = /(?<=[\d+]) *"[^"]*"/g;
+const OPEN_END_AFTER_RANGE = /(?<=-\d\d:\d\d)\+/g;
+const OPEN_END = /(\d\d):(\d\d)\+/g;
+const CLOCK_TIME = /\d\d:\d\d|24\/7/;
 const SOLAR_TIME = /sunrise|sunset|dawn|dusk/;
 
 /**
- * Converts an OpenStreetMap `opening_hours` value to the intervals of an ordinary week.
- * Returns null (unknown) if `source` is unparseable, seasonal or has no closing time.
+ * Converts an OpenStreetMap `opening_hours` value to weekly intervals. Rules that depend on the date, such as seasons,
+ * are evaluated for the days around `now`. Returns null (unknown) if `source` is unparseable or gives no clock time.
  */
-export function parseOpeningHours(source: string): OpeningHours | null {
+export function parseOpeningHours(
+  source: string,
+  now = new Date(),
+): OpeningHours | null {
   if (source.length > MAX_OPENING_HOURS_LENGTH) {
     return null;
   }
   try {
-    const weeklyIntervals = listWeeklyIntervals(
-      new OpeningHoursParser(removeExceptions(source)),
+    const parser = new OpeningHoursParser(removeHolidaysAndComments(source));
+    const rules = parser.prettifyValue().replace(OPEN_END_AFTER_RANGE, '');
+    // The library parses weekdays without times as open all day, and sunrise as 06:00.
+    if (!CLOCK_TIME.test(rules) || SOLAR_TIME.test(rules)) {
+      return null;
+    }
+    const isDateDependent = !parser.isWeekStable();
+    const intervals = evaluateRules(
+      rules,
+      isDateDependent ? getCalendarWeek(now) : ORDINARY_WEEK,
     );
-    return weeklyIntervals.length > 0
-      ? { source: source.trim(), weeklyIntervals }
-      : null;
+    if (intervals.weeklyIntervals.length === 0 && !isDateDependent) {
+      return null;
+    }
+    return {
+      source: source.trim(),
+      ...intervals,
+      ...(isDateDependent && { isDateDependent }),
+    };
   } catch {
     // The library reports a syntax error by throwing a string.
     return null;
   }
 }
 
-/**
- * Removes holiday and single-date rules, which do not describe an ordinary week, and
- * comments such as "lunch", which the library treats as uncertainty.
- */
-function removeExceptions(source: string): string {
+/** Holiday rules need a calendar per region, and the library treats a comment such as "lunch" as uncertainty. */
+function removeHolidaysAndComments(source: string): string {
   return source
     .replace(COMMENT_AFTER_TIME, '')
     .replace(HOLIDAY_IN_WEEKDAY_LIST, '')
-    .replace(HOLIDAY_OR_DATE_RULE, '')
+    .replace(HOLIDAY_RULE, '')
     .replace(/^[\s;,]+/, '');
 }
 
-/** Empty if the rules do not give definite clock times that are the same every week. */
-function listWeeklyIntervals(parser: OpeningHoursParser): WeeklyInterval[] {
-  const rules = parser.prettifyValue();
-  // The library reads weekdays without times as open all day, and sunrise as 06:00.
-  if (!/\d/.test(rules) || SOLAR_TIME.test(rules) || !parser.isWeekStable()) {
-    return [];
-  }
-
-  // The library applies `Tu off` to the calendar day, which would cut Monday's 18:00-02:00
-  // short and keep the end of Tuesday's. So it evaluates the ranges up to midnight only.
-  const sameDayParser = new OpeningHoursParser(
-    rules.replace(TIME_RANGE, (range, start: string) =>
-      getMinutesAfterMidnight(range) > 0 ? `${start}-24:00` : range,
-    ),
+function evaluateRules(
+  rules: string,
+  firstDay: Date,
+): Pick<OpeningHours, 'weeklyIntervals' | 'uncertainIntervals'> {
+  const { openIntervals, unknownIntervals } = evaluateWeek(
+    closeOpenEnds(rules, hour => hour + OPEN_END_HOUR_COUNT),
+    firstDay,
   );
-  const periods = sameDayParser.getOpenIntervals(
-    toDate(0),
-    toDate(MINUTES_PER_WEEK),
-  );
-  if (periods.some(([, , isUncertain]) => isUncertain)) {
-    return [];
-  }
-
-  const intervals = periods.map(([start, end]): WeeklyInterval => [
-    toMinute(start),
-    toMinute(end),
-  ]);
-  for (
-    let midnight = 0;
-    midnight < MINUTES_PER_WEEK;
-    midnight += MINUTES_PER_DAY
-  ) {
-    const beforeMidnight = toDate(midnight - 1);
-    if (sameDayParser.getState(beforeMidnight)) {
-      const ruleIndex = sameDayParser.getMatchingRule(beforeMidnight);
-      const rule = parser.prettifyValue({ rule_index: ruleIndex });
-      intervals.push([midnight, midnight + getMinutesAfterMidnight(rule)]);
-    }
-  }
-  return mergeIntervals(intervals.filter(([start, end]) => start < end));
+  const latestRules = closeOpenEnds(rules, () => LATEST_CLOSING_HOUR);
+  const lateIntervals =
+    latestRules === rules
+      ? []
+      : evaluateWeek(latestRules, firstDay).openIntervals;
+  const uncertainIntervals = [...lateIntervals, ...unknownIntervals];
+  return {
+    weeklyIntervals: openIntervals,
+    ...(uncertainIntervals.length > 0 && { uncertainIntervals }),
+  };
 }
 
-/** 120 for a rule with the range 18:00-02:00 or 18:00-26:00, and 0 for 18:00-22:00. */
-function getMinutesAfterMidnight(rule: string): number {
-  const overruns = [...rule.matchAll(TIME_RANGE)].map(
-    ([, start = '', end = '']) =>
-      end <= start ? parseMinutes(end) : parseMinutes(end) - MINUTES_PER_DAY,
-  );
-  return Math.max(0, ...overruns);
-}
-
-function parseMinutes(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
-function mergeIntervals(intervals: WeeklyInterval[]): WeeklyInterval[] {
-  const mergedIntervals: WeeklyInterval[] = [];
-  for (const [start, end] of intervals.sort(
-    ([left], [right]) => left - right,
-  )) {
-    const previous = mergedIntervals.at(-1);
-    if (previous && start <= previous[1]) {
-      previous[1] = Math.max(previous[1], end);
-    } else {
-      mergedIntervals.push([start, end]);
-    }
-  }
-  return mergedIntervals;
-}
-
-// The library evaluates in the process's time zone. No zone changed its offset in the week
-// of Monday 15 January 2024, so that week gives the same intervals in every process.
-function toDate(minuteOfWeek: number): Date {
-  return new Date(2024, 0, 15, 0, minuteOfWeek);
-}
-
-function toMinute(date: Date): number {
-  return (date.getTime() - toDate(0).getTime()) / 60_000;
+/** Replaces each `17:00+` with a range that ends at the hour that `getClosingHour` returns. */
+function closeOpenEnds(
+  rules: string,
+  getClosingHour: (openingHour: number) => number,
+): string {
+  return rules.replace(OPEN_END, (_, hour: string, minute: string) => {
+    const closingHour = String(getClosingHour(Number(hour))).padStart(2, '0');
+    return `${hour}:${minute}-${closingHour}:00`;
+  });
 }

@@ -1,6 +1,10 @@
 import { normalizeSearchText } from '../../domain/search-text.js';
 import type { Category } from '../../models/restaurant.js';
+import type { DietDetails } from './diets.js';
 import type { Tags } from './osm-file.js';
+
+/** A longer value is a description. */
+const MAX_CUISINE_LENGTH = 40;
 
 /** Words of `cuisine` values and of names, as `normalizeSearchText` writes them. */
 const CATEGORY_KEYWORDS: [Category, string][] = [
@@ -48,18 +52,41 @@ const categoriesByKeyword = new Map(
   ),
 );
 
-/** The first known cuisine decides, then a word of the name, then the kind of venue. */
-export function getCategory(tags: Tags): Category {
-  const [category] = normalizeSearchText(
-    `${tags.cuisine ?? ''} ${tags.name ?? ''}`,
-  )
+function listKeywordCategories(text = ''): Category[] {
+  return normalizeSearchText(text)
     .split(' ')
     .flatMap(word => categoriesByKeyword.get(word) ?? []);
-  if (category) {
-    return category;
+}
+
+/** The main category comes from the first known cuisine, else a word of the name, else the diet or the kind of venue. */
+export function readCategories(
+  tags: Tags,
+  { diets, isWhollyVegetarian }: DietDetails,
+): { category: Category; otherCategories: Category[] } {
+  const categories = new Set([
+    ...listKeywordCategories(tags.cuisine),
+    ...listKeywordCategories(tags.name),
+  ]);
+  if (isWhollyVegetarian) {
+    categories.add('vegetarian');
   }
-  if (tags['diet:vegetarian'] === 'only' || tags['diet:vegan'] === 'only') {
-    return 'vegetarian';
+  if (tags.amenity === 'cafe') {
+    categories.add('cafe');
   }
-  return tags.amenity === 'cafe' ? 'cafe' : 'other';
+  const [category = 'other'] = categories;
+  // Vegetarian options put a restaurant under Vegetarian without making that its main category.
+  if (diets.includes('vegetarian')) {
+    categories.add('vegetarian');
+  }
+  categories.delete(category);
+  return { category, otherCategories: [...categories] };
+}
+
+/** Every value of the `cuisine` tag, in snake case. */
+export function readCuisines({ cuisine = '' }: Tags): string[] {
+  const cuisines = cuisine
+    .split(/[;,/]/)
+    .map(value => normalizeSearchText(value).replaceAll(' ', '_'))
+    .filter(value => value !== '' && value.length <= MAX_CUISINE_LENGTH);
+  return [...new Set(cuisines)];
 }

@@ -1,16 +1,11 @@
-import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
-import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
+import type { CityResponse } from '../cities/city-response.js';
 import { findCity } from '../cities/get-city.js';
 import { searchCities } from '../cities/search-cities.js';
-import { buildPoint } from '../geo/position.js';
 import type { OsmElement } from './osm-file.js';
+import { findEnclosingCity, listLargestCitiesNear } from './queries.js';
 
 const SUGGESTION_COUNT = 5;
 const SUGGESTION_RADIUS_METERS = 25_000;
-
-/** A city whose center is this close to a larger city's restaurant is a borough or suburb of it. */
-const SUBURB_RADIUS_METERS = 1_000;
 
 /** Returns the city to import into, or throws an error that names the ids to use instead. */
 export async function getImportCity(
@@ -43,14 +38,13 @@ export async function describeCitiesNear(
     .flatMap(element => element.position ?? [])
     .sort((left, right) => left.lat - right.lat);
   const medianPosition = positions[Math.floor(positions.length / 2)] ?? null;
-  const rows = await selectRows<{ city: CityResponse }>(
-    sql`SELECT ${CITY_JSON} AS city FROM cities
-      WHERE to_cartesian(lat, lng) <-> ${buildPoint(medianPosition)} <= ${SUGGESTION_RADIUS_METERS}
-      ORDER BY population DESC LIMIT ${SUGGESTION_COUNT}`,
-  );
   return formatCityList(
     "Cities near the file's entries",
-    rows.map(row => row.city),
+    await listLargestCitiesNear(
+      medianPosition,
+      SUGGESTION_RADIUS_METERS,
+      SUGGESTION_COUNT,
+    ),
   );
 }
 
@@ -68,19 +62,4 @@ function formatCityList(heading: string, cities: CityResponse[]): string {
     .slice(0, SUGGESTION_COUNT)
     .map(city => `\n  ${formatCity(city)}`);
   return lines.length > 0 ? `\n${heading}:${lines.join('')}` : '';
-}
-
-/** A city that has restaurants of its own is never treated as a suburb. */
-async function findEnclosingCity(
-  city: CityResponse,
-): Promise<CityResponse | undefined> {
-  const [row] = await selectRows<{ city: CityResponse }>(
-    sql`SELECT ${CITY_JSON} AS city FROM restaurant_summaries JOIN cities ON cities.id = city_id COLLATE "default"
-      WHERE is_listed AND position <-> ${buildPoint(city)} <= ${SUBURB_RADIUS_METERS}
-        AND country_code = ${city.countryCode}
-        AND population > (SELECT population FROM cities WHERE id = ${city.id})
-        AND NOT EXISTS (SELECT FROM restaurants WHERE city_id = ${city.id} AND status = 'active')
-      ORDER BY population DESC LIMIT 1`,
-  );
-  return row?.city;
 }

@@ -1,10 +1,10 @@
-import type { Transaction } from 'sequelize';
+import { setImmediate } from 'node:timers/promises';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { runInTransaction } from '../../database/connection.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
 import type { CityResponse } from '../cities/city-response.js';
-import { announceRestaurantStatusChange } from '../foodlists/list-changes.js';
-import { lockRestaurants } from '../restaurant-changes/queries.js';
-import { readCandidate, type Candidate } from './candidates.js';
+import { applySteps } from './apply-steps.js';
+import { readEntry, type Candidate, type SkippedEntry } from './candidates.js';
 import {
   describeCitiesNear,
   formatCity,
@@ -14,99 +14,106 @@ import type { OsmElement } from './osm-file.js';
 import {
   countOutcomes,
   formatOutcomeCounts,
-  type Outcome,
   type OutcomeCounts,
 } from './outcomes.js';
-import { planImport, type ImportDecision } from './plan-import.js';
-import {
-  listRestaurantRecords,
-  saveRestaurantRecords,
-} from './restaurant-records.js';
+import { planImport, type ImportStep } from './plan-import.js';
+import { listOtherCitySites, listStoredRecords } from './queries.js';
 
-const BATCH_SIZE = 1_000;
+/** A request that writes to a restaurant waits for at most one batch, and holds a pooled connection meanwhile. */
+const BATCH_SIZE = 100;
+const ENTRIES_PER_PROGRESS_REPORT = 1_000;
 
-/** Adds and updates the restaurants among `elements`, in one transaction. */
+type ProgressReporter = (message: string) => void;
+
+/** Adds and updates the restaurants among `elements`, in short transactions. Running it again completes an interrupted import. */
 export async function importRestaurants(
   cityId: string,
   elements: OsmElement[],
-  reportProgress: (message: string) => void,
+  reportProgress: ProgressReporter,
 ): Promise<OutcomeCounts> {
   const city = await getImportCity(cityId, elements);
   reportProgress(`Importing into ${formatCity(city)}`);
 
   // Untagged nodes only give the ways their positions.
-  const entries = elements.filter(
+  const taggedElements = elements.filter(
     element => Object.keys(element.tags).length > 0,
   );
-  const results: (Candidate | Outcome)[] = [];
-  for (const batch of splitIntoBatches(entries)) {
-    results.push(...batch.map(entry => readCandidate(entry, city)));
-    reportProgress(`Read ${results.length} of ${entries.length} entries`);
-  }
-  const candidates = results.filter(result => typeof result !== 'string');
-  const skipReasons = results.filter(result => typeof result === 'string');
-  if (candidates.length === 0) {
-    throw new Error(
-      `The file has no restaurant to import into ${formatCity(city)}.\n${formatOutcomeCounts(countOutcomes(skipReasons))}` +
-        (skipReasons.includes('outsideCity')
-          ? await describeCitiesNear(entries)
-          : ''),
-    );
-  }
+  const entries = await mapInBatches(
+    taggedElements,
+    batch => batch.map(element => readEntry(element, city)),
+    progress => reportProgress(`Read ${progress} entries`),
+  );
+  const candidates = entries.filter(entry => 'fields' in entry);
+  const skippedEntries = entries.filter(entry => 'skipReason' in entry);
 
+  // This transaction holds only the lock that serializes imports, so that two cannot add the same restaurant.
   return runInTransaction(async transaction => {
-    // Imports run one at a time, so that two cannot add the same restaurant.
     await acquireAdvisoryLock('osm-import', transaction);
-    const decisions = await planAndLockChanges(candidates, city, transaction);
-    const records = decisions.flatMap(decision => decision.record ?? []);
-    let savedCount = 0;
-    for (const batch of splitIntoBatches(records)) {
-      await saveRestaurantRecords(batch, transaction);
-      savedCount += batch.length;
-      reportProgress(`Saved ${savedCount} of ${records.length} restaurants`);
+    const steps = await planSteps(city, candidates, skippedEntries);
+    const writeSteps = steps.filter(step => step.record);
+    if (candidates.length === 0 && writeSteps.length === 0) {
+      throw await createEmptyImportError(city, taggedElements, skippedEntries);
     }
-    for (const { outcome, isUpdate, record } of decisions) {
-      if (record && isUpdate && outcome === 'suspectedChain') {
-        await announceRestaurantStatusChange(record.id, transaction);
-      }
-    }
+    const writeOutcomes = await mapInBatches(writeSteps, applySteps, progress =>
+      reportProgress(`Saved ${progress} restaurants`),
+    );
     return countOutcomes([
-      ...skipReasons,
-      ...decisions.map(decision => decision.outcome),
+      ...writeOutcomes,
+      ...steps.filter(step => !step.record).map(step => step.outcome),
     ]);
   });
 }
 
-/** Locks only the restaurants that change: a lock on the whole city would stall its users' adds for the whole import. */
-async function planAndLockChanges(
-  candidates: Candidate[],
+async function planSteps(
   city: CityResponse,
-  transaction: Transaction,
-): Promise<ImportDecision[]> {
-  const externalPlaceIds = candidates.map(
-    candidate => candidate.externalPlaceId,
+  candidates: Candidate[],
+  skippedEntries: SkippedEntry[],
+): Promise<ImportStep[]> {
+  const storedRecords = await listStoredRecords(
+    city.id,
+    [...candidates, ...skippedEntries].map(entry => entry.externalPlaceId),
   );
-  const planChanges = async () =>
-    planImport(
-      candidates,
-      await listRestaurantRecords(city.id, externalPlaceIds, transaction),
-      city,
-    );
-
-  const decisions = await planChanges();
-  const updatedIds = decisions.flatMap(({ isUpdate, record }) =>
-    record && isUpdate ? [record.id] : [],
+  const storedIds = new Set(storedRecords.map(record => record.state.id));
+  const sameNameSites = await listOtherCitySites(
+    city,
+    candidates.map(({ fields }) => normalizeSearchText(fields.name)),
   );
-  if (updatedIds.length === 0) {
-    return decisions;
-  }
-  await lockRestaurants(updatedIds, transaction);
-  // The team may have edited one of them before the lock.
-  return planChanges();
+  return planImport({
+    city,
+    candidates,
+    skippedEntries,
+    storedRecords,
+    otherCitySites: sameNameSites.filter(site => !storedIds.has(site.id)),
+  });
 }
 
-function* splitIntoBatches<Item>(items: Item[]): Generator<Item[]> {
+async function createEmptyImportError(
+  city: CityResponse,
+  elements: OsmElement[],
+  skippedEntries: SkippedEntry[],
+): Promise<Error> {
+  const counts = countOutcomes(skippedEntries.map(entry => entry.skipReason));
+  const isWrongCity = counts.outsideCity ?? counts.outsideCountry;
+  return new Error(
+    `The file has no restaurant to import into ${formatCity(city)}.\n${formatOutcomeCounts(counts)}` +
+      (isWrongCity ? await describeCitiesNear(elements) : ''),
+  );
+}
+
+/** Yields the event loop after each batch. `onProgress` receives text such as "1000 of 2500". */
+async function mapInBatches<Item, Result>(
+  items: Item[],
+  mapBatch: (batch: Item[]) => Result[] | Promise<Result[]>,
+  onProgress: (progress: string) => void,
+): Promise<Result[]> {
+  const results: Result[] = [];
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    yield items.slice(start, start + BATCH_SIZE);
+    const end = Math.min(start + BATCH_SIZE, items.length);
+    results.push(...(await mapBatch(items.slice(start, end))));
+    if (end % ENTRIES_PER_PROGRESS_REPORT === 0 || end === items.length) {
+      onProgress(`${end} of ${items.length}`);
+    }
+    await setImmediate();
   }
+  return results;
 }

@@ -50,3 +50,74 @@ test.each([
     readRestaurantDetails({ website: link, 'website:menu': link }, 'US'),
   ).toMatchObject({ website: expectedUrl, menuUrl: expectedUrl });
 });
+
+test.each([
+  [{ cuisine: 'pizza;italian' }, ['italian']],
+  [{ cuisine: 'indian', 'diet:vegetarian': 'yes' }, ['vegetarian']],
+  [{ 'diet:vegan': 'yes' }, ['vegetarian']],
+  [{ cuisine: 'sushi;japanese' }, []],
+])('the other categories of %o are %j', (tags, expectedCategories) => {
+  expect(readRestaurantDetails(tags, 'US').otherCategories).toEqual(
+    expectedCategories,
+  );
+});
+
+test('keeps every cuisine, in snake case', () => {
+  const tags = { cuisine: 'korean; South Indian,_tex-mex;Korean' };
+  expect(readRestaurantDetails(tags, 'US').cuisines).toEqual([
+    'korean',
+    'south_indian',
+    'tex_mex',
+  ]);
+});
+
+test('keeps the diets that are catered for', () => {
+  const tags = {
+    'diet:vegan': 'yes',
+    'diet:halal': 'only',
+    'diet:kosher': 'no',
+    'diet:gluten_free': 'limited',
+  };
+  expect(readRestaurantDetails(tags, 'US').diets).toEqual([
+    'vegetarian',
+    'vegan',
+    'halal',
+  ]);
+});
+
+test.each([
+  [{ 'diet:vegetarian': 'only' }, true],
+  [{ 'diet:vegan': 'only' }, true],
+  [{ cuisine: 'vegan' }, true],
+  [{ name: 'Anand Pure Veg' }, true],
+  [{ 'diet:vegetarian': 'yes' }, false],
+  [{ cuisine: 'burger;vegetarian' }, false],
+  [{ name: 'Anand Veg & Non-Veg' }, false],
+  [{ name: 'Anand Veg', 'diet:meat': 'yes' }, false],
+  [{ name: 'Las Vegas Diner' }, false],
+])('isWhollyVegetarian of %o is %s', (tags, expectedValue) => {
+  expect(readRestaurantDetails(tags, 'IN').isWhollyVegetarian).toBe(
+    expectedValue,
+  );
+});
+
+test('keeps translations and alternative names that differ from the name', () => {
+  const tags = {
+    name: 'Café Anand',
+    'name:en': 'Cafe Anand',
+    'name:hi': 'आनंद',
+    alt_name: 'Anand Bhavan;Anands',
+    'name:etymology': 'Joy',
+  };
+  expect(readRestaurantDetails(tags, 'IN').otherNames).toEqual([
+    'आनंद',
+    'Anand Bhavan',
+    'Anands',
+  ]);
+});
+
+test('a slash after an area code is part of the phone number', () => {
+  expect(readRestaurantDetails({ phone: '030/28045678' }, 'DE').phone).toBe(
+    '+493028045678',
+  );
+});

@@ -1,14 +1,26 @@
-import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
-import type { Restaurant } from '../../models/restaurant.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
+import type { Category, Restaurant } from '../../models/restaurant.js';
 import { parseOpeningHours } from '../opening-hours/parse-opening-hours.js';
+import { findPhoneNumber } from '../phone-numbers/parse-phone-number.js';
 import { parseWebUrl } from '../text/web-url.js';
-import { getCategory } from './categories.js';
+import { readCategories, readCuisines } from './categories.js';
+import { readDiets, type DietDetails } from './diets.js';
 import type { Tags } from './osm-file.js';
 
 export type RestaurantDetails = Pick<
   Restaurant,
   'category' | 'phone' | 'whatsapp' | 'website' | 'menuUrl' | 'hours'
-> & { address: string };
+> &
+  DietDetails & {
+    otherCategories: Category[];
+    cuisines: string[];
+    otherNames: string[];
+    address: string;
+  };
+
+/** `name:hi`, `name:zh-Hant`, `alt_name` and `old_name:en`, but not `name:etymology`. */
+const OTHER_NAME_KEY =
+  /^(?:(?:alt|int|loc|nat|official|old|reg|short)_)?name(?::[a-z]{2,3}(?:[-_]\w+)*)?$/;
 
 /** Countries whose addresses put the house number before the street. */
 const NUMBER_FIRST_COUNTRY_CODES = new Set(
@@ -22,17 +34,19 @@ export function readRestaurantDetails(
   tags: Tags,
   countryCode: string,
 ): RestaurantDetails {
+  const dietDetails = readDiets(tags);
   return {
-    category: getCategory(tags),
+    ...dietDetails,
+    ...readCategories(tags, dietDetails),
+    cuisines: readCuisines(tags),
+    otherNames: listOtherNames(tags),
     address: formatAddress(tags, countryCode),
-    phone: findPhoneNumber(
+    phone: readPhoneNumber(
       [tags.phone, tags['contact:phone'], tags.mobile, tags['contact:mobile']],
       countryCode,
     ),
-    whatsapp: findPhoneNumber(
-      [tags['contact:whatsapp'], tags.whatsapp].map(value =>
-        value?.replace(/^.*wa\.me\/\+?/, '+'),
-      ),
+    whatsapp: readPhoneNumber(
+      [tags['contact:whatsapp'], tags.whatsapp],
       countryCode,
     ),
     website: findWebUrl([tags.website, tags['contact:website'], tags.url]),
@@ -44,6 +58,27 @@ export function readRestaurantDetails(
     ]),
     hours: tags.opening_hours ? parseOpeningHours(tags.opening_hours) : null,
   };
+}
+
+/** The name to show. A name in another script is better than none. */
+export function readName(tags: Tags): string {
+  return tags.name ?? tags['name:en'] ?? listNames(tags)[0] ?? '';
+}
+
+function listNames(tags: Tags): string[] {
+  return Object.entries(tags)
+    .filter(([key]) => key !== 'name' && OTHER_NAME_KEY.test(key))
+    .flatMap(([, value = '']) => value.split(/ *; */));
+}
+
+/** One name for each search text besides that of the shown name. */
+function listOtherNames(tags: Tags): string[] {
+  const namesBySearchText = new Map(
+    listNames(tags).map(name => [normalizeSearchText(name), name]),
+  );
+  namesBySearchText.delete('');
+  namesBySearchText.delete(normalizeSearchText(readName(tags)));
+  return [...namesBySearchText.values()];
 }
 
 function formatAddress(tags: Tags, countryCode: string): string {
@@ -59,18 +94,14 @@ function formatAddress(tags: Tags, countryCode: string): string {
   ).trim();
 }
 
-/** The first valid number, in E.164 form. A tag may hold several, with any separator. */
-function findPhoneNumber(
+function readPhoneNumber(
   values: (string | undefined)[],
   countryCode: string,
 ): string | null {
-  const defaultCountry = isSupportedCountry(countryCode)
-    ? countryCode
-    : undefined;
-  const [match] = values
-    .flatMap(value => value?.split(/[;,/]| (?=\+)/) ?? [])
-    .flatMap(text => findPhoneNumbersInText(text, { defaultCountry }));
-  return match?.number.number ?? null;
+  const [phone] = values.flatMap(
+    (value = '') => findPhoneNumber(value, countryCode) ?? [],
+  );
+  return phone?.number ?? null;
 }
 
 function findWebUrl(values: (string | undefined)[]): string | null {
