@@ -1,5 +1,5 @@
 import { type MenuDish, parseName } from './parse-name.js';
-import { scoreName, scoreSection } from './score-text.js';
+import { NAME_SCORES, scoreName, scoreSection } from './score-text.js';
 
 export interface PricedDish extends MenuDish {
   price: string;
@@ -13,31 +13,29 @@ export interface ClassifierContext {
 
 interface ScoredDish {
   price: number;
+  nameScore: number;
+  /** Of the name and the section together. */
   textScore: number;
 }
 
-/** From this text score, a dish shows what a meal costs at its restaurant. */
-const CLEAR_MEAL_SCORE = 2;
+/** From this text score, a dish shows what a meal costs at its restaurant. Its negative does so for non-meals. */
+const CLEAR_SCORE = 2;
 /** Fewer prices than this could be moved by a single typo. */
 const MIN_SAMPLE_SIZE = 3;
+const MEAL_TO_SIDE_PRICE_RATIO = 2.2;
 /** The share of a cheap meal's price at which the price is no evidence either way. */
-const NEUTRAL_PRICE_RATIO = 0.8;
-const SCORE_PER_PRICE_DOUBLING = 3;
-// The price alone never overrules the name of a clear meal: a burrito at 0.01 is a wrong price, not a side.
-const MIN_PRICE_SCORE = -3.75;
+const NEUTRAL_PRICE_RATIO = 0.75;
+const SCORE_PER_PRICE_DOUBLING = 4;
 const MAX_PRICE_SCORE = 1.75;
+/** A wrong meal does most harm when it is the cheapest, since it then stands for its restaurant. */
+const UNDERCUT_SCORE = -1.5;
 const MAX_INFERRED_SECTION_SCORE = 2;
 
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
-function getQuantile(values: number[], fraction: number): number | undefined {
-  return values.length < MIN_SAMPLE_SIZE
+function getLowerQuartile(dishes: ScoredDish[]): number | undefined {
+  const prices = dishes.map(dish => dish.price).sort((a, b) => a - b);
+  return prices.length < MIN_SAMPLE_SIZE
     ? undefined
-    : values.toSorted((a, b) => a - b)[
-        Math.ceil((values.length - 1) * fraction)
-      ];
+    : prices[Math.ceil((prices.length - 1) / 4)];
 }
 
 /** A heading that the vocabulary lacks, such as "Liquid courage", is judged by the names under it. */
@@ -46,7 +44,7 @@ function inferSectionScore(nameScores: number[]): number {
     nameScores.reduce((sum, score) => sum + score) / nameScores.length;
   return nameScores.length < MIN_SAMPLE_SIZE
     ? 0
-    : clamp(mean, -Infinity, MAX_INFERRED_SECTION_SCORE);
+    : Math.min(mean, MAX_INFERRED_SECTION_SCORE);
 }
 
 function scoreTexts(dishes: PricedDish[], countryCode: string): ScoredDish[] {
@@ -69,33 +67,36 @@ function scoreTexts(dishes: PricedDish[], countryCode: string): ScoredDish[] {
   );
   return namedDishes.map(({ section, price, nameScore }) => ({
     price: Number(price),
+    nameScore,
     textScore: nameScore + (sectionScores.get(section ?? '') ?? 0),
   }));
 }
 
-/** What a cheap meal costs here: by the restaurant's clear meals, else by its possible ones, else by the city. */
+/** What a cheap meal costs at the restaurant: by its clear meals, else by the city and its clear non-meals, else by its other dishes. */
 function estimateMealPrice(
   dishes: ScoredDish[],
   referencePrice: string | null,
 ): number | undefined {
-  const listPrices = (minScore: number) =>
-    dishes.filter(dish => dish.textScore >= minScore).map(dish => dish.price);
-  return (
-    getQuantile(listPrices(CLEAR_MEAL_SCORE), 0.25) ??
-    (referencePrice === null ? undefined : Number(referencePrice)) ??
-    getQuantile(listPrices(0), 0.5)
-  );
+  const mealPrice = getLowerQuartile(dishes.filter(dish => dish.textScore >= CLEAR_SCORE));
+  if (mealPrice !== undefined) {
+    return mealPrice;
+  }
+  const sidePrice = getLowerQuartile(dishes.filter(dish => dish.textScore <= -CLEAR_SCORE));
+  return referencePrice === null && sidePrice === undefined
+    ? getLowerQuartile(dishes.filter(dish => dish.textScore >= 0))
+    : Math.max(Number(referencePrice), (sidePrice ?? 0) * MEAL_TO_SIDE_PRICE_RATIO);
 }
 
-function scorePrice(price: number, mealPrice: number | undefined): number {
-  return mealPrice
-    ? clamp(
-        SCORE_PER_PRICE_DOUBLING *
-          Math.log2(price / mealPrice / NEUTRAL_PRICE_RATIO),
-        MIN_PRICE_SCORE,
-        MAX_PRICE_SCORE,
-      )
-    : 0;
+function scorePrice({ price, nameScore }: ScoredDish, mealPrice: number | undefined): number {
+  if (!mealPrice) {
+    return 0;
+  }
+  const score = Math.min(
+    SCORE_PER_PRICE_DOUBLING * Math.log2(price / mealPrice / NEUTRAL_PRICE_RATIO),
+    MAX_PRICE_SCORE,
+  );
+  // The price alone never overrules the name of a dish: a burrito at 0.01 is a wrong price, not a side.
+  return nameScore >= NAME_SCORES.dish ? Math.max(score, -nameScore) : score;
 }
 
 /**
@@ -108,7 +109,12 @@ export function classifyDishes(
 ): boolean[] {
   const scoredDishes = scoreTexts(dishes, countryCode);
   const mealPrice = estimateMealPrice(scoredDishes, referencePrice);
+  const getScore = (dish: ScoredDish) => dish.textScore + scorePrice(dish, mealPrice);
+  const clearMealPrices = scoredDishes
+    .filter(dish => dish.textScore >= CLEAR_SCORE && getScore(dish) >= 0)
+    .map(dish => dish.price);
+  const lowestMealPrice = clearMealPrices.length < MIN_SAMPLE_SIZE ? 0 : Math.min(...clearMealPrices);
   return scoredDishes.map(
-    ({ price, textScore }) => textScore + scorePrice(price, mealPrice) < 0,
+    dish => getScore(dish) + (dish.price < lowestMealPrice ? UNDERCUT_SCORE : 0) < 0,
   );
 }

@@ -3,6 +3,9 @@ import type { Category, Vocabulary } from './vocabulary/categories.js';
 import { english, VOCABULARIES } from './vocabulary/index.js';
 
 export interface Term {
+  /** The normalised spelling. */
+  key: string;
+  wordCount: number;
   category: Category;
   vocabulary: Vocabulary;
 }
@@ -11,124 +14,115 @@ export interface Term {
 const MIN_FOREIGN_WORD_LENGTH = 4;
 const MIN_FOREIGN_AFFIX_LENGTH = 6;
 const MIN_AFFIX_LENGTH = 3;
+const DIGIT_BEFORE_UNIT = /\d(?=(ml|cl|kg)\b)/gi;
 
 const wholeTerms = new Map<string, Term[]>();
+/** By their first `MIN_AFFIX_LENGTH` letters, longest first. */
 const prefixTerms = new Map<string, Term[]>();
+/** By their last `MIN_AFFIX_LENGTH` letters, longest first. */
 const suffixTerms = new Map<string, Term[]>();
 /** The word count of the longest term that starts with each word. */
 const maxWordCounts = new Map<string, number>();
 
-function indexTerm(spelling: string, term: Term): void {
+function addToIndex(index: Map<string, Term[]>, key: string, term: Term): void {
+  const terms = [...(index.get(key) ?? []), term];
+  index.set(key, terms.sort((a, b) => b.key.length - a.key.length));
+}
+
+function indexTerm(spelling: string, category: Category, vocabulary: Vocabulary): void {
   const key = normalizeSearchText(spelling);
-  const indexes = [wholeTerms];
-  if (spelling.startsWith('*')) {
-    indexes.push(suffixTerms);
-  } else if (spelling.endsWith('*')) {
-    indexes.push(prefixTerms);
-  }
-  for (const index of indexes) {
-    index.set(key, [...(index.get(key) ?? []), term]);
-  }
   const [firstWord = '', ...otherWords] = key.split(' ');
-  maxWordCounts.set(
-    firstWord,
-    Math.max(maxWordCounts.get(firstWord) ?? 1, otherWords.length + 1),
-  );
+  const term = { key, wordCount: otherWords.length + 1, category, vocabulary };
+  addToIndex(wholeTerms, key, term);
+  if (spelling.startsWith('*')) {
+    addToIndex(suffixTerms, key.slice(-MIN_AFFIX_LENGTH), term);
+  } else if (spelling.endsWith('*')) {
+    addToIndex(prefixTerms, key.slice(0, MIN_AFFIX_LENGTH), term);
+  }
+  maxWordCounts.set(firstWord, Math.max(maxWordCounts.get(firstWord) ?? 1, term.wordCount));
 }
 
 for (const vocabulary of VOCABULARIES) {
   for (const [category, spellings] of Object.entries(vocabulary.terms)) {
     for (const spelling of spellings.split(',')) {
-      indexTerm(spelling.trim(), {
-        category: category as Category,
-        vocabulary,
-      });
+      indexTerm(spelling.trim(), category as Category, vocabulary);
     }
   }
 }
 
-/** Prefers the country's own meaning of a term, then the English one, then any other. */
+/** Prefers the country's own meaning of a term, then the English one, then any other of `minForeignLength` or more. */
 function selectTerm(
-  candidates: Term[] | undefined,
+  candidates: Term[],
   countryCode: string,
-  allowsForeign: boolean,
+  minForeignLength: number,
 ): Term | undefined {
   return (
-    candidates &&
-    (candidates.find(term =>
-      term.vocabulary.countryCodes.includes(countryCode),
-    ) ??
-      candidates.find(term => term.vocabulary === english) ??
-      (allowsForeign ? candidates[0] : undefined))
+    candidates.find(term => term.vocabulary.countryCodes.includes(countryCode)) ??
+    candidates.find(term => term.vocabulary === english) ??
+    candidates.find(term => term.key.length >= minForeignLength)
   );
+}
+
+function listSingularForms(text: string): string[] {
+  if (!text.endsWith('s')) {
+    return [];
+  }
+  return /(ch|sh|[lnrosx])es$/.test(text)
+    ? [text.slice(0, -1), text.slice(0, -2)]
+    : [text.slice(0, -1)];
 }
 
 function findWholeTerm(text: string, countryCode: string): Term | undefined {
-  const find = (key: string) =>
-    selectTerm(
-      wholeTerms.get(key),
-      countryCode,
-      key.length >= MIN_FOREIGN_WORD_LENGTH,
-    );
+  const candidates: Term[] = [];
+  for (const form of [text, ...listSingularForms(text)]) {
+    candidates.push(...(wholeTerms.get(form) ?? []));
+  }
+  return selectTerm(candidates, countryCode, MIN_FOREIGN_WORD_LENGTH);
+}
+
+/** Matches compounds by their end, which is their head noun, or else inflected words by their start. */
+function findAffixTerm(word: string, countryCode: string): Term | undefined {
+  const forms = [word, ...listSingularForms(word)];
+  const suffixMatches = forms.flatMap(
+    form =>
+      suffixTerms
+        .get(form.slice(-MIN_AFFIX_LENGTH))
+        ?.filter(term => form.endsWith(term.key)) ?? [],
+  );
+  const prefixMatches =
+    prefixTerms
+      .get(word.slice(0, MIN_AFFIX_LENGTH))
+      ?.filter(term => word.startsWith(term.key)) ?? [];
   return (
-    find(text) ??
-    (text.endsWith('s') ? find(text.slice(0, -1)) : undefined) ??
-    (/(ch|sh|[lnrosx])es$/.test(text) ? find(text.slice(0, -2)) : undefined)
+    selectTerm(suffixMatches, countryCode, MIN_FOREIGN_AFFIX_LENGTH) ??
+    selectTerm(prefixMatches, countryCode, MIN_FOREIGN_AFFIX_LENGTH)
   );
 }
 
-/** Matches compounds by their end and inflected words by their start. The end of a compound is its head noun. */
-function findAffixTerm(word: string, countryCode: string): Term | undefined {
-  const find = (index: Map<string, Term[]>, key: string) =>
-    selectTerm(
-      index.get(key),
-      countryCode,
-      key.length >= MIN_FOREIGN_AFFIX_LENGTH,
-    );
-  let prefixTerm: Term | undefined;
-  for (let length = word.length - 1; length >= MIN_AFFIX_LENGTH; length--) {
-    const suffix = word.slice(-length);
-    const suffixTerm =
-      find(suffixTerms, suffix) ??
-      (suffix.endsWith('s')
-        ? find(suffixTerms, suffix.slice(0, -1))
-        : undefined);
-    if (suffixTerm) {
-      return suffixTerm;
+/** The longest term that starts at `words[index]`. */
+function findTermAt(words: string[], index: number, countryCode: string): Term | undefined {
+  const word = words[index] ?? '';
+  const maxWordCount = Math.min(maxWordCounts.get(word) ?? 1, words.length - index);
+  for (let wordCount = maxWordCount; wordCount > 1; wordCount--) {
+    const term = findWholeTerm(words.slice(index, index + wordCount).join(' '), countryCode);
+    if (term) {
+      return term;
     }
-    prefixTerm ??= find(prefixTerms, word.slice(0, length));
   }
-  return prefixTerm;
+  return findWholeTerm(word, countryCode) ?? findAffixTerm(word, countryCode);
 }
 
-/** The vocabulary's terms in `text`, in order. Where terms overlap, the earliest and then the longest wins. */
+/** The vocabulary's terms in `text`, in order. Where terms overlap, the earliest wins. */
 export function findTerms(text: string, countryCode: string): Term[] {
-  // "330ml" is a number and a unit.
-  const words = normalizeSearchText(
-    text.replace(/\d(?=[mc]l\b)/gi, '$& '),
-  ).split(' ');
+  const words = normalizeSearchText(text.replace(DIGIT_BEFORE_UNIT, '$& ')).split(' ');
   const terms: Term[] = [];
   let index = 0;
   while (index < words.length) {
-    const word = words[index] ?? '';
-    let wordCount = Math.min(
-      maxWordCounts.get(word) ?? 1,
-      words.length - index,
-    );
-    let term: Term | undefined;
-    while (wordCount > 1 && !term) {
-      term = findWholeTerm(
-        words.slice(index, index + wordCount).join(' '),
-        countryCode,
-      );
-      wordCount -= term ? 0 : 1;
-    }
-    term ??=
-      findWholeTerm(word, countryCode) ?? findAffixTerm(word, countryCode);
+    const term = findTermAt(words, index, countryCode);
     if (term) {
       terms.push(term);
     }
-    index += wordCount;
+    index += term?.wordCount ?? 1;
   }
   return terms;
 }

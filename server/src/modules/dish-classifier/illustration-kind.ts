@@ -26,9 +26,10 @@ export function getIllustrationKind(
   const otherTerms = name.phrases
     .flat()
     .filter(term => ['dish', 'protein'].includes(getRole(term) ?? ''));
-  // Under "Pizzas" or "Salads", a name such as "Chicken" gives only the topping.
+  // Under "Pizzas" or "Salads", a name such as "Chicken" or "Margarita" gives only the topping.
   const isTopping =
-    getRole(head) === 'protein' && getRole(sectionHead) !== 'protein';
+    ['dish', 'light', 'filled'].includes(getRole(sectionHead) ?? '') &&
+    !['dish', 'light', 'side', 'dessert'].includes(getRole(head) ?? '');
   const candidates = isTopping
     ? [sectionHead, head]
     : [head, ...otherTerms, sectionHead];

@@ -29,6 +29,10 @@ export function getRole(term: Term | undefined): FoodRole | undefined {
   return term && getFoodDefinition(term.category)?.role;
 }
 
+export function isStaple(term: Term | undefined): boolean {
+  return !!term && getFoodDefinition(term.category)?.isStaple === true;
+}
+
 export function hasRole(terms: Term[], ...roles: FoodRole[]): boolean {
   return terms.some(term => roles.some(role => role === getRole(term)));
 }
@@ -41,9 +45,18 @@ export function listTerms(name: ParsedName): Term[] {
   return name.accompaniments.concat(...name.phrases, ...name.remarks);
 }
 
+/** A name may mix languages: "Pizza de chouriço" has its head first, and "Bodega burger" last. */
+function isHeadLast(foods: Term[]): boolean {
+  const [first, last] = [foods[0], foods.at(-1)];
+  return (
+    last?.vocabulary.headPosition === 'last' &&
+    (first?.vocabulary.headPosition === 'last' || hasRole([last], 'dish', 'protein'))
+  );
+}
+
 function findHead(phrase: Term[]): Term | undefined {
   const foods = phrase.filter(getRole);
-  if (foods[0]?.vocabulary.headPosition === 'last') {
+  if (isHeadLast(foods)) {
     foods.reverse();
   }
   const nouns = foods.filter(term => !hasRole([term], 'flavour', 'ingredient'));
@@ -97,8 +110,8 @@ export function findMainHead({ heads }: ParsedName): Term | undefined {
     heads.find(head => hasRole([head], ...roles));
   return (
     findByRole('dish') ??
-    findByRole('light', 'filled') ??
-    findByRole('protein') ??
+    findByRole('light') ??
+    findByRole('protein', 'filled') ??
     heads.find(head => !hasRole([head], 'flavour', 'ingredient')) ??
     heads[0]
   );

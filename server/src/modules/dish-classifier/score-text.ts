@@ -3,6 +3,7 @@ import {
   getRole,
   hasCategory,
   hasRole,
+  isStaple,
   listTerms,
   type ParsedName,
 } from './parse-name.js';
@@ -10,7 +11,7 @@ import type { FoodRole, Marker } from './vocabulary/categories.js';
 
 // Scores add up like log-odds: a positive one is evidence of a meal, a negative one of anything else.
 
-const NAME_SCORES: Record<FoodRole, number> = {
+export const NAME_SCORES: Record<FoodRole, number> = {
   dish: 4,
   protein: 1,
   light: 0.25,
@@ -25,6 +26,7 @@ const NAME_SCORES: Record<FoodRole, number> = {
 };
 /** A protein with a side or in a filling: "Steak and chips", "Chicken pie". */
 const COMPOSED_DISH_SCORE = 2;
+const STAPLE_SCORE = 2;
 /** Terms that disagree leave the decision to the price: "Goat roti" or "Keema naan". */
 const CONFLICT_SCORE = 0.25;
 
@@ -45,14 +47,15 @@ const SECTION_SCORES: Record<FoodRole, number> = {
 const MARKER_SCORES: [marker: Marker, inName: number, inSection: number][] = [
   ['kids', -12, -12],
   ['junior', -1, -6],
-  ['catering', -3, -9],
-  ['addOn', -7, -6],
+  ['catering', -7, -9],
+  ['addOn', -5, -6],
   ['drinkMeasure', -2.5, -4],
   ['smallPortion', -1, 0],
 ];
 
 function scoreFoods(name: ParsedName): number {
-  const role = getRole(findMainHead(name));
+  const head = findMainHead(name);
+  const role = getRole(head);
   const terms = listTerms(name);
   const hasProtein = hasRole(terms, 'protein');
   const hasDish = hasRole(terms, 'dish');
@@ -60,11 +63,15 @@ function scoreFoods(name: ParsedName): number {
     case undefined:
       return hasProtein || hasDish ? NAME_SCORES.protein : 0;
     case 'dish':
-      return !hasProtein && hasRole(name.phrases.flat(), 'dessert')
-        ? CONFLICT_SCORE
-        : NAME_SCORES.dish;
+      if (hasProtein) {
+        return NAME_SCORES.dish;
+      }
+      if (hasRole(name.phrases.flat(), 'dessert')) {
+        return CONFLICT_SCORE;
+      }
+      return isStaple(head) ? STAPLE_SCORE : NAME_SCORES.dish;
     case 'protein':
-      return hasDish || hasRole(terms, 'side')
+      return hasDish || hasRole(terms, 'side', 'filled')
         ? COMPOSED_DISH_SCORE
         : NAME_SCORES.protein;
     case 'light':

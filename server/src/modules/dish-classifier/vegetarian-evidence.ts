@@ -11,6 +11,10 @@ import { getFoodDefinition } from './vocabulary/categories.js';
 /** "(V)", "[VG]", "(GF, VE)" or a symbol. "(VO)" offers an option, and does not match. */
 const MENU_MARK =
   /[([](?:\w{1,3}[,/ ]+)*(?:v|vg|ve|vgn)(?:[,/ ]+\w{1,3})*[)\]]|[ⓥ🌱]/iu;
+/** The same marks without brackets, at the end of a name. */
+const TRAILING_MENU_MARK = /\p{Ll} (?:[A-Z]{1,2}[,/ ]+)*(?:V|VG|VE)(?:[,/ ]+[A-Z]{1,2})*$/u;
+/** The comma of "Falafel, vegan". */
+const REMARK_COMMA = /,(?= *\p{L}{5,}$)/u;
 /** Without their accents these Vietnamese words would read as "chay", vegetarian. */
 const CHAY_HOMOGRAPH = /ch[áàảãạâấầẩẫậ]y/giu;
 const NO_COUNTRY = '';
@@ -61,7 +65,7 @@ function isVegetarianSection(section: ParsedName): boolean {
 }
 
 function parseText(text: string): ParsedName {
-  return parseName(text.replace(CHAY_HOMOGRAPH, ''), NO_COUNTRY);
+  return parseName(text.replace(CHAY_HOMOGRAPH, '').replace(REMARK_COMMA, ':'), NO_COUNTRY);
 }
 
 /** Whether the menu's mark, the name or the section says that a dish is vegetarian or vegan. */
@@ -69,7 +73,7 @@ export function hasVegetarianEvidence({
   dishName,
   section,
 }: MenuDish): boolean {
-  if (MENU_MARK.test(dishName)) {
+  if (MENU_MARK.test(dishName) || TRAILING_MENU_MARK.test(dishName)) {
     return true;
   }
   const name = parseText(dishName);

@@ -22,6 +22,8 @@ interface FoodDefinition {
   role: FoodRole;
   illustration: string | null;
   isMeat?: true;
+  /** A dish that is also sold in a small portion, as a side. */
+  isStaple?: true;
 }
 
 export const FOOD_CATEGORIES = {
@@ -41,7 +43,14 @@ export const FOOD_CATEGORIES = {
   stew: { role: 'dish', illustration: 'soup' },
   eggDish: { role: 'dish', illustration: 'egg' },
   meatDish: { role: 'dish', illustration: 'meat', isMeat: true },
+  chickenDish: { role: 'dish', illustration: 'chicken', isMeat: true },
+  seafoodDish: { role: 'dish', illustration: 'seafood', isMeat: true },
+  dumplingDish: { role: 'dish', illustration: 'dumpling' },
   main: { role: 'dish', illustration: null },
+  plainNoodles: { role: 'dish', illustration: 'noodles', isStaple: true },
+  plainPasta: { role: 'dish', illustration: 'pasta', isStaple: true },
+  friedRice: { role: 'dish', illustration: 'rice', isStaple: true },
+  pancakeStack: { role: 'dish', illustration: 'pancakes', isStaple: true },
   chicken: { role: 'protein', illustration: 'chicken', isMeat: true },
   meat: { role: 'protein', illustration: 'meat', isMeat: true },
   seafood: { role: 'protein', illustration: 'seafood', isMeat: true },

@@ -56,7 +56,7 @@ export const portuguese: Vocabulary = {
     addOn: `adicional, adicionais, acrescimo, taxa, embalagem`,
     kids: `crianca, infantil, infantis`,
     smallPortion: `meia dose, meia porcao, unidade, unid, un`,
-    catering: `cento, duzia`,
+    catering: `cento`,
     drinkMeasure: `copo, garrafa, taca, jarro, lata, litro`,
     notVegetarian: `opcao, nao vegetariano`,
   },
