@@ -25,7 +25,7 @@ describe.each([
     'Guacamole; Cookie; Ranch; IPA; Flat white; Kids meal; Onion rings; RICE PAPER; Chips & salsa; Apple pie; Side of bacon; Add chicken; Burger sauce; Ice cream sandwich; Strawberry & banana smoothie; Lasagna tray; Spaghetti (Kids); Mozzarella sticks; Waffle fries; Gulab jamun'],
   ['GB',
     'Fish & chips; Steak and ale pie; Sausage, egg and chips; Jacket potato with beans; Lamb rogan josh; Full English; Beer battered cod',
-    'Pickled Onion; Mushy peas; Curry sauce; Pilau rice; Prawn cocktail; Sticky toffee pudding; Pot of tea; Chips with gravy'],
+    'Pickled Onion; Mushy peas; Curry sauce; Pilau rice; Prawn cocktail; Sticky toffee pudding; Pot of tea; Bowl of olives; Breakfast tea; Chips with gravy'],
   ['IN',
     'Masala dosa; Vada pav; Veg thali; Paneer butter masala; Egg fried rice; Idli sambar; Chole bhature; Dal khichdi; Chicken roll',
     'Butter naan; Masala papad; Masala chai; Jeera rice; Sweet lassi; Extra pav; Pani puri; Chicken biryani 1 kg'],
@@ -82,6 +82,11 @@ describe('the section', () => {
     expect(isMeal(createDish('Garlic shrimp', 12, 'Starters'), MAINS)).toBe(false);
   });
 
+  test('"Rice" leaves the decision to the name', () => {
+    const dishes = ['Vegetable fried rice', 'Steamed rice'].map(name => createDish(name, 9, 'Rice'));
+    expect(dishes.map(dish => isMeal(dish, MAINS))).toEqual([true, false]);
+  });
+
   test('leaves the decision to the name if its parts disagree', () => {
     const dishes = ['Patty melt', 'Vanilla malt'].map(name => createDish(name, 8, 'Burgers & shakes'));
     expect(dishes.map(dish => isMeal(dish, MAINS))).toEqual([true, false]);
@@ -128,6 +133,11 @@ describe('the price', () => {
   test('of one mistyped dish does not affect another', () => {
     expect(isMeal(createDish('The Usual', 12), [...MAINS, createDish('Fish tacos', 1250)])).toBe(true);
   });
+});
+
+test('an unknown name on a wine list is not a meal', () => {
+  const wines = ['Merlot', 'Malbec', 'Rioja', 'Prosecco', 'Chianti'].map(name => createDish(name, 8));
+  expect(isMeal(createDish('Old Vine Reserve', 60), wines)).toBe(false);
 });
 
 test('a dish with no evidence is a meal', () => {

@@ -18,8 +18,10 @@ interface ScoredDish {
   textScore: number;
 }
 
-/** From this text score, a dish shows what a meal costs at its restaurant. Its negative does so for non-meals. */
+/** From this text score, a dish shows what a meal costs at its restaurant. */
 const CLEAR_SCORE = 2;
+/** Up to this text score, a dish is surely no meal. */
+const DRINK_OR_DESSERT_SCORE = -4;
 /** Fewer prices than this could be moved by a single typo. */
 const MIN_SAMPLE_SIZE = 3;
 const MEAL_TO_SIDE_PRICE_RATIO = 2.2;
@@ -30,6 +32,7 @@ const MAX_PRICE_SCORE = 1.75;
 /** A wrong meal does most harm when it is the cheapest, since it then stands for its restaurant. */
 const UNDERCUT_SCORE = -1.5;
 const MAX_INFERRED_SECTION_SCORE = 2;
+const MIN_DRINKS_MENU_SIZE = 5;
 
 function getLowerQuartile(dishes: ScoredDish[]): number | undefined {
   const prices = dishes.map(dish => dish.price).sort((a, b) => a - b);
@@ -72,7 +75,7 @@ function scoreTexts(dishes: PricedDish[], countryCode: string): ScoredDish[] {
   }));
 }
 
-/** What a cheap meal costs at the restaurant: by its clear meals, else by the city and its clear non-meals, else by its other dishes. */
+/** What a cheap meal costs at the restaurant: by its clear meals, else by the city and its drinks and desserts, else by its other dishes. */
 function estimateMealPrice(
   dishes: ScoredDish[],
   referencePrice: string | null,
@@ -81,10 +84,19 @@ function estimateMealPrice(
   if (mealPrice !== undefined) {
     return mealPrice;
   }
-  const sidePrice = getLowerQuartile(dishes.filter(dish => dish.textScore <= -CLEAR_SCORE));
+  const sidePrice = getLowerQuartile(dishes.filter(dish => dish.textScore <= DRINK_OR_DESSERT_SCORE));
   return referencePrice === null && sidePrice === undefined
     ? getLowerQuartile(dishes.filter(dish => dish.textScore >= 0))
     : Math.max(Number(referencePrice), (sidePrice ?? 0) * MEAL_TO_SIDE_PRICE_RATIO);
+}
+
+/** A wine list, or the menu of a tea or cake shop: no name suggests a meal, and most rule one out. */
+function hasOnlyDrinksAndDesserts(dishes: ScoredDish[]): boolean {
+  const drinkCount = dishes.filter(dish => dish.textScore <= DRINK_OR_DESSERT_SCORE).length;
+  return (
+    drinkCount >= Math.max(MIN_DRINKS_MENU_SIZE, dishes.length / 2) &&
+    dishes.every(dish => dish.textScore <= 0)
+  );
 }
 
 function scorePrice({ price, nameScore }: ScoredDish, mealPrice: number | undefined): number {
@@ -108,6 +120,9 @@ export function classifyDishes(
   { referencePrice, countryCode }: ClassifierContext,
 ): boolean[] {
   const scoredDishes = scoreTexts(dishes, countryCode);
+  if (hasOnlyDrinksAndDesserts(scoredDishes)) {
+    return dishes.map(() => true);
+  }
   const mealPrice = estimateMealPrice(scoredDishes, referencePrice);
   const getScore = (dish: ScoredDish) => dish.textScore + scorePrice(dish, mealPrice);
   const clearMealPrices = scoredDishes

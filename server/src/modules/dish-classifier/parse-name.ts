@@ -55,7 +55,13 @@ function isHeadLast(foods: Term[]): boolean {
 }
 
 function findHead(phrase: Term[]): Term | undefined {
-  const foods = phrase.filter(getRole);
+  // "Bowl of olives" and "breakfast tea" are what their other term says.
+  const ignoresServing =
+    hasRole(phrase, 'side', 'condiment', 'flavour', 'dessert', 'drink') &&
+    !hasRole(phrase, 'protein');
+  const foods = phrase.filter(
+    term => getRole(term) && !(ignoresServing && term.category === 'serving'),
+  );
   if (isHeadLast(foods)) {
     foods.reverse();
   }

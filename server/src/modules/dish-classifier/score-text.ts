@@ -1,3 +1,4 @@
+import type { Term } from './find-terms.js';
 import {
   findMainHead,
   getRole,
@@ -7,7 +8,7 @@ import {
   listTerms,
   type ParsedName,
 } from './parse-name.js';
-import type { FoodRole, Marker } from './vocabulary/categories.js';
+import type { Category, FoodRole } from './vocabulary/categories.js';
 
 // Scores add up like log-odds: a positive one is evidence of a meal, a negative one of anything else.
 
@@ -44,21 +45,44 @@ const SECTION_SCORES: Record<FoodRole, number> = {
   drink: -7,
 };
 
-const MARKER_SCORES: [marker: Marker, inName: number, inSection: number][] = [
-  ['kids', -12, -12],
-  ['junior', -1, -6],
-  ['catering', -7, -9],
-  ['addOn', -5, -6],
-  ['drinkMeasure', -2.5, -4],
-  ['smallPortion', -1, 0],
-];
+/** Headings such as "Rice" and "Pitas" cover meals as often as sides. */
+const NEUTRAL_SECTION_CATEGORIES: Category[] = ['rice', 'flatbread'];
+
+/** Added to a name's score. */
+const NAME_MARKER_SCORES: Partial<Record<Category, number>> = {
+  kids: -12,
+  catering: -7,
+  addOn: -5,
+  drinkMeasure: -2.5,
+  junior: -1,
+  smallPortion: -1,
+};
+/** In place of a heading's score, whatever food it names. */
+const SECTION_MARKER_SCORES: Partial<Record<Category, number>> = {
+  kids: -12,
+  catering: -9,
+  addOn: -6,
+};
+/** For a heading that names no food. */
+const SECTION_HINT_SCORES: Partial<Record<Category, number>> = {
+  junior: -6,
+  drinkMeasure: -4,
+  vegetarian: 2,
+  veg: 2,
+};
+
+function listMarkerScores(terms: Term[], scores: Partial<Record<Category, number>>): number[] {
+  return terms.flatMap(term => scores[term.category] ?? []);
+}
 
 function scoreFoods(name: ParsedName): number {
   const head = findMainHead(name);
   const role = getRole(head);
   const terms = listTerms(name);
-  const hasProtein = hasRole(terms, 'protein');
-  const hasDish = hasRole(terms, 'dish');
+  const hasProtein = hasRole(terms, 'protein') || hasCategory(terms, 'vegetarian');
+  const hasDish = terms.some(
+    term => getRole(term) === 'dish' && term.category !== 'serving',
+  );
   switch (role) {
     case undefined:
       return hasProtein || hasDish ? NAME_SCORES.protein : 0;
@@ -88,7 +112,7 @@ function scoreFoods(name: ParsedName): number {
     case 'flavour':
       return hasProtein || hasDish ? CONFLICT_SCORE : NAME_SCORES[role];
     default:
-      return NAME_SCORES[role] + (hasProtein || hasDish ? 1.5 : 0);
+      return NAME_SCORES[role] + (hasProtein || hasDish ? NAME_SCORES.protein : 0);
   }
 }
 
@@ -97,21 +121,26 @@ export function scoreName(name: ParsedName): number {
   const markers = (name.phrases[0] ?? []).concat(
     ...name.remarks.filter(remark => !remark.some(getRole)),
   );
-  return MARKER_SCORES.reduce(
-    (sum, [marker, score]) => sum + (hasCategory(markers, marker) ? score : 0),
-    scoreFoods(name),
-  );
+  return scoreFoods(name) + Math.min(0, ...listMarkerScores(markers, NAME_MARKER_SCORES));
+}
+
+function scoreSectionPhrase(phrase: Term[], head: Term | undefined): number | undefined {
+  const markerScores = listMarkerScores(phrase, SECTION_MARKER_SCORES);
+  if (markerScores.length > 0) {
+    return Math.min(...markerScores);
+  }
+  const role = getRole(head);
+  if (!head || !role) {
+    return listMarkerScores(phrase, SECTION_HINT_SCORES)[0];
+  }
+  return NEUTRAL_SECTION_CATEGORIES.includes(head.category) ? 0 : SECTION_SCORES[role];
 }
 
 /** Undefined if the heading has no known term. One of several parts, "Burgers & shakes", says only what all agree on. */
-export function scoreSection(section: ParsedName): number | undefined {
-  const scores = section.phrases.flatMap(phrase => {
-    const marker = MARKER_SCORES.find(
-      ([category, , score]) => score !== 0 && hasCategory(phrase, category),
-    );
-    const role = getRole(section.heads.find(head => phrase.includes(head)));
-    return marker?.[2] ?? (role ? SECTION_SCORES[role] : []);
-  });
+export function scoreSection({ phrases, heads }: ParsedName): number | undefined {
+  const scores = phrases.flatMap(
+    phrase => scoreSectionPhrase(phrase, heads.find(head => phrase.includes(head))) ?? [],
+  );
   if (scores.length === 0) {
     return undefined;
   }

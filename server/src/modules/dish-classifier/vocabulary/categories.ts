@@ -51,6 +51,8 @@ export const FOOD_CATEGORIES = {
   plainPasta: { role: 'dish', illustration: 'pasta', isStaple: true },
   friedRice: { role: 'dish', illustration: 'rice', isStaple: true },
   pancakeStack: { role: 'dish', illustration: 'pancakes', isStaple: true },
+  /** Says only how or when food is served: plate, lunch. */
+  serving: { role: 'dish', illustration: null, isStaple: true },
   chicken: { role: 'protein', illustration: 'chicken', isMeat: true },
   meat: { role: 'protein', illustration: 'meat', isMeat: true },
   seafood: { role: 'protein', illustration: 'seafood', isMeat: true },

@@ -1,6 +1,6 @@
 import { czechSlovak } from './czech-slovak.js';
 import { dutch } from './dutch.js';
-import { english } from './english.js';
+import { australian, english } from './english.js';
 import { french } from './french.js';
 import { german } from './german.js';
 import { indian } from './indian.js';
@@ -17,6 +17,7 @@ export { english };
 /** Where two vocabularies of equal precedence share a term, the earlier one defines it. */
 export const VOCABULARIES = [
   english,
+  australian,
   mexican,
   iberian,
   spanish,
