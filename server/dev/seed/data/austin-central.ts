@@ -1,3 +1,4 @@
+import { DINER_MENU, SMOKEHOUSE_MENU, THAI_MENU, TRATTORIA_MENU } from './menus.js';
 import type { DemoRestaurant } from './types.js';
 
 export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
@@ -134,6 +135,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
       ['Patty melt', '9.25', 'spottedAfterRise'],
     ],
     sidesAndDrinks: [['Bottomless coffee', '2.25', 'verifiedLastMonth']],
+    menu: DINER_MENU,
   },
   {
     name: 'Auntie Mei’s Dumpling House',
@@ -162,6 +164,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
       ['Two-meat plate', '18.00', 'teamChecked'],
     ],
     sidesAndDrinks: [['Potato salad', '3.00', 'spotted']],
+    menu: SMOKEHOUSE_MENU,
   },
   {
     name: 'Little Pho House',
@@ -278,6 +281,7 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
       ['Pasta al pomodoro', '9.50', 'verifiedLastMonth'],
       ['Lasagne della casa', '13.00', 'website'],
     ],
+    menu: TRATTORIA_MENU,
   },
   {
     name: 'Mariscos El Faro Azul',
@@ -298,11 +302,12 @@ export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     offsetMeters: [-800, 2300],
     hours: 'Mo-Su 11:00-21:30',
     meals: [
-      ['Tom yum soup', '7.95', 'scanned'],
+      ['Tom yum noodle soup', '7.95', 'scanned'],
       ['Pad thai noodles', '9.75', 'verified'],
       ['Green curry', '10.50', 'verifiedLastMonth'],
     ],
     sidesAndDrinks: [['Thai iced tea', '3.25', 'scanned']],
+    menu: THAI_MENU,
   },
   {
     name: 'Café Crème Brûlée',

@@ -121,7 +121,7 @@ export const OUTER_AUSTIN_RESTAURANTS: DemoRestaurant[] = [
     offsetMeters: [-2700, -700],
     hours: 'Tu-Su 12:00-21:00',
     meals: [
-      ['Two salmon onigiri', '6.50', 'website'],
+      ['Salmon donburi', '6.50', 'website'],
       ['Lunch sushi set', '13.50', 'verifiedLastMonth'],
     ],
   },

@@ -1,3 +1,4 @@
+import { CHURRASQUEIRA_MENU } from './menus.js';
 import type { DemoRestaurant } from './types.js';
 
 export const LISBON_RESTAURANTS: DemoRestaurant[] = [
@@ -57,6 +58,7 @@ export const LISBON_RESTAURANTS: DemoRestaurant[] = [
       ['Meio frango com batatas', '6.50', 'verified'],
       ['Entremeada grelhada', '7.00', 'needsCheck'],
     ],
+    menu: CHURRASQUEIRA_MENU,
   },
   {
     name: 'Marisqueira Maré de São João',

@@ -1,3 +1,4 @@
+import { DHABA_MENU } from './menus.js';
 import type { DemoRestaurant } from './types.js';
 
 export const MUMBAI_RESTAURANTS: DemoRestaurant[] = [
@@ -97,6 +98,7 @@ export const MUMBAI_RESTAURANTS: DemoRestaurant[] = [
       ['Paneer curry with naan', '190', 'verified'],
     ],
     sidesAndDrinks: [['Sweet lassi', '50', 'scanned']],
+    menu: DHABA_MENU,
   },
   {
     name: 'Uncle Liao’s Wok',
@@ -159,7 +161,7 @@ export const MUMBAI_RESTAURANTS: DemoRestaurant[] = [
     address: '12 Chapel Steps',
     offsetMeters: [-3200, -1300],
     hours: 'Mo-Sa 07:30-20:30',
-    meals: [['Two chicken puffs', '65', 'website']],
+    meals: [['Chicken cutlet sandwich', '65', 'website']],
     sidesAndDrinks: [['Mawa cake', '30', 'spotted']],
   },
   {

@@ -7,6 +7,9 @@ export type DemoMeal = [
   history: PriceHistoryName,
 ];
 
+/** Prices by section and dish name. */
+export type DemoMenu = Record<string, Record<string, string>>;
+
 /** Every name, street and price is invented. */
 export interface DemoRestaurant {
   name: string;
@@ -16,8 +19,11 @@ export interface DemoRestaurant {
   offsetMeters: [east: number, north: number];
   recommendationCount?: number;
   hours?: string;
+  /** No choice is saved with `meals` or `sidesAndDrinks`: the two lists are what the classifier is expected to decide. */
   meals?: DemoMeal[];
   sidesAndDrinks?: DemoMeal[];
+  /** The rest of the menu, as read from the restaurant's website. */
+  menu?: DemoMenu;
 }
 
 export interface DemoCity {
