@@ -1,4 +1,9 @@
-import { DINER_MENU, SMOKEHOUSE_MENU, THAI_MENU, TRATTORIA_MENU } from './menus.js';
+import {
+  DINER_MENU,
+  SMOKEHOUSE_MENU,
+  THAI_MENU,
+  TRATTORIA_MENU,
+} from './menus.js';
 import type { DemoRestaurant } from './types.js';
 
 export const CENTRAL_AUSTIN_RESTAURANTS: DemoRestaurant[] = [

@@ -80,31 +80,44 @@ function estimateMealPrice(
   dishes: ScoredDish[],
   referencePrice: string | null,
 ): number | undefined {
-  const mealPrice = getLowerQuartile(dishes.filter(dish => dish.textScore >= CLEAR_SCORE));
+  const mealPrice = getLowerQuartile(
+    dishes.filter(dish => dish.textScore >= CLEAR_SCORE),
+  );
   if (mealPrice !== undefined) {
     return mealPrice;
   }
-  const sidePrice = getLowerQuartile(dishes.filter(dish => dish.textScore <= DRINK_OR_DESSERT_SCORE));
+  const sidePrice = getLowerQuartile(
+    dishes.filter(dish => dish.textScore <= DRINK_OR_DESSERT_SCORE),
+  );
   return referencePrice === null && sidePrice === undefined
     ? getLowerQuartile(dishes.filter(dish => dish.textScore >= 0))
-    : Math.max(Number(referencePrice), (sidePrice ?? 0) * MEAL_TO_SIDE_PRICE_RATIO);
+    : Math.max(
+        Number(referencePrice),
+        (sidePrice ?? 0) * MEAL_TO_SIDE_PRICE_RATIO,
+      );
 }
 
 /** A wine list, or the menu of a tea or cake shop: no name suggests a meal, and most rule one out. */
 function hasOnlyDrinksAndDesserts(dishes: ScoredDish[]): boolean {
-  const drinkCount = dishes.filter(dish => dish.textScore <= DRINK_OR_DESSERT_SCORE).length;
+  const drinkCount = dishes.filter(
+    dish => dish.textScore <= DRINK_OR_DESSERT_SCORE,
+  ).length;
   return (
     drinkCount >= Math.max(MIN_DRINKS_MENU_SIZE, dishes.length / 2) &&
     dishes.every(dish => dish.textScore <= 0)
   );
 }
 
-function scorePrice({ price, nameScore }: ScoredDish, mealPrice: number | undefined): number {
+function scorePrice(
+  { price, nameScore }: ScoredDish,
+  mealPrice: number | undefined,
+): number {
   if (!mealPrice) {
     return 0;
   }
   const score = Math.min(
-    SCORE_PER_PRICE_DOUBLING * Math.log2(price / mealPrice / NEUTRAL_PRICE_RATIO),
+    SCORE_PER_PRICE_DOUBLING *
+      Math.log2(price / mealPrice / NEUTRAL_PRICE_RATIO),
     MAX_PRICE_SCORE,
   );
   // The price alone never overrules the name of a dish: a burrito at 0.01 is a wrong price, not a side.
@@ -124,12 +137,15 @@ export function classifyDishes(
     return dishes.map(() => true);
   }
   const mealPrice = estimateMealPrice(scoredDishes, referencePrice);
-  const getScore = (dish: ScoredDish) => dish.textScore + scorePrice(dish, mealPrice);
+  const getScore = (dish: ScoredDish) =>
+    dish.textScore + scorePrice(dish, mealPrice);
   const clearMealPrices = scoredDishes
     .filter(dish => dish.textScore >= CLEAR_SCORE && getScore(dish) >= 0)
     .map(dish => dish.price);
-  const lowestMealPrice = clearMealPrices.length < MIN_SAMPLE_SIZE ? 0 : Math.min(...clearMealPrices);
+  const lowestMealPrice =
+    clearMealPrices.length < MIN_SAMPLE_SIZE ? 0 : Math.min(...clearMealPrices);
   return scoredDishes.map(
-    dish => getScore(dish) + (dish.price < lowestMealPrice ? UNDERCUT_SCORE : 0) < 0,
+    dish =>
+      getScore(dish) + (dish.price < lowestMealPrice ? UNDERCUT_SCORE : 0) < 0,
   );
 }

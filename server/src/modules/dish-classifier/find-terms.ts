@@ -26,10 +26,17 @@ const maxWordCounts = new Map<string, number>();
 
 function addToIndex(index: Map<string, Term[]>, key: string, term: Term): void {
   const terms = [...(index.get(key) ?? []), term];
-  index.set(key, terms.sort((a, b) => b.key.length - a.key.length));
+  index.set(
+    key,
+    terms.sort((a, b) => b.key.length - a.key.length),
+  );
 }
 
-function indexTerm(spelling: string, category: Category, vocabulary: Vocabulary): void {
+function indexTerm(
+  spelling: string,
+  category: Category,
+  vocabulary: Vocabulary,
+): void {
   const key = normalizeSearchText(spelling);
   const [firstWord = '', ...otherWords] = key.split(' ');
   const term = { key, wordCount: otherWords.length + 1, category, vocabulary };
@@ -39,7 +46,10 @@ function indexTerm(spelling: string, category: Category, vocabulary: Vocabulary)
   } else if (spelling.endsWith('*')) {
     addToIndex(prefixTerms, key.slice(0, MIN_AFFIX_LENGTH), term);
   }
-  maxWordCounts.set(firstWord, Math.max(maxWordCounts.get(firstWord) ?? 1, term.wordCount));
+  maxWordCounts.set(
+    firstWord,
+    Math.max(maxWordCounts.get(firstWord) ?? 1, term.wordCount),
+  );
 }
 
 for (const vocabulary of VOCABULARIES) {
@@ -57,7 +67,9 @@ function selectTerm(
   minForeignLength: number,
 ): Term | undefined {
   return (
-    candidates.find(term => term.vocabulary.countryCodes.includes(countryCode)) ??
+    candidates.find(term =>
+      term.vocabulary.countryCodes.includes(countryCode),
+    ) ??
     candidates.find(term => term.vocabulary === english) ??
     candidates.find(term => term.key.length >= minForeignLength)
   );
@@ -100,11 +112,21 @@ function findAffixTerm(word: string, countryCode: string): Term | undefined {
 }
 
 /** The longest term that starts at `words[index]`. */
-function findTermAt(words: string[], index: number, countryCode: string): Term | undefined {
+function findTermAt(
+  words: string[],
+  index: number,
+  countryCode: string,
+): Term | undefined {
   const word = words[index] ?? '';
-  const maxWordCount = Math.min(maxWordCounts.get(word) ?? 1, words.length - index);
+  const maxWordCount = Math.min(
+    maxWordCounts.get(word) ?? 1,
+    words.length - index,
+  );
   for (let wordCount = maxWordCount; wordCount > 1; wordCount--) {
-    const term = findWholeTerm(words.slice(index, index + wordCount).join(' '), countryCode);
+    const term = findWholeTerm(
+      words.slice(index, index + wordCount).join(' '),
+      countryCode,
+    );
     if (term) {
       return term;
     }
@@ -114,7 +136,9 @@ function findTermAt(words: string[], index: number, countryCode: string): Term |
 
 /** The vocabulary's terms in `text`, in order. Where terms overlap, the earliest wins. */
 export function findTerms(text: string, countryCode: string): Term[] {
-  const words = normalizeSearchText(text.replace(DIGIT_BEFORE_UNIT, '$& ')).split(' ');
+  const words = normalizeSearchText(
+    text.replace(DIGIT_BEFORE_UNIT, '$& '),
+  ).split(' ');
   const terms: Term[] = [];
   let index = 0;
   while (index < words.length) {

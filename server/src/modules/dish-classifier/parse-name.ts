@@ -50,7 +50,8 @@ function isHeadLast(foods: Term[]): boolean {
   const [first, last] = [foods[0], foods.at(-1)];
   return (
     last?.vocabulary.headPosition === 'last' &&
-    (first?.vocabulary.headPosition === 'last' || hasRole([last], 'dish', 'protein'))
+    (first?.vocabulary.headPosition === 'last' ||
+      hasRole([last], 'dish', 'protein'))
   );
 }
 

@@ -71,7 +71,10 @@ const SECTION_HINT_SCORES: Partial<Record<Category, number>> = {
   veg: 2,
 };
 
-function listMarkerScores(terms: Term[], scores: Partial<Record<Category, number>>): number[] {
+function listMarkerScores(
+  terms: Term[],
+  scores: Partial<Record<Category, number>>,
+): number[] {
   return terms.flatMap(term => scores[term.category] ?? []);
 }
 
@@ -79,7 +82,8 @@ function scoreFoods(name: ParsedName): number {
   const head = findMainHead(name);
   const role = getRole(head);
   const terms = listTerms(name);
-  const hasProtein = hasRole(terms, 'protein') || hasCategory(terms, 'vegetarian');
+  const hasProtein =
+    hasRole(terms, 'protein') || hasCategory(terms, 'vegetarian');
   const hasDish = terms.some(
     term => getRole(term) === 'dish' && term.category !== 'serving',
   );
@@ -112,7 +116,9 @@ function scoreFoods(name: ParsedName): number {
     case 'flavour':
       return hasProtein || hasDish ? CONFLICT_SCORE : NAME_SCORES[role];
     default:
-      return NAME_SCORES[role] + (hasProtein || hasDish ? NAME_SCORES.protein : 0);
+      return (
+        NAME_SCORES[role] + (hasProtein || hasDish ? NAME_SCORES.protein : 0)
+      );
   }
 }
 
@@ -121,10 +127,16 @@ export function scoreName(name: ParsedName): number {
   const markers = (name.phrases[0] ?? []).concat(
     ...name.remarks.filter(remark => !remark.some(getRole)),
   );
-  return scoreFoods(name) + Math.min(0, ...listMarkerScores(markers, NAME_MARKER_SCORES));
+  return (
+    scoreFoods(name) +
+    Math.min(0, ...listMarkerScores(markers, NAME_MARKER_SCORES))
+  );
 }
 
-function scoreSectionPhrase(phrase: Term[], head: Term | undefined): number | undefined {
+function scoreSectionPhrase(
+  phrase: Term[],
+  head: Term | undefined,
+): number | undefined {
   const markerScores = listMarkerScores(phrase, SECTION_MARKER_SCORES);
   if (markerScores.length > 0) {
     return Math.min(...markerScores);
@@ -133,13 +145,22 @@ function scoreSectionPhrase(phrase: Term[], head: Term | undefined): number | un
   if (!head || !role) {
     return listMarkerScores(phrase, SECTION_HINT_SCORES)[0];
   }
-  return NEUTRAL_SECTION_CATEGORIES.includes(head.category) ? 0 : SECTION_SCORES[role];
+  return NEUTRAL_SECTION_CATEGORIES.includes(head.category)
+    ? 0
+    : SECTION_SCORES[role];
 }
 
 /** Undefined if the heading has no known term. One of several parts, "Burgers & shakes", says only what all agree on. */
-export function scoreSection({ phrases, heads }: ParsedName): number | undefined {
+export function scoreSection({
+  phrases,
+  heads,
+}: ParsedName): number | undefined {
   const scores = phrases.flatMap(
-    phrase => scoreSectionPhrase(phrase, heads.find(head => phrase.includes(head))) ?? [],
+    phrase =>
+      scoreSectionPhrase(
+        phrase,
+        heads.find(head => phrase.includes(head)),
+      ) ?? [],
   );
   if (scores.length === 0) {
     return undefined;

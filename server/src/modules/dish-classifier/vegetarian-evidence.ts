@@ -12,7 +12,8 @@ import { getFoodDefinition } from './vocabulary/categories.js';
 const MENU_MARK =
   /[([](?:\w{1,3}[,/ ]+)*(?:v|vg|ve|vgn)(?:[,/ ]+\w{1,3})*[)\]]|[ⓥ🌱]/iu;
 /** The same marks without brackets, at the end of a name. */
-const TRAILING_MENU_MARK = /\p{Ll} (?:[A-Z]{1,2}[,/ ]+)*(?:V|VG|VE)(?:[,/ ]+[A-Z]{1,2})*$/u;
+const TRAILING_MENU_MARK =
+  /\p{Ll} (?:[A-Z]{1,2}[,/ ]+)*(?:V|VG|VE)(?:[,/ ]+[A-Z]{1,2})*$/u;
 /** The comma of "Falafel, vegan". */
 const REMARK_COMMA = /,(?= *\p{L}{5,}$)/u;
 /** Without their accents these Vietnamese words would read as "chay", vegetarian. */
@@ -65,7 +66,10 @@ function isVegetarianSection(section: ParsedName): boolean {
 }
 
 function parseText(text: string): ParsedName {
-  return parseName(text.replace(CHAY_HOMOGRAPH, '').replace(REMARK_COMMA, ':'), NO_COUNTRY);
+  return parseName(
+    text.replace(CHAY_HOMOGRAPH, '').replace(REMARK_COMMA, ':'),
+    NO_COUNTRY,
+  );
 }
 
 /** Whether the menu's mark, the name or the section says that a dish is vegetarian or vegan. */
