@@ -4,7 +4,7 @@ const ROUTES = '^src/modules/[^/]+/routes\\.ts$';
 /** From the lowest layer up. A file may import from its own layer and from those before it. */
 const LAYERS = {
   domain: '^src/domain/',
-  foundation: '^src/(config|logger|time)\\.ts$|^src/database/',
+  foundation: '^src/(config|group-by|logger|time)\\.ts$|^src/database/',
   models: '^src/models/',
   infrastructure: '^src/dependencies\\.ts$|^src/(http|integrations)/',
   modules: '^src/modules/',

@@ -2,6 +2,7 @@ import type { Dependencies } from '../../src/dependencies.js';
 import type { Viewer } from '../../src/http/authentication.js';
 import type { MediaStorage } from '../../src/integrations/media/index.js';
 import { getCity } from '../../src/modules/cities/get-city.js';
+import { refreshReferencePrices } from '../../src/modules/prices/reference-prices.js';
 import { AUSTIN, DEMO_CITIES } from './data/cities.js';
 import type { DemoCity } from './data/types.js';
 import { seedFoodlists } from './foodlists.js';
@@ -21,6 +22,7 @@ export async function seedDemoData(
       seedCity(demoCity, mediaStorage, photoDirectory),
     ),
   );
+  await refreshReferencePrices();
   const userIds = usersByCity.flat().map(user => user.id);
   await Promise.all(
     DEMO_CITIES.map(({ id }) => seedFoodlists({ cityId: id, userIds })),

@@ -38,6 +38,7 @@ export async function seedUsers(
     createdAt,
     sessionId: randomUUID(),
     blockedUserIds: [],
+    blockerUserIds: [],
   }));
 }
 

@@ -115,7 +115,7 @@ it("leaves the user's email, phone and username in no table", async () => {
   expect(await listTables()).toEqual([
     ['public.identities', 'public.one_time_tokens'],
     ['public.identities'],
-    ['public.users'],
+    ['public.reports', 'public.users'],
   ]);
 
   await deleteAccount(user);

@@ -5,7 +5,11 @@ import { User } from '../models/user.js';
 import { deleteUserIdentities } from '../modules/auth/identities.js';
 import { revokeUserSessions } from '../modules/auth/sessions.js';
 import { unfollowAllFoodlists } from '../modules/foodlists/follow-queries.js';
-import { deleteReportsAboutUser } from '../modules/moderation/reports.js';
+import { anonymizePrices } from '../modules/prices/user-prices.js';
+import {
+  anonymizeReports,
+  deleteReportsAboutUser,
+} from '../modules/moderation/reports.js';
 import { deletePhotos } from '../modules/photos/photo-deletion.js';
 import { changeRestaurants } from '../modules/restaurant-changes/change-restaurants.js';
 import { listAffectedRestaurantIds } from '../modules/users/queries.js';
@@ -13,7 +17,7 @@ import { deleteUserVotes } from '../modules/votes/votes.js';
 
 /**
  * Deletes a user. Foreign keys do the rest: they delete blocks, notifications and client ids, and
- * take the user's id off price reports, meals, restaurants and moderation reports.
+ * take the user's id off restaurants.
  */
 export async function deleteAccount(
   userId: string,
@@ -21,12 +25,20 @@ export async function deleteAccount(
   transaction: Transaction,
 ): Promise<void> {
   // From here on, no other transaction can add a row that refers to the user.
-  await User.findByPk(userId, { lock: transaction.LOCK.UPDATE, transaction });
+  const user = await User.findByPk(userId, {
+    lock: transaction.LOCK.UPDATE,
+    transaction,
+  });
+  if (!user) {
+    return;
+  }
   // Locking all the restaurants in one statement keeps their order, which the steps below would each restart.
   const restaurantIds = await listAffectedRestaurantIds(userId, transaction);
   await changeRestaurants(restaurantIds, transaction, async () => {
     await deleteReportsAboutUser(userId, transaction);
+    await anonymizeReports(userId, transaction);
     await deletePhotos({ userId }, mediaStorage, transaction);
+    await anonymizePrices(user, restaurantIds, transaction);
     await deleteUserVotes(userId, transaction);
     await unfollowAllFoodlists(userId, transaction);
     await Follow.destroy({

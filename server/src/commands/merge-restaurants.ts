@@ -3,7 +3,7 @@ import { createFieldError } from '../http/api-error.js';
 import { Photo } from '../models/photo.js';
 import { Restaurant } from '../models/restaurant.js';
 import { moveListItemsAndVotes } from '../modules/foodlists/move-list-items.js';
-import { moveMeals } from '../modules/prices/edit-meals.js';
+import { moveMeals } from '../modules/prices/merge-meals.js';
 import {
   changeRestaurantAsTeam,
   changeRestaurants,

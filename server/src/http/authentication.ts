@@ -9,6 +9,8 @@ export interface Viewer {
   sessionId: string;
   /** Users whose profiles and content are hidden from this one. */
   blockedUserIds: string[];
+  /** Users who block this one. */
+  blockerUserIds: string[];
 }
 
 /** Resolves a session token to its user, or to null if the session is not valid. */

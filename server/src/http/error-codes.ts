@@ -5,6 +5,7 @@ export const ERROR_CODES = [
   'city_not_found',
   'code_being_sent',
   'code_expired',
+  'contact_details',
   'duplicate_dish',
   'duplicate_list_item',
   'email_code_not_required',

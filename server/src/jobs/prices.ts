@@ -1,10 +1,19 @@
-import { expireVerifiedPrices } from '../modules/prices/expire-verified-prices.js';
+import {
+  REFRESH_REFERENCE_PRICES_JOB,
+  refreshReferencePrices,
+} from '../modules/prices/reference-prices.js';
+import { refreshAgedMeals } from '../modules/prices/refresh-aged-meals.js';
 import type { Job } from './job.js';
 
 export const priceJobs: Job[] = [
   {
     name: 'expire_verified_prices',
     schedule: '10 3 * * *',
-    run: expireVerifiedPrices,
+    run: refreshAgedMeals,
+  },
+  {
+    name: REFRESH_REFERENCE_PRICES_JOB,
+    schedule: '*/10 * * * *',
+    run: refreshReferencePrices,
   },
 ];

@@ -7,7 +7,7 @@ import {
   type NonAttribute,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
-import { defineIdColumn, defineSearchableColumn } from './columns.js';
+import { defineIdColumn } from './columns.js';
 import { Restaurant } from './restaurant.js';
 import { User } from './user.js';
 
@@ -19,6 +19,15 @@ export const MEAL_LABELS = [
 ] as const;
 export type MealLabel = (typeof MEAL_LABELS)[number];
 
+export const EXCLUSION_REASONS = [
+  'not_served',
+  'not_a_meal',
+  'low_price',
+  'stale',
+] as const;
+export type ExclusionReason = (typeof EXCLUSION_REASONS)[number];
+
+/** A dish of a restaurant. Every field after `searchText` is derived from its reports and corrections. */
 export class Meal extends Model<
   InferAttributes<Meal>,
   InferCreationAttributes<Meal>
@@ -26,14 +35,30 @@ export class Meal extends Model<
   declare id: CreationOptional<string>;
   declare restaurantId: string;
   declare dishName: string;
-  declare searchText: CreationOptional<string>;
+  /** `normalizeDishName(dishName)`, unique within the restaurant. */
+  declare searchText: string;
+  declare section: string | null;
   declare isSideOrDrink: boolean;
-  declare isEditedByTeam: CreationOptional<boolean>;
+  declare isVegetarian: boolean;
+  /** Null if and only if the meal ranks. */
+  declare exclusionReason: ExclusionReason | null;
+  /** True if it is no longer served, or every report of it is withdrawn. */
+  declare isHidden: boolean;
   declare currentPrice: string;
   declare label: MealLabel;
   declare spottedBy: string | null;
   declare verifiedAt: Date | null;
   declare observedAt: Date;
+  /** The day of `observedAt` in the restaurant's time zone. */
+  declare observedOn: string;
+  /** The authors of its standing reports. Null if one of those has no user, or there are many. */
+  declare reporterIds: string[] | null;
+  /** The first report since the price last changed. */
+  declare firstReportId: string | null;
+  /** The report of `spottedBy`, who is null once their account is deleted. */
+  declare spotterReportId: string | null;
+  /** From this time the price ranks however low it is. */
+  declare trustedAt: Date | null;
 
   declare restaurant?: NonAttribute<Restaurant>;
   declare spotter?: NonAttribute<User | null>;
@@ -43,15 +68,23 @@ Meal.init(
   {
     id: defineIdColumn(),
     restaurantId: DataTypes.UUID,
-    dishName: defineSearchableColumn('dishName'),
+    dishName: DataTypes.TEXT,
     searchText: DataTypes.TEXT,
+    section: DataTypes.TEXT,
     isSideOrDrink: DataTypes.BOOLEAN,
-    isEditedByTeam: { type: DataTypes.BOOLEAN, defaultValue: false },
+    isVegetarian: DataTypes.BOOLEAN,
+    exclusionReason: DataTypes.TEXT,
+    isHidden: DataTypes.BOOLEAN,
     currentPrice: DataTypes.DECIMAL,
     label: DataTypes.TEXT,
     spottedBy: DataTypes.UUID,
     verifiedAt: DataTypes.DATE,
     observedAt: DataTypes.DATE,
+    observedOn: DataTypes.DATEONLY,
+    reporterIds: DataTypes.ARRAY(DataTypes.UUID),
+    firstReportId: DataTypes.UUID,
+    spotterReportId: DataTypes.UUID,
+    trustedAt: DataTypes.DATE,
   },
   { sequelize, tableName: 'meals', timestamps: false },
 );

@@ -20,6 +20,8 @@ export const PRICE_SOURCES = [
 ] as const;
 export type PriceSource = (typeof PRICE_SOURCES)[number];
 
+export type Reward = 'new_price' | 'confirmation' | 'verified';
+
 export class PriceReport extends Model<
   InferAttributes<PriceReport>,
   InferCreationAttributes<PriceReport>
@@ -30,9 +32,15 @@ export class PriceReport extends Model<
   declare userId: string | null;
   declare price: string;
   declare source: PriceSource;
+  declare section: string | null;
+  /** The page that the price was read from. */
+  declare sourceUrl: string | null;
   declare matchedReportIds: CreationOptional<string[]>;
+  /** On arrival, a user with whom the author had a block had already reported this price. */
+  declare repeatsBlockedUser: CreationOptional<boolean>;
   declare isOverHeatLimit: CreationOptional<boolean>;
   declare isConfirmation: CreationOptional<boolean>;
+  declare rewards: CreationOptional<Reward[]>;
   declare heat: CreationOptional<number>;
   declare observedAt: Date;
   declare createdAt: CreationOptional<Date>;
@@ -49,9 +57,13 @@ PriceReport.init(
     userId: DataTypes.UUID,
     price: DataTypes.DECIMAL,
     source: DataTypes.TEXT,
+    section: DataTypes.TEXT,
+    sourceUrl: DataTypes.TEXT,
     matchedReportIds: DataTypes.ARRAY(DataTypes.UUID),
+    repeatsBlockedUser: DataTypes.BOOLEAN,
     isOverHeatLimit: DataTypes.BOOLEAN,
     isConfirmation: DataTypes.BOOLEAN,
+    rewards: DataTypes.ARRAY(DataTypes.TEXT),
     heat: DataTypes.SMALLINT,
     observedAt: DataTypes.DATE,
     createdAt: DataTypes.DATE,

@@ -7,6 +7,7 @@ import {
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { defineIdColumn } from './columns.js';
+import type { PriceSource } from './price-report.js';
 
 export const REPORT_TARGET_TYPES = [
   'photo',
@@ -18,6 +19,16 @@ export const REPORT_TARGET_TYPES = [
 ] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
+/** What was reported, as it stood at the time. */
+export interface ReportSnapshot {
+  /** The username, list title, restaurant name or dish name. */
+  name?: string;
+  address?: string;
+  photoId?: string;
+  price?: string;
+  source?: PriceSource;
+}
+
 export class Report extends Model<
   InferAttributes<Report>,
   InferCreationAttributes<Report>
@@ -27,6 +38,11 @@ export class Report extends Model<
   declare targetType: ReportTargetType;
   declare targetId: string;
   declare reason: string;
+  declare note: string | null;
+  /** Null in reports that were filed before snapshots were stored. */
+  declare snapshot: ReportSnapshot | null;
+  /** The user who contributed what the snapshot holds. */
+  declare authorId: string | null;
   declare status: CreationOptional<'open' | 'closed'>;
   declare createdAt: CreationOptional<Date>;
 }
@@ -38,6 +54,9 @@ Report.init(
     targetType: DataTypes.TEXT,
     targetId: DataTypes.UUID,
     reason: DataTypes.TEXT,
+    note: DataTypes.TEXT,
+    snapshot: DataTypes.JSONB,
+    authorId: DataTypes.UUID,
     status: DataTypes.TEXT,
     createdAt: DataTypes.DATE,
   },

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { CreationAttributes } from 'sequelize';
 import { runInTransaction } from '../database/connection.js';
 import { City } from '../models/city.js';
+import { Meal } from '../models/meal.js';
 import { Restaurant } from '../models/restaurant.js';
 import { User } from '../models/user.js';
 import { createSession } from '../modules/auth/sessions.js';
@@ -69,34 +70,26 @@ export function createRestaurant(
 }
 
 /** A price from the user `userId`, or from the restaurant's website when there is none. */
-export function createPrice(
+export async function createPrice(
   restaurant: { id: string },
   attributes: Partial<PriceLine & PriceOrigin> = {},
 ) {
   const {
-    dishName = 'Migas plate',
-    price = '7.25',
-    isSideOrDrink,
     userId = null,
+    source = userId ? 'user' : 'website',
     observedAt = new Date(),
+    ...line
   } = attributes;
-  const origin = {
-    source: attributes.source ?? (userId ? 'user' : 'website'),
-    userId,
-    observedAt,
-  };
-  return runInTransaction(async transaction => {
-    const [recordedPrice] = await changeRestaurant(
-      restaurant.id,
-      transaction,
-      lockedRestaurant =>
-        recordPrices(
-          lockedRestaurant,
-          [{ dishName, price, isSideOrDrink }],
-          origin,
-          transaction,
-        ),
-    );
-    return recordedPrice!;
-  });
+  const [recordedPrice] = await runInTransaction(transaction =>
+    changeRestaurant(restaurant.id, transaction, lockedRestaurant =>
+      recordPrices(
+        lockedRestaurant,
+        [{ dishName: 'Migas plate', price: '7.25', ...line }],
+        { source, userId, observedAt },
+        transaction,
+      ),
+    ),
+  );
+  const { meal, report } = recordedPrice!;
+  return { meal: Meal.build(meal, { isNewRecord: false, raw: true }), report };
 }

@@ -23,6 +23,8 @@ export const moderation = {
       chain: 'It’s a chain',
       closed: 'It has closed for good',
       duplicate: 'It’s listed twice',
+      moved: 'It has moved',
+      wrong_hours: 'The opening hours are wrong',
       wrong_details: 'The address, hours or contacts are wrong',
       other: 'Something else',
     },

@@ -13,6 +13,7 @@ export function createCity(overrides: Partial<City> = {}): City {
     currency: 'USD',
     currencyDigits: 2,
     maxPrice: '10000',
+    referencePrice: null,
     timeZone: 'America/Chicago',
     lat: 30.2672,
     lng: -97.7431,
@@ -28,6 +29,10 @@ export function createMeal(overrides: Partial<Meal> = {}): Meal {
     label: 'verified',
     spottedBy: null,
     isSideOrDrink: false,
+    section: null,
+    isVegetarian: false,
+    exclusionReason: null,
+    observedOn: new Date().toISOString().slice(0, 10),
     observedAt: new Date().toISOString(),
     ...overrides,
   };

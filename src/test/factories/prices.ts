@@ -40,6 +40,8 @@ export function createHistoryEntry(
     id: 'report-1',
     price: '7.25',
     source: 'user',
+    sourceUrl: null,
+    observedOn: new Date().toISOString().slice(0, 10),
     observedAt: new Date().toISOString(),
     user: THEO,
     isOwn: false,

@@ -7,7 +7,8 @@ import { hashToken } from './secrets.js';
 export async function findViewer(token: string): Promise<Viewer | null> {
   const [viewer] = await selectRows<Viewer>(sql`
     SELECT users.id, users.username, users.created_at AS "createdAt", sessions.id AS "sessionId",
-      ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = users.id) AS "blockedUserIds"
+      ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = users.id) AS "blockedUserIds",
+      ARRAY(SELECT blocker_id FROM blocks WHERE blocked_id = users.id) AS "blockerUserIds"
     FROM sessions JOIN users ON users.id = sessions.user_id
     WHERE sessions.token_hash = ${hashToken(token)} AND users.banned_at IS NULL`);
   return viewer ?? null;

@@ -1,19 +1,42 @@
 import { z } from 'zod';
-import { MEAL_LABELS, type MealLabel } from '../../models/meal.js';
+import type { Viewer } from '../../http/authentication.js';
+import {
+  EXCLUSION_REASONS,
+  MEAL_LABELS,
+  type ExclusionReason,
+  type MealLabel,
+} from '../../models/meal.js';
+import { isAnonymousTo } from '../visibility/is-anonymous-to.js';
 
 export const labelSchema = z
   .enum([...MEAL_LABELS, 'said_in_thread'])
   .meta({ id: 'Label' });
 
+const exclusionReasonSchema = z
+  .enum(EXCLUSION_REASONS)
+  .meta({ id: 'ExclusionReason' });
+
+export const observedOnSchema = z.iso
+  .date()
+  .meta({ description: "The day of the report in the restaurant's city." });
+
 export const mealSchema = z
   .object({
     id: z.string(),
     dishName: z.string(),
+    section: z.string().nullable(),
     currentPrice: z.string(),
     label: labelSchema,
     spottedBy: z.object({ id: z.string(), username: z.string() }).nullable(),
     isSideOrDrink: z.boolean(),
-    observedAt: z.iso.datetime(),
+    isVegetarian: z.boolean(),
+    exclusionReason: z
+      .union([exclusionReasonSchema, z.null()])
+      .meta({ description: 'Why the dish does not rank. Null if it does.' }),
+    observedOn: observedOnSchema,
+    observedAt: z.iso
+      .datetime()
+      .meta({ deprecated: true, description: 'observedOn, at 00:00 UTC.' }),
   })
   .meta({ id: 'Meal' });
 
@@ -22,25 +45,39 @@ export type MealResponse = z.output<typeof mealSchema>;
 export interface MealRow {
   mealId: string;
   dishName: string;
+  section: string | null;
   currentPrice: string;
   label: MealLabel;
   spottedById: string | null;
   spottedByUsername: string | null;
   isSideOrDrink: boolean;
-  observedAt: string;
+  isVegetarian: boolean;
+  exclusionReason: ExclusionReason | null;
+  observedOn: string;
 }
 
-export function presentMeal(row: MealRow): MealResponse {
+/** For the time fields that released apps read, where only the day may be told. */
+export function convertDayToTime(day: string): string {
+  return `${day}T00:00:00.000Z`;
+}
+
+export function presentMeal(row: MealRow, viewer: Viewer | null): MealResponse {
   return {
     id: row.mealId,
     dishName: row.dishName,
+    section: row.section,
     currentPrice: row.currentPrice,
     label: row.label,
     spottedBy:
-      row.spottedById && row.spottedByUsername
+      row.spottedById &&
+      row.spottedByUsername &&
+      !isAnonymousTo(row.spottedById, viewer)
         ? { id: row.spottedById, username: row.spottedByUsername }
         : null,
     isSideOrDrink: row.isSideOrDrink,
-    observedAt: row.observedAt,
+    isVegetarian: row.isVegetarian,
+    exclusionReason: row.exclusionReason,
+    observedOn: row.observedOn,
+    observedAt: convertDayToTime(row.observedOn),
   };
 }

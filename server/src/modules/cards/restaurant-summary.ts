@@ -74,6 +74,6 @@ export function presentRestaurantSummary(
 ): RestaurantSummary {
   return {
     restaurant: presentRestaurantCard(row, viewer),
-    meal: row.mealId === null ? null : presentMeal(row),
+    meal: row.mealId === null ? null : presentMeal(row, viewer),
   };
 }

@@ -1,7 +1,7 @@
 import type { Transaction } from 'sequelize';
 import { z } from 'zod';
 import type { PriceRules } from '../../domain/parse-price.js';
-import { normalizeSearchText } from '../../domain/search-text.js';
+import { normalizeDishName } from '../../domain/dish-name.js';
 import {
   ApiError,
   createFieldError,
@@ -68,7 +68,7 @@ function convertItemFields(
   }
   return {
     dishName,
-    dishSearchText: dishName && normalizeSearchText(dishName),
+    dishSearchText: dishName && normalizeDishName(dishName),
     threadPrice:
       threadPrice === null
         ? null

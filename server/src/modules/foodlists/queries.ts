@@ -31,12 +31,14 @@ export const VISIBLE_ITEMS = sql`list_items JOIN restaurants
 
 /**
  * The id of the meal on an item's row, for a query that joins `list_items` and `restaurant_summaries AS summaries`:
- * none if the thread gave a price, else the item's dish, else the cheapest meal.
+ * none if the thread gave a price, else the item's dish, else the cheapest meal. The team can name a dessert or a
+ * drink, but a dish whose price is held back or stale never stands for its restaurant.
  */
 export function buildItemMealId(viewer: Viewer | null): Sql {
   return sql`CASE WHEN list_items.thread_price IS NULL THEN COALESCE(
     (SELECT id FROM meals WHERE restaurant_id = list_items.restaurant_id
-      AND search_text = list_items.dish_search_text AND ${buildMealVisibilityCondition(viewer)}),
+      AND search_text = list_items.dish_search_text AND ${buildMealVisibilityCondition(viewer)}
+      AND (exclusion_reason IS NULL OR exclusion_reason = 'not_a_meal')),
     ${buildCheapestMealId(viewer)}
   ) END`;
 }

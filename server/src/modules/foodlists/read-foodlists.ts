@@ -48,7 +48,7 @@ function presentSharedFields(
   };
 }
 
-function presentItem(row: ItemRow): FoodlistItem {
+function presentItem(row: ItemRow, viewer: Viewer | null): FoodlistItem {
   const {
     id,
     name,
@@ -63,7 +63,7 @@ function presentItem(row: ItemRow): FoodlistItem {
   } = row;
   return {
     restaurant: { id, name, category, address, lat, lng },
-    meal: row.mealId === null ? null : presentMeal(row),
+    meal: row.mealId === null ? null : presentMeal(row, viewer),
     thread:
       threadPrice === null
         ? null
@@ -87,7 +87,7 @@ export async function getFoodlist(
     ...presentSharedFields(list, publicUrl),
     city: list.city,
     itemCount: itemRows.length,
-    items: itemRows.map(presentItem),
+    items: itemRows.map(row => presentItem(row, viewer)),
   };
 }
 

@@ -1,11 +1,10 @@
 import type { Transaction } from 'sequelize';
 import sql, { type Sql } from 'sql-template-tag';
 import { executeStatement, selectRows } from '../../database/query.js';
+import { ESTABLISHED_ACCOUNT_AGE_MS } from '../../domain/account-age.js';
 import { ListItem } from '../../models/list-item.js';
 import type { RestaurantStatus } from '../../models/restaurant.js';
-import { DAY_MS } from '../../time.js';
-
-const MIN_ACCOUNT_AGE_MS = 7 * DAY_MS;
+import { buildNotBannedCondition } from '../visibility/queries.js';
 
 export interface VoteCounts {
   upvoteCount: number;
@@ -22,20 +21,21 @@ export function buildEligibleDownvoteCount(now: Date): Sql {
   return sql`(
     SELECT count(*)::int FROM votes JOIN users ON users.id = votes.user_id
     WHERE votes.restaurant_id = list_items.restaurant_id AND votes.list_id = list_items.list_id AND value = -1
-      AND users.created_at <= ${new Date(now.getTime() - MIN_ACCOUNT_AGE_MS)} AND users.banned_at IS NULL
+      AND users.created_at <= ${new Date(now.getTime() - ESTABLISHED_ACCOUNT_AGE_MS)} AND users.banned_at IS NULL
       AND votes.created_at > COALESCE(list_items.restored_at, '-infinity')
   )`;
 }
 
-/** The counts that the removal rule reads, or undefined if the item is already removed. */
+/** The counts that the removal rule reads, or undefined if the item does not exist. */
 export async function countEligibleVotes(
   { listId, restaurantId }: ItemKey,
   now: Date,
   transaction: Transaction,
-): Promise<VoteCounts | undefined> {
-  const [row] = await selectRows<VoteCounts>(
-    sql`SELECT upvote_count AS "upvoteCount", ${buildEligibleDownvoteCount(now)} AS "downvoteCount" FROM list_items
-      WHERE list_id = ${listId} AND restaurant_id = ${restaurantId} AND removed_at IS NULL`,
+): Promise<(VoteCounts & { isRemoved: boolean }) | undefined> {
+  const [row] = await selectRows<VoteCounts & { isRemoved: boolean }>(
+    sql`SELECT upvote_count AS "upvoteCount", ${buildEligibleDownvoteCount(now)} AS "downvoteCount",
+        removed_at IS NOT NULL AS "isRemoved"
+      FROM list_items WHERE list_id = ${listId} AND restaurant_id = ${restaurantId}`,
     transaction,
   );
   return row;
@@ -50,6 +50,7 @@ export async function recountListVotes(
     sql`UPDATE list_items SET (upvote_count, downvote_count) = (
         SELECT count(*) FILTER (WHERE value = 1), count(*) FILTER (WHERE value = -1) FROM votes
         WHERE restaurant_id = list_items.restaurant_id AND list_id = list_items.list_id
+          AND ${buildNotBannedCondition(sql`votes.user_id`)}
       ) WHERE restaurant_id = ANY(${restaurantIds}::uuid[])`,
     transaction,
   );

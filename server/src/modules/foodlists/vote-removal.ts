@@ -18,22 +18,13 @@ export function meetsRemovalThreshold({
   return downvoteCount >= MIN_DOWNVOTE_COUNT && downvoteCount > upvoteCount;
 }
 
-/** Removes the item if its eligible down-votes meet the threshold. `transaction` has locked the restaurant. */
-export async function applyRemovalRule(
+async function setRemovedAt(
   { listId, restaurantId }: ItemKey,
+  removedAt: Date | null,
   transaction: Transaction,
-): Promise<boolean> {
-  const now = new Date();
-  const eligibleCounts = await countEligibleVotes(
-    { listId, restaurantId },
-    now,
-    transaction,
-  );
-  if (!eligibleCounts || !meetsRemovalThreshold(eligibleCounts)) {
-    return false;
-  }
+): Promise<void> {
   await ListItem.update(
-    { removedAt: now },
+    { removedAt },
     { where: { listId, restaurantId }, transaction },
   );
   await announceListChange(
@@ -41,7 +32,31 @@ export async function applyRemovalRule(
     { haveRestaurantsChanged: true },
     transaction,
   );
+}
+
+/** Removes the item if its eligible down-votes meet the threshold. `transaction` has locked the restaurant. */
+export async function applyRemovalRule(
+  item: ItemKey,
+  transaction: Transaction,
+): Promise<boolean> {
+  const now = new Date();
+  const counts = await countEligibleVotes(item, now, transaction);
+  if (!counts || counts.isRemoved || !meetsRemovalThreshold(counts)) {
+    return false;
+  }
+  await setRemovedAt(item, now, transaction);
   return true;
+}
+
+/** Returns a removed item to its list if, after a ban, its eligible down-votes no longer meet the threshold. */
+export async function revertRemoval(
+  item: ItemKey,
+  transaction: Transaction,
+): Promise<void> {
+  const counts = await countEligibleVotes(item, new Date(), transaction);
+  if (counts?.isRemoved && !meetsRemovalThreshold(counts)) {
+    await setRemovedAt(item, null, transaction);
+  }
 }
 
 /** Applies the rule to down-votes whose accounts have become old enough since they were cast. */

@@ -6,7 +6,7 @@ import {
   type TextRecognizer,
 } from '../../integrations/ocr/index.js';
 import type { CityResponse } from '../cities/city-response.js';
-import { MAX_MENU_LINES } from '../prices/schemas.js';
+import { MAX_MENU_LINES } from '../../domain/limits.js';
 import { pairMenuLines, type MenuLine } from '../menu-reading/layout/index.js';
 
 export interface MenuScanRequest {

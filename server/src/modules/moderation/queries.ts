@@ -10,8 +10,9 @@ export async function moveOpenReports(
 ): Promise<void> {
   await executeStatement(
     sql`WITH moved AS (DELETE FROM reports WHERE target_id = ${duplicateId} AND status = 'open' RETURNING *)
-      INSERT INTO reports (reporter_id, target_type, target_id, reason, created_at)
-      SELECT reporter_id, target_type, ${targetId}, reason, created_at FROM moved ON CONFLICT DO NOTHING`,
+      INSERT INTO reports (reporter_id, target_type, target_id, reason, note, snapshot, author_id, created_at)
+      SELECT reporter_id, target_type, ${targetId}, reason, note, snapshot, author_id, created_at FROM moved
+      ON CONFLICT DO NOTHING`,
     transaction,
   );
 }

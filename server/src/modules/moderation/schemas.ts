@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/validation.js';
 import type { ReportTargetType } from '../../models/report.js';
+import { clientIdSchema } from '../client-mutations/run-once.js';
+import { noteSchema } from '../text/schemas.js';
 
 function defineReportSchema<
   Target extends ReportTargetType,
@@ -10,10 +12,11 @@ function defineReportSchema<
     targetType: z.literal(targetType),
     targetId: idSchema,
     reason: z.enum([...reasons, 'other']),
+    note: noteSchema,
+    clientId: clientIdSchema.optional(),
   });
 }
 
-/** A report has no free text, so it holds nothing personal once its author's account is deleted. */
 export const newReportSchema = z
   .discriminatedUnion('targetType', [
     defineReportSchema('profile', [
@@ -35,8 +38,15 @@ export const newReportSchema = z
       'closed',
       'duplicate',
       'wrong_details',
+      'wrong_hours',
+      'moved',
     ]),
-    defineReportSchema('meal', ['false_price', 'offensive_dish_name']),
+    defineReportSchema('meal', ['false_price', 'offensive_dish_name']).extend({
+      priceReportId: idSchema.optional().meta({
+        description:
+          "The price in question. By default, the newest that is not the reporter's.",
+      }),
+    }),
   ])
   .meta({
     id: 'NewReport',

@@ -14,8 +14,11 @@ import {
   type RestaurantSummaryRow,
 } from '../cards/restaurant-summary.js';
 import { getGridCell, listGridCells } from '../geo/grid.js';
-import { buildCheapestMealId } from '../summaries/queries.js';
-import { buildBlockedUserIds } from '../visibility/queries.js';
+import {
+  buildBlockedReporterCondition,
+  buildCheapestMealId,
+  type SummaryMealKind,
+} from '../summaries/queries.js';
 import {
   buildAreaCondition,
   buildRestaurantFilters,
@@ -77,13 +80,15 @@ function buildListedCandidatesQuery(
     LATERAL (${buildRankedQuery(rank, sql`summaries.grid_cell = cell AND ${isWithinBound} AND ${condition}`, cursor)}) candidates`;
 }
 
+function getMealKind({ filters }: Scope): SummaryMealKind {
+  return filters.verifiedOnly ? 'verified' : 'cheapest';
+}
+
 async function listRankedPage(
   scope: Scope,
   candidates: Sql,
 ): Promise<Page<RestaurantSummary>> {
-  const mealId = scope.filters.verifiedOnly
-    ? sql`summaries.verified_meal_id`
-    : buildCheapestMealId(scope.viewer);
+  const mealId = buildCheapestMealId(scope.viewer, getMealKind(scope));
   const { rows } = await selectRowSets<{
     rows: (RestaurantSummaryRow & { rank: string })[];
   }>({
@@ -107,11 +112,11 @@ function buildStoredPrice({ filters }: Scope): Sql {
     : sql`summaries.cheapest_price`;
 }
 
-/** The price on the viewer's card, which is not the stored one where a blocked user spotted that. */
+/** The price on the viewer's card, which is not the stored one where only blocked users reported that. */
 function buildVisiblePrice(scope: Scope): Sql {
-  return scope.filters.verifiedOnly || !scope.viewer?.blockedUserIds.length
+  return !scope.viewer?.blockedUserIds.length
     ? buildStoredPrice(scope)
-    : sql`(SELECT current_price FROM meals visible WHERE visible.id = ${buildCheapestMealId(scope.viewer)})`;
+    : sql`(SELECT current_price FROM meals visible WHERE visible.id = ${buildCheapestMealId(scope.viewer, getMealKind(scope))})`;
 }
 
 function buildPriceCondition(
@@ -143,7 +148,7 @@ export function listCheapestMeals(
     );
   }
   // Two kinds of row are the viewer's alone: those repriced by a block, and the viewer's own pending restaurants.
-  const isRepriced = sql`summaries.cheapest_spotted_by = ANY(${buildBlockedUserIds(viewer)})`;
+  const isRepriced = buildBlockedReporterCondition(viewer, getMealKind(scope));
   const sharedCondition = sql`${buildPriceCondition(storedPrice, scope)} AND (${isRepriced}) IS NOT TRUE`;
   const visiblePrice = buildVisiblePrice(scope);
   const personalCondition = sql`(summaries.is_listed AND ${isRepriced} OR summaries.pending_author_id = ${viewer.id})

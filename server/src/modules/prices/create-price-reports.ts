@@ -1,14 +1,16 @@
-import { normalizeSearchText } from '../../domain/search-text.js';
-import { createFieldError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
-import { User } from '../../models/user.js';
-import { presentMeal, type MealRow } from '../cards/meal-response.js';
-import { clampClientTime } from '../client-mutations/client-time.js';
+import type { CityResponse } from '../cities/city-response.js';
+import { convertClientTime } from '../client-mutations/client-time.js';
 import { runOnce } from '../client-mutations/run-once.js';
 import { changeRestaurantAsUser } from '../restaurant-changes/change-restaurants.js';
-import { assertInoffensiveText } from '../text/offensive-text.js';
-import { presentUserSummary } from '../users/user-summary.js';
+import { assertAllowedDishName } from './dish-name-rules.js';
 import { parsePriceField } from './parse-price.js';
+import {
+  findNamedUsers,
+  presentStoredMeal,
+  toStoredMeal,
+  type StoredMeal,
+} from './present-stored-meals.js';
 import {
   recordPrices,
   type PriceLine,
@@ -20,68 +22,88 @@ interface Submission {
   clientId: string;
   restaurantId: string;
   observedAt?: string;
+  sentAt?: string;
   source: 'user' | 'menu_scan';
+  /** With prices as they were typed. */
   lines: PriceLine[];
 }
 
-/** A result as `runOnce` stores it. Users appear by id, so a deleted account leaves no username behind. */
-interface StoredResult {
-  id: string;
-  meal: Omit<MealRow, 'spottedByUsername'>;
-  heatEarned: number;
+/** A result as `runOnce` stores it. Deleting the report leaves only the id. */
+type StoredResult = FullResult | { id: string };
+
+interface FullResult extends Pick<
+  PriceReportResult,
+  'id' | 'outcome' | 'heatEarned'
+> {
+  meal: StoredMeal;
   matchedUserId: string | null;
 }
 
-function toStoredResult({
-  meal,
-  report,
-  matchedUserId,
-}: RecordedPrice): StoredResult {
-  const { dishName, currentPrice, label, isSideOrDrink } = meal;
+function toStoredResult(price: RecordedPrice): StoredResult {
+  const { meal, report, outcome, matchedUserId } = price;
   return {
     id: report.id,
-    meal: {
-      mealId: meal.id,
-      dishName,
-      currentPrice,
-      label,
-      isSideOrDrink,
-      spottedById: meal.spottedBy,
-      observedAt: meal.observedAt.toISOString(),
-    },
-    heatEarned: report.heat,
+    outcome,
+    meal: toStoredMeal(meal),
+    heatEarned: outcome === 'repeat' ? 0 : report.heat,
     matchedUserId,
   };
 }
 
+/** A retry after Undo still needs a result. Nothing of the report is stored any more, so this echoes the retried line. */
+function buildDeletedResult(id: string, line?: PriceLine): FullResult {
+  return {
+    id,
+    outcome: 'deleted',
+    meal: {
+      mealId: id,
+      dishName: line?.dishName ?? '',
+      section: null,
+      currentPrice: line?.price ?? '',
+      label: 'spotted',
+      spottedById: null,
+      isSideOrDrink: false,
+      isVegetarian: false,
+      exclusionReason: null,
+      observedOn: new Date().toISOString().slice(0, 10),
+    },
+    heatEarned: 0,
+    matchedUserId: null,
+  };
+}
+
 async function presentResults(
-  results: StoredResult[],
+  storedResults: StoredResult[],
+  lines: PriceLine[],
   viewer: Viewer,
 ): Promise<PriceReportResult[]> {
-  const otherUserIds = results
-    .flatMap(result => [result.meal.spottedById, result.matchedUserId])
-    .filter(
-      (id): id is string =>
-        id !== null && id !== viewer.id && !viewer.blockedUserIds.includes(id),
-    );
-  const otherUsers =
-    otherUserIds.length > 0
-      ? await User.findAll({ where: { id: otherUserIds }, raw: true })
-      : [];
-  return results.map(({ id, meal, heatEarned, matchedUserId }) => {
-    const spottedBy = [viewer, ...otherUsers].find(
-      user => user.id === meal.spottedById,
-    );
-    const matchedUser = otherUsers.find(user => user.id === matchedUserId);
-    return {
-      id,
-      meal: presentMeal({
-        ...meal,
-        spottedByUsername: spottedBy?.username ?? null,
-      }),
-      heatEarned,
-      matchedUser: matchedUser ? presentUserSummary(matchedUser) : null,
-    };
+  const results = storedResults.map((result, index) =>
+    'meal' in result ? result : buildDeletedResult(result.id, lines[index]),
+  );
+  const namedUsers = await findNamedUsers(
+    results.flatMap(result => [result.meal.spottedById, result.matchedUserId]),
+    viewer,
+  );
+  return results.map(({ meal, matchedUserId, ...result }) => ({
+    ...result,
+    meal: presentStoredMeal(meal, namedUsers, viewer),
+    matchedUser: namedUsers.get(matchedUserId) ?? null,
+  }));
+}
+
+function parseLines(
+  { source, lines }: Submission,
+  city: CityResponse,
+): PriceLine[] {
+  return lines.map((line, index) => {
+    const fieldPrefix = source === 'menu_scan' ? `lines.${index}.` : '';
+    assertAllowedDishName(`${fieldPrefix}dishName`, line.dishName);
+    // A menu repeats one heading for many lines.
+    if (line.section && line.section !== lines[index - 1]?.section) {
+      assertAllowedDishName(`${fieldPrefix}section`, line.section);
+    }
+    const price = parsePriceField(`${fieldPrefix}price`, line.price, city);
+    return { ...line, price };
   });
 }
 
@@ -90,7 +112,7 @@ export async function createPriceReports(
   viewer: Viewer,
   submission: Submission,
 ): Promise<PriceReportResult[]> {
-  const { clientId, restaurantId, source } = submission;
+  const { clientId, restaurantId, source, observedAt, sentAt } = submission;
   const { items } = await runOnce(
     { userId: viewer.id, operation: `prices:${source}`, clientId },
     transaction =>
@@ -99,40 +121,19 @@ export async function createPriceReports(
         viewer.id,
         transaction,
         async restaurant => {
-          const dishKeys = submission.lines.map(line =>
-            normalizeSearchText(line.dishName),
+          const prices = await recordPrices(
+            restaurant,
+            parseLines(submission, restaurant.city),
+            {
+              source,
+              userId: viewer.id,
+              observedAt: convertClientTime(observedAt, sentAt, viewer),
+            },
+            transaction,
           );
-          const lines = submission.lines.map((line, index) => {
-            const fieldPrefix = source === 'menu_scan' ? `lines.${index}.` : '';
-            assertInoffensiveText(`${fieldPrefix}dishName`, line.dishName);
-            if (dishKeys.indexOf(normalizeSearchText(line.dishName)) < index) {
-              throw createFieldError(
-                'duplicate_dish',
-                `${fieldPrefix}dishName`,
-                `${JSON.stringify(line.dishName)} repeats an earlier line`,
-              );
-            }
-            return {
-              ...line,
-              price: parsePriceField(
-                `${fieldPrefix}price`,
-                line.price,
-                restaurant.city,
-              ),
-            };
-          });
-          const origin = {
-            source,
-            userId: viewer.id,
-            observedAt: clampClientTime(submission.observedAt, viewer),
-          };
-          return {
-            items: (
-              await recordPrices(restaurant, lines, origin, transaction)
-            ).map(toStoredResult),
-          };
+          return { items: prices.map(toStoredResult) };
         },
       ),
   );
-  return presentResults(items, viewer);
+  return presentResults(items, submission.lines, viewer);
 }

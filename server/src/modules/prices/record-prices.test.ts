@@ -11,7 +11,7 @@ import {
   createRestaurant,
 } from '../../test/factories.js';
 import { getDateDaysAgo } from '../../time.js';
-import { deletePriceReport } from './edit-meals.js';
+import { deletePriceReports } from './edit-meals.js';
 
 useTestDatabase();
 
@@ -87,7 +87,7 @@ test('stored meals and summaries equal a recomputation after any sequence of rep
               1,
             );
             await runInTransaction(transaction =>
-              deletePriceReport({ id: id! }, transaction),
+              deletePriceReports([id!], transaction),
             );
           }
         }

@@ -1,98 +1,182 @@
+import assert from 'node:assert';
 import type { Transaction } from 'sequelize';
-import { normalizeSearchText } from '../../domain/search-text.js';
-import { Meal } from '../../models/meal.js';
-import { PriceReport, type PriceSource } from '../../models/price-report.js';
+import { normalizeDishName } from '../../domain/dish-name.js';
+import { groupBy } from '../../group-by.js';
+import { createFieldError } from '../../http/api-error.js';
 import type { LockedRestaurant } from '../restaurant-changes/queries.js';
-import { NEW_PRICE_HEAT } from './heat.js';
-import { listMealReports, matchReport, saveMealState } from './meal-state.js';
-import { isSideOrDrinkName } from './side-or-drink.js';
+import {
+  buildChoices,
+  buildMeal,
+  buildReport,
+  type PriceLine,
+  type PriceOrigin,
+} from './build-records.js';
+import {
+  getMenu,
+  listAllReports,
+  listAuthors,
+  listReportsToResume,
+  type Author,
+} from './queries/records.js';
+import { requestReferencePrices } from './reference-prices.js';
+import {
+  addReport,
+  canResume,
+  type ReportOutcome,
+} from './rules/add-report.js';
+import { MAX_REWARDED_NEW_PRICES_PER_MENU } from './rules/heat.js';
+import type { MealRecord, ReportRecord } from './rules/records.js';
+import { applyPriceState, saveMenus } from './save-menus.js';
 
-const MAX_REWARDED_NEW_PRICES = 10;
-
-export interface PriceLine {
-  dishName: string;
-  /** As `parsePrice` returns it. */
-  price: string;
-  isSideOrDrink?: boolean;
-}
-
-export interface PriceOrigin {
-  source: PriceSource;
-  /** Null for the team, website and owner sources. */
-  userId: string | null;
-  observedAt: Date;
-}
+export type { PriceLine, PriceOrigin };
 
 export interface RecordedPrice {
-  meal: Meal;
-  report: PriceReport;
-  /** The author of the latest report that this one formed a pair with. */
+  meal: MealRecord;
+  report: ReportRecord;
+  outcome: ReportOutcome;
+  /** The author of the newest report that this one pairs with. */
   matchedUserId: string | null;
 }
 
-async function recordPrice(
-  restaurantId: string,
-  { dishName, price, isSideOrDrink }: PriceLine,
-  origin: PriceOrigin & { isOverHeatLimit: boolean },
-  transaction: Transaction,
-): Promise<RecordedPrice> {
-  const meal =
-    (await Meal.findOne({
-      where: { restaurantId, searchText: normalizeSearchText(dishName) },
-      transaction,
-    })) ??
-    Meal.build({
-      restaurantId,
-      dishName,
-      isSideOrDrink: isSideOrDrinkName(dishName),
-      currentPrice: price,
-      label: 'spotted',
-      observedAt: origin.observedAt,
-    });
-  if (isSideOrDrink !== undefined && !meal.isEditedByTeam) {
-    meal.isSideOrDrink = isSideOrDrink;
-  }
-  const earlierReports = meal.isNewRecord
-    ? []
-    : await listMealReports(meal.id, transaction);
-  const matches = await matchReport(
-    { ...origin, price },
-    earlierReports,
-    transaction,
-  );
-  const report = PriceReport.build({
-    ...origin,
-    mealId: meal.id,
-    price,
-    matchedReportIds: matches.map(match => match.id),
-  });
-  await saveMealState(meal, [...earlierReports, report], transaction);
-  return { meal, report, matchedUserId: matches.at(-1)?.userId ?? null };
+interface MatchedLine {
+  line: PriceLine;
+  /** Undefined if the restaurant has no dish of that name. */
+  meal: MealRecord | undefined;
 }
 
-/** The one write path for prices: stores a report per line, and the meals' labels. Call it inside `changeRestaurant`. */
+const NO_AUTHOR: Author = {
+  userId: null,
+  authorCreatedAt: null,
+  isWithdrawn: false,
+  blockedUserIds: [],
+};
+
+async function getAuthor(userId: string | null, transaction: Transaction) {
+  const [author] = userId ? await listAuthors([userId], transaction) : [];
+  return author ?? NO_AUTHOR;
+}
+
+function hasRankingMeal(meals: MealRecord[]): boolean {
+  return meals.some(meal => meal.exclusionReason === null);
+}
+
+function matchLines(lines: PriceLine[], meals: MealRecord[]): MatchedLine[] {
+  const mealsByKey = new Map(meals.map(meal => [meal.searchText, meal]));
+  const seenKeys = new Set<string>();
+  return lines.map((line, index) => {
+    const key = normalizeDishName(line.dishName);
+    if (seenKeys.has(key)) {
+      throw createFieldError(
+        'duplicate_dish',
+        `lines.${index}.dishName`,
+        `${JSON.stringify(line.dishName)} repeats an earlier line`,
+      );
+    }
+    seenKeys.add(key);
+    return { line, meal: mealsByKey.get(key) };
+  });
+}
+
+/** The reports that `addReport` needs for each line. */
+async function listStoredReports(
+  matchedLines: MatchedLine[],
+  author: Author,
+  observedAt: Date,
+  transaction: Transaction,
+): Promise<ReportRecord[]> {
+  const resumedLines = [];
+  const replayedMealIds = [];
+  for (const { line, meal } of matchedLines) {
+    if (meal && canResume(meal, { ...author, observedAt })) {
+      resumedLines.push({ mealId: meal.id, price: line.price });
+    } else if (meal) {
+      replayedMealIds.push(meal.id);
+    }
+  }
+  return [
+    ...(await listReportsToResume(
+      resumedLines,
+      author,
+      observedAt,
+      transaction,
+    )),
+    ...(await listAllReports(replayedMealIds, transaction)),
+  ];
+}
+
+/**
+ * The one write path for prices: stores a report per line, and everything derived from it. The number of statements does
+ * not depend on the number of lines. Call it inside `changeRestaurant`.
+ */
 export async function recordPrices(
   restaurant: LockedRestaurant,
   lines: PriceLine[],
   origin: PriceOrigin,
   transaction: Transaction,
 ): Promise<RecordedPrice[]> {
-  const recordedPrices: RecordedPrice[] = [];
-  for (const line of lines) {
-    const newPriceCount = recordedPrices.filter(
-      ({ report }) => report.heat === NEW_PRICE_HEAT,
-    ).length;
-    const isOverHeatLimit =
-      origin.source === 'menu_scan' && newPriceCount >= MAX_REWARDED_NEW_PRICES;
-    recordedPrices.push(
-      await recordPrice(
-        restaurant.id,
-        line,
-        { ...origin, isOverHeatLimit },
-        transaction,
-      ),
-    );
-  }
+  const { observedAt } = origin;
+  const { timeZone } = restaurant.city;
+  const author = await getAuthor(origin.userId, transaction);
+  const menu = await getMenu([restaurant.id], transaction);
+  const matchedLines = matchLines(lines, menu.meals);
+  const reports = await listStoredReports(
+    matchedLines,
+    author,
+    observedAt,
+    transaction,
+  );
+  const reportsByMealId = groupBy(reports, report => report.mealId);
 
-  return recordedPrices;
+  let rewardedLineCount = 0;
+  const additions = matchedLines.map(({ line, meal: storedMeal }) => {
+    const meal = storedMeal ?? buildMeal(restaurant.id, line, observedAt);
+    const mealReports = reportsByMealId.get(meal.id) ?? [];
+    const newReport = {
+      ...buildReport(meal.id, line, origin, author, mealReports),
+      isOverHeatLimit: rewardedLineCount >= MAX_REWARDED_NEW_PRICES_PER_MENU,
+    };
+    const { timeline, report, outcome } = addReport(
+      meal,
+      mealReports,
+      newReport,
+      timeZone,
+    );
+    if (outcome !== 'repeat' && report.rewards.includes('new_price')) {
+      rewardedLineCount++;
+    }
+    return {
+      meal: applyPriceState(meal, timeline.state, timeZone),
+      reports: timeline.reports,
+      choices: buildChoices(line, report, observedAt),
+      result: {
+        report,
+        outcome,
+        matchedUserId: timeline.listPartners(report).at(-1)?.userId ?? null,
+      },
+    };
+  });
+
+  const mealsById = await saveMenus(
+    [restaurant],
+    { ...menu, reports },
+    {
+      meals: additions.map(addition => addition.meal),
+      reports: additions.flatMap(addition => addition.reports),
+      corrections: additions.flatMap(addition => addition.choices),
+    },
+    transaction,
+  );
+  // With no reference price nothing is held back, and this restaurant may be the one that was missing for it.
+  if (
+    restaurant.city.referencePrice === null &&
+    !hasRankingMeal(menu.meals) &&
+    hasRankingMeal([...mealsById.values()])
+  ) {
+    await requestReferencePrices(transaction);
+  }
+  return additions.map(({ result }) => {
+    const meal = mealsById.get(result.report.mealId);
+    assert(meal);
+    return { ...result, meal };
+  });
 }

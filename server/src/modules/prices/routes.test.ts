@@ -156,18 +156,17 @@ describe('POST /price-reports', () => {
 
   test('clamps a future observedAt to the time of receipt', async () => {
     const { restaurant, maya } = await createScene();
-    const { body } = await postPrice(maya, restaurant, {
-      observedAt: '2999-01-01T00:00:00Z',
-    });
-    expect(Date.parse(body.meal.observedAt)).toBeLessThanOrEqual(Date.now());
+    await postPrice(maya, restaurant, { observedAt: '2999-01-01T00:00:00Z' });
+    const [report] = await PriceReport.findAll();
+    expect(report?.observedAt.getTime()).toBeLessThanOrEqual(Date.now());
   });
 
   test('clamps an early observedAt to the creation of the account', async () => {
     const { restaurant, maya } = await createScene();
-    const { body } = await postPrice(maya, restaurant, {
-      observedAt: '1999-01-01T00:00:00Z',
-    });
-    expect(body.meal.observedAt).toBe(maya.createdAt.toISOString());
+    await postPrice(maya, restaurant, { observedAt: '1999-01-01T00:00:00Z' });
+    expect(await PriceReport.findAll()).toMatchObject([
+      { observedAt: maya.createdAt },
+    ]);
   });
 
   test("applies the price limit of the restaurant's city", async () => {

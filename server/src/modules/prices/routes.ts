@@ -9,11 +9,14 @@ import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { createPriceReports } from './create-price-reports.js';
-import { deletePriceReport } from './edit-meals.js';
+import { deletePriceReport } from '../../commands/delete-price-report.js';
+import { MAX_MENU_LINES } from '../../domain/limits.js';
+import { createMealCorrection } from './create-meal-correction.js';
 import { listOwnPriceReports } from './list-own-price-reports.js';
 import { getPriceHistory } from './read-meals.js';
 import {
-  MAX_MENU_LINES,
+  mealCorrectionResultSchema,
+  newMealCorrectionSchema,
   menuLinesBodySchema,
   menuLinesResultSchema,
   ownPriceReportSchema,
@@ -40,15 +43,15 @@ export const priceRoutes = [
     body: priceReportBodySchema,
     response: priceReportResultSchema,
     status: 201,
-    async handle({
-      viewer,
-      body: { dishName, price, isSideOrDrink, ...submission },
-    }) {
-      const lines = [{ dishName, price, isSideOrDrink }];
+    async handle({ viewer, body }) {
+      const { clientId, restaurantId, observedAt, sentAt, ...line } = body;
       const [result] = await createPriceReports(viewer, {
-        ...submission,
+        clientId,
+        restaurantId,
+        observedAt,
+        sentAt,
         source: 'user',
-        lines,
+        lines: [line],
       });
       assert(result);
       return result;
@@ -79,13 +82,15 @@ export const priceRoutes = [
     method: 'delete',
     path: '/price-reports/{id}',
     operationId: 'deletePriceReport',
-    summary: "Remove one of the user's own reports",
+    summary: "Remove one of the user's own reports, with its choices and photo",
     access: 'user',
     params: idParamsSchema,
-    handle: ({ viewer, params }) =>
-      runInTransaction(transaction =>
-        deletePriceReport({ id: params.id, userId: viewer.id }, transaction),
-      ),
+    async handle({ viewer, params, dependencies }) {
+      const where = { id: params.id, userId: viewer.id };
+      await runInTransaction(transaction =>
+        deletePriceReport(where, dependencies.mediaStorage, transaction),
+      );
+    },
   }),
   defineRoute({
     method: 'get',
@@ -106,5 +111,24 @@ export const priceRoutes = [
     params: idParamsSchema,
     response: priceHistorySchema,
     handle: ({ viewer, params }) => getPriceHistory(params.id, viewer),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/meals/{id}/corrections',
+    operationId: 'createMealCorrection',
+    summary:
+      'Correct a dish other than by its price. A repeated clientId stores nothing more.',
+    access: 'user',
+    rateLimit: defineRateLimit({
+      name: 'corrections',
+      points: 100,
+      durationSeconds: 3600,
+    }),
+    params: idParamsSchema,
+    body: newMealCorrectionSchema,
+    response: mealCorrectionResultSchema,
+    status: 201,
+    handle: ({ viewer, params, body }) =>
+      createMealCorrection(viewer, params.id, body),
   }),
 ];

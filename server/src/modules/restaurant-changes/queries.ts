@@ -7,7 +7,7 @@ import { buildRestaurantVisibilityCondition } from '../visibility/queries.js';
 
 export type LockedRestaurant = Pick<
   Restaurant,
-  'id' | 'name' | 'status' | 'mergedIntoId'
+  'id' | 'name' | 'status' | 'mergedIntoId' | 'isWhollyVegetarian'
 > & {
   city: CityResponse;
   /** Whether the `userId` given to `lockRestaurants` may see the restaurant. */
@@ -22,6 +22,7 @@ export function lockRestaurants(
 ): Promise<LockedRestaurant[]> {
   return selectRows<LockedRestaurant>(
     sql`SELECT restaurants.id, restaurants.name, status, merged_into_id AS "mergedIntoId",
+        is_wholly_vegetarian AS "isWhollyVegetarian",
         ${CITY_JSON} AS city, ${buildRestaurantVisibilityCondition(userId)} AS "isVisible"
       FROM restaurants JOIN cities ON cities.id = restaurants.city_id
       WHERE restaurants.id = ANY(${restaurantIds}::uuid[]) ORDER BY restaurants.id FOR NO KEY UPDATE OF restaurants`,

@@ -15,9 +15,9 @@ test.each([20, 200, 2_000])(
     const city = await createCity();
     const restaurant = await createRestaurant(city);
     await executeStatement(sql`
-      INSERT INTO meals (restaurant_id, dish_name, search_text, is_side_or_drink, current_price, label, observed_at)
+      INSERT INTO meals (restaurant_id, dish_name, search_text, is_side_or_drink, current_price, label, observed_at, observed_on)
       SELECT ${restaurant.id}, '', 'chicken word' || index % ${wordCount} || ' word' || index / ${wordCount}, false,
-        5 + index % 37, 'from_restaurant', now()
+        5 + index % 37, 'from_restaurant', now(), now()
       FROM generate_series(1, 3000) index`);
     await sequelize.query('ANALYZE');
 

@@ -7,6 +7,7 @@ import {
   type RestaurantCardRow,
 } from '../cards/restaurant-summary.js';
 import { VISIBLE_ITEMS } from '../foodlists/queries.js';
+import { buildMealVisibilityCondition } from '../visibility/queries.js';
 import type { SearchResults } from './schemas.js';
 import { findCategory } from './terms.js';
 import { buildMatchesQuery, type SearchScope } from './word-index-queries.js';
@@ -38,7 +39,7 @@ function buildRestaurantsQuery(scope: SearchScope): Sql {
     LIMIT ${limit}`;
 }
 
-/** Cheapest first, with drinks and sides after meals. */
+/** Cheapest first, with ranking meals before the rest. */
 function buildDishesQuery(scope: SearchScope): Sql {
   return sql`
     SELECT ${buildRestaurantCardColumns(null)}, ${MEAL_COLUMNS}
@@ -46,6 +47,7 @@ function buildDishesQuery(scope: SearchScope): Sql {
     JOIN meals ON meals.id = target_id
     JOIN restaurants ON restaurants.id = meals.restaurant_id
     JOIN restaurant_summaries summaries ON summaries.restaurant_id = meals.restaurant_id
+    WHERE ${buildMealVisibilityCondition(scope.viewer)}
     ORDER BY is_partial, rank, target_id`;
 }
 
@@ -75,7 +77,7 @@ export async function findResults(scope: SearchScope): Promise<SearchResults> {
     })),
     dishes: dishes.map(row => ({
       restaurant: presentRestaurantCard(row, scope.viewer),
-      meal: presentMeal(row),
+      meal: presentMeal(row, scope.viewer),
     })),
     lists,
   };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_NOTE_LENGTH } from '../../domain/limits.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
 
 /** Collapses white space, and drops the invisible characters that pasting brings along. NUL stays, to be refused. */
@@ -26,3 +27,18 @@ export function defineNameSchema(maxLength: number) {
       'must contain a letter or a digit',
     );
 }
+
+/** One line of free text. Blank text counts as none. */
+export function defineOptionalTextSchema(maxLength: number) {
+  return z
+    .string()
+    .overwrite(cleanText)
+    .max(maxLength)
+    .nullable()
+    .transform(text => text || null)
+    .optional();
+}
+
+export const noteSchema = defineOptionalTextSchema(MAX_NOTE_LENGTH).meta({
+  description: 'For the team only.',
+});

@@ -103,7 +103,7 @@ export function selectUsersAfter(
     WHERE lower(username) > lower(${lastUsername}) ORDER BY lower(username) LIMIT ${PAGE_SIZE + 1}`);
 }
 
-/** The restaurants whose summaries can include the user's prices, votes, photos or authorship. */
+/** The restaurants whose summaries can include the user's prices, corrections, votes, photos or authorship. */
 export async function listAffectedRestaurantIds(
   userId: string,
   transaction: Transaction,
@@ -111,6 +111,7 @@ export async function listAffectedRestaurantIds(
   const rows = await selectRows<{ id: string }>(
     sql`SELECT id FROM restaurants WHERE created_by = ${userId}
       UNION SELECT restaurant_id FROM meals JOIN price_reports ON meal_id = meals.id WHERE user_id = ${userId}
+      UNION SELECT restaurant_id FROM meals JOIN meal_corrections ON meal_id = meals.id WHERE user_id = ${userId}
       UNION SELECT restaurant_id FROM votes WHERE user_id = ${userId}
       UNION SELECT restaurant_id FROM photos WHERE user_id = ${userId} AND restaurant_id IS NOT NULL`,
     transaction,

@@ -14,19 +14,25 @@ export function buildRestaurantVisibilityCondition(userId: string | null): Sql {
   return sql`(restaurants.status <> 'pending' OR restaurants.created_by = ${userId}) IS TRUE`;
 }
 
-/** A condition on `meals`: one that is only Spotted by a user whom `viewer` has blocked is hidden. */
-export function buildMealVisibilityCondition(viewer: Viewer | null): Sql {
-  return viewer?.blockedUserIds.length
-    ? sql`(meals.spotted_by = ANY(${buildBlockedUserIds(viewer)})) IS NOT TRUE`
-    : sql`true`;
+/** A condition on a user id column. A ban withdraws everything that the user contributed, until it is lifted. */
+export function buildNotBannedCondition(userIdColumn: Sql): Sql {
+  return sql`NOT EXISTS (SELECT FROM users banned WHERE banned.id = ${userIdColumn} AND banned.banned_at IS NOT NULL)`;
 }
 
-/** A condition on `photos`: an unapproved photo is visible only to its author, and a blocked user's is hidden. */
+/** A condition on `meals`: besides the hidden ones, a meal is hidden if `viewer` has blocked all who reported it. */
+export function buildMealVisibilityCondition(viewer: Viewer | null): Sql {
+  return viewer?.blockedUserIds.length
+    ? sql`NOT meals.is_hidden AND (meals.reporter_ids <@ ${buildBlockedUserIds(viewer)}) IS NOT TRUE`
+    : sql`NOT meals.is_hidden`;
+}
+
+/** A condition on `photos`: an unapproved photo is visible only to its author, and a blocked or banned user's is hidden. */
 export function buildPhotoVisibilityCondition(viewer: Viewer | null): Sql {
+  const isNotBanned = buildNotBannedCondition(sql`photos.user_id`);
   return viewer
-    ? sql`(photos.status = 'approved' OR photos.user_id = ${viewer.id})
+    ? sql`(photos.status = 'approved' OR photos.user_id = ${viewer.id}) AND ${isNotBanned}
         AND photos.user_id <> ALL(${buildBlockedUserIds(viewer)})`
-    : sql`photos.status = 'approved'`;
+    : sql`photos.status = 'approved' AND ${isNotBanned}`;
 }
 
 /** A condition on `users`. A ban hides a profile from everyone, and a block hides each side's from the other. */

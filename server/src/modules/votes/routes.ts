@@ -1,7 +1,7 @@
 import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema, idSchema } from '../../http/validation.js';
-import { clampClientTime } from '../client-mutations/client-time.js';
+import { convertClientTime } from '../client-mutations/client-time.js';
 import { runOnce } from '../client-mutations/run-once.js';
 import { voteBodySchema, voteResultSchema } from './schemas.js';
 import { castListVote } from './votes.js';
@@ -22,13 +22,13 @@ export const voteRoutes = [
     params: idParamsSchema.extend({ restaurantId: idSchema }),
     body: voteBodySchema,
     response: voteResultSchema,
-    handle({ viewer, params, body: { clientId, value, votedAt } }) {
+    handle({ viewer, params, body: { clientId, value, votedAt, sentAt } }) {
       const vote = {
         userId: viewer.id,
         listId: params.id,
         restaurantId: params.restaurantId,
         value,
-        votedAt: clampClientTime(votedAt, viewer),
+        votedAt: convertClientTime(votedAt, sentAt, viewer),
       };
       return runOnce(
         { userId: viewer.id, operation: 'vote', clientId },

@@ -1,14 +1,18 @@
 import { z } from 'zod';
+import {
+  clientTimeSchema,
+  sentAtSchema,
+} from '../client-mutations/client-time.js';
 import { clientIdSchema } from '../client-mutations/run-once.js';
 import { voteValueSchema } from '../foodlists/schemas.js';
 
 export const voteBodySchema = z.object({
   clientId: clientIdSchema,
   value: voteValueSchema,
-  votedAt: z.iso
-    .datetime({ offset: true })
-    .optional()
-    .meta({ description: 'When the user tapped. The latest tap wins.' }),
+  votedAt: clientTimeSchema.meta({
+    description: 'When the user tapped. The latest tap wins.',
+  }),
+  sentAt: sentAtSchema,
 });
 
 export const voteResultSchema = z

@@ -1,7 +1,6 @@
 import type { PriceRules } from '../../../domain/parse-price.js';
 import { normalizeSearchText } from '../../../domain/search-text.js';
 import type { TextLine } from '../../../integrations/ocr/index.js';
-import { isSideOrDrinkName } from '../../prices/side-or-drink.js';
 import { isOutlier, isSizeOutlier, readAmounts } from './amounts.js';
 import { findNamePhrases } from './dish-names.js';
 import { formatDishName, hasItemNumbers } from './format-dish-name.js';
@@ -102,7 +101,7 @@ export function pairMenuLines(
       dish,
       price: amount.price,
       section: heading || null,
-      isSideOrDrink: isSideOrDrinkName(dish) || isSideOrDrinkHeading(heading),
+      isSideOrDrink: isSideOrDrinkHeading(heading),
       isLowConfidence:
         amount.isLowConfidence || confidence < MIN_NAME_CONFIDENCE,
       isOutlier:

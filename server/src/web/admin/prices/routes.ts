@@ -4,11 +4,9 @@ import { formatPrice } from '../../../domain/format-price.js';
 import { createNotFoundError } from '../../../http/api-error.js';
 import { Meal } from '../../../models/meal.js';
 import { PriceReport } from '../../../models/price-report.js';
-import {
-  correctMeal,
-  deleteMeal,
-  deletePriceReport,
-} from '../../../modules/prices/edit-meals.js';
+import { deletePriceReport } from '../../../commands/delete-price-report.js';
+import { deleteMeal } from '../../../modules/prices/edit-meals.js';
+import { correctMeal } from '../../../modules/prices/team-corrections.js';
 import { parsePriceField } from '../../../modules/prices/parse-price.js';
 import { recordPrices } from '../../../modules/prices/record-prices.js';
 import { dishNameSchema } from '../../../modules/prices/schemas.js';
@@ -134,13 +132,13 @@ export const priceRoutes = [
           ? dishName
           : `${dishName} → ${correction.dishName}`;
       return runInTransaction(async transaction => {
-        const meal = await correctMeal(id, correction, transaction);
+        const mealId = await correctMeal(id, correction, transaction);
         const outcome = await recordAction(
           actor,
           { type: 'meal_corrected', restaurantId, detail },
           transaction,
         );
-        return { ...outcome, location: `/admin/meals/${meal.id}` };
+        return { ...outcome, location: `/admin/meals/${mealId}` };
       });
     },
     mealPage,
@@ -160,25 +158,28 @@ export const priceRoutes = [
     };
   }),
 
-  defineForm('/price-reports/:id/delete', async ({ request, actor }) => {
-    const id = readIdParameter(request);
-    const report = await PriceReport.findByPk(id, {
-      rejectOnEmpty: createNotFoundError('price_report', id),
-    });
-    const { restaurantId, dishName, city } = await getMealRow(report.mealId);
-    const outcome = await runAction(actor, async transaction => {
-      await deletePriceReport({ id }, transaction);
-      const detail = `${dishName}, ${formatPrice(report.price, city)}`;
-      return {
-        type: 'price_deleted',
-        restaurantId,
-        userId: report.userId,
-        detail,
-      };
-    });
-    // A meal is deleted with its last report.
-    return (await Meal.findByPk(report.mealId))
-      ? outcome
-      : { ...outcome, location: `/admin/restaurants/${restaurantId}/prices` };
-  }),
+  defineForm(
+    '/price-reports/:id/delete',
+    async ({ request, actor, dependencies }) => {
+      const id = readIdParameter(request);
+      const report = await PriceReport.findByPk(id, {
+        rejectOnEmpty: createNotFoundError('price_report', id),
+      });
+      const { restaurantId, dishName, city } = await getMealRow(report.mealId);
+      const outcome = await runAction(actor, async transaction => {
+        await deletePriceReport({ id }, dependencies.mediaStorage, transaction);
+        const detail = `${dishName}, ${formatPrice(report.price, city)}`;
+        return {
+          type: 'price_deleted',
+          restaurantId,
+          userId: report.userId,
+          detail,
+        };
+      });
+      // A meal is deleted with its last report.
+      return (await Meal.findByPk(report.mealId))
+        ? outcome
+        : { ...outcome, location: `/admin/restaurants/${restaurantId}/prices` };
+    },
+  ),
 ];

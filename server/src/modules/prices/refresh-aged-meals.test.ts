@@ -7,7 +7,7 @@ import {
   createRestaurant,
 } from '../../test/factories.js';
 import { getDateDaysAgo } from '../../time.js';
-import { expireVerifiedPrices } from './expire-verified-prices.js';
+import { refreshAgedMeals } from './refresh-aged-meals.js';
 
 const { request } = useTestApp();
 
@@ -18,7 +18,7 @@ async function runJobAfterVerifying(dayCount: number) {
   setCurrentTime(getDateDaysAgo(dayCount));
   await createPrice(restaurant, { source: 'team' });
   setCurrentTime(now);
-  await expireVerifiedPrices();
+  await refreshAgedMeals();
   return city;
 }
 

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { getDateOnDay, ReportHistory } from '../../test/evidence.js';
-import { deriveMealState } from './label.js';
+import { getDateOnDay, ReportHistory } from '../../../test/report-history.js';
 
 const createHistory = () => new ReportHistory();
 const createVerifiedHistory = () => createHistory().add('A', 5).add('B', 5);
+const createOverriddenHistory = () =>
+  createHistory().add('team', 5).add('A', 1).add('B', 1);
 const VERIFIED = { currentPrice: '5', label: 'verified', spottedBy: null };
 const expectSpotted = (spottedBy: string | null, currentPrice = '5') => ({
   currentPrice,
@@ -46,7 +47,7 @@ test.each([
       .add('A', 5)
       .add('B', 5, { blockedUserIds: ['A'] }),
     0,
-    expectSpotted('B'),
+    expectSpotted('A'),
   ],
   [
     "A 5, B 5, A's account is deleted",
@@ -116,7 +117,64 @@ test.each([
       .add('B', 6, { day: 10 })
       .add('C', 5, { day: 20 }),
     20,
+    expectSpotted('C'),
+  ],
+  [
+    "A 5, B 6, C 5, B's report is removed",
+    createHistory().add('A', 5).add('B', 6).add('C', 5).undo('B'),
+    0,
     VERIFIED,
+  ],
+  [
+    'A 5, B 5, C 6, D 6, A 5',
+    createVerifiedHistory().add('C', 6).add('D', 6).add('A', 5),
+    0,
+    expectSpotted('A'),
+  ],
+  [
+    'team 5, A 6, B 5',
+    createHistory().add('team', 5).add('A', 6).add('B', 5),
+    0,
+    expectSpotted('B'),
+  ],
+  [
+    'A 5, A is banned, B 5',
+    createHistory().add('A', 5).ban('A').add('B', 5),
+    0,
+    expectSpotted('B'),
+  ],
+  [
+    'A 5, A is banned, B 5, the ban is lifted',
+    createHistory().add('A', 5).ban('A').add('B', 5).liftBan('A'),
+    0,
+    VERIFIED,
+  ],
+  [
+    'team 5, A 1, B 1, both are banned',
+    createOverriddenHistory().ban('A').ban('B'),
+    0,
+    VERIFIED,
+  ],
+  [
+    'team 5, A 1, B 1, both bans are lifted',
+    createOverriddenHistory().ban('A').ban('B').liftBan('A').liftBan('B'),
+    0,
+    { ...VERIFIED, currentPrice: '1' },
+  ],
+  [
+    'A 5, B 5 with a block between them, A undoes it',
+    createHistory()
+      .add('A', 5)
+      .add('B', 5, { blockedUserIds: ['A'] })
+      .undo('A'),
+    0,
+    expectSpotted('B'),
+  ],
+  [
+    "B 5 on day 2, then A's 5 from day 1 arrives",
+    createHistory().add('B', 5, { day: 2 }).add('A', 5, { day: 1 }),
+    5,
+    { ...VERIFIED, verifiedAt: getDateOnDay(2) },
   ],
   [
     'A 5, B 5, C 5, A undoes it',
@@ -174,13 +232,40 @@ test.each([
     expectSpotted('A', '6'),
   ],
 ])('derives the label of: %s', (_title, history, day, expected) => {
-  expect(deriveMealState(history.reports, getDateOnDay(day))).toMatchObject(
-    expected,
-  );
+  expect(history.getMeal(day)).toMatchObject(expected);
 });
 
-test('derives no state from no reports', () => {
-  expect(deriveMealState([], getDateOnDay(0))).toBeNull();
+test('derives no state when every report is withdrawn', () => {
+  expect(createHistory().add('A', 5).ban('A').getMeal()).toBeNull();
+});
+
+test.each([
+  [
+    'a user supplies a missing section',
+    createHistory().add('A', 5).add('B', 5, { section: 'Noodles' }),
+    'Noodles',
+  ],
+  [
+    'a user does not replace a section',
+    createHistory()
+      .add('A', 5, { section: 'Noodles' })
+      .add('B', 5, { section: 'Drinks' }),
+    'Noodles',
+  ],
+  [
+    "the restaurant's menu replaces a section",
+    createHistory()
+      .add('A', 5, { section: 'Mains' })
+      .add('website', 5, { section: 'Noodles' }),
+    'Noodles',
+  ],
+  [
+    'a report with no section keeps it',
+    createHistory().add('A', 5, { section: 'Noodles' }).add('team', 6),
+    'Noodles',
+  ],
+])('%s', (_title, history, expected) => {
+  expect(history.getMeal()?.section).toBe(expected);
 });
 
 test('never verifies a price from one user, the website and the owner alone', () => {
@@ -195,9 +280,9 @@ test('never verifies a price from one user, the website and the owner alone', ()
       reports.forEach(([author, price, day]) =>
         history.add(author, price, { day }),
       );
-      expect(
-        deriveMealState(history.reports, getDateOnDay(300))?.label,
-      ).toMatch(/^(spotted|from_restaurant)$/);
+      expect(history.getMeal(300)?.label).toMatch(
+        /^(spotted|from_restaurant)$/,
+      );
     }),
     { seed: 1 },
   );

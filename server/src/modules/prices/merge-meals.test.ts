@@ -10,7 +10,8 @@ import {
   createRestaurant,
 } from '../../test/factories.js';
 import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
-import { correctMeal, moveMeals } from './edit-meals.js';
+import { moveMeals } from './merge-meals.js';
+import { correctMeal } from './team-corrections.js';
 
 useTestDatabase();
 

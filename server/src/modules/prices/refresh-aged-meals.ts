@@ -1,0 +1,7 @@
+import { listRestaurantIdsWithAgedMeals } from './queries/aged-meals.js';
+import { refreshMenusInBatches } from './refresh-in-batches.js';
+
+/** Applies what time changes, however long ago: verifications that lapse, prices that go stale, accounts a week old. */
+export async function refreshAgedMeals(): Promise<void> {
+  await refreshMenusInBatches(await listRestaurantIdsWithAgedMeals());
+}
