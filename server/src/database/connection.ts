@@ -66,6 +66,9 @@ export function disconnectDatabase(): Promise<void> {
   return sequelize.close();
 }
 
+/** Makes `runInTransaction` roll back and start again. Nothing else releases a lock that was taken on the wrong row. */
+export class TransactionRestart extends Error {}
+
 function isDeadlock(error: unknown): boolean {
   return (
     error instanceof DatabaseError &&
@@ -82,11 +85,15 @@ function isDeadlock(error: unknown): boolean {
 export async function runInTransaction<Result>(
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  for (let attempt = 1; ; attempt++) {
+  let deadlockCount = 0;
+  for (;;) {
     try {
       return await sequelize.transaction(operation);
     } catch (error) {
-      if (!isDeadlock(error) || attempt === MAX_TRANSACTION_ATTEMPTS) {
+      const isRetryable = isDeadlock(error)
+        ? ++deadlockCount < MAX_TRANSACTION_ATTEMPTS
+        : error instanceof TransactionRestart;
+      if (!isRetryable) {
         throw error;
       }
     }

@@ -9,7 +9,10 @@ const TRANSIENT_DATABASE_CODE = /^(08|57|55P03|25P03|40P01|ECONNRESET|EPIPE)/;
 // pg reports a lost connection with these messages and no code.
 const LOST_CONNECTION_MESSAGE = /Connection terminated|is not queryable/;
 
-function isDatabaseUnavailable(error: Error): boolean {
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (!(error instanceof Error)) {
+    return false;
+  }
   const cause = error instanceof DatabaseError ? error.parent : error;
   return (
     error instanceof ConnectionError ||
@@ -36,7 +39,7 @@ export function toApiError(error: unknown): ApiError {
       error.message,
     );
   }
-  if (error instanceof Error && isDatabaseUnavailable(error)) {
+  if (isDatabaseUnavailable(error)) {
     return new ApiError(
       503,
       'service_unavailable',

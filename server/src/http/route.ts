@@ -7,6 +7,7 @@ import {
   type FindViewer,
   type Viewer,
 } from './authentication.js';
+import { isDatabaseUnavailable } from './error-handler.js';
 import { getNetworkKey, type RateLimit } from './rate-limit.js';
 import { sendJsonText } from './send-json.js';
 import { readUploadedPhoto } from './upload.js';
@@ -111,7 +112,16 @@ export function defineRoute<
         response,
         // The checks above establish the conditional types, which TypeScript cannot follow.
       } as RouteContext<RouteAccess, Params, Query, Body, HasPhoto>;
-      const result = await definition.handle(context);
+      let result;
+      try {
+        result = await definition.handle(context);
+      } catch (error) {
+        // An account that is deleted during the request makes it fail in many ways, all of which mean 401.
+        if (!isDatabaseUnavailable(error)) {
+          await authenticateRequest(request, findViewer);
+        }
+        throw error;
+      }
       if (definition.response) {
         response.status(definition.status ?? 200);
         sendJsonText(response, JSON.stringify(result));

@@ -3,10 +3,12 @@ import { foodlistJobs } from './foodlists.js';
 import type { Job } from './job.js';
 import { priceJobs } from './prices.js';
 import { restaurantJobs } from './restaurants.js';
+import { retentionJobs } from './retention.js';
 
 export const jobs: Job[] = [
   ...accountJobs,
   ...foodlistJobs,
   ...priceJobs,
   ...restaurantJobs,
+  ...retentionJobs,
 ];

@@ -29,6 +29,7 @@ export class Photo extends Model<
   declare mealId: string | null;
   declare category: PhotoCategory | 'profile';
   declare status: CreationOptional<PhotoStatus>;
+  declare reviewedAt: CreationOptional<Date | null>;
   declare createdAt: CreationOptional<Date>;
 
   declare user?: NonAttribute<User>;
@@ -44,6 +45,7 @@ Photo.init(
     mealId: DataTypes.UUID,
     category: DataTypes.TEXT,
     status: { type: DataTypes.TEXT, defaultValue: 'pending' },
+    reviewedAt: DataTypes.DATE,
     createdAt: DataTypes.DATE,
   },
   { sequelize, tableName: 'photos' },

@@ -11,7 +11,7 @@ export const clientIdSchema = z.string().min(1).max(100);
 
 /**
  * Runs `mutate` in a transaction, once per key. A retry, also a concurrent one, returns the first result. The result is
- * stored as JSON for as long as the account exists, so it must hold ids rather than other users' names.
+ * stored as JSON for a year, so it must hold ids rather than other users' names.
  */
 export function runOnce<Result extends object>(
   key: MutationKey,

@@ -11,10 +11,11 @@ export async function followFoodlist(
 ): Promise<void> {
   const lists = await executeStatement(sql`
     WITH list AS (
-      SELECT id FROM foodlists WHERE id = ${listId} AND published_at IS NOT NULL
+      SELECT foodlists.id FROM foodlists, users
+      WHERE foodlists.id = ${listId} AND published_at IS NOT NULL AND users.id = ${userId} FOR KEY SHARE OF users
     ), inserted AS (
       INSERT INTO follows (follower_id, target_type, target_id, created_at)
-      SELECT users.id, 'list', list.id, ${new Date()} FROM list, users WHERE users.id = ${userId} FOR KEY SHARE OF users
+      SELECT ${userId}, 'list', list.id, ${new Date()} FROM list
       ON CONFLICT DO NOTHING RETURNING target_id
     ), counted AS (
       UPDATE foodlists SET follower_count = follower_count + 1 FROM inserted WHERE id = target_id

@@ -15,7 +15,7 @@ async function updateStatus(
   transaction: Transaction,
 ) {
   const [rowCount] = await Photo.update(
-    { status },
+    { status, reviewedAt: new Date() },
     { where: { id: photoId }, transaction },
   );
   if (rowCount === 0) {

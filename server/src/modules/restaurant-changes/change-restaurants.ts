@@ -1,7 +1,12 @@
 import type { Transaction } from 'sequelize';
+import { TransactionRestart } from '../../database/connection.js';
 import { ApiError, createNotFoundError } from '../../http/api-error.js';
 import { refreshRestaurantSummaries } from '../summaries/queries.js';
-import { lockRestaurants, type LockedRestaurant } from './queries.js';
+import {
+  lockRestaurants,
+  lockSurvivingRestaurant,
+  type LockedRestaurant,
+} from './queries.js';
 
 type Change<Input, Result> = (input: Input) => Promise<Result>;
 
@@ -13,10 +18,9 @@ export async function changeRestaurants<Result>(
   restaurantIds: string[],
   transaction: Transaction,
   change: Change<LockedRestaurant[], Result>,
-  userId?: string,
 ): Promise<Result> {
   const result = await change(
-    await lockRestaurants(restaurantIds, transaction, userId),
+    await lockRestaurants(restaurantIds, transaction),
   );
   await refreshRestaurantSummaries(restaurantIds, transaction);
   return result;
@@ -58,39 +62,34 @@ export function changeRestaurantAsTeam<Result>(
  * `changeRestaurants` for a restaurant that `userId` may contribute to. If it was merged, for example while the mutation
  * was queued offline, `change` receives the surviving restaurant.
  */
-export function changeRestaurantAsUser<Result>(
+export async function changeRestaurantAsUser<Result>(
   restaurantId: string,
   userId: string,
   transaction: Transaction,
   change: Change<LockedRestaurant, Result>,
 ): Promise<Result> {
-  function changeIfAllowed([restaurant]: LockedRestaurant[]): Promise<Result> {
-    if (!restaurant?.isVisible) {
-      throw createNotFoundError('restaurant', restaurantId);
-    }
-    if (restaurant.mergedIntoId) {
-      return changeRestaurantAsUser(
-        restaurant.mergedIntoId,
-        userId,
-        transaction,
-        change,
-      );
-    }
-    if (restaurant.status === 'removed') {
-      throw new ApiError(
-        410,
-        'restaurant_removed',
-        `Restaurant "${restaurantId}" has been removed`,
-      );
-    }
-    return change(restaurant);
-  }
-  return changeRestaurants(
-    [restaurantId],
-    transaction,
-    changeIfAllowed,
+  const restaurant = await lockSurvivingRestaurant(
+    restaurantId,
     userId,
+    transaction,
   );
+  if (!restaurant?.isVisible) {
+    throw createNotFoundError('restaurant', restaurantId);
+  }
+  if (restaurant.mergedIntoId) {
+    // It was merged during the wait for its lock. Keeping that lock while taking the survivor's could deadlock.
+    throw new TransactionRestart();
+  }
+  if (restaurant.status === 'removed') {
+    throw new ApiError(
+      410,
+      'restaurant_removed',
+      `Restaurant "${restaurantId}" has been removed`,
+    );
+  }
+  const result = await change(restaurant);
+  await refreshRestaurantSummaries([restaurant.id], transaction);
+  return result;
 }
 
 /**

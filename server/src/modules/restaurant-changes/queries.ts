@@ -1,5 +1,5 @@
 import type { Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import type { Restaurant } from '../../models/restaurant.js';
 import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
@@ -10,22 +10,47 @@ export type LockedRestaurant = Pick<
   'id' | 'name' | 'status' | 'mergedIntoId' | 'isWhollyVegetarian'
 > & {
   city: CityResponse;
-  /** Whether the `userId` given to `lockRestaurants` may see the restaurant. */
+  /** Whether the `userId` given to `lockSurvivingRestaurant` may see the restaurant. */
   isVisible: boolean;
 };
 
-/** Locks restaurants until `transaction` ends, in id order, so that two transactions cannot deadlock on them. */
-export function lockRestaurants(
-  restaurantIds: string[],
+function lockMatchingRestaurants(
+  condition: Sql,
+  userId: string | null,
   transaction: Transaction,
-  userId: string | null = null,
 ): Promise<LockedRestaurant[]> {
   return selectRows<LockedRestaurant>(
     sql`SELECT restaurants.id, restaurants.name, status, merged_into_id AS "mergedIntoId",
         is_wholly_vegetarian AS "isWhollyVegetarian",
         ${CITY_JSON} AS city, ${buildRestaurantVisibilityCondition(userId)} AS "isVisible"
       FROM restaurants JOIN cities ON cities.id = restaurants.city_id
-      WHERE restaurants.id = ANY(${restaurantIds}::uuid[]) ORDER BY restaurants.id FOR NO KEY UPDATE OF restaurants`,
+      WHERE ${condition} ORDER BY restaurants.id FOR NO KEY UPDATE OF restaurants`,
     transaction,
   );
+}
+
+/** Locks restaurants until `transaction` ends, in id order, so that two transactions cannot deadlock on them. */
+export function lockRestaurants(
+  restaurantIds: string[],
+  transaction: Transaction,
+): Promise<LockedRestaurant[]> {
+  return lockMatchingRestaurants(
+    sql`restaurants.id = ANY(${restaurantIds}::uuid[])`,
+    null,
+    transaction,
+  );
+}
+
+/** Locks the restaurant that `restaurantId` was merged into, or that one itself if it was not merged. */
+export async function lockSurvivingRestaurant(
+  restaurantId: string,
+  userId: string,
+  transaction: Transaction,
+): Promise<LockedRestaurant | undefined> {
+  const [restaurant] = await lockMatchingRestaurants(
+    sql`restaurants.id = (SELECT COALESCE(merged_into_id, id) FROM restaurants WHERE id = ${restaurantId})`,
+    userId,
+    transaction,
+  );
+  return restaurant;
 }

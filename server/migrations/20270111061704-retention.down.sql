@@ -1,0 +1,2 @@
+ALTER TABLE photos DROP reviewed_at;
+ALTER TABLE client_mutations DROP created_at;
