@@ -37,7 +37,7 @@ async function configureUnresponsiveWhatsApp() {
   });
 }
 
-it('responds with 503 and keeps no code when WhatsApp times out', async () => {
+it('responds with 503 when WhatsApp times out', async () => {
   await configureUnresponsiveWhatsApp();
 
   const response = await sendWhatsAppCode().expect(503);
@@ -46,6 +46,13 @@ it('responds with 503 and keeps no code when WhatsApp times out', async () => {
     code: 'provider_unavailable',
     message: expect.stringContaining('timeout'),
   });
+});
+
+it('stores no code when WhatsApp times out', async () => {
+  await configureUnresponsiveWhatsApp();
+
+  await sendWhatsAppCode().expect(503);
+
   expect(await VerificationCode.count()).toBe(0);
 });
 
@@ -60,7 +67,7 @@ it('sends without a cooldown when WhatsApp recovers', async () => {
   expect(requests).toHaveLength(1);
 });
 
-it('shows the form again with the address, and keeps no row, when SMTP times out', async () => {
+async function submitEmailDuringSmtpTimeout() {
   const url = `smtp://${await startUnresponsiveServer()}`;
   configureProviders({
     email: createSmtpCodeSender({
@@ -70,14 +77,23 @@ it('shows the form again with the address, and keeps no row, when SMTP times out
     }),
   });
 
-  const response = await request()
+  return request()
     .post('/sign-in/email')
     .query(createAppRequest().query)
     .type('form')
     .send({ email: EMAIL });
+}
+
+it('renders the form with the email address when SMTP times out', async () => {
+  const response = await submitEmailDuringSmtpTimeout();
 
   expect(response.text).toContain('We couldn’t send the email just now');
   expect(response.text).toContain(`value="${EMAIL}"`);
+});
+
+it('stores no code or token when SMTP times out', async () => {
+  await submitEmailDuringSmtpTimeout();
+
   expect([await VerificationCode.count(), await OneTimeToken.count()]).toEqual([
     0, 0,
   ]);

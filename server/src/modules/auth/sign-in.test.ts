@@ -215,12 +215,19 @@ describe('bans', () => {
     await request().get(`/users/${id}`).expect(404);
   });
 
-  it('allows a new sign-in after the ban is lifted, but not the old token', async () => {
+  it('allows a new sign-in after the ban is lifted', async () => {
+    const user = await createBannedUser();
+
+    await runInTransaction(transaction => unbanUser(user.id, transaction));
+
+    expect(await getUsername(await signInWithWhatsApp())).toBe('ana_eats');
+  });
+
+  it('does not restore the old session when the ban is lifted', async () => {
     const user = await createBannedUser();
 
     await runInTransaction(transaction => unbanUser(user.id, transaction));
 
     await request(user).get('/me').expect(401);
-    expect(await getUsername(await signInWithWhatsApp())).toBe('ana_eats');
   });
 });

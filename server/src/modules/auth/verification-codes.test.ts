@@ -49,7 +49,15 @@ async function useUpDailyGuesses() {
 }
 
 describe('sending', () => {
-  it('sends 6 digits to the E.164 number and returns it formatted', async () => {
+  it('sends 6 digits to the E.164 number', async () => {
+    await request()
+      .post('/auth/whatsapp/codes')
+      .send({ phone: '(512) 555-0123', countryCode: 'US' });
+
+    expect(await readCode(PHONE)).toMatch(/^\d{6}$/);
+  });
+
+  it('returns the number in international format', async () => {
     const response = await request()
       .post('/auth/whatsapp/codes')
       .send({ phone: '(512) 555-0123', countryCode: 'US' });
@@ -58,7 +66,6 @@ describe('sending', () => {
       phone: '+1 512 555 0123',
       resendAfterSeconds: 30,
     });
-    expect(await readCode(PHONE)).toMatch(/^\d{6}$/);
   });
 
   it('stores neither the code nor the address', async () => {
@@ -81,15 +88,24 @@ describe('sending', () => {
     });
   });
 
-  it('sends nothing more within 30 seconds, and says how long remains', async () => {
+  it('sends no second code within 30 seconds', async () => {
     await sendWhatsAppCode();
     const sendCode = vi.spyOn(dependencies.signIn.whatsapp!, 'sendCode');
+    advanceTime({ seconds: 29 });
+
+    await sendWhatsAppCode();
+
+    expect(sendCode).not.toHaveBeenCalled();
+  });
+
+  it('returns the remaining cooldown', async () => {
+    await sendWhatsAppCode();
+
     advanceTime({ seconds: 29 });
 
     const response = await sendWhatsAppCode();
 
     expect(response.body.resendAfterSeconds).toBe(1);
-    expect(sendCode).not.toHaveBeenCalled();
   });
 
   it('sends one code for concurrent requests', async () => {

@@ -103,11 +103,18 @@ describe('GET /nearby/meals', () => {
     ).toMatchObject([{ restaurant: { distanceMeters: 4990 } }]);
   });
 
-  test('crosses a city border but not a currency border', async () => {
+  test('crosses a city border', async () => {
     const city = await createCity();
     await createPricedRestaurant(await createCity(), '5.00');
-    await createPricedRestaurant(await createCity({ currency: 'MXN' }), '6.00');
+
     expect(await listPrices(getCenterQuery(city))).toEqual(['5.00']);
+  });
+
+  test('does not cross a currency border', async () => {
+    const city = await createCity();
+
+    await createPricedRestaurant(await createCity({ currency: 'MXN' }), '6.00');
+    expect(await listPrices(getCenterQuery(city))).toEqual([]);
   });
 
   test.each([

@@ -52,7 +52,7 @@ function runCleanupJobs() {
   return runDueJobs(dependencies);
 }
 
-test('a full media directory responds with a 507 and leaves no row or file', async () => {
+test('a full media directory responds with a 507', async () => {
   simulateFullDisk();
 
   const { body } = await uploadPhoto(user, restaurant).expect(507);
@@ -61,6 +61,13 @@ test('a full media directory responds with a 507 and leaves no row or file', asy
     code: 'media_storage_failed',
     message: 'photo cannot be written to MEDIA_DIRECTORY (ENOSPC)',
   });
+});
+
+test('a full media directory leaves no row or file', async () => {
+  simulateFullDisk();
+
+  await uploadPhoto(user, restaurant).expect(507);
+
   expect(await Photo.count()).toBe(0);
   expect(listFiles()).toEqual([]);
 });
@@ -113,7 +120,7 @@ test('the cleanup job keeps the files of a stored photo', async () => {
   expect(listFiles()).toHaveLength(2);
 });
 
-test('a photo deleted while the directory is read-only is unreadable at once, and its files go later', async () => {
+test('a photo deleted while the directory is read-only is unreadable immediately', async () => {
   const photo = await createPhoto(restaurant, user, mediaStorage);
   vi.spyOn(mediaStorage, 'deleteImage').mockRejectedValueOnce(
     createSystemError('EROFS'),
@@ -122,6 +129,16 @@ test('a photo deleted while the directory is read-only is unreadable at once, an
   await request(user).delete(`/photos/${photo.id}`).expect(204);
 
   await request().get(photo.url).expect(404);
+});
+
+test('the cleanup job deletes the files of a photo deleted while the directory was read-only', async () => {
+  const photo = await createPhoto(restaurant, user, mediaStorage);
+  vi.spyOn(mediaStorage, 'deleteImage').mockRejectedValueOnce(
+    createSystemError('EROFS'),
+  );
+
+  await request(user).delete(`/photos/${photo.id}`).expect(204);
+
   await runCleanupJobs();
   expect(listFiles()).toEqual([]);
 });

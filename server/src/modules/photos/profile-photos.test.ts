@@ -46,12 +46,19 @@ test('the approved photo stays on the profile while the next is reviewed', async
   expect(await getPublicPhotoUrl()).toBe(approved.thumbnailUrl);
 });
 
-test('approving a photo replaces the previous one and deletes its files', async () => {
+test('approving a photo replaces the previous one', async () => {
   await submitApprovedPhoto();
 
   const photo = await submitApprovedPhoto();
 
   expect(await getPublicPhotoUrl()).toBe(photo.thumbnailUrl);
+});
+
+test("approving a photo deletes the previous one's files", async () => {
+  await submitApprovedPhoto();
+
+  const photo = await submitApprovedPhoto();
+
   expect(listFiles()).toEqual(Array(2).fill(expect.stringContaining(photo.id)));
 });
 

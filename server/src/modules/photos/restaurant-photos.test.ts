@@ -46,7 +46,7 @@ async function createPhotos(
 }
 
 describe('uploading', () => {
-  test('a photo is stored as pending, in two sizes', async () => {
+  test('a new photo is pending', async () => {
     const { body } = await uploadPhoto(author, restaurant, {
       category: 'front',
     }).expect(201);
@@ -56,6 +56,13 @@ describe('uploading', () => {
       category: 'front',
       url: `/media/${body.id}/full.jpg`,
     });
+  });
+
+  test('a photo is stored in two sizes', async () => {
+    await uploadPhoto(author, restaurant, {
+      category: 'front',
+    }).expect(201);
+
     expect(listFiles()).toHaveLength(2);
   });
 
@@ -88,7 +95,7 @@ describe('uploading', () => {
     expect(listFiles()).toEqual([]);
   });
 
-  test('a retry returns the first photo and stores no second one', async () => {
+  test('a retry returns the first photo', async () => {
     const first = await uploadPhoto(author, restaurant, {
       clientId: 'retry',
     }).expect(201);
@@ -97,6 +104,16 @@ describe('uploading', () => {
     }).expect(201);
 
     expect(retry.body).toEqual(first.body);
+  });
+
+  test('a retry stores no further files', async () => {
+    await uploadPhoto(author, restaurant, {
+      clientId: 'retry',
+    }).expect(201);
+    await uploadPhoto(author, restaurant, {
+      clientId: 'retry',
+    }).expect(201);
+
     expect(listFiles()).toHaveLength(2);
   });
 
@@ -158,11 +175,21 @@ describe('the photo limit', () => {
     await uploadPhoto(author, restaurant).expect(201);
   });
 
-  test('applies per user and per restaurant', async () => {
+  test('is reported once reached', async () => {
     await createPhotos(5, 'pending');
 
     expect((await getRestaurant(author)).isPhotoLimitReached).toBe(true);
+  });
+
+  test('applies per user', async () => {
+    await createPhotos(5, 'pending');
+
     await uploadPhoto(otherUser, restaurant).expect(201);
+  });
+
+  test('applies per restaurant', async () => {
+    await createPhotos(5, 'pending');
+
     await uploadPhoto(author, await createRestaurant(city)).expect(201);
   });
 });
@@ -210,7 +237,7 @@ describe('visibility', () => {
     },
   );
 
-  test('an approved photo is public and cacheable', async () => {
+  test('an approved photo is listed for guests', async () => {
     const { id, thumbnailUrl } = await createPhoto(
       restaurant,
       author,
@@ -221,11 +248,34 @@ describe('visibility', () => {
       thumbnailUrl,
       photos: [{ id, author: { username: author.username } }],
     });
+  });
+
+  test('an approved photo is publicly cacheable', async () => {
+    const { thumbnailUrl } = await createPhoto(
+      restaurant,
+      author,
+      mediaStorage,
+    );
+
     const { headers } = await request()
       .get(thumbnailUrl)
       .expect(200)
       .expect('Content-Type', 'image/jpeg');
     expect(headers['cache-control']).toContain('public, max-age=86400');
+  });
+
+  test('an approved photo supports conditional requests', async () => {
+    const { thumbnailUrl } = await createPhoto(
+      restaurant,
+      author,
+      mediaStorage,
+    );
+
+    const { headers } = await request()
+      .get(thumbnailUrl)
+      .expect(200)
+      .expect('Content-Type', 'image/jpeg');
+
     await request()
       .get(thumbnailUrl)
       .set('If-None-Match', headers.etag!)
@@ -284,7 +334,7 @@ describe('visibility', () => {
 });
 
 describe('deleting', () => {
-  test('removes the row, the files and the thumbnail', async () => {
+  test('removes the photo from the restaurant', async () => {
     const photo = await createPhoto(restaurant, author, mediaStorage);
 
     await request(author).delete(`/photos/${photo.id}`).expect(204);
@@ -293,6 +343,13 @@ describe('deleting', () => {
       photos: [],
       thumbnailUrl: null,
     });
+  });
+
+  test('removes the files', async () => {
+    const photo = await createPhoto(restaurant, author, mediaStorage);
+
+    await request(author).delete(`/photos/${photo.id}`).expect(204);
+
     expect(listFiles()).toEqual([]);
   });
 

@@ -77,13 +77,16 @@ test.each([
   expect(body.fieldErrors).toHaveProperty(fieldName);
 });
 
-test('a known chain warns the author and is flagged for the moderator', async () => {
+test('the check warns about a known chain', async () => {
   const { body } = await request(user)
     .get('/restaurants/check')
     .query({ cityId: city.id, name: 'Taco Bell' })
     .expect(200);
 
   expect(body.isSuspectedChain).toBe(true);
+});
+
+test('a known chain is flagged on creation', async () => {
   expect((await addRestaurant({ name: 'Taco Bell' })).isSuspectedChain).toBe(
     true,
   );

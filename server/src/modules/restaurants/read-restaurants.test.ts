@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 describe('GET /restaurants/{id}', () => {
-  test('returns the contacts, the city and the meals, with drinks and sides last', async () => {
+  test("returns the restaurant's details", async () => {
     const contacts = {
       phone: '+15125550142',
       website: 'https://donaluz.example',
@@ -28,6 +28,23 @@ describe('GET /restaurants/{id}', () => {
       menuUrl: null,
     };
     const restaurant = await createRestaurant(city, contacts);
+
+    const { body } = await request()
+      .get(`/restaurants/${restaurant.id}`)
+      .expect(200);
+
+    expect(body).toMatchObject({
+      ...contacts,
+      name: 'Taquería Doña Luz',
+      city: { id: city.id, currency: 'USD' },
+      hours: null,
+      meals: [],
+      photos: [],
+    });
+  });
+
+  test('lists drinks and sides after meals', async () => {
+    const restaurant = await createRestaurant(city);
     await createPrice(restaurant, {
       dishName: 'Horchata',
       price: '2.00',
@@ -40,15 +57,10 @@ describe('GET /restaurants/{id}', () => {
       .expect(200);
 
     expect(body).toMatchObject({
-      ...contacts,
-      name: 'Taquería Doña Luz',
-      city: { id: city.id, currency: 'USD' },
-      hours: null,
       meals: [
         { dishName: 'Migas plate', label: 'from_restaurant' },
         { dishName: 'Horchata' },
       ],
-      photos: [],
     });
   });
 
@@ -133,20 +145,27 @@ describe('GET /restaurants', () => {
     expect(await listNames()).toEqual(['Ávila', 'Zócalo']);
   });
 
-  test('with a position, lists the nearest first, across city borders, in one currency', async () => {
+  test('with a position, lists the nearest first, whatever their city', async () => {
     await createRestaurant(city, { name: 'Far', lat: city.lat + 0.02 });
     await createRestaurant(await createCity(), {
       name: 'Near',
       lat: city.lat + 0.001,
-    });
-    await createRestaurant(await createCity({ currency: 'MXN' }), {
-      name: 'Abroad',
     });
 
     expect(await listNames({ lat: city.lat, lng: city.lng })).toEqual([
       'Near',
       'Far',
     ]);
+  });
+
+  test('with a position, omits restaurants in another currency', async () => {
+    await createRestaurant(city, { name: 'Far', lat: city.lat + 0.02 });
+
+    await createRestaurant(await createCity({ currency: 'MXN' }), {
+      name: 'Abroad',
+    });
+
+    expect(await listNames({ lat: city.lat, lng: city.lng })).toEqual(['Far']);
   });
 
   test('pages by 200', async () => {

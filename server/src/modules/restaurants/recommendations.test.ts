@@ -71,7 +71,7 @@ test('withdrawing a recommendation removes its vote', async () => {
   expect((await listRecommendations()).items).toEqual([]);
 });
 
-test('a recommended pending restaurant is listed once for its author, and not in Local favourites', async () => {
+test('a recommended pending restaurant is listed once for its author', async () => {
   const restaurant = await createRestaurant(city, {
     status: 'pending',
     createdBy: user.id,
@@ -82,15 +82,28 @@ test('a recommended pending restaurant is listed once for its author, and not in
   expect((await listRecommendations()).items).toMatchObject([
     { isAuthor: true, restaurant: { status: 'pending' } },
   ]);
+});
+
+test('a recommended pending restaurant is not in Local favourites', async () => {
+  const restaurant = await createRestaurant(city, {
+    status: 'pending',
+    createdBy: user.id,
+  });
+
+  await recommendRestaurant(restaurant).expect(201);
+
   expect(await listFavourites()).toEqual([]);
 });
 
-test("a removed restaurant, or another user's pending one, cannot be recommended", async () => {
-  const author = await createUser();
-
+test('a removed restaurant cannot be recommended', async () => {
   await recommendRestaurant(
     await createRestaurant(city, { status: 'removed' }),
   ).expect(410);
+});
+
+test("another user's pending restaurant cannot be recommended", async () => {
+  const author = await createUser();
+
   await recommendRestaurant(
     await createRestaurant(city, { status: 'pending', createdBy: author.id }),
   ).expect(404);

@@ -154,36 +154,58 @@ describe('Heat and badges', () => {
     return (await request(user).get('/me')).body;
   }
 
-  it('awards 1 for a new price, 3 when it is verified, and 2 to the user who confirms it', async () => {
+  it('awards 4 for a new price that is then verified', async () => {
     const restaurant = await createRestaurant(await createCity());
     const [spotter, checker] = [await createUser(), await createUser()];
     await createPrice(restaurant, { userId: spotter.id });
     await createPrice(restaurant, { userId: checker.id });
 
-    expect([
-      (await getProfile(spotter)).heat,
-      (await getProfile(checker)).heat,
-    ]).toEqual([4, 2]);
+    expect((await getProfile(spotter)).heat).toBe(4);
   });
 
-  it('awards 2 for an approved photo and nothing for a pending one', async () => {
+  it('awards 2 for a confirmation', async () => {
+    const restaurant = await createRestaurant(await createCity());
+    const [spotter, checker] = [await createUser(), await createUser()];
+    await createPrice(restaurant, { userId: spotter.id });
+    await createPrice(restaurant, { userId: checker.id });
+
+    expect((await getProfile(checker)).heat).toBe(2);
+  });
+
+  it('awards 2 for an approved photo', async () => {
     const restaurant = await createRestaurant(await createCity());
     const user = await createUser();
     await createPhoto(restaurant, user, dependencies.mediaStorage);
-    await createPhoto(restaurant, user, dependencies.mediaStorage, {
-      status: 'pending',
-    });
 
     expect((await getProfile(user)).heat).toBe(2);
   });
 
-  it('awards 5 for an approved restaurant and nothing for a pending one', async () => {
+  it('awards nothing for a pending photo', async () => {
+    const restaurant = await createRestaurant(await createCity());
+    const user = await createUser();
+
+    await createPhoto(restaurant, user, dependencies.mediaStorage, {
+      status: 'pending',
+    });
+
+    expect((await getProfile(user)).heat).toBe(0);
+  });
+
+  it('awards 5 for an approved restaurant', async () => {
     const city = await createCity();
     const user = await createUser();
     await createRestaurant(city, { createdBy: user.id });
-    await createRestaurant(city, { createdBy: user.id, status: 'pending' });
 
     expect((await getProfile(user)).heat).toBe(5);
+  });
+
+  it('awards nothing for a pending restaurant', async () => {
+    const city = await createCity();
+    const user = await createUser();
+
+    await createRestaurant(city, { createdBy: user.id, status: 'pending' });
+
+    expect((await getProfile(user)).heat).toBe(0);
   });
 
   it('counts a confirmation from a menu scan toward every badge', async () => {

@@ -32,8 +32,8 @@ async function setUpVoting() {
 }
 
 describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
-  it('stores a vote and returns the new count', async () => {
-    const { sendVote, getItem, item } = await setUpVoting();
+  it('returns the new count', async () => {
+    const { sendVote, item } = await setUpVoting();
 
     const response = await sendVote({ value: 1 }).expect(200);
 
@@ -43,6 +43,13 @@ describe('PUT /foodlists/{id}/items/{restaurantId}/vote', () => {
       myVote: 1,
       isRemoved: false,
     });
+  });
+
+  it('stores the vote', async () => {
+    const { sendVote, getItem } = await setUpVoting();
+
+    await sendVote({ value: 1 }).expect(200);
+
     expect(await getItem()).toMatchObject({ netVotes: 1, myVote: 1 });
   });
 

@@ -2,23 +2,27 @@ import { spawnSync } from 'node:child_process';
 import sql from 'sql-template-tag';
 import { expect, test, vi } from 'vitest';
 import { runInTransaction } from '../../database/connection.js';
-import { executeStatement, selectRows } from '../../database/query.js';
+import { executeStatement } from '../../database/query.js';
 import { lockRestaurants } from '../../modules/restaurant-changes/queries.js';
 import { getDateDaysAgo } from '../../time.js';
 import { createTestEnvironment } from '../app.js';
-import { setCurrentTime, useTestDatabase } from '../database.js';
+import {
+  setCurrentTime,
+  useTestDatabase,
+  waitForBlockedQueries,
+} from '../database.js';
 import {
   createCity,
-  createUser,
   createPrice,
   createRestaurant,
+  createUser,
 } from '../factories.js';
 import { startProductionServer } from '../server-process.js';
 
 const databaseUrl = useTestDatabase();
 const POLLING = { timeout: 30_000 };
 
-test('SIGTERM lets a request in progress finish, then exits with status 0', async () => {
+test('SIGTERM shuts the server down gracefully during a request', async () => {
   const restaurant = await createRestaurant(await createCity());
   const { token } = await createUser();
   const server = await startProductionServer(databaseUrl);
@@ -37,8 +41,7 @@ test('SIGTERM lets a request in progress finish, then exits with status 0', asyn
         price: '5',
       }),
     });
-    const waitingQuery = sql`SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-    await expect.poll(() => selectRows(waitingQuery), POLLING).toHaveLength(1);
+    await waitForBlockedQueries(1);
     const exit = server.stop();
     await vi.waitFor(
       () => expect(fetch(`${server.origin}/health`)).rejects.toThrow(),

@@ -245,7 +245,7 @@ describe('the activity log', () => {
     await request().get(`/foodlists/${list.id}`).expect(200);
   });
 
-  test('keeps its entries but no name or address of a deleted account', async () => {
+  async function deleteLoggedAccounts() {
     const { author, photo, browser } = await createFixture();
     await browser.post('/photos/review', { ...APPROVAL, photoIds: photo.id });
     await browser.post(`/members/${author.id}/ban`);
@@ -255,9 +255,19 @@ describe('the activity log', () => {
     await runInTransaction(transaction =>
       deleteAccount(browser.user.id, mediaStorage, transaction),
     );
-    for (const text of [author.username, browser.user.username, TEAM_EMAIL]) {
+    return [author.username, browser.user.username, TEAM_EMAIL];
+  }
+
+  test('keeps no name or email address of a deleted account', async () => {
+    const personalTexts = await deleteLoggedAccounts();
+    for (const text of personalTexts) {
       expect(await listTablesContaining(text)).toEqual([]);
     }
+  });
+
+  test('keeps the entries of a deleted account', async () => {
+    await deleteLoggedAccounts();
+
     expect(await TeamAction.count()).toBe(3);
   });
 });

@@ -42,7 +42,7 @@ describe('GET /lists/{id}', () => {
     expect(await getPage(list)).toMatch(/\$8\.50.*Said in the thread/s);
   });
 
-  it('links to directions and to the list in the app', async () => {
+  it('links to directions', async () => {
     const { list } = await createListedRestaurant();
 
     const page = await getPage(list);
@@ -51,6 +51,13 @@ describe('GET /lists/{id}', () => {
       'href="https://maps.apple.com/?daddr=30.2672,-97.7431"',
     );
     expect(page).toContain('destination=30.2672,-97.7431"');
+  });
+
+  it('links to the list in the app', async () => {
+    const { list } = await createListedRestaurant();
+
+    const page = await getPage(list);
+
     expect(page).toContain(`href="fairplate://lists/${list.id}"`);
   });
 

@@ -232,7 +232,7 @@ describe('Google', () => {
     expect(await Identity.count({ where: { provider: 'google' } })).toBe(0);
   });
 
-  it('links an address outside Gmail after our code, and asks for it only once', async () => {
+  it('links an address outside Gmail once our code has proven it', async () => {
     const claims = { email: EMAIL, email_verified: true };
     await register(await signInWithEmail());
     const grant = await getGoogleGrant(claims);

@@ -136,18 +136,25 @@ describe('editing', () => {
     [{ position: '-97.74, 30.27' }, 'Enter latitude and longitude'],
     [{ position: '' }, 'A listed restaurant needs coordinates'],
     [{ address: 'a\0b' }, 'must not contain NUL'],
-  ])(
-    '%j is rejected with its cause, and the typed name is kept',
-    async (fields, message) => {
-      const { restaurant, path, browser } = await createFixture();
-      const { text } = await browser
-        .post(path, { ...DETAILS, ...fields })
-        .expect(422);
-      expect(text).toContain(message);
-      expect(text).toContain('value="Casa Luz"');
-      expect((await restaurant.reload()).name).toBe('Taquería Doña Luz');
-    },
-  );
+  ])('%j is rejected with its cause', async (fields, message) => {
+    const { restaurant, path, browser } = await createFixture();
+    const { text } = await browser
+      .post(path, { ...DETAILS, ...fields })
+      .expect(422);
+    expect(text).toContain(message);
+
+    expect((await restaurant.reload()).name).toBe('Taquería Doña Luz');
+  });
+
+  test('a rejected form keeps the typed values', async () => {
+    const { path, browser } = await createFixture();
+
+    const { text } = await browser
+      .post(path, { ...DETAILS, phone: '555' })
+      .expect(422);
+
+    expect(text).toContain('value="Casa Luz"');
+  });
 
   test('a missing minus sign is rejected', async () => {
     const { path, browser } = await createFixture(UNLOCATED);
