@@ -225,6 +225,19 @@ describe('the price', () => {
     expect(isMeal(createDish('Burrito', 0.01), MAINS, '9.00')).toBe(true);
   });
 
+  test('of junk reports does not make a side a meal', () => {
+    const junk = ['Burrito', 'Pizza', 'Hot dog'].map(name =>
+      createDish(name, 0.01),
+    );
+    expect(
+      isMeal(createDish('Mushrooms', 3), [...MAINS, ...junk], '9.00'),
+    ).toBe(false);
+  });
+
+  test('beside the reference price alone does not make a lunch a non-meal', () => {
+    expect(isMeal(createDish('Lunch plate', 3), [], '9.00')).toBe(true);
+  });
+
   test('makes plain noodles a side', () => {
     expect(isMeal(createDish('Noodles', 3), MAINS)).toBe(false);
   });

@@ -1,3 +1,4 @@
+import { isFarBelowReference } from '../../domain/compare-prices.js';
 import { type MenuDish, parseName } from './parse-name.js';
 import { NAME_SCORES, scoreName, scoreSection } from './score-text.js';
 
@@ -75,17 +76,11 @@ function scoreTexts(dishes: PricedDish[], countryCode: string): ScoredDish[] {
   }));
 }
 
-/** What a cheap meal costs at the restaurant: by its clear meals, else by the city and its drinks and desserts, else by its other dishes. */
+/** What a cheap meal costs at a restaurant with too few clear meals to show it. */
 function estimateMealPrice(
   dishes: ScoredDish[],
   referencePrice: string | null,
 ): number | undefined {
-  const mealPrice = getLowerQuartile(
-    dishes.filter(dish => dish.textScore >= CLEAR_SCORE),
-  );
-  if (mealPrice !== undefined) {
-    return mealPrice;
-  }
   const sidePrice = getLowerQuartile(
     dishes.filter(dish => dish.textScore <= DRINK_OR_DESSERT_SCORE),
   );
@@ -108,20 +103,27 @@ function hasOnlyDrinksAndDesserts(dishes: ScoredDish[]): boolean {
   );
 }
 
-function scorePrice(
-  { price, nameScore }: ScoredDish,
-  mealPrice: number | undefined,
-): number {
-  if (!mealPrice) {
-    return 0;
-  }
-  const score = Math.min(
-    SCORE_PER_PRICE_DOUBLING *
-      Math.log2(price / mealPrice / NEUTRAL_PRICE_RATIO),
-    MAX_PRICE_SCORE,
+function scorePrice(price: number, mealPrice: number | undefined): number {
+  return mealPrice
+    ? Math.min(
+        SCORE_PER_PRICE_DOUBLING *
+          Math.log2(price / mealPrice / NEUTRAL_PRICE_RATIO),
+        MAX_PRICE_SCORE,
+      )
+    : 0;
+}
+
+/** Leaves out unbelievable prices, so that junk reports cannot make sides look like meals. */
+function listClearMeals(
+  dishes: ScoredDish[],
+  referencePrice: string | null,
+): ScoredDish[] {
+  return dishes.filter(
+    ({ price, textScore }) =>
+      textScore >= CLEAR_SCORE &&
+      (referencePrice === null ||
+        !isFarBelowReference(String(price), referencePrice)),
   );
-  // The price alone never overrules the name of a dish: a burrito at 0.01 is a wrong price, not a side.
-  return nameScore >= NAME_SCORES.dish ? Math.max(score, -nameScore) : score;
 }
 
 /**
@@ -136,16 +138,30 @@ export function classifyDishes(
   if (hasOnlyDrinksAndDesserts(scoredDishes)) {
     return dishes.map(() => true);
   }
-  const mealPrice = estimateMealPrice(scoredDishes, referencePrice);
-  const getScore = (dish: ScoredDish) =>
-    dish.textScore + scorePrice(dish, mealPrice);
-  const clearMealPrices = scoredDishes
-    .filter(dish => dish.textScore >= CLEAR_SCORE && getScore(dish) >= 0)
+  const clearMeals = listClearMeals(scoredDishes, referencePrice);
+  const knownMealPrice = getLowerQuartile(clearMeals);
+  const mealPrice =
+    knownMealPrice ?? estimateMealPrice(scoredDishes, referencePrice);
+  // A price never overrules the name of a dish: a burrito at 0.01 is a wrong price, not a side. An estimated price does
+  // not overrule any clear name.
+  const decisiveNameScore = knownMealPrice ? NAME_SCORES.dish : CLEAR_SCORE;
+  const getScore = ({ price, nameScore, textScore }: ScoredDish) =>
+    textScore +
+    Math.max(
+      scorePrice(price, mealPrice),
+      nameScore >= decisiveNameScore ? -nameScore : -Infinity,
+    );
+  const mealPrices = clearMeals
+    .filter(dish => getScore(dish) >= 0)
     .map(dish => dish.price);
   const lowestMealPrice =
-    clearMealPrices.length < MIN_SAMPLE_SIZE ? 0 : Math.min(...clearMealPrices);
+    mealPrices.length < MIN_SAMPLE_SIZE ? 0 : Math.min(...mealPrices);
   return scoredDishes.map(
     dish =>
-      getScore(dish) + (dish.price < lowestMealPrice ? UNDERCUT_SCORE : 0) < 0,
+      getScore(dish) +
+        (dish.price < lowestMealPrice && dish.nameScore < decisiveNameScore
+          ? UNDERCUT_SCORE
+          : 0) <
+      0,
   );
 }

@@ -1,5 +1,10 @@
 import { normalizeSearchText } from '../../domain/search-text.js';
-import type { Category, Vocabulary } from './vocabulary/categories.js';
+import {
+  type Category,
+  type Food,
+  getFood,
+  type Vocabulary,
+} from './vocabulary/categories.js';
 import { english, VOCABULARIES } from './vocabulary/index.js';
 
 export interface Term {
@@ -7,6 +12,7 @@ export interface Term {
   key: string;
   wordCount: number;
   category: Category;
+  food: Food | undefined;
   vocabulary: Vocabulary;
 }
 
@@ -39,7 +45,13 @@ function indexTerm(
 ): void {
   const key = normalizeSearchText(spelling);
   const [firstWord = '', ...otherWords] = key.split(' ');
-  const term = { key, wordCount: otherWords.length + 1, category, vocabulary };
+  const term = {
+    key,
+    wordCount: otherWords.length + 1,
+    category,
+    food: getFood(category),
+    vocabulary,
+  };
   addToIndex(wholeTerms, key, term);
   if (spelling.startsWith('*')) {
     addToIndex(suffixTerms, key.slice(-MIN_AFFIX_LENGTH), term);

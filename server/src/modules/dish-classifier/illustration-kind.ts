@@ -1,18 +1,10 @@
-import type { Term } from './find-terms.js';
 import {
   findMainHead,
-  getRole,
+  hasRole,
   type MenuDish,
   parseName,
 } from './parse-name.js';
-import {
-  getFoodDefinition,
-  type IllustrationKind,
-} from './vocabulary/categories.js';
-
-function getTermIllustration(term: Term | undefined): IllustrationKind | null {
-  return (term && getFoodDefinition(term.category)?.illustration) ?? null;
-}
+import type { IllustrationKind } from './vocabulary/categories.js';
 
 /** The picture that stands for a dish, or null if its name and section suggest none. */
 export function getIllustrationKind(
@@ -21,17 +13,19 @@ export function getIllustrationKind(
 ): IllustrationKind | null {
   const name = parseName(dishName, countryCode);
   const head = findMainHead(name);
-  const sectionHeads = section ? parseName(section, countryCode).heads : [];
-  const sectionHead = sectionHeads.length === 1 ? sectionHeads[0] : undefined;
-  const otherTerms = name.phrases
-    .flat()
-    .filter(term => ['dish', 'protein'].includes(getRole(term) ?? ''));
+  const nameTerms = [
+    ...(head ? [head] : []),
+    ...name.phrases.flat().filter(term => hasRole([term], 'dish', 'protein')),
+  ];
+  const sectionHeads = parseName(section ?? '', countryCode).heads;
+  // A heading of several parts does not say which one applies.
+  const sectionTerms = sectionHeads.length === 1 ? sectionHeads : [];
   // Under "Pizzas" or "Salads", a name such as "Chicken" or "Margarita" gives only the topping.
   const isTopping =
-    ['dish', 'light', 'filled'].includes(getRole(sectionHead) ?? '') &&
-    !['dish', 'light', 'side', 'dessert'].includes(getRole(head) ?? '');
-  const candidates = isTopping
-    ? [sectionHead, head]
-    : [head, ...otherTerms, sectionHead];
-  return candidates.map(getTermIllustration).find(Boolean) ?? null;
+    hasRole(sectionTerms, 'dish', 'light', 'filled') &&
+    !hasRole(nameTerms, 'dish', 'light', 'side', 'dessert');
+  const terms = isTopping
+    ? [...sectionTerms, ...nameTerms]
+    : [...nameTerms, ...sectionTerms];
+  return terms.map(term => term.food?.illustration).find(Boolean) ?? null;
 }

@@ -1,9 +1,5 @@
 import { findTerms, type Term } from './find-terms.js';
-import {
-  type Category,
-  type FoodRole,
-  getFoodDefinition,
-} from './vocabulary/categories.js';
+import type { Category, FoodRole } from './vocabulary/categories.js';
 
 export interface MenuDish {
   dishName: string;
@@ -26,15 +22,11 @@ const REMARK_SEPARATOR = /[()[\]:]|\s[-–—|]\s/;
 const VIETNAMESE_LETTER = /[ơư\u1ea0-\u1ef9]/i;
 
 export function getRole(term: Term | undefined): FoodRole | undefined {
-  return term && getFoodDefinition(term.category)?.role;
-}
-
-export function isStaple(term: Term | undefined): boolean {
-  return !!term && getFoodDefinition(term.category)?.isStaple === true;
+  return term?.food?.role;
 }
 
 export function hasRole(terms: Term[], ...roles: FoodRole[]): boolean {
-  return terms.some(term => roles.some(role => role === getRole(term)));
+  return terms.some(({ food }) => food && roles.includes(food.role));
 }
 
 export function hasCategory(terms: Term[], category: Category): boolean {

@@ -4,7 +4,6 @@ import {
   getRole,
   hasCategory,
   hasRole,
-  isStaple,
   listTerms,
   type ParsedName,
 } from './parse-name.js';
@@ -97,7 +96,7 @@ function scoreFoods(name: ParsedName): number {
       if (hasRole(name.phrases.flat(), 'dessert')) {
         return CONFLICT_SCORE;
       }
-      return isStaple(head) ? STAPLE_SCORE : NAME_SCORES.dish;
+      return head?.food?.isStaple ? STAPLE_SCORE : NAME_SCORES.dish;
     case 'protein':
       return hasDish || hasRole(terms, 'side', 'filled')
         ? COMPOSED_DISH_SCORE

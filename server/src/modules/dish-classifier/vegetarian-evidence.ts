@@ -6,7 +6,6 @@ import {
   type ParsedName,
   parseName,
 } from './parse-name.js';
-import { getFoodDefinition } from './vocabulary/categories.js';
 
 /** "(V)", "[VG]", "(GF, VE)" or a symbol. "(VO)" offers an option, and does not match. */
 const MENU_MARK =
@@ -20,10 +19,6 @@ const REMARK_COMMA = /,(?= *\p{L}{5,}$)/u;
 const CHAY_HOMOGRAPH = /ch[áàảãạâấầẩẫậ]y/giu;
 const NO_COUNTRY = '';
 
-function isMeat(term: Term): boolean {
-  return getFoodDefinition(term.category)?.isMeat === true;
-}
-
 function isMarker(term: Term): boolean {
   return term.category === 'vegetarian' || term.category === 'veg';
 }
@@ -33,7 +28,8 @@ function namesRealMeat(terms: Term[]): boolean {
   return (
     !hasCategory(terms, 'vegetarian') &&
     terms.some(
-      (term, index) => isMeat(term) && terms[index - 1]?.category !== 'veg',
+      (term, index) =>
+        term.food?.isMeat && terms[index - 1]?.category !== 'veg',
     )
   );
 }
@@ -59,9 +55,9 @@ function isVegetarianName(name: ParsedName): boolean {
 /** "Vegan & vegetarian" covers every dish under it, but "Salads & vegetarian" does not. */
 function isVegetarianSection(section: ParsedName): boolean {
   return (
-    !isContradicted(section) &&
     (section.phrases.every(phrase => phrase.some(isMarker)) ||
-      hasVegetarianRemark(section))
+      hasVegetarianRemark(section)) &&
+    !isContradicted(section)
   );
 }
 
@@ -82,8 +78,8 @@ export function hasVegetarianEvidence({
   }
   const name = parseText(dishName);
   return (
-    !isContradicted(name) &&
     (isVegetarianName(name) ||
-      (!!section && isVegetarianSection(parseText(section))))
+      (!!section && isVegetarianSection(parseText(section)))) &&
+    !isContradicted(name)
   );
 }

@@ -18,9 +18,9 @@ export type FoodRole =
   | 'dessert'
   | 'drink';
 
-interface FoodDefinition {
+export interface Food<Illustration = IllustrationKind> {
   role: FoodRole;
-  illustration: string | null;
+  illustration: Illustration | null;
   isMeat?: true;
   /** A dish that is also sold in a small portion, as a side. */
   isStaple?: true;
@@ -84,7 +84,7 @@ export const FOOD_CATEGORIES = {
   cocktail: { role: 'drink', illustration: 'cocktail' },
   softDrink: { role: 'drink', illustration: 'soft_drink' },
   drink: { role: 'drink', illustration: null },
-} as const satisfies Record<string, FoodDefinition>;
+} as const satisfies Record<string, Food<string>>;
 
 export type FoodCategory = keyof typeof FOOD_CATEGORIES;
 export type IllustrationKind = NonNullable<
@@ -126,9 +126,8 @@ export interface Vocabulary {
   terms: Partial<Record<Category, string>>;
 }
 
-export function getFoodDefinition(
-  category: Category,
-): (FoodDefinition & { illustration: IllustrationKind | null }) | undefined {
+/** Undefined for a marker. */
+export function getFood(category: Category): Food | undefined {
   return category in FOOD_CATEGORIES
     ? FOOD_CATEGORIES[category as FoodCategory]
     : undefined;
