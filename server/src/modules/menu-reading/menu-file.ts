@@ -27,6 +27,8 @@ export interface MenuDocument {
   /** The pages of a PDF, or the image, as JPEG files for the reviewer. */
   images: Uint8Array[];
   links: PageLink[];
+  /** The page's `<base>`, against which its links resolve. */
+  baseHref?: string;
 }
 
 /** The file cannot be read. The message is for the person who supplied it, and names the cause. */

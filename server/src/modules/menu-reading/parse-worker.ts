@@ -10,6 +10,7 @@ import {
   type MenuDocument,
   type MenuFile,
 } from './menu-file.js';
+import { isMenu } from './is-menu.js';
 import type { MenuLocale } from './menu-item.js';
 import { readPdfText } from './read-pdf.js';
 import { readCsv, readExcel } from './tables/read-spreadsheet.js';
@@ -46,7 +47,11 @@ async function parsePdf(
   content: Uint8Array,
   locale: MenuLocale,
 ): Promise<ParsedFile> {
-  const { items, scannedPageNumbers } = await readPdfText(content, locale);
+  const { items: textItems, scannedPageNumbers } = await readPdfText(
+    content,
+    locale,
+  );
+  const items = isMenu(textItems, locale) ? textItems : [];
   const hasScans = scannedPageNumbers.length > 0;
   // Text recognition needs the default, higher resolution.
   const images =

@@ -1,5 +1,4 @@
 import { loadBuffer, type CheerioAPI } from 'cheerio';
-import { findTerms } from '../../dish-classifier/index.js';
 import { cleanText } from '../../text/schemas.js';
 import {
   createDocument,
@@ -7,34 +6,15 @@ import {
   type MenuFile,
   type PageLink,
 } from '../menu-file.js';
-import type { MenuItem, MenuLocale } from '../menu-item.js';
+import { isMenu } from '../is-menu.js';
+import type { MenuLocale } from '../menu-item.js';
 import { readCells } from '../text/read-cells.js';
 import type { TextCell } from '../text/text-cell.js';
 import { listCells } from './list-cells.js';
 import { readSchemaOrgMenu } from './schema-org.js';
 
-const MIN_MENU_ITEMS = 3;
-const MIN_FOOD_SHARE = 0.3;
-/** A long list of prices needs fewer known words, since its language may be missing from the vocabulary. */
-const MIN_LONG_MENU_ITEMS = 20;
-const MIN_LONG_MENU_FOOD_SHARE = 0.08;
 const MENU_TITLE_PATTERN =
   /\b(breakfast|brunch|lunch|dinner|kids|catering|happy hour|take-?(?:out|away)|sunday|bar|mittag|almuerzo|cena)/i;
-
-/** Whether `items` are food and drink, as opposed to other text that stands beside numbers. */
-function isMenu(items: MenuItem[], { countryCode }: MenuLocale): boolean {
-  const isLong = items.length >= MIN_LONG_MENU_ITEMS;
-  const foodCount = items.filter(
-    ({ name, section }) =>
-      findTerms(`${name} ${section ?? ''}`, countryCode).length > 0 ||
-      (isLong && /^[^\p{Script=Latin}]+$/u.test(name)),
-  ).length;
-  const minShare = isLong ? MIN_LONG_MENU_FOOD_SHARE : MIN_FOOD_SHARE;
-  return (
-    items.length >= MIN_MENU_ITEMS &&
-    foodCount >= Math.max(2, minShare * items.length)
-  );
-}
 
 function listLinks($: CheerioAPI): PageLink[] {
   const list = (selector: string, kind: PageLink['kind']) =>
@@ -115,5 +95,6 @@ export function readHtml(
     items: items.map(item => ({ ...item, menuTitle })),
     text: joinLines(cells),
     links: listLinks($),
+    baseHref: $('base').attr('href'),
   });
 }
