@@ -64,8 +64,3 @@ export async function selectRowSets<RowSets extends Record<string, object[]>>(
   assert(rowSets);
   return rowSets;
 }
-
-/** Binds `value` in a subquery. For a selective value that it can see, the planner would plan every execution anew. */
-export function hideTextFromPlanner(value: string | null): Sql {
-  return sql`(SELECT ${value}::text)`;
-}

@@ -1,5 +1,6 @@
 import type { Transaction } from 'sequelize';
-import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { avoidNullParameter } from '../../database/planner-workarounds.js';
 import { selectRows } from '../../database/query.js';
 import type { Viewer } from '../../http/authentication.js';
 import { PAGE_SIZE } from '../../http/pagination.js';
@@ -54,21 +55,25 @@ export async function hasVisibleItems(
   return rows.length > 0;
 }
 
-// A guest gets literals here and in `buildMyVote`: with a bound NULL, PostgreSQL would plan the query on every request.
 function buildListColumns(viewer: Viewer | null): Sql {
-  const isFollowing = viewer
-    ? sql`EXISTS (SELECT FROM follows WHERE follower_id = ${viewer.id} AND target_type = 'list' AND target_id = foodlists.id)`
-    : sql`false`;
+  const isFollowing = avoidNullParameter(
+    viewer,
+    ({ id }) =>
+      sql`EXISTS (SELECT FROM follows WHERE follower_id = ${id} AND target_type = 'list' AND target_id = foodlists.id)`,
+    sql`false`,
+  );
   return sql`foodlists.id, title, official, from_thread AS "fromThread", follower_count AS "followerCount",
     updated_at AS "updatedAt", ${isFollowing} AS "isFollowing"`;
 }
 
 function buildMyVote(viewer: Viewer | null): Sql {
-  return viewer
-    ? sql`COALESCE((
-        SELECT value FROM votes WHERE restaurant_id = restaurants.id AND user_id = ${viewer.id} AND list_id = list_items.list_id
-      ), 0)`
-    : sql`0`;
+  return avoidNullParameter(
+    viewer,
+    ({ id }) => sql`COALESCE((
+        SELECT value FROM votes WHERE restaurant_id = restaurants.id AND user_id = ${id} AND list_id = list_items.list_id
+      ), 0)`,
+    sql`0`,
+  );
 }
 
 export async function findListRow(
@@ -112,7 +117,7 @@ export function listSummaryRows(
     JOIN foodlists ON foodlists.id = source.list_id AND published_at IS NOT NULL
     JOIN cities ON cities.id = foodlists.city_id
     ${after ? sql`WHERE (sorted_at, foodlists.id) < (${after[0]}, ${after[1]})` : empty}
-    ORDER BY sorted_at DESC, foodlists.id DESC LIMIT ${raw(String(PAGE_SIZE + 1))}`);
+    ORDER BY sorted_at DESC, foodlists.id DESC LIMIT ${PAGE_SIZE + 1}`);
 }
 
 export function buildCityListsQuery(cityId: string): Sql {

@@ -1,4 +1,4 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import type { Position } from '../../domain/distance.js';
 import type { Viewer } from '../../http/authentication.js';
@@ -31,18 +31,18 @@ export function findListedRows(
   { cityId, position }: RestaurantScope,
   offset: number,
 ): Promise<ListItemRow[]> {
-  const page = sql`LIMIT ${raw(String(PICKER_PAGE_SIZE + 1))} OFFSET ${offset}`;
+  const page = sql`LIMIT ${PICKER_PAGE_SIZE + 1} OFFSET ${offset}`;
   if (!position) {
     return selectRows(sql`SELECT ${buildListItemColumns(null)} FROM ${RESTAURANT_TABLES}
       WHERE restaurants.status = 'active' AND restaurants.city_id = ${cityId}
       ORDER BY restaurants.search_text, restaurants.id ${page}`);
   }
-  // The filters stay outside the nearest-first scan. Inside it, the planner sorts every restaurant in the radius instead.
+  // The inner limit ends the nearest-first scan, which would otherwise continue past the radius until a page is full.
   return selectRows(sql`SELECT ${buildListItemColumns(position)}
     FROM (
       SELECT * FROM (
         SELECT *, position <-> ${buildPoint(position)} AS distance FROM restaurant_summaries
-        WHERE is_listed ORDER BY distance LIMIT ${raw(String(MAX_NEAREST_COUNT))}
+        WHERE is_listed ORDER BY distance LIMIT ${MAX_NEAREST_COUNT}
       ) summaries
       WHERE distance <= ${MAX_DISTANCE_METERS} AND ${buildCityCurrencyCondition(cityId)} ORDER BY distance ${page}
     ) summaries

@@ -1,5 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { hideTextFromPlanner, selectRowSets } from '../../database/query.js';
+import { hideTextFromPlanner } from '../../database/planner-workarounds.js';
+import { selectRowSets } from '../../database/query.js';
 import { presentMeal, type MealRow } from '../cards/meal-response.js';
 import { buildRestaurantCardColumns, MEAL_COLUMNS } from '../cards/queries.js';
 import {

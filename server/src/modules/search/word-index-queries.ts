@@ -1,5 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { hideTextFromPlanner } from '../../database/query.js';
+import { hideTextFromPlanner } from '../../database/planner-workarounds.js';
 import type { Viewer } from '../../http/authentication.js';
 import { listWholeWords, toLikePattern } from './terms.js';
 

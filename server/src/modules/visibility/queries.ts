@@ -4,9 +4,8 @@ import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
 
-/** An array for `ANY`. The subquery hides its length from the planner, which would otherwise plan every execution anew. */
 export function buildBlockedUserIds(viewer: Viewer): Sql {
-  return sql`(SELECT ${viewer.blockedUserIds}::uuid[])::uuid[]`;
+  return sql`${viewer.blockedUserIds}::uuid[]`;
 }
 
 /** A condition on `restaurants`: a pending restaurant exists only for its author. A removed one keeps its page. */
@@ -28,11 +27,11 @@ export function buildMealVisibilityCondition(viewer: Viewer | null): Sql {
 
 /** A condition on `photos`: an unapproved photo is visible only to its author, and a blocked or banned user's is hidden. */
 export function buildPhotoVisibilityCondition(viewer: Viewer | null): Sql {
-  const isNotBanned = buildNotBannedCondition(sql`photos.user_id`);
+  const notBannedCondition = buildNotBannedCondition(sql`photos.user_id`);
   return viewer
-    ? sql`(photos.status = 'approved' OR photos.user_id = ${viewer.id}) AND ${isNotBanned}
+    ? sql`(photos.status = 'approved' OR photos.user_id = ${viewer.id}) AND ${notBannedCondition}
         AND photos.user_id <> ALL(${buildBlockedUserIds(viewer)})`
-    : sql`photos.status = 'approved' AND ${isNotBanned}`;
+    : sql`photos.status = 'approved' AND ${notBannedCondition}`;
 }
 
 /** A condition on `users`. A ban hides a profile from everyone, and a block hides each side's from the other. */

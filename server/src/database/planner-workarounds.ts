@@ -1,0 +1,43 @@
+// PostgreSQL plans a prepared statement once, for average parameters, unless it estimates that planning each execution
+// for its actual parameters is cheaper. Both estimates can be wrong, and these helpers correct them. Add one only if
+// it saves at least 20% of a route's time; docs/performance.md has the measurements.
+import sql, { raw, type Sql } from 'sql-template-tag';
+
+/**
+ * `condition`, in a form that the planner expects half of all rows to pass. Where it expects a single row, it reads and
+ * sorts every candidate instead of reading the head of an index.
+ */
+export function hideSelectivity(condition: Sql): Sql {
+  return sql`COALESCE(${condition}, false)`;
+}
+
+/** `expression` in a subquery, which is evaluated once. For a selective value that it can see, the planner replans. */
+export function hideFromPlanner(expression: Sql): Sql {
+  return sql`(SELECT ${expression})`;
+}
+
+export function hideTextFromPlanner(value: string | null): Sql {
+  return hideFromPlanner(sql`${value}::text`);
+}
+
+/** A LIMIT as a literal. The planner takes a bound one as a tenth of the rows, overestimates the joins, and replans. */
+export function buildLiteralLimit(rowCount: number): Sql {
+  return raw(String(rowCount));
+}
+
+/** `buildExpression(value)`, or `fallback` for null. A bound NULL lets the planner drop a subquery, so it replans. */
+export function avoidNullParameter<Value>(
+  value: Value | null,
+  buildExpression: (value: Value) => Sql,
+  fallback: Sql,
+): Sql {
+  return value === null ? fallback : buildExpression(value);
+}
+
+/**
+ * The row `(rank, id)` as an exclusive upper bound, where NULLs mean no bound. They become sentinel values above every
+ * rank, because a condition of the form `bound IS NULL OR …` cannot end an index scan.
+ */
+export function buildOptionalUpperBound(rank: Sql, id: Sql): Sql {
+  return sql`(COALESCE(${rank}, 2147483647), COALESCE(${id}, '00000000-0000-0000-0000-000000000000'))`;
+}
