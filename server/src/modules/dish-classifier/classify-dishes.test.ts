@@ -51,7 +51,7 @@ describe.each([
   ],
   [
     'IN',
-    'Masala dosa; Vada pav; Veg thali; Paneer butter masala; Egg fried rice; Idli sambar; Chole bhature; Dal khichdi; Chicken roll',
+    'Masala dosa; Misal pav; Rajma rice; Vada pav; Veg thali; Paneer butter masala; Egg fried rice; Idli sambar; Chole bhature; Dal khichdi; Chicken roll',
     'Butter naan; Masala papad; Masala chai; Jeera rice; Sweet lassi; Extra pav; Pani puri; Chicken biryani 1 kg',
   ],
   [
@@ -97,7 +97,7 @@ describe.each([
   [
     'DE',
     'Jägerschnitzel mit Pommes; Currywurst; Käsespätzle; Dönerteller; Hähnchenbrustfilet; Flammkuchen',
-    'Apfelschorle; Pommes frites; Beilagensalat; Käsekuchen; Kinderschnitzel; Knoblauchsoße; Hefeweizen 0,5 l',
+    'Apfelschorle; Pommes frites; Beilagensalat; Käsekuchen; Kinderschnitzel; Knoblauchsoße; Hefeweizen; Hausmarke 0,5 l',
   ],
   [
     'NL',
@@ -238,9 +238,12 @@ describe('the price', () => {
     expect(isMeal(createDish('Lunch plate', 3), [], '9.00')).toBe(true);
   });
 
-  test('makes plain noodles a side', () => {
-    expect(isMeal(createDish('Noodles', 3), MAINS)).toBe(false);
-  });
+  test.each(['Noodles', 'Curry', 'Torta della nonna'])(
+    'makes a cheap %j a non-meal',
+    name => {
+      expect(isMeal(createDish(name, 3), MAINS)).toBe(false);
+    },
+  );
 
   test('does not make a wine a meal, however high', () => {
     expect(isMeal(createDish('Pinot noir', 60), MAINS)).toBe(false);

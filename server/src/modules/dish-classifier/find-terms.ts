@@ -21,6 +21,8 @@ const MIN_FOREIGN_WORD_LENGTH = 4;
 const MIN_FOREIGN_AFFIX_LENGTH = 6;
 const MIN_AFFIX_LENGTH = 3;
 const DIGIT_BEFORE_UNIT = /\d(?=(ml|cl|kg)\b)/gi;
+/** "0,5 l". A lone "l" is a size. */
+const LITRES = /\d[.,]\d+ ?l\b/gi;
 
 const wholeTerms = new Map<string, Term[]>();
 /** By their first `MIN_AFFIX_LENGTH` letters, longest first. */
@@ -149,7 +151,7 @@ function findTermAt(
 /** The vocabulary's terms in `text`, in order. Where terms overlap, the earliest wins. */
 export function findTerms(text: string, countryCode: string): Term[] {
   const words = normalizeSearchText(
-    text.replace(DIGIT_BEFORE_UNIT, '$& '),
+    text.replace(LITRES, ' litre').replace(DIGIT_BEFORE_UNIT, '$& '),
   ).split(' ');
   const terms: Term[] = [];
   let index = 0;

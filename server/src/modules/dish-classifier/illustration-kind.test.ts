@@ -5,7 +5,7 @@ test.each([
   ['Bacon cheeseburger and fries', 'US', 'burger'],
   ['Two al pastor tacos', 'US', 'taco'],
   ['Pork bánh mì', 'US', 'sandwich'],
-  ['Chicken noodle soup', 'US', 'noodles'],
+  ['Beef noodle soup', 'US', 'noodles'],
   ['Falafel plate', 'US', 'falafel'],
   ['Fried chicken dinner', 'US', 'chicken'],
   ['Two eggs, grits and toast', 'US', 'egg'],

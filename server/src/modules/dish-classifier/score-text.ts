@@ -26,7 +26,7 @@ export const NAME_SCORES: Record<FoodRole, number> = {
 };
 /** A protein with a side or in a filling: "Steak and chips", "Chicken pie". */
 const COMPOSED_DISH_SCORE = 2;
-const STAPLE_SCORE = 2;
+const AMBIGUOUS_DISH_SCORE = 2;
 /** Terms that disagree leave the decision to the price: "Goat roti" or "Keema naan". */
 const CONFLICT_SCORE = 0.25;
 
@@ -44,8 +44,8 @@ const SECTION_SCORES: Record<FoodRole, number> = {
   drink: -7,
 };
 
-/** Headings such as "Rice" and "Pitas" cover meals as often as sides. */
-const NEUTRAL_SECTION_CATEGORIES: Category[] = ['rice', 'flatbread'];
+/** Sides that are also the base of meals, so that a heading such as "Rice" or "Pitas" covers both. */
+const STAPLE_CATEGORIES: Category[] = ['rice', 'flatbread'];
 
 /** Added to a name's score. */
 const NAME_MARKER_SCORES: Partial<Record<Category, number>> = {
@@ -82,7 +82,9 @@ function scoreFoods(name: ParsedName): number {
   const role = getRole(head);
   const terms = listTerms(name);
   const hasProtein =
-    hasRole(terms, 'protein') || hasCategory(terms, 'vegetarian');
+    terms.some(term => term.food?.isMeat) ||
+    hasRole(terms, 'protein') ||
+    hasCategory(terms, 'vegetarian');
   const hasDish = terms.some(
     term => getRole(term) === 'dish' && term.category !== 'serving',
   );
@@ -96,7 +98,7 @@ function scoreFoods(name: ParsedName): number {
       if (hasRole(name.phrases.flat(), 'dessert')) {
         return CONFLICT_SCORE;
       }
-      return head?.food?.isStaple ? STAPLE_SCORE : NAME_SCORES.dish;
+      return head?.food?.isAmbiguous ? AMBIGUOUS_DISH_SCORE : NAME_SCORES.dish;
     case 'protein':
       return hasDish || hasRole(terms, 'side', 'filled')
         ? COMPOSED_DISH_SCORE
@@ -111,9 +113,23 @@ function scoreFoods(name: ParsedName): number {
         ? NAME_SCORES.flavour
         : NAME_SCORES.filled;
     case 'side':
+      // "Curry rice" is a meal, but "Pizza bread" is bread.
+      if (
+        hasRole(terms, 'dish') &&
+        head &&
+        STAPLE_CATEGORIES.includes(head.category)
+      ) {
+        return COMPOSED_DISH_SCORE;
+      }
+      return hasProtein ? CONFLICT_SCORE : NAME_SCORES.side;
     case 'ingredient':
     case 'flavour':
       return hasProtein || hasDish ? CONFLICT_SCORE : NAME_SCORES[role];
+    case 'condiment':
+      // "Steak sauce" or "Chicken bacon ranch".
+      return hasProtein || hasDish
+        ? NAME_SCORES.ingredient
+        : NAME_SCORES.condiment;
     default:
       return (
         NAME_SCORES[role] + (hasProtein || hasDish ? NAME_SCORES.protein : 0)
@@ -144,9 +160,7 @@ function scoreSectionPhrase(
   if (!head || !role) {
     return listMarkerScores(phrase, SECTION_HINT_SCORES)[0];
   }
-  return NEUTRAL_SECTION_CATEGORIES.includes(head.category)
-    ? 0
-    : SECTION_SCORES[role];
+  return STAPLE_CATEGORIES.includes(head.category) ? 0 : SECTION_SCORES[role];
 }
 
 /** Undefined if the heading has no known term. One of several parts, "Burgers & shakes", says only what all agree on. */

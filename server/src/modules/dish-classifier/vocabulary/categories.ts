@@ -22,8 +22,8 @@ export interface Food<Illustration = IllustrationKind> {
   role: FoodRole;
   illustration: Illustration | null;
   isMeat?: true;
-  /** A dish that is also sold in a small portion, as a side. */
-  isStaple?: true;
+  /** A dish whose bare name is also that of a side or a drink: "Noodles", "Curry", "Havana Club". */
+  isAmbiguous?: true;
 }
 
 export const FOOD_CATEGORIES = {
@@ -47,12 +47,15 @@ export const FOOD_CATEGORIES = {
   seafoodDish: { role: 'dish', illustration: 'seafood', isMeat: true },
   dumplingDish: { role: 'dish', illustration: 'dumpling' },
   main: { role: 'dish', illustration: null },
-  plainNoodles: { role: 'dish', illustration: 'noodles', isStaple: true },
-  plainPasta: { role: 'dish', illustration: 'pasta', isStaple: true },
-  friedRice: { role: 'dish', illustration: 'rice', isStaple: true },
-  pancakeStack: { role: 'dish', illustration: 'pancakes', isStaple: true },
+  plainNoodles: { role: 'dish', illustration: 'noodles', isAmbiguous: true },
+  plainPasta: { role: 'dish', illustration: 'pasta', isAmbiguous: true },
+  plainCurry: { role: 'dish', illustration: 'curry', isAmbiguous: true },
+  plainSushi: { role: 'dish', illustration: 'sushi', isAmbiguous: true },
+  sandwichStyle: { role: 'dish', illustration: 'sandwich', isAmbiguous: true },
+  friedRice: { role: 'dish', illustration: 'rice', isAmbiguous: true },
+  pancakeStack: { role: 'dish', illustration: 'pancakes', isAmbiguous: true },
   /** Says only how or when food is served: plate, lunch. */
-  serving: { role: 'dish', illustration: null, isStaple: true },
+  serving: { role: 'dish', illustration: null, isAmbiguous: true },
   chicken: { role: 'protein', illustration: 'chicken', isMeat: true },
   meat: { role: 'protein', illustration: 'meat', isMeat: true },
   seafood: { role: 'protein', illustration: 'seafood', isMeat: true },
