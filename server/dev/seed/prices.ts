@@ -7,20 +7,41 @@ import { PRICE_HISTORIES, type DemoReport } from './data/price-histories.js';
 import type { DemoRestaurant } from './data/types.js';
 import { pickUser } from './users.js';
 
+const MENU_AGE_DAYS = 16;
+
 interface PriceOptions {
   users: Viewer[];
   firstUserIndex: number;
   priceStep: number;
 }
 
-/** Records the history of each of the restaurant's prices. Consecutive users report them. */
+/** Records the restaurant's menu, and the history of each of its other prices. Consecutive users report them. */
 export function seedPrices(
   restaurantId: string,
-  { meals = [], sidesAndDrinks = [] }: DemoRestaurant,
+  { meals = [], sidesAndDrinks = [], menu = {} }: DemoRestaurant,
   { users, firstUserIndex, priceStep }: PriceOptions,
 ): Promise<void> {
   return runInTransaction(transaction =>
     changeRestaurant(restaurantId, transaction, async restaurant => {
+      const menuLines = Object.entries(menu).flatMap(([section, prices]) =>
+        Object.entries(prices).map(([dishName, price]) => ({
+          dishName,
+          price,
+          section,
+        })),
+      );
+      if (menuLines.length > 0) {
+        await recordPrices(
+          restaurant,
+          menuLines,
+          {
+            source: 'website',
+            userId: null,
+            observedAt: getDateDaysAgo(MENU_AGE_DAYS),
+          },
+          transaction,
+        );
+      }
       for (const [mealIndex, [dishName, currentPrice, historyName]] of [
         ...meals,
         ...sidesAndDrinks,
@@ -35,7 +56,7 @@ export function seedPrices(
           const userId = isByUser ? pickUser(users, userIndex++).id : null;
           await recordPrices(
             restaurant,
-            [{ dishName, price, isSideOrDrink: mealIndex >= meals.length }],
+            [{ dishName, price }],
             { source, userId, observedAt: getDateDaysAgo(daysAgo) },
             transaction,
           );

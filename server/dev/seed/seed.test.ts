@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { Meal } from '../../src/models/meal.js';
+import type { RestaurantSummary } from '../../src/modules/cards/restaurant-summary.js';
 import { isSuspectedChain } from '../../src/modules/chains/suspected-chains.js';
 import { readCityDataset } from '../../src/modules/cities/city-dataset.js';
 import { insertCities } from '../../src/modules/cities/load-cities.js';
@@ -27,6 +28,23 @@ describe('seedDemoData', () => {
       const { body } = await request().get('/nearby').query({ cityId: id });
       expect(body.meals.items.length).toBeGreaterThan(10);
       expect(body.favourites.items.length).toBeGreaterThan(2);
+    }
+  });
+
+  test('shows a meal on every card, without a choice', async () => {
+    await seedDatabase();
+    for (const { id, restaurants } of DEMO_CITIES) {
+      const { body } = await request()
+        .get('/nearby/meals')
+        .query({ cityId: id });
+      const mealNames = restaurants.flatMap(({ meals = [] }) =>
+        meals.map(([dishName]) => dishName),
+      );
+      expect(mealNames).toEqual(
+        expect.arrayContaining(
+          body.items.map((item: RestaurantSummary) => item.meal?.dishName),
+        ),
+      );
     }
   });
 
