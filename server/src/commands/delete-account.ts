@@ -16,8 +16,8 @@ import { listAffectedRestaurantIds } from '../modules/users/queries.js';
 import { deleteUserVotes } from '../modules/votes/votes.js';
 
 /**
- * Deletes a user. Foreign keys do the rest: they delete blocks, notifications and client ids, and
- * take the user's id off restaurants.
+ * Deletes a user. Foreign keys cascade: they delete blocks, notifications and client ids, and
+ * null the user's id in restaurants.
  */
 export async function deleteAccount(
   userId: string,
@@ -32,7 +32,7 @@ export async function deleteAccount(
   if (!user) {
     return;
   }
-  // Locking all the restaurants in one statement keeps their order, which the steps below would each restart.
+  // Locking all the restaurants in one statement preserves the lock order across the steps below.
   const restaurantIds = await listAffectedRestaurantIds(userId, transaction);
   await changeRestaurants(restaurantIds, transaction, async () => {
     await deleteReportsAboutUser(userId, transaction);

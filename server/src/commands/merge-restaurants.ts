@@ -9,7 +9,7 @@ import {
   changeRestaurants,
 } from '../modules/restaurant-changes/change-restaurants.js';
 
-/** Removes a duplicate, and gives its prices, photos, votes and list items to an active restaurant of the same city. */
+/** Removes a duplicate, and moves its prices, photos, votes and list items to an active restaurant of the same city. */
 export async function mergeRestaurants(
   duplicateId: string,
   survivorId: string,

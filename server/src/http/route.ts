@@ -30,7 +30,7 @@ export interface RouteDescription {
   hasPhoto?: boolean;
   /** Counted per user, or per IP address for a guest. */
   rateLimit?: RateLimit;
-  /** Without it, the route answers 204. */
+  /** Without it, the route responds with 204. */
   response?: z.ZodType;
   status?: number;
 }

@@ -79,7 +79,7 @@ describe('two server processes', { timeout: 120_000 }, () => {
     });
   });
 
-  it('catch up on the notifications and sign-outs of an outage', async () => {
+  it('recover the notifications and sign-outs of an outage', async () => {
     const { listId, origin, proxy, client, removeItem } =
       await setUpTwoProcesses();
     const otherUser = await createUser();

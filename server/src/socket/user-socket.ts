@@ -53,7 +53,7 @@ export class UserSocket {
     socket.on('message', data => {
       this.handleMessage(data).catch((error: unknown) => {
         logger.warn({ err: error }, 'socket message failed');
-        // An authenticated socket stays open: redelivery makes up for the failure once the database is back.
+        // An authenticated socket stays open: redelivery compensates for the failure once the database recovers.
         if (!this.viewer) {
           this.close(CLOSE_CODES.tryAgainLater);
         }
@@ -68,7 +68,7 @@ export class UserSocket {
     this.sendMessage(event);
   }
 
-  /** Terminates the connection if the previous heartbeat got no answer. */
+  /** Terminates the connection if the previous heartbeat got no pong. */
   sendHeartbeat(): void {
     if (this.isAwaitingPong) {
       this.socket.terminate();
@@ -76,7 +76,7 @@ export class UserSocket {
     }
     this.isAwaitingPong = true;
     this.socket.ping();
-    // React Native answers pings without exposing them, so the app watches for this message.
+    // React Native responds to pings without exposing them, so the app watches for this message.
     this.sendMessage({ type: 'heartbeat' });
   }
 

@@ -36,7 +36,7 @@ function getList(list: { id: string }) {
 }
 
 describe('editing a list', () => {
-  it('refuses to publish a list with no restaurants', async () => {
+  it('rejects to publish a list with no restaurants', async () => {
     const list = await createDraftList(await createCity());
 
     await expect(publishFoodlist(list.id)).rejects.toMatchObject({
@@ -44,7 +44,7 @@ describe('editing a list', () => {
     });
   });
 
-  it('refuses to publish a list whose only restaurant has been removed', async () => {
+  it('rejects to publish a list whose only restaurant has been removed', async () => {
     const { list, restaurant } = await createListedRestaurant();
     await unpublishFoodlist(list.id);
     await restaurant.update({ status: 'removed' });
@@ -73,7 +73,7 @@ describe('editing a list', () => {
     ).toEqual(expected);
   });
 
-  it('refuses a restaurant that is already on the list', async () => {
+  it('rejects a restaurant that is already on the list', async () => {
     const { list, restaurant } = await createListedRestaurant();
 
     await expect(
@@ -81,7 +81,7 @@ describe('editing a list', () => {
     ).rejects.toMatchObject({ code: 'duplicate_list_item' });
   });
 
-  it('refuses a restaurant of another city', async () => {
+  it('rejects a restaurant of another city', async () => {
     const { list } = await createListedRestaurant();
     const other = await createRestaurant(await createCity());
 
@@ -90,7 +90,7 @@ describe('editing a list', () => {
     ).rejects.toMatchObject({ code: 'restaurant_not_listable' });
   });
 
-  it('refuses a thread price on a list that is not from a thread', async () => {
+  it('rejects a thread price on a list that is not from a thread', async () => {
     const { list, restaurant } = await createListedRestaurant();
 
     await expect(

@@ -21,7 +21,7 @@ export const foodlistFieldsSchema = z.object({
 
 type FoodlistFields = z.output<typeof foodlistFieldsSchema>;
 
-/** Makes the team's edits of a list take turns, without the row lock that would block its voters. */
+/** Serializes the team's edits of a list, without the row lock that would block its voters. */
 export async function lockFoodlist(
   listId: string,
   transaction: Transaction,

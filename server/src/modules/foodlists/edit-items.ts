@@ -190,7 +190,7 @@ export async function moveListItem(
   );
 }
 
-/** Returns a restaurant that down-votes removed. Only later down-votes can remove it again. */
+/** Restores an item that down-votes removed. Only later down-votes can remove it again. */
 export async function restoreListItem(
   listId: string,
   restaurantId: string,

@@ -4,7 +4,7 @@ import { executeStatement } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import { Follow } from '../../models/follow.js';
 
-/** Following a list twice changes nothing. */
+/** Idempotent. */
 export async function followFoodlist(
   userId: string,
   listId: string,

@@ -5,7 +5,7 @@ import { announceListChange } from './list-changes.js';
 import { copyVotes, recountListVotes } from './vote-queries.js';
 
 /**
- * Gives a duplicate restaurant's list items and votes to the surviving one. Call it inside `changeRestaurants` for both.
+ * Moves a duplicate restaurant's list items and votes to the surviving one. Call it inside `changeRestaurants` for both.
  */
 export async function moveListItemsAndVotes(
   duplicateId: string,

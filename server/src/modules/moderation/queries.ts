@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
 import { executeStatement } from '../../database/query.js';
 
-/** Points the open reports about a merged row at the one that absorbed it. A report that would then be a repeat is dropped. */
+/** Reassigns the open reports about `duplicateId` to `targetId`, dropping those that would be duplicates. */
 export async function moveOpenReports(
   duplicateId: string,
   targetId: string,

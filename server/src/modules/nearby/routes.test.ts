@@ -268,6 +268,30 @@ describe('GET /nearby/meals', () => {
     ]);
   });
 
+  test('prefers the Verified of equally priced meals when a block hides the cheapest', async () => {
+    const city = await createCity();
+    const restaurant = await createRestaurant(city);
+    const [viewer, blocked] = [await createUser(), await createUser()];
+    await Block.create({ blockerId: viewer.id, blockedId: blocked.id });
+    await createPrice(restaurant, { price: '5.00', userId: blocked.id });
+    for (const dishName of ['Torta', 'Pozole', 'Enchiladas', 'Burrito']) {
+      await createPrice(restaurant, { dishName, price: '9.00' });
+    }
+    await createPrice(restaurant, {
+      dishName: 'Chicken plate',
+      price: '9.00',
+      source: 'team',
+    });
+
+    const items = await listAllItems(
+      '/nearby/meals',
+      getCenterQuery(city),
+      viewer,
+    );
+
+    expect(items).toMatchObject([{ meal: { dishName: 'Chicken plate' } }]);
+  });
+
   test('shows a pending restaurant, even one with no coordinates, only to its author', async () => {
     const city = await createCity();
     const author = await createUser();

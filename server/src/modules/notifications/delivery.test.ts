@@ -36,13 +36,21 @@ describe('the daily cap', () => {
     expect(await countSentNotifications(author)).toBe(3);
   });
 
-  it('is a rolling 24 hours, and a dropped notification stays dropped', async () => {
+  it('applies until 24 hours have passed', async () => {
     const { author, triggerUpvotes } = await setUpAuthor();
     await triggerUpvotes(3);
 
     setCurrentTime('2027-03-13T11:59:59Z');
     await triggerUpvotes(1);
     expect(await countSentNotifications(author)).toBe(3);
+  });
+
+  it('does not deliver a dropped notification once the window has passed', async () => {
+    const { author, triggerUpvotes } = await setUpAuthor();
+    await triggerUpvotes(3);
+
+    setCurrentTime('2027-03-13T11:59:59Z');
+    await triggerUpvotes(1);
 
     setCurrentTime('2027-03-13T12:00:00Z');
     await triggerUpvotes(1);

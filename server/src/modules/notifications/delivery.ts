@@ -11,10 +11,10 @@ import { getQuietHoursEnd } from './quiet-hours.js';
 export const DELIVER_NOTIFICATIONS_JOB = 'deliver_notifications';
 
 const DAILY_NOTIFICATION_CAP = 3;
-/** A missed notification that is older than this is no longer news. */
+/** A missed notification that is older than this is not redelivered. */
 const MISSED_MAX_AGE_DAYS = 7;
 
-/** Serialises deliveries to one user, which makes the cap hold for concurrent triggers. */
+/** Serializes deliveries to one user, which makes the cap hold for concurrent triggers. */
 function lockRecipient(
   userId: string,
   transaction: Transaction,
@@ -93,7 +93,7 @@ export function deliverNotifications(userId: string): Promise<void> {
   });
 }
 
-/** Delivers again what no phone acknowledged. Quiet hours and the cap apply as of now, when the user sees it. */
+/** Redelivers unacknowledged notifications. Quiet hours and the cap apply as of now, when the user sees it. */
 export function redeliverMissedNotifications(userId: string): Promise<void> {
   return runInTransaction(async transaction => {
     const user = await lockRecipient(userId, transaction);
@@ -120,7 +120,7 @@ export async function acknowledgeNotification(
   );
 }
 
-/** Up-vote rows stay, because they record which voters a user has heard about. */
+/** Up-vote rows stay, because they record which voters a user was notified of. */
 export async function deleteExpiredListNotifications(): Promise<void> {
   const cutoff = { [Op.lt]: getDateDaysAgo(MISSED_MAX_AGE_DAYS) };
   await Notification.destroy({

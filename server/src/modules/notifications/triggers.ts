@@ -16,7 +16,7 @@ export const upvoteSchema = z.object({
   restaurantId: z.string(),
 });
 
-/** Notifies those who followed the list when it changed. Running it again for the same change adds nothing. */
+/** Notifies those who followed the list when it changed. Idempotent for one change. */
 export async function notifyListFollowers({
   listId,
   changedAt,
@@ -29,7 +29,7 @@ export async function notifyListFollowers({
 
 /**
  * Notifies the users who added or recommended the restaurant, and the one who first reported the price on the voted
- * row. Each hears about a voter once.
+ * row. Each is notified once per voter.
  */
 export async function notifyUpvote({
   voterId,

@@ -50,7 +50,7 @@ export async function checkRestaurantDraft(
   };
 }
 
-/** Adds a pending restaurant, once per client id. A duplicate gives the existing one, so that a queued price is still saved. */
+/** Adds a pending restaurant, once per client id. For a duplicate it returns the existing one, so that a queued price is still saved. */
 export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
   assertInoffensiveText('name', input.name);
   const draft = await locateDraft(input);
@@ -58,7 +58,7 @@ export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
   const { restaurantId, isDuplicate } = await runOnce(
     { userId: viewer.id, operation: 'restaurant', clientId: input.clientId },
     async transaction => {
-      // Concurrent submissions of one name take turns, so the later one finds the earlier.
+      // Concurrent submissions of one name are serialized, so the later one finds the earlier.
       await acquireAdvisoryLock(
         `restaurant:${normalizeSearchText(draft.name)}`,
         transaction,

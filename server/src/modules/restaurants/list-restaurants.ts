@@ -60,7 +60,7 @@ export async function listRestaurants(
   return { ...page, items };
 }
 
-/** Tells an unknown `cityId`, a 404, from an empty list without slowing a list that has items. */
+/** Distinguishes an unknown `cityId`, a 404, from an empty list without slowing a list that has items. */
 async function assertCityExistsIfEmpty(
   items: unknown[],
   cityId: string,

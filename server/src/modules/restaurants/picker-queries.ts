@@ -10,7 +10,7 @@ import {
   type ListItemRow,
 } from './queries.js';
 
-/** The app keeps one page for adding a meal offline. */
+/** The app caches one page for adding a meal offline. */
 export const PICKER_PAGE_SIZE = 200;
 
 const MAX_NEAREST_COUNT = 1000;

@@ -35,7 +35,7 @@ function presentRecommendation(
   };
 }
 
-/** Newest first. Each restaurant's status tells its author how the review ended. */
+/** Newest first. Each restaurant's status is the outcome of its review. */
 export async function listRecommendations(
   viewer: Viewer,
   cursor?: string,
@@ -49,7 +49,7 @@ export async function listRecommendations(
   );
 }
 
-/** A recommendation is an up-vote with no list, so repeating it changes nothing. */
+/** A recommendation is an up-vote with no list, so creating it is idempotent. */
 export function createRecommendation(
   restaurantId: string,
   viewer: Viewer,

@@ -8,12 +8,12 @@ import {
 
 const MIN_CORRECTABLE_LENGTH = 4;
 const MIN_PART_LENGTH = 2;
-/** Counting a word's uses stops here: it only has to tell common from rare. */
+/** Counting a word's uses stops here: it only has to distinguish common from rare. */
 const MAX_USE_COUNT = 50;
 /** A term that the city's names use is corrected only to a word that is this many times as common. */
 const CORRECTION_FACTOR = 5;
 
-/** Whether one insertion, deletion, substitution or swap of neighbours turns `first` into `second`. */
+/** Whether one insertion, deletion, substitution or swap of neighbors turns `first` into `second`. */
 function isOneEditApart(first: string, second: string): boolean {
   let index = 0;
   while (index < first.length && first[index] === second[index]) {
