@@ -4,17 +4,21 @@ import { api } from './request';
 import type { Schema } from './types';
 import { getProfileQueryKey, useUserList } from './users';
 
-type NewReport = Schema<'NewReport'>;
+export type NewReport = Schema<'NewReport'>;
 export type ReportTargetType = NewReport['targetType'];
 export type ReportReason<Target extends ReportTargetType = ReportTargetType> =
   Extract<NewReport, { targetType: Target }>['reason'];
+
+export function createReport(body: NewReport) {
+  return api.post('/reports', { body });
+}
 
 export function useCreateReport(
   target: Pick<NewReport, 'targetType' | 'targetId'>,
 ) {
   return useMutation({
-    mutationFn: (reason: ReportReason) =>
-      api.post('/reports', { body: { ...target, reason } as NewReport }),
+    mutationFn: (details: { reason: ReportReason; note?: string }) =>
+      createReport({ ...target, ...details } as NewReport),
   });
 }
 

@@ -28,6 +28,13 @@ export function createPriceReportBatch(
   return api.post('/price-reports/batch', { body });
 }
 
+export function createMealCorrection(
+  mealId: string,
+  body: RequestBody<'/meals/{id}/corrections'>,
+) {
+  return api.post('/meals/{id}/corrections', { path: { id: mealId }, body });
+}
+
 export function deletePriceReport(reportId: string) {
   return api.delete('/price-reports/{id}', { path: { id: reportId } });
 }

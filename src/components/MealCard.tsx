@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import {
-  formatAge,
+  formatDayAge,
   formatDistance,
   joinDetails,
   type CurrencyFormat,
@@ -26,7 +26,7 @@ interface MealCardProps {
     currentPrice: string;
     label: PriceLabel;
     spottedBy: { username: string } | null;
-    observedAt?: string;
+    observedOn?: string;
   };
   city: CurrencyFormat;
   onPress?: () => void;
@@ -77,9 +77,9 @@ export function MealCard({
               spottedBy={meal.spottedBy}
               onPress={onLabelPress}
             />
-            {meal.observedAt ? (
+            {meal.observedOn ? (
               <Text variant="caption" color="textMuted">
-                {formatAge(meal.observedAt)}
+                {formatDayAge(meal.observedOn)}
               </Text>
             ) : null}
           </View>

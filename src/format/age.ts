@@ -16,8 +16,27 @@ export function formatAge(
   if (now.getTime() - date.getTime() < JUST_NOW_MS) {
     return i18n.t('age.now');
   }
-  const dayCount = getLocalDayNumber(now) - getLocalDayNumber(date);
-  if (dayCount === 0) {
+  return formatDayCount(getLocalDayNumber(now) - getLocalDayNumber(date));
+}
+
+/** Like `formatAge`, for a `day` of the form YYYY-MM-DD. */
+export function formatDayAge(day: string, now = new Date()): string {
+  return formatDayCount(getLocalDayNumber(now) - Date.parse(day) / DAY_MS);
+}
+
+/** Formats a `day` of the form YYYY-MM-DD as "3 Jan 2027". */
+export function formatDay(day: string): string {
+  return new Intl.DateTimeFormat('en-GB', {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    timeZone: 'UTC',
+  }).format(new Date(day));
+}
+
+function formatDayCount(dayCount: number): string {
+  // Negative for a day in a time zone ahead of the phone's.
+  if (dayCount <= 0) {
     return i18n.t('age.today');
   }
   if (dayCount < 7) {

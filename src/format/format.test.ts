@@ -1,4 +1,4 @@
-import { formatAge, formatDistance, formatTimestamp } from '.';
+import { formatAge, formatDayAge, formatDistance, formatTimestamp } from '.';
 
 test.each([
   [0, '10\u00a0m'],
@@ -25,6 +25,14 @@ describe('times', () => {
     ['2024-06-01T12:00', '2 years ago'],
   ])('the age of %s is %s', (timestamp, expected) => {
     expect(formatAge(timestamp, now)).toBe(expected);
+  });
+
+  test.each([
+    ['2027-01-11', 'Today'],
+    ['2027-01-10', 'Today'],
+    ['2027-01-09', 'Yesterday'],
+  ])('the age of the day %s is %s', (day, expected) => {
+    expect(formatDayAge(day, now)).toBe(expected);
   });
 
   test('a timestamp shows its date unless it is from today', () => {

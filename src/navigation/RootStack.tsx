@@ -3,6 +3,7 @@ import {
   createNativeStackScreen,
 } from '@react-navigation/native-stack';
 import { authScreens } from '../features/auth/screens';
+import { correctionsScreens } from '../features/corrections/screens';
 import { foodlistsScreens } from '../features/foodlists/screens';
 import { menuScanScreens } from '../features/menu-scan/screens';
 import { moderationScreens } from '../features/moderation/screens';
@@ -37,6 +38,7 @@ export const RootStack = createNativeStackNavigator({
       layout: ({ children }) => <OnboardingGate>{children}</OnboardingGate>,
     }),
     ...authScreens,
+    ...correctionsScreens,
     ...foodlistsScreens,
     ...menuScanScreens,
     ...moderationScreens,

@@ -129,6 +129,18 @@ describe('delivery', () => {
     ]);
   });
 
+  test('each attempt carries the phone’s current time, for the clock offset', async () => {
+    const { queue, reconnect } = await openQueue();
+    await enqueueOffline(queue, ['Falafel wrap']);
+    await advanceTime(3_600_000);
+
+    await reconnect();
+
+    expect(getRequests(POST_PRICE)).toMatchObject([
+      { body: { sentAt: new Date().toISOString() } },
+    ]);
+  });
+
   test('the retry after a lost response repeats the same request', async () => {
     const { queue, reconnect } = await openQueue();
     mockApi({ [POST_PRICE]: NETWORK_ERROR });
@@ -319,7 +331,7 @@ describe('kinds', () => {
     expect(getRequests('POST /price-reports/batch')).toMatchObject([
       { body: { lines } },
     ]);
-    expect(outcome).toMatchObject({ result: { reportIds: ['a', 'b'] } });
+    expect(outcome).toMatchObject({ result: { heatEarned: 2 } });
   });
 
   test('of several offline taps on one list item, only the last is sent', async () => {

@@ -72,8 +72,12 @@ export class OfflineQueue {
   getEntries = (): QueuedMutation[] =>
     this.account?.store.entries ?? NO_ENTRIES;
 
-  getResult(clientId: string): SendResult | undefined {
-    return this.account?.store.results.get(clientId);
+  findEntry(clientId: string | undefined): QueuedMutation | undefined {
+    return this.getEntries().find(entry => entry.clientId === clientId);
+  }
+
+  getResult(clientId: string | undefined): SendResult | undefined {
+    return clientId ? this.account?.store.results.get(clientId) : undefined;
   }
 
   flush(): void {

@@ -79,6 +79,18 @@ describe('undo', () => {
     expect(getRequests(DELETE_REPORT)).toHaveLength(1);
   });
 
+  test('a repeat does not delete the earlier report that it returned', async () => {
+    const { queue } = await openQueue();
+    mockApi({ [POST_PRICE]: createPriceReportResult({ outcome: 'repeat' }) });
+    const clientId = await queue.enqueue(createPricePayload());
+    await advanceTime();
+
+    await queue.undo(clientId);
+    await advanceTime();
+
+    expect(getRequests(DELETE_REPORT)).toEqual([]);
+  });
+
   test('a report that is already deleted counts as removed', async () => {
     const { queue, onBackgroundRejection } = await openQueue();
     mockApi({

@@ -88,7 +88,9 @@ export function useQueuedMutations(): VisibleEntry[] {
 }
 
 /** What the server returned for an entry, once it is sent. */
-export function useSendResult(clientId: string): SendResult | undefined {
+export function useSendResult(
+  clientId: string | undefined,
+): SendResult | undefined {
   const queue = useOfflineQueue();
   return useSyncExternalStore(queue.subscribe, () => queue.getResult(clientId));
 }

@@ -15,7 +15,7 @@ import {
 
 export const CACHE_STORAGE_KEY = 'queryCache';
 /** Increment when a release cannot render the responses that an earlier one cached. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 /** A cache that was written with another buster is discarded, so accounts never share one. */
 function getBuster(accountId: string | null): string {

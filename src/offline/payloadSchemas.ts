@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { ReportReason } from '../api/moderation';
 import type { Schema } from '../api/types';
 
 // These schemas are the stored format. Phones keep their queues across updates, so a
@@ -17,6 +18,7 @@ const restaurantFields = {
     currency: v.string(),
     currencyDigits: v.number(),
     maxPrice: v.string(),
+    referencePrice: v.nullish(v.string()),
   }),
 };
 
@@ -52,7 +54,10 @@ export const priceLineSchema = v.object({
   dishName: v.string(),
   /** A decimal string, as `parsePrice` returns it. */
   price: v.string(),
-  isSideOrDrink: v.boolean(),
+  section: v.optional(v.string()),
+  /** Absent unless the user chose. */
+  isSideOrDrink: v.optional(v.boolean()),
+  isVegetarian: v.optional(v.boolean()),
 });
 
 export const payloadSchema = v.variant('kind', [
@@ -74,6 +79,27 @@ export const payloadSchema = v.variant('kind', [
     restaurantName: v.string(),
     /** 0 deletes the vote. */
     value: v.picklist([1, -1, 0]),
+  }),
+  v.object({
+    kind: v.literal('mealCorrection'),
+    mealId: v.string(),
+    type: defineServerEnum<Schema<'MealCorrectionType'>>(),
+    dishName: v.string(),
+    restaurantName: v.string(),
+    newDishName: v.optional(v.string()),
+    note: v.optional(v.string()),
+    /** Deleting this report of the user's deletes the correction too. */
+    priceReportId: v.optional(v.string()),
+  }),
+  // A report to the team about a dish or a restaurant.
+  v.object({
+    kind: v.literal('report'),
+    targetType: v.picklist(['meal', 'restaurant']),
+    targetId: v.string(),
+    reason: defineServerEnum<ReportReason<'meal' | 'restaurant'>>(),
+    dishName: v.optional(v.string()),
+    restaurantName: v.string(),
+    note: v.optional(v.string()),
   }),
   // The second step of a `priceReport` with a photo, so that an upload never blocks a price.
   v.object({

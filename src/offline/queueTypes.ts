@@ -1,5 +1,6 @@
 import type { InferOutput } from 'valibot';
 import type { CreatedPriceReport } from '../api/prices';
+import type { Schema } from '../api/types';
 import type { EntryState } from './entryState';
 import type {
   existingRestaurantSchema,
@@ -23,6 +24,7 @@ export type Payload<Kind extends MutationKind> = Extract<
 export type PriceReportPayload = Payload<'priceReport'>;
 export type MenuLinesPayload = Payload<'menuLines'>;
 export type PricesPayload = PriceReportPayload | MenuLinesPayload;
+export type CorrectionPayload = Payload<'mealCorrection' | 'report'>;
 export type VotePayload = Payload<'vote'>;
 
 export interface EntryIdentity {
@@ -42,9 +44,9 @@ export type VisibleEntry = QueuedMutation & {
 
 /** What the server returned for an entry. Each kind sets its own fields. */
 export interface SendResult {
-  reportIds?: string[];
   heatEarned?: number;
   priceReport?: CreatedPriceReport;
+  correction?: Schema<'MealCorrectionResult'>;
 }
 
 export type SubmitOutcome =

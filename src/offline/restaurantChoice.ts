@@ -9,8 +9,9 @@ export function pickCityRules({
   currency,
   currencyDigits,
   maxPrice,
+  referencePrice,
 }: RestaurantChoice['city']): RestaurantChoice['city'] {
-  return { id, currency, currencyDigits, maxPrice };
+  return { id, currency, currencyDigits, maxPrice, referencePrice };
 }
 
 export function createRestaurantChoice(

@@ -28,6 +28,7 @@ export function createMenuLine(overrides: Partial<MenuLine> = {}): MenuLine {
     price: '7.25',
     section: null,
     isSideOrDrink: false,
+    isVegetarian: false,
     isLowConfidence: false,
     isOutlier: false,
     ...overrides,

@@ -31,7 +31,8 @@ function NewScan({ params }: { params: MenuScanParams }) {
   const restaurant = chosenRestaurant ?? initial.restaurant;
   const restaurantId =
     restaurant?.type === 'existing' ? restaurant.id : undefined;
-  const knownMeals = useRestaurant(restaurantId).data?.meals ?? [];
+  // Fetched during the scan, so that the review starts with the listed dishes.
+  useRestaurant(restaurantId);
 
   function openAddMeal() {
     navigation.dispatch(
@@ -59,7 +60,6 @@ function NewScan({ params }: { params: MenuScanParams }) {
           source={{
             photoUri: scan.photo.uri,
             scannedLines: scan.lines,
-            knownMeals,
           }}
           onRetake={resetScan}
         />
@@ -83,11 +83,7 @@ export function MenuScanScreen({
   const params = route.params ?? {};
   const queue = useOfflineQueue();
   // Read once: the entry may be sent while the user is correcting it.
-  const [entry] = useState(() =>
-    queue
-      .getEntries()
-      .find(({ clientId }) => clientId === params.editedClientId),
-  );
+  const [entry] = useState(() => queue.findEntry(params.editedClientId));
 
   if (entry?.payload.kind === 'menuLines') {
     const editedEntry = { ...entry, payload: entry.payload };

@@ -4,25 +4,24 @@ import { getRequests, NETWORK_ERROR } from '../../test/mockApi';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { ReportScreen } from './ReportScreen';
 
-const target = { targetType: 'meal', targetId: 'meal-1' } as const;
+const target = { targetType: 'list', targetId: 'list-1' } as const;
 const user = createCurrentUser();
 
-async function reportFalsePrice(
-  options: Parameters<typeof renderWithProviders>[1],
-) {
+async function reportSpam(options: Parameters<typeof renderWithProviders>[1]) {
   const result = await renderWithProviders(
     <ReportScreen route={{ params: target }} />,
     options,
   );
   fireEvent.press(
-    await screen.findByRole('radio', { name: 'The price is false' }),
+    await screen.findByRole('radio', { name: 'Spam or advertising' }),
   );
+  fireEvent.changeText(screen.getByLabelText('Note'), ' Links to a shop ');
   fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
   return result;
 }
 
-test('sends the chosen reason and closes', async () => {
-  const { navigation } = await reportFalsePrice({
+test('sends the chosen reason with its note', async () => {
+  const { navigation } = await reportSpam({
     user,
     api: { 'POST /reports': {} },
   });
@@ -32,21 +31,22 @@ test('sends the chosen reason and closes', async () => {
   );
   expect(getRequests('POST /reports')[0]?.body).toEqual({
     ...target,
-    reason: 'false_price',
+    reason: 'spam',
+    note: 'Links to a shop',
   });
 });
 
 test('keeps the reason when sending fails', async () => {
-  await reportFalsePrice({ user, api: { 'POST /reports': NETWORK_ERROR } });
+  await reportSpam({ user, api: { 'POST /reports': NETWORK_ERROR } });
 
   expect(await screen.findByText(/offline/)).toBeOnTheScreen();
   expect(
-    screen.getByRole('radio', { name: 'The price is false' }),
+    screen.getByRole('radio', { name: 'Spam or advertising' }),
   ).toBeChecked();
 });
 
 test('prompts a guest to sign in first', async () => {
-  const { onNavigate } = await reportFalsePrice({});
+  const { onNavigate } = await reportSpam({});
 
   expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'report' });
 });

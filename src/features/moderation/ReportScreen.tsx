@@ -2,26 +2,31 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getErrorMessage, hasErrorCode } from '../../api/errors';
+import { getErrorMessage } from '../../api/errors';
 import {
   useCreateReport,
   type ReportReason,
   type ReportTargetType,
 } from '../../api/moderation';
 import { Button } from '../../components/Button';
+import { FormScreen } from '../../components/FormScreen';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { SheetScreen } from '../../components/SheetScreen';
 import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
 import { useRequireUser } from '../../context/useRequireUser';
+import { MAX_NOTE_LENGTH } from '../../domain';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
-const REASONS: { [Target in ReportTargetType]: ReportReason<Target>[] } = {
+/** Dishes and restaurants are reported from the "What's wrong?" sheet. */
+type TargetType = Exclude<ReportTargetType, 'meal' | 'restaurant'>;
+
+const REASONS: { [Target in TargetType]: ReportReason<Target>[] } = {
   profile: [
     'offensive_username',
     'impersonation',
@@ -32,12 +37,10 @@ const REASONS: { [Target in ReportTargetType]: ReportReason<Target>[] } = {
   profile_photo: ['offensive', 'impersonation', 'spam', 'other'],
   photo: ['offensive', 'wrong_restaurant', 'privacy', 'spam', 'other'],
   list: ['offensive', 'misleading', 'spam', 'other'],
-  restaurant: ['chain', 'closed', 'duplicate', 'wrong_details', 'other'],
-  meal: ['false_price', 'offensive_dish_name', 'other'],
 };
 
 type ReportScreenProps = StaticScreenProps<{
-  targetType: ReportTargetType;
+  targetType: TargetType;
   targetId: string;
 }>;
 
@@ -47,31 +50,27 @@ export function ReportScreen({ route }: ReportScreenProps) {
   const navigation = useNavigation();
   const requireUser = useRequireUser();
   const report = useCreateReport(route.params);
-  const [selectedReason, setSelectedReason] = useState<ReportReason | null>(
-    null,
-  );
+  const [selectedReason, setSelectedReason] =
+    useState<ReportReason<TargetType> | null>(null);
+  const [note, setNote] = useState('');
   const { targetType } = route.params;
 
+  // An effect, so that the unsaved-changes guard is disabled before navigating.
+  useEffect(() => {
+    if (report.isSuccess) {
+      showToast(t('report.sent'));
+      navigation.goBack();
+    }
+  }, [report.isSuccess, navigation, t]);
+
   function sendReport(reason: ReportReason) {
-    report.mutate(reason, {
-      onSuccess: () => {
-        showToast(t('report.sent'));
-        navigation.goBack();
-      },
-    });
+    report.mutate({ reason, note: note.trim() || undefined });
   }
 
   const footer = (
     <>
       {report.isError && (
-        <Notice
-          tone="danger"
-          message={
-            hasErrorCode(report.error, 'report_target_not_found')
-              ? t('report.targetGone')
-              : getErrorMessage(report.error)
-          }
-        />
+        <Notice tone="danger" message={getErrorMessage(report.error)} />
       )}
       <Button
         title={t('report.submit')}
@@ -86,7 +85,12 @@ export function ReportScreen({ route }: ReportScreenProps) {
   );
 
   return (
-    <SheetScreen title={t(`report.titles.${targetType}`)} footer={footer}>
+    <FormScreen
+      leading="close"
+      isDirty={note.trim() !== '' && !report.isSuccess}
+      title={t(`report.titles.${targetType}`)}
+      footer={footer}
+    >
       <Text color="textSecondary">{t('report.prompt')}</Text>
       <View
         role="radiogroup"
@@ -114,7 +118,15 @@ export function ReportScreen({ route }: ReportScreenProps) {
           );
         })}
       </View>
-    </SheetScreen>
+      <TextField
+        multiline
+        isOptional
+        label={t('report.note')}
+        maxLength={MAX_NOTE_LENGTH}
+        value={note}
+        onChangeText={setNote}
+      />
+    </FormScreen>
   );
 }
 

@@ -1,12 +1,12 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
-import { sheetScreenOptions } from '../../theme';
+import { modalScreenOptions } from '../../theme';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 import { ReportScreen } from './ReportScreen';
 
 export const moderationScreens = {
   Report: createNativeStackScreen({
     screen: ReportScreen,
-    options: sheetScreenOptions,
+    options: modalScreenOptions,
   }),
   BlockedUsers: createNativeStackScreen({ screen: BlockedUsersScreen }),
 };

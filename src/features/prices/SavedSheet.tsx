@@ -27,6 +27,7 @@ interface SavedSheetProps {
   title: string;
   message: string;
   isFailed: boolean;
+  canUndo?: boolean;
   /** The form to open again for the same restaurant. */
   addMore: { title: string; route: 'AddMeal' | 'MenuScan' };
   undoneMessage: string;
@@ -41,6 +42,7 @@ export function SavedSheet({
   title,
   message,
   isFailed,
+  canUndo = true,
   addMore,
   undoneMessage,
   children,
@@ -103,12 +105,14 @@ export function SavedSheet({
               variant="text"
               onPress={() => replaceRoute(addMore.route, { restaurant })}
             />
-            <Button
-              title={t('saved.undo')}
-              variant="textMuted"
-              isLoading={undo.isPending}
-              onPress={() => undo.mutate()}
-            />
+            {canUndo && (
+              <Button
+                title={t('saved.undo')}
+                variant="textMuted"
+                isLoading={undo.isPending}
+                onPress={() => undo.mutate()}
+              />
+            )}
           </View>
         </View>
       }

@@ -1,4 +1,4 @@
-import { isSameDishName, normalizeSearchText } from '../../domain';
+import { normalizeSearchText } from '../../domain';
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
@@ -10,11 +10,4 @@ export function matchesQuery(name: string, query: string): boolean {
   return normalizeSearchText(query)
     .split(' ')
     .every(word => normalizedName.includes(word));
-}
-
-export function findMeal<Item extends { dishName: string }>(
-  meals: readonly Item[],
-  dishName: string,
-): Item | undefined {
-  return meals.find(meal => isSameDishName(meal.dishName, dishName));
 }

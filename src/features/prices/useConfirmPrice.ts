@@ -46,7 +46,6 @@ export function useConfirmPrice(transition: 'push' | 'replace' = 'push') {
         restaurant: createRestaurantChoice(restaurant, city),
         dishName: meal.dishName,
         price: meal.currentPrice,
-        isSideOrDrink: meal.isSideOrDrink,
         photo: null,
       };
       const outcome = await queue.submit(payload);

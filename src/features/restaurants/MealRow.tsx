@@ -7,9 +7,10 @@ import { PriceText } from '../../components/PriceText';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import { formatAge } from '../../format';
+import { formatDayAge } from '../../format';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { createThemedStyles, spacing } from '../../theme';
+import { ExclusionNote } from '../prices/ExclusionNote';
 import { useIsPriceQueued } from '../prices/useConfirmPrice';
 
 export type RestaurantMeal = RestaurantDetail['meals'][number];
@@ -75,7 +76,7 @@ export function MealRow({
             onPress={onHistoryPress}
           />
           <Text variant="caption" color="textMuted">
-            {formatAge(meal.observedAt)}
+            {formatDayAge(meal.observedOn)}
           </Text>
         </View>
         <ConfirmButton
@@ -84,6 +85,7 @@ export function MealRow({
           onConfirmPress={onConfirmPress}
         />
       </View>
+      {!meal.isSideOrDrink && <ExclusionNote reason={meal.exclusionReason} />}
     </PressableArea>
   );
 }

@@ -64,9 +64,9 @@ export function RestaurantOptionsSheet({
   }
 
   function reportRestaurant() {
-    navigation.navigate('Report', {
-      targetType: 'restaurant',
-      targetId: restaurantId,
+    navigation.navigate('RestaurantCorrection', {
+      restaurantId,
+      restaurantName: restaurant.name,
     });
   }
 
@@ -105,7 +105,6 @@ export function RestaurantOptionsSheet({
       )}
       {restaurant.status === 'active' && (
         <SheetRow
-          isDestructive
           icon="flag-outline"
           title={t('options.report')}
           onPress={() => chooseAction(reportRestaurant)}

@@ -23,6 +23,7 @@ import {
 } from '../../theme';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { useAddPhoto } from '../photos/useAddPhoto';
+import { ExclusionNote } from '../prices/ExclusionNote';
 import { useConfirmPrice, type MealSummary } from '../prices/useConfirmPrice';
 import { MealRow, type RestaurantMeal } from './MealRow';
 import { OpeningHoursSection } from './OpeningHoursSection';
@@ -183,9 +184,10 @@ export function RestaurantPage({
         getItemType={row => (row === SIDES_HEADING ? row : 'meal')}
         renderItem={({ item: row }) =>
           row === SIDES_HEADING ? (
-            <SectionLabel style={styles.sidesHeading}>
-              {t('prices.sidesAndDrinks')}
-            </SectionLabel>
+            <View style={styles.sidesHeading}>
+              <SectionLabel>{t('prices.sidesAndDrinks')}</SectionLabel>
+              <ExclusionNote reason="not_a_meal" />
+            </View>
           ) : (
             <MealRow
               meal={row}
@@ -249,7 +251,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.screen,
   },
   addButton: { paddingHorizontal: 0 },
-  sidesHeading: { paddingTop: spacing.xl, paddingHorizontal: spacing.screen },
+  sidesHeading: {
+    gap: spacing.xs,
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.screen,
+  },
   empty: { paddingTop: spacing.sm, paddingBottom: 0 },
   footer: { gap: spacing.sm, paddingTop: spacing.xl },
   attribution: {

@@ -140,15 +140,34 @@ describe('prices', () => {
     });
 
     const texts = await screen.findAllByText(
-      /^(Horchata|Migas|Drinks and sides)$/,
+      /^(Horchata|Migas|Drinks, sides and desserts)$/,
     );
 
     expect(texts.map(text => text.props.children)).toEqual([
       'Migas',
-      'Drinks and sides',
+      'Drinks, sides and desserts',
       'Horchata',
     ]);
   });
+
+  test.each([
+    [
+      { exclusionReason: 'low_price' },
+      /^Unusually cheap, so not in Cheap eats/,
+    ],
+    [{ exclusionReason: 'stale' }, /^Over a year old, so not in Cheap eats/],
+    [
+      { exclusionReason: 'not_a_meal', isSideOrDrink: true },
+      /which shows only meals$/,
+    ],
+  ] as const)(
+    'a dish with %j shows why it does not rank',
+    async (meal, reason) => {
+      await renderRestaurant({ meals: [createRestaurantMeal(meal)] });
+
+      expect(await screen.findByText(reason)).toBeOnTheScreen();
+    },
+  );
 
   test('Confirm reports the current price', async () => {
     await renderRestaurant(
@@ -261,16 +280,16 @@ describe('photos', () => {
 });
 
 describe('options', () => {
-  test('a restaurant can be reported as closed or a chain', async () => {
+  test('What’s wrong? opens the restaurant’s correction sheet', async () => {
     const { onNavigate } = await renderRestaurant({}, { user });
 
     await pressButton('More options');
-    await pressButton('Report as closed or a chain');
+    await pressButton('What’s wrong?');
 
     await waitFor(() =>
-      expect(onNavigate).toHaveBeenCalledWith('Report', {
-        targetType: 'restaurant',
-        targetId: 'restaurant-1',
+      expect(onNavigate).toHaveBeenCalledWith('RestaurantCorrection', {
+        restaurantId: 'restaurant-1',
+        restaurantName: 'Taquería Doña Luz',
       }),
     );
   });

@@ -7,6 +7,7 @@ export const errors = {
   unauthorized: 'You’ve been signed out. Sign in again to carry on.',
   invalid_input: 'Some of that isn’t valid. Check it and try again.',
   offensive_text: 'That includes words we don’t allow. Please reword it.',
+  contact_details: 'Leave web addresses and phone numbers out of the name.',
   invalid_price: 'That price isn’t valid in this place’s currency.',
   price_over_limit: 'That price is over the limit for this city.',
   duplicate_dish: 'The same dish is in there twice. Untick one of them.',
@@ -27,6 +28,7 @@ export const errors = {
   photo_not_found: 'This photo has been removed.',
   media_storage_failed: 'We can’t store photos right now. Try again later.',
   photo_missing: 'The photo is no longer on this phone.',
+  report_target_not_found: 'This has already been removed.',
   own_account: 'That’s your own account.',
   invalid_phone:
     'That doesn’t look like a phone number. Check the digits and the country.',

@@ -1,5 +1,6 @@
 import { auth } from './auth';
 import { common } from './common';
+import { corrections } from './corrections';
 import { errors } from './errors';
 import { foodlists } from './foodlists';
 import { menuScan } from './menuScan';
@@ -16,6 +17,7 @@ import { search } from './search';
 export const en = {
   auth,
   common,
+  corrections,
   errors,
   foodlists,
   menuScan,

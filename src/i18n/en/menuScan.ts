@@ -36,7 +36,8 @@ export const menuScan = {
     queuedCount_other: '{{count}} prices to send',
     instruction:
       'Fix or untick anything that’s wrong. They’ll show as Spotted by you.',
-    sideOrDrinkTip: 'Tap a line to mark it as a drink or side.',
+    choicesTip:
+      'Only meals show in Cheap eats. Tap a line to change what kind of dish it is.',
     viewPhoto: 'View your menu photo',
     tickAll: 'Tick all',
     untickAll: 'Untick all',
@@ -58,7 +59,6 @@ export const menuScan = {
     dish: 'Dish, line {{number}}',
     dishPlaceholder: 'Dish',
     price: 'Price, line {{number}}',
-    sideOrDrink: 'Drink or side',
     dishRepeated: 'Another ticked line has this name. Rename or untick one.',
   },
   flags: {

@@ -27,8 +27,6 @@ export const prices = {
     sameAsCurrentPrice: 'Same as the listed price.',
     sameAsOwnPrice: 'You’ve already reported this price.',
     differentPrice: 'Listed at {{currentPrice}}. Yours will replace it.',
-    sideOrDrink: 'Drink or side',
-    sideOrDrinkHint: 'Drinks and sides don’t rank in Cheap eats',
     photo: {
       label: 'Photo',
       add: 'Add a photo',
@@ -53,11 +51,55 @@ export const prices = {
     notPositive: 'The price must be more than 0.',
     tooHigh: 'The price can’t be more than {{maxPrice}}.',
   },
+  nearMatch: {
+    message: 'This place already lists “{{dishName}}”.',
+    accept: 'Use that name',
+  },
+  choices: {
+    label: 'What kind of dish?',
+    meal: 'A meal',
+    sideOrDrink: 'Drink, side or dessert',
+    vegetarian: 'Vegetarian',
+    hint: 'Only meals show in Cheap eats.',
+    unchosenHint:
+      'Only meals show in Cheap eats. Skip this and we’ll work it out.',
+  },
   outlier: {
-    title: 'Is {{price}} right?',
-    message: 'This dish was last reported at {{currentPrice}}.',
-    confirm: 'Yes, save {{price}}',
-    cancel: 'Change the price',
+    title_one: 'Is {{price}} right?',
+    title_other: 'Are these {{count}} prices right?',
+    messages: {
+      currentPrice: '{{dishName}} was last reported at {{basisPrice}}.',
+      referencePrice:
+        'That’s unusual for {{dishName}}. Meals in this city start at about {{basisPrice}}.',
+      menuMedian:
+        'That’s unusual for {{dishName}}. Meals on this menu are about {{basisPrice}}.',
+      list: 'They’re far from what we’d expect.',
+    },
+    confirm_one: 'Yes, save {{price}}',
+    confirm_other: 'Yes, save them',
+    cancel_one: 'Change the price',
+    cancel_other: 'Change the prices',
+  },
+  exclusionReasons: {
+    not_a_meal: 'Not in Cheap eats, which shows only meals',
+    low_price: 'Unusually cheap, so not in Cheap eats until it’s verified',
+    stale: 'Over a year old, so not in Cheap eats until it’s confirmed',
+    not_served: 'No longer served',
+  },
+  placement: {
+    meal: 'Listed as a meal, so it can show in Cheap eats.',
+    sideOrDrink:
+      'Listed with drinks, sides and desserts, so it won’t show in Cheap eats.',
+    lowPrice:
+      'That’s unusually cheap for a meal, so it joins Cheap eats once it’s verified.',
+    makeMeal: 'It’s a meal',
+    makeSideOrDrink: 'It isn’t a meal',
+    queued: 'Your change is waiting to send.',
+    inReview: {
+      meal: 'You said it’s a meal. It moves once our team has checked.',
+      sideOrDrink:
+        'You said it isn’t a meal. It moves once our team has checked.',
+    },
   },
   restaurantField: {
     label: 'Restaurant',
@@ -123,6 +165,15 @@ export const prices = {
     spotted: {
       title: 'Price saved',
       message: 'It turns Verified when another local reports {{price}} too.',
+    },
+    tooOldToPair: {
+      title: 'Thanks for checking',
+      message:
+        'The last report was too old to count with yours. It turns Verified when another local reports {{price}} too.',
+    },
+    repeat: {
+      title: 'Already saved',
+      message: 'You reported {{price}} for this dish earlier today.',
     },
     superseded: {
       title: 'Price saved',
@@ -190,7 +241,8 @@ export const prices = {
     queued: 'Your price for this dish is waiting to send.',
     confirm: 'I paid {{price}} too',
     differentPrice: 'It’s a different price',
-    report: 'Report',
+    correct: 'What’s wrong?',
+    readOn: 'Read on {{day}}',
   },
   thread: {
     subtitle: 'From a local food group’s post',
@@ -249,6 +301,8 @@ export const prices = {
       menuLines: 'A menu couldn’t be sent. {{reason}}',
       mealPhoto: 'Your price is saved, but its photo isn’t. {{reason}}',
       vote: 'A vote couldn’t be sent. {{reason}}',
+      mealCorrection: 'A correction couldn’t be sent. {{reason}}',
+      report: 'A report couldn’t be sent. {{reason}}',
       removal: 'A price couldn’t be removed. {{reason}}',
     },
   },

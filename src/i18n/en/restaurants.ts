@@ -44,7 +44,7 @@ export const restaurants = {
   },
   prices: {
     title: 'Prices',
-    sidesAndDrinks: 'Drinks and sides',
+    sidesAndDrinks: 'Drinks, sides and desserts',
     add: 'Add a meal',
     confirm: 'Confirm',
     sending: 'Sending…',
@@ -59,7 +59,7 @@ export const restaurants = {
     recommend: 'Recommend place',
     withdraw: 'Withdraw my recommendation',
     mapsApp: 'Change maps app',
-    report: 'Report as closed or a chain',
+    report: 'What’s wrong?',
   },
   unavailable: {
     closed: '{{name}} has closed',

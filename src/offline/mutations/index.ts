@@ -1,4 +1,5 @@
 import type { MutationKind, Payload, QueuedPayload } from '../queueTypes';
+import { mealCorrectionHandler, reportHandler } from './corrections';
 import { mealPhotoHandler } from './mealPhoto';
 import { menuLinesHandler, priceReportHandler } from './prices';
 import { removalHandler } from './removal';
@@ -9,6 +10,8 @@ const HANDLERS: { [Kind in MutationKind]: MutationHandler<Payload<Kind>> } = {
   priceReport: priceReportHandler,
   menuLines: menuLinesHandler,
   mealPhoto: mealPhotoHandler,
+  mealCorrection: mealCorrectionHandler,
+  report: reportHandler,
   removal: removalHandler,
   vote: voteHandler,
 };

@@ -1,11 +1,16 @@
-import { createPriceReport, createPriceReportBatch } from '../../api/prices';
+import {
+  createPriceReport,
+  createPriceReportBatch,
+  type CreatedPriceReport,
+} from '../../api/prices';
 import type {
-  EntryIdentity,
   MenuLinesPayload,
   PriceReportPayload,
   PricesPayload,
+  QueuedPayload,
 } from '../queueTypes';
 import { saveRestaurantChoice } from '../restaurantChoice';
+import { getClientTimes } from './clientTimes';
 import type { MutationHandler, StepResult } from './types';
 
 /** The first step for a new restaurant. The payload is then sent again with its id. */
@@ -14,8 +19,12 @@ async function sendNewRestaurant(payload: PricesPayload): Promise<StepResult> {
   return { nextPayload: { ...payload, restaurant } };
 }
 
-function getSubmissionFields({ clientId, createdAt }: EntryIdentity) {
-  return { clientId, observedAt: createdAt };
+/** A repeat has the id of an earlier entry's report, which this entry's Undo must not delete. */
+function getUndoPayload(reports: CreatedPriceReport[]): QueuedPayload {
+  const reportIds = reports
+    .filter(({ outcome }) => outcome !== 'repeat')
+    .map(({ id }) => id);
+  return { kind: 'removal', reportIds, photoId: null };
 }
 
 function hasExistingRestaurant({ restaurant }: PricesPayload): boolean {
@@ -31,14 +40,14 @@ export const priceReportHandler: MutationHandler<PriceReportPayload> = {
       return sendNewRestaurant(payload);
     }
     const priceReport = await createPriceReport({
-      ...getSubmissionFields(context),
+      ...getClientTimes(context),
+      clientId: context.clientId,
       ...line,
       restaurantId: restaurant.id,
     });
-    const reportIds = [priceReport.id];
     return {
-      result: { reportIds, heatEarned: priceReport.heatEarned, priceReport },
-      undoPayload: { kind: 'removal', reportIds, photoId: null },
+      result: { heatEarned: priceReport.heatEarned, priceReport },
+      undoPayload: getUndoPayload([priceReport]),
       nextPayload: photo
         ? {
             kind: 'mealPhoto',
@@ -62,14 +71,14 @@ export const menuLinesHandler: MutationHandler<MenuLinesPayload> = {
       return sendNewRestaurant(payload);
     }
     const { items, heatEarned } = await createPriceReportBatch({
-      ...getSubmissionFields(context),
+      ...getClientTimes(context),
+      clientId: context.clientId,
       restaurantId: restaurant.id,
       lines,
     });
-    const reportIds = items.map(item => item.id);
     return {
-      result: { reportIds, heatEarned },
-      undoPayload: { kind: 'removal', reportIds, photoId: null },
+      result: { heatEarned },
+      undoPayload: getUndoPayload(items),
     };
   },
 };

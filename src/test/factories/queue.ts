@@ -45,7 +45,6 @@ export function createPricePayload(
     restaurant: EXISTING_RESTAURANT,
     dishName: 'Falafel wrap',
     price: '6',
-    isSideOrDrink: false,
     photo: null,
     ...overrides,
   };

@@ -12,6 +12,10 @@ const menuLineSchema = z
       .nullable()
       .meta({ description: 'The heading that the dish is listed under.' }),
     isSideOrDrink: z.boolean(),
+    isVegetarian: z
+      .boolean()
+      .optional()
+      .meta({ description: 'The menu marks the dish as vegetarian or vegan.' }),
     isLowConfidence: z
       .boolean()
       .meta({ description: 'The name or price was hard to read.' }),

@@ -3,14 +3,13 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Checkbox } from '../../../components/Checkbox';
-import { Icon } from '../../../components/Icon';
 import { PriceField } from '../../../components/PriceField';
-import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { useIsLargeText } from '../../../components/useIsLargeText';
 import type { PriceRules } from '../../../domain';
 import { CONTROL_HEIGHT, createThemedStyles, spacing } from '../../../theme';
-import { isSideOrDrinkLine, type ReviewValues } from './reviewLines';
+import { LineDetails } from './LineDetails';
+import type { DishFinder, ReviewValues } from './reviewLines';
 import { useLineFields } from './useLineFields';
 import { WrappingTextField } from './WrappingTextField';
 
@@ -23,7 +22,8 @@ interface LineRowProps {
   control: Control<ReviewValues>;
   index: number;
   rules: PriceRules;
-  /** The line being edited shows its "Drink or side" switch. */
+  findDish: DishFinder;
+  /** The line being edited shows its choices. */
   isActive: boolean;
   onActivate: (index: number) => void;
   onDishNameDone: (index: number) => void;
@@ -33,6 +33,7 @@ export const LineRow = memo(function LineRow({
   control,
   index,
   rules,
+  findDish,
   isActive,
   onActivate,
   onDishNameDone,
@@ -47,13 +48,12 @@ export const LineRow = memo(function LineRow({
     dishNameError,
     priceError,
     setIsTicked,
-    setIsSideOrDrink,
+    setChoices,
     setDishName,
     setPrice,
   } = useLineFields(control, index, rules);
   const number = index + 1;
   const error = dishNameError ?? priceError;
-  const isSideOrDrink = isSideOrDrinkLine(line);
   const isExcluded = !line.isTicked && !line.flag;
   const priceWidth = Math.max(
     MIN_PRICE_WIDTH,
@@ -136,21 +136,13 @@ export const LineRow = memo(function LineRow({
             {t(`flags.${line.flag}`)}
           </Text>
         )}
-        {isActive && (
-          <SwitchRow
-            title={t('line.sideOrDrink')}
-            value={isSideOrDrink}
-            onValueChange={setIsSideOrDrink}
-          />
-        )}
-        {!isActive && isSideOrDrink && (
-          <View style={[styles.note, styles.sideOrDrink]}>
-            <Icon name="cafe-outline" size={14} color="textSecondary" />
-            <Text variant="caption" color="textSecondary">
-              {t('line.sideOrDrink')}
-            </Text>
-          </View>
-        )}
+        <LineDetails
+          line={line}
+          findDish={findDish}
+          isActive={isActive}
+          onChoicesChange={setChoices}
+          onDishNameChange={setDishName}
+        />
       </View>
     </View>
   );
@@ -168,5 +160,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   excludedBox: { borderColor: colors.divider, backgroundColor: colors.card },
   excludedText: { color: colors.textMuted },
   note: { marginTop: spacing.xs },
-  sideOrDrink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

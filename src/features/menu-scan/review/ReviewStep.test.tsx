@@ -61,7 +61,7 @@ test('saves a corrected name and price in their clean form', async () => {
   await typeText('Price, line 1', '3,75');
 
   expect(await saveLines()).toEqual([
-    { dishName: 'Migas taco', price: '3.75', isSideOrDrink: false },
+    { dishName: 'Migas taco', price: '3.75' },
   ]);
 });
 
@@ -131,7 +131,7 @@ test('ignores an invalid price on an unticked line', async () => {
   expect(await saveLines()).toHaveLength(1);
 });
 
-test('saves an added line, with "Drink or side" preset from its name', async () => {
+test('saves an added line, leaving its kind to the server', async () => {
   await renderReview([MIGAS]);
   await pressButton('Add a line');
   await typeText('Dish, line 2', 'Iced tea');
@@ -140,8 +140,88 @@ test('saves an added line, with "Drink or side" preset from its name', async () 
   expect(await saveLines()).toContainEqual({
     dishName: 'Iced tea',
     price: '2.25',
-    isSideOrDrink: true,
   });
+});
+
+test('does not send the scan’s classification as a choice', async () => {
+  await renderReview([createMenuLine({ isSideOrDrink: true })]);
+
+  expect(await saveLines()).toEqual([
+    { dishName: 'Migas plate', price: '7.25' },
+  ]);
+});
+
+test('sends each line’s section', async () => {
+  await renderReview([{ ...MIGAS, section: 'Breakfast' }]);
+
+  expect(await saveLines()).toMatchObject([{ section: 'Breakfast' }]);
+});
+
+test('renders one heading for the lines of a section', async () => {
+  await renderReview(
+    [MIGAS, POZOLE].map(line => ({ ...line, section: 'Plates' })),
+  );
+
+  expect(screen.getAllByText('Plates')).toHaveLength(1);
+});
+
+test('sends the menu’s vegetarian mark', async () => {
+  await renderReview([createMenuLine({ isVegetarian: true })]);
+
+  expect(await saveLines()).toMatchObject([{ isVegetarian: true }]);
+});
+
+test('a near match can be saved as the listed dish', async () => {
+  await renderReview([createMenuLine({ dish: 'Tortas' })]);
+
+  await pressButton('Use that name');
+
+  expect(await saveLines()).toMatchObject([{ dishName: 'Torta' }]);
+});
+
+describe('a line edited to an outlier', () => {
+  async function saveOutlier() {
+    await renderReview([
+      MIGAS,
+      POZOLE,
+      createMenuLine({ dish: 'Mole', price: '12.50' }),
+    ]);
+    await typeText('Price, line 3', '1250');
+    await pressButton('Save 3 prices');
+    await screen.findByText('Is $1,250.00 right?');
+  }
+
+  test('is saved once confirmed', async () => {
+    await saveOutlier();
+
+    await pressButton('Yes, save $1,250.00');
+
+    await waitFor(() => expect(getRequests(SAVE_ROUTE)).toHaveLength(1));
+  });
+
+  test('is not saved if the user goes back to change it', async () => {
+    await saveOutlier();
+
+    await pressButton('Change the price');
+
+    await waitFor(() => expect(screen.queryByText(/right\?/)).toBeNull());
+    expect(getRequests(SAVE_ROUTE)).toEqual([]);
+  });
+});
+
+test('several outliers are confirmed together', async () => {
+  const meals = [MIGAS, POZOLE].map(({ dish, price }) =>
+    createMeal({ dishName: dish, currentPrice: price }),
+  );
+  await renderReview([MIGAS, POZOLE], meals);
+  await typeText('Price, line 1', '72.50');
+  await typeText('Price, line 2', '0.90');
+
+  await pressButton('Save 2 prices');
+
+  expect(
+    await screen.findByText('Are these 2 prices right?'),
+  ).toBeOnTheScreen();
 });
 
 test('ignores an added line that was left blank', async () => {
@@ -154,7 +234,11 @@ test('ignores an added line that was left blank', async () => {
 test('the line being edited can be marked as a drink or side', async () => {
   await renderReview([MIGAS]);
   fireEvent(screen.getByLabelText('Dish, line 1'), 'focus');
-  fireEvent(screen.getByLabelText('Drink or side'), 'valueChange', true);
+  await act(async () =>
+    fireEvent.press(
+      screen.getByRole('radio', { name: 'Drink, side or dessert' }),
+    ),
+  );
 
   expect(await saveLines()).toMatchObject([{ isSideOrDrink: true }]);
 });
@@ -198,6 +282,7 @@ test('corrects a menu that the queue holds as rejected', async () => {
   await storeQueue(createCurrentUser().id, [
     {
       status: 'rejected',
+      errorCode: 'offensive_text',
       payload: { kind: 'menuLines', restaurant: EXISTING_RESTAURANT, lines },
     },
   ]);

@@ -1,17 +1,20 @@
-import { useCallback, useState } from 'react';
+import { Fragment, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { OfflineBanner } from '../../../components/OfflineBanner';
+import { SectionLabel } from '../../../components/SectionLabel';
 import { Text } from '../../../components/Text';
+import { MAX_MENU_LINES } from '../../../domain';
 import type { RestaurantChoice } from '../../../offline/queueTypes';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { spacing } from '../../../theme';
+import { OutlierDialog } from '../../prices/OutlierDialog';
 import { LineRow } from './LineRow';
 import { RetakeButton } from './RetakeButton';
-import { BLANK_LINE, MAX_LINE_COUNT } from './reviewLines';
+import { BLANK_LINE } from './reviewLines';
 import { ReviewSummary } from './ReviewSummary';
 import { SaveButton } from './SaveButton';
 import { TickAllButton } from './TickAllButton';
@@ -26,10 +29,16 @@ interface ReviewStepProps {
 export function ReviewStep({ restaurant, source, onRetake }: ReviewStepProps) {
   const { t } = useTranslation('menuScan');
   const isOffline = useIsOffline();
-  const { form, lineArray, initialLineCount, isSaving, submit } = useReviewForm(
-    restaurant,
-    source,
-  );
+  const {
+    form,
+    lineArray,
+    initialLineCount,
+    findDish,
+    outliers,
+    handleOutlierClose,
+    isSaving,
+    submit,
+  } = useReviewForm(restaurant, source);
   const { control, formState, setFocus } = form;
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
   const focusPrice = useCallback(
@@ -75,18 +84,23 @@ export function ReviewStep({ restaurant, source, onRetake }: ReviewStepProps) {
         </Text>
         <TickAllButton form={form} />
       </View>
-      {lineArray.fields.map(({ id }, index) => (
-        <LineRow
-          key={id}
-          control={control}
-          index={index}
-          rules={restaurant.city}
-          isActive={index === activeIndex}
-          onActivate={setActiveIndex}
-          onDishNameDone={focusPrice}
-        />
+      {lineArray.fields.map(({ id, section }, index, fields) => (
+        <Fragment key={id}>
+          {section !== null && section !== fields[index - 1]?.section && (
+            <SectionLabel style={styles.section}>{section}</SectionLabel>
+          )}
+          <LineRow
+            findDish={findDish}
+            control={control}
+            index={index}
+            rules={restaurant.city}
+            isActive={index === activeIndex}
+            onActivate={setActiveIndex}
+            onDishNameDone={focusPrice}
+          />
+        </Fragment>
       ))}
-      {lineCount < MAX_LINE_COUNT && (
+      {lineCount < MAX_MENU_LINES && (
         <Button
           title={t('review.addLine')}
           icon="add"
@@ -100,8 +114,15 @@ export function ReviewStep({ restaurant, source, onRetake }: ReviewStepProps) {
         />
       )}
       <Text variant="caption" color="textSecondary">
-        {t('review.sideOrDrinkTip')}
+        {t('review.choicesTip')}
       </Text>
+      {outliers && (
+        <OutlierDialog
+          outliers={outliers}
+          city={restaurant.city}
+          onClose={handleOutlierClose}
+        />
+      )}
     </FormScreen>
   );
 }
@@ -114,5 +135,6 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
   },
   restaurantName: { flex: 1 },
+  section: { marginTop: spacing.sm },
   addLine: { alignSelf: 'flex-start', marginLeft: -spacing.sm },
 });

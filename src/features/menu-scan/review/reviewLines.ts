@@ -1,17 +1,22 @@
 import type { MenuLine } from '../../../api/menuScans';
 import {
+  type createDishMatcher,
   isPriceOutlier,
   isSameDishName,
+  normalizeDishName,
   parsePrice,
   type PriceRules,
 } from '../../../domain';
 import { i18n } from '../../../i18n';
 import type { PriceLine } from '../../../offline/queueTypes';
-import { isSideOrDrinkName } from '../../prices/isSideOrDrinkName';
-import { collapseWhitespace, findMeal } from '../../prices/nameMatching';
+import {
+  convertChoicesToFields,
+  readChoices,
+  type DishChoices,
+  type DishTraits,
+} from '../../prices/dishChoices';
+import { collapseWhitespace } from '../../prices/nameMatching';
 import { validateDishName } from '../../prices/validateDishName';
-
-export const MAX_LINE_COUNT = 200;
 
 /** Why a line starts unticked. */
 export type LineFlag = 'lowConfidence' | 'outlier' | 'changed' | 'repeated';
@@ -21,8 +26,10 @@ export interface ReviewLine {
   dishName: string;
   /** As typed. */
   price: string;
-  /** Null on an added line until the user touches the switch; the name decides meanwhile. */
-  isSideOrDrink: boolean | null;
+  section: string | null;
+  choices: DishChoices;
+  /** What the scan inferred. Absent on a line that was added or queued. */
+  scannedTraits?: DishTraits;
   flag: LineFlag | null;
 }
 
@@ -31,23 +38,41 @@ export interface ReviewValues {
 }
 
 /** A dish that the restaurant already lists. */
-export interface KnownMeal {
+export interface KnownMeal extends DishTraits {
   dishName: string;
   currentPrice: string;
-  isSideOrDrink: boolean;
+}
+
+export type DishFinder = ReturnType<typeof createDishMatcher<KnownMeal>>;
+
+export function findKnownMeal(
+  findDish: DishFinder,
+  dishName: string,
+): KnownMeal | undefined {
+  const match = findDish(dishName);
+  return match?.isExact ? match.dish : undefined;
+}
+
+/** What the server holds for the line's dish, else what the scan inferred. */
+export function getLineTraits(
+  line: ReviewLine,
+  findDish: DishFinder,
+): DishTraits | undefined {
+  return findKnownMeal(findDish, line.dishName) ?? line.scannedTraits;
 }
 
 export const BLANK_LINE: ReviewLine = {
   isTicked: true,
   dishName: '',
   price: '',
-  isSideOrDrink: null,
+  section: null,
+  choices: readChoices(),
   flag: null,
 };
 
 function getFlag(
   line: MenuLine,
-  earlierLines: MenuLine[],
+  isRepeated: boolean,
   knownMeal: KnownMeal | undefined,
 ): LineFlag | null {
   if (line.isLowConfidence) {
@@ -56,45 +81,56 @@ function getFlag(
   if (line.isOutlier) {
     return 'outlier';
   }
-  if (knownMeal && isPriceOutlier(line.price, knownMeal)) {
+  if (
+    knownMeal &&
+    isPriceOutlier(line.price, { currentPrice: knownMeal.currentPrice })
+  ) {
     return 'changed';
   }
-  return earlierLines.some(({ dish }) => isSameDishName(dish, line.dish))
-    ? 'repeated'
-    : null;
+  return isRepeated ? 'repeated' : null;
 }
 
 export function convertScannedLines(
   lines: MenuLine[],
-  meals: readonly KnownMeal[],
+  findDish: DishFinder,
 ): ReviewLine[] {
   const arePricesWhole = lines.every(({ price }) =>
     Number.isInteger(Number(price)),
   );
+  const keys = lines.map(({ dish }) => normalizeDishName(dish));
   return lines.map((line, index) => {
-    const knownMeal = findMeal(meals, line.dish);
-    const flag = getFlag(line, lines.slice(0, index), knownMeal);
+    const isRepeated = keys.indexOf(normalizeDishName(line.dish)) < index;
+    const flag = getFlag(line, isRepeated, findKnownMeal(findDish, line.dish));
     return {
       isTicked: flag === null,
       dishName: line.dish,
       price: arePricesWhole ? String(Number(line.price)) : line.price,
-      isSideOrDrink: knownMeal?.isSideOrDrink ?? line.isSideOrDrink,
+      section: line.section,
+      // The menu's vegetarian mark is in the photo alone, so it is sent as the user's choice.
+      choices: { isSideOrDrink: null, isVegetarian: line.isVegetarian || null },
+      scannedTraits: {
+        isSideOrDrink: line.isSideOrDrink,
+        isVegetarian: line.isVegetarian ?? false,
+      },
       flag,
     };
   });
 }
 
 export function convertQueuedLines(lines: PriceLine[]): ReviewLine[] {
-  return lines.map(line => ({ ...line, isTicked: true, flag: null }));
+  return lines.map(line => ({
+    isTicked: true,
+    dishName: line.dishName,
+    price: line.price,
+    section: line.section ?? null,
+    choices: readChoices(line),
+    flag: null,
+  }));
 }
 
 /** Whether Save takes `line`: it is ticked, and not an added line that was left blank. */
 export function isIncluded(line: ReviewLine): boolean {
   return line.isTicked && `${line.dishName}${line.price}`.trim() !== '';
-}
-
-export function isSideOrDrinkLine(line: ReviewLine): boolean {
-  return line.isSideOrDrink ?? isSideOrDrinkName(line.dishName);
 }
 
 /** Returns what is wrong with the name of `line`, given the lines above it. */
@@ -119,6 +155,7 @@ export function convertToPriceLines(
   return lines.filter(isIncluded).map(line => ({
     dishName: collapseWhitespace(line.dishName),
     price: parsePrice(line.price, rules).price ?? line.price,
-    isSideOrDrink: isSideOrDrinkLine(line),
+    section: line.section ?? undefined,
+    ...convertChoicesToFields(line.choices),
   }));
 }

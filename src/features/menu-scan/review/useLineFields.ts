@@ -41,13 +41,10 @@ export function useLineFields(
     // Unticking one of two lines with the same name clears the error on the other.
     rules: { deps: 'lines' },
   });
-  const isSideOrDrink = useController({
-    control,
-    name: `${path}.isSideOrDrink`,
-  });
+  const choices = useController({ control, name: `${path}.choices` });
   const flag = useController({ control, name: `${path}.flag` });
 
-  /** Correcting what a flag points at settles it, so the line needs no further tap. */
+  /** Editing the flagged field clears the flag, so the line needs no further tap. */
   function resolveFlag(correctedField: 'dishName' | 'price') {
     if (
       line.flag &&
@@ -67,7 +64,7 @@ export function useLineFields(
       : undefined,
     priceError: line.isTicked ? price.fieldState.error?.message : undefined,
     setIsTicked: isTicked.field.onChange,
-    setIsSideOrDrink: isSideOrDrink.field.onChange,
+    setChoices: choices.field.onChange,
     setDishName: (text: string) => {
       dishName.field.onChange(text);
       resolveFlag('dishName');

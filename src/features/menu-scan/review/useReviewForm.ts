@@ -1,14 +1,17 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { ApiError, getErrorMessage } from '../../../api/errors';
 import type { MenuLine } from '../../../api/menuScans';
+import { useRestaurant } from '../../../api/restaurants';
+import { createDishMatcher } from '../../../domain';
 import type {
   MenuLinesPayload,
   QueuedMutation,
   RestaurantChoice,
 } from '../../../offline/queueTypes';
 import { useSavePrices } from '../../prices/useSavePrices';
+import { findOutlierLines, type OutlierLine } from './findOutlierLines';
 import {
   convertQueuedLines,
   convertScannedLines,
@@ -23,7 +26,6 @@ export type ReviewSource =
   | {
       photoUri: string;
       scannedLines: MenuLine[];
-      knownMeals: readonly KnownMeal[];
     }
   | { editedEntry: QueuedMutation & { payload: MenuLinesPayload } };
 
@@ -45,10 +47,21 @@ export function useReviewForm(
   restaurant: RestaurantChoice,
   source: ReviewSource,
 ) {
+  const restaurantDetail = useRestaurant(
+    restaurant.type === 'existing' ? restaurant.id : undefined,
+  ).data;
+  const meals = restaurantDetail?.meals;
+  const findDish = useMemo(
+    () => createDishMatcher<KnownMeal>(meals ?? []),
+    [meals],
+  );
+  const [outliers, setOutliers] = useState<
+    [OutlierLine, ...OutlierLine[]] | null
+  >(null);
   const [initialLines] = useState(() =>
     'editedEntry' in source
       ? convertQueuedLines(source.editedEntry.payload.lines)
-      : convertScannedLines(source.scannedLines, source.knownMeals),
+      : convertScannedLines(source.scannedLines, findDish),
   );
   const form = useForm<ReviewValues>({
     defaultValues: { lines: initialLines },
@@ -64,19 +77,44 @@ export function useReviewForm(
       ),
   );
 
-  const submit = form.handleSubmit(({ lines }) => {
-    Keyboard.dismiss();
+  function saveLines() {
     savePrices({
       kind: 'menuLines',
       restaurant,
-      lines: convertToPriceLines(lines, restaurant.city),
+      lines: convertToPriceLines(form.getValues('lines'), restaurant.city),
     });
+  }
+
+  const submit = form.handleSubmit(({ lines }) => {
+    Keyboard.dismiss();
+    const [first, ...others] = findOutlierLines(
+      lines,
+      (restaurantDetail ?? restaurant).city,
+      findDish,
+    );
+    if (first) {
+      setOutliers([first, ...others]);
+    } else {
+      saveLines();
+    }
   });
+
+  function handleOutlierClose(isConfirmed: boolean) {
+    setOutliers(null);
+    if (isConfirmed) {
+      saveLines();
+    } else if (outliers) {
+      form.setFocus(`lines.${outliers[0].index}.price`);
+    }
+  }
 
   return {
     form,
     lineArray,
     initialLineCount: initialLines.length,
+    findDish,
+    outliers,
+    handleOutlierClose,
     isSaving,
     submit,
   };

@@ -74,6 +74,10 @@ async function fillMeal(dishName: string, price: string) {
   });
 }
 
+async function pressChoice(label: string) {
+  await act(async () => fireEvent.press(screen.getByText(label)));
+}
+
 async function saveAndGetBody() {
   await pressButton('Save price');
   await waitFor(() => expect(getRequests(POST_PRICE)).toHaveLength(1));
@@ -118,7 +122,6 @@ test('saves the cleaned input and opens the saved sheet', async () => {
     restaurantId: 'taqueria',
     dishName: 'Pad thai',
     price: '8.50',
-    isSideOrDrink: false,
   });
   await waitFor(() => expect(onNavigate.mock.calls[0]?.[0]).toBe('PriceSaved'));
 });
@@ -138,6 +141,11 @@ test('a double tap on Save sends one report', async () => {
 test.each([
   ['🌮 !', '8', 'Enter the name of the dish.'],
   ['a'.repeat(81), '8', 'Keep the name to 80 characters or fewer.'],
+  [
+    'Tacos 512 555 0142',
+    '8',
+    'Leave web addresses and phone numbers out of the name.',
+  ],
   ['Pad thai', '10000.01', 'The price can’t be more than $10,000.'],
 ])('rejects the dish %j at %j with its cause', async (dish, price, message) => {
   await renderAtRestaurant();
@@ -198,22 +206,104 @@ describe('an outlier', () => {
   });
 });
 
-describe('Drink or side', () => {
-  test('is preset from the name', async () => {
-    await renderAtRestaurant();
-    await fillMeal('Mango lassi', '3');
+describe('against the city’s reference price', () => {
+  const restaurantCity = createCity({ referencePrice: '9.00' });
 
-    expect(await saveAndGetBody()).toMatchObject({ isSideOrDrink: true });
+  test.each(['0.01', '950'])(
+    'a new dish at %s requires confirmation',
+    async price => {
+      await renderAtRestaurant({ restaurantCity });
+      await fillMeal('Burrito', price);
+
+      await pressButton('Save price');
+
+      expect(
+        await screen.findByText(/start at about \$9.00/),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  test('confirmation is required offline too', async () => {
+    const { services } = await renderAtRestaurant({ restaurantCity });
+    act(() => services.connectivity.setConnected(false));
+    await fillMeal('Burrito', '0.01');
+
+    await pressButton('Save price');
+
+    expect(await screen.findByText('Is $0.01 right?')).toBeOnTheScreen();
   });
 
-  test('keeps the user’s choice when the name changes', async () => {
+  test('a dish chosen as a side requires none', async () => {
+    await renderAtRestaurant({ restaurantCity });
+    await fillMeal('Ranch', '0.50');
+    await pressChoice('Drink, side or dessert');
+
+    expect(await saveAndGetBody()).toMatchObject({ price: '0.50' });
+  });
+});
+
+describe('choices', () => {
+  test.each(['Mango lassi', 'Migas plate'])(
+    'none is sent for %j unless the user chose',
+    async dishName => {
+      await renderAtRestaurant();
+      await fillMeal(dishName, '7');
+
+      const fields = Object.keys((await saveAndGetBody()) as object);
+
+      expect(fields.filter(field => field.startsWith('is'))).toEqual([]);
+    },
+  );
+
+  test.each([
+    ['A meal', { isSideOrDrink: false }],
+    ['Drink, side or dessert', { isSideOrDrink: true }],
+    ['Vegetarian', { isVegetarian: true }],
+  ])('%j sends %j', async (label, fields) => {
     await renderAtRestaurant();
     await fillMeal('Fries', '3');
-    fireEvent(screen.getByLabelText('Drink or side'), 'valueChange', false);
+    await pressChoice(label);
+
+    expect(await saveAndGetBody()).toMatchObject(fields);
+  });
+
+  test.each([
+    ['A meal', 'isSideOrDrink'],
+    ['Vegetarian', 'isVegetarian'],
+  ])('a second tap on %j withdraws the choice', async (label, field) => {
+    await renderAtRestaurant();
+    await fillMeal('Fries', '3');
+    await pressChoice(label);
+    await pressChoice(label);
+
+    expect(await saveAndGetBody()).not.toHaveProperty(field);
+  });
+
+  test('a listed dish shows its stored kind', async () => {
+    await renderAtRestaurant();
+
+    await fillMeal('Migas plate', '7');
+
+    expect(screen.getByRole('radio', { name: 'A meal' })).toBeChecked();
+  });
+
+  test('the user’s choice is kept when the name changes', async () => {
+    await renderAtRestaurant();
+    await fillMeal('Fries', '3');
+    await pressChoice('A meal');
     await fillMeal('Loaded fries', '9');
 
     expect(await saveAndGetBody()).toMatchObject({ isSideOrDrink: false });
   });
+});
+
+test('a near match can be saved as the listed dish', async () => {
+  await renderAtRestaurant();
+  await fillMeal('Migas plates', '7');
+
+  await pressButton('Use that name');
+
+  expect(await saveAndGetBody()).toMatchObject({ dishName: 'Migas plate' });
 });
 
 test('a rejection shows its reason and keeps the input', async () => {
@@ -242,7 +332,11 @@ test('closing a filled form asks first', async () => {
 
 test('editing a rejected entry sends it again with the correction', async () => {
   await storeQueue(user.id, [
-    { payload: createPricePayload({ price: '6.50' }), status: 'rejected' },
+    {
+      payload: createPricePayload({ price: '6.50' }),
+      status: 'rejected',
+      errorCode: 'offensive_text',
+    },
   ]);
   await renderAddMeal({ params: { editedClientId: 'entry-1' } });
 

@@ -3,15 +3,16 @@ import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Field } from '../../../components/Field';
 import { FormScreen } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { OfflineBanner } from '../../../components/OfflineBanner';
-import { SwitchRow } from '../../../components/SwitchRow';
 import { useSelectedLocation } from '../../../context/LocationContext';
 import { useIsOffline } from '../../../offline/useIsOffline';
+import { DishChoiceChips } from '../DishChoiceChips';
+import { OutlierDialog } from '../OutlierDialog';
 import { RestaurantField } from '../restaurant-picker/RestaurantField';
 import { DishField } from './DishField';
-import { OutlierDialog } from './OutlierDialog';
 import { PaidPriceField } from './PaidPriceField';
 import { PhotoField } from './PhotoField';
 import { useAddMealForm, type AddMealParams } from './useAddMealForm';
@@ -30,7 +31,7 @@ export function AddMealScreen({
     isRestaurantLoading,
     meals,
     knownMeal,
-    isSideOrDrink,
+    nearMatch,
     outlier,
     handleOutlierClose,
     isSaving,
@@ -80,6 +81,7 @@ export function AddMealScreen({
       <DishField
         control={control}
         meals={meals}
+        nearMatch={nearMatch}
         autoFocus={shouldFocus && !params.dishName}
         onDone={() => setFocus('price')}
       />
@@ -93,14 +95,23 @@ export function AddMealScreen({
       )}
       <Controller
         control={control}
-        name="isSideOrDrink"
+        name="choices"
         render={({ field }) => (
-          <SwitchRow
-            title={t('addMeal.sideOrDrink')}
-            subtitle={t('addMeal.sideOrDrinkHint')}
-            value={isSideOrDrink}
-            onValueChange={field.onChange}
-          />
+          <Field
+            label={t('choices.label')}
+            isOptional
+            hint={t(
+              knownMeal || field.value.isSideOrDrink !== null
+                ? 'choices.hint'
+                : 'choices.unchosenHint',
+            )}
+          >
+            <DishChoiceChips
+              choices={field.value}
+              traits={knownMeal}
+              onChange={field.onChange}
+            />
+          </Field>
         )}
       />
       <Controller
@@ -110,11 +121,10 @@ export function AddMealScreen({
           <PhotoField value={field.value} onChange={field.onChange} />
         )}
       />
-      {outlier && knownMeal && (
+      {outlier && restaurant && (
         <OutlierDialog
-          price={outlier.price}
-          currentPrice={knownMeal.currentPrice}
-          city={outlier.restaurant.city}
+          outliers={[outlier]}
+          city={restaurant.city}
           onClose={handleOutlierClose}
         />
       )}

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Meal } from '../../../api/types';
 import { Chip } from '../../../components/Chip';
+import { Notice } from '../../../components/Notice';
 import { TextField } from '../../../components/TextField';
 import { isSameDishName } from '../../../domain';
 import { spacing } from '../../../theme';
-import { findMeal, matchesQuery } from '../nameMatching';
+import { matchesQuery } from '../nameMatching';
 import { validateDishName } from '../validateDishName';
 import type { AddMealValues } from './useAddMealForm';
 
@@ -16,6 +17,8 @@ interface DishFieldProps {
   control: Control<AddMealValues>;
   /** The restaurant's known dishes. Picking one avoids a second spelling of it. */
   meals: readonly Meal[];
+  /** The known dish whose name is a near match for the typed one. */
+  nearMatch: Meal | undefined;
   autoFocus: boolean;
   onDone: () => void;
 }
@@ -23,6 +26,7 @@ interface DishFieldProps {
 export function DishField({
   control,
   meals,
+  nearMatch,
   autoFocus,
   onDone,
 }: DishFieldProps) {
@@ -37,12 +41,19 @@ export function DishField({
   });
   const firstMeals = meals.slice(0, MAX_SUGGESTION_COUNT);
   // Once a dish is picked, the others stay, so that a wrong tap takes one tap to fix.
-  const pickedMeal = findMeal(firstMeals, value);
-  const suggestions = pickedMeal
+  const isPicked = firstMeals.some(meal =>
+    isSameDishName(meal.dishName, value),
+  );
+  const suggestions = isPicked
     ? firstMeals
     : meals
         .filter(meal => matchesQuery(meal.dishName, value))
         .slice(0, MAX_SUGGESTION_COUNT);
+
+  function pickDish(dishName: string) {
+    onChange(dishName);
+    onDone();
+  }
 
   return (
     <View style={styles.field}>
@@ -59,7 +70,17 @@ export function DishField({
         submitBehavior="submit"
         onSubmitEditing={onDone}
       />
-      {suggestions.length > 0 && (
+      {nearMatch && (
+        <Notice
+          message={t('nearMatch.message', { dishName: nearMatch.dishName })}
+          action={{
+            title: t('nearMatch.accept'),
+            onPress: () => pickDish(nearMatch.dishName),
+          }}
+          style={styles.nearMatch}
+        />
+      )}
+      {!nearMatch && suggestions.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -72,10 +93,7 @@ export function DishField({
               key={id}
               label={dishName}
               isSelected={isSameDishName(dishName, value)}
-              onPress={() => {
-                onChange(dishName);
-                onDone();
-              }}
+              onPress={() => pickDish(dishName)}
               style={styles.suggestion}
             />
           ))}
@@ -87,6 +105,7 @@ export function DishField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
+  nearMatch: { marginTop: spacing.xs },
   suggestions: { flexGrow: 0, marginHorizontal: -spacing.screen },
   suggestionContent: {
     gap: spacing.sm,

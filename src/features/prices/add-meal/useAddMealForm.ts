@@ -1,17 +1,27 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { ApiError, getErrorMessage } from '../../../api/errors';
 import { useRestaurant } from '../../../api/restaurants';
-import { isPriceOutlier, parsePrice } from '../../../domain';
+import {
+  createDishMatcher,
+  findOutlierBasis,
+  parsePrice,
+} from '../../../domain';
 import { useOfflineQueue } from '../../../offline/OfflineQueueContext';
 import type {
   PriceReportPayload,
   RestaurantChoice,
 } from '../../../offline/queueTypes';
 import type { LocalPhoto } from '../../../services';
-import { isSideOrDrinkName } from '../isSideOrDrinkName';
-import { collapseWhitespace, findMeal } from '../nameMatching';
+import {
+  convertChoicesToFields,
+  readChoices,
+  resolveChoices,
+  type DishChoices,
+} from '../dishChoices';
+import { collapseWhitespace } from '../nameMatching';
+import type { PriceOutlier } from '../OutlierDialog';
 import { useInitialRestaurant } from '../restaurant-picker/useInitialRestaurant';
 import { useSavePrices } from '../useSavePrices';
 
@@ -28,8 +38,7 @@ export interface AddMealValues {
   restaurant: RestaurantChoice | null;
   dishName: string;
   price: string;
-  /** Null until the user touches the switch; the dish's preset applies meanwhile. */
-  isSideOrDrink: boolean | null;
+  choices: DishChoices;
   photo: LocalPhoto | null;
 }
 
@@ -41,7 +50,7 @@ function getDefaultValues(
     restaurant: edited?.restaurant ?? params.restaurant ?? null,
     dishName: edited?.dishName ?? params.dishName ?? '',
     price: edited?.price ?? '',
-    isSideOrDrink: edited?.isSideOrDrink ?? null,
+    choices: readChoices(edited),
     photo: edited?.photo ?? null,
   };
 }
@@ -67,9 +76,7 @@ export function useAddMealForm(params: AddMealParams) {
   const queue = useOfflineQueue();
 
   // Read once: the entry may be sent while the user is correcting it.
-  const [editedEntry] = useState(() =>
-    queue.getEntries().find(entry => entry.clientId === params.editedClientId),
-  );
+  const [editedEntry] = useState(() => queue.findEntry(params.editedClientId));
   const form = useForm<AddMealValues>({
     defaultValues: getDefaultValues(
       params,
@@ -78,23 +85,25 @@ export function useAddMealForm(params: AddMealParams) {
         : undefined,
     ),
   });
-  const [chosenRestaurant, dishName, chosenIsSideOrDrink] = useWatch({
+  const [chosenRestaurant, dishName] = useWatch({
     control: form.control,
-    name: ['restaurant', 'dishName', 'isSideOrDrink'],
+    name: ['restaurant', 'dishName'],
   });
 
   const initial = useInitialRestaurant(params.restaurantId);
   const restaurant = chosenRestaurant ?? initial.restaurant;
   const restaurantId =
     restaurant?.type === 'existing' ? restaurant.id : undefined;
-  const meals = useRestaurant(restaurantId).data?.meals ?? [];
-  const knownMeal = findMeal(meals, dishName);
-  const isSideOrDrink =
-    chosenIsSideOrDrink ??
-    knownMeal?.isSideOrDrink ??
-    isSideOrDrinkName(dishName);
+  const restaurantDetail = useRestaurant(restaurantId).data;
+  const meals = restaurantDetail?.meals;
+  const findDish = useMemo(() => createDishMatcher(meals ?? []), [meals]);
+  const match = findDish(dishName);
+  const knownMeal = match?.isExact ? match.dish : undefined;
 
-  const [outlier, setOutlier] = useState<PriceReportPayload | null>(null);
+  const [unconfirmed, setUnconfirmed] = useState<{
+    payload: PriceReportPayload;
+    outlier: PriceOutlier;
+  } | null>(null);
   const { savePrices, isSaving } = useSavePrices(editedEntry, error =>
     form.setError(
       getRejectedField(error),
@@ -114,11 +123,23 @@ export function useAddMealForm(params: AddMealParams) {
       restaurant,
       dishName: collapseWhitespace(values.dishName),
       price,
-      isSideOrDrink,
+      ...convertChoicesToFields(values.choices),
       photo: values.photo,
     };
-    if (knownMeal && isPriceOutlier(price, knownMeal)) {
-      setOutlier(payload);
+    const basis = findOutlierBasis(price, {
+      currentPrice: knownMeal?.currentPrice,
+      referencePrice: (restaurantDetail ?? restaurant).city.referencePrice,
+      isSideOrDrink: resolveChoices(values.choices, knownMeal).isSideOrDrink,
+    });
+    if (basis) {
+      setUnconfirmed({
+        payload,
+        outlier: {
+          dishName: knownMeal?.dishName ?? payload.dishName,
+          price,
+          basis,
+        },
+      });
     } else {
       savePrices(payload);
     }
@@ -132,9 +153,9 @@ export function useAddMealForm(params: AddMealParams) {
   }
 
   function handleOutlierClose(isConfirmed: boolean) {
-    setOutlier(null);
-    if (isConfirmed && outlier) {
-      savePrices(outlier);
+    setUnconfirmed(null);
+    if (isConfirmed && unconfirmed) {
+      savePrices(unconfirmed.payload);
     } else {
       form.setFocus('price');
     }
@@ -145,10 +166,10 @@ export function useAddMealForm(params: AddMealParams) {
     isEditing: editedEntry !== undefined,
     restaurant,
     isRestaurantLoading: initial.isLoading,
-    meals,
+    meals: meals ?? [],
     knownMeal,
-    isSideOrDrink,
-    outlier,
+    nearMatch: match?.isExact ? undefined : match?.dish,
+    outlier: unconfirmed?.outlier,
     handleOutlierClose,
     isSaving,
     submit: () => form.handleSubmit(handleValidValues, handleErrors)(),

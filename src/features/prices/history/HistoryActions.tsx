@@ -1,18 +1,16 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { useRequireUser } from '../../../context/useRequireUser';
 import { formatPrice } from '../../../format';
-import { createRestaurantChoice } from '../../../offline/restaurantChoice';
 import { spacing } from '../../../theme';
 import {
   useConfirmPrice,
   useIsPriceQueued,
   type MealSummary,
 } from '../useConfirmPrice';
+import { useOpenDifferentPrice } from '../useOpenDifferentPrice';
 
 interface HistoryActionsProps {
   summary: MealSummary;
@@ -22,20 +20,10 @@ interface HistoryActionsProps {
 export function HistoryActions({ summary, canConfirm }: HistoryActionsProps) {
   const { restaurant, meal, city } = summary;
   const { t } = useTranslation('prices');
-  const navigation = useNavigation();
-  const requireUser = useRequireUser();
+  const openDifferentPrice = useOpenDifferentPrice(summary);
   const confirmation = useMutation({ mutationFn: useConfirmPrice('replace') });
   const isQueued =
     useIsPriceQueued(restaurant.id, meal.dishName) && !confirmation.isPending;
-
-  function openAddMeal() {
-    navigation.dispatch(
-      StackActions.replace('AddMeal', {
-        restaurant: createRestaurantChoice(restaurant, city),
-        dishName: meal.dishName,
-      }),
-    );
-  }
 
   return (
     <View style={styles.actions}>
@@ -53,7 +41,7 @@ export function HistoryActions({ summary, canConfirm }: HistoryActionsProps) {
       <Button
         title={t('history.differentPrice')}
         variant="secondary"
-        onPress={() => requireUser(openAddMeal, 'addPrice')}
+        onPress={openDifferentPrice}
       />
     </View>
   );

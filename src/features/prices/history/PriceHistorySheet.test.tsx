@@ -78,6 +78,36 @@ test('names the source of each report', async () => {
   expect(screen.getByText('The restaurant’s website')).toBeVisible();
 });
 
+test('a website price opens its page from the day that it was read', async () => {
+  const sourceUrl = 'https://luz.example/menu';
+  const reports = [
+    createHistoryEntry({
+      source: 'website',
+      user: null,
+      sourceUrl,
+      observedOn: '2027-01-03',
+    }),
+  ];
+  const { services } = await renderSheet(createPriceHistory({ reports }));
+
+  await pressText('Read on 3 Jan 2027');
+
+  expect(services.links.openUrl).toHaveBeenCalledWith(sourceUrl);
+});
+
+test('a confirmation sends no choice', async () => {
+  await renderSheet();
+
+  await pressText(CONFIRM);
+
+  await waitFor(() =>
+    expect(getRequests('POST /price-reports')).toHaveLength(1),
+  );
+  expect(getRequests('POST /price-reports')[0]?.body).not.toHaveProperty(
+    'isSideOrDrink',
+  );
+});
+
 test('a long history opens on request', async () => {
   const reports = [...'123456'].map(id => createHistoryEntry({ id }));
   await renderSheet(createPriceHistory({ reports }));
@@ -89,7 +119,7 @@ test('a long history opens on request', async () => {
 
 test.each([
   ['theo paid this', 'UserProfile', { userId: THEO.id }],
-  ['Report', 'Report', { targetType: 'meal', targetId: 'meal-1' }],
+  ['What’s wrong?', 'MealCorrection', { summary: { meal: { id: 'meal-1' } } }],
   [
     'It’s a different price',
     'AddMeal',
@@ -157,6 +187,14 @@ describe('offline, with no cached history', () => {
 
     expect(await screen.findByText(/is waiting to send/)).toBeVisible();
     expect(screen.queryByText(CONFIRM)).toBeNull();
+  });
+
+  test('a Needs check price offers confirmation to its earlier reporter', async () => {
+    await renderOffline(
+      createSpottedMeal({ label: 'needs_check', spottedBy: user }),
+    );
+
+    expect(await screen.findByText(CONFIRM)).toBeVisible();
   });
 
   test.each([

@@ -22,11 +22,11 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { SheetScreen } from '../../../components/SheetScreen';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useSession } from '../../../context/SessionContext';
-import { useRequireUser } from '../../../context/useRequireUser';
 import { isSamePrice } from '../../../domain';
 import { formatPrice } from '../../../format';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { spacing } from '../../../theme';
+import { ExclusionNote } from '../ExclusionNote';
 import type { MealSummary } from '../useConfirmPrice';
 import { HistoryActions } from './HistoryActions';
 import { LabelMeaning } from './LabelMeaning';
@@ -67,7 +67,6 @@ export function PriceHistorySheet({ route }: Props) {
   const { mealId } = route.params;
   const { t } = useTranslation(['prices', 'common']);
   const navigation = useNavigation();
-  const requireUser = useRequireUser();
   const { user } = useSession();
   const isOffline = useIsOffline();
   const query = usePriceHistory(mealId);
@@ -115,9 +114,11 @@ export function PriceHistorySheet({ route }: Props) {
     history && meal.label === 'verified'
       ? getVerifiedVariant(history)
       : undefined;
-  const openReport = () =>
+  const openCorrections = () =>
     navigation.dispatch(
-      StackActions.replace('Report', { targetType: 'meal', targetId: mealId }),
+      StackActions.replace('MealCorrection', {
+        summary: { meal, restaurant, city },
+      }),
     );
 
   function renderReports() {
@@ -164,19 +165,18 @@ export function PriceHistorySheet({ route }: Props) {
         username={meal.spottedBy?.username}
         variant={isOwnSpot ? 'spottedByViewer' : verifiedVariant}
       />
+      <ExclusionNote reason={meal.exclusionReason} />
       <View>
         <View style={styles.sectionRow}>
           <SectionLabel>{t('history.title')}</SectionLabel>
-          {!isOwnSpot && !isOffline && (
-            <Button
-              title={t('history.report')}
-              icon="flag-outline"
-              variant="textMuted"
-              size="small"
-              onPress={() => requireUser(openReport, 'report')}
-              style={styles.report}
-            />
-          )}
+          <Button
+            title={t('history.correct')}
+            icon="flag-outline"
+            variant="text"
+            size="small"
+            onPress={openCorrections}
+            style={styles.correct}
+          />
         </View>
         {renderReports()}
       </View>
@@ -193,5 +193,5 @@ const styles = StyleSheet.create({
     minHeight: 28,
     marginBottom: spacing.xs,
   },
-  report: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  correct: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
 });

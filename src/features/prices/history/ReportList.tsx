@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PriceHistory } from '../../../api/prices';
 import { Button } from '../../../components/Button';
+import { useOpenLink } from '../../../components/useOpenLink';
 import { isSamePrice } from '../../../domain';
 import { ReportRow } from './ReportRow';
 
@@ -12,6 +13,7 @@ const COLLAPSED_ROW_COUNT = 4;
 export function ReportList({ history }: { history: PriceHistory }) {
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
+  const openLink = useOpenLink();
   const [isExpanded, setIsExpanded] = useState(false);
   const { reports, meal, city } = history;
   const shownReports = isExpanded
@@ -19,24 +21,34 @@ export function ReportList({ history }: { history: PriceHistory }) {
     : reports.slice(0, COLLAPSED_ROW_COUNT);
   const hiddenCount = reports.length - shownReports.length;
 
-  // A screen pushed above a sheet would be presented as another modal on iOS.
-  const openProfile = (userId: string) =>
-    navigation.dispatch(StackActions.replace('UserProfile', { userId }));
+  function getPressHandler({
+    sourceUrl,
+    isOwn,
+    user,
+  }: PriceHistory['reports'][number]) {
+    if (sourceUrl) {
+      return () => openLink(sourceUrl);
+    }
+    if (user && !isOwn) {
+      // A screen pushed above a sheet would be presented as another modal on iOS.
+      return () =>
+        navigation.dispatch(
+          StackActions.replace('UserProfile', { userId: user.id }),
+        );
+    }
+  }
 
   return (
     <View>
-      {shownReports.map(report => {
-        const userId = report.isOwn ? undefined : report.user?.id;
-        return (
-          <ReportRow
-            key={report.id}
-            report={report}
-            city={city}
-            isCurrentPrice={isSamePrice(report.price, meal.currentPrice)}
-            onPress={userId ? () => openProfile(userId) : undefined}
-          />
-        );
-      })}
+      {shownReports.map(report => (
+        <ReportRow
+          key={report.id}
+          report={report}
+          city={city}
+          isCurrentPrice={isSamePrice(report.price, meal.currentPrice)}
+          onPress={getPressHandler(report)}
+        />
+      ))}
       {hiddenCount > 0 && (
         <Button
           title={t('history.showMore', { count: hiddenCount })}

@@ -2,11 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PriceHistory } from '../../../api/prices';
 import { Avatar } from '../../../components/Avatar';
+import { Icon } from '../../../components/Icon';
 import { Illustration } from '../../../components/Illustration';
 import { PriceText } from '../../../components/PriceText';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { formatAge, type CurrencyFormat } from '../../../format';
+import {
+  formatAge,
+  formatDay,
+  formatDayAge,
+  type CurrencyFormat,
+} from '../../../format';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 
 const IMAGE_SIZE = 36;
@@ -21,7 +27,7 @@ interface ReportRowProps {
   report: PriceHistory['reports'][number];
   city: CurrencyFormat;
   isCurrentPrice: boolean;
-  /** Opens the reporter's profile. */
+  /** Opens the reporter's profile, or the page that the price was read from. */
   onPress?: () => void;
 }
 
@@ -32,15 +38,28 @@ export function ReportRow({
   onPress,
 }: ReportRowProps) {
   const { t } = useTranslation('prices');
-  const { source, user, isOwn, isConfirmation } = report;
+  const { source, user, isOwn, isConfirmation, sourceUrl, observedOn } = report;
   const isFromUser = source === 'user' || source === 'menu_scan';
   const name = isOwn
     ? t('history.viewer')
     : (user?.username ?? t('history.anonymousUser'));
   const Container = onPress ? Touchable : View;
 
+  function formatReportDate() {
+    if (source === 'website') {
+      return t('history.readOn', { day: formatDay(observedOn) });
+    }
+    // Only the viewer's own report has a time.
+    return isOwn ? formatAge(report.observedAt) : formatDayAge(observedOn);
+  }
+
   return (
-    <Container accessible onPress={onPress} style={styles.row}>
+    <Container
+      accessible
+      {...(sourceUrl && { role: 'link' })}
+      onPress={onPress}
+      style={styles.row}
+    >
       {isFromUser ? (
         <Avatar user={user} size={IMAGE_SIZE} />
       ) : (
@@ -52,9 +71,18 @@ export function ReportRow({
             ? t('history.confirmation', { name })
             : t(`history.sources.${source}`, { name })}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {formatAge(report.observedAt)}
-        </Text>
+        <View style={styles.caption}>
+          <Text
+            variant="caption"
+            color={sourceUrl ? 'primaryText' : 'textSecondary'}
+            style={styles.date}
+          >
+            {formatReportDate()}
+          </Text>
+          {sourceUrl ? (
+            <Icon name="open-outline" size={13} color="primaryText" />
+          ) : null}
+        </View>
       </View>
       <PriceText
         price={report.price}
@@ -76,4 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   text: { flex: 1 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  date: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -20,6 +20,24 @@ import { createThemedStyles, spacing } from '../../../theme';
 import { describeEntry, summarizeEntry } from './describeEntry';
 import { QueuedEntryCard } from './QueuedEntryCard';
 
+/** Returns the navigation action that opens the entry's form, or null if its kind has none. */
+function getEditAction({ clientId: editedClientId, payload }: VisibleEntry) {
+  switch (payload.kind) {
+    case 'priceReport':
+      return StackActions.push('AddMeal', { editedClientId });
+    case 'menuLines':
+      return StackActions.push('MenuScan', { editedClientId });
+    case 'mealCorrection':
+    case 'report':
+      return StackActions.push('CorrectionForm', {
+        editedClientId,
+        draft: payload,
+      });
+    default:
+      return null;
+  }
+}
+
 interface EntryActionsProps {
   entry: VisibleEntry;
   onDiscard: () => void;
@@ -32,7 +50,8 @@ function EntryActions({ entry, onDiscard }: EntryActionsProps) {
   const queue = useOfflineQueue();
   const isOffline = useIsOffline();
   const isLargeText = useIsLargeText();
-  const { clientId, status, payload } = entry;
+  const { clientId, status } = entry;
+  const editAction = getEditAction(entry);
   const { title } = describeEntry(entry);
   const isDelayed = getRetryErrorCode(entry) !== null && !isOffline;
   const getButtonProps = (action: 'retry' | 'edit' | 'discard') =>
@@ -51,16 +70,11 @@ function EntryActions({ entry, onDiscard }: EntryActionsProps) {
           onPress={() => void queue.retry(clientId)}
         />
       )}
-      {(payload.kind === 'priceReport' || payload.kind === 'menuLines') && (
+      {editAction && (
         <Button
           {...getButtonProps('edit')}
           variant={status === 'rejected' ? 'primary' : 'secondary'}
-          onPress={() =>
-            navigation.navigate(
-              payload.kind === 'priceReport' ? 'AddMeal' : 'MenuScan',
-              { editedClientId: clientId },
-            )
-          }
+          onPress={() => navigation.dispatch(editAction)}
         />
       )}
       <Button

@@ -6,7 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { RestaurantImage } from '../../../components/RestaurantImage';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
-import { formatAge } from '../../../format';
+import { formatAge, joinDetails } from '../../../format';
 import { getRetryErrorCode } from '../../../offline/queueEntries';
 import type { VisibleEntry } from '../../../offline/queueTypes';
 import { spacing } from '../../../theme';
@@ -16,6 +16,8 @@ import { describeEntry, getEntryErrorMessage } from './describeEntry';
 const KIND_ARTWORK = {
   menuLines: { name: 'scroll', tint: 'yellow' },
   mealPhoto: { name: 'camera', tint: 'blue' },
+  mealCorrection: { name: 'receipt', tint: 'violet' },
+  report: { name: 'shield', tint: 'green' },
   vote: { name: 'heart', tint: 'pink' },
 } as const;
 
@@ -27,7 +29,7 @@ interface QueuedEntryCardProps {
 export function QueuedEntryCard({ entry, actions }: QueuedEntryCardProps) {
   const { t } = useTranslation('prices');
   const { payload } = entry;
-  const { title, restaurantName, price } = describeEntry(entry);
+  const { title, dishName, restaurantName, price } = describeEntry(entry);
   const errorMessage = getEntryErrorMessage(entry);
 
   return (
@@ -47,7 +49,7 @@ export function QueuedEntryCard({ entry, actions }: QueuedEntryCardProps) {
         )
       }
       title={title}
-      subtitle={restaurantName}
+      subtitle={joinDetails(dishName, restaurantName)}
       price={price}
       status={
         <View style={styles.status}>

@@ -2,6 +2,7 @@ import { getErrorCodeMessage } from '../../../api/errors';
 import { formatPrice, joinDetails } from '../../../format';
 import { i18n } from '../../../i18n';
 import type { VisibleEntry } from '../../../offline/queueTypes';
+import { getCorrectionTopic } from './getCorrectionTopic';
 
 const t = i18n.getFixedT(null, 'prices');
 
@@ -11,6 +12,8 @@ interface EntryDescription {
   title: string;
   restaurantName: string;
   price?: string;
+  /** The dish that a correction is about. */
+  dishName?: string;
 }
 
 export function describeEntry({ payload }: VisibleEntry): EntryDescription {
@@ -31,6 +34,15 @@ export function describeEntry({ payload }: VisibleEntry): EntryDescription {
         title: t('queue.mealPhoto', { dishName: payload.dishName }),
         restaurantName: payload.restaurant.name,
       };
+    case 'mealCorrection':
+    case 'report':
+      return {
+        title: i18n.t(`topics.${getCorrectionTopic(payload)}.title`, {
+          ns: 'corrections',
+        }),
+        restaurantName: payload.restaurantName,
+        dishName: payload.dishName,
+      };
     case 'vote':
       return {
         title: t(`queue.vote.${VOTE_KEYS[payload.value]}`),
@@ -41,9 +53,9 @@ export function describeEntry({ payload }: VisibleEntry): EntryDescription {
 
 /** One line: "Falafel wrap · $6.00 at Olive & Thyme". */
 export function summarizeEntry(entry: VisibleEntry): string {
-  const { title, price, restaurantName } = describeEntry(entry);
+  const { title, price, dishName, restaurantName } = describeEntry(entry);
   return t('queue.summary', {
-    subject: joinDetails(title, price),
+    subject: joinDetails(title, price, dishName),
     restaurantName,
   });
 }

@@ -10,7 +10,12 @@ import {
   storeQueue,
 } from '../../../test/factories/queue';
 import { createCurrentUser } from '../../../test/factories/users';
-import { createErrorResponse, getRequests } from '../../../test/mockApi';
+import {
+  createErrorResponse,
+  getRequests,
+  mockApi,
+} from '../../../test/mockApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import type { PriceReportPayload } from '../../../offline/queueTypes';
 import { PriceSavedScreen } from './PriceSavedScreen';
@@ -62,18 +67,35 @@ test('a first report shows its label and Heat', async () => {
 test.each([
   [
     'verifies a price',
-    createPriceReportResult({ meal: verifiedMeal, matchedUser: THEO }),
+    createPriceReportResult({
+      outcome: 'verified',
+      meal: verifiedMeal,
+      matchedUser: THEO,
+    }),
     'You and theo both paid $6.00.',
   ],
   [
     'repeats a verified price',
-    createPriceReportResult({ meal: verifiedMeal }),
+    createPriceReportResult({ outcome: 'confirmed', meal: verifiedMeal }),
     'You confirmed that it’s still $6.00.',
   ],
   [
     'arrives after a newer one',
-    createPriceReportResult({ meal: createSpottedMeal() }),
+    createPriceReportResult({
+      outcome: 'superseded',
+      meal: createSpottedMeal(),
+    }),
     'Your $6.00 is in its history. A newer report shows first.',
+  ],
+  [
+    'is too late to pair',
+    createPriceReportResult({ outcome: 'too_old_to_pair' }),
+    /^The last report was too old/,
+  ],
+  [
+    'repeats the user’s own',
+    createPriceReportResult({ outcome: 'repeat' }),
+    'You reported $6.00 for this dish earlier today.',
   ],
   [
     'meets an outage',
@@ -134,4 +156,60 @@ test('Add another dish keeps the restaurant', async () => {
   expect(onNavigate.mock.calls).toMatchObject([
     ['AddMeal', { restaurant: { id: 'restaurant-1' } }],
   ]);
+});
+
+describe('the dish’s placement', () => {
+  const CORRECTION_ROUTE = 'POST /meals/meal-1/corrections';
+  const side = createSpottedMeal({
+    isSideOrDrink: true,
+    exclusionReason: 'not_a_meal',
+  });
+
+  async function changeToSide(status: 'applied' | 'waiting') {
+    const meal = status === 'applied' ? side : createSpottedMeal();
+    mockApi({ [CORRECTION_ROUTE]: { status, meal } });
+    await renderSheet();
+    await pressButton('It isn’t a meal');
+  }
+
+  test.each([
+    [/^Listed as a meal/, createSpottedMeal()],
+    [/^Listed with drinks, sides and desserts/, side],
+    [
+      /^That’s unusually cheap/,
+      createSpottedMeal({ exclusionReason: 'low_price' }),
+    ],
+  ])('renders %s', async (message, meal) => {
+    await renderSheet({ response: createPriceReportResult({ meal }) });
+
+    expect(await screen.findByText(message)).toBeVisible();
+  });
+
+  test('is changed by a correction that belongs to the report', async () => {
+    await changeToSide('applied');
+
+    await waitFor(() =>
+      expect(getRequests(CORRECTION_ROUTE)).toMatchObject([
+        { body: { type: 'not_meal', priceReportId: 'report-1' } },
+      ]),
+    );
+  });
+
+  test('follows an applied correction', async () => {
+    await changeToSide('applied');
+
+    expect(await screen.findByText(/^Listed with drinks/)).toBeVisible();
+  });
+
+  test('shows that a correction awaits review', async () => {
+    await changeToSide('waiting');
+
+    expect(await screen.findByText(/once our team has checked/)).toBeVisible();
+  });
+
+  test('shows that the form’s choice awaits review', async () => {
+    await renderSheet({ payload: createPricePayload({ isSideOrDrink: true }) });
+
+    expect(await screen.findByText(/once our team has checked/)).toBeVisible();
+  });
 });

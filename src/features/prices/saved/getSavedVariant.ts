@@ -1,44 +1,31 @@
 import type { CreatedPriceReport } from '../../../api/prices';
-import { isSamePrice } from '../../../domain';
-import type {
-  PriceReportPayload,
-  QueuedMutation,
-} from '../../../offline/queueTypes';
+import type { QueuedMutation } from '../../../offline/queueTypes';
 
-export type SavedVariant =
-  | 'verified'
-  | 'confirmed'
-  | 'spotted'
-  | 'superseded'
-  | 'waiting'
-  | 'retrying'
-  | 'failed';
+const OUTCOME_VARIANTS = {
+  new_price: 'spotted',
+  confirmed: 'confirmed',
+  verified: 'verified',
+  too_old_to_pair: 'tooOldToPair',
+  superseded: 'superseded',
+  repeat: 'repeat',
+  deleted: 'superseded',
+} as const satisfies Record<CreatedPriceReport['outcome'], string>;
 
 interface SavedState {
-  payload: PriceReportPayload;
   report: CreatedPriceReport | undefined;
   entry: QueuedMutation | undefined;
   isOffline: boolean;
 }
 
 /** Selects the saved sheet's variant. Only a server response selects a success variant. */
-export function getSavedVariant({
-  payload,
-  report,
-  entry,
-  isOffline,
-}: SavedState): SavedVariant {
-  if (!report) {
-    if (entry && entry.status !== 'pending') {
-      return 'failed';
-    }
-    return isOffline ? 'waiting' : 'retrying';
+export function getSavedVariant({ report, entry, isOffline }: SavedState) {
+  if (report) {
+    return OUTCOME_VARIANTS[report.outcome];
   }
-  if (!isSamePrice(report.meal.currentPrice, payload.price)) {
-    return 'superseded';
+  if (entry && entry.status !== 'pending') {
+    return 'failed';
   }
-  if (report.meal.label === 'spotted') {
-    return 'spotted';
-  }
-  return report.matchedUser ? 'verified' : 'confirmed';
+  return isOffline ? 'waiting' : 'retrying';
 }
+
+export type SavedVariant = ReturnType<typeof getSavedVariant>;
