@@ -9,6 +9,8 @@ import { createApiRouter } from '../src/http/api-router.js';
 import { createMediaStorage } from '../src/integrations/media/index.js';
 import { createTextRecognizer } from '../src/integrations/ocr/index.js';
 import { createLogger } from '../src/logger.js';
+import { createMenuReader } from '../src/modules/menu-reading/menu-reader.js';
+import { createFakeWebFetcher } from './websites/fake-web-fetcher.js';
 import { Restaurant } from '../src/models/restaurant.js';
 import { findViewer } from '../src/modules/auth/queries.js';
 import { runServer } from '../src/server.js';
@@ -37,12 +39,15 @@ await runCommand(async () => {
     pretty({ ignore: 'pid,hostname', singleLine: true, sync: true }),
   );
   const fakeSignIn = createFakeSignIn({ publicUrl: config.publicUrl, logger });
+  const textRecognizer = createTextRecognizer();
   const dependencies: Dependencies = {
     config,
     logger,
     signIn: fakeSignIn.integrations,
     mediaStorage: createMediaStorage(config.mediaDirectory),
-    textRecognizer: createTextRecognizer(),
+    textRecognizer,
+    menuReader: createMenuReader(textRecognizer),
+    webFetcher: createFakeWebFetcher(config),
   };
 
   await createDatabaseIfAbsent(config.databaseUrl);

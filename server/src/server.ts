@@ -49,6 +49,7 @@ export async function runServer(
     jobsStopped,
   ]);
   await Promise.all([
+    dependencies.menuReader.close(),
     dependencies.textRecognizer.close(),
     disconnectDatabase(),
   ]);

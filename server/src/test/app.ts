@@ -12,6 +12,8 @@ import type { Dependencies } from '../dependencies.js';
 import { createMediaStorage } from '../integrations/media/index.js';
 import { createTextRecognizer } from '../integrations/ocr/index.js';
 import { createLogger } from '../logger.js';
+import { createMenuReader } from '../modules/menu-reading/menu-reader.js';
+import { createFakeWebFetcher } from '../../dev/websites/fake-web-fetcher.js';
 import { useTestDatabase } from './database.js';
 
 /** The settings that the production server requires, with a new media directory. */
@@ -31,12 +33,15 @@ export function useTestApp(overrides: Partial<Dependencies> = {}) {
   const config = readConfig(createTestEnvironment(useTestDatabase()));
   const logger = createLogger(config.logLevel);
   const fakeSignIn = createFakeSignIn({ publicUrl: config.publicUrl, logger });
+  const textRecognizer = createTextRecognizer();
   const dependencies: Dependencies = {
     config,
     logger,
     signIn: fakeSignIn.integrations,
     mediaStorage: createMediaStorage(config.mediaDirectory),
-    textRecognizer: createTextRecognizer(),
+    textRecognizer,
+    menuReader: createMenuReader(textRecognizer),
+    webFetcher: createFakeWebFetcher(config),
     ...overrides,
   };
   const httpServer = createServer(createApp(dependencies, [fakeSignIn.router]));
@@ -45,6 +50,7 @@ export function useTestApp(overrides: Partial<Dependencies> = {}) {
   });
   afterAll(async () => {
     httpServer.close();
+    await dependencies.menuReader.close();
     await dependencies.textRecognizer.close();
     rmSync(config.mediaDirectory, { recursive: true });
   });

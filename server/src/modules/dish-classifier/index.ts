@@ -6,4 +6,4 @@ export {
 export { getIllustrationKind } from './illustration-kind.js';
 export { hasVegetarianEvidence } from './vegetarian-evidence.js';
 export type { IllustrationKind } from './vocabulary/categories.js';
-export { findTerms } from './find-terms.js';
+export { mentionsFood } from './mentions-food.js';

@@ -1,4 +1,4 @@
-import { findTerms } from '../dish-classifier/index.js';
+import { mentionsFood } from '../dish-classifier/index.js';
 import type { MenuItem, MenuLocale } from './menu-item.js';
 
 const MIN_MENU_ITEMS = 3;
@@ -15,7 +15,7 @@ export function isMenu(
   const isLong = items.length >= MIN_LONG_MENU_ITEMS;
   const foodCount = items.filter(
     ({ name, section }) =>
-      findTerms(`${name} ${section ?? ''}`, countryCode).length > 0 ||
+      mentionsFood(`${name} ${section ?? ''}`, countryCode) ||
       (isLong && /^[^\p{Script=Latin}]+$/u.test(name)),
   ).length;
   const minShare = isLong ? MIN_LONG_MENU_FOOD_SHARE : MIN_FOOD_SHARE;

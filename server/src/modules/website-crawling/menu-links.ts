@@ -1,6 +1,6 @@
 import querystring from 'node:querystring';
 import { normalizeSearchText } from '../../domain/search-text.js';
-import { findTerms } from '../dish-classifier/index.js';
+import { mentionsFood } from '../dish-classifier/index.js';
 import {
   findFormatByFileName,
   type MenuDocument,
@@ -21,7 +21,7 @@ const MAX_LINKS_PER_PAGE = 500;
 const MENU_WORD_PATTERN =
   /menu|karte|speisen|\b(carta|carte|cardapio|ementa|kaart|meny|listino|food|eat|dishes|prices|preise)\b/;
 const MEAL_WORD_PATTERN =
-  /\b(breakfast|brunch|lunch|dinner|supper|drinks?|wines?|desserts?|kids|catering|specials|happy hour|take ?(out|away)|to go|dining|essen|mittag\w*|getranke|comida|platos)\b/;
+  /\b(breakfast|brunch|lunch|dinner|supper|drinks?|wines?|desserts?|kids|catering|specials|happy hour|take ?(out|away)|to go|dining|essen|mittag\w*|getranke|comida|platos|cena|pranzo|almuerzo|jantar)\b/;
 const OTHER_PAGE_PATTERN =
   /\b(blog|news|press|recipes?|gallery|careers?|jobs?|employment|application|privacy|terms|cookies?|impressum|datenschutz|legal|allergens?|nutrition\w*|cart|checkout|login|account|gift|feed|tag|author|wp json)\b/;
 const DECORATION_PATTERN =
@@ -58,7 +58,7 @@ function getPriority(link: PageLink, url: URL, countryCode: string): number {
   if (MENU_WORD_PATTERN.test(words)) return 3;
   if (MEAL_WORD_PATTERN.test(words) || isSectionName(link.text)) return 2;
   const namesFood = [link.text, fileName].some(
-    text => text.length <= 24 && findTerms(text, countryCode).length > 0,
+    text => text.length <= 24 && mentionsFood(text, countryCode),
   );
   return Number(namesFood || link.kind === 'frame');
 }
@@ -85,6 +85,8 @@ export function findMenuLinks(
     const isImage = format === 'image';
     const isFile = isImage || format === 'pdf';
     const words = normalizeSearchText(`${link.text} ${url.pathname}`);
+    // A catering brochure prices hundreds of trays and no meal.
+    if (isFile && words.includes('catering')) return [];
     const priority = getPriority(link, url, countryCode);
     if (isImage) {
       const isCandidate =

@@ -1,4 +1,4 @@
-import type { Request, Response } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import type { CreationAttributes, Transaction } from 'sequelize';
 import { z } from 'zod';
 import { runInTransaction } from '../../database/connection.js';
@@ -26,6 +26,8 @@ export interface ConsoleRoute {
   method: 'get' | 'post';
   /** An Express path under /admin. */
   path: string;
+  /** Replaces the small default form parser, for uploads and long forms. It runs only for a team member. */
+  parseBody?: RequestHandler;
   handle(context: ConsoleContext): Promise<void>;
 }
 

@@ -35,16 +35,24 @@ const preventCaching: RequestHandler = (_request, response, next) => {
 
 export function createAdminRouter(dependencies: Dependencies): Router {
   const sessionCookie = getSessionCookie(dependencies.config);
-  const router = Router().use(
-    preventCaching,
-    cookieParser(),
+  const findActor = (request: express.Request) =>
+    findTeamMember(sessionCookie.read(request) ?? '');
+  const router = Router().use(preventCaching, cookieParser());
+  for (const { path, parseBody } of consoleRoutes) {
+    if (!parseBody) continue;
+    router.post(path, async (request, response, next) => {
+      if (await findActor(request)) await parseBody(request, response, next);
+      else next();
+    });
+  }
+  router.use(
     express.urlencoded({ limit: '20kb' }),
     requireCsrfToken(dependencies.config),
     createConsoleSignInRouter(dependencies),
   );
   for (const route of consoleRoutes) {
     router[route.method](route.path, async (request, response) => {
-      const actor = await findTeamMember(sessionCookie.read(request) ?? '');
+      const actor = await findActor(request);
       if (actor) {
         await route.handle({ request, response, dependencies, actor });
       } else {
