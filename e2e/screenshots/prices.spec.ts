@@ -234,6 +234,7 @@ test('saving after the session was revoked', async ({
   await fillMeal(page, 'Migas plate', '7.25');
   await database.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
   await getButton(page, 'Save price').click();
-  await expect(page.getByText('You’ve been signed out')).toBeVisible();
+  await expect(page.getByText('safe on this phone')).toBeVisible();
+  await expect(page.getByText('You’ve been signed out')).toHaveCount(1);
   await app.takeScreenshot('saved-signed-out');
 });
