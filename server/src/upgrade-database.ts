@@ -1,11 +1,11 @@
+import { updateCities } from './commands/update-cities.js';
 import { createDataMigrator } from './data-migrations/index.js';
 import { createMigrator, migrateDatabase } from './database/migrations.js';
-import { loadCities } from './modules/cities/load-cities.js';
 
 /** Brings the schema, the cities and the stored data up to date, and returns the names of the applied migrations. */
 export async function upgradeDatabase(databaseUrl: string): Promise<string[]> {
   const schemaMigrationNames = await migrateDatabase(databaseUrl);
-  await loadCities();
+  await updateCities();
   const dataMigrations = await createDataMigrator().up();
   return [...schemaMigrationNames, ...dataMigrations.map(({ name }) => name)];
 }

@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { Meal } from '../../src/models/meal.js';
 import type { RestaurantSummary } from '../../src/modules/cards/restaurant-summary.js';
-import { isSuspectedChain } from '../../src/modules/chains/suspected-chains.js';
+import { findBrandByName } from '../../src/modules/chains/brands.js';
+import { parseName } from '../../src/modules/chains/chain-keys.js';
 import { readCityDataset } from '../../src/modules/cities/city-dataset.js';
-import { insertCities } from '../../src/modules/cities/load-cities.js';
+import { replaceCities } from '../../src/modules/cities/load-cities.js';
 import { parseOpeningHours } from '../../src/modules/opening-hours/parse-opening-hours.js';
 import { useTestApp } from '../../src/test/app.js';
 import { AUSTIN, DEMO_CITIES } from './data/cities.js';
@@ -18,7 +19,7 @@ const cityRecords = (await readCityDataset()).filter(record =>
 
 describe('seedDemoData', () => {
   async function seedDatabase() {
-    await insertCities(cityRecords);
+    await replaceCities(cityRecords);
     await seedDemoData(dependencies, {});
   }
 
@@ -72,7 +73,9 @@ describe('the demo restaurants', () => {
       city => city.id === record.id,
     ).flatMap(city => city.restaurants);
     expect(
-      restaurants.filter(({ name }) => isSuspectedChain(name, record)),
+      restaurants.filter(({ name }) =>
+        findBrandByName(parseName(name), record),
+      ),
     ).toEqual([]);
   });
 });

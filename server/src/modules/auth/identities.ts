@@ -3,6 +3,10 @@ import { z } from 'zod';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { enqueueJob } from '../../database/enqueue-job.js';
 import { Identity, PROVIDERS } from '../../models/identity.js';
+import {
+  getWhatsAppNumber,
+  listWhatsAppForms,
+} from '../phone-numbers/parse-phone-number.js';
 import { deleteUnfinishedSignIns } from './queries.js';
 
 export const REVOKE_APPLE_GRANT_JOB = 'revoke_apple_grant';
@@ -27,6 +31,18 @@ export function findIdentity(
   transaction?: Transaction,
 ): Promise<Identity | null> {
   return Identity.findOne({ where: { provider, subject }, transaction });
+}
+
+/** The subject of the identity that has any form of the E.164 `number`, preferring that form; else that of a new identity. */
+export async function resolveWhatsAppSubject(number: string): Promise<string> {
+  const forms = listWhatsAppForms(number);
+  const identities = await Identity.findAll({
+    where: { provider: 'whatsapp', subject: forms },
+  });
+  return (
+    forms.find(form => identities.some(({ subject }) => subject === form)) ??
+    getWhatsAppNumber(number)
+  );
 }
 
 /** `email` must be lowercase, and proven by the caller before it grants access. */

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { definePageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
+import { getWhatsAppNumber } from '../phone-numbers/parse-phone-number.js';
 import { newUserSchema } from '../users/schemas.js';
 import { parsePhone, PHONE_COUNTRIES } from './addresses.js';
+import { resolveWhatsAppSubject } from './identities.js';
 import {
   listConfiguredProviders,
   requireProvider,
@@ -64,7 +66,7 @@ export const authRoutes = [
       const sender = requireProvider(dependencies.signIn, 'whatsapp');
       const phone = parsePhone(body.phone, body.countryCode);
       const delivery = await sendVerificationCode(sender, {
-        address: phone.number,
+        address: getWhatsAppNumber(phone.number),
         ipAddress: request.ip,
       });
       return { ...delivery, phone: phone.formatInternational() };
@@ -81,10 +83,11 @@ export const authRoutes = [
     async handle({ body, request }) {
       const phone = parsePhone(body.phone, body.countryCode).number;
       await consumeVerificationCode(body.code, {
-        address: phone,
+        address: getWhatsAppNumber(phone),
         ipAddress: request.ip,
       });
-      return signIn({ provider: 'whatsapp', subject: phone, phone });
+      const subject = await resolveWhatsAppSubject(phone);
+      return signIn({ provider: 'whatsapp', subject, phone: subject });
     },
   }),
   defineRoute({

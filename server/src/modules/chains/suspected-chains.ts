@@ -28,7 +28,3 @@ export async function findChainByName(
     ? { chainKey: site.chainKey, chainEvidence: 'sites' }
     : undefined;
 }
-
-export function isSuspectedChain(name: string, city: CityLocation): boolean {
-  return findBrandByName(parseName(name), city) !== undefined;
-}

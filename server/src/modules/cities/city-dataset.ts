@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { z } from 'zod';
@@ -17,6 +18,10 @@ const cityRecordSchema = z.object({
   population: z.number(),
   lat: z.number(),
   lng: z.number(),
+  /** The city that a local would name, if this is one of its boroughs or inner suburbs. */
+  parentId: z.string().optional(),
+  /** The latitude and longitude of each of its neighbourhoods. */
+  districts: z.array(z.tuple([z.number(), z.number()])).optional(),
 });
 
 export type CityRecord = z.infer<typeof cityRecordSchema>;
@@ -25,6 +30,12 @@ export type CityRecord = z.infer<typeof cityRecordSchema>;
 export async function readCityDataset(): Promise<CityRecord[]> {
   const json = gunzipSync(await readFile(DATASET_URL)).toString();
   return z.array(cityRecordSchema).parse(JSON.parse(json));
+}
+
+export async function getCityDatasetChecksum(): Promise<string> {
+  return createHash('sha256')
+    .update(await readFile(DATASET_URL))
+    .digest('hex');
 }
 
 export function writeCityDataset(records: CityRecord[]): Promise<void> {

@@ -1,49 +1,31 @@
 import { describe, expect, test } from 'vitest';
 import { City } from '../../models/city.js';
 import { useTestApp } from '../../test/app.js';
+import { buildCityRecord } from '../../test/city-records.js';
 import { createRestaurant } from '../../test/factories.js';
-import type { CityRecord } from './city-dataset.js';
-import { insertCities } from './load-cities.js';
+import { replaceCities } from './load-cities.js';
 
 const { request } = useTestApp();
 
-function buildRecord(
-  id: string,
-  name: string,
-  population: number,
-  attributes: Partial<CityRecord> = {},
-): CityRecord {
-  const defaults = {
-    otherNames: [],
-    region: 'Texas',
-    regionCode: 'TX',
-    countryCode: 'US',
-    timeZone: 'America/Chicago',
-    lat: 30,
-    lng: -97,
-  };
-  return { id, name, population, ...defaults, ...attributes };
-}
-
 const RECORDS = [
-  buildRecord('austin-mn', 'Austin', 25_000, {
+  buildCityRecord('austin-mn', 'Austin', 25_000, {
     region: 'Minnesota',
     regionCode: 'MN',
   }),
-  buildRecord('austin-tx', 'Austin', 950_000),
-  buildRecord('paris-fr', 'Paris', 2_000_000, {
+  buildCityRecord('austin-tx', 'Austin', 950_000),
+  buildCityRecord('paris-fr', 'Paris', 2_000_000, {
     region: 'Île-de-France',
     regionCode: null,
     countryCode: 'FR',
   }),
-  buildRecord('paris-tx', 'Paris', 25_000),
-  buildRecord('sao-paulo', 'São Paulo', 10_000_000),
-  buildRecord('st-louis', 'St. Louis', 300_000),
-  buildRecord('mumbai', 'Mumbai', 12_000_000, {
+  buildCityRecord('paris-tx', 'Paris', 25_000),
+  buildCityRecord('sao-paulo', 'São Paulo', 10_000_000),
+  buildCityRecord('st-louis', 'St. Louis', 300_000),
+  buildCityRecord('mumbai', 'Mumbai', 12_000_000, {
     otherNames: ['Bombay', 'मुंबई'],
   }),
-  buildRecord('bath', 'Bath', 90_000),
-  buildRecord('bathinda', 'Bathinda', 280_000),
+  buildCityRecord('bath', 'Bath', 90_000),
+  buildCityRecord('bathinda', 'Bathinda', 280_000),
 ];
 
 async function searchIds(query: string) {
@@ -74,12 +56,12 @@ describe('GET /cities', () => {
     ['nothing for an unknown name', 'zzzzzz', []],
     ['nothing for a wildcard', '%', []],
   ])('finds %s', async (_description, query, expectedIds) => {
-    await insertCities(RECORDS);
+    await replaceCities(RECORDS);
     expect(await searchIds(query)).toEqual(expectedIds);
   });
 
   test('lists the cities with a listed restaurant when the query is empty', async () => {
-    await insertCities(RECORDS);
+    await replaceCities(RECORDS);
     const statuses = [
       ['bath', 'active'],
       ['bath', 'active'],
@@ -96,9 +78,9 @@ describe('GET /cities', () => {
   });
 
   test('pages through all matches', async () => {
-    await insertCities(
+    await replaceCities(
       Array.from({ length: 22 }, (_, index) =>
-        buildRecord(`city-${index}`, 'Springfield', 1_000 - index),
+        buildCityRecord(`city-${index}`, 'Springfield', 1_000 - index),
       ),
     );
     const firstPage = await request().get('/cities').query({ query: 'spring' });
@@ -123,7 +105,7 @@ describe('GET /cities', () => {
 
 describe('GET /cities/{id}', () => {
   test('returns the city with its country and currency', async () => {
-    await insertCities(RECORDS);
+    await replaceCities(RECORDS);
     const { body } = await request().get('/cities/paris-fr').expect(200);
     expect(body).toMatchObject({
       name: 'Paris',

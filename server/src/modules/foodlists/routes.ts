@@ -6,6 +6,7 @@ import {
 import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
+import { queryCityArea } from '../cities/city-area.js';
 import { cityIdSchema } from '../cities/city-response.js';
 import { followFoodlist, unfollowFoodlists } from './follow-queries.js';
 import {
@@ -32,10 +33,15 @@ export const foodlistRoutes = [
     query: z.object({ cityId: cityIdSchema, cursor: cursorParameterSchema }),
     response: foodlistPageSchema,
     handle: ({ query, viewer, dependencies: { config } }) =>
-      listCityFoodlists(query.cityId, query.cursor, {
-        viewer,
-        publicUrl: config.publicUrl,
-      }),
+      queryCityArea(
+        query.cityId,
+        ({ cityId }) =>
+          listCityFoodlists(cityId, query.cursor, {
+            viewer,
+            publicUrl: config.publicUrl,
+          }),
+        page => page.items.length === 0,
+      ),
   }),
   defineRoute({
     method: 'get',

@@ -2,12 +2,14 @@ import sql from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import { createFieldError, createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
+import { resolveCityArea } from '../cities/city-area.js';
 import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
-import { buildCityIdAt } from '../geo/city-at-position.js';
+import { buildCityIdAt } from '../cities/position-queries.js';
 import { readPosition, type Position } from '../geo/position.js';
 import { choosePriceSteps } from './price-steps.js';
 import { listCheapestMeals, listTopVotedRestaurants } from './rankings.js';
 import type { Nearby, NearbyQuery } from './schemas.js';
+import { applyCityArea, type Scope } from './scope.js';
 import { listUnpricedRestaurants } from './unpriced.js';
 
 interface CityOverview {
@@ -47,7 +49,14 @@ export async function getNearby(
 ): Promise<Nearby> {
   const position = readPosition(query);
   const { city, samplePrices } = await getCityOverview(query.cityId, position);
-  const scope = { viewer, cityId: city.id, position, filters: query };
+  let scope: Scope = { viewer, cityId: city.id, position, filters: query };
+  if (!position && samplePrices.length === 0) {
+    scope = applyCityArea(scope, await resolveCityArea(city.id));
+  }
+  const areaPrices =
+    scope.cityId === city.id
+      ? samplePrices
+      : (await getCityOverview(scope.cityId, null)).samplePrices;
   const [meals, favourites] = await Promise.all([
     listCheapestMeals(scope),
     listTopVotedRestaurants(scope),
@@ -57,7 +66,7 @@ export async function getNearby(
     meals,
     favourites,
     unpriced: meals.nextCursor ? null : await listUnpricedRestaurants(scope),
-    priceSteps: choosePriceSteps(samplePrices, city.currencyDigits),
+    priceSteps: choosePriceSteps(areaPrices, city.currencyDigits),
     cityHasPrices: samplePrices.length > 0,
   };
 }

@@ -6,7 +6,7 @@ import { buildRestaurantCardColumns } from '../cards/queries.js';
 import type { RestaurantCardRow } from '../cards/restaurant-summary.js';
 import { buildPoint } from '../geo/position.js';
 import type { NearbyFilters } from './schemas.js';
-import { RADIUS_METERS, type Scope } from './scope.js';
+import { getDistanceOrigin, RADIUS_METERS, type Scope } from './scope.js';
 
 /** A condition on `summaries`. A radius crosses city borders, but never a currency border. */
 export function buildAreaCondition({ cityId, position }: Scope): Sql {
@@ -41,7 +41,7 @@ export function listUnpricedRows(
     ? buildPoint(position)
     : sql`(SELECT to_cartesian(lat, lng) FROM cities WHERE id = ${cityId})`;
   return selectRows(sql`
-    SELECT ${buildRestaurantCardColumns(position)}
+    SELECT ${buildRestaurantCardColumns(getDistanceOrigin(scope))}
     FROM (
       SELECT summaries.*, summaries.position <-> ${center} AS distance FROM restaurant_summaries summaries
       WHERE summaries.is_listed AND summaries.cheapest_price IS NULL AND ${buildAreaCondition(scope)}

@@ -15,7 +15,7 @@ import {
   type SummaryMealKind,
 } from '../summaries/queries.js';
 import { buildAreaCondition, buildRestaurantFilters } from './queries.js';
-import { RADIUS_METERS, type Scope } from './scope.js';
+import { getDistanceOrigin, RADIUS_METERS, type Scope } from './scope.js';
 
 /** One row more than a page shows whether another page follows. */
 const ROW_LIMIT = PAGE_SIZE + 1;
@@ -71,7 +71,7 @@ async function selectRankedRows(
   const mealId = buildCheapestMealId(scope.viewer, getMealKind(scope));
   const { rows } = await selectRowSets<{ rows: RankedRow[] }>({
     rows: sql`
-    SELECT summaries.rank::text, ${buildRestaurantCardColumns(scope.position)}, ${MEAL_COLUMNS}
+    SELECT summaries.rank::text, ${buildRestaurantCardColumns(getDistanceOrigin(scope))}, ${MEAL_COLUMNS}
     FROM (SELECT * FROM (${candidates}) candidates ORDER BY rank, restaurant_id LIMIT ${buildLiteralLimit(ROW_LIMIT)}) summaries
     JOIN restaurants ON restaurants.id = summaries.restaurant_id
     LEFT JOIN meals ON meals.id = ${mealId}

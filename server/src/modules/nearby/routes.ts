@@ -1,6 +1,7 @@
 import { defineRoute, type Route } from '../../http/route.js';
+import { queryCityArea } from '../cities/city-area.js';
 import { readPosition } from '../geo/position.js';
-import { getCityOverview, getNearby } from './get-nearby.js';
+import { getNearby } from './get-nearby.js';
 import { listCheapestMeals, listTopVotedRestaurants } from './rankings.js';
 import {
   nearbyPageQuerySchema,
@@ -8,6 +9,7 @@ import {
   nearbySchema,
   summaryPageSchema,
 } from './schemas.js';
+import { applyCityArea } from './scope.js';
 import { listUnpricedRestaurants } from './unpriced.js';
 
 function definePageRoute(
@@ -23,21 +25,15 @@ function definePageRoute(
     access: 'public',
     query: nearbyPageQuerySchema,
     response: summaryPageSchema,
-    async handle({ viewer, query }) {
-      const page = await listPage(
-        {
-          viewer,
-          cityId: query.cityId,
-          position: readPosition(query),
-          filters: query,
-        },
-        query.cursor,
+    handle({ viewer, query }) {
+      const { cityId, cursor } = query;
+      const position = readPosition(query);
+      const scope = { viewer, cityId, position, filters: query };
+      return queryCityArea(
+        cityId,
+        area => listPage(applyCityArea(scope, area), cursor),
+        page => page.items.length === 0,
       );
-      if (page.items.length === 0) {
-        // Distinguishes an unknown cityId, a 404, from an empty city without slowing the usual case.
-        await getCityOverview(query.cityId, null);
-      }
-      return page;
     },
   });
 }

@@ -2,6 +2,7 @@ import type { Transaction } from 'sequelize';
 import { runInTransaction } from '../../database/connection.js';
 import { Restaurant } from '../../models/restaurant.js';
 import { announceRestaurantStatusChange } from '../foodlists/list-changes.js';
+import { refreshMenus } from '../prices/save-menus.js';
 import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
 import type { ImportDecision } from './decisions.js';
 import type { Outcome } from './outcomes.js';
@@ -24,6 +25,15 @@ export function applySteps(steps: ImportStep[]): Promise<Outcome[]> {
       });
       const records = decisions.flatMap(decision => decision.record ?? []);
       await saveRecords(records, transaction);
+      const dietChangeIds = records
+        .filter(({ state, fields }) => {
+          const before = storedById.get(state.id)?.fields ?? fields;
+          return before.isWhollyVegetarian !== fields.isWhollyVegetarian;
+        })
+        .map(record => record.state.id);
+      if (dietChangeIds.length > 0) {
+        await refreshMenus(dietChangeIds, transaction);
+      }
       for (const { state } of records) {
         const previousStatus = storedById.get(state.id)?.state.status;
         if (previousStatus && previousStatus !== state.status) {

@@ -63,11 +63,13 @@ function parseUpToSlash(
   return firstAlternative ?? parsePhoneNumber(text, countryCode);
 }
 
-/**
- * The E.164 forms that identify the same WhatsApp account as `number`, the one that WhatsApp uses first. An Argentine
- * mobile is written with or without a 9 after the calling code.
- */
-export function listWhatsAppForms(number: string): [string, ...string[]] {
-  const [, digits] = ARGENTINE_NUMBER.exec(number) ?? [];
-  return digits ? [`+549${digits}`, `+54${digits}`] : [number];
+/** The form that WhatsApp uses for the E.164 `number`: an Argentine one has a 9 after its calling code. */
+export function getWhatsAppNumber(number: string): string {
+  return number.replace(ARGENTINE_NUMBER, '+549$1');
+}
+
+/** `number`, then the other E.164 forms of the same WhatsApp account. */
+export function listWhatsAppForms(number: string): string[] {
+  const shortForm = number.replace(ARGENTINE_NUMBER, '+54$1');
+  return [...new Set([number, getWhatsAppNumber(number), shortForm])];
 }

@@ -4,7 +4,8 @@ import { normalizeSearchText } from '../../domain/search-text.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
 import { Restaurant } from '../../models/restaurant.js';
-import { isSuspectedChain } from '../chains/suspected-chains.js';
+import { findChainByName } from '../chains/suspected-chains.js';
+import { resolveCityArea } from '../cities/city-area.js';
 import { getCity } from '../cities/get-city.js';
 import { runOnce } from '../client-mutations/run-once.js';
 import { readPosition, type Position } from '../geo/position.js';
@@ -27,7 +28,8 @@ interface RestaurantDraft extends Partial<Position> {
 }
 
 async function locateDraft(draft: RestaurantDraft): Promise<LocatedDraft> {
-  const { cityId, name, address = '' } = draft;
+  const { name, address = '' } = draft;
+  const { cityId } = await resolveCityArea(draft.cityId);
   const chosenCity = await getCity(cityId);
   const position =
     readPosition(draft) ?? (await geocodeAddress(address, cityId));
@@ -44,9 +46,10 @@ export async function checkRestaurantDraft(
 ) {
   const locatedDraft = await locateDraft(draft);
   const duplicate = await findDuplicate(locatedDraft, viewer);
+  const chain = await findChainByName(draft.name, locatedDraft.city);
   return {
     duplicate: duplicate ? presentListItem(duplicate, viewer) : null,
-    isSuspectedChain: isSuspectedChain(draft.name, locatedDraft.city),
+    isSuspectedChain: chain !== undefined,
   };
 }
 
@@ -54,7 +57,8 @@ export async function checkRestaurantDraft(
 export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
   assertInoffensiveText('name', input.name);
   const draft = await locateDraft(input);
-  const isChain = isSuspectedChain(draft.name, draft.city);
+  const chain = await findChainByName(draft.name, draft.city);
+  const isSuspectedChain = chain !== undefined;
   const { restaurantId, isDuplicate } = await runOnce(
     { userId: viewer.id, operation: 'restaurant', clientId: input.clientId },
     async transaction => {
@@ -78,7 +82,8 @@ export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
             category: input.category,
             ...draft.position,
             status: 'pending',
-            isSuspectedChain: isChain,
+            isSuspectedChain,
+            ...chain,
             createdBy: viewer.id,
           },
           { transaction },
@@ -94,6 +99,6 @@ export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
   return {
     ...presentListItem(row, viewer),
     isDuplicate,
-    isSuspectedChain: isChain,
+    isSuspectedChain,
   };
 }

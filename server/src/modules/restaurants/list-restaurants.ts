@@ -3,7 +3,6 @@ import {
   decodeOffsetCursor,
   type Page,
 } from '../../http/pagination.js';
-import { getCity } from '../cities/get-city.js';
 import { parseTerms } from '../search/terms.js';
 import { findAlternativeTerms } from '../search/typo-queries.js';
 import { presentListItem } from './list-item.js';
@@ -30,7 +29,6 @@ export async function searchRestaurants(
       ? await findMatchingRows(scope, alternativeTerms)
       : [];
   }
-  await assertCityExistsIfEmpty(rows, scope.cityId);
   return {
     items: rows.map(row => presentListItem(row, scope.viewer)),
     nextCursor: null,
@@ -55,17 +53,5 @@ export async function listRestaurants(
     () => [offset + PICKER_PAGE_SIZE],
     PICKER_PAGE_SIZE,
   );
-  const items = [...pendingRows.map(presentRow), ...page.items];
-  await assertCityExistsIfEmpty(items, scope.cityId);
-  return { ...page, items };
-}
-
-/** Distinguishes an unknown `cityId`, a 404, from an empty list without slowing a list that has items. */
-async function assertCityExistsIfEmpty(
-  items: unknown[],
-  cityId: string,
-): Promise<void> {
-  if (items.length === 0) {
-    await getCity(cityId);
-  }
+  return { ...page, items: [...pendingRows.map(presentRow), ...page.items] };
 }

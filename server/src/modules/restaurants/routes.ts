@@ -6,6 +6,7 @@ import {
 import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema, idSchema } from '../../http/validation.js';
+import { queryCityArea } from '../cities/city-area.js';
 import { readPosition } from '../geo/position.js';
 import { checkRestaurantDraft, createRestaurant } from './create-restaurant.js';
 import { getRestaurantDetail } from './get-restaurant.js';
@@ -43,14 +44,15 @@ export const restaurantRoutes: Route[] = [
     query: listRestaurantsQuerySchema,
     response: definePageSchema(restaurantListItemSchema),
     handle({ viewer, query }) {
-      const scope = {
-        viewer,
-        cityId: query.cityId,
-        position: readPosition(query),
-      };
-      return query.query
-        ? searchRestaurants(scope, query.query)
-        : listRestaurants(scope, query.cursor);
+      const position = readPosition(query);
+      return queryCityArea(
+        query.cityId,
+        ({ cityId }) =>
+          query.query
+            ? searchRestaurants({ viewer, cityId, position }, query.query)
+            : listRestaurants({ viewer, cityId, position }, query.cursor),
+        page => page.items.length === 0,
+      );
     },
   }),
   // Before /restaurants/{id}, which would also match this path.

@@ -1,5 +1,5 @@
 import type { Viewer } from '../../http/authentication.js';
-import { getCity } from '../cities/get-city.js';
+import { queryCityArea } from '../cities/city-area.js';
 import { findResults } from './result-queries.js';
 import type { SearchResults } from './schemas.js';
 import { parseTerms } from './terms.js';
@@ -50,19 +50,18 @@ async function findResultsWithTypos(
   };
 }
 
-export async function searchCity(
+export function searchCity(
   cityId: string,
   query: string,
   viewer: Viewer | null,
 ): Promise<SearchResults> {
   const terms = parseTerms(query);
-  const results =
-    terms.length > 0
-      ? await findResultsWithTypos({ viewer, cityId, terms })
-      : { restaurants: [], dishes: [], lists: [] };
-  if (countResults(results) === 0) {
-    // Throws a 404 for an unknown cityId, without slowing a search that has results.
-    await getCity(cityId);
-  }
-  return results;
+  return queryCityArea(
+    cityId,
+    async area =>
+      terms.length > 0
+        ? findResultsWithTypos({ viewer, cityId: area.cityId, terms })
+        : { restaurants: [], dishes: [], lists: [] },
+    results => countResults(results) === 0,
+  );
 }

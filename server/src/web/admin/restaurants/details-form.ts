@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { CATEGORIES } from '../../../models/restaurant.js';
-import { parsePhone } from '../../../modules/auth/addresses.js';
 import {
   latitudeSchema,
   longitudeSchema,
@@ -9,6 +8,7 @@ import {
   MAX_OPENING_HOURS_LENGTH,
   parseOpeningHours,
 } from '../../../modules/opening-hours/parse-opening-hours.js';
+import { findPhoneNumber } from '../../../modules/phone-numbers/parse-phone-number.js';
 import { newRestaurantSchema } from '../../../modules/restaurants/schemas.js';
 import { parseWebUrl } from '../../../modules/text/web-url.js';
 import { allowBlank } from '../forms.js';
@@ -26,14 +26,6 @@ function parsePosition(text: string) {
     lat: latHemisphere === 'S' ? -Math.abs(Number(lat)) : Number(lat),
     lng: lngHemisphere === 'W' ? -Math.abs(Number(lng)) : Number(lng),
   }).data;
-}
-
-function parsePhoneNumber(text: string, countryCode: string) {
-  try {
-    return parsePhone(text, countryCode).number;
-  } catch {
-    return null;
-  }
 }
 
 /** An optional text field. `parse` returns nothing for text that it cannot read, which shows `message`. */
@@ -62,7 +54,7 @@ function defineParsedField<Value>(
 export function defineDetailsFormSchema(countryCode: string) {
   const phoneSchema = defineParsedField(
     40,
-    text => parsePhoneNumber(text, countryCode),
+    text => findPhoneNumber(text, countryCode)?.number,
     'Enter a full phone number, with its area code.',
   );
   const urlSchema = defineParsedField(
