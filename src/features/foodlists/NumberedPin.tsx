@@ -30,7 +30,7 @@ export function NumberedPin({
       <Text
         variant={size < 28 ? 'caption' : 'secondary'}
         weight="bold"
-        color="textInverse"
+        color={isSelected ? 'card' : 'textInverse'}
         allowFontScaling={false}
       >
         {number}
@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
-  selected: { backgroundColor: colors.neutralFill },
+  selected: { backgroundColor: colors.text },
   outlined: {
     // Android clips a marker to its bounds, so the margin leaves room for the shadow.
     margin: 4,
