@@ -34,6 +34,7 @@ ALTER INDEX summaries_cheapest_reporter RENAME TO summaries_spotted_by;
 ALTER TABLE restaurant_summaries RENAME COLUMN cheapest_reporter_id TO cheapest_spotted_by;
 DROP TABLE city_reference_prices, currency_reference_prices;
 
+DROP INDEX meals_observed;
 ALTER TABLE meals
   ADD COLUMN is_edited_by_team boolean NOT NULL DEFAULT false,
   DROP COLUMN section,

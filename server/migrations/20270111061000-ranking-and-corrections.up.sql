@@ -60,7 +60,7 @@ UPDATE meals SET observed_on = (observed_at AT TIME ZONE cities.time_zone)::date
   exclusion_reason = CASE WHEN is_side_or_drink THEN 'not_a_meal' END
 FROM restaurants JOIN cities ON cities.id = restaurants.city_id WHERE restaurants.id = meals.restaurant_id;
 ALTER TABLE meals ALTER COLUMN observed_on SET NOT NULL;
-CREATE INDEX meals_ranking_age ON meals (observed_at) WHERE exclusion_reason IS NULL;
+CREATE INDEX meals_observed ON meals (observed_at);
 CREATE INDEX meals_low_price ON meals (observed_at) WHERE exclusion_reason = 'low_price';
 
 CREATE TABLE city_reference_prices (city_id text PRIMARY KEY REFERENCES cities ON DELETE CASCADE, price numeric NOT NULL);
@@ -80,6 +80,14 @@ ALTER TABLE reports
   ADD COLUMN snapshot jsonb,
   ADD COLUMN author_id uuid REFERENCES users ON DELETE SET NULL;
 CREATE INDEX reports_author ON reports (author_id) WHERE author_id IS NOT NULL;
+-- An open report about a meal concerns its first report if it is about the name, else the newest before it by someone else.
+UPDATE reports SET (author_id, snapshot) = (
+  SELECT user_id, jsonb_build_object('name', dish_name, 'price', price::text, 'source', source)
+  FROM price_reports JOIN meals ON meals.id = meal_id
+  WHERE meal_id = target_id AND price_reports.created_at <= reports.created_at
+  ORDER BY CASE WHEN reason = 'offensive_dish_name' THEN receipt_order END, (user_id = reporter_id) IS TRUE,
+    price_reports.observed_at DESC, receipt_order DESC LIMIT 1)
+WHERE target_type = 'meal' AND status = 'open';
 DROP INDEX reports_open_once;
 CREATE UNIQUE INDEX reports_open_once
   ON reports (reporter_id, target_type, target_id, reason, md5(COALESCE(note, '') || COALESCE(snapshot::text, '')))

@@ -62,7 +62,8 @@ td {
   padding: 12px 8px;
   text-align: left;
 }
-tbody th {
+tbody th,
+td.wrapping {
   overflow-wrap: anywhere;
 }
 tr > :first-child {
@@ -124,6 +125,10 @@ tbody tr > * {
   flex: 1 1 190px;
   gap: 5px;
   overflow-wrap: anywhere;
+}
+.complaint {
+  padding-left: 10px;
+  border-left: 3px solid var(--border);
 }
 .thumbnail {
   display: block;
@@ -247,7 +252,8 @@ form:has(.photo-grid) {
     border: 0;
     overflow-wrap: anywhere;
   }
-  tbody th {
+  tbody th,
+  td.wrapping {
     flex-basis: 100%;
   }
   .row-actions {

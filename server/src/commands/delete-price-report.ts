@@ -30,12 +30,12 @@ async function deleteReportPhotos(
   );
 }
 
-/** Deletes a report with its choices and its photo, and returns it. With `userId`, only that user's own report is found. */
+/** Deletes a report with its choices and its photo. With `userId`, only that user's own report is found. */
 export async function deletePriceReport(
   where: { id: string; userId?: string },
   mediaStorage: MediaStorage,
   transaction: Transaction,
-): Promise<PriceReport> {
+): Promise<void> {
   const notFoundError = createNotFoundError('price_report', where.id);
   const report = await PriceReport.findOne({
     where,
@@ -46,5 +46,4 @@ export async function deletePriceReport(
   if ((await deletePriceReports([report.id], transaction)) === 0) {
     throw notFoundError;
   }
-  return report;
 }

@@ -55,6 +55,9 @@ Photo.belongsTo(User, { as: 'user', foreignKey: 'userId' });
 Photo.belongsTo(Restaurant, { as: 'restaurant', foreignKey: 'restaurantId' });
 Photo.belongsTo(Meal, { as: 'meal', foreignKey: 'mealId' });
 
+Photo.addScope('notWithdrawn', {
+  include: [{ association: 'user', where: { bannedAt: null } }],
+});
 Photo.addScope('ofProfiles', { where: { category: 'profile' } });
 Photo.addScope('ofRestaurants', {
   where: { category: { [Op.ne]: 'profile' } },

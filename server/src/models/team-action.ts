@@ -17,7 +17,8 @@ export type TeamActionType =
   | `photo_${'approved' | 'rejected'}`
   | `restaurant_${'approved' | 'edited' | 'removed' | 'merged'}`
   | `price_${'verified' | 'recorded' | 'deleted'}`
-  | `meal_${'corrected' | 'deleted'}`
+  | `meal_${'corrected' | 'hidden' | 'deleted'}`
+  | `correction_${'applied' | 'dismissed'}`
   | `list_${'created' | 'edited' | 'published' | 'unpublished'}`
   | `list_item_${'added' | 'edited' | 'moved' | 'deleted' | 'restored'}`
   | 'reports_closed';

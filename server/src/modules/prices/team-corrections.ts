@@ -44,6 +44,27 @@ async function saveTeamChoice(
   }
 }
 
+/** The team's choices for a meal. Null where it has made none. */
+export async function getTeamChoices(
+  mealId: string,
+): Promise<Record<ChoiceName, boolean | null>> {
+  const corrections = await MealCorrection.findAll({
+    where: { mealId, isByTeam: true },
+    order: ['observedAt', 'receiptOrder'],
+  });
+  function findChoice(name: ChoiceName) {
+    const types = CHOICE_TYPES[name];
+    const choice = corrections.findLast(
+      ({ type }) => type === types.true || type === types.false,
+    );
+    return choice ? choice.type === types.true : null;
+  }
+  return {
+    isSideOrDrink: findChoice('isSideOrDrink'),
+    isVegetarian: findChoice('isVegetarian'),
+  };
+}
+
 /** The team's name settles every suggestion, and is recorded so that the dish's only reporter cannot undo it. */
 async function saveTeamName(
   meal: Meal,

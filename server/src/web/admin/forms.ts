@@ -24,6 +24,8 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   position_outside_city:
     'These coordinates are outside the city. Latitude comes first; check the minus signs too.',
   position_required: 'A listed restaurant needs coordinates.',
+  price_changed:
+    'That price has changed since the page loaded. Check it again.',
   provider_not_configured:
     'The server can’t send email: SMTP_URL and SMTP_FROM aren’t set.',
   provider_unavailable: 'We couldn’t send the email. Try again in a moment.',
@@ -42,6 +44,7 @@ export interface FormFailure {
   /** Identifies the form among those of its page. */
   action: string;
   status: number;
+  code: ErrorCode;
   values: unknown;
   summary: string;
   fieldErrors: Record<string, string>;
@@ -97,6 +100,7 @@ export function describeFailure(request: Request, error: unknown): FormFailure {
   return {
     action: request.baseUrl + request.path,
     status,
+    code,
     values: request.body,
     summary:
       text ??

@@ -1,7 +1,7 @@
-import { Meal } from '../../models/meal.js';
 import { Photo } from '../../models/photo.js';
 import { Report } from '../../models/report.js';
 import { Restaurant } from '../../models/restaurant.js';
+import { countPricesToCheck } from './prices/read-meals.js';
 
 /** The review queues, as the sidebar and the overview show them. */
 export async function listQueues() {
@@ -12,18 +12,15 @@ export async function listQueues() {
     reportCounts,
     priceCount,
   ] = await Promise.all([
-    Photo.scope('ofRestaurants').count({ where: { status: 'pending' } }),
-    Photo.scope('ofProfiles').count({ where: { status: 'pending' } }),
+    Photo.scope(['ofRestaurants', 'notWithdrawn']).count({
+      where: { status: 'pending' },
+    }),
+    Photo.scope(['ofProfiles', 'notWithdrawn']).count({
+      where: { status: 'pending' },
+    }),
     Restaurant.scope('pending').count(),
     Report.scope('open').count({ group: ['targetType', 'targetId'] }),
-    Meal.count({
-      where: { label: 'needs_check' },
-      include: {
-        model: Restaurant.scope('active'),
-        as: 'restaurant',
-        required: true,
-      },
-    }),
+    countPricesToCheck(),
   ]);
   return [
     { path: '/photos', text: 'Photos', icon: 'image', count: photoCount },

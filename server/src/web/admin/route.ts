@@ -46,7 +46,7 @@ const returnPathSchema = z.object({
 });
 
 /** The page that was requested, or that held the posted form. It is always one of the console's. */
-function getPageUrl(request: Request): string {
+export function getPageUrl(request: Request): string {
   return request.method === 'POST'
     ? (returnPathSchema.safeParse(request.body).data?.returnPath ?? '/admin')
     : request.originalUrl;

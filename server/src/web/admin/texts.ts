@@ -1,3 +1,8 @@
+import type {
+  CorrectionType,
+  MealCorrection,
+} from '../../models/meal-correction.js';
+import type { ExclusionReason, Meal } from '../../models/meal.js';
 import type { PriceSource } from '../../models/price-report.js';
 import type {
   RemovalReason,
@@ -23,6 +28,9 @@ export const ACTION_TEXTS: Record<TeamActionType, string> = {
   price_recorded: 'Price recorded',
   price_deleted: 'Price report deleted',
   meal_corrected: 'Dish saved',
+  meal_hidden: 'Dish marked as no longer served',
+  correction_applied: 'Suggestion applied',
+  correction_dismissed: 'Suggestion dismissed',
   meal_deleted: 'Dish deleted',
   list_created: 'List created',
   list_edited: 'List saved',
@@ -56,3 +64,35 @@ export const SOURCE_TEXTS: Record<PriceSource, string> = {
   user: 'Added by hand',
   menu_scan: 'Menu scan',
 };
+
+const EXCLUSION_TEXTS: Record<ExclusionReason, string> = {
+  not_served: 'No longer served',
+  not_a_meal: 'Not a meal',
+  low_price: 'Held back as too cheap',
+  stale: 'No report for a year',
+};
+
+/** Why `meal` does not rank, or null if it does. */
+export function describeExclusion(meal: Meal): string | null {
+  return meal.reporterIds?.length === 0
+    ? 'Withdrawn by a ban'
+    : meal.exclusionReason && EXCLUSION_TEXTS[meal.exclusionReason];
+}
+
+const CORRECTION_TEXTS: Record<CorrectionType, string> = {
+  meal: 'It’s a meal',
+  not_meal: 'It isn’t a meal',
+  vegetarian: 'It’s vegetarian',
+  not_vegetarian: 'It isn’t vegetarian',
+  not_served: 'It’s no longer served',
+  wrong_name: 'Rename it to',
+};
+
+export function describeCorrection({
+  type,
+  suggestedName,
+}: MealCorrection): string {
+  return suggestedName
+    ? `${CORRECTION_TEXTS[type]} “${suggestedName}”`
+    : CORRECTION_TEXTS[type];
+}

@@ -4,6 +4,8 @@ import { User } from '../../models/user.js';
 import { formatLabel } from '../price-text.js';
 import {
   ACTION_TEXTS,
+  describeCorrection,
+  describeExclusion,
   REMOVAL_TEXTS,
   SOURCE_TEXTS,
   STATUS_TEXTS,
@@ -28,6 +30,8 @@ export function createViewHelpers(pageUrl: string) {
     SOURCE_TEXTS,
     STATUS_TEXTS,
     pageUrl,
+    describeCorrection,
+    describeExclusion,
     getEmail,
     formatKey,
     formatLabel,

@@ -4,8 +4,10 @@ import { banUser, unbanUser } from '../../../commands/ban-user.js';
 import { deleteAccount } from '../../../commands/delete-account.js';
 import { ApiError, createNotFoundError } from '../../../http/api-error.js';
 import { Identity } from '../../../models/identity.js';
+import { PriceReport } from '../../../models/price-report.js';
 import { User } from '../../../models/user.js';
 import { findPage, readListQuery } from '../paging.js';
+import { listUserReports } from '../prices/read-meals.js';
 import {
   defineForm,
   definePage,
@@ -70,13 +72,25 @@ async function assertNotOnTeam(
 }
 
 export const memberRoutes = [
-  definePage('/members', 'members', async ({ request }) => {
+  definePage('/members', 'members/search', async ({ request }) => {
     const { query, page } = readListQuery(request);
     const group = groupSchema.parse(request.query.group);
     return {
       query,
       group,
       page: await searchUsers(query, group, page),
+    };
+  }),
+
+  definePage('/members/:id', 'members/member', async ({ request }) => {
+    const userId = readIdParameter(request);
+    return {
+      user: await User.findByPk(userId, {
+        include: 'city',
+        rejectOnEmpty: createNotFoundError('user', userId),
+      }),
+      reportCount: await PriceReport.count({ where: { userId } }),
+      page: await listUserReports(userId, readListQuery(request).page),
     };
   }),
 
@@ -98,12 +112,16 @@ export const memberRoutes = [
   ),
 
   // For a deletion requested by email, the only way for a banned user.
-  defineForm('/members/:id/delete', ({ request, actor, dependencies }) =>
-    runAction(actor, async transaction => {
-      const userId = readIdParameter(request);
-      await assertNotOnTeam(userId, transaction);
-      await deleteAccount(userId, dependencies.mediaStorage, transaction);
-      return { type: 'member_deleted' };
-    }),
+  defineForm(
+    '/members/:id/delete',
+    async ({ request, actor, dependencies }) => {
+      const outcome = await runAction(actor, async transaction => {
+        const userId = readIdParameter(request);
+        await assertNotOnTeam(userId, transaction);
+        await deleteAccount(userId, dependencies.mediaStorage, transaction);
+        return { type: 'member_deleted' };
+      });
+      return { ...outcome, location: '/admin/members' };
+    },
   ),
 ];

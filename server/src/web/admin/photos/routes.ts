@@ -37,10 +37,10 @@ function definePhotoPage(path: string, isProfile: boolean): ConsoleRoute {
   return definePage(path, 'photos', async ({ request }) => {
     const { status, selected } = parseInput(querySchema, request.query);
     const page = await findPage(
-      Photo.scope(isProfile ? 'ofProfiles' : 'ofRestaurants'),
+      Photo.scope([isProfile ? 'ofProfiles' : 'ofRestaurants', 'notWithdrawn']),
       {
         where: { status },
-        include: ['user', 'restaurant', 'meal'],
+        include: ['restaurant', 'meal'],
         order: [['createdAt', status === 'pending' ? 'ASC' : 'DESC'], 'id'],
       },
       readListQuery(request).page,
@@ -68,8 +68,8 @@ export const photoRoutes: ConsoleRoute[] = [
     if (photoIds.length === 0) {
       throw new ApiError(422, 'no_photo_selected', 'photoIds is empty');
     }
-    // A photo that was deleted, or that a teammate decided on since the page loaded, is skipped.
-    const photos = await Photo.findAll({
+    // A photo that was deleted or withdrawn, or that a teammate decided on since the page loaded, is skipped.
+    const photos = await Photo.scope('notWithdrawn').findAll({
       where: { id: photoIds, status },
       order: ['createdAt'],
     });

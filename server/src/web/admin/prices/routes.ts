@@ -1,68 +1,56 @@
 import { z } from 'zod';
+import { deletePriceReport } from '../../../commands/delete-price-report.js';
 import { runInTransaction } from '../../../database/connection.js';
 import { formatPrice } from '../../../domain/format-price.js';
 import { createNotFoundError } from '../../../http/api-error.js';
 import { Meal } from '../../../models/meal.js';
 import { PriceReport } from '../../../models/price-report.js';
-import { deletePriceReport } from '../../../commands/delete-price-report.js';
 import { deleteMeal } from '../../../modules/prices/edit-meals.js';
-import { correctMeal } from '../../../modules/prices/team-corrections.js';
-import { parsePriceField } from '../../../modules/prices/parse-price.js';
-import { recordPrices } from '../../../modules/prices/record-prices.js';
 import { dishNameSchema } from '../../../modules/prices/schemas.js';
-import { changeRestaurantAsTeam } from '../../../modules/restaurant-changes/change-restaurants.js';
-import type { TeamMember } from '../../../modules/team/console-sessions.js';
-import { parseForm } from '../forms.js';
+import {
+  correctMeal,
+  getTeamChoices,
+  markMealsNotServed,
+} from '../../../modules/prices/team-corrections.js';
+import { allowBlank, parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
 import { getRestaurantAndCity } from '../restaurants/read-restaurants.js';
 import {
   defineForm,
   definePage,
+  getPageUrl,
   readIdParameter,
   recordAction,
   runAction,
 } from '../route.js';
 import {
-  getMealRow,
-  listMealRows,
-  listMealsToCheck,
-  listPriceHistory,
-} from './queries.js';
+  getMeal,
+  listMealReports,
+  listRestaurantMeals,
+  listUserCorrections,
+} from './read-meals.js';
+import {
+  newPriceFormSchema,
+  priceFormSchema,
+  recordTypedPrice,
+  verifyPrice,
+} from './record-price.js';
+import { priceReviewRoutes } from './review-routes.js';
 
-const priceFormSchema = z.object({
-  price: z.string().trim().min(1).max(30),
-  source: z.enum(['team', 'website', 'owner']),
+/** What Record a price keeps from one dish to the next. Verified is never a default, so the source `team` is not kept. */
+const keptFieldsSchema = z.object({
+  source: z.enum(['', 'website', 'owner']).catch(''),
+  section: z.string().catch(''),
 });
-const newPriceFormSchema = priceFormSchema.extend({ dishName: dishNameSchema });
-const correctionFormSchema = z.object({
+
+const dishFormSchema = z.object({
   dishName: dishNameSchema,
-  isSideOrDrink: z.stringbool().default(false),
+  isSideOrDrink: allowBlank(z.stringbool()),
+  isVegetarian: allowBlank(z.stringbool()),
 });
 
-function savePrice(
-  actor: TeamMember,
-  restaurantId: string,
-  form: z.output<typeof newPriceFormSchema>,
-) {
-  return runAction(actor, transaction =>
-    changeRestaurantAsTeam(restaurantId, transaction, async restaurant => {
-      const { city } = restaurant;
-      const { dishName, source } = form;
-      const price = parsePriceField('price', form.price, city);
-      await recordPrices(
-        restaurant,
-        [{ dishName, price }],
-        { source, userId: null, observedAt: new Date() },
-        transaction,
-      );
-      return {
-        type: source === 'team' ? 'price_verified' : 'price_recorded',
-        restaurantId,
-        detail: `${dishName}, ${formatPrice(price, city)}`,
-      };
-    }),
-  );
-}
+const getMenuUrl = (restaurantId: string) =>
+  `/admin/restaurants/${restaurantId}/prices`;
 
 const menuPage = definePage(
   '/restaurants/:id/prices',
@@ -71,7 +59,11 @@ const menuPage = definePage(
     const restaurantId = readIdParameter(request);
     return {
       ...(await getRestaurantAndCity(restaurantId)),
-      page: await listMealRows(restaurantId, readListQuery(request).page),
+      keptFields: keptFieldsSchema.parse(request.query),
+      page: await listRestaurantMeals(
+        restaurantId,
+        readListQuery(request).page,
+      ),
     };
   },
 );
@@ -80,53 +72,66 @@ const mealPage = definePage(
   '/meals/:id',
   'prices/meal',
   async ({ request }) => {
-    const meal = await getMealRow(readIdParameter(request));
+    const meal = await getMeal(readIdParameter(request));
     return {
       meal,
-      page: await listPriceHistory(meal.id, readListQuery(request).page),
+      teamChoices: await getTeamChoices(meal.id),
+      corrections: await listUserCorrections(meal.id),
+      page: await listMealReports(meal.id, readListQuery(request).page),
     };
   },
 );
 
 export const priceRoutes = [
-  definePage('/prices', 'prices/needs-check', async ({ request }) => ({
-    page: await listMealsToCheck(readListQuery(request).page),
-  })),
+  ...priceReviewRoutes,
   menuPage,
   mealPage,
 
   defineForm(
     '/restaurants/:id/prices',
-    ({ request, actor }) =>
-      savePrice(
-        actor,
-        readIdParameter(request),
-        parseForm(newPriceFormSchema, request),
-      ),
+    async ({ request, actor }) => {
+      const restaurantId = readIdParameter(request);
+      const form = parseForm(newPriceFormSchema, request);
+      const outcome = await runAction(actor, transaction =>
+        recordTypedPrice(restaurantId, form, transaction),
+      );
+      const query = new URLSearchParams(keptFieldsSchema.parse(form));
+      return {
+        ...outcome,
+        location: `${getMenuUrl(restaurantId)}?${query.toString()}`,
+      };
+    },
     menuPage,
   ),
 
   defineForm(
     '/meals/:id/prices',
     async ({ request, actor }) => {
-      const { restaurantId, dishName } = await getMealRow(
+      const { restaurantId, dishName } = await getMeal(
         readIdParameter(request),
       );
-      return savePrice(actor, restaurantId, {
-        ...parseForm(priceFormSchema, request),
-        dishName,
-      });
+      const form = { ...parseForm(priceFormSchema, request), dishName };
+      return runAction(actor, transaction =>
+        recordTypedPrice(restaurantId, form, transaction),
+      );
     },
     mealPage,
   ),
 
+  defineForm('/meals/:id/verify', ({ request, actor }) => {
+    const { price } = parseForm(priceFormSchema.pick({ price: true }), request);
+    return runAction(actor, transaction =>
+      verifyPrice(readIdParameter(request), price, transaction),
+    );
+  }),
+
   defineForm(
     '/meals/:id',
     async ({ request, actor }) => {
-      const { id, restaurantId, dishName } = await getMealRow(
+      const { id, restaurantId, dishName } = await getMeal(
         readIdParameter(request),
       );
-      const correction = parseForm(correctionFormSchema, request);
+      const correction = parseForm(dishFormSchema, request);
       const detail =
         dishName === correction.dishName
           ? dishName
@@ -144,42 +149,47 @@ export const priceRoutes = [
     mealPage,
   ),
 
+  defineForm('/meals/:id/not-served', async ({ request, actor }) => {
+    const { id, restaurantId, dishName } = await getMeal(
+      readIdParameter(request),
+    );
+    return runAction(actor, async transaction => {
+      await markMealsNotServed([id], transaction);
+      return { type: 'meal_hidden', restaurantId, detail: dishName };
+    });
+  }),
+
   defineForm('/meals/:id/delete', async ({ request, actor }) => {
-    const { id, restaurantId, dishName } = await getMealRow(
+    const { id, restaurantId, dishName } = await getMeal(
       readIdParameter(request),
     );
     const outcome = await runAction(actor, async transaction => {
       await deleteMeal(id, transaction);
       return { type: 'meal_deleted', restaurantId, detail: dishName };
     });
-    return {
-      ...outcome,
-      location: `/admin/restaurants/${restaurantId}/prices`,
-    };
+    return { ...outcome, location: getMenuUrl(restaurantId) };
   }),
 
   defineForm(
     '/price-reports/:id/delete',
     async ({ request, actor, dependencies }) => {
       const id = readIdParameter(request);
-      const report = await PriceReport.findByPk(id, {
+      const { mealId, userId, price } = await PriceReport.findByPk(id, {
         rejectOnEmpty: createNotFoundError('price_report', id),
       });
-      const { restaurantId, dishName, city } = await getMealRow(report.mealId);
+      const { restaurantId, restaurant, dishName } = await getMeal(mealId);
       const outcome = await runAction(actor, async transaction => {
         await deletePriceReport({ id }, dependencies.mediaStorage, transaction);
-        const detail = `${dishName}, ${formatPrice(report.price, city)}`;
-        return {
-          type: 'price_deleted',
-          restaurantId,
-          userId: report.userId,
-          detail,
-        };
+        const detail = `${dishName}, ${formatPrice(price, restaurant!.city!)}`;
+        return { type: 'price_deleted', restaurantId, userId, detail };
       });
-      // A meal is deleted with its last report.
-      return (await Meal.findByPk(report.mealId))
-        ? outcome
-        : { ...outcome, location: `/admin/restaurants/${restaurantId}/prices` };
+      // A meal is deleted with its last report, and its page with it.
+      const isPageDeleted =
+        getPageUrl(request).startsWith('/admin/meals/') &&
+        !(await Meal.findByPk(mealId));
+      return isPageDeleted
+        ? { ...outcome, location: getMenuUrl(restaurantId) }
+        : outcome;
     },
   ),
 ];

@@ -1,17 +1,22 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { CITY_JSON } from '../../../modules/cities/city-response.js';
 import { selectPage } from '../queries.js';
+
+function buildUserJson(userId: Sql): Sql {
+  return sql`(SELECT json_build_object('id', id, 'username', username, 'role', role, 'bannedAt', banned_at)
+    FROM users WHERE id = ${userId})`;
+}
 
 /** One row for each target with open reports, the longest waiting first. A deleted target has `isLive` false. */
 export function listReportedTargets(pageNumber: number) {
   return selectPage(
-    sql`SELECT target_type AS "targetType", target_id AS "targetId", reasons, reporters, reported_at AS "reportedAt",
+    sql`SELECT target_type AS "targetType", target_id AS "targetId", reasons, complaints, reported_at AS "reportedAt",
         authors.id AS "authorId", authors.username AS "authorName", authors.role AS "authorRole",
         authors.banned_at AS "authorBannedAt",
         CASE target_type WHEN 'photo' THEN photos.id WHEN 'profile_photo' THEN authors.photo_id END AS "photoId",
         restaurants.id AS "restaurantId", restaurants.name AS "restaurantName", restaurants.address,
         foodlists.title AS "listTitle", meals.dish_name AS "dishName", meals.current_price AS "currentPrice", meals.label,
-        (SELECT username FROM users WHERE id = meals.spotted_by) AS "spotterName", ${CITY_JSON} AS city,
+        meals.is_hidden AS "isHidden", ${buildUserJson(sql`meals.spotted_by`)} AS spotter, ${CITY_JSON} AS city,
         CASE target_type
           WHEN 'photo' THEN photos.status = 'approved'
           WHEN 'profile_photo' THEN authors.photo_id IS NOT NULL
@@ -22,9 +27,11 @@ export function listReportedTargets(pageNumber: number) {
         END IS TRUE AS "isLive"
       FROM (
         SELECT target_type, target_id, min(reports.created_at) AS reported_at, array_agg(DISTINCT reason) AS reasons,
-          array_agg(COALESCE(username, 'a local') ORDER BY reports.created_at) AS reporters
-        FROM reports LEFT JOIN users ON users.id = reporter_id
-        WHERE status = 'open' GROUP BY target_type, target_id
+          json_agg(json_build_object(
+            'reason', reason, 'note', note, 'snapshot', snapshot,
+            'reporter', ${buildUserJson(sql`reporter_id`)}, 'author', ${buildUserJson(sql`author_id`)}
+          ) ORDER BY note IS NULL, reports.created_at) AS complaints
+        FROM reports WHERE status = 'open' GROUP BY target_type, target_id
       ) targets
       LEFT JOIN photos ON target_type = 'photo' AND photos.id = target_id
       LEFT JOIN meals ON target_type = 'meal' AND meals.id = target_id
@@ -35,10 +42,8 @@ export function listReportedTargets(pageNumber: number) {
         WHEN 'photo' THEN photos.user_id
         WHEN 'list' THEN foodlists.owner_id
         WHEN 'restaurant' THEN restaurants.created_by
-        -- The first report named the dish. A false price is that of the last report before the complaint.
-        WHEN 'meal' THEN (
-          SELECT user_id FROM price_reports WHERE meal_id = meals.id AND created_at <= reported_at
-          ORDER BY CASE WHEN 'offensive_dish_name' = ANY(reasons) THEN receipt_order END, observed_at DESC LIMIT 1)
+        -- Each complaint about a meal has its own author.
+        WHEN 'meal' THEN NULL
         ELSE target_id END
       ORDER BY reported_at, target_id, target_type`,
     pageNumber,
