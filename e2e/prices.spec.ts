@@ -168,3 +168,45 @@ test('a user starts an empty city with a new restaurant and a photo', async ({
     })
     .toEqual([{ status: 'pending' }]);
 });
+
+test('a price from a phone whose clock is 3 hours slow becomes the current one', async ({
+  page,
+  app,
+  api,
+  database,
+}) => {
+  const { id: restaurantId, position } = await createListedRestaurant(
+    { api, database },
+    'Knoxville',
+  );
+  await reportPrice(api, await api.createUser(), {
+    restaurantId,
+    dishName: 'Pozole',
+    price: '9',
+  });
+  await page.clock.install({ time: Date.now() - 3 * 3_600_000 });
+  await app.openApp({ user: await api.createUser(), position });
+
+  await addMeal(page, 'Pozole', '10');
+
+  await expect(page.getByTestId('meal-card').first()).toContainText('$10.00');
+});
+
+test('offline, a price far below the city’s reference price requires confirmation', async ({
+  page,
+  app,
+  api,
+}) => {
+  await app.openApp({ user: await api.createUser() });
+  await waitUntilCached(page, 'nearestRestaurants');
+  await app.goOffline();
+  await app.restartApp();
+  await openAddMeal(page);
+  await getButton(page, /Choose$|Change$/).click();
+  await page.getByRole('dialog').getByText('Taquería Doña Luz').click();
+  await fillMeal(page, 'Breakfast burrito', '0.01');
+
+  await getButton(page, 'Save price').click();
+
+  await expect(page.getByText('Is $0.01 right?')).toBeVisible();
+});
