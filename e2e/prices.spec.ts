@@ -6,6 +6,7 @@ import {
   findCity,
   getButton,
   listOwnReports,
+  openAddMeal,
   reportPrice,
   waitUntilCached,
 } from './support/prices';

@@ -34,6 +34,15 @@ test('reviewing a menu', async ({ page, app, api, database }) => {
   await page.getByRole('checkbox', { name: 'Save Enchiladas verdes' }).click();
   await app.takeScreenshot('review');
 
+  await page.getByLabel('Price, line 2').fill('725');
+  await app.takeScreenshot('review-choices');
+  await page.getByLabel('Price, line 3').fill('900');
+  await getButton(page, 'Save 6 prices').click();
+  await app.takeScreenshot('review-outliers');
+  await getButton(page, 'Change the prices').click();
+  await expect(getButton(page, 'Change the prices')).toBeHidden();
+  await page.getByLabel('Price, line 3').fill('9.00');
+
   await getButton(page, 'View your menu photo').click();
   await app.takeScreenshot('photo');
   await getButton(page, 'Close').click();

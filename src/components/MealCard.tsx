@@ -28,7 +28,7 @@ interface MealCardProps {
     spottedBy: { username: string } | null;
     observedOn?: string;
   };
-  city: CurrencyFormat;
+  city: CurrencyFormat & { timeZone?: string };
   onPress?: () => void;
   onLabelPress?: () => void;
 }
@@ -79,7 +79,7 @@ export function MealCard({
             />
             {meal.observedOn ? (
               <Text variant="caption" color="textMuted">
-                {formatDayAge(meal.observedOn)}
+                {formatDayAge(meal.observedOn, city)}
               </Text>
             ) : null}
           </View>

@@ -19,9 +19,38 @@ export function formatAge(
   return formatDayCount(getLocalDayNumber(now) - getLocalDayNumber(date));
 }
 
-/** Like `formatAge`, for a `day` of the form YYYY-MM-DD. */
-export function formatDayAge(day: string, now = new Date()): string {
-  return formatDayCount(getLocalDayNumber(now) - Date.parse(day) / DAY_MS);
+// Constructing an Intl.DateTimeFormat is slow on Hermes, and lists format an age per row.
+const dateFormatters = new Map<string | undefined, Intl.DateTimeFormat>();
+
+function createDateFormatter(timeZone: string | undefined) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { timeZone });
+  } catch {
+    // An old phone's database can lack a recently named time zone.
+    return new Intl.DateTimeFormat('en-US');
+  }
+}
+
+function getZonedDayNumber(date: Date, timeZone: string | undefined): number {
+  const formatter =
+    dateFormatters.get(timeZone) ?? createDateFormatter(timeZone);
+  dateFormatters.set(timeZone, formatter);
+  const [month = 1, day = 1, year = 0] = formatter
+    .format(date)
+    .split('/')
+    .map(Number);
+  return Date.UTC(year, month - 1, day) / DAY_MS;
+}
+
+/** Like `formatAge`, for a `day` of the form YYYY-MM-DD in the time zone of `city`. */
+export function formatDayAge(
+  day: string,
+  city: { timeZone?: string },
+  now = new Date(),
+): string {
+  return formatDayCount(
+    getZonedDayNumber(now, city.timeZone) - Date.parse(day) / DAY_MS,
+  );
 }
 
 /** Formats a `day` of the form YYYY-MM-DD as "3 Jan 2027". */
@@ -35,7 +64,7 @@ export function formatDay(day: string): string {
 }
 
 function formatDayCount(dayCount: number): string {
-  // Negative for a day in a time zone ahead of the phone's.
+  // Negative if the phone's clock is slow.
   if (dayCount <= 0) {
     return i18n.t('age.today');
   }

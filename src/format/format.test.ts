@@ -28,12 +28,19 @@ describe('times', () => {
   });
 
   test.each([
-    ['2027-01-11', 'Today'],
-    ['2027-01-10', 'Today'],
-    ['2027-01-09', 'Yesterday'],
-  ])('the age of the day %s is %s', (day, expected) => {
-    expect(formatDayAge(day, now)).toBe(expected);
-  });
+    ['2027-01-10', 'Europe/Lisbon', 'Today'],
+    ['2027-01-09', 'Europe/Lisbon', 'Yesterday'],
+    ['2027-01-09', 'America/Chicago', 'Today'],
+    ['2027-01-11', 'Europe/Lisbon', 'Today'],
+    ['2027-01-05', 'Not/A_Zone', expect.stringMatching(/days ago$/)],
+  ])(
+    'at 03:00 UTC on 10 January, the age of %s in %s is %s',
+    (day, timeZone, expected) => {
+      expect(
+        formatDayAge(day, { timeZone }, new Date('2027-01-10T03:00Z')),
+      ).toEqual(expected);
+    },
+  );
 
   test('a timestamp shows its date unless it is from today', () => {
     expect(formatTimestamp('2027-01-10T08:42', now)).toBe('08:42');

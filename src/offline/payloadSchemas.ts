@@ -18,6 +18,7 @@ const restaurantFields = {
     currency: v.string(),
     currencyDigits: v.number(),
     maxPrice: v.string(),
+    timeZone: v.optional(v.string()),
     referencePrice: v.nullish(v.string()),
   }),
 };

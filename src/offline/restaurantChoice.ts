@@ -10,8 +10,9 @@ export function pickCityRules({
   currencyDigits,
   maxPrice,
   referencePrice,
+  timeZone,
 }: RestaurantChoice['city']): RestaurantChoice['city'] {
-  return { id, currency, currencyDigits, maxPrice, referencePrice };
+  return { id, currency, currencyDigits, maxPrice, referencePrice, timeZone };
 }
 
 export function createRestaurantChoice(

@@ -76,7 +76,7 @@ export function MealRow({
             onPress={onHistoryPress}
           />
           <Text variant="caption" color="textMuted">
-            {formatDayAge(meal.observedOn)}
+            {formatDayAge(meal.observedOn, restaurant.city)}
           </Text>
         </View>
         <ConfirmButton

@@ -82,7 +82,7 @@ export const corrections = {
     noteHint: 'Only our team sees this.',
     noteRequired: 'Tell us what’s wrong.',
     notePlaceholders: {
-      wrong_hours: 'Such as: closed on Mondays, open until 9 PM',
+      wrong_hours: 'The right days and times',
       moved: 'The new address',
       duplicate: 'The name of the other listing',
       default: 'Anything that helps us check',

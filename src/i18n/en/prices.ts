@@ -70,7 +70,7 @@ export const prices = {
     messages: {
       currentPrice: '{{dishName}} was last reported at {{basisPrice}}.',
       referencePrice:
-        'That’s unusual for {{dishName}}. Meals in this city start at about {{basisPrice}}.',
+        'That’s unusual for {{dishName}}. A cheap meal here is usually about {{basisPrice}}.',
       menuMedian:
         'That’s unusual for {{dishName}}. Meals on this menu are about {{basisPrice}}.',
       list: 'They’re far from what we’d expect.',

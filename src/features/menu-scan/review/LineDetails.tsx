@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { Tag } from '../../../components/Tag';
 import { spacing } from '../../../theme';
-import { DishChoiceChips } from '../../prices/DishChoiceChips';
+import { DishChoiceControls } from '../../prices/DishChoiceControls';
 import { resolveChoices, type DishChoices } from '../../prices/dishChoices';
 import { getLineTraits, type DishFinder, type ReviewLine } from './reviewLines';
 
@@ -15,7 +15,7 @@ interface LineDetailsProps {
   onDishNameChange: (dishName: string) => void;
 }
 
-/** A line's near match and its choices: chips while it is being edited, otherwise tags. */
+/** A line's near match and its choices: controls while it is being edited, otherwise tags. */
 export function LineDetails({
   line,
   findDish,
@@ -41,7 +41,7 @@ export function LineDetails({
       )}
       {isActive && (
         <View style={styles.block}>
-          <DishChoiceChips
+          <DishChoiceControls
             choices={line.choices}
             traits={traits}
             onChange={onChoicesChange}

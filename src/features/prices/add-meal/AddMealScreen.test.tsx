@@ -217,9 +217,7 @@ describe('against the city’s reference price', () => {
 
       await pressButton('Save price');
 
-      expect(
-        await screen.findByText(/start at about \$9.00/),
-      ).toBeOnTheScreen();
+      expect(await screen.findByText(/usually about \$9.00/)).toBeOnTheScreen();
     },
   );
 

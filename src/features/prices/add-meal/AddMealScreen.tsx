@@ -9,7 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { useSelectedLocation } from '../../../context/LocationContext';
 import { useIsOffline } from '../../../offline/useIsOffline';
-import { DishChoiceChips } from '../DishChoiceChips';
+import { DishChoiceControls } from '../DishChoiceControls';
 import { OutlierDialog } from '../OutlierDialog';
 import { RestaurantField } from '../restaurant-picker/RestaurantField';
 import { DishField } from './DishField';
@@ -97,18 +97,15 @@ export function AddMealScreen({
         control={control}
         name="choices"
         render={({ field }) => (
-          <Field
-            label={t('choices.label')}
-            isOptional
-            hint={t(
-              knownMeal || field.value.isSideOrDrink !== null
-                ? 'choices.hint'
-                : 'choices.unchosenHint',
-            )}
-          >
-            <DishChoiceChips
+          <Field label={t('choices.label')} isOptional>
+            <DishChoiceControls
               choices={field.value}
               traits={knownMeal}
+              hint={t(
+                knownMeal || field.value.isSideOrDrink !== null
+                  ? 'choices.hint'
+                  : 'choices.unchosenHint',
+              )}
               onChange={field.onChange}
             />
           </Field>

@@ -23,7 +23,7 @@ import { SheetScreen } from '../../../components/SheetScreen';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useSession } from '../../../context/SessionContext';
 import { isSamePrice } from '../../../domain';
-import { formatPrice } from '../../../format';
+import { formatPrice, joinDetails } from '../../../format';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { spacing } from '../../../theme';
 import { ExclusionNote } from '../ExclusionNote';
@@ -154,7 +154,10 @@ export function PriceHistorySheet({ route }: Props) {
     >
       <PriceHeading
         title={meal.dishName}
-        subtitle={restaurant.name}
+        subtitle={joinDetails(
+          restaurant.name,
+          meal.isVegetarian && t('choices.vegetarian'),
+        )}
         price={formatPrice(meal.currentPrice, city)}
       />
       {history && isOffline && (

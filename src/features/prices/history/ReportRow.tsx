@@ -7,12 +7,7 @@ import { Illustration } from '../../../components/Illustration';
 import { PriceText } from '../../../components/PriceText';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import {
-  formatAge,
-  formatDay,
-  formatDayAge,
-  type CurrencyFormat,
-} from '../../../format';
+import { formatAge, formatDay, formatDayAge } from '../../../format';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 
 const IMAGE_SIZE = 36;
@@ -25,7 +20,7 @@ const SOURCE_ARTWORK = {
 
 interface ReportRowProps {
   report: PriceHistory['reports'][number];
-  city: CurrencyFormat;
+  city: PriceHistory['city'];
   isCurrentPrice: boolean;
   /** Opens the reporter's profile, or the page that the price was read from. */
   onPress?: () => void;
@@ -50,7 +45,9 @@ export function ReportRow({
       return t('history.readOn', { day: formatDay(observedOn) });
     }
     // Only the viewer's own report has a time.
-    return isOwn ? formatAge(report.observedAt) : formatDayAge(observedOn);
+    return isOwn
+      ? formatAge(report.observedAt)
+      : formatDayAge(observedOn, city);
   }
 
   return (

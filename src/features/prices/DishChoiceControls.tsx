@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Checkbox } from '../../components/Checkbox';
 import { Chip } from '../../components/Chip';
+import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import {
   resolveChoices,
@@ -8,29 +10,32 @@ import {
   type DishTraits,
 } from './dishChoices';
 
-interface DishChoiceChipsProps {
+interface DishChoiceControlsProps {
   choices: DishChoices;
   /** What the server holds or has inferred, shown until the user chooses. */
   traits: DishTraits | undefined;
+  /** Rendered under the two kinds. */
+  hint?: string;
   onChange: (choices: DishChoices) => void;
 }
 
 /** "A meal" or "Drink, side or dessert", and "Vegetarian". A second tap withdraws a choice. */
-export function DishChoiceChips({
+export function DishChoiceControls({
   choices,
   traits,
+  hint,
   onChange,
-}: DishChoiceChipsProps) {
+}: DishChoiceControlsProps) {
   const { t } = useTranslation('prices');
   const { isSideOrDrink, isVegetarian } = resolveChoices(choices, traits);
 
-  function toggleVegetarian() {
-    const isChanged = isVegetarian === (traits?.isVegetarian ?? false);
-    onChange({ ...choices, isVegetarian: isChanged ? !isVegetarian : null });
+  function setIsVegetarian(value: boolean) {
+    const isChanged = value !== (traits?.isVegetarian ?? false);
+    onChange({ ...choices, isVegetarian: isChanged ? value : null });
   }
 
   return (
-    <View style={styles.chips}>
+    <View>
       <View
         role="radiogroup"
         aria-label={t('choices.label')}
@@ -40,6 +45,7 @@ export function DishChoiceChips({
           <Chip
             key={String(option)}
             role="radio"
+            icon={option ? 'ice-cream-outline' : 'restaurant-outline'}
             label={t(option ? 'choices.sideOrDrink' : 'choices.meal')}
             isSelected={isSideOrDrink === option}
             onPress={() =>
@@ -51,22 +57,21 @@ export function DishChoiceChips({
           />
         ))}
       </View>
-      <Chip
-        role="checkbox"
-        icon={isVegetarian ? 'leaf' : 'leaf-outline'}
+      {hint ? (
+        <Text variant="secondary" color="textSecondary" style={styles.hint}>
+          {hint}
+        </Text>
+      ) : null}
+      <Checkbox
         label={t('choices.vegetarian')}
-        isSelected={isVegetarian}
-        onPress={toggleVegetarian}
+        value={isVegetarian}
+        onValueChange={setIsVegetarian}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    gap: spacing.sm,
-  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  hint: { marginTop: spacing.sm, marginBottom: spacing.xs },
 });
