@@ -194,11 +194,29 @@ tbody tr > * {
   gap: 4px;
   padding: 12px 16px;
 }
-form:has(.photo-grid) {
+form:has(.photo-grid),
+.review-queue {
   counter-reset: selection;
 }
-.photo :checked {
+.photo :checked,
+.row-checkbox :checked {
   counter-increment: selection;
+}
+.row-checkbox {
+  display: grid;
+  place-content: center;
+  align-self: start;
+  width: 44px;
+  height: 44px;
+  margin: -10px -12px 0 -10px;
+}
+.sites ul {
+  display: grid;
+  gap: 6px;
+  margin: 8px 0 0;
+  padding: 0;
+  font-size: 14px;
+  list-style: none;
 }
 .selection-count {
   margin-right: auto;

@@ -100,6 +100,27 @@ input[type='checkbox'] {
   gap: 10px;
   font-weight: 600;
 }
+.choices {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(140px, 1fr));
+  gap: 10px 12px;
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+  border: 0;
+  font-size: 14px;
+}
+.choices legend {
+  margin-bottom: 8px;
+  padding: 0;
+  font-weight: 600;
+}
+.choices label {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  font-weight: 400;
+}
 summary {
   color: var(--primary-text);
   font-size: 14px;

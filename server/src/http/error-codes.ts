@@ -2,7 +2,9 @@
 export const ERROR_CODES = [
   'account_banned',
   'address_locked',
+  'city_currency_differs',
   'city_not_found',
+  'city_too_far',
   'code_being_sent',
   'code_expired',
   'contact_details',
@@ -31,6 +33,7 @@ export const ERROR_CODES = [
   'menu_scan_busy',
   'menu_scan_timeout',
   'no_photo_selected',
+  'no_restaurant_selected',
   'not_team_member',
   'offensive_text',
   'own_account',

@@ -1,6 +1,7 @@
 import {
   DataTypes,
   Model,
+  Op,
   type CreationOptional,
   type InferAttributes,
   type InferCreationAttributes,
@@ -166,3 +167,11 @@ Restaurant.belongsTo(City, { as: 'city', foreignKey: 'cityId' });
 
 Restaurant.addScope('active', { where: { status: 'active' } });
 Restaurant.addScope('pending', { where: { status: 'pending' } });
+Restaurant.addScope('awaitingReview', {
+  where: {
+    [Op.or]: [
+      { status: 'pending' },
+      { status: 'active', reviewReason: { [Op.ne]: null } },
+    ],
+  },
+});

@@ -15,7 +15,7 @@ export type TeamActionType =
   | `role_${'granted' | 'revoked'}`
   | `member_${'banned' | 'unbanned' | 'renamed' | 'deleted'}`
   | `photo_${'approved' | 'rejected'}`
-  | `restaurant_${'approved' | 'edited' | 'removed' | 'merged'}`
+  | `restaurant_${'approved' | 'edited' | 'removed' | 'merged' | 'moved'}`
   | `price_${'verified' | 'recorded' | 'deleted'}`
   | `meal_${'corrected' | 'hidden' | 'deleted'}`
   | `correction_${'applied' | 'dismissed'}`

@@ -9,3 +9,6 @@ export const RADIUS_METERS_FACTOR =
 export function getCityRadiusMeters(population: number): number {
   return RADIUS_METERS_FACTOR * Math.sqrt(population);
 }
+
+/** No restaurant belongs to a city whose center is farther away. */
+export const MAX_CITY_DISTANCE_METERS = 100_000;

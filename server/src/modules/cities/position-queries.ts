@@ -12,6 +12,8 @@ const MAX_DISTANCE_METERS = 25_000;
 /** A town is a suburb when a larger city has a restaurant this close to its center. It is Near me's radius. */
 const MAX_SUBURB_DISTANCE_METERS = 5_000;
 
+const SUGGESTION_COUNT = 5;
+
 // Literals, so that one plan serves every position.
 const CANDIDATE_COUNT = raw('40');
 const MIN_RADIUS_METERS = raw('1500');
@@ -123,4 +125,18 @@ export async function findHostCity(
       FROM cities suburb WHERE id = ${cityId}`,
   );
   return row;
+}
+
+/** The cities to suggest for `position`, largest first, without boroughs. */
+export async function listLargestCitiesNear(
+  position: Position | null,
+): Promise<CityResponse[]> {
+  const point = buildPoint(position);
+  const rows = await selectRows<{ city: CityResponse }>(
+    sql`SELECT ${CITY_JSON} AS city FROM cities
+      WHERE to_cartesian(lat, lng) <@ cube_enlarge(${point}, ${MAX_DISTANCE_METERS}, 3)
+        AND to_cartesian(lat, lng) <-> ${point} <= ${MAX_DISTANCE_METERS} AND parent_id IS NULL AND NOT is_retired
+      ORDER BY population DESC LIMIT ${SUGGESTION_COUNT}`,
+  );
+  return rows.map(row => row.city);
 }

@@ -1,6 +1,7 @@
 import { getDistanceMeters, type Position } from '../../domain/distance.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
 import type { OwnershipTags } from '../chains/detect-chains.js';
+import { MAX_CITY_DISTANCE_METERS } from '../cities/city-radius.js';
 import type { CityResponse } from '../cities/city-response.js';
 import { findCountryCode } from '../cities/countries.js';
 import { isFacilityName } from './facility-names.js';
@@ -22,7 +23,6 @@ const LIFECYCLE_PREFIXES = [
 ];
 const CLOSED_NAME =
   /\((?:permanently )?closed\b|[-–] (?:permanently )?closed$/i;
-const MAX_CITY_DISTANCE_METERS = 100_000;
 
 /** The columns of a restaurant that come from OpenStreetMap. */
 export type ImportedFields = RestaurantDetails & Position & { name: string };

@@ -1,11 +1,11 @@
 import type { CityResponse } from '../cities/city-response.js';
 import { findCity } from '../cities/get-city.js';
+import { listLargestCitiesNear } from '../cities/position-queries.js';
 import { searchCities } from '../cities/search-cities.js';
 import type { OsmElement } from './osm-file.js';
-import { findEnclosingCity, listLargestCitiesNear } from './queries.js';
+import { findEnclosingCity } from './queries.js';
 
 const SUGGESTION_COUNT = 5;
-const SUGGESTION_RADIUS_METERS = 25_000;
 
 /** Returns the city to import into, or throws an error that names the ids to use instead. */
 export async function getImportCity(
@@ -40,11 +40,7 @@ export async function describeCitiesNear(
   const medianPosition = positions[Math.floor(positions.length / 2)] ?? null;
   return formatCityList(
     "Cities near the file's entries",
-    await listLargestCitiesNear(
-      medianPosition,
-      SUGGESTION_RADIUS_METERS,
-      SUGGESTION_COUNT,
-    ),
+    await listLargestCitiesNear(medianPosition),
   );
 }
 

@@ -1,7 +1,6 @@
 import type { Transaction } from 'sequelize';
 import sql, { type Sql } from 'sql-template-tag';
 import { executeStatement, selectRows } from '../../database/query.js';
-import type { Position } from '../../domain/distance.js';
 import type { OtherCitySite } from '../chains/detect-chains.js';
 import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
 import { buildPoint } from '../geo/position.js';
@@ -75,19 +74,6 @@ export async function saveLastImports(
       SET (fields, amenity, raised_review_reason) = (EXCLUDED.fields, EXCLUDED.amenity, EXCLUDED.raised_review_reason)`,
     transaction,
   );
-}
-
-export async function listLargestCitiesNear(
-  position: Position | null,
-  radiusMeters: number,
-  limit: number,
-): Promise<CityResponse[]> {
-  const rows = await selectRows<{ city: CityResponse }>(
-    sql`SELECT ${CITY_JSON} AS city FROM cities
-      WHERE to_cartesian(lat, lng) <-> ${buildPoint(position)} <= ${radiusMeters}
-      ORDER BY population DESC LIMIT ${limit}`,
-  );
-  return rows.map(row => row.city);
 }
 
 /** The larger city among whose restaurants `city` lies. A city that has restaurants of its own is never a suburb. */

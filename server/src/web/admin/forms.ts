@@ -9,6 +9,9 @@ import { MAX_LIST_ITEM_COUNT } from '../../modules/foodlists/edit-items.js';
 /** What the team reads in place of a module's technical message. */
 const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   address_locked: 'Too many wrong codes for this address. Try again tomorrow.',
+  city_currency_differs:
+    'That city uses another currency. Delete the restaurant’s prices and take it off its lists first.',
+  city_too_far: 'That city is over 100 km from the restaurant.',
   code_being_sent: 'A code is on its way. Try again in a moment.',
   code_expired: 'That code has expired. Ask for a new one.',
   duplicate_list_item: 'That restaurant is already on the list.',
@@ -20,6 +23,7 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   member_is_team:
     'A team member can’t be banned or deleted. Revoke their role first.',
   no_photo_selected: 'Select at least one photo.',
+  no_restaurant_selected: 'Select at least one restaurant.',
   not_team_member: 'This address isn’t on the team.',
   position_outside_city:
     'These coordinates are outside the city. Latitude comes first; check the minus signs too.',

@@ -18,7 +18,7 @@ export async function listQueues() {
     Photo.scope(['ofProfiles', 'notWithdrawn']).count({
       where: { status: 'pending' },
     }),
-    Restaurant.scope('pending').count(),
+    Restaurant.scope('awaitingReview').count(),
     Report.scope('open').count({ group: ['targetType', 'targetId'] }),
     countPricesToCheck(),
   ]);

@@ -23,6 +23,7 @@ export const ACTION_TEXTS: Record<TeamActionType, string> = {
   restaurant_approved: 'Restaurant approved',
   restaurant_edited: 'Restaurant saved',
   restaurant_removed: 'Restaurant removed',
+  restaurant_moved: 'Restaurant moved',
   restaurant_merged: 'Duplicate merged',
   price_verified: 'Price verified',
   price_recorded: 'Price recorded',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CATEGORIES } from '../../../models/restaurant.js';
+import { CATEGORIES, DIETS } from '../../../models/restaurant.js';
 import {
   latitudeSchema,
   longitudeSchema,
@@ -8,8 +8,10 @@ import {
   MAX_OPENING_HOURS_LENGTH,
   parseOpeningHours,
 } from '../../../modules/opening-hours/parse-opening-hours.js';
+import { readCuisines } from '../../../modules/osm-import/categories.js';
 import { findPhoneNumber } from '../../../modules/phone-numbers/parse-phone-number.js';
 import { newRestaurantSchema } from '../../../modules/restaurants/schemas.js';
+import { cleanText } from '../../../modules/text/schemas.js';
 import { parseWebUrl } from '../../../modules/text/web-url.js';
 import { allowBlank } from '../forms.js';
 
@@ -50,7 +52,23 @@ function defineParsedField<Value>(
   );
 }
 
-/** `countryCode` applies to phone numbers that have no calling code. */
+/** A group of checkboxes sends a string for one checked box, and a hidden blank value so that it is sent with none. */
+function defineCheckboxesField<const Value extends string>(
+  values: readonly Value[],
+) {
+  return z
+    .preprocess(
+      value => [value].flat().filter(Boolean),
+      z.array(z.enum(values)),
+    )
+    .exactOptional();
+}
+
+function defineListField(parse: (text: string) => string[]) {
+  return z.string().max(2000).transform(parse).exactOptional();
+}
+
+/** A form that lacks one of the tag fields leaves it unchanged. `countryCode` applies to phone numbers that have no calling code. */
 export function defineDetailsFormSchema(countryCode: string) {
   const phoneSchema = defineParsedField(
     40,
@@ -64,7 +82,17 @@ export function defineDetailsFormSchema(countryCode: string) {
   );
   return z.object({
     name: newRestaurantSchema.shape.name,
+    otherNames: defineListField(text =>
+      text
+        .split(';')
+        .map(cleanText)
+        .filter(name => name !== ''),
+    ),
     category: z.enum(CATEGORIES),
+    otherCategories: defineCheckboxesField(CATEGORIES),
+    cuisines: defineListField(cuisine => readCuisines({ cuisine })),
+    diets: defineCheckboxesField(DIETS),
+    isWhollyVegetarian: z.stringbool().exactOptional(),
     address: allowBlank(newRestaurantSchema.shape.address).transform(
       address => address ?? '',
     ),

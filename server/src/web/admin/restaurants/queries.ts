@@ -1,4 +1,4 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { selectRows } from '../../../database/query.js';
 import { selectPage } from '../queries.js';
 
@@ -19,7 +19,8 @@ const POSSIBLE_DUPLICATES = sql`(SELECT COALESCE(json_agg(matches), '[]') FROM (
   ORDER BY similarity(other.search_text, restaurants.search_text) DESC, distance LIMIT 3) matches)`;
 
 const REVIEW_HINTS = sql`${AUTHOR_NAME} AS "authorName", external_place_id IS NOT NULL AS "isImported",
-  is_suspected_chain AS "isSuspectedChain", restaurants.lat IS NOT NULL AS "hasPosition", ${POSSIBLE_DUPLICATES} AS duplicates,
+  is_suspected_chain AS "isSuspectedChain", chain_evidence AS "chainEvidence", review_reason AS "reviewReason",
+  restaurants.lat IS NOT NULL AS "hasPosition", ${POSSIBLE_DUPLICATES} AS duplicates,
   (SELECT count(*)::int - 1 FROM restaurants other WHERE other.search_text = restaurants.search_text) AS "sameNameCount"`;
 
 export async function getReviewHints(restaurantId: string) {
@@ -29,16 +30,30 @@ export async function getReviewHints(restaurantId: string) {
   return hints;
 }
 
+const QUEUE_CONDITIONS = {
+  all: sql`status = 'pending' OR review_reason IS NOT NULL`,
+  members: sql`status = 'pending' AND external_place_id IS NULL`,
+  imports: sql`status = 'pending' AND external_place_id IS NOT NULL AND review_reason IS NULL`,
+  changes: sql`review_reason IS NOT NULL`,
+};
+
+const IS_HELD_IMPORT = sql`external_place_id IS NOT NULL AND is_suspected_chain AND review_reason IS NULL`;
+
+/** One row for each restaurant that waits for review, and one for all the `sites` of an imported suspected chain. */
 export function listPendingRestaurants(
-  origin: 'members' | 'imports' | 'all',
+  origin: keyof typeof QUEUE_CONDITIONS,
   pageNumber: number,
 ) {
   return selectPage(
-    sql`SELECT restaurants.id, restaurants.name, address, category, created_at AS "createdAt",
-        cities.name AS "cityName", ${REVIEW_HINTS}
-      FROM restaurants JOIN cities ON cities.id = city_id
-      WHERE status = 'pending'
-        ${origin === 'all' ? empty : sql`AND (external_place_id IS NOT NULL) = ${origin === 'imports'}`}
+    sql`SELECT restaurants.id, restaurants.name, address, category, status, created_at AS "createdAt",
+        cities.name AS "cityName", sites, ${IS_HELD_IMPORT} AS "isHeldImport", ${REVIEW_HINTS}
+      FROM (
+        SELECT (array_agg(id ORDER BY length(name), id))[1] AS id,
+          json_agg(json_build_object('id', id, 'name', name, 'address', address) ORDER BY search_text, address DESC, id) AS sites
+        FROM restaurants WHERE (${QUEUE_CONDITIONS[origin]}) AND status <> 'removed'
+        GROUP BY city_id, CASE WHEN ${IS_HELD_IMPORT} THEN COALESCE(chain_key, search_text) ELSE id::text END
+      ) groups
+      JOIN restaurants USING (id) JOIN cities ON cities.id = city_id
       ORDER BY created_at, search_text, restaurants.id`,
     pageNumber,
   );

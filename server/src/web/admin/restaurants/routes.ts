@@ -2,15 +2,14 @@ import { z } from 'zod';
 import { mergeRestaurants } from '../../../commands/merge-restaurants.js';
 import { runInTransaction } from '../../../database/connection.js';
 import { idSchema, parseInput } from '../../../http/validation.js';
-import { CATEGORIES, RESTAURANT_STATUSES } from '../../../models/restaurant.js';
+import {
+  CATEGORIES,
+  DIETS,
+  RESTAURANT_STATUSES,
+} from '../../../models/restaurant.js';
 import { cityIdSchema } from '../../../modules/cities/city-response.js';
 import { listDailyHours } from '../../../modules/opening-hours/opening-status.js';
-import {
-  approveRestaurant,
-  editRestaurant,
-  removalReasonSchema,
-  removeRestaurant,
-} from '../../../modules/restaurants/review-restaurant.js';
+import { editRestaurant } from '../../../modules/restaurants/review-restaurant.js';
 import { allowBlank, parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
 import {
@@ -20,15 +19,17 @@ import {
   recordAction,
   runAction,
 } from '../route.js';
-import { REMOVAL_TEXTS } from '../texts.js';
 import { formatKey } from '../view-helpers.js';
+import { cityRoutes } from './city-routes.js';
 import { defineDetailsFormSchema } from './details-form.js';
-import { getReviewHints, listPendingRestaurants } from './queries.js';
+import { getReviewHints } from './queries.js';
 import {
   getRestaurantAndCity,
   listCityOptions,
   searchRestaurants,
 } from './read-restaurants.js';
+import { approveAndRecord, reviewRoutes } from './review-routes.js';
+import { REVIEW_TEXTS } from './review-texts.js';
 
 const CATEGORY_OPTIONS = CATEGORIES.map(category => [
   category,
@@ -39,12 +40,8 @@ const filtersSchema = z.object({
   cityId: allowBlank(cityIdSchema).optional(),
   status: allowBlank(z.enum(RESTAURANT_STATUSES)).optional(),
 });
-const originSchema = z.enum(['all', 'members', 'imports']).catch('all');
 const intentSchema = z.object({
   intent: z.enum(['save', 'approve']).default('save'),
-});
-const removalSchema = z.object({
-  reason: removalReasonSchema,
 });
 const mergeSchema = z.object({ survivorId: idSchema });
 
@@ -61,22 +58,15 @@ const detailsPage = definePage(
       hints: await getReviewHints(restaurant.id),
       dailyHours: restaurant.hours && listDailyHours(restaurant.hours),
       categoryOptions: CATEGORY_OPTIONS,
+      dietOptions: DIETS.map(diet => [diet, formatKey(diet)]),
+      ...REVIEW_TEXTS,
     };
   },
 );
 
 export const restaurantRoutes = [
-  definePage(
-    '/pending-restaurants',
-    'restaurants/pending',
-    async ({ request }) => {
-      const origin = originSchema.parse(request.query.origin);
-      return {
-        origin,
-        page: await listPendingRestaurants(origin, readListQuery(request).page),
-      };
-    },
-  ),
+  ...reviewRoutes,
+  ...cityRoutes,
 
   definePage('/restaurants', 'restaurants/search', async ({ request }) => {
     const { query, page } = readListQuery(request);
@@ -107,39 +97,12 @@ export const restaurantRoutes = [
           { type: 'restaurant_edited', restaurantId },
           transaction,
         );
-        if (intent === 'save') {
-          return outcome;
-        }
-        await approveRestaurant(restaurantId, transaction);
-        return recordAction(
-          actor,
-          { type: 'restaurant_approved', restaurantId },
-          transaction,
-        );
+        return intent === 'save'
+          ? outcome
+          : approveAndRecord(restaurantId, actor, transaction);
       });
     },
     detailsPage,
-  ),
-
-  defineForm('/restaurants/:id/approve', ({ request, actor }) =>
-    runAction(actor, async transaction => {
-      const restaurantId = readIdParameter(request);
-      await approveRestaurant(restaurantId, transaction);
-      return { type: 'restaurant_approved', restaurantId };
-    }),
-  ),
-
-  defineForm('/restaurants/:id/remove', ({ request, actor }) =>
-    runAction(actor, async transaction => {
-      const restaurantId = readIdParameter(request);
-      const { reason } = parseForm(removalSchema, request);
-      await removeRestaurant(restaurantId, reason, transaction);
-      return {
-        type: 'restaurant_removed',
-        restaurantId,
-        detail: REMOVAL_TEXTS[reason],
-      };
-    }),
   ),
 
   definePage(
