@@ -30,6 +30,8 @@ export const ERROR_CODES = [
   'meal_not_found',
   'media_storage_failed',
   'member_is_team',
+  'menu_draft_not_found',
+  'menu_draft_reviewed',
   'menu_scan_busy',
   'menu_scan_timeout',
   'no_photo_selected',

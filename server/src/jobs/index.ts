@@ -1,6 +1,7 @@
 import { accountJobs } from './accounts.js';
 import { foodlistJobs } from './foodlists.js';
 import type { Job } from './job.js';
+import { menuJobs } from './menus.js';
 import { priceJobs } from './prices.js';
 import { restaurantJobs } from './restaurants.js';
 import { retentionJobs } from './retention.js';
@@ -8,6 +9,7 @@ import { retentionJobs } from './retention.js';
 export const jobs: Job[] = [
   ...accountJobs,
   ...foodlistJobs,
+  ...menuJobs,
   ...priceJobs,
   ...restaurantJobs,
   ...retentionJobs,

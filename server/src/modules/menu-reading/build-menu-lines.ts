@@ -1,5 +1,6 @@
 import { normalizeDishName } from '../../domain/dish-name.js';
 import { MAX_DISH_NAME_LENGTH } from '../../domain/limits.js';
+import { groupBy } from '../../group-by.js';
 import {
   classifyDishes,
   hasVegetarianEvidence,
@@ -42,17 +43,6 @@ function formatDish({ name, qualifiers }: Entry): string {
   return name.slice(0, MAX_DISH_NAME_LENGTH - suffix.length).trim() + suffix;
 }
 
-function groupEntries(entries: Entry[], getKey: (entry: Entry) => string) {
-  const groups = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const key = getKey(entry);
-    const group = groups.get(key);
-    if (group) group.push(entry);
-    else groups.set(key, [entry]);
-  }
-  return [...groups.values()];
-}
-
 function getDishKey(entry: Entry): string {
   return normalizeDishName(formatDish(entry));
 }
@@ -66,12 +56,14 @@ const QUALIFIER_SOURCES: ((entry: Entry, index: number) => string | null)[] = [
 
 /** Drops repeats of a dish at one price, and makes the names of the remaining entries unique. */
 function resolveRepeats(allEntries: Entry[]): Entry[] {
-  const entries = groupEntries(
-    allEntries,
-    entry => `${getDishKey(entry)}\n${entry.price}`,
-  ).flatMap(group => group.slice(0, 1));
+  const entries = [
+    ...groupBy(
+      allEntries,
+      entry => `${getDishKey(entry)}\n${entry.price}`,
+    ).values(),
+  ].flatMap(group => group.slice(0, 1));
   for (const getQualifier of QUALIFIER_SOURCES) {
-    for (const group of groupEntries(entries, getDishKey)) {
+    for (const group of groupBy(entries, getDishKey).values()) {
       const qualifiers = group.map(getQualifier);
       if (new Set(qualifiers).size === 1) continue;
       group.forEach((entry, index) => {
@@ -127,6 +119,7 @@ export function buildMenuLines(
         section: entry.section,
       }),
     isLowConfidence: entry.item.isLowConfidence,
+    sourceUrl: entry.item.sourceUrl,
     isOutlier: isIsolatedPrice(Number(entry.price), prices),
     ...(entry.item.box && { box: entry.item.box }),
   }));

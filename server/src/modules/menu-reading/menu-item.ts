@@ -21,6 +21,8 @@ export interface MenuItem {
   description?: string;
   /** The title of the page or file, for a restaurant with several menus: "Lunch". */
   menuTitle?: string;
+  /** The page that it was read from. */
+  sourceUrl?: string;
   /** Set by a spreadsheet that has a restaurant column. */
   restaurantName?: string;
   /** Set by a source that marks it apart from the name, such as a spreadsheet's column. */
@@ -39,6 +41,7 @@ export interface MenuLine {
   isVegetarian: boolean;
   isLowConfidence: boolean;
   isOutlier: boolean;
+  sourceUrl?: string;
   box?: ItemBox;
 }
 

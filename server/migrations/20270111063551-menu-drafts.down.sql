@@ -1,0 +1,1 @@
+DROP TABLE website_readings, menu_draft_images, menu_drafts;
