@@ -94,10 +94,7 @@ async function listStoredReports(
     }
   }
   return [
-    ...(await listReportsToResume(
-      resumedLines,
-      author,
-      observedAt,
+    ...(await listReportsToResume(resumedLines, author,
       transaction,
     )),
     ...(await listAllReports(replayedMealIds, transaction)),

@@ -4,9 +4,8 @@ import { executeStatement, selectRows } from '../../../database/query.js';
 import { MealCorrection } from '../../../models/meal-correction.js';
 import { Meal } from '../../../models/meal.js';
 import { PriceReport } from '../../../models/price-report.js';
-import { DAY_MS } from '../../../time.js';
 import type { Menu } from '../rules/derive-menu.js';
-import { REWARD_INTERVAL_DAYS } from '../rules/heat.js';
+import { REWARD_COUNT } from '../rules/heat.js';
 import type {
   Authorship,
   CorrectionRecord,
@@ -76,12 +75,11 @@ export async function listAllReports(
  * The few reports that a `PriceTimeline` needs in order to resume from a meal's stored state and append `author`'s
  * report of `price`. Their number does not depend on how many the meal has. They are, in the order of the query:
  * the two that the state names, those that the new one can pair with, one that shows that it repeats a blocked user,
- * the author's newest, and those that recently earned the author or the spotter a reward.
+ * the author's newest, and the newest that earned the author or the spotter a reward.
  */
 export async function listReportsToResume(
   lines: { mealId: string; price: string }[],
   author: Author,
-  observedAt: Date,
   transaction: Transaction,
 ): Promise<ReportRecord[]> {
   if (lines.length === 0) {
@@ -90,13 +88,11 @@ export async function listReportsToResume(
   const { userId, blockedUserIds } = author;
   const newestFirst = sql`ORDER BY observed_at DESC, receipt_order DESC`;
   const ofMeal = sql`SELECT id FROM price_reports WHERE meal_id = line.meal_id`;
-  const rewardIntervalSeconds = (REWARD_INTERVAL_DAYS * DAY_MS) / 1000;
   return selectRows<ReportRecord>(
     sql`${REPORTS} WHERE price_reports.id = ANY(ARRAY(
       SELECT relevant.id
       FROM unnest(${lines.map(line => line.mealId)}::uuid[], ${lines.map(line => line.price)}::numeric[]) line (meal_id, price)
-      JOIN meals ON meals.id = line.meal_id
-      LEFT JOIN price_reports spotter ON spotter.id = meals.spotter_report_id,
+      JOIN meals ON meals.id = line.meal_id,
       LATERAL (
         SELECT unnest(ARRAY[meals.first_report_id, meals.spotter_report_id]) AS id
         UNION ALL (${ofMeal} AND price = line.price AND user_id <> ${userId} AND user_id <> ALL(${blockedUserIds}::uuid[])
@@ -104,10 +100,8 @@ export async function listReportsToResume(
         UNION ALL SELECT blocked_report.id FROM unnest(${blockedUserIds}::uuid[]) blocked (id),
           LATERAL (${ofMeal} AND user_id = blocked.id AND price = line.price LIMIT 1) blocked_report
         UNION ALL (${ofMeal} AND user_id = ${userId} ${newestFirst} LIMIT 1)
-        UNION ALL SELECT rewarded_report.id
-          FROM (VALUES (${userId}::uuid, ${observedAt}::timestamptz), (spotter.user_id, spotter.observed_at)) earner (id, earned_at),
-          LATERAL (${ofMeal} AND user_id = earner.id AND heat > 0
-            AND observed_at >= earned_at - make_interval(secs => ${rewardIntervalSeconds})) rewarded_report
+        UNION ALL SELECT rewarded_report.id FROM unnest(ARRAY[${userId}::uuid, meals.spotted_by]) earner (id),
+          LATERAL (${ofMeal} AND user_id = earner.id AND heat > 0 ${newestFirst} LIMIT ${REWARD_COUNT}) rewarded_report
       ) relevant))`,
     transaction,
   );

@@ -3,7 +3,7 @@ import { countWholeDays } from '../../../time.js';
 import type { ReportRecord } from './records.js';
 
 /** A user earns each reward once per dish in this many days. */
-export const REWARD_INTERVAL_DAYS = 60;
+const REWARD_INTERVAL_DAYS = 60;
 export const MAX_REWARDED_NEW_PRICES_PER_MENU = 10;
 
 const HEAT_BY_REWARD: Record<Reward, number> = {
@@ -11,6 +11,9 @@ const HEAT_BY_REWARD: Record<Reward, number> = {
   confirmation: 2,
   verified: 3,
 };
+
+/** The most reports of one dish that can earn a user something within the interval. */
+export const REWARD_COUNT = Object.keys(HEAT_BY_REWARD).length;
 
 /** Adds `reward` to `report`, unless one of `authorReports`, its author's reports of the dish, earned it recently. */
 export function grantReward(
