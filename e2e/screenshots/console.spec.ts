@@ -71,6 +71,13 @@ test('every page of the console, wide and narrow', async ({
   await pressButton('Cancel');
   await openSection(page, 'Prices to check');
   await takeScreenshot('prices-to-check');
+  await followLink('Shrimp taco plat');
+  await page.getByLabel('Price (USD)').fill('950');
+  await page.getByLabel('Source').selectOption('The owner');
+  await pressButton('Record price');
+  await takeScreenshot('meal-outlier');
+  await page.getByRole('table').last().getByRole('link').click();
+  await takeScreenshot('member');
 
   await openSection(page, 'Restaurants');
   await takeScreenshot('restaurants');

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import type { Viewer } from '../../src/http/authentication.js';
@@ -8,6 +9,8 @@ import type { CityResponse } from '../../src/modules/cities/city-response.js';
 import { createReport } from '../../src/modules/moderation/reports.js';
 import { submitProfilePhoto } from '../../src/modules/photos/profile-photos.js';
 import { addRestaurantPhoto } from '../../src/modules/photos/restaurant-photos.js';
+import { createMealCorrection } from '../../src/modules/prices/create-meal-correction.js';
+import { createPriceReports } from '../../src/modules/prices/create-price-reports.js';
 import { createRestaurant } from '../../src/modules/restaurants/create-restaurant.js';
 import { createRecommendation } from '../../src/modules/restaurants/recommendations.js';
 import { getOffsetPosition } from './restaurants.js';
@@ -23,7 +26,8 @@ export async function seedReviewQueues(
   const reporter = pickUser(users, -3);
   await seedPendingRestaurants(austin, author);
   await seedPendingPhotos(author, mediaStorage);
-  await seedOpenReports(reporter, pickUser(users, -1));
+  await seedOpenReports(author, pickUser(users, -1));
+  await seedPricesToCheck(author, reporter);
 }
 
 /** One is ready to approve, one has no coordinates, and one is named like a chain. */
@@ -87,15 +91,13 @@ async function seedOpenReports(
   reporter: Viewer,
   reportedUser: Viewer,
 ): Promise<void> {
-  const meal = await Meal.findOne({
-    where: { dishName: 'Sicilian pizza square' },
-    rejectOnEmpty: true,
-  });
+  const meal = await getMeal('Sicilian pizza square');
   const restaurantId = await getRestaurantId('Gulf Breeze Fish Shack');
   await createReport(reporter.id, {
     targetType: 'meal',
     targetId: meal.id,
     reason: 'false_price',
+    note: 'The board by the till shows a dollar more.',
   });
   await createReport(reporter.id, {
     targetType: 'restaurant',
@@ -107,6 +109,33 @@ async function seedOpenReports(
     targetId: reportedUser.id,
     reason: 'spam',
   });
+}
+
+/** A price with a slipped decimal point, a suggested name, and a dish that one user could not order. */
+async function seedPricesToCheck(author: Viewer, reporter: Viewer): Promise<void> {
+  const restaurantId = await getRestaurantId('Gulf Breeze Fish Shack');
+  const [price] = await createPriceReports(author, {
+    clientId: randomUUID(),
+    restaurantId,
+    source: 'user',
+    lines: [{ dishName: 'Shrimp taco plat', price: '0.95' }],
+  });
+  assert(price);
+  await createMealCorrection(reporter, price.meal.id, {
+    clientId: randomUUID(),
+    type: 'wrong_name',
+    dishName: 'Shrimp taco plate',
+  });
+  const meal = await getMeal('Sicilian pizza square');
+  await createMealCorrection(author, meal.id, {
+    clientId: randomUUID(),
+    type: 'not_served',
+    note: 'They only do whole pies at the weekend.',
+  });
+}
+
+function getMeal(dishName: string): Promise<Meal> {
+  return Meal.findOne({ where: { dishName }, rejectOnEmpty: true });
 }
 
 async function getRestaurantId(name: string): Promise<string> {
