@@ -112,7 +112,10 @@ async function seedOpenReports(
 }
 
 /** A price with a slipped decimal point, a suggested name, and a dish that one user could not order. */
-async function seedPricesToCheck(author: Viewer, reporter: Viewer): Promise<void> {
+async function seedPricesToCheck(
+  author: Viewer,
+  reporter: Viewer,
+): Promise<void> {
   const restaurantId = await getRestaurantId('Gulf Breeze Fish Shack');
   const [price] = await createPriceReports(author, {
     clientId: randomUUID(),

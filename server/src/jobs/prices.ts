@@ -9,7 +9,8 @@ export const priceJobs: Job[] = [
   {
     name: 'expire_verified_prices',
     schedule: '10 3 * * *',
-    run: refreshAgedMeals,
+    isBatch: true,
+    run: (_payload, _dependencies, signal) => refreshAgedMeals(signal),
   },
   {
     name: REFRESH_REFERENCE_PRICES_JOB,

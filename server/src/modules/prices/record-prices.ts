@@ -94,9 +94,7 @@ async function listStoredReports(
     }
   }
   return [
-    ...(await listReportsToResume(resumedLines, author,
-      transaction,
-    )),
+    ...(await listReportsToResume(resumedLines, author, transaction)),
     ...(await listAllReports(replayedMealIds, transaction)),
   ];
 }
