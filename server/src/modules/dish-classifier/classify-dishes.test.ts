@@ -298,3 +298,25 @@ test('the order of the dishes does not affect the result', () => {
     { seed: 14 },
   );
 });
+
+describe('on a whole menu', () => {
+  const WHOLE_MENU = [...MAINS, ...MAINS, ...MAINS];
+
+  test('a dish named like a meal is none at a quarter of the price of the others', () => {
+    expect(isMeal(createDish('Aloo paratha', 3), WHOLE_MENU)).toBe(false);
+  });
+
+  test('that dish is a meal when its section says so', () => {
+    expect(isMeal(createDish('Bean burrito', 3, 'Burritos'), WHOLE_MENU)).toBe(
+      true,
+    );
+  });
+
+  test('a dish at an unbelievable price stays a meal', () => {
+    expect(isMeal(createDish('Burrito', 0.01), WHOLE_MENU, '9.00')).toBe(true);
+  });
+});
+
+test('a heading that names a time of day does not make a side a meal', () => {
+  expect(isMeal(createDish('Chunky chips', 9, 'Lunch'), MAINS)).toBe(false);
+});

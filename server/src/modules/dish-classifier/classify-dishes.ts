@@ -32,6 +32,9 @@ const SCORE_PER_PRICE_DOUBLING = 4;
 const MAX_PRICE_SCORE = 1.75;
 /** A wrong meal does most harm when it is the cheapest, since it then stands for its restaurant. */
 const UNDERCUT_SCORE = -1.5;
+/** With this many clear meals, a dish under `PRICE_FLOOR_RATIO` of a cheap meal's price needs more than its name. */
+const MIN_WHOLE_MENU_SIZE = 8;
+const PRICE_FLOOR_RATIO = 0.45;
 const MAX_INFERRED_SECTION_SCORE = 2;
 const MIN_DRINKS_MENU_SIZE = 5;
 
@@ -113,16 +116,13 @@ function scorePrice(price: number, mealPrice: number | undefined): number {
     : 0;
 }
 
-/** Leaves out unbelievable prices, so that junk reports cannot make sides look like meals. */
-function listClearMeals(
-  dishes: ScoredDish[],
+function isBelievable(
+  { price }: ScoredDish,
   referencePrice: string | null,
-): ScoredDish[] {
-  return dishes.filter(
-    ({ price, textScore }) =>
-      textScore >= CLEAR_SCORE &&
-      (referencePrice === null ||
-        !isFarBelowReference(String(price), referencePrice)),
+): boolean {
+  return (
+    referencePrice === null ||
+    !isFarBelowReference(String(price), referencePrice)
   );
 }
 
@@ -138,18 +138,28 @@ export function classifyDishes(
   if (hasOnlyDrinksAndDesserts(scoredDishes)) {
     return dishes.map(() => true);
   }
-  const clearMeals = listClearMeals(scoredDishes, referencePrice);
+  // Leaves out unbelievable prices, so that junk reports cannot make sides look like meals.
+  const clearMeals = scoredDishes.filter(
+    dish => dish.textScore >= CLEAR_SCORE && isBelievable(dish, referencePrice),
+  );
   const knownMealPrice = getLowerQuartile(clearMeals);
   const mealPrice =
     knownMealPrice ?? estimateMealPrice(scoredDishes, referencePrice);
-  // A price never overrules the name of a dish: a burrito at 0.01 is a wrong price, not a side. An estimated price does
-  // not overrule any clear name.
+  const priceFloor =
+    knownMealPrice && clearMeals.length >= MIN_WHOLE_MENU_SIZE
+      ? knownMealPrice * PRICE_FLOOR_RATIO
+      : 0;
+  // Above the floor, a price does not overrule the name of a dish, and an estimated price no clear name. An unbelievable
+  // price does not either: a burrito at 0.01 is a wrong price, which the ranking rules hold back.
   const decisiveNameScore = knownMealPrice ? NAME_SCORES.dish : CLEAR_SCORE;
-  const getScore = ({ price, nameScore, textScore }: ScoredDish) =>
-    textScore +
+  const isNameDecisive = (dish: ScoredDish) =>
+    dish.nameScore >= decisiveNameScore &&
+    (dish.price >= priceFloor || !isBelievable(dish, referencePrice));
+  const getScore = (dish: ScoredDish) =>
+    dish.textScore +
     Math.max(
-      scorePrice(price, mealPrice),
-      nameScore >= decisiveNameScore ? -nameScore : -Infinity,
+      scorePrice(dish.price, mealPrice),
+      isNameDecisive(dish) ? -dish.nameScore : -Infinity,
     );
   const mealPrices = clearMeals
     .filter(dish => getScore(dish) >= 0)
@@ -159,7 +169,7 @@ export function classifyDishes(
   return scoredDishes.map(
     dish =>
       getScore(dish) +
-        (dish.price < lowestMealPrice && dish.nameScore < decisiveNameScore
+        (dish.price < lowestMealPrice && !isNameDecisive(dish)
           ? UNDERCUT_SCORE
           : 0) <
       0,

@@ -32,7 +32,7 @@ const CONFLICT_SCORE = 0.25;
 
 const SECTION_SCORES: Record<FoodRole, number> = {
   dish: 3,
-  protein: 2.5,
+  protein: 2,
   light: 0.5,
   filled: 0.5,
   ingredient: 0,
@@ -43,6 +43,9 @@ const SECTION_SCORES: Record<FoodRole, number> = {
   dessert: -7,
   drink: -7,
 };
+
+/** "Breakfast" or "Lunch" also heads the sides and starters that are served then. */
+const SERVING_SECTION_SCORE = 1.5;
 
 /** Sides that are also the base of meals, so that a heading such as "Rice" or "Pitas" covers both. */
 const STAPLE_CATEGORIES: Category[] = ['rice', 'flatbread'];
@@ -66,8 +69,8 @@ const SECTION_MARKER_SCORES: Partial<Record<Category, number>> = {
 const SECTION_HINT_SCORES: Partial<Record<Category, number>> = {
   junior: -6,
   drinkMeasure: -4,
-  vegetarian: 2,
-  veg: 2,
+  vegetarian: 1.5,
+  veg: 1.5,
 };
 
 function listMarkerScores(
@@ -159,6 +162,9 @@ function scoreSectionPhrase(
   const role = getRole(head);
   if (!head || !role) {
     return listMarkerScores(phrase, SECTION_HINT_SCORES)[0];
+  }
+  if (head.category === 'serving') {
+    return SERVING_SECTION_SCORE;
   }
   return STAPLE_CATEGORIES.includes(head.category) ? 0 : SECTION_SCORES[role];
 }
