@@ -23,9 +23,10 @@ async function readFictionalSite({
       `${hostname} is not a fictional or loopback site`,
     );
   }
+  const fileName = pathname === '/' ? 'index' : pathname;
   const filePath = path.join(
     siteDirectory,
-    pathname.replace(/\/$/, '/index.html'),
+    path.extname(fileName) ? fileName : `${fileName}.html`,
   );
   return readFile(filePath).then(
     body => ({

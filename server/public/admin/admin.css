@@ -1,3 +1,4 @@
 @import 'frame.css';
 @import 'controls.css';
 @import 'content.css';
+@import 'menus.css';

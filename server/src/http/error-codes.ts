@@ -23,6 +23,7 @@ export const ERROR_CODES = [
   'invalid_cursor',
   'invalid_email',
   'invalid_input',
+  'invalid_menu_lines',
   'invalid_phone',
   'invalid_price',
   'list_item_not_found',
@@ -34,6 +35,7 @@ export const ERROR_CODES = [
   'menu_draft_reviewed',
   'menu_scan_busy',
   'menu_scan_timeout',
+  'no_line_selected',
   'no_photo_selected',
   'no_restaurant_selected',
   'not_team_member',
@@ -70,6 +72,7 @@ export const ERROR_CODES = [
   'user_not_found',
   'username_not_allowed',
   'username_taken',
+  'website_missing',
   'wrong_code',
 ] as const;
 

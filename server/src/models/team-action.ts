@@ -21,6 +21,8 @@ export type TeamActionType =
   | `correction_${'applied' | 'dismissed'}`
   | `list_${'created' | 'edited' | 'published' | 'unpublished'}`
   | `list_item_${'added' | 'edited' | 'moved' | 'deleted' | 'restored'}`
+  | `menu_${'published' | 'discarded' | 'withdrawn'}`
+  | 'websites_queued'
   | 'reports_closed';
 
 export class TeamAction extends Model<

@@ -3,13 +3,11 @@ import type { PriceError } from '../../domain/parse-price.js';
 import { MenuFileError } from './menu-file.js';
 import type { MenuLocale } from './menu-item.js';
 
-/** @param location Where the price stands: "Row 4". */
-export function createPriceError(
-  location: string,
-  text: string,
+/** Completes the sentence "The price …". */
+export function describePriceError(
   error: PriceError,
   locale: MenuLocale,
-): MenuFileError {
+): string {
   const causes: Record<PriceError, string> = {
     empty: 'is empty',
     notNumber: 'is not a number. Write one price, such as 8.50',
@@ -20,7 +18,17 @@ export function createPriceError(
     notPositive: 'is not above zero',
     tooHigh: `is over the limit of ${formatPrice(locale.maxPrice, locale)}`,
   };
+  return causes[error];
+}
+
+/** @param location Where the price stands: "Row 4". */
+export function createPriceError(
+  location: string,
+  text: string,
+  error: PriceError,
+  locale: MenuLocale,
+): MenuFileError {
   return new MenuFileError(
-    `${location}: the price “${text.slice(0, 40)}” ${causes[error]}.`,
+    `${location}: the price “${text.slice(0, 40)}” ${describePriceError(error, locale)}.`,
   );
 }

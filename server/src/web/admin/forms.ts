@@ -20,8 +20,11 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   foodlist_has_thread_prices:
     'Clear the list’s thread prices before you change its kind.',
   internal_error: 'Something went wrong on our side. Try again.',
+  invalid_menu_lines: 'Nothing was published yet. Check the marked lines.',
+  menu_draft_reviewed: 'Someone has already reviewed this menu.',
   member_is_team:
     'A team member can’t be banned or deleted. Revoke their role first.',
+  no_line_selected: 'Tick at least one line, or discard the menu.',
   no_photo_selected: 'Select at least one photo.',
   no_restaurant_selected: 'Select at least one restaurant.',
   not_team_member: 'This address isn’t on the team.',
@@ -40,6 +43,7 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   service_unavailable: 'The database is unavailable. Try again in a moment.',
   too_many_attempts: 'Too many wrong tries. Ask for a new code.',
   too_many_codes: 'Too many codes for this address. Try again in an hour.',
+  website_missing: 'Only a listed restaurant with a website can be read.',
   wrong_code: 'That code isn’t right. Check the newest email.',
 };
 

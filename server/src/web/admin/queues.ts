@@ -1,3 +1,4 @@
+import { MenuDraft } from '../../models/menu-draft.js';
 import { Photo } from '../../models/photo.js';
 import { Report } from '../../models/report.js';
 import { Restaurant } from '../../models/restaurant.js';
@@ -6,12 +7,14 @@ import { countPricesToCheck } from './prices/read-meals.js';
 /** The review queues, as the sidebar and the overview show them. */
 export async function listQueues() {
   const [
+    menuCount,
     photoCount,
     profilePhotoCount,
     restaurantCount,
     reportCounts,
     priceCount,
   ] = await Promise.all([
+    MenuDraft.scope('queued').count(),
     Photo.scope(['ofRestaurants', 'notWithdrawn']).count({
       where: { status: 'pending' },
     }),
@@ -23,6 +26,12 @@ export async function listQueues() {
     countPricesToCheck(),
   ]);
   return [
+    {
+      path: '/menus',
+      text: 'Menus to review',
+      icon: 'reader',
+      count: menuCount,
+    },
     { path: '/photos', text: 'Photos', icon: 'image', count: photoCount },
     {
       path: '/profile-photos',

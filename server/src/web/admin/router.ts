@@ -10,6 +10,7 @@ import { getSessionCookie } from './cookies.js';
 import { requireCsrfToken } from './csrf.js';
 import { foodlistRoutes } from './foodlists/routes.js';
 import { memberRoutes } from './members/routes.js';
+import { menuRoutes } from './menus/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { priceRoutes } from './prices/routes.js';
 import { reportRoutes } from './reports/routes.js';
@@ -22,6 +23,7 @@ export const consoleRoutes: ConsoleRoute[] = [
   ...activityRoutes,
   ...foodlistRoutes,
   ...memberRoutes,
+  ...menuRoutes,
   ...photoRoutes,
   ...priceRoutes,
   ...reportRoutes,

@@ -42,6 +42,10 @@ export const ACTION_TEXTS: Record<TeamActionType, string> = {
   list_item_moved: 'List reordered',
   list_item_deleted: 'Taken off the list',
   list_item_restored: 'Restored to the list',
+  menu_published: 'Menu published',
+  menu_discarded: 'Menu discarded',
+  menu_withdrawn: 'Menu withdrawn',
+  websites_queued: 'Reading started',
   reports_closed: 'Report closed',
 };
 

@@ -36,6 +36,7 @@ export function createViewHelpers(pageUrl: string) {
     formatKey,
     formatLabel,
     formatPrice,
+    formatUrl: (url: string) => url.replace(/^https?:\/\/(www\.)?|\/$/g, ''),
     formatAge: (date: Date) =>
       DateTime.fromJSDate(date).toRelative({ locale: 'en-GB' }),
     formatTime: (date: Date) =>

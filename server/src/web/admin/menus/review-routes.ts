@@ -1,0 +1,218 @@
+import express from 'express';
+import { Op } from 'sequelize';
+import { z } from 'zod';
+import { ApiError, createNotFoundError } from '../../../http/api-error.js';
+import { parseInput } from '../../../http/validation.js';
+import { MenuDraftImage } from '../../../models/menu-draft-image.js';
+import { MenuDraft } from '../../../models/menu-draft.js';
+import { Restaurant } from '../../../models/restaurant.js';
+import type { CityResponse } from '../../../modules/cities/city-response.js';
+import { getCity } from '../../../modules/cities/get-city.js';
+import { getIllustrationKind } from '../../../modules/dish-classifier/index.js';
+import { compareDraft } from '../../../modules/menu-drafts/compare-draft.js';
+import { MAX_DRAFT_LINES } from '../../../modules/menu-drafts/create-draft.js';
+import {
+  discardMenuDraft,
+  getMenuDraft,
+  previewCheapestMeal,
+  publishMenuDraft,
+  withdrawMenuDraft,
+  type DraftDecision,
+} from '../../../modules/menu-drafts/review-draft.js';
+import { HOUR_MS } from '../../../time.js';
+import { renderPage } from '../../render.js';
+import {
+  defineForm,
+  definePage,
+  readIdParameter,
+  runAction,
+  type ConsoleRoute,
+} from '../route.js';
+import { createViewHelpers } from '../view-helpers.js';
+import { describeLine, describeReport, formatDay } from './line-notes.js';
+import { readReviewForm } from './review-form.js';
+
+/** Drafts reviewed within this time count towards "menu 12 of 118". */
+const REVIEW_SESSION_MS = 12 * HOUR_MS;
+const FIELDS_PER_LINE = 6;
+const parseReviewBody = express.urlencoded({
+  limit: '2mb',
+  parameterLimit: (MAX_DRAFT_LINES + 1) * FIELDS_PER_LINE,
+});
+
+async function loadReview(request: express.Request) {
+  const draft = await getMenuDraft(readIdParameter(request));
+  const city = await getCity(draft.restaurant?.cityId ?? '');
+  const comparison = await compareDraft(draft, city);
+  const body =
+    request.method === 'POST'
+      ? parseInput(z.unknown(), request.body)
+      : undefined;
+  return { draft, city, comparison, ...readReviewForm(comparison, city, body) };
+}
+
+/** Returns the draft's position among its city's, and the path of the next one. After the last comes the first that was skipped. */
+async function locateInQueue(draft: MenuDraft) {
+  const include = {
+    model: Restaurant.scope('active'),
+    as: 'restaurant',
+    attributes: [],
+    where: { cityId: draft.restaurant?.cityId },
+  };
+  const [pending, reviewedCount] = await Promise.all([
+    MenuDraft.findAll({
+      attributes: ['id'],
+      where: { [Op.or]: [{ status: 'pending' }, { id: draft.id }] },
+      include,
+      order: ['createdAt', 'id'],
+    }),
+    MenuDraft.count({
+      where: {
+        reviewedAt: { [Op.gt]: new Date(Date.now() - REVIEW_SESSION_MS) },
+      },
+      include,
+    }),
+  ]);
+  const index = pending.findIndex(({ id }) => id === draft.id);
+  const next = pending[index + 1] ?? pending.find(({ id }) => id !== draft.id);
+  return {
+    position: reviewedCount + index + 1,
+    total: reviewedCount + pending.length,
+    hasNext: next !== undefined,
+    nextPath: next ? `/admin/menus/drafts/${next.id}` : '/admin/menus',
+  };
+}
+
+async function loadCard(
+  draft: MenuDraft,
+  city: CityResponse,
+  decision: DraftDecision,
+) {
+  const meal = await previewCheapestMeal(draft.id, decision);
+  return (
+    meal && {
+      meal,
+      restaurantName: draft.restaurant?.name,
+      illustration: getIllustrationKind(meal, city.countryCode) ?? 'plate',
+      day: formatDay(meal.observedAt, city),
+    }
+  );
+}
+
+const reviewPage = definePage(
+  '/menus/drafts/:id',
+  'menus/review',
+  async ({ request }) => {
+    const review = await loadReview(request);
+    const { draft, city, decision } = review;
+    const isReviewable =
+      draft.status === 'pending' && draft.restaurant?.status === 'active';
+    return {
+      ...review,
+      isReviewable,
+      queue: await locateInQueue(draft),
+      card: isReviewable && (await loadCard(draft, city, decision)),
+      describeLine,
+      describeReport,
+      formatDay,
+    };
+  },
+);
+
+function describePublication({ publication, restaurant }: MenuDraft): string {
+  const count = publication?.createdReportIds.length ?? 0;
+  return `Published ${count} ${count === 1 ? 'price' : 'prices'} for ${restaurant?.name}`;
+}
+
+const publishForm = defineForm(
+  '/menus/drafts/:id/publish',
+  async ({ request, actor }) => {
+    const { draft, comparison, rows, decision } = await loadReview(request);
+    if (draft.status === 'pending' && rows.some(row => row.error)) {
+      throw new ApiError(
+        422,
+        'invalid_menu_lines',
+        'A selected line has an invalid dish or price',
+      );
+    }
+    const isEmpty =
+      decision.lines.length +
+        decision.goneMealIds.length +
+        comparison.unchangedReportIds.size ===
+      0;
+    if (draft.status === 'pending' && isEmpty) {
+      throw new ApiError(422, 'no_line_selected', 'No line is selected');
+    }
+    try {
+      await runAction(actor, async transaction => {
+        await publishMenuDraft(draft.id, decision, transaction);
+        return {
+          type: 'menu_published',
+          restaurantId: draft.restaurantId,
+          detail: `${decision.lines.length} of ${rows.length} lines`,
+        };
+      });
+    } catch (error) {
+      // The second request of a double click ends as the first did.
+      if ((await getMenuDraft(draft.id)).status !== 'published') throw error;
+    }
+    return {
+      notice: describePublication(await getMenuDraft(draft.id)),
+      location: (await locateInQueue(draft)).nextPath,
+    };
+  },
+  reviewPage,
+);
+
+export const reviewRoutes: ConsoleRoute[] = [
+  reviewPage,
+  { ...publishForm, parseBody: parseReviewBody },
+  {
+    method: 'post',
+    path: '/menus/drafts/:id/card',
+    parseBody: parseReviewBody,
+    async handle({ request, response }) {
+      const { draft, city, decision } = await loadReview(request);
+      const card = await loadCard(draft, city, decision);
+      renderPage(response, 'admin/menus/card', {
+        ...createViewHelpers(request.originalUrl),
+        card,
+        city,
+      });
+    },
+  },
+  {
+    method: 'get',
+    path: '/menus/drafts/:id/images/:index',
+    async handle({ request, response }) {
+      const index =
+        z.coerce.number().int().min(0).max(1000).safeParse(request.params.index)
+          .data ?? -1;
+      const image = await MenuDraftImage.findOne({
+        where: { draftId: readIdParameter(request), index },
+      });
+      if (!image) throw createNotFoundError('page', request.path);
+      response.type('jpeg').send(image.jpeg);
+    },
+  },
+  defineForm('/menus/drafts/:id/discard', async ({ request, actor }) => {
+    const draft = await getMenuDraft(readIdParameter(request));
+    await runAction(actor, async transaction => {
+      await discardMenuDraft(draft.id, transaction);
+      return { type: 'menu_discarded', restaurantId: draft.restaurantId };
+    });
+    return {
+      notice: `Discarded the menu of ${draft.restaurant?.name}`,
+      location: (await locateInQueue(draft)).nextPath,
+    };
+  }),
+  defineForm('/menus/drafts/:id/withdraw', ({ request, actor }) =>
+    runAction(actor, async transaction => {
+      const { restaurantId } = await withdrawMenuDraft(
+        readIdParameter(request),
+        transaction,
+      );
+      return { type: 'menu_withdrawn', restaurantId };
+    }),
+  ),
+];
