@@ -10,10 +10,13 @@ CREATE INDEX price_reports_meal_user ON price_reports (meal_id, user_id, observe
 
 -- Format 1 stored no such flag, so it is inferred from the blocks that existed when each report arrived.
 UPDATE price_reports SET repeats_blocked_user = true
-FROM blocks, price_reports earlier
-WHERE earlier.meal_id = price_reports.meal_id AND earlier.price = price_reports.price
-  AND earlier.receipt_order < price_reports.receipt_order AND blocks.created_at <= price_reports.created_at
-  AND (blocker_id, blocked_id) IN ((earlier.user_id, price_reports.user_id), (price_reports.user_id, earlier.user_id));
+FROM (
+  SELECT blocker_id, blocked_id, created_at FROM blocks UNION ALL SELECT blocked_id, blocker_id, created_at FROM blocks
+) pairs (author_id, other_id, created_at)
+JOIN price_reports earlier ON earlier.user_id = pairs.other_id
+WHERE price_reports.user_id = pairs.author_id AND pairs.created_at <= price_reports.created_at
+  AND earlier.meal_id = price_reports.meal_id AND earlier.price = price_reports.price
+  AND earlier.receipt_order < price_reports.receipt_order;
 
 CREATE TABLE meal_corrections (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -27,7 +27,7 @@ const RELEASED_ROWS = `
   VALUES ('4671654', 'Austin', 'US', 'United States', 'USD', 2, 10000, 'America/Chicago', 1, 30.27, -97.74);
   INSERT INTO users (id, username, banned_at, created_at)
   SELECT pg_temp.id(name), name, CASE name WHEN 'spammer' THEN now() END, now() - interval '1 year'
-  FROM unnest(ARRAY['maya', 'theo', 'spammer']) name;
+  FROM unnest(ARRAY['maya', 'theo', 'rival', 'spammer']) name;
   INSERT INTO restaurants (id, city_id, name, search_text, category, lat, lng, status, created_at)
   VALUES (pg_temp.id('diner'), '4671654', 'Diner', 'diner', 'mexican', 30.27, -97.74, 'active', now());
 
@@ -46,6 +46,10 @@ const RELEASED_ROWS = `
     pg_temp.id(username), now() - age_days * interval '1 day' FROM dishes;
   INSERT INTO price_reports (id, meal_id, user_id, price, source, heat, observed_at, created_at)
   SELECT id, id, spotted_by, current_price, 'user', 1, observed_at, observed_at FROM meals;
+
+  INSERT INTO blocks VALUES (pg_temp.id('maya'), pg_temp.id('rival'), now() - interval '1 hour');
+  INSERT INTO price_reports (meal_id, user_id, price, source, observed_at, created_at)
+  VALUES (pg_temp.id('Goat roti'), pg_temp.id('rival'), 12.00, 'user', now(), now());
 
   INSERT INTO photos (restaurant_id, user_id, meal_id, category, status, created_at)
   VALUES (pg_temp.id('diner'), pg_temp.id('theo'), pg_temp.id('Mac and cheese'), 'food', 'approved', now());
@@ -76,7 +80,7 @@ test('merges the dishes that are now one, and pairs their reports', async () => 
 });
 
 test('loses no report', async () => {
-  expect(await PriceReport.count()).toBe(8);
+  expect(await PriceReport.count()).toBe(9);
 });
 
 test("gives a merged dish's photo to the survivor", async () => {
@@ -117,6 +121,10 @@ test.each([
     expect(await getMeal(dishName)).toMatchObject({ isSideOrDrink });
   },
 );
+
+test('returns a price to the spotter whom a blocked user had replaced', async () => {
+  expect((await getMeal('Goat roti')).spottedBy).toBe(getId('maya'));
+});
 
 test('withdraws the prices of a user who was already banned', async () => {
   expect((await getMeal('Junk burrito')).isHidden).toBe(true);
