@@ -22,6 +22,30 @@ export default defineConfig(
   // dependency-cruiser checks the imports between directories.
   {
     files: ['src/**'],
+    ignores: [
+      ...TEST_FILES,
+      'src/database/**',
+      '**/{queries,*-queries}.ts',
+      '**/queries/**',
+    ],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'sql-template-tag',
+              allowTypeImports: true,
+              message:
+                'Use a model, or put the SQL in queries.ts or *-queries.ts.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
     ignores: [...TEST_FILES, 'src/modules/restaurant-changes/**'],
     rules: {
       'no-restricted-imports': [

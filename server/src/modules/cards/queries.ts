@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { buildPoint, type Position } from '../geo/position.js';
+import type { Position } from '../geo/position.js';
+import { buildPoint } from '../geo/queries.js';
 
 /** The columns of a `MealRow`, for a query that joins `meals`. The day comes as text, which saves parsing it. */
 export const MEAL_COLUMNS = sql`meals.id AS "mealId", meals.dish_name AS "dishName",

@@ -1,19 +1,7 @@
 import type { Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
-import { CITY_JSON, type CityResponse } from './city-response.js';
-
-export async function findCity(
-  cityId: string,
-  transaction?: Transaction,
-): Promise<CityResponse | undefined> {
-  const [row] = await selectRows<{ city: CityResponse }>(
-    sql`SELECT ${CITY_JSON} AS city FROM cities WHERE id = ${cityId}`,
-    transaction,
-  );
-  return row?.city;
-}
+import type { CityResponse } from './city-response.js';
+import { findCity } from './queries.js';
 
 export async function getCity(
   cityId: string,

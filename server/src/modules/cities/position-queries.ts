@@ -1,10 +1,12 @@
 import type { Transaction } from 'sequelize';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
-import { buildPoint, type Position } from '../geo/position.js';
+import type { Position } from '../geo/position.js';
+import { buildPoint } from '../geo/queries.js';
 import { RADIUS_METERS_FACTOR } from './city-radius.js';
-import { CITY_JSON, type CityResponse } from './city-response.js';
+import type { CityResponse } from './city-response.js';
 import { findCountryCode } from './countries.js';
+import { CITY_JSON } from './queries.js';
 
 /** A listed restaurant, or the city that a user chose, decides the city of a position up to this far away. */
 const MAX_DISTANCE_METERS = 25_000;

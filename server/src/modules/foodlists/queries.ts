@@ -6,7 +6,7 @@ import type { Viewer } from '../../http/authentication.js';
 import { PAGE_SIZE } from '../../http/pagination.js';
 import type { MealRow } from '../cards/meal-response.js';
 import { MEAL_COLUMNS } from '../cards/queries.js';
-import { CITY_JSON } from '../cities/city-response.js';
+import { CITY_JSON } from '../cities/queries.js';
 import { buildCheapestMealId } from '../summaries/queries.js';
 import { buildMealVisibilityCondition } from '../visibility/queries.js';
 import type {

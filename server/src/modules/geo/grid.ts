@@ -1,17 +1,10 @@
-import { raw, type Sql } from 'sql-template-tag';
 import type { Position } from './position.js';
 
 // Cells of 0.05 degrees, numbered row by row from the south pole and the antimeridian. Stored summaries depend on it.
-const CELLS_PER_DEGREE = 20;
-const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
+export const CELLS_PER_DEGREE = 20;
+export const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 const EARTH_RADIUS_METERS = 6_371_008.8;
 const DEGREES_PER_RADIAN = 180 / Math.PI;
-
-/** The cell of the row in `tableName`, from its `lat` and `lng`. */
-export function buildGridCell(tableName: string): Sql {
-  return raw(`floor((${tableName}.lat + 90) * ${CELLS_PER_DEGREE})::int * ${COLUMN_COUNT}
-    + floor((${tableName}.lng + 180) * ${CELLS_PER_DEGREE})::int % ${COLUMN_COUNT}`);
-}
 
 /** The cell that `buildGridCell` gives a row at `position`. */
 export function getGridCell({ lat, lng }: Position): number {

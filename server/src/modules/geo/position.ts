@@ -1,4 +1,3 @@
-import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Position } from '../../domain/distance.js';
 import { createFieldError } from '../../http/api-error.js';
@@ -40,9 +39,4 @@ export function readPosition({ lat, lng }: Partial<Position>): Position | null {
     );
   }
   return null;
-}
-
-/** `position` as a `cube` that PostgreSQL computes once per query. `<->` between two gives metres. */
-export function buildPoint(position: Position | null): Sql {
-  return sql`(SELECT to_cartesian(${position?.lat ?? null}, ${position?.lng ?? null}))`;
 }

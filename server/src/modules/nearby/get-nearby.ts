@@ -1,21 +1,14 @@
-import sql from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
 import { createFieldError, createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
 import { resolveCityArea } from '../cities/city-area.js';
-import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
 import { buildCityIdAt } from '../cities/position-queries.js';
 import { readPosition, type Position } from '../geo/position.js';
 import { choosePriceSteps } from './price-steps.js';
+import { findCityOverview, type CityOverview } from './queries.js';
 import { listCheapestMeals, listTopVotedRestaurants } from './rankings.js';
 import type { Nearby, NearbyQuery } from './schemas.js';
 import { applyCityArea, type Scope } from './scope.js';
 import { listUnpricedRestaurants } from './unpriced.js';
-
-interface CityOverview {
-  city: CityResponse;
-  samplePrices: number[];
-}
 
 export async function getCityOverview(
   cityId: string | undefined,
@@ -29,13 +22,8 @@ export async function getCityOverview(
       'is required when lat and lng are absent',
     );
   }
-  // Restaurant ids are random, so the first hundred in id order are an unbiased sample.
-  const [overview] = await selectRows<CityOverview>(sql`
-    SELECT ${CITY_JSON} AS city, to_json(ARRAY(
-      SELECT cheapest_price FROM restaurant_summaries
-      WHERE city_id = cities.id AND is_listed AND cheapest_price IS NOT NULL ORDER BY restaurant_id LIMIT 100
-    )) AS "samplePrices"
-    FROM cities WHERE id = (SELECT ${selectedId}::text)`);
+
+  const overview = await findCityOverview(selectedId);
   if (!overview) {
     throw createNotFoundError('city', cityId ?? '');
   }

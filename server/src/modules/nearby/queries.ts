@@ -4,7 +4,9 @@ import { selectRows } from '../../database/query.js';
 import { PAGE_SIZE } from '../../http/pagination.js';
 import { buildRestaurantCardColumns } from '../cards/queries.js';
 import type { RestaurantCardRow } from '../cards/restaurant-summary.js';
-import { buildPoint } from '../geo/position.js';
+import type { CityResponse } from '../cities/city-response.js';
+import { CITY_JSON } from '../cities/queries.js';
+import { buildPoint } from '../geo/queries.js';
 import type { NearbyFilters } from './schemas.js';
 import { getDistanceOrigin, RADIUS_METERS, type Scope } from './scope.js';
 
@@ -51,4 +53,22 @@ export function listUnpricedRows(
     ) summaries
     JOIN restaurants ON restaurants.id = summaries.restaurant_id
     ORDER BY summaries.distance`);
+}
+
+export interface CityOverview {
+  city: CityResponse;
+  samplePrices: number[];
+}
+
+/** Restaurant ids are random, so the first hundred in id order are an unbiased sample. */
+export async function findCityOverview(
+  cityId: string | Sql,
+): Promise<CityOverview | undefined> {
+  const [row] = await selectRows<CityOverview>(sql`
+    SELECT ${CITY_JSON} AS city, to_json(ARRAY(
+      SELECT cheapest_price FROM restaurant_summaries
+      WHERE city_id = cities.id AND is_listed AND cheapest_price IS NOT NULL ORDER BY restaurant_id LIMIT 100
+    )) AS "samplePrices"
+    FROM cities WHERE id = ${cityId}`);
+  return row;
 }

@@ -1,6 +1,6 @@
 import type { CityResponse } from '../cities/city-response.js';
-import { findCity } from '../cities/get-city.js';
 import { listLargestCitiesNear } from '../cities/position-queries.js';
+import { findCity } from '../cities/queries.js';
 import { searchCities } from '../cities/search-cities.js';
 import type { OsmElement } from './osm-file.js';
 import { findEnclosingCity } from './queries.js';

@@ -2,8 +2,9 @@ import type { Transaction } from 'sequelize';
 import sql, { type Sql } from 'sql-template-tag';
 import { executeStatement, selectRows } from '../../database/query.js';
 import type { OtherCitySite } from '../chains/detect-chains.js';
-import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
-import { buildPoint } from '../geo/position.js';
+import type { CityResponse } from '../cities/city-response.js';
+import { CITY_JSON } from '../cities/queries.js';
+import { buildPoint } from '../geo/queries.js';
 import type { RestaurantRecord } from './restaurant-record.js';
 
 /** A city whose center is this close to a larger city's restaurant is a borough or suburb of it. */

@@ -2,7 +2,8 @@ import type { Transaction } from 'sequelize';
 import sql, { type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import type { Restaurant } from '../../models/restaurant.js';
-import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
+import type { CityResponse } from '../cities/city-response.js';
+import { CITY_JSON } from '../cities/queries.js';
 import { buildRestaurantVisibilityCondition } from '../visibility/queries.js';
 
 export type LockedRestaurant = Pick<

@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import type { Position } from '../../domain/distance.js';
 import type { Viewer } from '../../http/authentication.js';
-import { buildPoint } from '../geo/position.js';
+import { buildPoint } from '../geo/queries.js';
 import { buildMatchesQuery } from '../search/word-index-queries.js';
 import {
   buildListItemColumns,

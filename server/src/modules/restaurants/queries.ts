@@ -7,8 +7,10 @@ import type { Viewer } from '../../http/authentication.js';
 import { Restaurant } from '../../models/restaurant.js';
 import { buildRestaurantCardColumns } from '../cards/queries.js';
 import type { RestaurantCardRow } from '../cards/restaurant-summary.js';
-import { CITY_JSON, type CityResponse } from '../cities/city-response.js';
-import { buildPoint, type Position } from '../geo/position.js';
+import type { CityResponse } from '../cities/city-response.js';
+import { CITY_JSON } from '../cities/queries.js';
+import type { Position } from '../geo/position.js';
+import { buildPoint } from '../geo/queries.js';
 import {
   buildRestaurantPhotosArray,
   type RestaurantPhotoRow,

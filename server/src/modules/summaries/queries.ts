@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { executeStatement } from '../../database/query.js';
 import type { Viewer } from '../../http/authentication.js';
-import { buildGridCell } from '../geo/grid.js';
+import { buildGridCell } from '../geo/queries.js';
 import {
   buildBlockedUserIds,
   buildMealVisibilityCondition,

@@ -3,7 +3,7 @@ import { createFieldError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
 import { User } from '../../models/user.js';
 import type { CityResponse } from '../cities/city-response.js';
-import { findCity } from '../cities/get-city.js';
+import { findCity } from '../cities/queries.js';
 import type { NewUser, ProfileChanges } from './schemas.js';
 import { claimUsername } from './usernames.js';
 

@@ -1,11 +1,13 @@
 import type { Transaction } from 'sequelize';
 import sql, { type Sql } from 'sql-template-tag';
+import { hideFromPlanner } from '../../database/planner-workarounds.js';
 import { selectRows } from '../../database/query.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
 
+/** An array for `ANY`, `ALL` or `<@`. Without the outer cast, `ANY` would take the subquery as a set of rows. */
 export function buildBlockedUserIds(viewer: Viewer): Sql {
-  return sql`${viewer.blockedUserIds}::uuid[]`;
+  return sql`${hideFromPlanner(sql`${viewer.blockedUserIds}::uuid[]`)}::uuid[]`;
 }
 
 /** A condition on `restaurants`: a pending restaurant exists only for its author. A removed one keeps its page. */

@@ -12,7 +12,8 @@ import {
   MEAL_COLUMNS,
 } from '../../cards/queries.js';
 import type { RestaurantCardRow } from '../../cards/restaurant-summary.js';
-import { CITY_JSON, type CityResponse } from '../../cities/city-response.js';
+import type { CityResponse } from '../../cities/city-response.js';
+import { CITY_JSON } from '../../cities/queries.js';
 import {
   buildMealVisibilityCondition,
   buildNotBannedCondition,

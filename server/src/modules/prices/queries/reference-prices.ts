@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import sql, { raw } from 'sql-template-tag';
 import { executeStatement, selectRows } from '../../../database/query.js';
 import { MAX_RATIO_BELOW_REFERENCE } from '../../../domain/compare-prices.js';
-import { REFERENCE_PRICE } from '../../cities/city-response.js';
+import { REFERENCE_PRICE } from '../../cities/queries.js';
 
 const MIN_RESTAURANT_COUNT = 20;
 

@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { CITY_JSON } from '../../../modules/cities/city-response.js';
+import { CITY_JSON } from '../../../modules/cities/queries.js';
 import { selectPage } from '../queries.js';
 
 function buildUserJson(userId: Sql): Sql {
