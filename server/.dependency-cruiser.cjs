@@ -1,19 +1,22 @@
 const TESTS = '\\.test\\.ts$|^src/test/';
 const ROUTES = '^src/modules/[^/]+/routes\\.ts$';
 
+// The interface of what an entry point injects. It may name a module's types.
+const DEPENDENCIES = '^src/dependencies\\.ts$';
+
 /** From the lowest layer up. A file may import from its own layer and from those before it. */
 const LAYERS = {
   domain: '^src/domain/',
   foundation: '^src/(config|group-by|logger|time)\\.ts$|^src/database/',
   models: '^src/models/',
-  infrastructure: '^src/dependencies\\.ts$|^src/(http|integrations)/',
+  infrastructure: `${DEPENDENCIES}|^src/(http|integrations)/`,
   modules: '^src/modules/',
   commands: '^src/commands/',
 };
 
 const layerRules = Object.entries(LAYERS).map(([name, path], index) => ({
   name: `${name}-imports-only-lower-layers`,
-  from: { path, pathNot: ROUTES },
+  from: { path, pathNot: [ROUTES, DEPENDENCIES] },
   to: { path: '^src/', pathNot: Object.values(LAYERS).slice(0, index + 1) },
 }));
 
@@ -28,6 +31,11 @@ const rules = [
     name: 'src-imports-no-development-code',
     from: { path: '^src/' },
     to: { path: `^(dev|benchmark)/|${TESTS}` },
+  },
+  {
+    name: 'dependencies-imports-only-types',
+    from: { path: DEPENDENCIES },
+    to: { dependencyTypesNot: ['type-only'] },
   },
   {
     name: 'domain-imports-no-packages',

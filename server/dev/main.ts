@@ -20,7 +20,7 @@ import { seedDemoData } from './seed/index.js';
 import { createFakeSignIn } from './sign-in/index.js';
 import { testLoginRoute } from './test-logins.js';
 
-/** The browser preview runs on another origin, which a phone has no notion of. */
+/** The browser preview runs on another origin, so it needs the CORS headers that the phone app does not. */
 const allowCrossOriginImages: RequestHandler = (_request, response, next) => {
   response.set('Cross-Origin-Resource-Policy', 'cross-origin');
   next();
