@@ -10,7 +10,7 @@ import { Foodlist } from '../../models/foodlist.js';
 import { ListItem } from '../../models/list-item.js';
 import { getCity } from '../cities/get-city.js';
 import { defineNameSchema } from '../text/schemas.js';
-import { announceListChange } from './list-changes.js';
+import { publishListChange } from './list-changes.js';
 import { hasVisibleItems } from './queries.js';
 
 export const foodlistFieldsSchema = z.object({
@@ -60,7 +60,7 @@ export async function updateFoodlist(
     );
   }
   await list.update(fields, { transaction });
-  await announceListChange(
+  await publishListChange(
     listId,
     { haveRestaurantsChanged: false },
     transaction,
@@ -83,7 +83,7 @@ export async function publishFoodlist(
     { publishedAt: list.publishedAt ?? new Date() },
     { transaction },
   );
-  await announceListChange(
+  await publishListChange(
     listId,
     { haveRestaurantsChanged: false },
     transaction,
@@ -96,8 +96,8 @@ export async function unpublishFoodlist(
   transaction: Transaction,
 ): Promise<void> {
   const list = await lockFoodlist(listId, transaction);
-  // Changes to a draft are not announced, so this comes first. The event is sent on commit.
-  await announceListChange(
+  // Changes to a draft publish no event, so this comes first. The event is sent on commit.
+  await publishListChange(
     listId,
     { haveRestaurantsChanged: false },
     transaction,

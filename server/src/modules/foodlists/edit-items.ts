@@ -13,7 +13,7 @@ import { parsePriceField } from '../prices/parse-price.js';
 import { changeRestaurant } from '../restaurant-changes/change-restaurants.js';
 import { defineNameSchema } from '../text/schemas.js';
 import { lockFoodlist } from './edit-foodlists.js';
-import { announceListChange } from './list-changes.js';
+import { publishListChange } from './list-changes.js';
 import { recountListVotes } from './vote-queries.js';
 
 export const MAX_LIST_ITEM_COUNT = 50;
@@ -124,7 +124,7 @@ export async function addListItem(
       await recountListVotes([restaurantId], transaction);
     },
   );
-  await announceListChange(
+  await publishListChange(
     listId,
     { haveRestaurantsChanged: true },
     transaction,
@@ -142,7 +142,7 @@ export async function updateListItem(
     const item = await getItem(listId, restaurantId, transaction);
     await item.update(convertItemFields(fields, list, city), { transaction });
   });
-  await announceListChange(
+  await publishListChange(
     listId,
     { haveRestaurantsChanged: false },
     transaction,
@@ -158,7 +158,7 @@ export async function deleteListItem(
   await changeRestaurant(restaurantId, transaction, async () => {
     const item = await getItem(listId, restaurantId, transaction);
     await item.destroy({ transaction });
-    await announceListChange(
+    await publishListChange(
       listId,
       { haveRestaurantsChanged: item.removedAt === null },
       transaction,
@@ -183,7 +183,7 @@ export async function moveListItem(
     .entries()) {
     await item.update({ position: itemIndex + 1 }, { transaction });
   }
-  await announceListChange(
+  await publishListChange(
     listId,
     { haveRestaurantsChanged: false },
     transaction,
@@ -203,7 +203,7 @@ export async function restoreListItem(
       { removedAt: null, restoredAt: new Date() },
       { transaction },
     );
-    await announceListChange(
+    await publishListChange(
       listId,
       { haveRestaurantsChanged: true },
       transaction,

@@ -10,7 +10,7 @@ export const NOTIFY_LIST_FOLLOWERS_JOB = 'notify_list_followers';
  * Records that a list changed and publishes an invalidation event. Followers are notified only if its restaurants changed.
  * Call it after writing the items: every transaction locks item rows before their list's row.
  */
-export async function announceListChange(
+export async function publishListChange(
   listId: string,
   { haveRestaurantsChanged }: { haveRestaurantsChanged: boolean },
   transaction: Transaction,
@@ -38,7 +38,7 @@ export async function announceListChange(
 }
 
 /** Call when a restaurant stops or resumes being active, which changes every list that has it. */
-export async function announceRestaurantStatusChange(
+export async function publishRestaurantStatusChange(
   restaurantId: string,
   transaction: Transaction,
 ): Promise<void> {
@@ -48,7 +48,7 @@ export async function announceRestaurantStatusChange(
     transaction,
   });
   for (const { listId } of items) {
-    await announceListChange(
+    await publishListChange(
       listId,
       { haveRestaurantsChanged: true },
       transaction,

@@ -1,7 +1,7 @@
 import { Op, type Transaction } from 'sequelize';
 import { ListItem } from '../../models/list-item.js';
 import { Vote } from '../../models/vote.js';
-import { announceListChange } from './list-changes.js';
+import { publishListChange } from './list-changes.js';
 import { copyVotes, recountListVotes } from './vote-queries.js';
 
 /**
@@ -36,7 +36,7 @@ export async function moveListItemsAndVotes(
   await Vote.destroy({ where: { restaurantId: duplicateId }, transaction });
   await recountListVotes([survivorId], transaction);
   for (const { listId } of items) {
-    await announceListChange(
+    await publishListChange(
       listId,
       { haveRestaurantsChanged: false },
       transaction,

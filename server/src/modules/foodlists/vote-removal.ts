@@ -1,7 +1,7 @@
 import { Op, type Transaction } from 'sequelize';
 import { runInTransaction } from '../../database/connection.js';
 import { ListItem } from '../../models/list-item.js';
-import { announceListChange } from '../foodlists/list-changes.js';
+import { publishListChange } from '../foodlists/list-changes.js';
 import { changeRestaurant } from '../restaurant-changes/change-restaurants.js';
 import {
   countEligibleVotes,
@@ -27,7 +27,7 @@ async function setRemovedAt(
     { removedAt },
     { where: { listId, restaurantId }, transaction },
   );
-  await announceListChange(
+  await publishListChange(
     listId,
     { haveRestaurantsChanged: true },
     transaction,

@@ -1,7 +1,7 @@
 import type { Transaction } from 'sequelize';
 import { runInTransaction } from '../../database/connection.js';
 import { Restaurant } from '../../models/restaurant.js';
-import { announceRestaurantStatusChange } from '../foodlists/list-changes.js';
+import { publishRestaurantStatusChange } from '../foodlists/list-changes.js';
 import { refreshMenus } from '../prices/save-menus.js';
 import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
 import type { ImportDecision } from './decisions.js';
@@ -37,7 +37,7 @@ export function applySteps(steps: ImportStep[]): Promise<Outcome[]> {
       for (const { state } of records) {
         const previousStatus = storedById.get(state.id)?.state.status;
         if (previousStatus && previousStatus !== state.status) {
-          await announceRestaurantStatusChange(state.id, transaction);
+          await publishRestaurantStatusChange(state.id, transaction);
         }
       }
       return decisions.map(decision => decision.outcome);

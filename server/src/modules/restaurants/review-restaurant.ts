@@ -11,7 +11,7 @@ import { Meal } from '../../models/meal.js';
 import { REMOVAL_REASONS, Restaurant } from '../../models/restaurant.js';
 import { MAX_CITY_DISTANCE_METERS } from '../cities/city-radius.js';
 import type { CityResponse } from '../cities/city-response.js';
-import { announceRestaurantStatusChange } from '../foodlists/list-changes.js';
+import { publishRestaurantStatusChange } from '../foodlists/list-changes.js';
 import type { Position } from '../geo/position.js';
 import { refreshMenus } from '../prices/save-menus.js';
 import { changeRestaurantAsTeam } from '../restaurant-changes/change-restaurants.js';
@@ -63,7 +63,7 @@ function saveReview(
       await refreshMenus([restaurantId], transaction);
     }
     if (wasActive !== (restaurant.status === 'active')) {
-      await announceRestaurantStatusChange(restaurant.id, transaction);
+      await publishRestaurantStatusChange(restaurant.id, transaction);
     }
   });
 }
