@@ -64,6 +64,29 @@ test('every page of the console, wide and narrow', async ({
   await pressButton('Save and approve');
   await takeScreenshot('restaurant-pending-error');
 
+  await followLink('City');
+  await takeScreenshot('restaurant-city');
+
+  await database.query(
+    `INSERT INTO restaurants (
+      city_id, name, search_text, category, address, lat, lng, external_place_id, status, is_suspected_chain, chain_key,
+      chain_evidence, review_reason, created_at)
+    SELECT city_id, site.name, lower(site.name), 'pizza', site.address, lat + 0.2, lng, 'osm:' || site.address, site.status,
+      site.key IS NOT NULL, site.key, site.evidence, site.reason, now() - interval '30 days'
+    FROM (SELECT * FROM restaurants WHERE status = 'active' LIMIT 1) sample, (VALUES
+      ('Zorno Pizza', '12 Elm Street', 'pending', 'zorno', 'sites', NULL),
+      ('Zorno Pizza', '840 Ridge Road', 'pending', 'zorno', 'sites', NULL),
+      ('Zorno Pizzeria', '3 Mill Lane', 'pending', 'zorno', 'sites', NULL),
+      ('Zorno Pizza & Taphouse', '77 Depot Street', 'pending', 'zorno', 'sites', NULL),
+      ('Quick Slice', '5 Airport Way', 'pending', 'quickslice', 'website', NULL),
+      ('Old Oven', '19 Canal Street', 'active', NULL, NULL, 'closed')
+    ) site (name, address, status, key, evidence, reason)`,
+  );
+  await openSection(page, 'New restaurants');
+  await page.getByText('4 sites').click();
+  await page.getByRole('checkbox').first().check();
+  await takeScreenshot('pending-imports');
+
   await openSection(page, 'Reports');
   await takeScreenshot('reports');
   await pressButton('Ban');

@@ -187,3 +187,29 @@ test('recommendations', async ({ page, app, api, database }) => {
   await expect(page.getByText('Not listed')).toBeVisible();
   await app.takeScreenshot('recommendations');
 });
+
+test('imported details', async ({ page, app, api, database }) => {
+  const restaurantId = await findRestaurantId(api, 'Little Pho House');
+  // Monday to Saturday from 17:00, with no closing time.
+  const midnights = [0, 1, 2, 3, 4, 5].map(dayIndex => dayIndex * 1440);
+  const listIntervals = (endMinute: number) =>
+    midnights.map(midnight => [midnight + 1020, midnight + endMinute]);
+  await database.query(
+    `UPDATE restaurants SET cuisines = '{vietnamese,south_east_asian}', diets = '{vegetarian,vegan,gluten_free}',
+      is_wholly_vegetarian = true, other_names = '{Quán Phở Nhỏ}', hours = $2 WHERE id = $1`,
+    [
+      restaurantId,
+      {
+        source: 'Apr-Oct Mo-Sa 17:00+',
+        weeklyIntervals: listIntervals(1260),
+        uncertainIntervals: listIntervals(1680),
+        isDateDependent: true,
+      },
+    ],
+  );
+  await app.openApp();
+  await app.restartApp(`/restaurants/${restaurantId}`);
+  await pressButton(page, /^(Open|Closed|May be open)/);
+  await expect(page.getByText('All vegetarian')).toBeVisible();
+  await app.takeScreenshot('imported-details');
+});

@@ -5,5 +5,6 @@ export {
   type CurrencyFormat,
 } from '../domain';
 export * from './age';
+export * from './category';
 export * from './details';
 export * from './distance';

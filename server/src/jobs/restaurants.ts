@@ -3,6 +3,7 @@ import {
   deleteOrphanedImages,
   IMAGE_CLEANUP_JOB,
 } from '../modules/photos/photo-files.js';
+import { renewDateDependentHours } from '../modules/restaurants/renew-hours.js';
 import type { Job } from './job.js';
 
 const cleanupPayloadSchema = z.object({ photoIds: z.array(z.guid()) });
@@ -15,5 +16,11 @@ export const restaurantJobs: Job[] = [
         cleanupPayloadSchema.parse(payload).photoIds,
         mediaStorage,
       ),
+  },
+  {
+    name: 'renew_date_dependent_hours',
+    schedule: '40 3 * * *',
+    isBatch: true,
+    run: (_payload, _dependencies, signal) => renewDateDependentHours(signal),
   },
 ];

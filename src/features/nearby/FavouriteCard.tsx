@@ -10,7 +10,7 @@ import { RestaurantImage } from '../../components/RestaurantImage';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useMealLinks } from '../../components/useMealLinks';
-import { formatDistance } from '../../format';
+import { formatCategory, formatDistance } from '../../format';
 import { radii, spacing } from '../../theme';
 
 interface FavouriteCardProps extends RestaurantSummary {
@@ -68,8 +68,7 @@ export function FavouriteCard({
                 numberOfLines={1}
                 style={styles.dishName}
               >
-                {meal?.dishName ??
-                  t(`common:categories.${restaurant.category}`)}
+                {meal?.dishName ?? formatCategory(restaurant)}
               </Text>
               {meal && (
                 <PriceText

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { RestaurantImage } from '../../components/RestaurantImage';
 import { useRequireUser } from '../../context/useRequireUser';
-import { formatDistance, joinDetails } from '../../format';
+import { formatCategory, formatDistance, joinDetails } from '../../format';
 import { spacing } from '../../theme';
 
 /** The width, at the default text size, that fits the name and the button side by side. */
@@ -24,14 +24,14 @@ export const UnpricedRow = memo(function UnpricedRow({
   const requireUser = useRequireUser();
   const { width, fontScale } = useWindowDimensions();
   const isSingleLine = width / fontScale >= SINGLE_LINE_MIN_WIDTH;
-  const { id: restaurantId, name, category, distanceMeters } = restaurant;
+  const { id: restaurantId, name, distanceMeters } = restaurant;
 
   return (
     <Card style={[styles.card, isSingleLine && styles.singleLine]}>
       <ListRow
         title={name}
         subtitle={joinDetails(
-          t(`common:categories.${category}`),
+          formatCategory(restaurant),
           distanceMeters !== null && formatDistance(distanceMeters),
         )}
         leading={<RestaurantImage restaurant={restaurant} size={52} />}

@@ -22,6 +22,13 @@ interface OpeningHoursSectionProps {
 function OpeningStatus({ hours }: { hours: OpeningHours }) {
   const { t } = useTranslation('restaurants');
   const nextChange = formatNextChange(hours);
+  if (hours.isStatusUnknown) {
+    return (
+      <Text variant="secondary" weight="bold" color="textSecondary">
+        {t('hours.mayBeOpen')}
+      </Text>
+    );
+  }
   return (
     <>
       <Text
@@ -95,6 +102,11 @@ export function OpeningHoursSection({
               </View>
             );
           })}
+          {hours.isDateDependent && (
+            <Text variant="caption" color="textSecondary">
+              {t('hours.dateDependent')}
+            </Text>
+          )}
         </View>
       )}
     </View>

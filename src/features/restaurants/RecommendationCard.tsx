@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { RestaurantImage } from '../../components/RestaurantImage';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { formatAge, joinDetails } from '../../format';
+import { formatCategory, formatAge, joinDetails } from '../../format';
 import { spacing } from '../../theme';
 
 const OUTCOME_STYLES = {
@@ -66,10 +66,7 @@ export function RecommendationCard({
         <Text variant="secondary" color="textSecondary">
           {outcome === 'removed'
             ? t(`removalReasons.${removalReason ?? 'other'}`)
-            : joinDetails(
-                t(`common:categories.${restaurant.category}`),
-                restaurant.address,
-              )}
+            : joinDetails(formatCategory(restaurant), restaurant.address)}
         </Text>
         <View style={styles.outcome}>
           <Tag

@@ -5,18 +5,19 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useSelectedLocation } from '../../context/LocationContext';
 import { getDistanceMeters } from '../../domain';
-import { formatDistance, joinDetails } from '../../format';
+import { formatCuisines, formatDistance, joinDetails } from '../../format';
 import { spacing } from '../../theme';
+import { DietTags } from './DietTags';
 
-/** The name and net votes, then the category, address and distance. */
+/** The name and net votes, then other names, cuisines, address, distance and diets. */
 export function RestaurantHeading({
   restaurant,
 }: {
   restaurant: RestaurantDetail;
 }) {
-  const { t } = useTranslation(['restaurants', 'common']);
+  const { t } = useTranslation('restaurants');
   const { position } = useSelectedLocation();
-  const { name, netVotes, category, address, city, lat, lng } = restaurant;
+  const { name, otherNames, netVotes, address, city, lat, lng } = restaurant;
   const distance =
     position &&
     lat !== null &&
@@ -39,13 +40,19 @@ export function RestaurantHeading({
           </View>
         )}
       </View>
+      {otherNames.length > 0 && (
+        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          {t('otherNames', { names: otherNames.join(', ') })}
+        </Text>
+      )}
       <Text variant="secondary" color="textSecondary" selectable>
         {joinDetails(
-          t(`common:categories.${category}`),
+          formatCuisines(restaurant),
           address || city.name,
           distance,
         )}
       </Text>
+      <DietTags restaurant={restaurant} />
     </>
   );
 }

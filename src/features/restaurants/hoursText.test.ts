@@ -17,6 +17,11 @@ test.each([
   [true, { weekday: 2, time: '02:00', daysAhead: 1 }, 'closes 2 AM'],
   [true, { weekday: 2, time: '22:00', daysAhead: 1 }, 'closes Tuesday 10 PM'],
   [true, null, '24 hours'],
+  [
+    true,
+    { weekday: 1, time: '21:00', daysAhead: 0, isEstimated: true as const },
+    'closing time not known',
+  ],
   [false, { weekday: 1, time: '16:30', daysAhead: 0 }, 'opens 4:30 PM'],
   [false, { weekday: 2, time: '08:00', daysAhead: 1 }, 'opens 8 AM tomorrow'],
   [false, { weekday: 7, time: '08:00', daysAhead: 6 }, 'opens Sunday 8 AM'],
@@ -31,6 +36,10 @@ test.each([
 
 test.each([
   [[], 'Closed'],
+  [
+    [{ opens: '17:00', closes: '21:00', isOpenEnded: true as const }],
+    'From 5 PM',
+  ],
   [[{ opens: '00:00', closes: '24:00' }], '24 hours'],
   [
     [

@@ -25,16 +25,17 @@ export function formatClockTime(time: string): string {
 /** One line for each period of a day. */
 export function formatPeriods({
   periods,
+  isUnknown,
 }: OpeningHours['days'][number]): string {
-  const lines = periods.map(({ opens, closes }) =>
+  const lines = periods.map(({ opens, closes, isOpenEnded }) =>
     opens === '00:00' && closes === '24:00'
       ? t('hours.alwaysOpen')
-      : t('hours.period', {
+      : t(isOpenEnded ? 'hours.openEnded' : 'hours.period', {
           opens: formatClockTime(opens),
           closes: formatClockTime(closes),
         }),
   );
-  return lines.join('\n') || t('hours.closed');
+  return lines.join('\n') || t(isUnknown ? 'hours.dayUnknown' : 'hours.closed');
 }
 
 /** What follows "Open" or "Closed": "closes 10 PM", "opens 8 AM tomorrow". */
@@ -44,6 +45,9 @@ export function formatNextChange({
 }: OpeningHours): string | null {
   if (!nextChange) {
     return isOpen ? t('hours.alwaysOpen') : null;
+  }
+  if (nextChange.isEstimated) {
+    return t('hours.closingUnknown');
   }
   const { daysAhead } = nextChange;
   const values = {

@@ -5,7 +5,7 @@ import type { City } from '../../api/types';
 import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { RestaurantImage } from '../../components/RestaurantImage';
-import { joinDetails } from '../../format';
+import { formatCategory, joinDetails } from '../../format';
 import { DishRow } from './DishRow';
 import { ResultGroup } from './ResultGroup';
 
@@ -30,7 +30,7 @@ export function ResultGroups({
             key={restaurant.id}
             title={restaurant.name}
             subtitle={joinDetails(
-              t(`common:categories.${restaurant.category}`),
+              formatCategory(restaurant),
               restaurant.status === 'pending'
                 ? t('pending')
                 : t('prices', { count: restaurant.mealCount }),

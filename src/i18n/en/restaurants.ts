@@ -4,11 +4,28 @@ export const restaurants = {
   pendingNotice:
     'Waiting for review. Only you can see this place until we’ve checked it.',
   attribution: 'Place details © OpenStreetMap contributors (ODbL)',
+  otherNames: 'Also known as {{names}}',
+  whollyVegetarian: 'All vegetarian',
+  diets: {
+    vegetarian: 'Vegetarian options',
+    vegan: 'Vegan options',
+    halal: 'Halal options',
+    kosher: 'Kosher options',
+    jain: 'Jain options',
+    gluten_free: 'Gluten-free options',
+    dairy_free: 'Dairy-free options',
+  },
   hours: {
     open: 'Open',
     closed: 'Closed',
     title: 'Opening hours',
     unknown: 'Opening hours not known',
+    mayBeOpen: 'May be open',
+    dayUnknown: 'Not known',
+    closingUnknown: 'closing time not known',
+    openEnded: 'From {{opens}}',
+    dateDependent:
+      'These hours are for the next few days. They change on some dates.',
     alwaysOpen: '24 hours',
     closesAt: 'closes {{time}}',
     closesOn: 'closes {{weekday}} {{time}}',

@@ -47,6 +47,10 @@ export function createRestaurantDetail(
     removalReason: null,
     mergedIntoId: null,
     city: createCity(),
+    otherNames: [],
+    cuisines: [],
+    diets: [],
+    isWhollyVegetarian: false,
     phone: null,
     whatsapp: null,
     website: null,
@@ -67,6 +71,8 @@ export function createOpeningHours(
 ) {
   return {
     isOpen: true,
+    isStatusUnknown: false,
+    isDateDependent: false,
     nextChange: { weekday: 1, time: '22:00', daysAhead: 0 },
     today: 1,
     days: [

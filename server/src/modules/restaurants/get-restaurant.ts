@@ -24,6 +24,8 @@ function presentOpeningHours(
   const { state, nextChange } = getOpeningStatus(hours, timeZone, now);
   return {
     isOpen: state === 'open',
+    isStatusUnknown: state === 'unknown',
+    isDateDependent: hours.isDateDependent ?? false,
     nextChange,
     today: Math.floor(getMinuteOfWeek(timeZone, now) / MINUTES_PER_DAY) + 1,
     days: listDailyHours(hours),
@@ -52,6 +54,10 @@ export async function getRestaurantDetail(
     removalReason: row.removalReason,
     mergedIntoId: row.mergedIntoId,
     city: row.city,
+    otherNames: row.otherNames,
+    cuisines: row.cuisines,
+    diets: row.diets,
+    isWhollyVegetarian: row.isWhollyVegetarian,
     phone: row.phone,
     whatsapp: row.whatsapp,
     website: row.website,

@@ -68,6 +68,10 @@ export async function findListItemRow(
 type DetailRow = ListItemRow &
   Pick<
     Restaurant,
+    | 'otherNames'
+    | 'cuisines'
+    | 'diets'
+    | 'isWhollyVegetarian'
     | 'phone'
     | 'whatsapp'
     | 'website'
@@ -87,6 +91,7 @@ export async function findDetailRow(
   const viewerId = viewer?.id ?? null;
   const [row] = await selectRows<DetailRow>(sql`
       SELECT ${buildListItemColumns(null)}, phone, whatsapp, website, menu_url AS "menuUrl", hours,
+        other_names AS "otherNames", cuisines, diets, is_wholly_vegetarian AS "isWhollyVegetarian",
         removal_reason AS "removalReason", merged_into_id AS "mergedIntoId", ${CITY_JSON} AS city,
         external_place_id IS NOT NULL AS "isFromOpenStreetMap",
         EXISTS (

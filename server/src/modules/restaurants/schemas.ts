@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cursorParameterSchema } from '../../http/pagination.js';
-import { REMOVAL_REASONS } from '../../models/restaurant.js';
+import { DIETS, REMOVAL_REASONS } from '../../models/restaurant.js';
 import {
   categorySchema,
   restaurantCardSchema,
@@ -22,14 +22,26 @@ const MAX_ADDRESS_LENGTH = 200;
 const weekdaySchema = z.int().describe('1 is Monday and 7 is Sunday');
 const clockTimeSchema = z.string().describe("HH:MM in the city's time zone");
 
+const openEndSchema = z
+  .literal(true)
+  .optional()
+  .describe('Set when no closing time is known, so that it is an estimate');
+
 const openingHoursSchema = z
   .object({
     isOpen: z.boolean(),
+    isStatusUnknown: z
+      .boolean()
+      .describe('Whether it may be open although isOpen is false'),
+    isDateDependent: z
+      .boolean()
+      .describe('Whether days holds for the coming days only'),
     nextChange: z
       .object({
         weekday: weekdaySchema,
         time: clockTimeSchema,
         daysAhead: z.int(),
+        isEstimated: openEndSchema,
       })
       .nullable(),
     today: weekdaySchema,
@@ -37,8 +49,13 @@ const openingHoursSchema = z
       z.object({
         weekday: weekdaySchema,
         periods: z.array(
-          z.object({ opens: clockTimeSchema, closes: clockTimeSchema }),
+          z.object({
+            opens: clockTimeSchema,
+            closes: clockTimeSchema,
+            isOpenEnded: openEndSchema,
+          }),
         ),
+        isUnknown: z.literal(true).optional(),
       }),
     ),
   })
@@ -65,6 +82,10 @@ export const restaurantDetailSchema = z
     ...listItemFields,
     ...removalFields,
     city: citySchema,
+    otherNames: z.array(z.string()),
+    cuisines: z.array(z.string()).describe('Such as south_indian'),
+    diets: z.array(z.enum(DIETS)).describe('The diets that it caters for'),
+    isWhollyVegetarian: z.boolean(),
     phone: z.string().nullable(),
     whatsapp: z.string().nullable(),
     website: z.string().nullable(),

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useIsLargeText } from '../../../components/useIsLargeText';
 import { useSelectedLocation } from '../../../context/LocationContext';
-import { formatDistance, joinDetails } from '../../../format';
+import { formatCategory, formatDistance, joinDetails } from '../../../format';
 import type { RestaurantChoice } from '../../../offline/queueTypes';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import type { BackHandle } from './NewRestaurantForm';
@@ -41,7 +41,7 @@ function useRestaurantDetails(restaurant: RestaurantChoice | null) {
   return joinDetails(
     index === 0 && distanceMeters !== null
       ? t('restaurantField.nearest')
-      : t(`common:categories.${restaurant.category}`),
+      : formatCategory(restaurant),
     distanceMeters !== null && formatDistance(distanceMeters),
   );
 }

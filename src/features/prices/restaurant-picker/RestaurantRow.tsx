@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { RestaurantImage } from '../../../components/RestaurantImage';
-import { formatDistance, joinDetails } from '../../../format';
+import { formatCategory, formatDistance, joinDetails } from '../../../format';
 import { spacing, type Category } from '../../../theme';
 
 interface RestaurantRowProps {
@@ -23,14 +22,13 @@ export function RestaurantRow({
   trailing = null,
   onPress,
 }: RestaurantRowProps) {
-  const { t } = useTranslation();
-  const { name, category, address, distanceMeters } = restaurant;
+  const { name, address, distanceMeters } = restaurant;
   return (
     <ListRow
       title={name}
       subtitle={joinDetails(
         typeof distanceMeters === 'number' && formatDistance(distanceMeters),
-        address || t(`categories.${category}`),
+        address || formatCategory(restaurant),
       )}
       leading={<RestaurantImage restaurant={restaurant} size={48} />}
       trailing={trailing}
