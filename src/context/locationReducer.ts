@@ -16,7 +16,8 @@ export type LocationAction =
   | { type: 'citySelected'; city: City; prefersPosition: boolean }
   | { type: 'positionSelected'; city: City; fix: LocationFix }
   | { type: 'positionRefreshed'; result: LocationResult }
-  | { type: 'cityResolved'; city: City };
+  | { type: 'cityResolved'; city: City }
+  | { type: 'cityRefetched'; city: City };
 
 export function reduceLocation(
   state: LocationState,
@@ -39,6 +40,10 @@ export function reduceLocation(
     case 'positionRefreshed':
       // A fix can arrive after the user has picked a city.
       return state.prefersPosition ? applyResult(state, action.result) : state;
+    case 'cityRefetched':
+      return state.city?.id === action.city.id
+        ? { ...state, city: action.city }
+        : state;
     case 'cityResolved':
       return state.position ? { ...state, city: action.city } : state;
   }

@@ -1,9 +1,8 @@
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
+import { MAX_PHOTO_BYTES } from '../domain/limits.js';
 import { ApiError, createFieldError } from './api-error.js';
-
-const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
 const parseMultipartBody = promisify(
   multer({

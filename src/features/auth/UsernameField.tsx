@@ -9,9 +9,7 @@ import { useUsernameStatus } from '../../api/users';
 import { Icon } from '../../components/Icon';
 import { TextField } from '../../components/TextField';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
-
-const MIN_LENGTH = 3;
-const MAX_LENGTH = 20;
+import { MAX_USERNAME_LENGTH, MIN_USERNAME_LENGTH } from '../../domain';
 
 /** Drops the "@" that people type from habit and the space that keyboards add. */
 export function normalizeUsername(text: string): string {
@@ -22,10 +20,10 @@ function findUsernameError(username: string) {
   if (/[^\w.]/.test(username)) {
     return 'invalidCharacters';
   }
-  if (username.length > MAX_LENGTH) {
+  if (username.length > MAX_USERNAME_LENGTH) {
     return 'tooLong';
   }
-  return username.length < MIN_LENGTH ? 'tooShort' : null;
+  return username.length < MIN_USERNAME_LENGTH ? 'tooShort' : null;
 }
 
 /** Renders a rejected username under its field, and any other failure as the form's `root` error. */

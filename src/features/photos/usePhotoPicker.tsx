@@ -2,14 +2,12 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCodeMessage } from '../../api/errors';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { SheetRow } from '../../components/SheetRow';
 import { Sheet } from '../../components/Sheet';
+import { SheetRow } from '../../components/SheetRow';
 import { showToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
+import { MAX_PHOTO_BYTES } from '../../domain';
 import type { LocalPhoto, PhotoSource } from '../../services';
-
-/** The API's limit, checked here to avoid the upload. */
-const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
 /**
  * Picks a photo from the camera or the library, with a dialog for each failure. Render

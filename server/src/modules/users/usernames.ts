@@ -1,5 +1,9 @@
 import { col, fn, UniqueConstraintError, where } from 'sequelize';
 import { z } from 'zod';
+import {
+  MAX_USERNAME_LENGTH,
+  MIN_USERNAME_LENGTH,
+} from '../../domain/limits.js';
 import { createFieldError } from '../../http/api-error.js';
 import { User } from '../../models/user.js';
 import {
@@ -11,8 +15,8 @@ import {
 export const usernameSchema = z
   .string()
   .trim()
-  .min(3)
-  .max(20)
+  .min(MIN_USERNAME_LENGTH)
+  .max(MAX_USERNAME_LENGTH)
   .regex(/^[\w.]+$/, 'must contain only letters, digits, "_" and "."');
 
 export const USERNAME_STATUSES = ['available', 'taken', 'not_allowed'] as const;

@@ -10,6 +10,10 @@ import { FormScreen } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../context/ServicesContext';
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_RESTAURANT_NAME_LENGTH,
+} from '../../../domain';
 import type {
   NewRestaurant,
   RestaurantChoice,
@@ -31,9 +35,6 @@ import { HereSwitch } from './HereSwitch';
 import { RequiredTextField } from './RequiredTextField';
 import { RestaurantRow } from './RestaurantRow';
 import { useRestaurantWarnings } from './useRestaurantWarnings';
-
-const MAX_NAME_LENGTH = 80;
-const MAX_ADDRESS_LENGTH = 200;
 
 export interface NewRestaurantValues {
   name: string;
@@ -132,7 +133,7 @@ export function NewRestaurantForm({
         name="name"
         label={t('newRestaurant.name')}
         requiredMessage={t('newRestaurant.nameRequired')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_RESTAURANT_NAME_LENGTH}
         autoFocus={!draft && initialName === ''}
         enterKeyHint="next"
         submitBehavior="submit"
