@@ -45,7 +45,7 @@ describe('cheap eats', () => {
     await renderNearby(createNearby({ meals: createSummaryPage([summary]) }));
 
     expect(await screen.findByTestId('meal-card')).toHaveTextContent(
-      /Two al pastor tacos\$4\.50Taquería Doña Luz · 400 m.Spotted by mayaJust now/,
+      /Two al pastor tacos\$4\.50Taquería Doña Luz · 400 m.Spotted by mayaToday/,
     );
   });
 
