@@ -259,3 +259,40 @@ test('stored meals, Heat and summaries equal a recomputation after every report,
     { seed: 1, numRuns: 25 },
   );
 });
+
+test('a dish whose reports arrive in order equals a replay of them all', async () => {
+  const city = await createCity();
+  const reportArbitrary = fc.record({
+    userIndex: index,
+    price: fc.constantFrom('5.00', '5.00', '6.00'),
+    elapsedDays: fc.constantFrom(0, 1, 1, 10, 30),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(reportArbitrary, { minLength: 20, maxLength: 20 }),
+      async reports => {
+        const restaurant = await createRestaurant(city);
+        const users = [
+          await createUser(),
+          await createUser(),
+          await createUser(),
+        ];
+        await Block.create({
+          blockerId: users[0]!.id,
+          blockedId: users[1]!.id,
+        });
+        let ageDays = 600;
+        for (const { userIndex, price, elapsedDays } of reports) {
+          ageDays -= elapsedDays;
+          await createPrice(restaurant, {
+            price,
+            userId: pickItem(users, userIndex)!.id,
+            observedAt: getDateDaysAgo(ageDays),
+          });
+        }
+        await expectDerivedDataToMatchSources([restaurant.id]);
+      },
+    ),
+    { seed: 1, numRuns: 25 },
+  );
+});
