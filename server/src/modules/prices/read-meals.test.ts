@@ -11,7 +11,7 @@ import { createPriceClient, createScene } from '../../test/price-client.js';
 import { getDateDaysAgo } from '../../time.js';
 
 const { request } = useTestApp();
-const { addPrice, postMenu, getHistory, listMeals, findCardMeal } =
+const { addPrice, undoPrice, postMenu, getHistory, listMeals, findCardMeal } =
   createPriceClient(request);
 
 describe('the rows of a price history', () => {
@@ -138,6 +138,19 @@ describe('after Maya blocks Theo', () => {
     await addPrice(maya, restaurant);
     await addPrice(theo, restaurant);
     expect(await findCardMeal(restaurant, maya)).toMatchObject({
+      spottedBy: { username: 'maya' },
+    });
+  });
+
+  test('a meal that he confirms returns to her when the report that verified it is undone', async () => {
+    const { restaurant, maya, theo } = await createBlockScene();
+    const other = await createUser();
+    await createPrice(restaurant, { dishName: 'Pad Thai', price: '8.50' });
+    await addPrice(maya, restaurant);
+    const report = await addPrice(other, restaurant);
+    await addPrice(theo, restaurant);
+    await undoPrice(other, report);
+    expect(await findCardMeal(restaurant)).toMatchObject({
       spottedBy: { username: 'maya' },
     });
   });
