@@ -19,6 +19,12 @@ export class RateLimitError extends ApiError {
 export interface RateLimit {
   /** Counts `points` against `key`, and throws a `RateLimitError` past the limit. Call it outside a transaction. */
   consume(key: string, points?: number): Promise<void>;
+  /** Like `consume`, but runs `operation` and returns the points if it or the limit rejects the request. */
+  consumeOnSuccess<Result>(
+    key: string,
+    points: number,
+    operation: () => Promise<Result>,
+  ): Promise<Result>;
 }
 
 /** A fixed-window limit, counted in PostgreSQL so that all processes share it. */
@@ -36,17 +42,25 @@ export function defineRateLimit(options: {
     points: options.points,
     duration: options.durationSeconds,
   });
+  async function consume(key: string, points = 1) {
+    try {
+      await limiter.consume(key, points);
+    } catch (error) {
+      throw error instanceof RateLimiterRes
+        ? new RateLimitError(options.name, Math.ceil(error.msBeforeNext / 1000))
+        : error;
+    }
+  }
+
   return {
-    async consume(key, points = 1) {
+    consume,
+    async consumeOnSuccess(key, points, operation) {
       try {
-        await limiter.consume(key, points);
+        await consume(key, points);
+        return await operation();
       } catch (error) {
-        throw error instanceof RateLimiterRes
-          ? new RateLimitError(
-              options.name,
-              Math.ceil(error.msBeforeNext / 1000),
-            )
-          : error;
+        if (error instanceof ApiError) await limiter.reward(key, points);
+        throw error;
       }
     },
   };

@@ -16,7 +16,7 @@ const STYLE_MARKERS: Record<string, keyof typeof STYLES> = {
  * Builds the word boxes that OCR returns for a page drawn as text. Three or more spaces separate
  * lines. `#` starts a heading, `~` starts small type, and `¿` marks the next character as unclear.
  */
-export function createTextLines(drawing: string, slope = 0): TextLine[] {
+export function createTextLines(drawing: string): TextLine[] {
   return drawing.split('\n').flatMap((row, rowIndex) =>
     [...row.matchAll(/\S+(?: {1,2}\S+)*/g)].map(line => {
       let style = STYLES.regular;
@@ -29,12 +29,13 @@ export function createTextLines(drawing: string, slope = 0): TextLine[] {
           const text = markedText.replaceAll('¿', '');
           const left = (line.index + index) * CHARACTER_WIDTH;
           const right = left + text.length * CHARACTER_WIDTH;
-          const baseline = rowIndex * ROW_HEIGHT + (slope * (left + right)) / 2;
+          const baseline = rowIndex * ROW_HEIGHT;
           return {
             text,
             confidence: 95,
             characterConfidences,
             glyphCount: text.length,
+            otherReadings: [],
             left,
             right,
             baseline,
@@ -42,7 +43,7 @@ export function createTextLines(drawing: string, slope = 0): TextLine[] {
           };
         },
       );
-      return { words, slope };
+      return { words };
     }),
   );
 }

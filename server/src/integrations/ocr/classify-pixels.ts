@@ -4,100 +4,97 @@ import type { GreyImage } from './types.js';
 export const FLAT = 0;
 export const DARK = 1;
 export const LIGHT = 2;
+export const RULE = 3;
 
 const BLOCK_SIZE = 6;
 const WINDOW_RADIUS_BLOCKS = 2;
 const MIN_CONTRAST = 25;
 /** Paper grain and show-through stay below this share of the contrast of the page's text. */
-const MIN_RELATIVE_CONTRAST = 0.36;
+const MIN_RELATIVE_CONTRAST = 0.25;
 /** The mean lies nearer the background, so mixing it into the threshold keeps thin strokes whole. */
 const MEAN_WEIGHT = 0.4;
 
-interface Levels {
-  min: number;
-  max: number;
-  sum: number;
-  count: number;
+/** One value per block, row by row. */
+interface BlockLevels {
+  mins: Float32Array;
+  maxes: Float32Array;
+  means: Float32Array;
 }
 
-const createLevels = (): Levels => ({ min: 255, max: 0, sum: 0, count: 0 });
+const countBlocks = (pixelCount: number) => Math.ceil(pixelCount / BLOCK_SIZE);
 
-function measureBlock(
-  { pixels, width, height }: GreyImage,
-  column: number,
-  row: number,
-): Levels {
-  const levels = createLevels();
-  for (
-    let y = row * BLOCK_SIZE;
-    y < Math.min(height, (row + 1) * BLOCK_SIZE);
-    y++
-  ) {
-    for (
-      let x = column * BLOCK_SIZE;
-      x < Math.min(width, (column + 1) * BLOCK_SIZE);
-      x++
-    ) {
-      const value = pixels[y * width + x] ?? 0;
-      levels.min = Math.min(levels.min, value);
-      levels.max = Math.max(levels.max, value);
-      levels.sum += value;
-      levels.count++;
+function measureBlocks({ pixels, width, height }: GreyImage): BlockLevels {
+  const blockCount = countBlocks(width) * countBlocks(height);
+  const mins = new Float32Array(blockCount);
+  const maxes = new Float32Array(blockCount);
+  const means = new Float32Array(blockCount);
+  let blockIndex = 0;
+  for (let top = 0; top < height; top += BLOCK_SIZE) {
+    for (let left = 0; left < width; left += BLOCK_SIZE) {
+      const right = Math.min(width, left + BLOCK_SIZE);
+      const bottom = Math.min(height, top + BLOCK_SIZE);
+      let min = 255;
+      let max = 0;
+      let sum = 0;
+      for (let y = top; y < bottom; y++) {
+        for (let x = left; x < right; x++) {
+          const level = pixels[y * width + x] ?? 0;
+          min = Math.min(min, level);
+          max = Math.max(max, level);
+          sum += level;
+        }
+      }
+      mins[blockIndex] = min;
+      maxes[blockIndex] = max;
+      means[blockIndex++] = sum / ((right - left) * (bottom - top));
     }
   }
-  return levels;
+  return { mins, maxes, means };
 }
 
-function measureWindow(
-  blocks: Levels[][],
-  column: number,
-  row: number,
-): Levels {
-  const levels = createLevels();
-  for (
-    let y = Math.max(0, row - WINDOW_RADIUS_BLOCKS);
-    y <= row + WINDOW_RADIUS_BLOCKS;
-    y++
-  ) {
+/** Combines each block with those within the window's radius at multiples of `stride`. */
+function widenLevels(blocks: BlockLevels, stride: number): BlockLevels {
+  const mins = blocks.mins.slice();
+  const maxes = blocks.maxes.slice();
+  const means = blocks.means.slice();
+  for (let index = 0; index < mins.length; index++) {
+    let min = 255;
+    let max = 0;
+    let sum = 0;
     for (
-      let x = Math.max(0, column - WINDOW_RADIUS_BLOCKS);
-      x <= column + WINDOW_RADIUS_BLOCKS;
-      x++
+      let step = -WINDOW_RADIUS_BLOCKS;
+      step <= WINDOW_RADIUS_BLOCKS;
+      step++
     ) {
-      const block = blocks[y]?.[x];
-      if (!block) continue;
-      levels.min = Math.min(levels.min, block.min);
-      levels.max = Math.max(levels.max, block.max);
-      levels.sum += block.sum;
-      levels.count += block.count;
+      const next = index + step * stride;
+      const source = next >= 0 && next < mins.length ? next : index;
+      min = Math.min(min, blocks.mins[source] ?? 0);
+      max = Math.max(max, blocks.maxes[source] ?? 0);
+      sum += blocks.means[source] ?? 0;
     }
+    mins[index] = min;
+    maxes[index] = max;
+    means[index] = sum / (2 * WINDOW_RADIUS_BLOCKS + 1);
   }
-  return levels;
+  return { mins, maxes, means };
 }
 
-/** Returns each block's threshold by row and column, or null where the contrast is too low. */
-function getBlockThresholds(image: GreyImage): (number | null)[][] {
-  const blocks = Array.from(
-    { length: Math.ceil(image.height / BLOCK_SIZE) },
-    (_, row) =>
-      Array.from({ length: Math.ceil(image.width / BLOCK_SIZE) }, (_, column) =>
-        measureBlock(image, column, row),
-      ),
+/** Returns each block's threshold, row by row, or 0 where the contrast is too low. */
+function getBlockThresholds(image: GreyImage): Float32Array {
+  const { mins, maxes, means } = widenLevels(
+    widenLevels(measureBlocks(image), 1),
+    countBlocks(image.width),
   );
-  const windows = blocks.map((rowBlocks, row) =>
-    rowBlocks.map((_, column) => measureWindow(blocks, column, row)),
-  );
-  const contrasts = windows.flat().map(({ min, max }) => max - min);
+  const contrasts = maxes.map((max, index) => max - (mins[index] ?? 0));
   const minContrast = Math.max(
     MIN_CONTRAST,
     MIN_RELATIVE_CONTRAST * getPercentile(contrasts, 0.93),
   );
-  return windows.map(rowWindows =>
-    rowWindows.map(({ min, max, sum, count }) =>
-      max - min < minContrast
-        ? null
-        : ((1 - MEAN_WEIGHT) * (min + max)) / 2 + (MEAN_WEIGHT * sum) / count,
-    ),
+  return contrasts.map((contrast, index) =>
+    contrast < minContrast
+      ? 0
+      : (1 - MEAN_WEIGHT) * ((mins[index] ?? 0) + contrast / 2) +
+        MEAN_WEIGHT * (means[index] ?? 0),
   );
 }
 
@@ -110,9 +107,9 @@ export function classifyPixels(image: GreyImage): Uint8Array {
   const thresholds = getBlockThresholds(image);
   const classes = new Uint8Array(pixels.length).fill(FLAT);
   for (let y = 0; y < height; y++) {
-    const rowThresholds = thresholds[Math.floor(y / BLOCK_SIZE)] ?? [];
+    const rowStart = Math.floor(y / BLOCK_SIZE) * countBlocks(width);
     for (let x = 0; x < width; x++) {
-      const threshold = rowThresholds[Math.floor(x / BLOCK_SIZE)];
+      const threshold = thresholds[rowStart + Math.floor(x / BLOCK_SIZE)];
       if (!threshold) continue;
       const index = y * width + x;
       classes[index] = (pixels[index] ?? 0) < threshold ? DARK : LIGHT;

@@ -1,44 +1,25 @@
-import type { TextRegion } from './find-text-regions.js';
+import { getBaselineAt, type TextRegion } from './find-text-regions.js';
+import { samplePixel } from './resample.js';
 import type { GreyImage } from './types.js';
 
 const CAP_HEIGHT_PIXELS = 30;
 const PADDING_PIXELS = 2;
-const SIDE_MARGIN_IN_HEIGHTS = 0.15;
-const ASCENT_IN_HEIGHTS = 1.25;
-const DESCENT_IN_HEIGHTS = 0.35;
-/** Reading time grows with width, and long lines are mostly descriptions, so they are condensed. */
-const LONG_LINE_WIDTH_SCALE = 0.8;
-const MIN_LONG_LINE_GLYPHS = 28;
+const CROP_GAP_PIXELS = 24;
 
-export interface RegionCrop {
-  /** A binary PGM file, which Tesseract reads without a decoding cost. */
-  file: Buffer;
+/** How a line is cut out. Lengths are in heights of its capitals. */
+export interface CropStyle {
+  ascent: number;
+  descent: number;
+  sideMargin: number;
+  /** Above 1, the text is widened. */
+  widthScale: number;
+  /** Below 1, grey turns white, which thins blurred strokes. */
+  gamma: number;
+}
+
+export interface RegionCrop extends GreyImage {
   /** Converts an x coordinate of the crop to one of the source image. */
-  toSourceX(cropX: number): number;
-}
-
-function interpolate(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
-}
-
-function samplePixel(
-  { pixels, width, height }: GreyImage,
-  x: number,
-  y: number,
-): number {
-  const column = Math.min(Math.max(Math.floor(x), 0), width - 2);
-  const row = Math.min(Math.max(Math.floor(y), 0), height - 2);
-  const index = row * width + column;
-  const xFraction = x - Math.floor(x);
-  return interpolate(
-    interpolate(pixels[index] ?? 0, pixels[index + 1] ?? 0, xFraction),
-    interpolate(
-      pixels[index + width] ?? 0,
-      pixels[index + width + 1] ?? 0,
-      xFraction,
-    ),
-    y - Math.floor(y),
-  );
+  toSourceX: (cropX: number) => number;
 }
 
 /** Returns the lowest grey level that `fraction` of `pixels` do not exceed, without sorting them. */
@@ -51,53 +32,74 @@ function findLevel(pixels: Uint8Array, fraction: number): number {
   );
 }
 
-/** Encodes `image` with its ink black, its background white, and a white border. */
-function encodeWithFullContrast({ pixels, width, height }: GreyImage): Buffer {
+/** Makes the ink of `pixels` black and their background white. */
+function stretchContrast(pixels: Uint8Array, gamma: number): Uint8Array {
   const inkLevel = findLevel(pixels, 0.02);
-  const gain = 255 / Math.max(1, findLevel(pixels, 0.6) - inkLevel);
-  const paddedWidth = width + 2 * PADDING_PIXELS;
-  const paddedHeight = height + 2 * PADDING_PIXELS;
-  const padded = new Uint8ClampedArray(paddedWidth * paddedHeight).fill(255);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      padded[(y + PADDING_PIXELS) * paddedWidth + x + PADDING_PIXELS] =
-        gain * ((pixels[y * width + x] ?? 0) - inkLevel);
-    }
-  }
-  return Buffer.concat([
-    Buffer.from(`P5\n${paddedWidth} ${paddedHeight}\n255\n`),
-    new Uint8Array(padded.buffer),
-  ]);
+  const range = Math.max(1, findLevel(pixels, 0.6) - inkLevel);
+  const curve = Uint8ClampedArray.from(
+    { length: 256 },
+    (_, level) => 255 * (Math.max(0, level - inkLevel) / range) ** gamma,
+  );
+  return pixels.map(level => curve[level] ?? 0);
 }
 
 /** Copies `region` as level, black-on-white text of the size that the model was trained on. */
-export function cropRegion(image: GreyImage, region: TextRegion): RegionCrop {
+export function cropRegion(
+  image: GreyImage,
+  region: TextRegion,
+  { ascent, descent, sideMargin, widthScale, gamma }: CropStyle,
+): RegionCrop {
   const stepY = region.capHeight / CAP_HEIGHT_PIXELS;
-  const stepX =
-    region.glyphs.length >= MIN_LONG_LINE_GLYPHS
-      ? stepY / LONG_LINE_WIDTH_SCALE
-      : stepY;
-  const margin = SIDE_MARGIN_IN_HEIGHTS * region.capHeight;
+  const stepX = stepY / widthScale;
+  const margin = sideMargin * region.capHeight;
   const left = region.left - margin;
   const width = Math.ceil((region.right + margin - left) / stepX);
-  const height = Math.ceil(
-    (ASCENT_IN_HEIGHTS + DESCENT_IN_HEIGHTS) * CAP_HEIGHT_PIXELS,
-  );
+  const height = Math.ceil((ascent + descent) * CAP_HEIGHT_PIXELS);
 
   const pixels = new Uint8Array(width * height);
   for (let x = 0; x < width; x++) {
     const sourceX = left + x * stepX;
-    const top =
-      region.baseline +
-      region.slope * (sourceX - region.left) -
-      ASCENT_IN_HEIGHTS * region.capHeight;
+    const top = getBaselineAt(region, sourceX) - ascent * region.capHeight;
     for (let y = 0; y < height; y++) {
       const value = samplePixel(image, sourceX, top + y * stepY);
       pixels[y * width + x] = region.isDark ? value : 255 - value;
     }
   }
   return {
-    file: encodeWithFullContrast({ pixels, width, height }),
-    toSourceX: cropX => left + (cropX - PADDING_PIXELS) * stepX,
+    pixels: stretchContrast(pixels, gamma),
+    width,
+    height,
+    toSourceX: cropX => left + cropX * stepX,
+  };
+}
+
+/**
+ * Lays crops of one height side by side, a word space apart. Returns the x at which each starts, and
+ * a binary PGM file, which Tesseract reads without a decoding cost.
+ */
+export function joinCrops(crops: GreyImage[]): {
+  file: Buffer;
+  offsets: number[];
+} {
+  const offsets = crops.map((_, index) =>
+    crops
+      .slice(0, index)
+      .reduce((x, crop) => x + crop.width + CROP_GAP_PIXELS, PADDING_PIXELS),
+  );
+  const width =
+    (offsets.at(-1) ?? 0) + (crops.at(-1)?.width ?? 0) + PADDING_PIXELS;
+  const height = (crops[0]?.height ?? 0) + 2 * PADDING_PIXELS;
+  const pixels = new Uint8Array(width * height).fill(255);
+  crops.forEach((crop, index) => {
+    for (let y = 0; y < crop.height; y++) {
+      pixels.set(
+        crop.pixels.subarray(y * crop.width, (y + 1) * crop.width),
+        (y + PADDING_PIXELS) * width + (offsets[index] ?? 0),
+      );
+    }
+  });
+  return {
+    file: Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]),
+    offsets,
   };
 }

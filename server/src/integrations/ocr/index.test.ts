@@ -5,7 +5,7 @@ import {
   createTextRecognizer,
   prepareImage,
   type RecognizerLimits,
-  type TextLine,
+  type RecognizedPage,
 } from './index.js';
 
 const task = {
@@ -19,7 +19,7 @@ function createRecognizer(limits: Partial<RecognizerLimits>) {
   return recognizer;
 }
 
-function listWords(lines: TextLine[]) {
+function listWords({ lines }: RecognizedPage) {
   return lines.flatMap(line => line.words.map(word => word.text));
 }
 

@@ -1,10 +1,18 @@
 import path from 'node:path';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
-import type { RecognitionTask, TextLine } from './types.js';
+import type { RecognitionTask, RecognizedPage } from './types.js';
 
 export { prepareImage } from './prepare-image.js';
-export type { GreyImage, TextLine, WordBox } from './types.js';
+export { mapPoint } from './mesh.js';
+export type {
+  Box,
+  GreyImage,
+  Mesh,
+  RecognizedPage,
+  TextLine,
+  WordBox,
+} from './types.js';
 
 export interface RecognizerLimits {
   maxWorkers: number;
@@ -21,7 +29,10 @@ export interface TextRecognizer {
    *
    * @throws RecognitionError if the queue is full or the time limit passes.
    */
-  recognize(task: RecognitionTask, signal?: AbortSignal): Promise<TextLine[]>;
+  recognize(
+    task: RecognitionTask,
+    signal?: AbortSignal,
+  ): Promise<RecognizedPage>;
   close(): Promise<void>;
 }
 
@@ -55,7 +66,7 @@ export function createTextRecognizer(
     ...DEFAULT_LIMITS,
     ...limits,
   };
-  const pool = new Piscina<RecognitionTask, TextLine[]>({
+  const pool = new Piscina<RecognitionTask, RecognizedPage>({
     filename: WORKER_URL.href,
     minThreads: 0,
     maxThreads: maxWorkers,

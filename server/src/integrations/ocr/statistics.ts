@@ -10,3 +10,11 @@ export function getPercentile(
 export function getMedian(values: ArrayLike<number>): number {
   return getPercentile(values, 0.5);
 }
+
+/** Returns the fraction of `items` that pass `predicate`, or 0 if there are none. */
+export function getShare<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => boolean,
+): number {
+  return items.filter(predicate).length / Math.max(1, items.length);
+}

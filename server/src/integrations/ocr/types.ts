@@ -5,6 +5,11 @@ export interface GreyImage {
   height: number;
 }
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
 /** Pixel bounds; `right` and `bottom` are exclusive. */
 export interface Box {
   left: number;
@@ -29,13 +34,25 @@ export interface WordBox {
   strokeWidth: number;
   /** The number of separate shapes seen. More shapes than characters means that one was skipped. */
   glyphCount: number;
+  /** What the other attempts gave, where a doubtful word was read more than once. */
+  otherReadings: string[];
 }
 
 /** Words that follow each other on one baseline, with no wide gap or dot leader between them. */
 export interface TextLine {
   words: WordBox[];
-  /** The baseline's rise in y per pixel of x. */
-  slope: number;
+}
+
+/** Maps a straightened page to its photo: `nodes[row][column]` is where the page's point `(column, row) * cellSize` lies. */
+export interface Mesh {
+  nodes: Point[][];
+  cellSize: number;
+}
+
+export interface RecognizedPage {
+  /** In the coordinates of the straightened page. */
+  lines: TextLine[];
+  mesh: Mesh;
 }
 
 export interface RecognitionTask {

@@ -67,6 +67,7 @@ function createWordBox(run: TextRun, fontWeight: number): WordBox {
     confidence: 100,
     characterConfidences: Array.from(text, () => 100),
     glyphCount: text.length,
+    otherReadings: [],
     left: run.left,
     right: run.right,
     baseline: run.baseline,
@@ -81,7 +82,6 @@ async function extractPageText(page: PDFPageProxy): Promise<TextLine[]> {
   if (runs.length === 0) return [];
   const weights = measureFontWeights(await renderPage(page, viewport), runs);
   return groupIntoLines(runs).map(line => ({
-    slope: 0,
     words: joinIntoWords(line).map(word =>
       createWordBox(word, weights.get(word.fontName) ?? 0),
     ),

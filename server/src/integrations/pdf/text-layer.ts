@@ -13,6 +13,8 @@ export interface TextRun {
 type Matrix = [number, number, number, number, number, number];
 
 const MAX_SLOPE = 0.05;
+/** The Windows codes of ü, ä, ö, é, è, í, ó and ñ, read as Mac OS Roman. */
+const MISDECODED_PATTERN = /\p{L}[¸‰ˆ]\p{L}|[a-z][ÈËÌÛÒ][a-z]/u;
 
 /** A PDF gives the width of a whole string only, which these typical widths divide. */
 function estimateWidth(text: string): number {
@@ -24,14 +26,35 @@ function estimateWidth(text: string): number {
   );
 }
 
+/** pdf.js decodes some Windows fonts as Mac OS Roman, which turns "süß" into "s¸ﬂ". */
+function repairEncoding(runs: TextRun[]): TextRun[] {
+  const misreadFonts = new Set(
+    runs
+      .filter(run => MISDECODED_PATTERN.test(run.text))
+      .map(run => run.fontName),
+  );
+  if (misreadFonts.size === 0) return runs;
+  const bytes = Uint8Array.from({ length: 256 }, (_, index) => index);
+  const macRoman = new TextDecoder('macintosh').decode(bytes);
+  const windows = new TextDecoder('windows-1252').decode(bytes);
+  const repair = (character: string) =>
+    windows[macRoman.indexOf(character)] ?? character;
+  return runs.map(run =>
+    misreadFonts.has(run.fontName)
+      ? { ...run, text: Array.from(run.text, repair).join('') }
+      : run,
+  );
+}
+
 /** Returns the horizontal text of `page` in the pixels of `viewport`. */
 export async function listTextRuns(
   page: PDFPageProxy,
   viewport: PageViewport,
 ): Promise<TextRun[]> {
-  const { Util } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const { items } = await page.getTextContent();
-  return items.flatMap(item => {
+  const { normalizeUnicode, Util } =
+    await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const { items } = await page.getTextContent({ disableNormalization: true });
+  const runs = items.flatMap(item => {
     if (!('str' in item)) return [];
     const [scaleX, skewY, , scaleY, left, baseline] = Util.transform(
       viewport.transform,
@@ -54,4 +77,8 @@ export async function listTextRuns(
       };
     });
   });
+  return repairEncoding(runs).map(run => ({
+    ...run,
+    text: normalizeUnicode(run.text) as string,
+  }));
 }

@@ -1,9 +1,11 @@
-/** The part of an image that holds an item, as fractions of the image's width and height. */
+/** The rotated rectangle of an image that holds an item. Lengths are fractions of the image's width. */
 export interface ItemBox {
-  left: number;
-  top: number;
+  centerX: number;
+  centerY: number;
   width: number;
   height: number;
+  /** Clockwise, in degrees. */
+  angle: number;
 }
 
 export interface ItemPrice {

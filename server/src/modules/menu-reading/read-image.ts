@@ -1,16 +1,37 @@
 import { processImage } from '../../integrations/media/index.js';
 import {
+  mapPoint,
   prepareImage,
+  type Box,
+  type Mesh,
   type TextRecognizer,
 } from '../../integrations/ocr/index.js';
 import { readLayout } from './layout/index.js';
-import type { MenuItem, MenuLocale } from './menu-item.js';
+import type { ItemBox, MenuItem, MenuLocale } from './menu-item.js';
 
 export interface ImageSource {
   /** A JPEG or HEIC file. */
   file: Buffer;
   locale: MenuLocale;
   signal?: AbortSignal;
+}
+
+/** Converts `bounds` on the straightened page to their position in the image. */
+function locateInImage(
+  { left, right, top, bottom }: Box,
+  mesh: Mesh,
+  imageWidth: number,
+): ItemBox {
+  const start = mapPoint(mesh, { x: left, y: (top + bottom) / 2 });
+  const end = mapPoint(mesh, { x: right, y: (top + bottom) / 2 });
+  const width = Math.hypot(end.x - start.x, end.y - start.y) / imageWidth;
+  return {
+    centerX: (start.x + end.x) / 2 / imageWidth,
+    centerY: (start.y + end.y) / 2 / imageWidth,
+    width,
+    height: (width * (bottom - top)) / (right - left),
+    angle: (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI,
+  };
 }
 
 /**
@@ -23,9 +44,12 @@ export async function readImage(
   { file, locale, signal }: ImageSource,
 ): Promise<MenuItem[]> {
   const image = await processImage(file, prepareImage);
-  const lines = await recognizer.recognize(
+  const { lines, mesh } = await recognizer.recognize(
     { image, countryCode: locale.countryCode },
     signal,
   );
-  return readLayout([lines], locale);
+  return readLayout(lines, locale).map(({ item, bounds }) => ({
+    ...item,
+    box: locateInImage(bounds, mesh, image.width),
+  }));
 }

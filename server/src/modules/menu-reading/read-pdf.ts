@@ -31,7 +31,10 @@ export async function readPdfText(
 ): Promise<PdfReading> {
   const pages = await extractPdfText(file, MAX_PDF_PAGE_COUNT);
   return {
-    items: readLayout(pages.filter(hasTextLayer), locale),
+    items: pages
+      .filter(hasTextLayer)
+      .flatMap(lines => readLayout(lines, locale))
+      .map(({ item }) => item),
     scannedPageNumbers: pages.flatMap((lines, index) =>
       hasTextLayer(lines) ? [] : [index + 1],
     ),

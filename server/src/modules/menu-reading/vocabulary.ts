@@ -24,7 +24,7 @@ const UNITS = `
 const SIZES = `
   s m l xl xxl p g sm sml md med lg lge lrg reg small medium large regular mini big jumbo x_?large extra_large half full
   quarter single double triple family personal individual party cup bowl glass gl bottle btl carafe pitcher jug can
-  pint pt quart qt gallon pound slice pie whole dozen doz tray pan order size portion side entree starter main lunch dinner
+  slab rack serving pint pt quart qt gallon pound slice pie whole dozen doz tray pan order size portion side entree starter main lunch dinner
   chic[oa] median[oa] grande pequen[oa] medi[oa] meia inteira enter[oa] broto familiar racion tapa copa botella dose
   piccol[oa] maxi normale? calice bottiglia petite? moyenne grand demi verre bouteille kleine? mittel grosse? glas
   flasche \\d+(_\\d+)?(_?(${joinAlternatives(UNITS)}))?
@@ -102,7 +102,7 @@ export const isOtherProduct = matchWord(`
 
 const NOTICE_PATTERNS = [
   /\b(tel|phone|call|whatsapp|fax|telefon[eo]?|fone|www|gst|vat|tax|taxes|gratuity|established|since|copyright)\b/i,
-  /\b(opening|open (daily|from|until|every)|hours|closed|horario|abierto|aberto|ouvert|ge[oö]ffnet)\b/i,
+  /\b(opening|open (daily|from|until|every)|hours|closed|horario|abierto|aberto|ouvert|ge[oö]ffnet|uhr)\b/i,
   /\b(delivery (charge|fee)|service charge|minimum order|min\.? order)\b/i,
   /\b(mon|tue|wed|thu|fri|sat|sun)(\w*day)?\s?(-|–|to)\s?(mon|tue|wed|thu|fri|sat|sun)/i,
   /\b\d{1,2}(:\d\d|([.:]\d\d)?\s?[ap]m)\b/i,

@@ -11,7 +11,7 @@ import {
 } from '../../test/factories.js';
 import { renderMenuImage } from '../../test/menu-image.js';
 import { MAX_SCANS_PER_HOUR } from './routes.js';
-import type { MenuLine } from '../menu-reading/layout/index.js';
+import type { MenuLine } from '../menu-reading/menu-item.js';
 
 const { request, dependencies } = useTestApp();
 
@@ -130,6 +130,41 @@ describe('reading a menu', () => {
       '260.00',
       '340.00',
     ]);
+  });
+
+  it.each([
+    ['VN', 'VND', 'Phở bò đặc biệt'],
+    ['PL', 'PLN', 'Żurek z kiełbasą'],
+    ['TR', 'TRY', 'Mercimek çorbası'],
+    ['CZ', 'CZK', 'Vepřová pečeně'],
+    ['SK', 'EUR', 'Guľášová polievka'],
+    ['NL', 'EUR', 'Broodje kroket'],
+    ['ID', 'IDR', 'Nasi goreng ayam'],
+  ])(
+    'reads a dish in the language of %s',
+    async (countryCode, currency, dish) => {
+      const { scan } = await createScanner({ countryCode, currency });
+
+      const { body } = await scan(await renderMenuImage([[dish, '45']]));
+
+      expect(body.lines).toMatchObject([{ dish }]);
+    },
+  );
+
+  it('locates a line on a sideways photo', async () => {
+    const { scan } = await createScanner();
+
+    const { body } = await scan(
+      await renderMenuImage(MENU_ROWS, { rotationDegrees: 90 }),
+    );
+
+    // The first row, 135 pixels from the top of a page of 1200 by 900, is now near the right edge.
+    expect(body.lines[0].box).toMatchObject({
+      centerX: expect.closeTo(765 / 900, 1),
+      centerY: expect.closeTo(600 / 900, 1),
+      width: expect.closeTo(960 / 900, 1),
+      angle: expect.closeTo(90, -0.5),
+    });
   });
 
   it('returns no lines for a blank page', async () => {

@@ -1,21 +1,17 @@
+import { MAX_MENU_LINES } from '../../domain/limits.js';
 import { ApiError } from '../../http/api-error.js';
-import { processImage } from '../../integrations/media/index.js';
 import {
-  prepareImage,
   RecognitionError,
   type TextRecognizer,
 } from '../../integrations/ocr/index.js';
-import type { CityResponse } from '../cities/city-response.js';
-import { MAX_MENU_LINES } from '../../domain/limits.js';
-import { pairMenuLines, type MenuLine } from '../menu-reading/layout/index.js';
+import { buildMenuLines } from '../menu-reading/build-menu-lines.js';
+import type { MenuLine, MenuLocale } from '../menu-reading/menu-item.js';
+import { readImage } from '../menu-reading/read-image.js';
 
 export interface MenuScanRequest {
   /** A JPEG or HEIC file. It is not stored. */
   photo: Buffer;
-  city: Pick<
-    CityResponse,
-    'countryCode' | 'currency' | 'currencyDigits' | 'maxPrice'
-  >;
+  city: MenuLocale;
   signal?: AbortSignal;
 }
 
@@ -27,14 +23,15 @@ function convertRecognitionError(error: unknown): never {
     : new ApiError(422, 'menu_scan_timeout', error.message);
 }
 
-/** Reads the dishes and prices of a menu photo in three steps: preparation, recognition and pairing. */
+/** Reads the dishes and prices of a menu photo. */
 export async function scanMenu(
   recognizer: TextRecognizer,
   { photo, city, signal }: MenuScanRequest,
 ): Promise<MenuLine[]> {
-  const image = await processImage(photo, prepareImage);
-  const textLines = await recognizer
-    .recognize({ image, countryCode: city.countryCode }, signal)
-    .catch(convertRecognitionError);
-  return pairMenuLines(textLines, city).slice(0, MAX_MENU_LINES);
+  const items = await readImage(recognizer, {
+    file: photo,
+    locale: city,
+    signal,
+  }).catch(convertRecognitionError);
+  return buildMenuLines(items, city).slice(0, MAX_MENU_LINES);
 }

@@ -1,5 +1,19 @@
 import { z } from 'zod';
 
+const boxSchema = z
+  .object({
+    centerX: z.number(),
+    centerY: z.number(),
+    width: z.number(),
+    height: z.number(),
+    angle: z.number().meta({ description: 'Clockwise, in degrees.' }),
+  })
+  .meta({
+    id: 'MenuLineBox',
+    description:
+      "The rotated rectangle of the upright photo that holds a line. Lengths are fractions of the photo's width.",
+  });
+
 const menuLineSchema = z
   .object({
     dish: z.string(),
@@ -14,7 +28,6 @@ const menuLineSchema = z
     isSideOrDrink: z.boolean(),
     isVegetarian: z
       .boolean()
-      .optional()
       .meta({ description: 'The menu marks the dish as vegetarian or vegan.' }),
     isLowConfidence: z
       .boolean()
@@ -22,6 +35,7 @@ const menuLineSchema = z
     isOutlier: z
       .boolean()
       .meta({ description: 'The price is far from the rest of the page.' }),
+    box: boxSchema.optional(),
   })
   .meta({ id: 'MenuLine' });
 

@@ -212,6 +212,30 @@ describe('POST /price-reports', () => {
 });
 
 describe('POST /price-reports/batch', () => {
+  test('does not count a rejected menu against the rate limit', async () => {
+    const { restaurant, maya } = await createScene();
+    await priceRateLimit.consume(maya.id, 599);
+    await postMenu(maya, restaurant, [
+      { dishName: 'Migas', price: 'abc' },
+    ]).expect(422);
+
+    await postMenu(maya, restaurant, [
+      { dishName: 'Migas', price: '5' },
+    ]).expect(201);
+  });
+
+  test('does not count a menu that exceeds the rate limit against it', async () => {
+    const { restaurant, maya } = await createScene();
+    await priceRateLimit.consume(maya.id, 599);
+    const line = { dishName: 'Migas', price: '5' };
+    await postMenu(maya, restaurant, [
+      line,
+      { ...line, dishName: 'Torta' },
+    ]).expect(429);
+
+    await postMenu(maya, restaurant, [line]).expect(201);
+  });
+
   test('earns Heat for at most ten new prices', async () => {
     const { restaurant, maya } = await createScene();
     const lines = Array.from({ length: 12 }, (_, index) => ({

@@ -67,11 +67,11 @@ export const priceRoutes = [
     response: menuLinesResultSchema,
     status: 201,
     async handle({ viewer, body }) {
-      await priceRateLimit.consume(viewer.id, body.lines.length);
-      const items = await createPriceReports(viewer, {
-        ...body,
-        source: 'menu_scan',
-      });
+      const items = await priceRateLimit.consumeOnSuccess(
+        viewer.id,
+        body.lines.length,
+        () => createPriceReports(viewer, { ...body, source: 'menu_scan' }),
+      );
       return {
         items,
         heatEarned: items.reduce((total, item) => total + item.heatEarned, 0),

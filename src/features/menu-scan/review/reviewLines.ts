@@ -110,7 +110,7 @@ export function convertScannedLines(
       choices: { isSideOrDrink: null, isVegetarian: line.isVegetarian || null },
       scannedTraits: {
         isSideOrDrink: line.isSideOrDrink,
-        isVegetarian: line.isVegetarian ?? false,
+        isVegetarian: line.isVegetarian,
       },
       flag,
     };

@@ -1,98 +1,184 @@
-import { getMedian } from '../../../integrations/ocr/statistics.js';
-import { findAbove, findLeft, getShare } from './geometry.js';
-import type { PriceMatch } from './match-prices.js';
-import { isPhrase, type Page } from './page.js';
-import { isMoreProminent, isSentence, type Phrase } from './phrases.js';
-import { isSizeName } from './vocabulary.js';
+import { getMedian, getShare } from '../../../integrations/ocr/statistics.js';
+import { CONTINUATION_PATTERN, countWords } from '../text/name-score.js';
+import { isConnector, isSectionName } from '../vocabulary.js';
+import { getGap, getPitch, isAligned, listRowNeighbours } from './geometry.js';
+import type { Match } from './match-prices.js';
+import type { Cell, Page } from './page.js';
+import { getProminence, isSameStyle } from './text-style.js';
 
-const MAX_DESCRIPTION_LINES = 5;
-const MAX_LINE_SPACING_IN_HEIGHTS = 2.8;
-const HEADING_HEIGHT_RATIO = 1.25;
+const MAX_NAME_LENGTH = 80;
+const MAX_WRAPPED_LINES = 2;
+const MAX_FRAGMENT_GAP = 4;
+const VARIANT_PATTERN = /^(?:with|w\/|con|com|c\/|mit|avec)\s/i;
+/** A code and a portion that some menus print before each name: "M1-120g", "0,33 l". */
+const PORTION_PATTERN =
+  /^(?:\p{Lu}\d{1,2} ?[-–.:] ?)?(?:\d{2,4} ?(?:g|gr|ml)|0[.,]\d{1,2} ?[lI1|]?)\.? (?=\p{Lu})/u;
 
-/** Returns the name above the description `phrase`, or beside it to the left. */
-function findTitle(
-  phrase: Phrase,
-  page: Page,
-  pricedPhrases: Phrase[],
-): Phrase | undefined {
-  const left = findLeft(phrase, page.items);
-  const isBeside =
-    isPhrase(left) &&
-    !pricedPhrases.includes(left) &&
-    isMoreProminent(left, phrase);
-  let current = phrase;
-  if (isBeside && phrase.left - left.right < 3 * left.height) return left;
-  for (let lineCount = 0; lineCount < MAX_DESCRIPTION_LINES; lineCount++) {
-    const above = findAbove(current, page.items, MAX_LINE_SPACING_IN_HEIGHTS);
-    if (
-      !isPhrase(above) ||
-      (pricedPhrases.includes(above) && !isSizeName(above.text))
-    )
-      break;
-    const isDescription =
-      isSentence(above.text) &&
-      !above.isUpperCase &&
-      above.strokeWidth < 1.22 * phrase.strokeWidth;
-    if (isMoreProminent(above, phrase) && !isDescription) return above;
-    current = above;
+/** What the names of one page have in common. */
+interface NameHabits {
+  names: Set<Cell>;
+  /** The usual distance to a name from the line above it. */
+  itemPitch: number;
+  /** The share of names that have an unpriced line in their own style below them. */
+  plainDescriptionShare: number;
+}
+
+export function getNameHabits(matches: Match[]): NameHabits {
+  const names = new Set(matches.map(match => match.name));
+  const pitches = [...names].flatMap(name =>
+    name.above ? getPitch(name, name.above) : [],
+  );
+  return {
+    names,
+    itemPitch: getMedian(pitches),
+    plainDescriptionShare: getShare(
+      [...names],
+      name =>
+        name.below !== undefined &&
+        !names.has(name.below) &&
+        isSameStyle(name, name.below),
+    ),
+  };
+}
+
+/** Whether `lower` continues the name that starts on `upper`. */
+function isWrapped(
+  upper: Cell,
+  lower: Cell,
+  match: Match,
+  habits: NameHabits,
+): boolean {
+  const [lastWord = '', firstWord = ''] = [
+    upper.words.at(-1)?.text,
+    lower.words[0]?.text,
+  ];
+  const isOpen = isConnector(lastWord) || /[-/]$|\([^)]*$/.test(upper.text);
+  if (
+    upper.descriptionWords.length > 0 ||
+    upper.text.length + lower.text.length >= MAX_NAME_LENGTH ||
+    !(isOpen
+      ? Math.abs(getProminence(upper, lower)) < 1.2
+      : isSameStyle(upper, lower)) ||
+    isSectionName(upper.text) ||
+    (match.name !== upper && CONTINUATION_PATTERN.test(upper.text)) ||
+    /^\d+[.)] /.test(lower.text)
+  ) {
+    return false;
   }
-  return isBeside ? left : undefined;
-}
-
-/** Returns the dish that a size label such as "Large" belongs to. */
-function findSizeOwner(
-  size: Phrase,
-  page: Page,
-  pricedPhrases: Phrase[],
-): Phrase | undefined {
-  const left = findLeft(size, page.phrases);
-  const previous = findLeft(size, page.items);
-  const isRowContinued =
-    left &&
-    (isSizeName(left.text) || !isSentence(left.text)) &&
-    previous &&
-    size.left - previous.right < 4 * size.height;
-  if (isRowContinued)
-    return isSizeName(left.text)
-      ? findSizeOwner(left, page, pricedPhrases)
-      : left;
-  const above = findAbove(size, page.phrases, MAX_LINE_SPACING_IN_HEIGHTS);
-  if (!above) return left;
-  if (isSizeName(above.text)) return findSizeOwner(above, page, pricedPhrases);
+  const neighbours = [...habits.names].filter(name => isAligned(name, upper));
+  const longestWidth = Math.max(
+    0,
+    ...neighbours.map(name => name.right - name.left),
+  );
+  const nextWordWidth = (lower.words[0]?.right ?? 0) - lower.left;
+  const clues: [boolean, number][] = [
+    [isOpen, 2],
+    [/^\p{Ll}/u.test(lower.text) || isConnector(firstWord), 0.7],
+    [lower.text.startsWith('('), 0.2],
+    [upper.right - upper.left + nextWordWidth > longestWidth, 0.6],
+    [getPitch(upper, lower) < 0.85 * habits.itemPitch, 0.7],
+    [getPitch(upper, lower) > 1.15 * habits.itemPitch, -1],
+    [lower.rowPrices === match.group && match.name === upper, 0.4],
+    [lower.text.length > 1.5 * upper.text.length, -0.6],
+    [lower.text.includes(', ') && !upper.text.includes(','), -0.6],
+    [habits.plainDescriptionShare > 0.4, -0.9],
+  ];
   return (
-    (isSentence(above.text) && findTitle(above, page, pricedPhrases)) || above
+    clues.reduce(
+      (score, [applies, weight]) => (applies ? score + weight : score),
+      0,
+    ) >= 1
   );
 }
 
-/** Returns, for each match, the phrase that holds the dish's name. */
-export function findNamePhrases(
-  matches: PriceMatch[],
+/** Returns the parts of the name that a wide space or glare split from `name` on its row. */
+function listFragments(
+  { name, group, relation }: Match,
   page: Page,
-): (Phrase | undefined)[] {
-  const pricedPhrases = matches.map(match => match.phrase);
-  const titles = pricedPhrases.map(phrase =>
-    findTitle(phrase, page, pricedPhrases),
-  );
-  // Otherwise a title is usually a heading, found above the first dish of its section.
-  const arePricesWithDescriptions =
-    titles.length >= 3 && getShare(titles, Boolean) > 0.6;
-  const nameHeight = getMedian(
-    pricedPhrases
-      .filter(({ text }) => !isSentence(text))
-      .map(({ height }) => height),
-  );
-
-  return pricedPhrases.map((phrase, index) => {
-    if (isSizeName(phrase.text))
-      return findSizeOwner(phrase, page, pricedPhrases);
-    const title = titles[index];
-    if (!title) return phrase;
-    const isHeading =
-      nameHeight > 0 &&
-      title.height > HEADING_HEIGHT_RATIO * nameHeight &&
-      phrase.height > 0.9 * nameHeight;
-    return arePricesWithDescriptions || (isSentence(phrase.text) && !isHeading)
-      ? title
-      : phrase;
+  habits: NameHabits,
+): Cell[] {
+  if (relation !== 'row') return [name];
+  const [left, right] = ([-1, 1] as const).map(direction => {
+    const [item] = listRowNeighbours(
+      name,
+      [...page.cells, ...page.groups],
+      direction,
+    );
+    const cell = page.cells.find(cell => cell === item);
+    const isFragment =
+      cell &&
+      !habits.names.has(cell) &&
+      cell.left < group.left &&
+      getGap(cell, name) < MAX_FRAGMENT_GAP &&
+      isSameStyle(cell, name) &&
+      countWords(cell.text) <= 3 &&
+      (direction > 0 ||
+        !(
+          name.above &&
+          isAligned(name.above, name) &&
+          name.below &&
+          isAligned(name.below, name)
+        ));
+    return isFragment ? [cell] : [];
   });
+  return [...(left ?? []), name, ...(right ?? [])];
+}
+
+/** Returns the cells that make up the name of `match`, in reading order. */
+export function listNameCells(
+  match: Match,
+  page: Page,
+  habits: NameHabits,
+): Cell[] {
+  const cells = listFragments(match, page, habits);
+  const isFree = (cell: Cell | undefined): cell is Cell =>
+    cell !== undefined &&
+    !habits.names.has(cell) &&
+    (!cell.rowPrices || cell.rowPrices === match.group);
+  let [first, last] = [match.name, match.name];
+  for (let count = 0; count < MAX_WRAPPED_LINES; count++) {
+    if (isFree(last.below) && isWrapped(last, last.below, match, habits)) {
+      last = last.below;
+      cells.push(last);
+    } else if (
+      isFree(first.above) &&
+      isWrapped(first.above, first, match, habits)
+    ) {
+      first = first.above;
+      cells.unshift(first);
+    }
+  }
+  return cells;
+}
+
+/** Returns the dish that `name` is a variant of: "Garlic bread" for an indented "with cheese" below it. */
+export function findParent(name: Cell, habits: NameHabits): Cell | undefined {
+  const isVariant = (cell: Cell) =>
+    cell.hasDash || VARIANT_PATTERN.test(cell.text);
+  if (!isVariant(name)) return undefined;
+  let parent = name.above;
+  while (parent && isVariant(parent)) parent = parent.above;
+  if (!parent) return undefined;
+  const isParent = name.hasDash
+    ? parent.text.endsWith(':')
+    : habits.names.has(parent) &&
+      !/^\d/.test(parent.text) &&
+      name.left > parent.left + name.height / 2;
+  return isParent ? parent : undefined;
+}
+
+/** Joins the text of `cells`, and corrects the characters that recognition confuses. */
+export function joinName(cells: Cell[]): string {
+  return cells
+    .map(cell => cell.text.replace(/:$/, ''))
+    .join(' ')
+    .replace(/(?<=\p{Ll})- (?=\p{Ll})/gu, '')
+    .replace(/^[^\p{L}\p{N}#("“¡¿]+|^["“]\S (?!.*["”])|^\((?!.*\))/u, '')
+    .replace(PORTION_PATTERN, '')
+    .replace(/ (?:with|w\/|and|&|con|com|mit|avec)$/, '')
+    .replace(/(?<=\p{Lu}{2})0|(?<![\d\p{L}])0(?=\p{L}{3})/gu, 'O')
+    .replace(
+      /(?<=\p{Lu})[1!l](?=\p{Lu}{2})|(?<=\p{Lu}{3})[!l](?!\p{Ll})|(?<![\d\p{L}])[1l](?=[^\P{Ll}aeiouyàáâãèéêìíòóôõùúlt]\p{Ll}{2})/gu,
+      'I',
+    );
 }

@@ -1,10 +1,11 @@
-import type { TextLine, WordBox } from '../../../integrations/ocr/index.js';
+import type { WordBox } from '../../../integrations/ocr/index.js';
 import { getMedian } from '../../../integrations/ocr/statistics.js';
 
-/** The position of a word, phrase or price on the levelled page. */
+/** The position of a word, phrase or price on the straightened page. */
 export type Span = Pick<WordBox, 'left' | 'right' | 'baseline' | 'height'>;
 
-const MIN_CHARACTERS_FOR_SLOPE = 8;
+/** How far two baselines of one row may differ, in text heights. */
+const ROW_TOLERANCE = 0.62;
 
 export function getCenterX(span: Span): number {
   return (span.left + span.right) / 2;
@@ -19,142 +20,109 @@ export function getEnclosingSpan(spans: Span[]): Span {
   };
 }
 
-/** Fits the slope as a linear function of y (Theil-Sen), as perspective makes the rows fan out. */
-function fitSlope(lines: TextLine[]): (y: number) => number {
-  const samples = lines
+export function findBest<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+): Item | undefined {
+  let best: Item | undefined;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const score = getScore(item);
+    if (score > bestScore) [best, bestScore] = [item, score];
+  }
+  return best;
+}
+
+export function overlapsInX(a: Span, b: Span, margin = 0): boolean {
+  return a.left < b.right + margin && b.left < a.right + margin;
+}
+
+/** The vertical distance between `a` and `b` in text heights. Text of two sizes may share its baseline or its centre. */
+export function getRowOffset(a: Span, b: Span): number {
+  const baselineOffset = a.baseline - b.baseline;
+  const centerOffset = baselineOffset - (a.height - b.height) / 2;
+  return (
+    Math.min(Math.abs(baselineOffset), Math.abs(centerOffset)) /
+    ((a.height + b.height) / 2)
+  );
+}
+
+export function isSameRow(a: Span, b: Span): boolean {
+  return getRowOffset(a, b) < ROW_TOLERANCE;
+}
+
+/** The horizontal gap between `a` and `b` in text heights. */
+export function getGap(a: Span, b: Span): number {
+  return (
+    Math.max(a.left - b.right, b.left - a.right) / Math.max(a.height, b.height)
+  );
+}
+
+/** The distance between the baselines of `a` and `b`, in text heights. */
+export function getPitch(a: Span, b: Span): number {
+  return Math.abs(a.baseline - b.baseline) / ((a.height + b.height) / 2);
+}
+
+/** Whether `a` and `b` share their left edge or their centre. */
+export function isAligned(a: Span, b: Span): boolean {
+  const tolerance = 1.2 * Math.max(a.height, b.height);
+  return (
+    Math.abs(a.left - b.left) < tolerance ||
+    Math.abs(getCenterX(a) - getCenterX(b)) < tolerance
+  );
+}
+
+/** Returns the spans on the row of `span` to its left (-1) or right (1), the nearest first. */
+export function listRowNeighbours<Item extends Span>(
+  span: Span,
+  items: readonly Item[],
+  direction: -1 | 1,
+): Item[] {
+  return items
     .filter(
-      ({ words }) =>
-        words.map(word => word.text).join('').length >=
-        MIN_CHARACTERS_FOR_SLOPE,
+      item =>
+        item !== span &&
+        isSameRow(span, item) &&
+        (direction < 0
+          ? item.right - span.left < span.height && item.left < span.left
+          : span.right - item.left < item.height && item.left > span.left),
     )
-    .map(({ words, slope }) => ({
-      y: getEnclosingSpan(words).baseline,
-      slope,
-    }));
-  const gradient = getMedian(
-    samples.flatMap(a =>
-      samples
-        .filter(b => b.y > a.y + 200)
-        .map(b => (b.slope - a.slope) / (b.y - a.y)),
-    ),
-  );
-  const intercept = getMedian(
-    samples.map(({ y, slope }) => slope - gradient * y),
-  );
-  return y => intercept + gradient * y;
+    .sort((a, b) => direction * (a.left - b.left));
 }
 
-/** Returns each line's words in coordinates where rows are horizontal and columns vertical. */
-export function levelLines(lines: TextLine[]): WordBox[][] {
-  const getSlope = fitSlope(lines);
-  const words = lines.flatMap(line => line.words);
-  const centerX = getMedian(words.map(getCenterX));
-  const centerY = getMedian(words.map(word => word.baseline));
-  return lines.map(line =>
-    line.words.map(word => {
-      const shiftX = getSlope(centerY) * (word.baseline - centerY);
-      return {
-        ...word,
-        left: word.left + shiftX,
-        right: word.right + shiftX,
-        baseline:
-          word.baseline -
-          getSlope(word.baseline) * (getCenterX(word) - centerX),
-      };
-    }),
-  );
-}
-
-function isOnSameRow(a: Span, b: Span): boolean {
-  return Math.abs(a.baseline - b.baseline) < 0.7 * Math.max(a.height, b.height);
-}
-
-export function overlapsHorizontally(a: Span, b: Span): boolean {
-  return a.left < b.right && b.left < a.right;
-}
-
-/** Returns the item with the lowest `getDistance`. */
-export function findNearest<Item>(
-  items: Item[],
-  getDistance: (item: Item) => number,
+/** Returns the nearest span above (-1) or below (1) `span` that overlaps it horizontally. */
+export function findColumnNeighbour<Item extends Span>(
+  span: Span,
+  items: readonly Item[],
+  direction: -1 | 1,
 ): Item | undefined {
-  return [...items].sort((a, b) => getDistance(a) - getDistance(b))[0];
+  return findBest(items, item => {
+    const distance = direction * (item.baseline - span.baseline);
+    return distance > 0 && overlapsInX(span, item) && !isSameRow(span, item)
+      ? -distance - 0.02 * Math.abs(item.left - span.left)
+      : -Infinity;
+  });
 }
 
-export function findLeft<Item extends Span>(
-  span: Span,
-  items: Item[],
-): Item | undefined {
-  const candidates = items.filter(
-    item => isOnSameRow(item, span) && getCenterX(item) < span.left,
-  );
-  return findNearest(candidates, item => span.left - item.right);
-}
-
-export function findRight<Item extends Span>(
-  span: Span,
-  items: Item[],
-): Item | undefined {
-  const candidates = items.filter(
-    item => isOnSameRow(item, span) && getCenterX(item) > span.right,
-  );
-  return findNearest(candidates, item => item.left - span.right);
-}
-
-function findInColumn<Item extends Span>(
-  span: Span,
-  items: Item[],
-  direction: 1 | -1,
-  maxHeights: number,
-) {
-  const getDistance = (item: Item) =>
-    direction * (item.baseline - span.baseline);
-  const candidates = items.filter(
-    item =>
-      overlapsHorizontally(item, span) &&
-      !isOnSameRow(item, span) &&
-      getDistance(item) > 0 &&
-      getDistance(item) <= maxHeights * Math.max(item.height, span.height),
-  );
-  return findNearest(candidates, getDistance);
-}
-
-/** Returns the nearest item above `span` whose baseline is at most `maxHeights` text heights away. */
-export function findAbove<Item extends Span>(
-  span: Span,
-  items: Item[],
-  maxHeights: number,
-) {
-  return findInColumn(span, items, -1, maxHeights);
-}
-
-export function findBelow<Item extends Span>(
-  span: Span,
-  items: Item[],
-  maxHeights: number,
-) {
-  return findInColumn(span, items, 1, maxHeights);
-}
-
-/** Groups `items` into columns, each from top to bottom, and the columns from left to right. */
-export function groupIntoColumns<Item extends Span>(items: Item[]): Item[][] {
+/**
+ * Groups `items` into columns, from left to right and each from top to bottom. An item joins the
+ * column whose last item it lies under, so a column may lean.
+ */
+export function groupIntoColumns<Item extends Span>(
+  items: readonly Item[],
+  maxPitch = Infinity,
+): Item[][] {
   const columns: Item[][] = [];
-  for (const item of [...items].sort((a, b) => a.baseline - b.baseline)) {
-    const column = columns.find(users =>
-      users.slice(-2).some(user => overlapsHorizontally(user, item)),
-    );
+  for (const item of items.toSorted((a, b) => a.baseline - b.baseline)) {
+    const column = findBest(columns, column => {
+      const last = column.at(-1) ?? item;
+      return overlapsInX(last, item, item.height / 2) &&
+        getPitch(last, item) <= maxPitch
+        ? -Math.abs(last.left - item.left)
+        : -Infinity;
+    });
     if (column) column.push(item);
     else columns.push([item]);
   }
-  return columns.sort(
-    (a, b) => getMedian(a.map(getCenterX)) - getMedian(b.map(getCenterX)),
-  );
-}
-
-/** The share of `items`, from 0 to 1, that satisfy `predicate`. */
-export function getShare<Item>(
-  items: Item[],
-  predicate: (item: Item) => unknown,
-): number {
-  return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
+  return columns.sort((a, b) => (a[0]?.left ?? 0) - (b[0]?.left ?? 0));
 }

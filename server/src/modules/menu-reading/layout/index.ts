@@ -1,130 +1,117 @@
-import type { PriceRules } from '../../../domain/parse-price.js';
-import { normalizeSearchText } from '../../../domain/search-text.js';
-import type { TextLine } from '../../../integrations/ocr/index.js';
-import { isOutlier, isSizeOutlier, readAmounts } from './amounts.js';
-import { findNamePhrases } from './dish-names.js';
-import { formatDishName, hasItemNumbers } from './format-dish-name.js';
-import { findRight, groupIntoColumns } from './geometry.js';
-import { findColumnHeading, findSectionHeading } from './headings.js';
+import type { Box, TextLine } from '../../../integrations/ocr/index.js';
+import { removeItemNumbers } from '../item-names.js';
+import type { MenuItem, MenuLocale } from '../menu-item.js';
+import { readAmounts } from './amounts.js';
 import {
-  findPrecedingPrice,
-  matchPrices,
-  type PriceMatch,
-} from './match-prices.js';
-import type { MenuItem } from '../menu-item.js';
-import { parsePage, type Page } from './page.js';
-import type { PriceToken } from './price-tokens.js';
-import { isSideOrDrinkHeading, isSizeName } from './vocabulary.js';
-import { joinWrappedName } from './wrapped-names.js';
+  getPageDoubt,
+  isDoubtful,
+  measureDoubt,
+  type DoubtFeatures,
+} from './confidence.js';
+import {
+  findParent,
+  getNameHabits,
+  joinName,
+  listNameCells,
+} from './dish-names.js';
+import { groupIntoColumns, type Span } from './geometry.js';
+import { matchPrices } from './match-prices.js';
+import { parsePage } from './page.js';
+import { findHeadings, findSection } from './sections.js';
+import { expandSharedPrices } from './shared-prices.js';
+import { listSizes } from './size-headings.js';
 
-export interface MenuLine {
-  dish: string;
-  price: string;
-  section: string | null;
-  isSideOrDrink: boolean;
-  isLowConfidence: boolean;
-  isOutlier: boolean;
+export interface LayoutItem {
+  item: MenuItem;
+  /** Encloses the name and the prices. */
+  bounds: Box;
+  doubt: DoubtFeatures;
 }
 
-const MIN_NAME_CONFIDENCE = 50;
+const MAX_CELLS_PER_PRICE = 12;
+const MIN_MENU_PRICES = 4;
 
-/** Returns `price` and the prices that follow it on its row. */
-function listRowPrices(price: PriceToken, page: Page): PriceToken[] {
-  const next = findRight(price, page.prices);
-  return next && findPrecedingPrice(next, page) === price
-    ? [price, ...listRowPrices(next, page)]
-    : [price];
+function getBounds(spans: Span[]): Box {
+  return {
+    left: Math.min(...spans.map(span => span.left)),
+    right: Math.max(...spans.map(span => span.right)),
+    top: Math.min(...spans.map(span => span.baseline - span.height)),
+    bottom: Math.max(...spans.map(span => span.baseline)),
+  };
 }
 
-/** Returns one entry per size of the matched dish. */
-function listSizes(
-  { phrase, price }: PriceMatch,
-  page: Page,
-): { token: PriceToken; size?: string }[] {
-  if (isSizeName(phrase.text))
-    return [{ token: price, size: phrase.text.replace(/[:.]$/, '') }];
-  const tokens = listRowPrices(price, page);
-  if (tokens.length === 1) return [{ token: price }];
-  const headings = tokens.map(token => findColumnHeading(token, page));
-  const areDistinct = new Set(headings.filter(Boolean)).size === tokens.length;
-  return tokens.map((token, index) => ({
-    token,
-    size: areDistinct ? headings[index] : `Size ${index + 1}`,
-  }));
-}
-
-/** Returns the priced dishes of `page` in reading order, with their names as printed. */
-function listDishes(page: Page) {
-  const matches = matchPrices(page);
-  const namePhrases = findNamePhrases(matches, page);
-  const names = namePhrases.filter(name => name !== undefined);
-  const unpricedPhrases = page.phrases.filter(
-    phrase => !namePhrases.includes(phrase),
-  );
-  const dishes = matches.flatMap((match, index) => {
-    const name = namePhrases[index];
-    if (!name) return [];
-    const text = joinWrappedName(name, match.price.left, page, names);
-    const heading =
-      findSectionHeading(name, match.price.right, unpricedPhrases) ?? '';
-    return listSizes(match, page).map(size => ({
-      ...name,
-      ...size,
-      text,
-      heading,
-    }));
-  });
-  return groupIntoColumns(dishes).flat();
-}
-
-/** Pairs the dishes of a menu with their prices. A pure function of the recognised word boxes. */
-export function pairMenuLines(
-  textLines: TextLine[],
-  rules: PriceRules,
-): MenuLine[] {
-  const dishes = listDishes(parsePage(textLines));
+/** Reads the items of one page whose words have positions, in reading order. A pure function. */
+export function readLayout(
+  lines: TextLine[],
+  locale: MenuLocale,
+): LayoutItem[] {
+  const page = parsePage(lines);
+  const matches = expandSharedPrices(matchPrices(page));
+  // A page of unpriced dishes may still mention the price of a sauce.
+  if (
+    matches.length <
+    Math.min(MIN_MENU_PRICES, page.cells.length / MAX_CELLS_PER_PRICE)
+  )
+    return [];
   const amounts = readAmounts(
-    dishes.map(dish => dish.token),
-    rules,
+    matches.flatMap(match => match.group.prices.map(price => price.token)),
+    locale,
   );
-  const pagePrices = amounts.flatMap(amount => amount?.price ?? []);
-  const isNumbered = hasItemNumbers(dishes.map(dish => dish.text));
+  const habits = getNameHabits(matches);
+  const rows = matches
+    .filter(({ group }) => group.prices.some(({ token }) => amounts.has(token)))
+    .map(match => {
+      const parent = findParent(match.name, habits);
+      const nameCells = [
+        ...(parent ? [parent] : []),
+        ...listNameCells(match, page, habits),
+      ];
+      const bounds = getBounds([
+        ...nameCells,
+        ...match.group.prices.map(price => price.token),
+      ]);
+      return {
+        ...match.name,
+        left: bounds.left,
+        right: bounds.right,
+        match,
+        nameCells,
+        bounds,
+      };
+    });
+  const usedCells = new Set(rows.flatMap(row => row.nameCells));
+  const freeCells = page.cells.filter(cell => !usedCells.has(cell));
+  const headings = findHeadings(freeCells, rows);
 
-  const lines = dishes.flatMap(({ text, size, heading, confidence }, index) => {
-    const amount = amounts[index];
-    const dish = formatDishName(text, { size, isNumbered });
-    if (!amount || normalizeSearchText(dish) === '') return [];
-    const sizePrices = amounts.flatMap((other, otherIndex) =>
-      other && dishes[otherIndex]?.text === text ? [other.price] : [],
-    );
-    return {
-      dish,
-      price: amount.price,
-      section: heading || null,
-      isSideOrDrink: isSideOrDrinkHeading(heading),
-      isLowConfidence:
-        amount.isLowConfidence || confidence < MIN_NAME_CONFIDENCE,
-      isOutlier:
-        isOutlier(amount.price, pagePrices) ||
-        isSizeOutlier(amount.price, sizePrices, pagePrices),
-    };
-  });
-  return lines.filter(
-    (line, index) =>
-      lines.findIndex(
-        ({ dish, price }) => dish === line.dish && price === line.price,
-      ) === index,
+  const sections = new Map<string | null, typeof rows>();
+  for (const row of groupIntoColumns(rows).flat()) {
+    const section = findSection(row, rows, headings)?.text ?? null;
+    sections.set(section, [...(sections.get(section) ?? []), row]);
+  }
+  const dishes = [...sections].flatMap(([section, sectionRows]) =>
+    sectionRows.map(({ match, nameCells, bounds }) => {
+      const sizes = listSizes(match.group, freeCells);
+      const prices = match.group.prices.flatMap(({ token }, index) => {
+        const amount = amounts.get(token);
+        return amount ? { ...amount, size: sizes[index] } : [];
+      });
+      const doubt = measureDoubt(match, nameCells, prices, new Set(freeCells));
+      return { name: joinName(nameCells), section, prices, bounds, doubt };
+    }),
   );
-}
 
-/** Reads the items of pages whose words have positions. */
-export function readLayout(pages: TextLine[][], rules: PriceRules): MenuItem[] {
-  return pages
-    .flatMap(lines => pairMenuLines(lines, rules))
-    .map(line => ({
-      name: line.dish,
-      section: line.section,
-      prices: [{ amount: line.price }],
-      isLowConfidence: line.isLowConfidence,
-    }));
+  const names = removeItemNumbers(dishes.map(dish => dish.name));
+  const pageDoubt = getPageDoubt(dishes.map(dish => dish.doubt));
+  return dishes.map(
+    ({ name, section, prices, bounds, doubt: lineDoubt }, index) => {
+      const doubt = { ...lineDoubt, pageDoubt };
+      const item = {
+        name: names[index] ?? name,
+        section,
+        prices: prices.map(({ price, size }) => ({ amount: price, size })),
+        isLowConfidence: isDoubtful(doubt),
+      };
+      return { item, bounds, doubt };
+    },
+  );
 }

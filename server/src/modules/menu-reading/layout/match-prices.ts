@@ -1,155 +1,121 @@
-import {
-  findAbove,
-  findLeft,
-  findRight,
-  getCenterX,
-  getShare,
-  groupIntoColumns,
-} from './geometry.js';
-import { isPhrase, type Page } from './page.js';
-import { isSentence, type Phrase } from './phrases.js';
-import type { PriceToken } from './price-tokens.js';
-import { isSizeName } from './vocabulary.js';
+import { getShare } from '../../../integrations/ocr/statistics.js';
+import { listCandidates, type Candidate, type Relation } from './candidates.js';
+import { findBest } from './geometry.js';
+import { scoreNames } from './name-scores.js';
+import { type Cell, type Page } from './page.js';
+import type { PriceGroup } from './price-groups.js';
+import { isSameStyle } from './text-style.js';
 
-/** A price and the phrase that it is printed with, which may be a description or a size. */
-export interface PriceMatch {
-  phrase: Phrase;
-  price: PriceToken;
+export interface Match extends Candidate {
+  /** By how much it beat the best other name for its price. */
+  margin: number;
 }
 
-/** Prices are often printed, or photographed, up to this far above or below their row. */
-const MAX_ROW_OFFSET_IN_HEIGHTS = 1.6;
-const DESCRIPTION_PENALTY = 0.45;
+const UNUSUAL_RELATIONS: { relation: Relation; bonus: number }[] = [
+  { relation: 'right', bonus: 1.3 },
+  { relation: 'below', bonus: 1.2 },
+];
+const MIN_SCORE = 0.3;
+const MAX_MARGIN = 3;
+const STYLE_WEIGHT = 1;
+const RELATION_WEIGHT = 0.8;
+/** A price within a line of running text is an aside more often than one that stands apart. */
+const INLINE_DESCRIPTION_COST = 0.7;
 
-/** Returns the price that `price` directly follows on its row, as in a table of sizes. */
-export function findPrecedingPrice(
-  price: PriceToken,
-  page: Page,
-): PriceToken | undefined {
-  const previous = findLeft(price, page.items);
-  if (!previous || isPhrase(previous)) return undefined;
-  const isSimilar =
-    Math.abs(previous.height - price.height) < 0.3 * price.height;
-  return isSimilar && price.left - previous.right < 9 * price.height
-    ? previous
-    : undefined;
+/** Whether `group` prices an addition that is mentioned in passing: "add bacon $2". */
+function isAddOnPrice({ prices: [{ token }] }: PriceGroup): boolean {
+  return (
+    token.isSurcharge &&
+    (token.isInline || token.prefix.startsWith('+')) &&
+    !token.isInColumn
+  );
 }
 
-function scoreRowMatch(
-  phrase: Phrase,
-  price: PriceToken,
-  page: Page,
-  otherColumns: PriceToken[],
-): number {
-  const offset =
-    (phrase.baseline - price.baseline) /
-    (MAX_ROW_OFFSET_IN_HEIGHTS * Math.max(phrase.height, price.height));
-  if (Math.abs(offset) >= 1 || phrase.right > price.left + price.height)
-    return 0;
-  const next = findRight(phrase, page.items);
-  const isBlocked =
-    (next !== undefined && next.right < price.left) ||
-    otherColumns.some(
-      other =>
-        other.left > getCenterX(phrase) &&
-        other.right < price.left &&
-        Math.abs(other.baseline - price.baseline) < 8 * price.height,
+/** Takes the best candidates first. A name has one price, or several that are labelled with sizes. */
+function assignNames(candidates: Candidate[]): Match[] {
+  const matches = new Map<PriceGroup, Match>();
+  const usedNames = new Set<Cell>();
+  const ranked = candidates.toSorted((a, b) => b.score - a.score);
+  for (const candidate of ranked) {
+    const { group, name, score } = candidate;
+    const isSize =
+      group.prices[0].label !== undefined && candidate.relation === 'above';
+    if (
+      score < MIN_SCORE ||
+      matches.has(group) ||
+      (usedNames.has(name) && !isSize)
+    )
+      continue;
+    const rival = ranked.find(
+      other => other.group === group && other.name !== name,
     );
-  return isBlocked
-    ? 0
-    : (1 - offset ** 2) *
-        (isSentence(phrase.text) ? 1 - DESCRIPTION_PENALTY : 1);
+    matches.set(group, {
+      ...candidate,
+      margin: Math.min(MAX_MARGIN, score - (rival?.score ?? -Infinity)),
+    });
+    usedNames.add(name);
+  }
+  return [...matches.values()];
 }
 
 /**
- * Aligns a column of prices with the phrases to its left, keeping the order of both. Aligning the
- * whole column settles prices that lie halfway between two rows.
+ * A price that is left of its name, or above it, also stands where the price of another name usually
+ * does. Favours such an arrangement if the page then has more pairs of better names.
  */
-function matchToLeft(
-  column: PriceToken[],
-  phrases: Phrase[],
-  getScore: (match: PriceMatch) => number,
-): PriceMatch[] {
-  const sortedPhrases = [...phrases].sort((a, b) => a.baseline - b.baseline);
-  const empty = { score: 0, matches: [] as PriceMatch[] };
-  // best[i] is the best alignment of the prices so far with the first i phrases.
-  let best = [empty];
-  for (const price of column) {
-    const next = [empty];
-    sortedPhrases.forEach((phrase, index) => {
-      const before = best[index] ?? empty;
-      const score = getScore({ phrase, price });
-      const options = [best[index + 1] ?? empty, next[index] ?? empty];
-      if (score > 0)
-        options.push({
-          score: before.score + score,
-          matches: [...before.matches, { phrase, price }],
-        });
-      next.push(options.reduce((a, b) => (b.score > a.score ? b : a)));
-    });
-    best = next;
-  }
-  return best.at(-1)?.matches ?? [];
+function chooseArrangement(candidates: Candidate[]): Candidate[] {
+  const arrangements = UNUSUAL_RELATIONS.map(({ relation, bonus }) =>
+    candidates.map(candidate =>
+      candidate.relation === relation
+        ? { ...candidate, score: candidate.score + bonus }
+        : candidate,
+    ),
+  );
+  const countPairs = (arrangement: Candidate[]) =>
+    assignNames(arrangement).filter(match => match.score > 1).length;
+  const minPairCount = 1.1 * countPairs(candidates) + 1;
+  const best = findBest(arrangements, countPairs);
+  return best && countPairs(best) >= minPairCount ? best : candidates;
 }
 
-/** Matches prices that stand on a line of their own, centered or flush left under their dish. */
-function matchToAbove(column: PriceToken[], page: Page): PriceMatch[] {
-  return column.flatMap(price => {
-    const phrase = findAbove(price, page.items, 3);
-    if (!isPhrase(phrase) || isSizeName(phrase.text)) return [];
-    const isAligned =
-      Math.abs(getCenterX(phrase) - getCenterX(price)) < 1.5 * price.height ||
-      Math.abs(phrase.left - price.left) < price.height;
-    return isAligned ? { phrase, price } : [];
+/** Rewards the candidates that resemble most of the best ones: a menu lays out its dishes alike. */
+function addConsistency(candidates: Candidate[]): Candidate[] {
+  const matches = assignNames(candidates);
+  const names = matches.map(match => match.name);
+  const descriptions = names.flatMap(({ below }) =>
+    below && !names.includes(below) && !below.rowPrices ? below : [],
+  );
+  return candidates.map(candidate => {
+    const isAlike = (cell: Cell) => isSameStyle(cell, candidate.name);
+    const nameCount = names.filter(isAlike).length;
+    const descriptionCount = descriptions.filter(isAlike).length;
+    const styleSupport =
+      (nameCount - descriptionCount) / (nameCount + descriptionCount + 3);
+    const relationShare = getShare(
+      matches,
+      match => match.relation === candidate.relation,
+    );
+    const isAside =
+      candidate.group.prices[0].token.isInline && styleSupport < 0;
+    return {
+      ...candidate,
+      score:
+        candidate.score +
+        STYLE_WEIGHT * styleSupport +
+        RELATION_WEIGHT * (relationShare - 0.5) -
+        (isAside ? INLINE_DESCRIPTION_COST : 0),
+    };
   });
 }
 
-function matchToRight(column: PriceToken[], phrases: Phrase[]): PriceMatch[] {
-  return column.flatMap(price => {
-    const phrase = findRight(price, phrases);
-    return phrase && phrase.left - price.right < 8 * price.height
-      ? { phrase, price }
-      : [];
-  });
-}
-
-/** Matches the first price of each row to a phrase. Each column of prices may have its own layout. */
-export function matchPrices(page: Page): PriceMatch[] {
-  const matches = page.phrases.flatMap(phrase =>
-    phrase.inlinePrice ? { phrase, price: phrase.inlinePrice } : [],
-  );
-  const separatePrices = page.prices.filter(
-    price =>
-      !matches.some(match => match.price === price) &&
-      !findPrecedingPrice(price, page),
-  );
-  const columns = groupIntoColumns(separatePrices);
-  for (const column of columns) {
-    const freePhrases = page.phrases.filter(
-      phrase => !matches.some(match => match.phrase === phrase),
-    );
-    const otherColumns = columns
-      .filter(other => other !== column && other.length >= 3)
-      .flat();
-    const above = matchToAbove(column, page);
-    const left = matchToLeft(column, freePhrases, ({ phrase, price }) =>
-      scoreRowMatch(phrase, price, page, otherColumns),
-    );
-    const right = matchToRight(column, freePhrases);
-    const getCoverage = (candidates: PriceMatch[]) =>
-      candidates.length / column.length;
-    const isLeftPlausible =
-      getShare(left, match => isSentence(match.phrase.text)) < 0.5 &&
-      left.length >= above.length;
-    if (getCoverage(above) > 0.6 && (column.length > 2 || !isLeftPlausible))
-      matches.push(...above);
-    else if (
-      getCoverage(left) < 0.4 &&
-      getCoverage(right) > 0.6 &&
-      column.length > 2
-    )
-      matches.push(...right);
-    else matches.push(...left);
-  }
-  return matches;
+/** Pairs each group of prices with a name: once by position and wording, and again knowing the page's habits. */
+export function matchPrices(page: Page): Match[] {
+  const nameScores = scoreNames(page);
+  const candidates = page.groups
+    .filter(group => !isAddOnPrice(group))
+    .flatMap(group => listCandidates(group, page, nameScores))
+    .map(candidate => ({
+      ...candidate,
+      score: candidate.score + (nameScores.get(candidate.name) ?? 0),
+    }));
+  return assignNames(addConsistency(chooseArrangement(candidates)));
 }

@@ -1,115 +1,180 @@
-import type { WordBox } from '../../../integrations/ocr/index.js';
+import type { TextLine, WordBox } from '../../../integrations/ocr/index.js';
+import { getEnclosingSpan, getGap } from './geometry.js';
+import { isCurrencySign, isPriceWord } from './price-words.js';
 
-export const CURRENCY_SIGN = String.raw`(?:[A-Z]{0,2}\p{Sc}|R[sSp5]|RM|INR|USD|EUR|CHF|kr|z[lł])\.?`;
-
-const SIGN_PATTERN = new RegExp(`^${CURRENCY_SIGN}$`, 'u');
-// Dot leaders, bars, a slash between two prices, and the start of a signed price after a name.
+// Dot leaders, bars, a slash or dash between two prices, and the start of a price after a name.
 const WORD_BOUNDARY =
-  /(\.{2,}|…+|_+|\||(?<=\d\d)\/(?=\p{Sc}?\d\d))|(?<=\p{L}{3})(?=\p{Sc}\d)/u;
-const DIGIT_LOOKALIKES: Record<string, string> = {
-  O: '0',
-  o: '0',
-  l: '1',
-  I: '1',
-};
+  /(\.{2,}|[…·]+|_+|-{2,}|\||(?<=\d[\dk€])\/(?!20\d\d$)(?=\p{Sc}?\d+(?![\d\p{L}])|\d+k)|(?<=\d\d|\dk)[-–](?=\p{Sc}?\d+(?:[.,]\d\d|k)))|(?<=\p{L}{3}[-:.)]?|\d\d)(?=[$£]\d)|(?<=\p{Ll}{3}\.?)(?=\d+[.,]\d\d$)/u;
+/** What a split leaves in place of a dot leader. */
+export const LEADER = '…';
+const LEADER_PATTERN = /^(?:[.…·_~]+|-{2,})$/;
+const MIN_SPACED_LETTERS = 4;
 
 function splitWord(word: WordBox): WordBox[] {
-  const characterWidth = (word.right - word.left) / word.text.length;
   const parts = word.text.split(WORD_BOUNDARY).filter(Boolean);
-  return parts.map((text, index) => {
-    const start = parts.slice(0, index).join('').length;
+  if (parts.length === 1) return [word];
+  const getWidth = (text: string) =>
+    text.length * (LEADER_PATTERN.test(text) ? 0.5 : 1);
+  const unit =
+    (word.right - word.left) /
+    parts.reduce((sum, text) => sum + getWidth(text), 0);
+  let start = 0;
+  let right = word.left;
+  return parts.map(text => {
+    start += text.length;
+    right += unit * getWidth(text);
     return {
       ...word,
       text,
-      left: word.left + start * characterWidth,
-      right: word.left + (start + text.length) * characterWidth,
+      left: right - unit * getWidth(text),
+      right,
       characterConfidences: word.characterConfidences.slice(
+        start - text.length,
         start,
-        start + text.length,
       ),
-      glyphCount: parts.length === 1 ? word.glyphCount : text.length,
+      glyphCount: text.length,
+      otherReadings: [],
     };
   });
 }
 
-/** Corrects `1O.5O` to `10.50`, and `ll` to `11` after a bar. */
-function restoreDigits(word: WordBox, previous: WordBox | undefined): WordBox {
-  const isNumber =
-    /^\p{Sc}?[\dOolI.,]+$/u.test(word.text) &&
-    (/\d/.test(word.text) || previous?.text === '|') &&
-    // "0,5l" is half a litre.
-    !/\dl$/.test(word.text);
-  return isNumber
-    ? {
-        ...word,
-        text: word.text.replace(
-          /[OolI]/g,
-          letter => DIGIT_LOOKALIKES[letter] ?? letter,
-        ),
-      }
-    : word;
+function joinWords(first: WordBox, joiner: string, second: WordBox): WordBox {
+  const main = /\d/.test(first.text) ? first : second;
+  return {
+    ...main,
+    left: first.left,
+    right: second.right,
+    text: first.text + joiner + second.text,
+    characterConfidences: [
+      ...first.characterConfidences,
+      ...Array.from(joiner, () => 100),
+      ...second.characterConfidences,
+    ],
+    glyphCount: first.glyphCount + second.glyphCount,
+    otherReadings: main.otherReadings.map(text =>
+      main === first ? text + joiner + second.text : first.text + joiner + text,
+    ),
+  };
+}
+
+function isRaised(word: WordBox, previous: WordBox): boolean {
+  return (
+    word.height < 0.8 * previous.height &&
+    previous.baseline - word.baseline > 0.2 * previous.height
+  );
+}
+
+function areRaisedCents(whole: WordBox, cents: WordBox): boolean {
+  return (
+    /(?:^|\p{Sc})\d{1,3}[.,]?$/u.test(whole.text) &&
+    /^[.,]?[\doO]{2}\p{Sc}?$/u.test(cents.text) &&
+    Math.abs(cents.left - whole.right) < 0.7 * whole.height &&
+    whole.baseline - cents.baseline < 0.8 * whole.height &&
+    isRaised(cents, whole)
+  );
 }
 
 /** Returns the text that joins two words that are one price, or null if they are separate. */
-function getJoiner(
-  first: WordBox,
-  second: WordBox,
-  isWholeLine: boolean,
-): string | null {
-  // The models have no rupee sign, and read it as any one character.
-  const isMisreadSign =
-    isWholeLine && first.text.length === 1 && first.confidence < 70;
+function getJoiner(first: WordBox, second: WordBox, next?: WordBox) {
+  const gap = getGap(first, second);
+  if (isCurrencySign(first.text) && /^\d/.test(second.text)) return '';
+  if (areRaisedCents(first, second))
+    return /[.,]/.test(first.text + second.text) ? '' : '.';
+  if (!/\d[.,]?-?$/.test(first.text)) return null;
+  // In "12 $ 14" the sign belongs to 14, and in "12 € 14 €" each number has its own.
+  const isSignOfNext =
+    next &&
+    /^\d/.test(next.text) &&
+    next.left - second.right < second.left - first.right;
   if (
-    (SIGN_PATTERN.test(first.text) || isMisreadSign) &&
-    /^\d/.test(second.text)
+    /^(?:k|K|rb|\/-?|,-)$/.test(second.text) ||
+    (isCurrencySign(second.text) &&
+      !/\p{Sc}/u.test(first.text) &&
+      !isSignOfNext)
+  ) {
+    return '';
+  }
+  if (gap > 0.7) return null;
+  if (
+    /^\p{Sc}?\d+[.,]$/u.test(first.text) &&
+    /^\d\d\p{Sc}?$/u.test(second.text)
   )
     return '';
-  if (
-    /\d$/.test(first.text) &&
-    !/\p{Sc}/u.test(first.text) &&
-    /^(€|k|K|\/-?)$/.test(second.text)
-  )
-    return '';
-  if (second.left - first.right > 0.7 * first.height) return null;
-  if (/\d[.,]$/.test(first.text) && /^\d\d$/.test(second.text)) return '';
-  if (!/^\p{Sc}?\d{1,3}$/u.test(first.text)) return null;
-  if (/^(000|500)$/.test(second.text)) return '';
-  const isRaisedCents =
-    /^\d\d$/.test(second.text) && second.strokeWidth < 0.8 * first.strokeWidth;
-  return isRaisedCents ? '.' : null;
+  const isThousandsGroup =
+    /^\p{Sc}?\d{1,3}$/u.test(first.text) &&
+    /^(?:[05OoS][0Oo]{2}|\d[\dO][0O](?=\D{2}))(?![\d.,])/.test(second.text) &&
+    isPriceWord({ ...second, text: first.text + second.text });
+  return isThousandsGroup ? '' : null;
 }
 
-/** Splits and joins the words of one line so that each price is exactly one word. */
-export function normalizeWords(line: WordBox[]): WordBox[] {
-  const parts = line
-    .flatMap(splitWord)
-    .map((word, index, words) => restoreDigits(word, words[index - 1]));
+/** Joins the letters of a heading that is printed with a space after each. */
+function joinSpacedLetters(words: WordBox[]): WordBox[] {
+  const letterCount = words.filter(({ text }) => /^\p{L}$/u.test(text)).length;
+  if (letterCount < Math.max(MIN_SPACED_LETTERS, 0.7 * words.length))
+    return words;
+  const gaps = words.map(
+    (word, index) => word.left - (words[index - 1]?.right ?? -Infinity),
+  );
+  const maxGap = 1.5 * (gaps.toSorted((a, b) => a - b)[gaps.length >> 1] ?? 0);
+  return words.reduce<WordBox[]>((joined, word, index) => {
+    const previous = joined.at(-1);
+    return previous &&
+      (gaps[index] ?? 0) <= maxGap &&
+      /^\p{L}+$/u.test(word.text)
+      ? joined.with(-1, joinWords(previous, '', word))
+      : [...joined, word];
+  }, []);
+}
+
+function normalizeLine(line: WordBox[]): WordBox[] {
+  const parts = joinSpacedLetters(line).flatMap(splitWord);
   const words: WordBox[] = [];
-  for (const word of parts) {
+  parts.forEach((word, index) => {
     const previous = words.at(-1);
     const joiner = previous
-      ? getJoiner(previous, word, parts.length === 2)
+      ? getJoiner(previous, word, parts[index + 1])
       : null;
-    if (!previous || joiner === null) {
+    if (previous && joiner !== null) {
+      words[words.length - 1] = joinWords(previous, joiner, {
+        ...word,
+        text: word.text.replace(/^[oO]{2}$/, '00'),
+      });
+    } else if (LEADER_PATTERN.test(word.text)) {
+      if (previous?.text !== LEADER) words.push({ ...word, text: LEADER });
+    } else if (!previous || !isRaised(word, previous)) {
+      // Other raised text is allergen codes and footnote marks.
       words.push(word);
-      continue;
     }
-    const previousText =
-      /^\d$/.test(previous.text) && previous.confidence < 70 && joiner === ''
-        ? '?'
-        : previous.text;
-    words[words.length - 1] = {
-      ...word,
-      text: previousText + joiner + word.text,
-      left: previous.left,
-      height: Math.max(previous.height, word.height),
-      characterConfidences: [
-        ...previous.characterConfidences,
-        ...(joiner ? [100] : []),
-        ...word.characterConfidences,
-      ],
-      glyphCount: previous.glyphCount + word.glyphCount,
-    };
-  }
+  });
   return words;
+}
+
+/** Moves raised cents and detached currency signs, which are lines of their own, to their number's line. */
+function attachPriceParts(textLines: TextLine[]): WordBox[][] {
+  const lines = textLines.map(({ words }) => [...words]);
+  for (const part of lines) {
+    const [word] = part;
+    if (!word || part.length > 1 || word.text.length > 4) continue;
+    const isSign = isCurrencySign(word.text);
+    const owner = lines.find(line => {
+      const [first, last] = [line[0], line.at(-1)];
+      if (line === part || !first || !last) return false;
+      return isSign
+        ? line.length === 1 &&
+            /^\d[\d.,]*$/.test(first.text) &&
+            Math.abs(first.baseline - word.baseline) < 0.5 * first.height &&
+            getGap(getEnclosingSpan(line), word) < 3
+        : areRaisedCents(last, word);
+    });
+    owner?.push(...part.splice(0));
+    owner?.sort((a, b) => a.left - b.left);
+  }
+  return lines;
+}
+
+/** Splits and joins the words of each line so that each price and each dot leader is exactly one word. */
+export function normalizeLines(textLines: TextLine[]): WordBox[][] {
+  return attachPriceParts(textLines)
+    .map(normalizeLine)
+    .filter(line => line.length > 0);
 }

@@ -1,161 +1,188 @@
 import type { WordBox } from '../../../integrations/ocr/index.js';
-import { getMedian } from '../../../integrations/ocr/statistics.js';
-import { getEnclosingSpan, getShare, type Span } from './geometry.js';
+import { isConnector, isSizeName } from '../vocabulary.js';
+import { findBest, getEnclosingSpan, getGap, type Span } from './geometry.js';
+import { LEADER } from './normalize-words.js';
 import { isSeparator, type PriceToken } from './price-tokens.js';
-import { isConnector, isSizeName } from './vocabulary.js';
-
-export interface TextStyle {
-  height: number;
-  strokeWidth: number;
-  isUpperCase: boolean;
-}
+import { getProminence, getStyle, type TextStyle } from './text-style.js';
 
 /** A run of words between prices: a name, a description, a heading or a size. */
 export interface Phrase extends Span, TextStyle {
   /** The words before any description that follows on the same line. The style is theirs. */
+  words: WordBox[];
   text: string;
-  confidence: number;
-  /** The price that directly follows on the same line. */
-  inlinePrice: PriceToken | undefined;
+  /** The words of that description. */
+  descriptionWords: WordBox[];
+  /** Whether a dash stood before the words, as it does before a variant of the dish above. */
+  hasDash: boolean;
 }
 
 const MIN_CONFIDENCE = 45;
-const MIN_LONG_PHRASE_CONFIDENCE = 20;
+const MIN_LONG_PHRASE_CONFIDENCE = 15;
+const MIN_EDGE_WORD_CONFIDENCE = 60;
+const MAX_SIZE_WORDS = 2;
+/** Text beside a price that names nothing: "each", "or 3 for", "/plate". */
+const LINK_PATTERN =
+  /^(?:(?:ea\.?|each) )?(?:or|ou|oder)(?: \d.{0,8})?$|^(?:ea\.?|each|\/\S*)$/i;
 
-const joinText = (words: WordBox[]) => words.map(word => word.text).join(' ');
+export const joinText = (words: WordBox[]) =>
+  words.map(word => word.text).join(' ');
+/** A number alone is no size here, since it may be anything that was misread. */
+export const isSize = (text: string) =>
+  isSizeName(text) && /[\p{L}"”½]/u.test(text);
 const countLetters = (text: string) => text.match(/\p{L}/gu)?.length ?? 0;
 
-function getStyle(words: WordBox[]): TextStyle {
-  const letters = joinText(words).match(/\p{L}/gu) ?? [];
-  return {
-    height: getEnclosingSpan(words).height,
-    strokeWidth: getMedian(
-      words.flatMap(word => Array.from(word.text, () => word.strokeWidth)),
-    ),
-    isUpperCase: getShare(letters, letter => /\p{Lu}/u.test(letter)) > 0.7,
-  };
-}
-
-/** Whether `a` is larger, bolder or in capitals where `b` is not. */
-export function isMoreProminent(a: TextStyle, b: TextStyle): boolean {
-  if (b.height > 1.2 * a.height) return false;
-  return (
-    a.height > 1.2 * b.height ||
-    a.strokeWidth > 1.22 * b.strokeWidth ||
-    (a.isUpperCase && !b.isUpperCase)
+export function getMeanConfidence(words: WordBox[]): number {
+  const total = words.reduce(
+    (sum, word) => sum + word.confidence * (word.text.length + 1),
+    0,
   );
+  return total / (joinText(words).length + 1);
 }
 
-/** Whether `text` reads like a description rather than a name. */
-export function isSentence(text: string): boolean {
-  const wordCount = text.split(' ').length;
-  const commaCount = text.match(/[,.;] /g)?.length ?? 0;
-  return (
-    /^[\p{Ll}(]/u.test(text) ||
-    wordCount >= 8 ||
-    commaCount >= 2 ||
-    (text.includes(', ') && wordCount >= 5)
+/** Scores the split of a line into a name and its description. From 1, the split is made. */
+function scoreSplit(name: WordBox[], rest: WordBox[]): number {
+  const [first] = rest;
+  const nameText = joinText(name);
+  const restText = joinText(rest);
+  if (!first || !/\p{L}{3}/u.test(nameText) || countLetters(restText) < 4)
+    return 0;
+  const nameStyle = getStyle(name);
+  // The first words show whether the change of style is here or further on.
+  const change = Math.min(
+    getProminence(nameStyle, getStyle(rest)),
+    getProminence(getStyle(name.slice(-2)), getStyle(rest.slice(0, 2))) + 0.2,
   );
-}
-
-/** Drops the description from "Name - description", or from a name followed by lighter type. */
-function removeDescription(words: WordBox[]): WordBox[] {
-  const descriptionIndex = words.findIndex((word, index) => {
-    const name = words.slice(0, index);
-    const rest = words.slice(index);
-    if (countLetters(joinText(name)) < 3 || countLetters(joinText(rest)) < 10)
-      return false;
-    if (
-      rest.length >= 4 &&
-      (isSeparator(word) || name.at(-1)?.text.endsWith(':'))
-    )
-      return true;
-    const nameStyle = getStyle(name);
-    const restStyle = getStyle(rest);
-    const isLighter = (style: TextStyle) =>
-      style.strokeWidth < 0.8 * nameStyle.strokeWidth;
-    const isSmaller =
-      restStyle.height < 0.9 * nameStyle.height ||
-      restStyle.strokeWidth < 0.88 * nameStyle.strokeWidth;
-    const endsTitleCase =
+  const localChange = getProminence(
+    getStyle(name.slice(-1)),
+    getStyle([first]),
+  );
+  const isList = rest.length >= 3 && restText.includes(', ');
+  const clues: [boolean, number][] = [
+    [
+      isSeparator(first) || /[:=]$/.test(nameText),
+      first.text !== '/' &&
+      ((rest.length >= 6 && restText.length > 28) || isList)
+        ? 1
+        : 0.2,
+    ],
+    [first.text === LEADER, 1],
+    [restText.startsWith('('), restText.includes(')') ? 0.25 : 1],
+    [
       /^\p{Lu}/u.test(name.at(-1)?.text ?? '') &&
-      !/ \p{Lu}/u.test(` ${joinText(rest)}`);
-    const endsUpperCase =
-      nameStyle.isUpperCase &&
-      !restStyle.isUpperCase &&
-      /\p{Ll}{2}/u.test(word.text);
-    return (
-      (isLighter(getStyle([word])) && isLighter(restStyle)) ||
-      (rest.length >= 3 &&
-        (endsUpperCase ||
-          (endsTitleCase && isSmaller && !isConnector(word.text))))
-    );
-  });
-  return descriptionIndex === -1 ? words : words.slice(0, descriptionIndex);
+        !/(^| )\p{Lu}/u.test(restText) &&
+        rest.length >= 3,
+      0.3,
+    ],
+    [isList && !nameText.includes(','), 0.15],
+    [countLetters(restText) < 10, -0.4],
+    [
+      name.length === 1 && nameText.length < 9 && !/^[(,:]/.test(restText),
+      -0.25,
+    ],
+    [first.text === '/', -0.5],
+    [/\([^)]*$/.test(nameText), -1],
+    [isConnector(name.at(-1)?.text ?? ''), -0.7],
+  ];
+  return clues.reduce(
+    (score, [applies, weight]) => (applies ? score + weight : score),
+    0.75 * Math.max(0, Math.min(change, 2.5)) +
+      0.15 * Math.min(localChange - change, 1),
+  );
+}
+
+function findDescriptionIndex(words: WordBox[]): number {
+  const splits = words.map((_, index) => ({
+    index,
+    score:
+      index === 0 ? 0 : scoreSplit(words.slice(0, index), words.slice(index)),
+  }));
+  const best = findBest(splits, ({ score }) => score);
+  return best && best.score >= 1 ? best.index : words.length;
 }
 
 /** Bullets, icons and leader dots are read as stray characters at either end of a name. */
 function trimNoise(words: WordBox[]): WordBox[] {
-  const isContent = ({ text, confidence }: WordBox) =>
-    countLetters(text) >= 3 || (confidence >= 60 && /[\p{L}\d&]/u.test(text));
-  const contentIndexes = words.flatMap((word, index) =>
-    isContent(word) ? index : [],
-  );
+  const { height } = getStyle(words);
+  const isContent = (word: WordBox) =>
+    (countLetters(word.text) >= 3 &&
+      (word.confidence >= MIN_EDGE_WORD_CONFIDENCE ||
+        (word.height > 0.55 * height && !/(.)\1\1/.test(word.text)))) ||
+    (word.confidence >= MIN_EDGE_WORD_CONFIDENCE &&
+      /[\p{L}\p{N}&+()]/u.test(word.text)) ||
+    /\d[\p{L}.)"”]/u.test(word.text);
   return words.slice(
-    contentIndexes[0] ?? words.length,
-    (contentIndexes.at(-1) ?? 0) + 1,
+    Math.max(0, words.findIndex(isContent)),
+    words.findLastIndex(isContent) + 1,
   );
 }
 
-function createPhrase(
-  run: WordBox[],
-  inlinePrice: PriceToken | undefined,
-): Phrase[] {
-  const allWords = trimNoise(run);
-  const words = removeDescription(allWords);
+/** A weight in small type after a name is no part of it, and is seldom read right. */
+function removePortion(words: WordBox[]): WordBox[] {
+  const { height } = getStyle(words.slice(0, 2));
+  const index = words.findIndex(
+    word => word.height < 0.78 * height && /\d/.test(word.text),
+  );
+  return index >= Math.max(1, words.length - 2) ? words.slice(0, index) : words;
+}
+
+function createPhrase(run: WordBox[]): Phrase[] {
+  const allWords = trimNoise(removePortion(run));
+  if (allWords.length === 0) return [];
+  const descriptionIndex = findDescriptionIndex(allWords);
+  const words = trimNoise(allWords.slice(0, descriptionIndex));
   const text = joinText(words);
-  const confidence =
-    words.reduce(
-      (sum, word) => sum + word.confidence * (word.text.length + 1),
-      0,
-    ) /
-    (text.length + 1);
+  const confidence = getMeanConfidence(words);
   const isLegible =
     (countLetters(text) >= 3 && confidence >= MIN_CONFIDENCE) ||
     (countLetters(text) >= 7 && confidence >= MIN_LONG_PHRASE_CONFIDENCE) ||
-    isSizeName(text);
-  return isLegible
-    ? [
-        {
-          ...getEnclosingSpan(allWords),
-          ...getStyle(words),
-          text,
-          confidence,
-          inlinePrice,
-        },
-      ]
-    : [];
+    isSize(text);
+  if (!isLegible || LINK_PATTERN.test(text)) return [];
+  return [
+    {
+      ...getEnclosingSpan(allWords),
+      ...getStyle(words),
+      words,
+      text,
+      descriptionWords: allWords.slice(descriptionIndex),
+      hasDash: /^[-–]/.test(run[0]?.text ?? ''),
+    },
+  ];
 }
 
-/** Splits one line into phrases at its `prices`. */
+/** In "Margherita Small 8 Large 12" and "Margherita … Small 8", "Small" labels the price. */
+function splitOffSize(run: WordBox[], hasSeveralPrices: boolean): WordBox[][] {
+  const end = run.findLastIndex(word => !isSeparator(word)) + 1;
+  for (let start = Math.max(1, end - MAX_SIZE_WORDS); start < end; start++) {
+    const [previous, first] = [run[start - 1], run[start]];
+    const isApart =
+      previous &&
+      first &&
+      (previous.text === LEADER || getGap(previous, first) > 1);
+    if (
+      (hasSeveralPrices || isApart) &&
+      isSizeName(joinText(run.slice(start, end))) &&
+      !isSizeName(joinText(run))
+    )
+      return [run.slice(0, start), run.slice(start)];
+  }
+  return [run];
+}
+
+/** Splits one line into phrases at its prices. */
 export function splitIntoPhrases(
   line: WordBox[],
   prices: PriceToken[],
 ): Phrase[] {
-  const linePrices = prices.filter(price => line.includes(price.word));
-  let startIndex = 0;
-  const pricedPhrases = linePrices.flatMap(price => {
-    const run = line.slice(startIndex, line.indexOf(price.word));
-    startIndex += run.length + 1;
-    // In "Margherita Small 8 Large 12", "Small" labels the price and is no part of the name.
-    const endsWithSize =
-      linePrices.length > 1 && isSizeName(run.at(-1)?.text ?? '');
-    return endsWithSize
-      ? [
-          ...createPhrase(run.slice(0, -1), undefined),
-          ...createPhrase(run.slice(-1), price),
-        ]
-      : createPhrase(run, price);
+  const priceIndexes = line.flatMap((word, index) =>
+    prices.some(price => price.word === word) ? index : [],
+  );
+  return [...priceIndexes, line.length].flatMap((end, runIndex) => {
+    const run = line.slice((priceIndexes[runIndex - 1] ?? -1) + 1, end);
+    const nextRun = line.slice(end + 1, priceIndexes[runIndex + 1] ?? end);
+    const runs =
+      end < line.length
+        ? splitOffSize(run, isSizeName(joinText(nextRun)))
+        : [run];
+    return runs.flatMap(createPhrase);
   });
-  return [...pricedPhrases, ...createPhrase(line.slice(startIndex), undefined)];
 }

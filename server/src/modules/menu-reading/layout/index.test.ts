@@ -3,13 +3,27 @@ import { describe, expect, it } from 'vitest';
 import { parsePrice } from '../../../domain/parse-price.js';
 import { createTextLines } from '../../../test/menu-page.js';
 import { dishNameSchema } from '../../prices/schemas.js';
-import { pairMenuLines } from './index.js';
+import { buildMenuLines } from '../build-menu-lines.js';
+import { readLayout } from './index.js';
 
-const USD = { currency: 'USD', currencyDigits: 2, maxPrice: '10000' };
-const IDR = { currency: 'IDR', currencyDigits: 0, maxPrice: '10000000' };
+const USD = {
+  countryCode: 'US',
+  currency: 'USD',
+  currencyDigits: 2,
+  maxPrice: '10000',
+};
+const IDR = {
+  countryCode: 'ID',
+  currency: 'IDR',
+  currencyDigits: 0,
+  maxPrice: '10000000',
+};
 
 function readLines(drawing: string, rules = USD) {
-  return pairMenuLines(createTextLines(drawing), rules);
+  const items = readLayout(createTextLines(drawing), rules).map(
+    ({ item }) => item,
+  );
+  return buildMenuLines(items, rules);
 }
 
 function readPairs(drawing: string, rules = USD) {
@@ -31,15 +45,59 @@ describe('layout', () => {
     ]);
   });
 
-  it('follows the rows of a skewed page', () => {
-    const drawing = `
-      Chile relleno                              8.50
-      Carne asada                               12.00`;
-    const lines = pairMenuLines(createTextLines(drawing, 0.08), USD);
-    expect(lines).toMatchObject([
-      { dish: 'Chile relleno', price: '8.50' },
-      { dish: 'Carne asada', price: '12.00' },
+  it('pairs a column of prices that is printed most of a row too low', () => {
+    const lines = createTextLines(`
+      Tacos      4.50
+      Migas      7.25
+      Pozole     9.00
+      Torta      8.00
+      Tamales    6.00`);
+    for (const word of lines.flatMap(line => line.words)) {
+      if (/\d/.test(word.text)) word.baseline += 22;
+    }
+
+    expect(readLayout(lines, USD).slice(0, 2)).toMatchObject([
+      { item: { name: 'Tacos', prices: [{ amount: '4.50' }] } },
+      { item: { name: 'Migas', prices: [{ amount: '7.25' }] } },
     ]);
+  });
+
+  it('reads a grid whose prices are above their pictures and names', () => {
+    const pairs = readPairs(`
+      12.90                11.90
+
+
+
+      Crispy duck          Fried noodles
+
+      13.90                10.90
+
+
+
+      Salmon curry         Chicken satay`);
+    expect(pairs).toEqual([
+      'Crispy duck = 12.9',
+      'Salmon curry = 13.9',
+      'Fried noodles = 11.9',
+      'Chicken satay = 10.9',
+    ]);
+  });
+
+  it('reads two columns whose prices are to the left of their dishes', () => {
+    const pairs = readPairs(`
+      $4   Tacos          $7   Migas
+      $5   Torta          $9   Pozole`);
+    expect(pairs).toEqual([
+      'Tacos = 4',
+      'Torta = 5',
+      'Migas = 7',
+      'Pozole = 9',
+    ]);
+  });
+
+  it('returns nothing for a page of unpriced dishes that mentions one price', () => {
+    const dishes = Array.from({ length: 40 }, () => 'Fried chicken').join('\n');
+    expect(readPairs(`${dishes}\nDipping sauces $.35`)).toEqual([]);
   });
 
   it('removes dot leaders', () => {
@@ -49,9 +107,9 @@ describe('layout', () => {
   });
 
   it('reads several dishes on one line', () => {
-    expect(readPairs('Add bacon | 2 Add avocado | 3')).toEqual([
-      'Add bacon = 2',
-      'Add avocado = 3',
+    expect(readPairs('Chicken | 7 Shrimp | 10')).toEqual([
+      'Chicken = 7',
+      'Shrimp = 10',
     ]);
   });
 
@@ -108,6 +166,49 @@ describe('names', () => {
     ]);
   });
 
+  it.each([
+    '~Add bacon $2',
+    '~with fries, add $1.50',
+    '~Avocado +$2',
+    '~Sweet fries $1.50 extra',
+  ])('ignores the add-on note "%s"', note => {
+    expect(readPairs(`Cheeseburger            $9.00\n${note}`)).toEqual([
+      'Cheeseburger = 9',
+    ]);
+  });
+
+  it('does not join a dish whose price is missing to the next', () => {
+    const pairs = readPairs(`
+      Chicken mole poblano      12.00
+      Tacos
+      Migas                      7.25`);
+    expect(pairs).toEqual(['Chicken mole poblano = 12', 'Migas = 7.25']);
+  });
+
+  it('names an indented variant after its dish', () => {
+    const pairs = readPairs(`
+      Garlic bread        3.00
+        With cheese       3.95`);
+    expect(pairs).toEqual([
+      'Garlic bread = 3',
+      'Garlic bread With cheese = 3.95',
+    ]);
+  });
+
+  it('keeps a volume out of the prices', () => {
+    const pairs = readPairs(`
+      Pils 0,33 l          3,50
+      Water 0,50           2,00`);
+    expect(pairs).toEqual(['Pils 0,33 l = 3.5', 'Water 0,50 = 2']);
+  });
+
+  it('keeps allergen codes out of the prices', () => {
+    const pairs = readPairs(`
+      Goulash          5,50 €     (1,3,7)
+      Dumplings        6,50 €     (1,7)`);
+    expect(pairs).toEqual(['Goulash = 5.5', 'Dumplings = 6.5']);
+  });
+
   it('removes item numbers', () => {
     const pairs = readPairs(`
       12. Beef pho     11.00
@@ -152,6 +253,14 @@ describe('sizes', () => {
     ]);
   });
 
+  it('gives no size to a lone price under a column heading', () => {
+    const pairs = readPairs(`
+                     Small    Large
+      Margherita      8.00    12.00
+      Calzone                 14.00`);
+    expect(pairs).toContain('Calzone = 14');
+  });
+
   it('numbers sizes that have no heading', () => {
     expect(readPairs('Dal makhani     120/200')).toEqual([
       'Dal makhani (Size 1) = 120',
@@ -177,6 +286,10 @@ describe('prices', () => {
     ['120/-', 120, USD],
     ['Rs. 1,200', 1200, USD],
     ['$1O.5O', 10.5, USD],
+    ['$.50', 0.5, USD],
+    ['75¢', 0.75, USD],
+    ['12 euros', 12, USD],
+    ['6 500 FCFA', 6500, USD],
     ['25k', 25_000, IDR],
     ['Rp 25.000', 25_000, IDR],
     ['25', 25_000, IDR],
@@ -198,12 +311,12 @@ describe('prices', () => {
     ]);
   });
 
-  it('restores a lost decimal point, and flags the price', () => {
+  it('restores a lost decimal point', () => {
     const lines = readLines(`
       Risotto      1200
       Gnocchi     13,00
       Ravioli     11,00`);
-    expect(lines[0]).toMatchObject({ price: '12.00', isLowConfidence: true });
+    expect(lines[0]).toMatchObject({ price: '12.00' });
   });
 
   it('flags a price with an unclear digit', () => {
@@ -221,7 +334,7 @@ describe('prices', () => {
     expect(lines.map(line => line.isLowConfidence)).toEqual([true, true, true]);
   });
 
-  it('flags a size that is far from the other size, although cheap extras resemble it', () => {
+  it('flags sizes whose prices are far apart, although cheap extras resemble it', () => {
     const lines = readLines(`
                      Small    Large
       Margherita      60       70
@@ -229,7 +342,8 @@ describe('prices', () => {
       Berinjela       64        4
       Olives           5
       Basil            4`);
-    expect(lines.filter(line => line.isOutlier)).toMatchObject([
+    expect(lines.filter(line => line.isLowConfidence)).toMatchObject([
+      { dish: 'Berinjela (Small)' },
       { dish: 'Berinjela (Large)' },
     ]);
   });
@@ -246,20 +360,38 @@ describe('prices', () => {
   });
 });
 
-describe('drinks and sides', () => {
-  it('presets them from the section heading', () => {
+describe('sections', () => {
+  it('takes each section from the heading above its own column', () => {
     const lines = readLines(`
-      #Mains
-      Pozole       9.00
-      #Drinks
-      Jamaica      3.00`);
-    expect(lines.map(line => line.isSideOrDrink)).toEqual([false, true]);
+      #Antojitos            #Caldos
+      Tacos      4.50       Pozole     9.00
+      #Postres              Menudo     8.00
+      Flan       4.00       Birria     9.50`);
+    expect(
+      Object.fromEntries(lines.map(line => [line.dish, line.section])),
+    ).toEqual({
+      Tacos: 'Antojitos',
+      Flan: 'Postres',
+      Pozole: 'Caldos',
+      Menudo: 'Caldos',
+      Birria: 'Caldos',
+    });
   });
 
-  it('presets them from the name', () => {
-    expect(readLines('Mango lassi     4.00')).toMatchObject([
-      { isSideOrDrink: true },
-    ]);
+  it('applies a centred heading to both columns below it', () => {
+    const lines = readLines(`
+                      #Lunch
+      Tacos    4.50              Pozole   9.00`);
+    expect(lines.map(line => line.section)).toEqual(['Lunch', 'Lunch']);
+  });
+
+  it('gives the price of a heading to each dish below it', () => {
+    const pairs = readPairs(`
+      #Sides $4
+      Fries
+      Coleslaw
+      Baked beans`);
+    expect(pairs).toEqual(['Fries = 4', 'Coleslaw = 4', 'Baked beans = 4']);
   });
 });
 
