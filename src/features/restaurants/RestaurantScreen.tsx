@@ -73,7 +73,7 @@ function UnavailableState({ restaurant }: { restaurant?: RestaurantDetail }) {
 
 export function RestaurantScreen({
   route,
-}: StaticScreenProps<{ restaurantId: string }>) {
+}: StaticScreenProps<{ restaurantId: string; mealId?: string }>) {
   const styles = useStyles();
   const query = useRestaurant(route.params.restaurantId);
   const { refreshing, onRefresh } = usePullToRefresh(query.refetch);
