@@ -1,6 +1,10 @@
+import path from 'node:path';
 import type { Client } from 'pg';
 import { expect, type Page } from '@playwright/test';
 import type { ApiDriver } from './ApiDriver';
+import type { AppDriver } from './AppDriver';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots/console');
 
 interface ConsoleFixtures {
   page: Page;
@@ -55,4 +59,26 @@ export async function submitForm(
 ) {
   await page.getByRole('button', { name: buttonName, exact: true }).click();
   await expect(page.getByRole('status')).toHaveText(expectedNotice);
+}
+
+/** Saves the page narrow and wide, and checks its width and accessibility. */
+export async function takeConsoleScreenshot(
+  { page, app }: { page: Page; app: AppDriver },
+  name: string,
+) {
+  for (const [suffix, width] of [
+    ['.small', 320],
+    ['', 1280],
+  ] as const) {
+    await page.setViewportSize({ width, height: 800 });
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${name}${suffix}.png`),
+      scale: 'css',
+    });
+    const scrollWidth = await page.evaluate(
+      () => document.documentElement.scrollWidth,
+    );
+    expect.soft(scrollWidth, `the width of ${name}`).toBe(width);
+  }
+  await app.expectAccessible(name);
 }

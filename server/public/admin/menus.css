@@ -43,12 +43,14 @@
   font-size: 15px;
 }
 .source h3 a {
+  display: flex;
+  align-items: center;
+  gap: 4px;
   text-decoration: none;
 }
 .source h3 .icon {
   width: 16px;
   height: 16px;
-  vertical-align: -2px;
 }
 .source img,
 .source-text {
@@ -252,6 +254,12 @@ progress::-moz-progress-bar {
   }
   .meal-label {
     display: none;
+  }
+}
+@media (pointer: fine) {
+  .lines label,
+  .lines input:not([type]) {
+    min-height: 36px;
   }
 }
 @media (max-width: 640px) {

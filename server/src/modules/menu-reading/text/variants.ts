@@ -36,16 +36,21 @@ function findCardEnd(
   return end;
 }
 
-function listVariantPrices(group: NamedGroup, title: Token) {
-  if (group.name === title) return group.prices;
-  const label = group.name.text;
+function listVariantPrices(tokens: Token[], group: NamedGroup, title: Token) {
+  // The first variant's price is often named by the title, and then its label is the text before it.
+  const previous = tokens[group.start - 1];
+  const hasLabel =
+    previous !== title &&
+    previous?.cell === group.tokens[0]?.cell &&
+    !group.prices[0]?.size;
+  if (group.name === title && !hasLabel) return group.prices;
+  const label = (group.name === title ? previous : group.name)?.text ?? '';
   const isVariant = countWords(label) <= MAX_VARIANT_WORDS && !isAddOn(label);
-  return isVariant
-    ? group.prices.map(({ amount, size }) => ({
-        amount,
-        size: size ? `${label} ${size}` : label,
-      }))
-    : [];
+  if (!isVariant) return group.name === title ? group.prices : [];
+  return group.prices.map(({ amount, size }) => ({
+    amount,
+    size: size ? `${label} ${size}` : label,
+  }));
 }
 
 /**
@@ -74,7 +79,9 @@ export function mergeVariants(
       members.some(group => group.name !== name) &&
       members.length <= MAX_VARIANTS;
     if (!name || !first || !isCard || isSectionName(name.text)) return;
-    const prices = members.flatMap(group => listVariantPrices(group, name));
+    const prices = members.flatMap(group =>
+      listVariantPrices(tokens, group, name),
+    );
     members.forEach(group => replacements.set(group, []));
     replacements.set(first, [
       {

@@ -36,7 +36,7 @@ export function describeReport(
     source === 'team'
       ? 'The team checked'
       : `${user?.username ?? 'A local'} paid`;
-  return `${subject} ${formatPrice(price, city)} ${formatDay(observedAt, city)}`;
+  return `${subject} ${formatPrice(price, city)}, ${formatDay(observedAt, city)}`;
 }
 
 /** The note beside a line. A warning explains why the line starts unticked. */
