@@ -101,13 +101,11 @@ test('no page is requested when robots.txt has a server error', async () => {
 });
 
 test('a redirect to a social network is not followed', async () => {
-  const fetch = vi
-    .fn()
-    .mockResolvedValue({
-      status: 301,
-      location: 'https://facebook.com/luz',
-      body: Buffer.alloc(0),
-    });
+  const fetch = vi.fn().mockResolvedValue({
+    status: 301,
+    location: 'https://facebook.com/luz',
+    body: Buffer.alloc(0),
+  });
 
   expect(
     (await crawl('https://luz.example', { webFetcher: { fetch } })).failures,

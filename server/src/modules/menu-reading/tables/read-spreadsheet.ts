@@ -9,6 +9,8 @@ import {
 import type { MenuLocale } from '../menu-item.js';
 import { findHeader, readTable } from './read-table.js';
 
+type ExcelValue = string | number | boolean | Date | null;
+
 const DELIMITERS = ['\t', ';', ',', '|'];
 const NO_HEADER_MESSAGE =
   'No header row was found. Add a row that names the columns Dish and Price. Section, Size, Vegetarian and Restaurant are optional.';
@@ -62,7 +64,7 @@ export function readCsv(text: string, locale: MenuLocale): MenuDocument {
   );
 }
 
-function formatExcelValue(value: unknown, locale: MenuLocale): string {
+function formatExcelValue(value: ExcelValue, locale: MenuLocale): string {
   if (value instanceof Date) return value.toISOString().slice(0, 10);
   // A formula can give 8.499999, which the sheet shows as 8.50.
   if (typeof value === 'number' && !Number.isInteger(value)) {
