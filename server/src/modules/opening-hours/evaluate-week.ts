@@ -25,11 +25,13 @@ export function evaluateWeek(
   const parser = new OpeningHoursParser(rules);
   // The library applies `Tu off` to the calendar day, which would cut Monday's 18:00-02:00
   // short and keep the end of Tuesday's. So it evaluates the ranges up to midnight only.
-  const sameDayParser = new OpeningHoursParser(
-    rules.replace(TIME_RANGE, (range, start: string) =>
-      getMinutesAfterMidnight(range) > 0 ? `${start}-24:00` : range,
-    ),
+  const sameDayRules = rules.replace(TIME_RANGE, (range, start: string) =>
+    getMinutesAfterMidnight(range) > 0 ? `${start}-24:00` : range,
   );
+  const hasOvernightRange = sameDayRules !== rules;
+  const sameDayParser = hasOvernightRange
+    ? new OpeningHoursParser(sameDayRules)
+    : parser;
 
   const openIntervals: WeeklyInterval[] = [];
   const unknownIntervals: WeeklyInterval[] = [];
@@ -51,7 +53,7 @@ export function evaluateWeek(
     }
 
     const lastMinute = new Date(nextDay.getTime() - 60_000);
-    if (sameDayParser.getState(lastMinute)) {
+    if (hasOvernightRange && sameDayParser.getState(lastMinute)) {
       const ruleIndex = sameDayParser.getMatchingRule(lastMinute);
       const rule = parser.prettifyValue({ rule_index: ruleIndex });
       const nextMidnight = getMidnightMinute(nextDay);

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../domain/search-text.js';
-import type { Category } from '../../models/restaurant.js';
+import { CATEGORIES, type Category } from '../../models/restaurant.js';
 import type { DietDetails } from './diets.js';
 import type { Tags } from './osm-file.js';
 
@@ -78,8 +78,11 @@ export function readCategories(
   if (diets.includes('vegetarian')) {
     categories.add('vegetarian');
   }
-  categories.delete(category);
-  return { category, otherCategories: [...categories] };
+  // In the order of the console's form, so that saving it unchanged is no edit.
+  const otherCategories = CATEGORIES.filter(
+    other => other !== category && categories.has(other),
+  );
+  return { category, otherCategories };
 }
 
 /** Every value of the `cuisine` tag, in snake case. */

@@ -6,6 +6,10 @@ import { ApiError, createNotFoundError } from '../../../http/api-error.js';
 import { Identity } from '../../../models/identity.js';
 import { PriceReport } from '../../../models/price-report.js';
 import { User } from '../../../models/user.js';
+import {
+  listWhatsAppForms,
+  parsePhoneNumber,
+} from '../../../modules/phone-numbers/parse-phone-number.js';
 import { findPage, readListQuery } from '../paging.js';
 import { listUserReports } from '../prices/read-meals.js';
 import {
@@ -29,11 +33,12 @@ async function searchUsers(
   group: keyof typeof GROUPS,
   pageNumber: number,
 ) {
+  const phone = parsePhoneNumber(query);
   const identities = await Identity.findAll({
     where: {
       [Op.or]: {
         email: query.toLowerCase(),
-        phone: query.replace(/[\s().-]/g, ''),
+        phone: phone ? listWhatsAppForms(phone.number) : [],
       },
     },
   });
