@@ -48,7 +48,11 @@ test.each([
   ["keeps the team's edit", 'Cocina Chelo', { website: null }],
   ['holds a chain that was listed', 'Mission Barbeque', { status: 'pending' }],
   ["keeps the team's approval", 'Subway Deli', { status: 'active' }],
-  ["extends the team's rejection to a new site", 'Zorno', { status: 'removed' }],
+  [
+    "extends the team's rejection to a new site",
+    'Zorno',
+    { status: 'removed' },
+  ],
 ])('an import over format 1 %s', async (_description, name, attributes) => {
   expect(await Restaurant.findAll({ where: { name } })).toMatchObject([
     attributes,
