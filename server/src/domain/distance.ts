@@ -5,6 +5,8 @@ export interface Position {
 
 const EARTH_DIAMETER_METERS = 12_742_018;
 export const SAME_SITE_METERS = 100;
+/** Near me's default and largest radius. */
+export const NEARBY_RADIUS_METERS = 5_000;
 
 /** The great-circle distance, by the haversine formula. */
 export function getDistanceMeters(from: Position, to: Position): number {

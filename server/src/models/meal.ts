@@ -7,6 +7,7 @@ import {
   type NonAttribute,
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
+import type { IllustrationKind } from '../domain/illustration-kinds.js';
 import { defineIdColumn } from './columns.js';
 import { Restaurant } from './restaurant.js';
 import { User } from './user.js';
@@ -40,6 +41,7 @@ export class Meal extends Model<
   declare section: string | null;
   declare isSideOrDrink: boolean;
   declare isVegetarian: boolean;
+  declare illustration: IllustrationKind | null;
   /** Null if and only if the meal ranks. */
   declare exclusionReason: ExclusionReason | null;
   /** True if it is no longer served, or every report of it is withdrawn. */
@@ -73,6 +75,7 @@ Meal.init(
     section: DataTypes.TEXT,
     isSideOrDrink: DataTypes.BOOLEAN,
     isVegetarian: DataTypes.BOOLEAN,
+    illustration: DataTypes.TEXT,
     exclusionReason: DataTypes.TEXT,
     isHidden: DataTypes.BOOLEAN,
     currentPrice: DataTypes.DECIMAL,

@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import {
+  ILLUSTRATION_KINDS,
+  type IllustrationKind,
+} from '../../domain/illustration-kinds.js';
 import type { Viewer } from '../../http/authentication.js';
 import {
   EXCLUSION_REASONS,
@@ -16,6 +20,10 @@ const exclusionReasonSchema = z
   .enum(EXCLUSION_REASONS)
   .meta({ id: 'ExclusionReason' });
 
+const illustrationKindSchema = z
+  .enum(ILLUSTRATION_KINDS)
+  .meta({ id: 'IllustrationKind' });
+
 export const observedOnSchema = z.iso
   .date()
   .meta({ description: "The day of the report in the restaurant's city." });
@@ -30,6 +38,7 @@ export const mealSchema = z
     spottedBy: z.object({ id: z.string(), username: z.string() }).nullable(),
     isSideOrDrink: z.boolean(),
     isVegetarian: z.boolean(),
+    illustration: z.union([illustrationKindSchema, z.null()]),
     exclusionReason: z
       .union([exclusionReasonSchema, z.null()])
       .meta({ description: 'Why the dish does not rank. Null if it does.' }),
@@ -52,6 +61,8 @@ export interface MealRow {
   spottedByUsername: string | null;
   isSideOrDrink: boolean;
   isVegetarian: boolean;
+  /** Absent from a mutation result that format 1 stored. */
+  illustration?: IllustrationKind | null;
   exclusionReason: ExclusionReason | null;
   observedOn: string;
 }
@@ -76,6 +87,7 @@ export function presentMeal(row: MealRow, viewer: Viewer | null): MealResponse {
         : null,
     isSideOrDrink: row.isSideOrDrink,
     isVegetarian: row.isVegetarian,
+    illustration: row.illustration ?? null,
     exclusionReason: row.exclusionReason,
     observedOn: row.observedOn,
     observedAt: convertDayToTime(row.observedOn),

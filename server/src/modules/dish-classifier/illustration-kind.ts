@@ -1,10 +1,10 @@
+import type { IllustrationKind } from '../../domain/illustration-kinds.js';
 import {
   findMainHead,
   hasRole,
   type MenuDish,
   parseName,
 } from './parse-name.js';
-import type { IllustrationKind } from './vocabulary/categories.js';
 
 /** The picture that stands for a dish, or null if its name and section suggest none. */
 export function getIllustrationKind(

@@ -5,5 +5,4 @@ export {
 } from './classify-dishes.js';
 export { getIllustrationKind } from './illustration-kind.js';
 export { hasVegetarianEvidence } from './vegetarian-evidence.js';
-export type { IllustrationKind } from './vocabulary/categories.js';
 export { mentionsFood } from './mentions-food.js';

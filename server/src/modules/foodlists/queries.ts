@@ -7,7 +7,7 @@ import { PAGE_SIZE } from '../../http/pagination.js';
 import type { MealRow } from '../cards/meal-response.js';
 import { MEAL_COLUMNS } from '../cards/queries.js';
 import { CITY_JSON } from '../cities/queries.js';
-import { buildCheapestMealId } from '../summaries/queries.js';
+import { buildCheapestMealId } from '../summaries/meal-queries.js';
 import { buildMealVisibilityCondition } from '../visibility/queries.js';
 import type {
   FoodlistItem,

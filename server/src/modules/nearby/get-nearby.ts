@@ -1,60 +1,60 @@
-import { createFieldError, createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
+import { PAGE_SIZE } from '../../http/pagination.js';
 import { resolveCityArea } from '../cities/city-area.js';
-import { buildCityIdAt } from '../cities/position-queries.js';
-import { readPosition, type Position } from '../geo/position.js';
-import { choosePriceSteps } from './price-steps.js';
-import { findCityOverview, type CityOverview } from './queries.js';
-import { listCheapestMeals, listTopVotedRestaurants } from './rankings.js';
+import type { CityResponse } from '../cities/city-response.js';
+import { CITY_JSON } from '../cities/queries.js';
+import { readPosition } from '../geo/position.js';
+import { choosePriceSteps } from './price-spread.js';
+import {
+  buildCheapestMealsQuery,
+  buildTopVotedQuery,
+  type RankedRow,
+} from './queries/lists.js';
+import { buildJsonRows, selectInCity } from './queries/select-in-city.js';
+import { CITY_PRICE_SAMPLE } from './queries/statistics.js';
+import { listUnpricedRestaurants, presentPage } from './rankings.js';
 import type { Nearby, NearbyQuery } from './schemas.js';
 import { applyCityArea, type Scope } from './scope.js';
-import { listUnpricedRestaurants } from './unpriced.js';
 
-export async function getCityOverview(
-  cityId: string | undefined,
-  position: Position | null,
-): Promise<CityOverview> {
-  const selectedId = cityId ?? (position && buildCityIdAt(position));
-  if (!selectedId) {
-    throw createFieldError(
-      'invalid_input',
-      'cityId',
-      'is required when lat and lng are absent',
-    );
-  }
-
-  const overview = await findCityOverview(selectedId);
-  if (!overview) {
-    throw createNotFoundError('city', cityId ?? '');
-  }
-  return overview;
+interface FirstPageRows {
+  city: CityResponse;
+  samplePrices: number[];
+  meals: RankedRow[];
+  favourites: RankedRow[];
 }
 
-/** Everything on Near me's first page, so that the app needs one round trip. */
+function selectFirstPage(scope: Scope): Promise<FirstPageRows> {
+  const range = { limit: PAGE_SIZE + 1 };
+  return selectInCity<FirstPageRows>(scope, {
+    city: CITY_JSON,
+    samplePrices: CITY_PRICE_SAMPLE,
+    meals: buildJsonRows(buildCheapestMealsQuery(scope, range)),
+    favourites: buildJsonRows(buildTopVotedQuery(scope, range)),
+  });
+}
+
+/** Everything on Near me's first page. Where meals fill that page, it takes one round trip to the database. */
 export async function getNearby(
   query: NearbyQuery,
   viewer: Viewer | null,
 ): Promise<Nearby> {
   const position = readPosition(query);
-  const { city, samplePrices } = await getCityOverview(query.cityId, position);
-  let scope: Scope = { viewer, cityId: city.id, position, filters: query };
-  if (!position && samplePrices.length === 0) {
+  let scope: Scope = { viewer, cityId: query.cityId, position, filters: query };
+  let rows = await selectFirstPage(scope);
+  const { city } = rows;
+  const cityHasPrices = rows.samplePrices.length > 0;
+  scope.cityId = city.id;
+  if (!position && !cityHasPrices) {
     scope = applyCityArea(scope, await resolveCityArea(city.id));
+    rows = scope.position ? await selectFirstPage(scope) : rows;
   }
-  const areaPrices =
-    scope.cityId === city.id
-      ? samplePrices
-      : (await getCityOverview(scope.cityId, null)).samplePrices;
-  const [meals, favourites] = await Promise.all([
-    listCheapestMeals(scope),
-    listTopVotedRestaurants(scope),
-  ]);
+  const meals = presentPage(rows.meals, scope);
   return {
     city,
     meals,
-    favourites,
+    favourites: presentPage(rows.favourites, scope),
     unpriced: meals.nextCursor ? null : await listUnpricedRestaurants(scope),
-    priceSteps: choosePriceSteps(areaPrices, city.currencyDigits),
-    cityHasPrices: samplePrices.length > 0,
+    priceSteps: choosePriceSteps(rows.samplePrices, city.currencyDigits),
+    cityHasPrices,
   };
 }

@@ -1,16 +1,48 @@
+import type { z } from 'zod';
+import type { Viewer } from '../../http/authentication.js';
+import { cursorParameterSchema, type Page } from '../../http/pagination.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { queryCityArea } from '../cities/city-area.js';
 import { readPosition } from '../geo/position.js';
 import { getNearby } from './get-nearby.js';
-import { listCheapestMeals, listTopVotedRestaurants } from './rankings.js';
 import {
+  listCheapestMeals,
+  listTopVotedRestaurants,
+  listUnpricedRestaurants,
+  listUnverifiedMeals,
+} from './rankings.js';
+import {
+  areaQuerySchema,
+  categoryPageSchema,
+  cityQuerySchema,
+  filteredAreaQuerySchema,
   nearbyPageQuerySchema,
   nearbyQuerySchema,
   nearbySchema,
+  nearbyStatisticsSchema,
   summaryPageSchema,
 } from './schemas.js';
-import { applyCityArea } from './scope.js';
-import { listUnpricedRestaurants } from './unpriced.js';
+import { applyCityArea, type Scope } from './scope.js';
+import { getNearbyStatistics, listCityCategories } from './statistics.js';
+
+/** Runs `read` for the area of `query`, which for a picked suburb is its surroundings. */
+function readArea<Result>(
+  viewer: Viewer | null,
+  query: z.output<typeof filteredAreaQuerySchema>,
+  read: (scope: Scope) => Promise<Result>,
+  isEmpty: (result: Result) => boolean,
+): Promise<Result> {
+  const { cityId } = query;
+  const position = readPosition(query);
+  const scope = { viewer, cityId, position, filters: query };
+  return position
+    ? read(scope)
+    : queryCityArea(cityId, area => read(applyCityArea(scope, area)), isEmpty);
+}
+
+function isPageEmpty(page: Page<unknown>): boolean {
+  return page.items.length === 0;
+}
 
 function definePageRoute(
   path: string,
@@ -25,16 +57,13 @@ function definePageRoute(
     access: 'public',
     query: nearbyPageQuerySchema,
     response: summaryPageSchema,
-    handle({ viewer, query }) {
-      const { cityId, cursor } = query;
-      const position = readPosition(query);
-      const scope = { viewer, cityId, position, filters: query };
-      return queryCityArea(
-        cityId,
-        area => listPage(applyCityArea(scope, area), cursor),
-        page => page.items.length === 0,
-      );
-    },
+    handle: ({ viewer, query }) =>
+      readArea(
+        viewer,
+        query,
+        scope => listPage(scope, query.cursor),
+        isPageEmpty,
+      ),
   });
 }
 
@@ -51,7 +80,7 @@ export const nearbyRoutes = [
   }),
   definePageRoute(
     '/nearby/meals',
-    "List each restaurant's cheapest meal, by ascending price",
+    "List each restaurant's cheapest meal, by ascending price or distance",
     listCheapestMeals,
   ),
   definePageRoute(
@@ -61,7 +90,45 @@ export const nearbyRoutes = [
   ),
   definePageRoute(
     '/nearby/unpriced',
-    'List restaurants that have no price, nearest first',
+    'List restaurants that have no ranking meal, nearest first',
     listUnpricedRestaurants,
   ),
+  defineRoute({
+    method: 'get',
+    path: '/nearby/unverified',
+    operationId: 'listUnverifiedMeals',
+    summary: 'List the nearest prices that the user can confirm',
+    access: 'user',
+    query: areaQuerySchema.extend({ cursor: cursorParameterSchema }),
+    response: summaryPageSchema,
+    handle: ({ viewer, query }) =>
+      readArea(
+        viewer,
+        query,
+        scope => listUnverifiedMeals(scope, query.cursor),
+        isPageEmpty,
+      ),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/nearby/statistics',
+    operationId: 'getNearbyStatistics',
+    summary: 'Get the spread of prices and the counts for a set of filters',
+    access: 'public',
+    query: filteredAreaQuerySchema,
+    response: nearbyStatisticsSchema,
+    handle: ({ viewer, query }) =>
+      readArea(viewer, query, getNearbyStatistics, ({ spread }) => !spread),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/nearby/categories',
+    operationId: 'listCityCategories',
+    summary: "List a city's categories, most common first",
+    access: 'public',
+    query: cityQuerySchema,
+    response: categoryPageSchema,
+    handle: ({ viewer, query }) =>
+      readArea(viewer, query, listCityCategories, isPageEmpty),
+  }),
 ];

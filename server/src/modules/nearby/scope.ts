@@ -1,14 +1,15 @@
+import { NEARBY_RADIUS_METERS } from '../../domain/distance.js';
 import type { Viewer } from '../../http/authentication.js';
 import type { CityArea } from '../cities/city-area.js';
 import type { Position } from '../geo/position.js';
+import { MEAL_KINDS, type MealKind } from '../summaries/meal-queries.js';
 import type { NearbyFilters } from './schemas.js';
-
-export const RADIUS_METERS = 5_000;
 
 /** Whose list it is, where, and with which filters. With no position it covers the whole city. */
 export interface Scope {
   viewer: Viewer | null;
-  cityId: string;
+  /** Without it, the city is the one at `position`. */
+  cityId?: string;
   position: Position | null;
   /** Set when `position` is a picked suburb's center, and not the user's. */
   isDistanceHidden?: boolean;
@@ -30,4 +31,28 @@ export function applyCityArea(scope: Scope, area: CityArea): Scope {
 /** The position from which cards measure their distance. */
 export function getDistanceOrigin(scope: Scope): Position | null {
   return scope.isDistanceHidden ? null : scope.position;
+}
+
+export function getRadiusMeters(scope: Scope): number {
+  return (
+    (getDistanceOrigin(scope) && scope.filters.radiusMeters) ??
+    NEARBY_RADIUS_METERS
+  );
+}
+
+export function getMealKind({ filters }: Scope): MealKind {
+  if (filters.vegetarianOnly) {
+    return filters.verifiedOnly
+      ? MEAL_KINDS.verifiedVegetarian
+      : MEAL_KINDS.vegetarian;
+  }
+  return filters.verifiedOnly ? MEAL_KINDS.verified : MEAL_KINDS.any;
+}
+
+/** Whether a restaurant needs a ranking meal to pass the filters. */
+export function hasMealFilter(scope: Scope): boolean {
+  return (
+    getMealKind(scope) !== MEAL_KINDS.any ||
+    scope.filters.maxPrice !== undefined
+  );
 }

@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Viewer } from '../../http/authentication.js';
+import { buildCoverPhotoId } from '../summaries/queries.js';
 import { buildPhotoVisibilityCondition } from '../visibility/queries.js';
 import type { RestaurantPhoto } from './schemas.js';
 
@@ -14,15 +15,16 @@ export type RestaurantPhotoRow = Omit<RestaurantPhoto, 'url' | 'thumbnailUrl'>;
  */
 export function buildRestaurantPhotosArray(viewer: Viewer | null): Sql {
   const viewerId = viewer?.id ?? null;
+  const coverPhotoId = buildCoverPhotoId(viewer);
   return sql`ARRAY(
     SELECT json_build_object('id', photos.id, 'status', status, 'category', photos.category, 'createdAt', photos.created_at,
       'author', (SELECT json_build_object('id', id, 'username', username) FROM users WHERE id = user_id))
     FROM (
       SELECT * FROM photos
       WHERE restaurant_id = summaries.restaurant_id AND ${buildPhotoVisibilityCondition(viewer)}
-      ORDER BY (user_id = ${viewerId} OR id = summaries.cover_photo_id) IS TRUE DESC, status = 'rejected', created_at DESC
+      ORDER BY (user_id = ${viewerId} OR id = ${coverPhotoId}) IS TRUE DESC, status = 'rejected', created_at DESC
       LIMIT ${MAX_LISTED_PHOTOS}
     ) photos
-    ORDER BY status = 'rejected', status = 'approved', photos.id IS DISTINCT FROM summaries.cover_photo_id,
+    ORDER BY status = 'rejected', status = 'approved', photos.id IS DISTINCT FROM ${coverPhotoId},
       status = 'approved' AND photos.category = 'menu', photos.created_at DESC)`;
 }

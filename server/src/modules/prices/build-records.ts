@@ -52,6 +52,7 @@ export function buildMeal(
     label: 'spotted',
     isSideOrDrink: false,
     isVegetarian: false,
+    illustration: null,
     exclusionReason: null,
     isHidden: false,
   };

@@ -16,7 +16,7 @@ function presentRow(row: OwnReportRow, viewer: Viewer): OwnPriceReport {
     observedAt: row.reportedAt.toISOString(),
     heat: row.heat,
     meal: presentMeal(row, viewer),
-    restaurant: presentRestaurantCard(row, viewer),
+    restaurant: presentRestaurantCard(row),
     currency: row.currency,
     currencyDigits: row.currencyDigits,
   };
@@ -28,7 +28,7 @@ export async function listOwnPriceReports(
 ): Promise<Page<OwnPriceReport>> {
   const [lastReceiptOrder] = decodeCursor(cursorSchema, cursor) ?? [];
   return createPage(
-    await listOwnReportRows(viewer.id, lastReceiptOrder),
+    await listOwnReportRows(viewer, lastReceiptOrder),
     row => presentRow(row, viewer),
     row => [row.receiptOrder],
   );

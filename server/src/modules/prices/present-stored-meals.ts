@@ -22,6 +22,7 @@ export function toStoredMeal(meal: MealRecord): StoredMeal {
     spottedById: meal.spottedBy,
     isSideOrDrink: meal.isSideOrDrink,
     isVegetarian: meal.isVegetarian,
+    illustration: meal.illustration,
     exclusionReason: meal.exclusionReason,
     observedOn: meal.observedOn,
   };

@@ -13,6 +13,8 @@ import {
 } from './queries/read-meals.js';
 import type { PriceHistory, RestaurantMeal } from './schemas.js';
 
+export { buildCanConfirmCondition } from './queries/read-meals.js';
+
 /** The meals that `viewer` may see. The caller checks the restaurant. */
 export async function listRestaurantMeals(
   restaurantId: string,
@@ -56,7 +58,7 @@ export async function getPriceHistory(
   }
   return {
     meal: presentMeal(meal, viewer),
-    restaurant: presentRestaurantCard(meal, viewer),
+    restaurant: presentRestaurantCard(meal),
     city: meal.city,
     canConfirm: meal.canConfirm,
     reports: reports.map(report =>

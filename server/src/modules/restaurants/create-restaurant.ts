@@ -48,7 +48,7 @@ export async function checkRestaurantDraft(
   const duplicate = await findDuplicate(locatedDraft, viewer);
   const chain = await findChainByName(draft.name, locatedDraft.city);
   return {
-    duplicate: duplicate ? presentListItem(duplicate, viewer) : null,
+    duplicate: duplicate ? presentListItem(duplicate) : null,
     isSuspectedChain: chain !== undefined,
   };
 }
@@ -92,12 +92,12 @@ export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
       return { restaurantId: id, isDuplicate: false };
     },
   );
-  const row = await findListItemRow(restaurantId);
+  const row = await findListItemRow(restaurantId, viewer);
   if (!row) {
     throw createNotFoundError('restaurant', restaurantId);
   }
   return {
-    ...presentListItem(row, viewer),
+    ...presentListItem(row),
     isDuplicate,
     isSuspectedChain,
   };

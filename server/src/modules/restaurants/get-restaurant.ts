@@ -5,8 +5,8 @@ import {
   getMinuteOfWeek,
   getOpeningStatus,
   listDailyHours,
-} from '../opening-hours/opening-status.js';
-import { MINUTES_PER_DAY } from '../opening-hours/weekly-hours.js';
+  MINUTES_PER_DAY,
+} from '../../domain/opening-status.js';
 import {
   MAX_PHOTOS_PER_USER,
   presentRestaurantPhoto,
@@ -50,7 +50,7 @@ export async function getRestaurantDetail(
     photo => photo.author.id === viewerId && photo.status !== 'rejected',
   );
   return {
-    ...presentListItem(row, viewer),
+    ...presentListItem(row),
     removalReason: row.removalReason,
     mergedIntoId: row.mergedIntoId,
     city: row.city,

@@ -30,7 +30,7 @@ export async function searchRestaurants(
       : [];
   }
   return {
-    items: rows.map(row => presentListItem(row, scope.viewer)),
+    items: rows.map(presentListItem),
     nextCursor: null,
   };
 }
@@ -46,12 +46,11 @@ export async function listRestaurants(
     scope.viewer && offset === 0 ? findPendingRows(scope, scope.viewer.id) : [],
     findListedRows(scope, offset),
   ]);
-  const presentRow = (row: ListItemRow) => presentListItem(row, scope.viewer);
   const page = createPage(
     listedRows,
-    presentRow,
+    presentListItem,
     () => [offset + PICKER_PAGE_SIZE],
     PICKER_PAGE_SIZE,
   );
-  return { ...page, items: [...pendingRows.map(presentRow), ...page.items] };
+  return { ...page, items: [...pendingRows.map(presentListItem), ...page.items] };
 }

@@ -28,17 +28,17 @@ function buildCityCurrencyCondition(cityId: string): Sql {
 }
 
 export function findListedRows(
-  { cityId, position }: RestaurantScope,
+  { viewer, cityId, position }: RestaurantScope,
   offset: number,
 ): Promise<ListItemRow[]> {
   const page = sql`LIMIT ${PICKER_PAGE_SIZE + 1} OFFSET ${offset}`;
   if (!position) {
-    return selectRows(sql`SELECT ${buildListItemColumns(null)} FROM ${RESTAURANT_TABLES}
+    return selectRows(sql`SELECT ${buildListItemColumns(viewer)} FROM ${RESTAURANT_TABLES}
       WHERE restaurants.status = 'active' AND restaurants.city_id = ${cityId}
       ORDER BY restaurants.search_text, restaurants.id ${page}`);
   }
   // The inner limit ends the nearest-first scan, which would otherwise continue past the radius until a page is full.
-  return selectRows(sql`SELECT ${buildListItemColumns(position)}
+  return selectRows(sql`SELECT ${buildListItemColumns(viewer, position)}
     FROM (
       SELECT * FROM (
         SELECT *, position <-> ${buildPoint(position)} AS distance FROM restaurant_summaries
@@ -50,10 +50,10 @@ export function findListedRows(
 }
 
 export function findPendingRows(
-  { cityId, position }: RestaurantScope,
+  { viewer, cityId, position }: RestaurantScope,
   authorId: string,
 ): Promise<ListItemRow[]> {
-  return selectRows(sql`SELECT ${buildListItemColumns(position)} FROM ${RESTAURANT_TABLES}
+  return selectRows(sql`SELECT ${buildListItemColumns(viewer, position)} FROM ${RESTAURANT_TABLES}
     WHERE summaries.pending_author_id = ${authorId} AND ${buildCityCurrencyCondition(cityId)}
       AND (restaurants.city_id = ${cityId} OR summaries.position <-> ${buildPoint(position)} <= ${MAX_DISTANCE_METERS})
     ORDER BY restaurants.created_at DESC`);
@@ -63,7 +63,7 @@ export function findMatchingRows(
   scope: RestaurantScope,
   terms: string[],
 ): Promise<ListItemRow[]> {
-  return selectRows(sql`SELECT ${buildListItemColumns(scope.position)} FROM ${RESTAURANT_TABLES}
+  return selectRows(sql`SELECT ${buildListItemColumns(scope.viewer, scope.position)} FROM ${RESTAURANT_TABLES}
     JOIN (${buildMatchesQuery({ ...scope, terms }, 'restaurant', MAX_MATCH_COUNT)}) matches ON target_id = restaurants.id
     ORDER BY "distanceMeters", is_partial, rank, target_id`);
 }

@@ -19,14 +19,14 @@ import { buildRestaurantVisibilityCondition } from '../visibility/queries.js';
 import type { RestaurantDetail, RestaurantListItem } from './schemas.js';
 
 export type ListItemRow = RestaurantCardRow &
-  Pick<RestaurantListItem, 'address' | 'lat' | 'lng'>;
+  Pick<RestaurantListItem, 'address'>;
 
 export const RESTAURANT_TABLES = sql`restaurants
   JOIN restaurant_summaries summaries ON summaries.restaurant_id = restaurants.id`;
 
 /** The columns of a `ListItemRow`, for a query on `RESTAURANT_TABLES`. */
-export function buildListItemColumns(position: Position | null): Sql {
-  return sql`${buildRestaurantCardColumns(position)}, restaurants.address, restaurants.lat, restaurants.lng`;
+export function buildListItemColumns(viewer: Viewer | null, position: Position | null = null): Sql {
+  return sql`${buildRestaurantCardColumns(viewer, position)}, restaurants.address`;
 }
 
 export interface LocatedDraft {
@@ -45,7 +45,7 @@ export async function findDuplicate(
 ): Promise<ListItemRow | undefined> {
   const point = buildPoint(position);
   const [duplicate] = await selectRows<ListItemRow>(
-    sql`SELECT ${buildListItemColumns(position)} FROM ${RESTAURANT_TABLES}
+    sql`SELECT ${buildListItemColumns(viewer, position)} FROM ${RESTAURANT_TABLES}
       WHERE restaurants.search_text = ${normalizeSearchText(name)} AND summaries.currency = ${city.currency}
         AND restaurants.status <> 'removed' AND ${buildRestaurantVisibilityCondition(viewer.id)}
         AND (summaries.position <-> ${point} <= ${SAME_SITE_METERS}
@@ -58,9 +58,10 @@ export async function findDuplicate(
 
 export async function findListItemRow(
   restaurantId: string,
+  viewer: Viewer,
 ): Promise<ListItemRow | undefined> {
   const [row] = await selectRows<ListItemRow>(
-    sql`SELECT ${buildListItemColumns(null)} FROM ${RESTAURANT_TABLES} WHERE restaurants.id = ${restaurantId}`,
+    sql`SELECT ${buildListItemColumns(viewer)} FROM ${RESTAURANT_TABLES} WHERE restaurants.id = ${restaurantId}`,
   );
   return row;
 }
@@ -90,7 +91,7 @@ export async function findDetailRow(
 ): Promise<DetailRow | undefined> {
   const viewerId = viewer?.id ?? null;
   const [row] = await selectRows<DetailRow>(sql`
-      SELECT ${buildListItemColumns(null)}, phone, whatsapp, website, menu_url AS "menuUrl", hours,
+      SELECT ${buildListItemColumns(viewer)}, phone, whatsapp, website, menu_url AS "menuUrl", hours,
         other_names AS "otherNames", cuisines, diets, is_wholly_vegetarian AS "isWhollyVegetarian",
         removal_reason AS "removalReason", merged_into_id AS "mergedIntoId", ${CITY_JSON} AS city,
         external_place_id IS NOT NULL AS "isFromOpenStreetMap",

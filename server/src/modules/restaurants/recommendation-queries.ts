@@ -17,7 +17,7 @@ export type RecommendationRow = ListItemRow &
 
 /** One row for each restaurant that `viewer` recommended or added. */
 function buildRecommendationsQuery(viewer: Viewer): Sql {
-  return sql`SELECT ${buildListItemColumns(null)}, removal_reason AS "removalReason", merged_into_id AS "mergedIntoId",
+  return sql`SELECT ${buildListItemColumns(viewer)}, removal_reason AS "removalReason", merged_into_id AS "mergedIntoId",
       (created_by = ${viewer.id}) IS TRUE AS "isAuthor", entries.created_at AS "createdAt"
     FROM ${RESTAURANT_TABLES} JOIN (
       SELECT restaurant_id, max(created_at) AS created_at FROM (

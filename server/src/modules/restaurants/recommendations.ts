@@ -27,7 +27,7 @@ function presentRecommendation(
 ): Recommendation {
   const { removalReason, mergedIntoId, isAuthor, createdAt } = row;
   return {
-    restaurant: presentListItem(row, viewer),
+    restaurant: presentListItem(row),
     removalReason,
     mergedIntoId,
     isAuthor,

@@ -64,8 +64,6 @@ const openingHoursSchema = z
 const listItemFields = {
   ...restaurantCardSchema.shape,
   address: z.string().describe('Empty when unknown'),
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
 };
 
 const removalFields = {

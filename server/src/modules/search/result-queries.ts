@@ -8,6 +8,7 @@ import {
   type RestaurantCardRow,
 } from '../cards/restaurant-summary.js';
 import { VISIBLE_ITEMS } from '../foodlists/queries.js';
+import { buildMealCount } from '../summaries/meal-queries.js';
 import { buildMealVisibilityCondition } from '../visibility/queries.js';
 import type { SearchResults } from './schemas.js';
 import { findCategory } from './terms.js';
@@ -21,7 +22,7 @@ const MAX_LIST_COUNT = 5;
 function buildRestaurantsQuery(scope: SearchScope): Sql {
   const limit = raw(String(MAX_RESTAURANT_COUNT));
   return sql`
-    SELECT ${buildRestaurantCardColumns(null)}, summaries.meal_count AS "mealCount"
+    SELECT ${buildRestaurantCardColumns(scope.viewer)}, ${buildMealCount(scope.viewer)} AS "mealCount"
     FROM (
       SELECT target_id, bool_and(is_partial) AS is_partial, min(rank) AS rank FROM (
         (${buildMatchesQuery(scope, 'restaurant', MAX_RESTAURANT_COUNT)})
@@ -43,7 +44,7 @@ function buildRestaurantsQuery(scope: SearchScope): Sql {
 /** Cheapest first, with ranking meals before the rest. */
 function buildDishesQuery(scope: SearchScope): Sql {
   return sql`
-    SELECT ${buildRestaurantCardColumns(null)}, ${MEAL_COLUMNS}
+    SELECT ${buildRestaurantCardColumns(scope.viewer)}, ${MEAL_COLUMNS}
     FROM (${buildMatchesQuery(scope, 'dish', MAX_DISH_COUNT)}) matches
     JOIN meals ON meals.id = target_id
     JOIN restaurants ON restaurants.id = meals.restaurant_id
@@ -73,11 +74,11 @@ export async function findResults(scope: SearchScope): Promise<SearchResults> {
   });
   return {
     restaurants: restaurants.map(row => ({
-      ...presentRestaurantCard(row, scope.viewer),
+      ...presentRestaurantCard(row),
       mealCount: row.mealCount,
     })),
     dishes: dishes.map(row => ({
-      restaurant: presentRestaurantCard(row, scope.viewer),
+      restaurant: presentRestaurantCard(row),
       meal: presentMeal(row, scope.viewer),
     })),
     lists,

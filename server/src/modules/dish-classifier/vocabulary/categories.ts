@@ -1,3 +1,5 @@
+import type { IllustrationKind } from '../../../domain/illustration-kinds.js';
+
 /** What a term says about the dish that it names. */
 export type FoodRole =
   /** A meal by itself: burger, biryani. */
@@ -18,9 +20,9 @@ export type FoodRole =
   | 'dessert'
   | 'drink';
 
-export interface Food<Illustration = IllustrationKind> {
+export interface Food {
   role: FoodRole;
-  illustration: Illustration | null;
+  illustration: IllustrationKind | null;
   isMeat?: true;
   /** A dish whose bare name is also that of a side or a drink: "Noodles", "Curry", "Havana Club". */
   isAmbiguous?: true;
@@ -87,12 +89,9 @@ export const FOOD_CATEGORIES = {
   cocktail: { role: 'drink', illustration: 'cocktail' },
   softDrink: { role: 'drink', illustration: 'soft_drink' },
   drink: { role: 'drink', illustration: null },
-} as const satisfies Record<string, Food<string>>;
+} as const satisfies Record<string, Food>;
 
 export type FoodCategory = keyof typeof FOOD_CATEGORIES;
-export type IllustrationKind = NonNullable<
-  (typeof FOOD_CATEGORIES)[FoodCategory]['illustration']
->;
 
 /** Terms that name no food. */
 export type Marker =

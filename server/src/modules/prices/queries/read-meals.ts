@@ -82,7 +82,7 @@ export async function findVisibleMealRow(
   const [row] = await selectRows<
     ConfirmableMealRow & RestaurantCardRow & { city: CityResponse }
   >(sql`
-    SELECT ${MEAL_COLUMNS}, ${buildRestaurantCardColumns(null)}, ${CITY_JSON} AS city,
+    SELECT ${MEAL_COLUMNS}, ${buildRestaurantCardColumns(viewer)}, ${CITY_JSON} AS city,
       ${buildCanConfirmCondition(viewer)} AS "canConfirm"
     FROM ${MEALS_WITH_RESTAURANTS}
     WHERE meals.id = ${mealId} AND ${buildMealVisibilityCondition(viewer)}
@@ -108,12 +108,12 @@ export function listHistoryRows(mealId: string) {
 }
 
 /** One more than a page of a user's reports, newest first, from before `lastReceiptOrder`. */
-export function listOwnReportRows(userId: string, lastReceiptOrder?: string) {
+export function listOwnReportRows(viewer: Viewer, lastReceiptOrder?: string) {
   return selectRows<OwnReportRow>(sql`
     SELECT reports.id, reports.receipt_order AS "receiptOrder", reports.price, reports.source, reports.heat,
       reports.observed_at AS "reportedAt", cities.currency, cities.currency_digits AS "currencyDigits",
-      ${MEAL_COLUMNS}, ${buildRestaurantCardColumns(null)}
+      ${MEAL_COLUMNS}, ${buildRestaurantCardColumns(viewer)}
     FROM ${MEALS_WITH_RESTAURANTS} JOIN price_reports reports ON reports.meal_id = meals.id
-    WHERE reports.user_id = ${userId} ${lastReceiptOrder ? sql`AND reports.receipt_order < ${lastReceiptOrder}` : empty}
+    WHERE reports.user_id = ${viewer.id} ${lastReceiptOrder ? sql`AND reports.receipt_order < ${lastReceiptOrder}` : empty}
     ORDER BY reports.receipt_order DESC LIMIT ${PAGE_SIZE + 1}`);
 }

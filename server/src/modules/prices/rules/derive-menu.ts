@@ -3,6 +3,7 @@ import type { ExclusionReason } from '../../../models/meal.js';
 import { countWholeDays } from '../../../time.js';
 import {
   classifyDishes,
+  getIllustrationKind,
   hasVegetarianEvidence,
 } from '../../dish-classifier/index.js';
 import { groupBy } from '../../../group-by.js';
@@ -92,6 +93,7 @@ export function deriveMenu(menu: Menu, context: MenuContext, now: Date): Menu {
       label: getLabel(meal, now),
       isSideOrDrink: resolved.isSideOrDrink,
       isVegetarian: resolved.isVegetarian,
+      illustration: getIllustrationKind(meal, context.city.countryCode),
       exclusionReason: findExclusionReason(meal, resolved, context, now),
       isHidden: resolved.isNotServed || !hasStandingReport(meal),
     };

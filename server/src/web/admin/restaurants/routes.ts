@@ -8,7 +8,7 @@ import {
   RESTAURANT_STATUSES,
 } from '../../../models/restaurant.js';
 import { cityIdSchema } from '../../../modules/cities/city-response.js';
-import { listDailyHours } from '../../../modules/opening-hours/opening-status.js';
+import { listDailyHours } from '../../../domain/opening-status.js';
 import { editRestaurant } from '../../../modules/restaurants/review-restaurant.js';
 import { allowBlank, parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';

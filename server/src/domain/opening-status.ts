@@ -1,10 +1,18 @@
-import { DateTime } from 'luxon';
-import type { OpeningHours } from '../../models/restaurant.js';
-import {
-  MINUTES_PER_DAY,
-  MINUTES_PER_WEEK,
-  type WeeklyInterval,
-} from './weekly-hours.js';
+export const MINUTES_PER_DAY = 24 * 60;
+export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+
+/**
+ * Minutes from Monday 00:00 in the city's local time. The end is exclusive. A restaurant's
+ * intervals are sorted, never adjacent and within 0..MINUTES_PER_WEEK, so an opening that
+ * runs from Sunday into Monday is stored as the last interval and the first.
+ */
+export type WeeklyInterval = [startMinute: number, endMinute: number];
+
+export interface WeeklyHours {
+  weeklyIntervals: WeeklyInterval[];
+  /** Where `weeklyIntervals` has no opening, the state within these is unknown rather than closed. */
+  uncertainIntervals?: WeeklyInterval[];
+}
 
 export interface LocalWeekTime {
   /** 1 is Monday and 7 is Sunday. */
@@ -38,16 +46,35 @@ export interface DailyHours {
   isUnknown?: true;
 }
 
+const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** Creating a format takes far longer than using one. */
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function formatWeekTime(timeZone: string, time: Date): string {
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      weekday: 'short',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+  formatsByTimeZone.set(timeZone, format);
+  return format.format(time);
+}
+
 /** The position of `now` in `weeklyIntervals` for a city in `timeZone`. */
 export function getMinuteOfWeek(timeZone: string, now: Date): number {
-  const { weekday, hour, minute } = DateTime.fromJSDate(now, {
-    zone: timeZone,
-  });
-  return (weekday - 1) * MINUTES_PER_DAY + hour * 60 + minute;
+  const text = formatWeekTime(timeZone, now);
+  const dayIndex = WEEKDAY_NAMES.findIndex(name => text.includes(name));
+  const [hour = 0, minute = 0] = (text.match(/\d+/g) ?? []).map(Number);
+  return dayIndex * MINUTES_PER_DAY + hour * 60 + minute;
 }
 
 export function getOpeningStatus(
-  hours: OpeningHours | null,
+  hours: WeeklyHours | null,
   timeZone: string,
   now: Date,
 ): OpeningStatus {
@@ -75,7 +102,7 @@ export function getOpeningStatus(
 }
 
 /** The hours of Monday to Sunday, for display. A day open throughout is 00:00 to 24:00. */
-export function listDailyHours(hours: OpeningHours): DailyHours[] {
+export function listDailyHours(hours: WeeklyHours): DailyHours[] {
   const intervalsByDay = Array.from({ length: 7 }, (_, dayIndex) => {
     const midnight = dayIndex * MINUTES_PER_DAY;
     return hours.weeklyIntervals
@@ -127,7 +154,7 @@ function includesMinute(
 }
 
 /** Whether the restaurant may stay open after the opening that ends at `endMinute`. */
-function isOpenEnd(hours: OpeningHours, endMinute: number): boolean {
+function isOpenEnd(hours: WeeklyHours, endMinute: number): boolean {
   return [endMinute - 1, endMinute].every(minute =>
     includesMinute(hours.uncertainIntervals, minute),
   );
