@@ -1,34 +1,29 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  formatDayAge,
-  formatDistance,
-  joinDetails,
-  type CurrencyFormat,
-} from '../format';
-import { spacing, type Category, type PriceLabel } from '../theme';
+import type { Meal, Schema } from '../api/types';
+import { formatDayAge, type CurrencyFormat } from '../format';
+import { spacing } from '../theme';
 import { Card } from './Card';
+import { DishName } from './DishName';
 import { LabelChip } from './LabelChip';
 import { PressableArea } from './PressableArea';
 import { PriceText } from './PriceText';
 import { RestaurantImage } from './RestaurantImage';
 import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
+import { VisitDetails } from './VisitDetails';
+
+type Restaurant = Schema<'RestaurantCard'>;
 
 interface MealCardProps {
-  restaurant: {
-    name: string;
-    category: Category;
-    thumbnailUrl?: string | null;
-    distanceMeters?: number | null;
-  };
-  meal: {
-    dishName: string;
-    currentPrice: string;
-    label: PriceLabel;
-    spottedBy: { username: string } | null;
-    observedOn?: string;
-  };
+  restaurant: Pick<Restaurant, 'name' | 'category'> &
+    Partial<Pick<Restaurant, 'thumbnailUrl' | 'lat' | 'lng' | 'schedule'>>;
+  meal: Pick<Meal, 'dishName' | 'currentPrice' | 'label'> &
+    Partial<Pick<Meal, 'observedOn' | 'isVegetarian' | 'illustration'>> & {
+      spottedBy: { username: string } | null;
+    };
   city: CurrencyFormat & { timeZone?: string };
+  /** Shown under the price, such as "7 more under $10". */
+  note?: string;
   onPress?: () => void;
   onLabelPress?: () => void;
 }
@@ -37,41 +32,45 @@ export function MealCard({
   restaurant,
   meal,
   city,
+  note,
   onPress,
   onLabelPress,
 }: MealCardProps) {
   const isLargeText = useIsLargeText();
-  const { distanceMeters } = restaurant;
   const Container = onPress ? PressableArea : View;
   return (
     <Card testID="meal-card">
       <Container onPress={onPress} style={styles.content}>
-        <RestaurantImage restaurant={restaurant} size={isLargeText ? 56 : 76} />
+        <RestaurantImage
+          restaurant={restaurant}
+          meal={meal}
+          size={isLargeText ? 56 : 76}
+          style={!isLargeText && styles.tallImage}
+        />
         <View style={styles.details}>
-          <View accessible role={onPress && 'button'}>
-            <View style={!isLargeText && styles.titleRow}>
-              <Text
-                variant="bodyStrong"
-                numberOfLines={isLargeText ? 4 : 2}
-                style={styles.dishName}
-              >
-                {meal.dishName}
-              </Text>
+          <View accessible role={onPress && 'button'} style={styles.summary}>
+            <View style={!isLargeText && styles.line}>
+              <DishName meal={meal} numberOfLines={isLargeText ? 4 : 2} />
               <PriceText price={meal.currentPrice} city={city} />
             </View>
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={isLargeText ? 3 : 2}
-            >
-              {joinDetails(
-                restaurant.name,
-                typeof distanceMeters === 'number' &&
-                  formatDistance(distanceMeters),
-              )}
-            </Text>
+            <View style={[styles.line, styles.wrapping]}>
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                numberOfLines={isLargeText ? 3 : 2}
+                style={isLargeText ? styles.wholeLine : styles.name}
+              >
+                {restaurant.name}
+              </Text>
+              {note ? (
+                <Text variant="caption" color="textSecondary">
+                  {note}
+                </Text>
+              ) : null}
+            </View>
+            <VisitDetails restaurant={restaurant} />
           </View>
-          <View style={styles.labelRow}>
+          <View style={[styles.line, styles.wrapping]}>
             <LabelChip
               label={meal.label}
               spottedBy={meal.spottedBy}
@@ -96,18 +95,16 @@ const styles = StyleSheet.create({
     padding: 10,
     paddingRight: 14,
   },
+  tallImage: { height: 'auto', minHeight: 76, maxHeight: 112 },
   details: { flex: 1, justifyContent: 'center', gap: 6 },
-  titleRow: {
+  summary: { gap: 1 },
+  line: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
-  dishName: { flexShrink: 1 },
-  labelRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
+  wrapping: { flexWrap: 'wrap', alignItems: 'center', rowGap: 2 },
+  // The note moves to its own line where it would leave the name less than this.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  wholeLine: { width: '100%' },
 });

@@ -1,23 +1,31 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { categoryArtwork, radii, useTheme, type Category } from '../theme';
+import type { IllustrationKind } from '../domain';
+import { getArtwork, radii, useTheme, type Category } from '../theme';
 import { Illustration } from './Illustration';
 import { MediaImage } from './MediaImage';
 
 interface RestaurantImageProps {
-  restaurant: { category: Category; thumbnailUrl?: string | null };
+  restaurant: {
+    category: Category;
+    name?: string;
+    thumbnailUrl?: string | null;
+  };
+  /** The dish that the row is about. */
+  meal?: { illustration?: IllustrationKind | null } | null;
   /** The height, and the width unless `style` sets another. */
   size: number;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The restaurant's photo, or its category's illustration on a tint. */
+/** The restaurant's photo, or the illustration of its dish or category on a tint. */
 export function RestaurantImage({
   restaurant,
+  meal,
   size,
   style,
 }: RestaurantImageProps) {
   const { tints } = useTheme();
-  const { illustration, tint } = categoryArtwork[restaurant.category];
+  const { illustration, tint } = getArtwork(restaurant, meal?.illustration);
   return (
     <View
       aria-hidden

@@ -4,7 +4,7 @@ import type { City } from '../api/types';
 
 /** A card opens its restaurant, and its label opens the price's history. */
 export function useMealLinks(
-  { restaurant, meal }: RestaurantSummary,
+  { restaurant, meal }: Pick<RestaurantSummary, 'restaurant' | 'meal'>,
   city: City,
 ) {
   const navigation = useNavigation();

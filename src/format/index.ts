@@ -6,5 +6,6 @@ export {
 } from '../domain';
 export * from './age';
 export * from './category';
+export * from './clockTime';
 export * from './details';
 export * from './distance';

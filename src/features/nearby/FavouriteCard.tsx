@@ -10,7 +10,8 @@ import { RestaurantImage } from '../../components/RestaurantImage';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useMealLinks } from '../../components/useMealLinks';
-import { formatCategory, formatDistance } from '../../format';
+import { useDistance } from '../../context/useDistance';
+import { formatCategory } from '../../format';
 import { radii, spacing } from '../../theme';
 
 interface FavouriteCardProps extends RestaurantSummary {
@@ -25,6 +26,7 @@ export function FavouriteCard({
   width,
 }: FavouriteCardProps) {
   const { t } = useTranslation(['nearby', 'common']);
+  const distance = useDistance(restaurant);
   const { onPress, onLabelPress } = useMealLinks({ restaurant, meal }, city);
 
   return (
@@ -32,6 +34,7 @@ export function FavouriteCard({
       <PressableArea onPress={onPress}>
         <RestaurantImage
           restaurant={restaurant}
+          meal={meal}
           size={108}
           style={styles.image}
         />
@@ -48,9 +51,9 @@ export function FavouriteCard({
               backgroundColor="scrim"
             />
           </View>
-          {restaurant.distanceMeters !== null && (
+          {distance && (
             <Tag
-              text={formatDistance(restaurant.distanceMeters)}
+              text={distance.text}
               color="textInverse"
               backgroundColor="scrim"
             />

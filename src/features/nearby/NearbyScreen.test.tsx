@@ -45,7 +45,7 @@ describe('cheap eats', () => {
     await renderNearby(createNearby({ meals: createSummaryPage([summary]) }));
 
     expect(await screen.findByTestId('meal-card')).toHaveTextContent(
-      /Two al pastor tacos\$4\.50Taquería Doña Luz · 400 m.Spotted by mayaToday/,
+      /Two al pastor tacos\$4\.50Taquería Doña Luz.Spotted by mayaToday/,
     );
   });
 
@@ -120,6 +120,7 @@ describe('paging', () => {
         {
           restaurant: createRestaurantCard({ name: 'Little Pho House' }),
           meal: null,
+          moreMealCount: 0,
         },
       ]),
     });
@@ -144,6 +145,7 @@ describe('paging', () => {
         {
           restaurant: createRestaurantCard({ name: 'Little Pho House' }),
           meal: null,
+          moreMealCount: 0,
         },
       ]),
     });
@@ -257,7 +259,7 @@ describe('states', () => {
 
   test('a city with only unpriced restaurants asks for the first meal above them', async () => {
     const unpriced = createSummaryPage([
-      { restaurant: createRestaurantCard(), meal: null },
+      { restaurant: createRestaurantCard(), meal: null, moreMealCount: 0 },
     ]);
     await renderNearby(
       createNearby({

@@ -7,8 +7,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { RestaurantImage } from '../../components/RestaurantImage';
+import { useDistance } from '../../context/useDistance';
 import { useRequireUser } from '../../context/useRequireUser';
-import { formatCategory, formatDistance, joinDetails } from '../../format';
+import { formatCategory, joinDetails } from '../../format';
 import { spacing } from '../../theme';
 
 /** The width, at the default text size, that fits the name and the button side by side. */
@@ -23,17 +24,15 @@ export const UnpricedRow = memo(function UnpricedRow({
   const navigation = useNavigation();
   const requireUser = useRequireUser();
   const { width, fontScale } = useWindowDimensions();
+  const distance = useDistance(restaurant);
   const isSingleLine = width / fontScale >= SINGLE_LINE_MIN_WIDTH;
-  const { id: restaurantId, name, distanceMeters } = restaurant;
+  const { id: restaurantId, name } = restaurant;
 
   return (
     <Card style={[styles.card, isSingleLine && styles.singleLine]}>
       <ListRow
         title={name}
-        subtitle={joinDetails(
-          formatCategory(restaurant),
-          distanceMeters !== null && formatDistance(distanceMeters),
-        )}
+        subtitle={joinDetails(formatCategory(restaurant), distance?.text)}
         leading={<RestaurantImage restaurant={restaurant} size={52} />}
         trailing={null}
         onPress={() => navigation.navigate('Restaurant', { restaurantId })}

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { useSelectedLocation } from '../../context/LocationContext';
-import { getDistanceMeters } from '../../domain';
-import { formatCuisines, formatDistance, joinDetails } from '../../format';
+import { useDistance } from '../../context/useDistance';
+import { formatCuisines, joinDetails } from '../../format';
 import { spacing } from '../../theme';
 import { DietTags } from './DietTags';
 
@@ -16,13 +15,8 @@ export function RestaurantHeading({
   restaurant: RestaurantDetail;
 }) {
   const { t } = useTranslation('restaurants');
-  const { position } = useSelectedLocation();
-  const { name, otherNames, netVotes, address, city, lat, lng } = restaurant;
-  const distance =
-    position &&
-    lat !== null &&
-    lng !== null &&
-    formatDistance(getDistanceMeters(position, { lat, lng }));
+  const { name, otherNames, netVotes, address, city } = restaurant;
+  const distance = useDistance(restaurant)?.text;
   return (
     <>
       <View style={styles.row}>

@@ -36,7 +36,7 @@ describe('details', () => {
     await renderRestaurant({}, { city: createCity(), position: TEST_POSITION });
 
     expect(
-      await screen.findByText('Mexican · 14 Pecan Row · 400 m'),
+      await screen.findByText('Mexican · 14 Pecan Row · 0.2 mi'),
     ).toBeOnTheScreen();
   });
 

@@ -1,5 +1,6 @@
 import { createOpeningHours } from '../../test/factories/restaurants';
-import { formatClockTime, formatNextChange, formatPeriods } from './hoursText';
+import { formatClockTime } from '../../format';
+import { formatNextChange, formatPeriods } from './hoursText';
 
 test.each([
   ['22:00', '10 PM'],

@@ -1,4 +1,5 @@
 import type { RestaurantDetail } from '../../api/restaurants';
+import { formatClockTime } from '../../format';
 import { i18n } from '../../i18n';
 
 export type OpeningHours = NonNullable<RestaurantDetail['hours']>;
@@ -8,18 +9,6 @@ const t = i18n.getFixedT(null, 'restaurants');
 /** `weekday` runs from 1, Monday, to 7, Sunday. */
 export function formatWeekday(weekday: number): string {
   return t('hours.weekdays', { returnObjects: true })[weekday - 1] ?? '';
-}
-
-/** Formats `HH:MM` as "10 PM", "11:30 AM" or "midnight". */
-export function formatClockTime(time: string): string {
-  const hour = Number(time.slice(0, 2)) % 24;
-  const minutes = time.endsWith(':00') ? '' : time.slice(2);
-  if (hour === 0 && !minutes) {
-    return t('hours.midnight');
-  }
-  return t(hour < 12 ? 'hours.am' : 'hours.pm', {
-    time: `${hour % 12 || 12}${minutes}`,
-  });
 }
 
 /** One line for each period of a day. */

@@ -28,7 +28,7 @@ export function DishRow({ dish, city, onOpen }: DishRowProps) {
       }}
       style={styles.row}
     >
-      <RestaurantImage restaurant={restaurant} size={48} />
+      <RestaurantImage restaurant={restaurant} meal={meal} size={48} />
       <View style={styles.details}>
         <View accessible role="button" style={!isLargeText && styles.line}>
           <Text

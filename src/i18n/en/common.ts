@@ -65,7 +65,20 @@ export const common = {
     sushi: 'Sushi',
     chilli: 'Chilli',
   },
-  distance: { meters: '{{value}}\u00a0m', kilometers: '{{value}}\u00a0km' },
+  vegetarian: 'Vegetarian',
+  distance: {
+    meters: '{{value}}\u00a0m',
+    kilometers: '{{value}}\u00a0km',
+    feet: '{{value}}\u00a0ft',
+    miles: '{{value}}\u00a0mi',
+    walk: '{{minutes}}\u00a0min walk',
+  },
+  opening: { open: 'Open', closed: 'Closed', opensAt: 'Opens {{time}}' },
+  clock: {
+    am: '{{time}} AM',
+    pm: '{{time}} PM',
+    midnight: 'midnight',
+  },
   age: {
     now: 'Just now',
     today: 'Today',

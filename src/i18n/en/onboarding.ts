@@ -18,7 +18,7 @@ export const onboarding = {
   cityPicker: {
     title: 'Pick a city',
     searchLabel: 'Search for a city',
-    nearYou: 'Cheap eats within 5 km of you',
+    nearYou: 'Cheap eats around you',
     recent: 'Recent',
     listed: 'On Fairplate',
     promptTitle: 'Where are you eating?',

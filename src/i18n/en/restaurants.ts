@@ -33,9 +33,6 @@ export const restaurants = {
     opensTomorrow: 'opens {{time}} tomorrow',
     opensOn: 'opens {{weekday}} {{time}}',
     period: '{{opens}} – {{closes}}',
-    am: '{{time}} AM',
-    pm: '{{time}} PM',
-    midnight: 'midnight',
     weekdays: [
       'Monday',
       'Tuesday',

@@ -31,6 +31,7 @@ export function createMeal(overrides: Partial<Meal> = {}): Meal {
     isSideOrDrink: false,
     section: null,
     isVegetarian: false,
+    illustration: null,
     exclusionReason: null,
     observedOn: new Date().toISOString().slice(0, 10),
     observedAt: new Date().toISOString(),
@@ -47,6 +48,10 @@ export function createRestaurantCard(
     category: 'mexican',
     status: 'active',
     thumbnailUrl: null,
+    cuisine: null,
+    lat: null,
+    lng: null,
+    schedule: null,
     distanceMeters: null,
     netVotes: 0,
     ...overrides,
@@ -60,6 +65,7 @@ export function createSummary(
   return {
     restaurant: createRestaurantCard(restaurant),
     meal: createMeal(meal),
+    moreMealCount: 0,
   };
 }
 

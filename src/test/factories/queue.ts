@@ -77,6 +77,7 @@ export function createPriceReportResult(
       isSideOrDrink: false,
       section: null,
       isVegetarian: false,
+      illustration: null,
       exclusionReason: null,
       observedOn: new Date().toISOString().slice(0, 10),
       observedAt: new Date().toISOString(),

@@ -18,7 +18,8 @@ const scheduleSchema = z
   .object({
     timeZone: z.string(),
     weeklyIntervals: intervalsSchema.meta({
-      description: 'Openings, as half-open ranges of minutes from Monday 00:00.',
+      description:
+        'Openings, as half-open ranges of minutes from Monday 00:00.',
     }),
     uncertainIntervals: intervalsSchema.optional().meta({
       description: 'Outside the openings, the state within these is unknown.',

@@ -1,5 +1,8 @@
 import OpeningHoursParser from 'opening_hours';
-import { MINUTES_PER_DAY, type WeeklyInterval } from '../../domain/opening-status.js';
+import {
+  MINUTES_PER_DAY,
+  type WeeklyInterval,
+} from '../../domain/opening-status.js';
 
 // The library evaluates in the process's time zone, so every Date here stands for a wall-clock time.
 

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { getOpeningStatus, listDailyHours, MINUTES_PER_WEEK } from '../../domain/opening-status.js';
+import {
+  getOpeningStatus,
+  listDailyHours,
+  MINUTES_PER_WEEK,
+} from '../../domain/opening-status.js';
 import { parseOpeningHours } from './parse-opening-hours.js';
 
 const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];

@@ -13,7 +13,6 @@ import {
   PICKER_PAGE_SIZE,
   type RestaurantScope,
 } from './picker-queries.js';
-import type { ListItemRow } from './queries.js';
 import type { RestaurantListItem } from './schemas.js';
 
 /** The city's restaurants whose names match `query` as in Search, nearest first. */
@@ -52,5 +51,8 @@ export async function listRestaurants(
     () => [offset + PICKER_PAGE_SIZE],
     PICKER_PAGE_SIZE,
   );
-  return { ...page, items: [...pendingRows.map(presentListItem), ...page.items] };
+  return {
+    ...page,
+    items: [...pendingRows.map(presentListItem), ...page.items],
+  };
 }

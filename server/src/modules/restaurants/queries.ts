@@ -25,7 +25,10 @@ export const RESTAURANT_TABLES = sql`restaurants
   JOIN restaurant_summaries summaries ON summaries.restaurant_id = restaurants.id`;
 
 /** The columns of a `ListItemRow`, for a query on `RESTAURANT_TABLES`. */
-export function buildListItemColumns(viewer: Viewer | null, position: Position | null = null): Sql {
+export function buildListItemColumns(
+  viewer: Viewer | null,
+  position: Position | null = null,
+): Sql {
   return sql`${buildRestaurantCardColumns(viewer, position)}, restaurants.address`;
 }
 

@@ -21,10 +21,7 @@ const cursorSchema = z.tuple([
   idSchema,
 ]);
 
-function presentRecommendation(
-  row: RecommendationRow,
-  viewer: Viewer,
-): Recommendation {
+function presentRecommendation(row: RecommendationRow): Recommendation {
   const { removalReason, mergedIntoId, isAuthor, createdAt } = row;
   return {
     restaurant: presentListItem(row),
@@ -42,11 +39,10 @@ export async function listRecommendations(
 ): Promise<Page<Recommendation>> {
   const after = decodeCursor(cursorSchema, cursor);
   const rows = await listRecommendationRows(viewer, after);
-  return createPage(
-    rows,
-    row => presentRecommendation(row, viewer),
-    row => [row.createdAt.getTime(), row.restaurantId],
-  );
+  return createPage(rows, presentRecommendation, row => [
+    row.createdAt.getTime(),
+    row.restaurantId,
+  ]);
 }
 
 /** A recommendation is an up-vote with no list, so creating it is idempotent. */
@@ -63,7 +59,7 @@ export function createRecommendation(
     if (!row) {
       throw createNotFoundError('restaurant', id);
     }
-    return presentRecommendation(row, viewer);
+    return presentRecommendation(row);
   });
 }
 

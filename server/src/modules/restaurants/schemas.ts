@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_RESTAURANT_NAME_LENGTH,
+} from '../../domain/limits.js';
 import { cursorParameterSchema } from '../../http/pagination.js';
 import { DIETS, REMOVAL_REASONS } from '../../models/restaurant.js';
 import {
@@ -15,9 +19,6 @@ import {
 import { restaurantPhotoSchema } from '../photos/schemas.js';
 import { restaurantMealSchema } from '../prices/schemas.js';
 import { defineNameSchema } from '../text/schemas.js';
-
-const MAX_NAME_LENGTH = 80;
-const MAX_ADDRESS_LENGTH = 200;
 
 const weekdaySchema = z.int().describe('1 is Monday and 7 is Sunday');
 const clockTimeSchema = z.string().describe("HH:MM in the city's time zone");
@@ -106,7 +107,7 @@ export const listRestaurantsQuerySchema = z.object({
 
 export const checkRestaurantQuerySchema = z.object({
   cityId: cityIdSchema,
-  name: defineNameSchema(MAX_NAME_LENGTH),
+  name: defineNameSchema(MAX_RESTAURANT_NAME_LENGTH),
   address: z.string().max(MAX_ADDRESS_LENGTH).optional(),
   ...positionParameters,
 });
@@ -119,7 +120,7 @@ export const restaurantWarningsSchema = z.object({
 export const newRestaurantSchema = z.object({
   clientId: clientIdSchema,
   cityId: cityIdSchema,
-  name: defineNameSchema(MAX_NAME_LENGTH),
+  name: defineNameSchema(MAX_RESTAURANT_NAME_LENGTH),
   address: defineNameSchema(MAX_ADDRESS_LENGTH),
   category: categorySchema,
   isIndependent: z.literal(true),

@@ -88,7 +88,7 @@ describe('preselection', () => {
   test('a restaurant within 100 m of an accurate position is preselected', async () => {
     await renderAddMeal({ distanceMeters: 99, accuracyMeters: 100 });
 
-    expect(await screen.findByText('Nearest to you · 100 m')).toBeVisible();
+    expect(await screen.findByText('Nearest to you · 330 ft')).toBeVisible();
   });
 
   test.each([

@@ -29,6 +29,7 @@ interface RestaurantFieldProps {
 
 function useRestaurantDetails(restaurant: RestaurantChoice | null) {
   const { t } = useTranslation(['prices', 'common']);
+  const { city } = useSelectedLocation();
   const { restaurants } = useNearestRestaurants();
   if (!restaurant) {
     return null;
@@ -42,7 +43,8 @@ function useRestaurantDetails(restaurant: RestaurantChoice | null) {
     index === 0 && distanceMeters !== null
       ? t('restaurantField.nearest')
       : formatCategory(restaurant),
-    distanceMeters !== null && formatDistance(distanceMeters),
+    distanceMeters !== null &&
+      formatDistance(distanceMeters, city?.countryCode),
   );
 }
 

@@ -60,8 +60,8 @@ test('lists the nearest restaurant first', async () => {
 
   const [first, second] = screen.getAllByText(/Pecan Row/);
 
-  expect(first).toHaveTextContent(/^40 m/);
-  expect(second).toHaveTextContent(/^900 m/);
+  expect(first).toHaveTextContent(/^130 ft/);
+  expect(second).toHaveTextContent(/^0\.6 mi/);
 });
 
 test('search finds a restaurant beyond the nearest ones', async () => {

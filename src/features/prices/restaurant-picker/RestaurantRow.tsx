@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { RestaurantImage } from '../../../components/RestaurantImage';
+import { useSelectedLocation } from '../../../context/LocationContext';
 import { formatCategory, formatDistance, joinDetails } from '../../../format';
 import { spacing, type Category } from '../../../theme';
 
@@ -22,12 +23,14 @@ export function RestaurantRow({
   trailing = null,
   onPress,
 }: RestaurantRowProps) {
+  const { city } = useSelectedLocation();
   const { name, address, distanceMeters } = restaurant;
   return (
     <ListRow
       title={name}
       subtitle={joinDetails(
-        typeof distanceMeters === 'number' && formatDistance(distanceMeters),
+        typeof distanceMeters === 'number' &&
+          formatDistance(distanceMeters, city?.countryCode),
         address || formatCategory(restaurant),
       )}
       leading={<RestaurantImage restaurant={restaurant} size={48} />}

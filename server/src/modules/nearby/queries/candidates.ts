@@ -28,7 +28,7 @@ function buildRowsQuery(rank: Sql, condition: Sql, { cursor }: Range): Sql {
 /** The summaries that pass `condition`, listed or not and anywhere, by ascending `rank`. */
 export function buildRankedQuery(rank: Sql, condition: Sql, range: Range): Sql {
   return sql`${buildRowsQuery(rank, condition, range)}
-    ORDER BY rank, restaurant_id LIMIT ${buildLiteralLimit(range.limit)}`;
+    ORDER BY rank, restaurant_id LIMIT ${range.limit}`;
 }
 
 /** Ranks by the distance from the position, or from the city's center. */
