@@ -29,8 +29,11 @@ export function createTestEnvironment(databaseUrl: string) {
 }
 
 /** Serves the app on a database of its own for the test file. `request(user)` sends that user's token. */
-export function useTestApp(overrides: Partial<Dependencies> = {}) {
-  const config = readConfig(createTestEnvironment(useTestDatabase()));
+export function useTestApp(
+  overrides: Partial<Dependencies> = {},
+  databaseUrl = useTestDatabase(),
+) {
+  const config = readConfig(createTestEnvironment(databaseUrl));
   const logger = createLogger(config.logLevel);
   const fakeSignIn = createFakeSignIn({ publicUrl: config.publicUrl, logger });
   const textRecognizer = createTextRecognizer();
