@@ -8,6 +8,7 @@ import {
   createListedRestaurant,
   getButton,
   listOwnReports,
+  reportPrice,
 } from './support/prices';
 
 const MENU_ROWS = [
@@ -62,4 +63,29 @@ test('a menu saved offline is sent on reconnection, and shows as Spotted by its 
   await expect(page.getByTestId('meal-card').first()).toContainText(
     `Spotted by ${user.username}`,
   );
+});
+
+test('a second user’s scan verifies a dish that the first scan misread', async ({
+  page,
+  app,
+  api,
+  database,
+}) => {
+  const restaurant = await createListedRestaurant({ api, database }, 'Tulsa');
+  await reportPrice(api, await api.createUser(), {
+    restaurantId: restaurant.id,
+    dishName: 'Pozole roja',
+    price: '9.00',
+  });
+  await app.openApp({
+    user: await api.createUser(),
+    position: restaurant.position,
+  });
+  await openSnapMenu(page);
+  await takeMenuPhoto(page, app, MENU_ROWS);
+  await waitForScanResult(page);
+
+  await getButton(page, 'Save 3 prices').click();
+
+  await expect(page.getByText('You verified 1 price')).toBeVisible();
 });

@@ -8,5 +8,6 @@ export * from '../server/src/domain/illustration-kinds.ts';
 export * from '../server/src/domain/limits.ts';
 export * from '../server/src/domain/opening-status.ts';
 export * from '../server/src/domain/parse-price.ts';
+export * from '../server/src/domain/scanned-dishes.ts';
 export * from '../server/src/domain/search-text.ts';
 export * from '../server/src/domain/share-paths.ts';

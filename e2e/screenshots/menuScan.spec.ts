@@ -4,7 +4,11 @@ import {
   takeMenuPhoto,
   waitForScanResult,
 } from '../support/menuScan';
-import { createListedRestaurant, getButton } from '../support/prices';
+import {
+  createListedRestaurant,
+  getButton,
+  reportPrice,
+} from '../support/prices';
 
 const MENU_ROWS = [
   ['Two al pastor tacos', '$4.50'],
@@ -34,22 +38,22 @@ test('reviewing a menu', async ({ page, app, api, database }) => {
   await page.getByRole('checkbox', { name: 'Save Enchiladas verdes' }).click();
   await app.takeScreenshot('review');
 
-  await page.getByLabel('Price, line 2').fill('725');
+  await page.getByLabel('Price, line 3').fill('725');
   await app.takeScreenshot('review-choices');
-  await page.getByLabel('Price, line 3').fill('900');
+  await page.getByLabel('Price, line 4').fill('900');
   await getButton(page, 'Save 6 prices').click();
   await app.takeScreenshot('review-outliers');
   await getButton(page, 'Change the prices').click();
   await expect(getButton(page, 'Change the prices')).toBeHidden();
-  await page.getByLabel('Price, line 3').fill('9.00');
+  await page.getByLabel('Price, line 4').fill('9.00');
 
   await getButton(page, 'View your menu photo').click();
   await app.takeScreenshot('photo');
   await getButton(page, 'Close').click();
 
-  await page.getByLabel('Dish, line 1').fill(LONG_DISH_NAME);
-  await page.getByLabel('Price, line 2').fill('0');
-  await page.getByLabel('Dish, line 3').fill('Migas plate');
+  await page.getByLabel('Dish, line 2').fill(LONG_DISH_NAME);
+  await page.getByLabel('Price, line 3').fill('0');
+  await page.getByLabel('Dish, line 4').fill('Migas plate');
   await getButton(page, 'Save 6 prices').click();
   await app.takeScreenshot('review-errors');
 
@@ -58,8 +62,8 @@ test('reviewing a menu', async ({ page, app, api, database }) => {
   await getButton(page, 'Cancel').click();
   await expect(getButton(page, 'Cancel')).toBeHidden();
 
-  await page.getByLabel('Price, line 2').fill('7.25');
-  await page.getByLabel('Dish, line 3').fill('Pozole rojo');
+  await page.getByLabel('Price, line 3').fill('7.25');
+  await page.getByLabel('Dish, line 4').fill('Pozole rojo');
   await getButton(page, 'Add a line').click();
   await app.goOffline();
   await app.takeScreenshot('review-added-line');
@@ -70,6 +74,29 @@ test('reviewing a menu', async ({ page, app, api, database }) => {
   await app.goOnline();
   await expect(page.getByText('6 prices added')).toBeVisible();
   await app.takeScreenshot('saved');
+});
+
+test('a second scan of a menu', async ({ page, app, api, database }) => {
+  const restaurant = await createListedRestaurant({ api, database }, 'Waco');
+  const firstUser = await api.createUser();
+  for (const meal of [
+    { dishName: 'Migas plate', price: '7.25' },
+    { dishName: 'Pozole roja', price: '9.00' },
+  ]) {
+    await reportPrice(api, firstUser, { restaurantId: restaurant.id, ...meal });
+  }
+  await app.openApp({
+    user: await api.createUser(),
+    position: restaurant.position,
+  });
+  await openSnapMenu(page);
+  await takeMenuPhoto(page, app, MENU_ROWS.slice(0, 3));
+  await waitForScanResult(page);
+  await app.takeScreenshot('review-matched');
+
+  await getButton(page, 'Save 3 prices').click();
+  await expect(page.getByText('You verified 2 prices')).toBeVisible();
+  await app.takeScreenshot('saved-verified');
 });
 
 test('reading a menu, and failing to', async ({ page, app, api, database }) => {

@@ -3,6 +3,7 @@ import { api } from './request';
 import type { Schema } from './types';
 
 export type MenuLine = Schema<'MenuLine'>;
+export type MenuLineBox = Schema<'MenuLineBox'>;
 
 interface MenuScanRequest {
   photo: LocalPhoto;

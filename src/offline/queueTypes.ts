@@ -46,6 +46,8 @@ export type VisibleEntry = QueuedMutation & {
 export interface SendResult {
   heatEarned?: number;
   priceReport?: CreatedPriceReport;
+  /** One for each line of a menu. */
+  lineOutcomes?: CreatedPriceReport['outcome'][];
   correction?: Schema<'MealCorrectionResult'>;
 }
 

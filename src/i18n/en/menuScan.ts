@@ -35,9 +35,12 @@ export const menuScan = {
     queuedCount_one: '1 price to send',
     queuedCount_other: '{{count}} prices to send',
     instruction:
-      'Fix or untick anything that’s wrong. They’ll show as Spotted by you.',
+      'Fix or untick anything that’s wrong. New prices show as Spotted by you.',
     choicesTip:
       'Only meals show in Cheap eats. Tap a line to change what kind of dish it is.',
+    doubtful_one: '1 line to check',
+    doubtful_other: '{{count}} lines to check',
+    otherLines: 'Other lines',
     viewPhoto: 'View your menu photo',
     tickAll: 'Tick all',
     untickAll: 'Untick all',
@@ -59,10 +62,13 @@ export const menuScan = {
     dish: 'Dish, line {{number}}',
     dishPlaceholder: 'Dish',
     price: 'Price, line {{number}}',
+    viewInPhoto: 'Line {{number}} in your photo',
+    matched: 'We read “{{scannedName}}”, and took it for this listed dish.',
+    keepScannedName: 'It’s another dish',
     dishRepeated: 'Another ticked line has this name. Rename or untick one.',
   },
   flags: {
-    lowConfidence: 'Hard to read. Please check this price.',
+    lowConfidence: 'Hard to read. Please check the name and price.',
     outlier: 'Far from the other prices. Please check it.',
     changed: 'Far from the listed price. Please check it.',
     repeated: 'This name is here twice. Rename it to save both.',
@@ -71,8 +77,21 @@ export const menuScan = {
     sent: {
       title_one: '1 price added',
       title_other: '{{count}} prices added',
-      message:
-        'Thanks for helping out at {{name}}. New prices show as Spotted by you until another local confirms them.',
+      message: 'Thanks for helping out at {{name}}.',
+    },
+    verified: {
+      title_one: 'You verified 1 price',
+      title_other: 'You verified {{count}} prices',
+      message: 'Your photo agrees with what another local saw at {{name}}.',
+    },
+    outcomes: {
+      verified_one: '1 price is now Verified',
+      verified_other: '{{count}} prices are now Verified',
+      spotted_one: '1 price is Spotted by you until another local confirms it',
+      spotted_other:
+        '{{count}} prices are Spotted by you until another local confirms them',
+      listed_one: '1 price was already up to date',
+      listed_other: '{{count}} prices were already up to date',
     },
     waiting: {
       title_one: '1 price waiting to send',

@@ -77,7 +77,7 @@ export const menuLinesHandler: MutationHandler<MenuLinesPayload> = {
       lines,
     });
     return {
-      result: { heatEarned },
+      result: { heatEarned, lineOutcomes: items.map(item => item.outcome) },
       undoPayload: getUndoPayload(items),
     };
   },

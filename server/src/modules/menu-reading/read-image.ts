@@ -3,6 +3,7 @@ import {
   mapPoint,
   prepareImage,
   type Box,
+  type GreyImage,
   type Mesh,
   type TextRecognizer,
 } from '../../integrations/ocr/index.js';
@@ -20,14 +21,15 @@ export interface ImageSource {
 function locateInImage(
   { left, right, top, bottom }: Box,
   mesh: Mesh,
-  imageWidth: number,
+  image: GreyImage,
 ): ItemBox {
+  const longSide = Math.max(image.width, image.height);
   const start = mapPoint(mesh, { x: left, y: (top + bottom) / 2 });
   const end = mapPoint(mesh, { x: right, y: (top + bottom) / 2 });
-  const width = Math.hypot(end.x - start.x, end.y - start.y) / imageWidth;
+  const width = Math.hypot(end.x - start.x, end.y - start.y) / longSide;
   return {
-    centerX: (start.x + end.x) / 2 / imageWidth,
-    centerY: (start.y + end.y) / 2 / imageWidth,
+    centerX: (start.x + end.x - image.width) / 2 / longSide,
+    centerY: (start.y + end.y - image.height) / 2 / longSide,
     width,
     height: (width * (bottom - top)) / (right - left),
     angle: (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI,
@@ -50,6 +52,6 @@ export async function readImage(
   );
   return readLayout(lines, locale).map(({ item, bounds }) => ({
     ...item,
-    box: locateInImage(bounds, mesh, image.width),
+    box: locateInImage(bounds, mesh, image),
   }));
 }

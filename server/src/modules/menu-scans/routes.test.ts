@@ -160,9 +160,9 @@ describe('reading a menu', () => {
 
     // The first row, 135 pixels from the top of a page of 1200 by 900, is now near the right edge.
     expect(body.lines[0].box).toMatchObject({
-      centerX: expect.closeTo(765 / 900, 1),
-      centerY: expect.closeTo(600 / 900, 1),
-      width: expect.closeTo(960 / 900, 1),
+      centerX: expect.closeTo((450 - 135) / 1200, 1),
+      centerY: expect.closeTo(0, 1),
+      width: expect.closeTo(960 / 1200, 1),
       angle: expect.closeTo(90, -0.5),
     });
   });

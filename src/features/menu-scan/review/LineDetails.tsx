@@ -23,12 +23,23 @@ export function LineDetails({
   onChoicesChange,
   onDishNameChange,
 }: LineDetailsProps) {
-  const { t } = useTranslation('prices');
+  const { t } = useTranslation(['prices', 'menuScan']);
+  const { scannedName } = line;
   const match = findDish(line.dishName);
   const traits = getLineTraits(line, findDish);
   const { isSideOrDrink, isVegetarian } = resolveChoices(line.choices, traits);
   return (
     <>
+      {scannedName ? (
+        <Notice
+          message={t('menuScan:line.matched', { scannedName })}
+          action={{
+            title: t('menuScan:line.keepScannedName'),
+            onPress: () => onDishNameChange(scannedName),
+          }}
+          style={styles.block}
+        />
+      ) : null}
       {line.isTicked && match && !match.isExact && (
         <Notice
           message={t('nearMatch.message', { dishName: match.dish.dishName })}

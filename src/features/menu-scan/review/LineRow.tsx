@@ -9,7 +9,12 @@ import { useIsLargeText } from '../../../components/useIsLargeText';
 import type { PriceRules } from '../../../domain';
 import { CONTROL_HEIGHT, createThemedStyles, spacing } from '../../../theme';
 import { LineDetails } from './LineDetails';
-import type { DishFinder, ReviewValues } from './reviewLines';
+import { PhotoCrop } from './PhotoCrop';
+import {
+  isFieldFlagged,
+  type DishFinder,
+  type ReviewValues,
+} from './reviewLines';
 import { useLineFields } from './useLineFields';
 import { WrappingTextField } from './WrappingTextField';
 
@@ -23,6 +28,8 @@ interface LineRowProps {
   index: number;
   rules: PriceRules;
   findDish: DishFinder;
+  /** Absent for lines from the offline queue. */
+  photoUri: string | undefined;
   /** The line being edited shows its choices. */
   isActive: boolean;
   onActivate: (index: number) => void;
@@ -34,6 +41,7 @@ export const LineRow = memo(function LineRow({
   index,
   rules,
   findDish,
+  photoUri,
   isActive,
   onActivate,
   onDishNameDone,
@@ -61,7 +69,9 @@ export const LineRow = memo(function LineRow({
   );
 
   return (
-    <View style={[styles.row, isLargeText && styles.spacedRow]}>
+    <View
+      style={[styles.row, (isLargeText || line.isDoubtful) && styles.spacedRow]}
+    >
       <View style={styles.checkbox}>
         <Checkbox
           isLabelHidden
@@ -90,7 +100,7 @@ export const LineRow = memo(function LineRow({
             containerStyle={!isLargeText && styles.content}
             boxStyle={[
               isExcluded && styles.excludedBox,
-              line.flag === 'repeated' && styles.flagged,
+              isFieldFlagged(line, 'dishName') && styles.flagged,
               Boolean(dishNameError) && styles.invalid,
             ]}
             style={isExcluded && styles.excludedText}
@@ -110,12 +120,19 @@ export const LineRow = memo(function LineRow({
             }
             boxStyle={[
               isExcluded && styles.excludedBox,
-              line.flag && line.flag !== 'repeated' && styles.flagged,
+              isFieldFlagged(line, 'price') && styles.flagged,
               Boolean(priceError) && styles.invalid,
             ]}
             style={isExcluded && styles.excludedText}
           />
         </View>
+        {line.isDoubtful && line.box && photoUri && (
+          <PhotoCrop
+            uri={photoUri}
+            box={line.box}
+            label={t('line.viewInPhoto', { number })}
+          />
+        )}
         {error ? (
           <Text
             role="alert"
@@ -130,7 +147,7 @@ export const LineRow = memo(function LineRow({
           <Text
             variant="caption"
             color="warning"
-            align={line.flag === 'repeated' ? 'left' : 'right'}
+            align={isFieldFlagged(line, 'dishName') ? 'left' : 'right'}
             style={styles.note}
           >
             {t(`flags.${line.flag}`)}
@@ -150,7 +167,7 @@ export const LineRow = memo(function LineRow({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  spacedRow: { marginBottom: spacing.lg },
+  spacedRow: { marginBottom: spacing.md },
   checkbox: { minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
   content: { flex: 1 },
   fields: { gap: spacing.sm },

@@ -66,7 +66,7 @@ test('saves a corrected name and price in their clean form', async () => {
 });
 
 test.each([
-  [{ isLowConfidence: true }, 'Hard to read. Please check this price.'],
+  [{ isLowConfidence: true }, 'Hard to read. Please check the name and price.'],
   [{ isOutlier: true }, 'Far from the other prices. Please check it.'],
   [{ price: '80.00' }, 'Far from the listed price. Please check it.'],
 ])(
@@ -177,6 +177,75 @@ test('a near match can be saved as the listed dish', async () => {
   await pressButton('Use that name');
 
   expect(await saveLines()).toMatchObject([{ dishName: 'Torta' }]);
+});
+
+describe('a near match at the listed price', () => {
+  const misreadLine = createMenuLine({ dish: 'Tarta', price: '8.00' });
+
+  test('is saved as the listed dish by default', async () => {
+    await renderReview([misreadLine]);
+
+    expect(await saveLines()).toMatchObject([{ dishName: 'Torta' }]);
+  });
+
+  test('can be kept as another dish', async () => {
+    await renderReview([misreadLine]);
+
+    await pressButton('It’s another dish');
+
+    expect(await saveLines()).toMatchObject([{ dishName: 'Tarta' }]);
+  });
+});
+
+describe('a doubtful line', () => {
+  const box = { centerX: 0, centerY: 0.1, width: 0.6, height: 0.02, angle: 0 };
+  const doubtfulLine = { ...POZOLE, isLowConfidence: true, box };
+
+  test('is listed before the others', async () => {
+    await renderReview([MIGAS, doubtfulLine]);
+
+    expect(screen.getByLabelText('Dish, line 1')).toHaveDisplayValue(
+      'Pozole rojo',
+    );
+  });
+
+  test('is counted in a heading', async () => {
+    await renderReview([MIGAS, doubtfulLine]);
+
+    expect(
+      screen.getByRole('heading', { name: '1 line to check' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('is the only kind with a crop of the photo', async () => {
+    await renderReview([{ ...MIGAS, box }, doubtfulLine]);
+
+    expect(screen.getAllByLabelText(/in your photo$/)).toHaveLength(1);
+  });
+
+  test('keeps its crop while it is corrected', async () => {
+    await renderReview([doubtfulLine]);
+
+    await typeText('Price, line 1', '9');
+
+    expect(screen.getByLabelText('Line 1 in your photo')).toBeOnTheScreen();
+  });
+
+  test('is ticked when its name is corrected', async () => {
+    await renderReview([doubtfulLine]);
+
+    await typeText('Dish, line 1', 'Pozole verde');
+
+    expect(getTickBox('Pozole verde')).toBeChecked();
+  });
+
+  test('is ticked by Tick all', async () => {
+    await renderReview([MIGAS, doubtfulLine]);
+
+    await pressButton('Tick all');
+
+    expect(await saveLines()).toHaveLength(2);
+  });
 });
 
 describe('a line edited to an outlier', () => {

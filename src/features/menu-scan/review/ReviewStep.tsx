@@ -14,7 +14,7 @@ import { spacing } from '../../../theme';
 import { OutlierDialog } from '../../prices/OutlierDialog';
 import { LineRow } from './LineRow';
 import { RetakeButton } from './RetakeButton';
-import { BLANK_LINE } from './reviewLines';
+import { BLANK_LINE, getGroupHeading } from './reviewLines';
 import { ReviewSummary } from './ReviewSummary';
 import { SaveButton } from './SaveButton';
 import { TickAllButton } from './TickAllButton';
@@ -47,6 +47,10 @@ export function ReviewStep({ restaurant, source, onRetake }: ReviewStepProps) {
   );
   const isNewScan = 'scannedLines' in source;
   const formError = formState.errors.root?.message;
+  const photoUri = isNewScan ? source.photoUri : undefined;
+  const headings = lineArray.fields.map((_, index, lines) =>
+    getGroupHeading(lines, index),
+  );
   const lineCount = lineArray.fields.length;
 
   return (
@@ -69,7 +73,7 @@ export function ReviewStep({ restaurant, source, onRetake }: ReviewStepProps) {
     >
       {isOffline && <OfflineBanner message={t('review.offline')} />}
       <ReviewSummary
-        photoUri={isNewScan ? source.photoUri : undefined}
+        photoUri={photoUri}
         title={t(isNewScan ? 'review.readCount' : 'review.queuedCount', {
           count: initialLineCount,
         })}
@@ -84,13 +88,16 @@ export function ReviewStep({ restaurant, source, onRetake }: ReviewStepProps) {
         </Text>
         <TickAllButton form={form} />
       </View>
-      {lineArray.fields.map(({ id, section }, index, fields) => (
+      {lineArray.fields.map(({ id }, index) => (
         <Fragment key={id}>
-          {section !== null && section !== fields[index - 1]?.section && (
-            <SectionLabel style={styles.section}>{section}</SectionLabel>
+          {headings[index] && (
+            <SectionLabel style={styles.section}>
+              {headings[index]}
+            </SectionLabel>
           )}
           <LineRow
             findDish={findDish}
+            photoUri={photoUri}
             control={control}
             index={index}
             rules={restaurant.city}

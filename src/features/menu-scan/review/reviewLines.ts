@@ -1,6 +1,7 @@
-import type { MenuLine } from '../../../api/menuScans';
+import type { MenuLine, MenuLineBox } from '../../../api/menuScans';
 import {
-  type createDishMatcher,
+  createDishMatcher,
+  findMisreadDishes,
   isPriceOutlier,
   isSameDishName,
   normalizeDishName,
@@ -31,6 +32,11 @@ export interface ReviewLine {
   /** What the scan inferred. Absent on a line that was added or queued. */
   scannedTraits?: DishTraits;
   flag: LineFlag | null;
+  /** Whether the line started with a flag. It keeps its position and its crop when that is cleared. */
+  isDoubtful?: boolean;
+  box?: MenuLineBox;
+  /** The name as it was read, while the line is taken for a listed dish of a similar name. */
+  scannedName?: string | null;
 }
 
 export interface ReviewValues {
@@ -90,20 +96,36 @@ function getFlag(
   return isRepeated ? 'repeated' : null;
 }
 
+/** Whether the flag of `line` puts `field` in doubt. */
+export function isFieldFlagged(
+  { flag }: ReviewLine,
+  field: 'dishName' | 'price',
+): boolean {
+  return (
+    flag === 'lowConfidence' ||
+    (flag !== null && field === (flag === 'repeated' ? 'dishName' : 'price'))
+  );
+}
+
+/** Converts a scan for the review. The doubtful lines come first, where they are seen. */
 export function convertScannedLines(
   lines: MenuLine[],
-  findDish: DishFinder,
+  knownMeals: KnownMeal[],
 ): ReviewLine[] {
+  const findDish = createDishMatcher(knownMeals);
+  const misreadMeals = findMisreadDishes(lines, knownMeals);
   const arePricesWhole = lines.every(({ price }) =>
     Number.isInteger(Number(price)),
   );
   const keys = lines.map(({ dish }) => normalizeDishName(dish));
-  return lines.map((line, index) => {
+  const reviewLines = lines.map((line, index): ReviewLine => {
     const isRepeated = keys.indexOf(normalizeDishName(line.dish)) < index;
     const flag = getFlag(line, isRepeated, findKnownMeal(findDish, line.dish));
+    const misreadMeal = misreadMeals[index];
     return {
       isTicked: flag === null,
-      dishName: line.dish,
+      dishName: misreadMeal?.dishName ?? line.dish,
+      scannedName: misreadMeal ? line.dish : null,
       price: arePricesWhole ? String(Number(line.price)) : line.price,
       section: line.section,
       // The menu's vegetarian mark is in the photo alone, so it is sent as the user's choice.
@@ -113,8 +135,34 @@ export function convertScannedLines(
         isVegetarian: line.isVegetarian,
       },
       flag,
+      isDoubtful: flag !== null,
+      box: line.box,
     };
   });
+  return [
+    ...reviewLines.filter(line => line.isDoubtful),
+    ...reviewLines.filter(line => !line.isDoubtful),
+  ];
+}
+
+/** Returns the heading that goes above the line at `index`, if it starts a group. */
+export function getGroupHeading(
+  lines: ReviewLine[],
+  index: number,
+): string | undefined {
+  const [previous, line] = [lines[index - 1], lines[index]];
+  if (line?.isDoubtful) {
+    const count = lines.filter(other => other.isDoubtful).length;
+    return previous
+      ? undefined
+      : i18n.t('review.doubtful', { ns: 'menuScan', count });
+  }
+  if (!previous) {
+    return line?.section ?? undefined;
+  }
+  return previous.isDoubtful || previous.section !== line?.section
+    ? (line?.section ?? i18n.t('review.otherLines', { ns: 'menuScan' }))
+    : undefined;
 }
 
 export function convertQueuedLines(lines: PriceLine[]): ReviewLine[] {

@@ -1,7 +1,12 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
 import type { PriceRules } from '../../../domain';
 import { validatePrice } from '../../prices/validatePrice';
-import { isIncluded, validateLineName, type ReviewValues } from './reviewLines';
+import {
+  isFieldFlagged,
+  isIncluded,
+  validateLineName,
+  type ReviewValues,
+} from './reviewLines';
 
 /** Connects the fields of the line at `index` to the form. Only a line that will be saved is validated. */
 export function useLineFields(
@@ -42,14 +47,12 @@ export function useLineFields(
     rules: { deps: 'lines' },
   });
   const choices = useController({ control, name: `${path}.choices` });
+  const scannedName = useController({ control, name: `${path}.scannedName` });
   const flag = useController({ control, name: `${path}.flag` });
 
   /** Editing the flagged field clears the flag, so the line needs no further tap. */
   function resolveFlag(correctedField: 'dishName' | 'price') {
-    if (
-      line.flag &&
-      correctedField === (line.flag === 'repeated' ? 'dishName' : 'price')
-    ) {
+    if (isFieldFlagged(line, correctedField)) {
       flag.field.onChange(null);
       isTicked.field.onChange(true);
     }
@@ -67,6 +70,7 @@ export function useLineFields(
     setChoices: choices.field.onChange,
     setDishName: (text: string) => {
       dishName.field.onChange(text);
+      scannedName.field.onChange(null);
       resolveFlag('dishName');
     },
     setPrice: (text: string) => {

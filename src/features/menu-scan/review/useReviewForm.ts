@@ -61,7 +61,7 @@ export function useReviewForm(
   const [initialLines] = useState(() =>
     'editedEntry' in source
       ? convertQueuedLines(source.editedEntry.payload.lines)
-      : convertScannedLines(source.scannedLines, findDish),
+      : convertScannedLines(source.scannedLines, meals ?? []),
   );
   const form = useForm<ReviewValues>({
     defaultValues: { lines: initialLines },
