@@ -10,9 +10,9 @@ export function buildBlockedUserIds(viewer: Viewer): Sql {
   return sql`${hideFromPlanner(sql`${viewer.blockedUserIds}::uuid[]`)}::uuid[]`;
 }
 
-/** A condition on `restaurants`: a pending restaurant exists only for its author. A removed one keeps its page. */
+/** A condition on `restaurants`: a pending or rejected one exists only for its author. One that was listed keeps its page. */
 export function buildRestaurantVisibilityCondition(userId: string | null): Sql {
-  return sql`(restaurants.status <> 'pending' OR restaurants.created_by = ${userId}) IS TRUE`;
+  return sql`((restaurants.status <> 'pending' AND NOT restaurants.is_rejected) OR restaurants.created_by = ${userId}) IS TRUE`;
 }
 
 /** A condition on a user id column. A ban withdraws everything that the user contributed, until it is lifted. */
