@@ -2,6 +2,7 @@ export const MAX_DISH_NAME_LENGTH = 80;
 export const MAX_SECTION_LENGTH = 80;
 export const MAX_PRICE_TEXT_LENGTH = 32;
 export const MAX_MENU_LINES = 200;
+export const MAX_DISHES_PER_RESTAURANT = 500;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_RESTAURANT_NAME_LENGTH = 80;
 export const MAX_ADDRESS_LENGTH = 200;

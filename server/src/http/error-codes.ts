@@ -9,6 +9,7 @@ export const ERROR_CODES = [
   'code_expired',
   'contact_details',
   'correction_not_found',
+  'dish_limit_reached',
   'duplicate_dish',
   'duplicate_list_item',
   'email_code_not_required',

@@ -69,27 +69,35 @@ export function createRestaurant(
   });
 }
 
-/** A price from the user `userId`, or from the restaurant's website when there is none. */
-export async function createPrice(
+/** The prices of one write: from the user `userId`, or from the restaurant's website when there is none. */
+export function createMenu(
   restaurant: { id: string },
-  attributes: Partial<PriceLine & PriceOrigin> = {},
-) {
-  const {
+  lines: Partial<PriceLine>[],
+  {
     userId = null,
     source = userId ? 'user' : 'website',
     observedAt = new Date(),
-    ...line
-  } = attributes;
-  const [recordedPrice] = await runInTransaction(transaction =>
+  }: Partial<PriceOrigin> = {},
+) {
+  return runInTransaction(transaction =>
     changeRestaurant(restaurant.id, transaction, lockedRestaurant =>
       recordPrices(
         lockedRestaurant,
-        [{ dishName: 'Migas plate', price: '7.25', ...line }],
+        lines.map(line => ({ dishName: 'Migas plate', price: '7.25', ...line })),
         { source, userId, observedAt },
         transaction,
       ),
     ),
   );
+}
+
+/** `createMenu` for one price. */
+export async function createPrice(
+  restaurant: { id: string },
+  { userId, source, observedAt, ...line }: Partial<PriceLine & PriceOrigin> = {},
+) {
+  const origin = { userId, source, observedAt };
+  const [recordedPrice] = await createMenu(restaurant, [line], origin);
   const { meal, report } = recordedPrice!;
   return { meal: Meal.build(meal, { isNewRecord: false, raw: true }), report };
 }

@@ -1,4 +1,6 @@
 /** Keyed by the API's error code. A code with no entry shows `unknown`. */
+import { MAX_DISHES_PER_RESTAURANT } from '../../domain';
+
 export const errors = {
   offline: 'You’re offline. Check your connection and try again.',
   unknown: 'Something went wrong. Please try again.',
@@ -10,6 +12,7 @@ export const errors = {
   contact_details: 'Leave web addresses and phone numbers out of the name.',
   invalid_price: 'That price isn’t valid in this place’s currency.',
   price_over_limit: 'That price is over the limit for this city.',
+  dish_limit_reached: `A place can list up to ${MAX_DISHES_PER_RESTAURANT} dishes, and this would go over. You can still update the ones it has.`,
   duplicate_dish: 'The same dish is in there twice. Untick one of them.',
   city_not_found: 'We couldn’t find that city.',
   restaurant_not_found: 'This place isn’t listed any more.',

@@ -6,6 +6,7 @@ import { Meal } from '../../models/meal.js';
 import { Photo } from '../../models/photo.js';
 import { PriceReport } from '../../models/price-report.js';
 import { moveOpenReports } from '../moderation/queries.js';
+import { assertWithinDishLimit } from './dish-limit.js';
 import { listAllReports, listAuthors, upsertRows } from './queries/records.js';
 import { matchReport } from './rules/report-pairs.js';
 import { refreshMenus } from './save-menus.js';
@@ -87,8 +88,9 @@ export async function moveMeals(
 ): Promise<void> {
   const listMeals = (restaurantId: string) =>
     Meal.findAll({ where: { restaurantId }, raw: true, transaction });
+  const oldMeals = await listMeals(survivorId);
   const targetIdsByKey = new Map(
-    (await listMeals(survivorId)).map(meal => [meal.searchText, meal.id]),
+    oldMeals.map(meal => [meal.searchText, meal.id]),
   );
   const targetIds = [];
   for (const meal of await listMeals(duplicateId)) {
@@ -103,4 +105,5 @@ export async function moveMeals(
     { where: { restaurantId: duplicateId }, transaction },
   );
   await refreshMenus([survivorId], transaction, targetIds);
+  assertWithinDishLimit(survivorId, oldMeals, await listMeals(survivorId));
 }

@@ -11,6 +11,7 @@ import {
   type PriceLine,
   type PriceOrigin,
 } from './build-records.js';
+import { assertWithinDishLimit } from './dish-limit.js';
 import {
   getMenu,
   listAllReports,
@@ -161,6 +162,7 @@ export async function recordPrices(
     },
     transaction,
   );
+  assertWithinDishLimit(restaurant.id, menu.meals, [...mealsById.values()]);
   // With no reference price nothing is held back, and this restaurant may be the one that was missing for it.
   if (
     restaurant.city.referencePrice === null &&

@@ -1,5 +1,6 @@
 import type { Request } from 'express';
 import { z } from 'zod';
+import { MAX_DISHES_PER_RESTAURANT } from '../../domain/limits.js';
 import { ApiError } from '../../http/api-error.js';
 import type { ErrorCode } from '../../http/error-codes.js';
 import { toApiError } from '../../http/error-handler.js';
@@ -14,6 +15,7 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   city_too_far: 'That city is over 100 km from the restaurant.',
   code_being_sent: 'A code is on its way. Try again in a moment.',
   code_expired: 'That code has expired. Ask for a new one.',
+  dish_limit_reached: `A restaurant holds up to ${MAX_DISHES_PER_RESTAURANT} dishes. Mark some as no longer served first.`,
   duplicate_list_item: 'That restaurant is already on the list.',
   foodlist_empty: 'Add a restaurant before you publish the list.',
   foodlist_full: `A list holds up to ${MAX_LIST_ITEM_COUNT} restaurants.`,
