@@ -29,5 +29,6 @@ export const fakeConnectivityService: ConnectivityService = {
 /** Records the URL, which the controls show as a link. */
 export const fakeLinkService: LinkService = {
   openUrl: url => Promise.resolve(updateDeviceState({ lastOpenedUrl: url })),
+  shareUrl: url => fakeLinkService.openUrl(url),
   openSettings: () => fakeLinkService.openUrl('app-settings:'),
 };

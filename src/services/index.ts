@@ -30,6 +30,8 @@ export interface ConnectivityService {
 export interface LinkService {
   /** Opens an https: or tel: URL in another app. Rejects if no app handles it. */
   openUrl: (url: string) => Promise<void>;
+  /** Opens the system's share sheet. Resolves also if the user dismisses it. */
+  shareUrl: (url: string, text: string) => Promise<void>;
   /** Opens this app's page in the system settings. */
   openSettings: () => Promise<void>;
 }

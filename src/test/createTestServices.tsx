@@ -147,6 +147,7 @@ export function createTestServices() {
     connectivity: createTestConnectivity(),
     links: {
       openUrl: jest.fn(async (_url: string) => {}),
+      shareUrl: jest.fn(async (_url: string, _text: string) => {}),
       openSettings: jest.fn(async () => {}),
     },
     appleSignIn: createTestAppleSignIn(),

@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import Config from 'react-native-config';
 import 'react-native-get-random-values';
 import type { Services } from '..';
@@ -11,6 +11,7 @@ import { AuthWebView } from './AuthWebView';
 import { parseBuildConfig } from './buildConfig';
 import { createConnectivityService } from './connectivity';
 import { createFileStore } from './fileStore';
+import { links } from './links';
 import { createLocationService } from './location';
 import { NativeMap } from './NativeMap';
 import { photoPicker } from './photoPicker';
@@ -33,10 +34,7 @@ export function createNativeServices(): Services {
     secureStore,
     random,
     connectivity: createConnectivityService(),
-    links: {
-      openUrl: url => Linking.openURL(url),
-      openSettings: () => Linking.openSettings(),
-    },
+    links,
     appleSignIn: createAppleSignInService({
       servicesId: appleServicesId,
       redirectUri: `${apiUrl}/sign-in/apple/callback`,
