@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View, type Insets } from 'react-native';
 import type { MapPin, MapProps } from '../src/services/map';
+import { separatePins } from '../src/services/separatePins';
 import { FakeMapBackdrop } from './FakeMapBackdrop';
 
 interface Size {
@@ -8,7 +9,6 @@ interface Size {
   height: number;
 }
 
-const PIN_TARGET_SIZE = 44;
 const FIT_MARGIN = 26;
 /** About 200 m, so that a single pin has a finite scale. */
 const MIN_SPAN_DEGREES = 0.002;
@@ -36,8 +36,9 @@ function createProjection(
   );
 
   return (pin: MapPin) => ({
-    left: left + width / 2 + (pin.lng - centerLng) * longitudeScale * scale,
-    top: top + height / 2 - (pin.lat - centerLat) * scale,
+    pin,
+    x: left + width / 2 + (pin.lng - centerLng) * longitudeScale * scale,
+    y: top + height / 2 - (pin.lat - centerLat) * scale,
   });
 }
 
@@ -45,6 +46,7 @@ function createProjection(
 export function FakeMap({
   pins,
   renderPin,
+  pinSize,
   selectedPinId,
   onPinPress,
   isInteractive,
@@ -52,7 +54,9 @@ export function FakeMap({
   style,
 }: MapProps) {
   const [size, setSize] = useState<Size | null>(null);
-  const projectPin = size && createProjection(pins, size, padding);
+  const points = size
+    ? separatePins(pins.map(createProjection(pins, size, padding)), pinSize)
+    : [];
   const PinTarget = isInteractive ? Pressable : View;
 
   return (
@@ -67,28 +71,32 @@ export function FakeMap({
           seed={pins.reduce((sum, pin) => sum + pin.lat + pin.lng, 0)}
         />
       )}
-      {projectPin &&
-        pins.map((pin, index) => {
-          const isSelected = pin.id === selectedPinId;
-          return (
-            <PinTarget
-              key={pin.id}
-              style={[
-                styles.pin,
-                projectPin(pin),
-                isSelected && styles.selectedPin,
-              ]}
-              {...(isInteractive && {
-                role: 'button',
-                'aria-label': pin.accessibilityLabel,
-                'aria-pressed': isSelected,
-                onPress: () => onPinPress?.(pin.id),
-              })}
-            >
-              {renderPin(pin, index, isSelected)}
-            </PinTarget>
-          );
-        })}
+      {points.map(({ pin, x, y }, index) => {
+        const isSelected = pin.id === selectedPinId;
+        return (
+          <PinTarget
+            key={pin.id}
+            style={[
+              styles.pin,
+              {
+                left: x - pinSize / 2,
+                top: y - pinSize / 2,
+                width: pinSize,
+                height: pinSize,
+              },
+              isSelected && styles.selectedPin,
+            ]}
+            {...(isInteractive && {
+              role: 'button',
+              'aria-label': pin.accessibilityLabel,
+              'aria-pressed': isSelected,
+              onPress: () => onPinPress?.(pin.id),
+            })}
+          >
+            {renderPin(pin, index, isSelected)}
+          </PinTarget>
+        );
+      })}
     </View>
   );
 }
@@ -97,9 +105,6 @@ const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
   pin: {
     position: 'absolute',
-    width: PIN_TARGET_SIZE,
-    height: PIN_TARGET_SIZE,
-    margin: -PIN_TARGET_SIZE / 2,
     alignItems: 'center',
     justifyContent: 'center',
   },

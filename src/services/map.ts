@@ -12,6 +12,8 @@ export interface MapProps {
   pins: readonly MapPin[];
   /** Draws a pin, centered on its coordinates. */
   renderPin: (pin: MapPin, index: number, isSelected: boolean) => ReactElement;
+  /** A pin's diameter, in points. The map moves apart the pins that would overlap at its zoom. */
+  pinSize: number;
   /** The selected pin is drawn above the others and brought into view. */
   selectedPinId?: string | null;
   onPinPress?: (pinId: string) => void;

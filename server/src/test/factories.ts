@@ -83,7 +83,11 @@ export function createMenu(
     changeRestaurant(restaurant.id, transaction, lockedRestaurant =>
       recordPrices(
         lockedRestaurant,
-        lines.map(line => ({ dishName: 'Migas plate', price: '7.25', ...line })),
+        lines.map(line => ({
+          dishName: 'Migas plate',
+          price: '7.25',
+          ...line,
+        })),
         { source, userId, observedAt },
         transaction,
       ),
@@ -94,7 +98,12 @@ export function createMenu(
 /** `createMenu` for one price. */
 export async function createPrice(
   restaurant: { id: string },
-  { userId, source, observedAt, ...line }: Partial<PriceLine & PriceOrigin> = {},
+  {
+    userId,
+    source,
+    observedAt,
+    ...line
+  }: Partial<PriceLine & PriceOrigin> = {},
 ) {
   const origin = { userId, source, observedAt };
   const [recordedPrice] = await createMenu(restaurant, [line], origin);

@@ -11,11 +11,9 @@ import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { FoodlistFacts } from './FoodlistFacts';
-import { renderCardPin } from './NumberedPin';
+import { getCardPinProps } from './NumberedPin';
 
 const MAP_HEIGHT = 132;
-/** More pins would cover each other on so small a map. */
-const MAX_PIN_COUNT = 4;
 
 interface FoodlistCardProps {
   list: FoodlistSummary;
@@ -37,10 +35,8 @@ export const FoodlistCard = memo(function FoodlistCard({
       >
         <View aria-hidden style={styles.map}>
           <Map
-            pins={list.pins
-              .slice(0, MAX_PIN_COUNT)
-              .map(pin => ({ ...pin, accessibilityLabel: '' }))}
-            renderPin={renderCardPin}
+            pins={list.pins.map(pin => ({ ...pin, accessibilityLabel: '' }))}
+            {...getCardPinProps(list.pins.length)}
             isInteractive={false}
             style={StyleSheet.absoluteFill}
           />

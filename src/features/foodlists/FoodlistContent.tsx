@@ -15,7 +15,7 @@ import { MAX_BAR_FONT_SCALE, spacing } from '../../theme';
 import { DraggableSheet } from './DraggableSheet';
 import { FoodlistActions } from './FoodlistActions';
 import { FoodlistRow } from './FoodlistRow';
-import { renderMapPin } from './NumberedPin';
+import { MAP_PIN_SIZE, renderMapPin } from './NumberedPin';
 import type { SheetPosition } from './sheetPositions';
 import { useCastVote } from './useCastVote';
 import { useSheetLayout } from './useSheetLayout';
@@ -94,6 +94,7 @@ export function FoodlistContent({ list, updatedAt }: FoodlistContentProps) {
       <Map
         pins={pins}
         renderPin={renderMapPin}
+        pinSize={MAP_PIN_SIZE}
         selectedPinId={selectedId}
         onPinPress={selectPin}
         isInteractive

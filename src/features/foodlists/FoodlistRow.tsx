@@ -44,7 +44,7 @@ export const FoodlistRow = memo(function FoodlistRow({
   const dishName = thread?.dishName ?? meal?.dishName;
   const restaurantId = restaurant.id;
   const openRestaurant = () =>
-    navigation.navigate('Restaurant', { restaurantId });
+    navigation.navigate('Restaurant', { restaurantId, mealId: meal?.id });
 
   const voteControl = (
     <VoteControl listId={listId} item={item} onVote={onVote} />
@@ -88,6 +88,7 @@ export const FoodlistRow = memo(function FoodlistRow({
               navigation.navigate('ThreadPrice', {
                 restaurantId,
                 restaurantName: restaurant.name,
+                dishName: thread.dishName,
                 price: thread.price,
                 city,
               })

@@ -66,7 +66,7 @@ describe('rows', () => {
   test("show a thread's price as Said in the thread", async () => {
     const item = createFoodlistItem('Luz', {
       meal: null,
-      thread: { price: '8.00', dishName: null },
+      thread: { price: '8.00', dishName: 'Brisket taco' },
     });
     const { onNavigate } = await renderScreen({
       'GET /foodlists/tacos': createFoodlist({ items: [item] }),
@@ -78,7 +78,7 @@ describe('rows', () => {
 
     expect(onNavigate).toHaveBeenCalledWith(
       'ThreadPrice',
-      expect.objectContaining({ price: '8.00' }),
+      expect.objectContaining({ price: '8.00', dishName: 'Brisket taco' }),
     );
   });
 
@@ -106,7 +106,7 @@ describe('rows', () => {
     fireEvent.press(screen.getByText('Rosa'));
 
     expect(onNavigate.mock.calls).toEqual([
-      ['Restaurant', { restaurantId: 'Rosa' }],
+      ['Restaurant', { restaurantId: 'Rosa', mealId: expect.any(String) }],
     ]);
   });
 });

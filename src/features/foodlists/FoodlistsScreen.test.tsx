@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createFoodlist,
+  createFoodlistItem,
   createFoodlistPage,
 } from '../../test/factories/foodlists';
 import { createCity } from '../../test/factories/nearby';
@@ -31,6 +32,19 @@ test('shows a card with its map, tag and counts', async () => {
   expect(
     screen.getByTestId('map', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+test("draws every pin on a card's map", async () => {
+  const items = Array.from({ length: 12 }, (_, index) =>
+    createFoodlistItem(`Stall ${index}`),
+  );
+  await renderScreen({
+    'GET /foodlists': createFoodlistPage(createFoodlist({ items })),
+  });
+
+  const map = await screen.findByTestId('map', { includeHiddenElements: true });
+
+  expect(map.children).toHaveLength(12);
 });
 
 test('opens a list from its card', async () => {

@@ -3,6 +3,12 @@ import { Text } from '../../components/Text';
 import type { MapProps } from '../../services';
 import { createThemedStyles, radii } from '../../theme';
 
+export const MAP_PIN_SIZE = 30;
+const CARD_PIN_SIZE = 26;
+const CARD_DOT_SIZE = 12;
+/** More numbered pins would fill a card's map. */
+const MAX_NUMBERED_CARD_PINS = 8;
+
 interface NumberedPinProps {
   number: number;
   isSelected: boolean;
@@ -47,14 +53,35 @@ export const renderMapPin: MapProps['renderPin'] = (
   <NumberedPin
     number={index + 1}
     isSelected={isSelected}
-    size={isSelected ? 40 : 30}
+    size={isSelected ? 40 : MAP_PIN_SIZE}
     isOnMap
   />
 );
 
-export const renderCardPin: MapProps['renderPin'] = (_pin, index) => (
-  <NumberedPin number={index + 1} isSelected={false} size={26} isOnMap />
-);
+function Dot() {
+  const styles = useStyles();
+  return <View style={[styles.pin, styles.outlined, styles.dot]} />;
+}
+
+/** How a card's map draws `pinCount` pins: with their numbers, or as dots if they are many. */
+export function getCardPinProps(
+  pinCount: number,
+): Pick<MapProps, 'renderPin' | 'pinSize'> {
+  if (pinCount > MAX_NUMBERED_CARD_PINS) {
+    return { pinSize: CARD_DOT_SIZE, renderPin: () => <Dot /> };
+  }
+  return {
+    pinSize: CARD_PIN_SIZE,
+    renderPin: (_pin, index) => (
+      <NumberedPin
+        number={index + 1}
+        isSelected={false}
+        size={CARD_PIN_SIZE}
+        isOnMap
+      />
+    ),
+  };
+}
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   pin: {
@@ -63,6 +90,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
+  dot: { width: CARD_DOT_SIZE, height: CARD_DOT_SIZE },
   selected: { backgroundColor: colors.text },
   outlined: {
     // Android clips a marker to its bounds, so the margin leaves room for the shadow.

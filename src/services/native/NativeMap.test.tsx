@@ -29,11 +29,14 @@ const PINS = [
   { id: 'b', lat: 30.3, lng: -97.7, accessibilityLabel: '2. El Comal' },
 ];
 
+const LAYOUT_EVENT = { nativeEvent: { layout: { width: 400, height: 400 } } };
+
 function TestMap(props: Partial<MapProps>) {
   return (
     <NativeMap
       pins={PINS}
       renderPin={(_pin, index) => <Text>{index + 1}</Text>}
+      pinSize={30}
       isInteractive
       {...props}
     />
@@ -43,7 +46,7 @@ function TestMap(props: Partial<MapProps>) {
 function renderReadyMap(props: Partial<MapProps> = {}) {
   render(<TestMap {...props} />, { wrapper: ThemeProvider });
   fireEvent(queryMapView()!, 'mapReady');
-  fireEvent(queryMapView()!, 'layout');
+  fireEvent(queryMapView()!, 'layout', LAYOUT_EVENT);
 }
 
 beforeEach(() => {
@@ -57,7 +60,7 @@ test.each(['mapReady', 'layout'])(
   eventName => {
     render(<TestMap selectedPinId="a" />);
 
-    fireEvent(queryMapView()!, eventName);
+    fireEvent(queryMapView()!, eventName, LAYOUT_EVENT);
 
     expect(dispatchCommand).not.toHaveBeenCalled();
   },
@@ -94,6 +97,38 @@ test('centers the selected pin', () => {
 
   expect(listCommands('animateCamera')).toContainEqual({
     center: { latitude: 30.3, longitude: -97.7 },
+  });
+});
+
+describe('two pins 10 m apart', () => {
+  const neighbor = {
+    id: 'c',
+    lat: 30.2,
+    lng: -97.7999,
+    accessibilityLabel: '3. Rosa',
+  };
+
+  function getNeighborOffsetDegrees() {
+    const { latitude, longitude } =
+      screen.getByLabelText('3. Rosa').props.coordinate;
+    return Math.hypot(latitude - neighbor.lat, longitude - neighbor.lng);
+  }
+
+  test('are separated on a map of the whole city', () => {
+    renderReadyMap({ pins: [...PINS, neighbor] });
+
+    // A point is about 0.0003 degrees at this scale.
+    expect(getNeighborOffsetDegrees()).toBeGreaterThan(25 * 0.0003);
+  });
+
+  test('return to their coordinates when the map zooms in', () => {
+    renderReadyMap({ pins: [...PINS, neighbor] });
+
+    fireEvent(queryMapView()!, 'regionChangeComplete', {
+      nativeEvent: { region: { longitudeDelta: 0.001 } },
+    });
+
+    expect(getNeighborOffsetDegrees()).toBeCloseTo(0, 8);
   });
 });
 

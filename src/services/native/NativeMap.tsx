@@ -1,13 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { darkMapStyle, useTheme } from '../../theme';
 import type { MapPin, MapProps } from '../map';
 import { getBounds } from './mapBounds';
+import { getFittedScale, separateMapPins } from './mapScale';
 
 /** Half a pin and a margin, in points. The map adds it to `mapPadding`. */
-const FIT_PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
+const FIT_MARGIN = 28;
+const FIT_PADDING = {
+  top: FIT_MARGIN,
+  right: FIT_MARGIN,
+  bottom: FIT_MARGIN,
+  left: FIT_MARGIN,
+};
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 interface PinMarkerProps {
@@ -44,6 +51,7 @@ interface PinnedMapProps extends MapProps {
 function PinnedMap({
   pins,
   renderPin,
+  pinSize,
   selectedPinId,
   onPinPress,
   isInteractive,
@@ -53,10 +61,13 @@ function PinnedMap({
 }: PinnedMapProps) {
   const { scheme } = useTheme();
   const mapRef = useRef<MapView>(null);
-  const [hasLayout, setHasLayout] = useState(false);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  const [visibleDegrees, setVisibleDegrees] = useState<number>();
   // Android ignores a camera change before the map is ready, and throws before layout.
-  const canMoveCamera = isMapReady && hasLayout;
-  const { south, north, west, east } = getBounds(pins);
+  const canMoveCamera = isMapReady && layout !== undefined;
+  const bounds = getBounds(pins);
+  const { south, north, west, east } = bounds;
+  const mapPadding = { top: 0, right: 0, bottom: 0, left: 0, ...padding };
   const { lat, lng } = pins.find(pin => pin.id === selectedPinId) ?? {};
 
   useEffect(() => {
@@ -79,6 +90,16 @@ function PinnedMap({
     }
   }, [canMoveCamera, lat, lng]);
 
+  const width = (layout?.width ?? 0) - mapPadding.left - mapPadding.right;
+  const height = (layout?.height ?? 0) - mapPadding.top - mapPadding.bottom;
+  // A static map keeps the fitted scale, and Android's lite mode reports no region.
+  const scale =
+    isInteractive && visibleDegrees
+      ? width / visibleDegrees
+      : getFittedScale(bounds, width - 2 * FIT_MARGIN, height - 2 * FIT_MARGIN);
+  const separatedPins =
+    scale > 0 ? separateMapPins(pins, pinSize, bounds, scale) : pins;
+
   return (
     <MapView
       ref={mapRef}
@@ -89,7 +110,7 @@ function PinnedMap({
         latitudeDelta: north - south,
         longitudeDelta: east - west,
       }}
-      mapPadding={{ top: 0, right: 0, bottom: 0, left: 0, ...padding }}
+      mapPadding={mapPadding}
       liteMode={!isInteractive}
       userInterfaceStyle={scheme}
       // Android ignores `userInterfaceStyle` when `liteMode` is given, even as false.
@@ -100,14 +121,17 @@ function PinnedMap({
       rotateEnabled={false}
       pitchEnabled={false}
       onMapReady={onMapReady}
-      onLayout={() => setHasLayout(true)}
+      onLayout={event => setLayout(event.nativeEvent.layout)}
+      onRegionChangeComplete={region =>
+        setVisibleDegrees(region.longitudeDelta)
+      }
     >
-      {pins.map((pin, index) => {
+      {separatedPins.map((pin, index) => {
         const isSelected = pin.id === selectedPinId;
         return (
           <PinMarker
             // A marker is drawn once, so a change of its look needs a new marker.
-            key={`${pin.id}:${index}:${isSelected}`}
+            key={`${pin.id}:${index}:${pinSize}:${isSelected}`}
             pin={pin}
             isSelected={isSelected}
             onPress={() => onPinPress?.(pin.id)}

@@ -209,15 +209,27 @@ describe('offline, with no cached history', () => {
   });
 });
 
+const THREAD_PRICE = {
+  restaurantId: 'restaurant-1',
+  restaurantName: 'Olive & Thyme',
+  price: '6',
+  dishName: 'Brisket taco',
+  city: createCity(),
+};
+
+test("a thread's price names its dish", async () => {
+  await renderWithProviders(
+    <ThreadPriceSheet route={{ params: THREAD_PRICE }} />,
+  );
+
+  expect(
+    await screen.findByRole('heading', { name: 'Brisket taco' }),
+  ).toBeOnTheScreen();
+});
+
 test('a thread’s price is explained as unchecked, and leads to Add meal', async () => {
-  const thread = {
-    restaurantId: 'restaurant-1',
-    restaurantName: 'Olive & Thyme',
-    price: '6',
-    city: createCity(),
-  };
   const { onNavigate } = await renderWithProviders(
-    <ThreadPriceSheet route={{ params: thread }} />,
+    <ThreadPriceSheet route={{ params: THREAD_PRICE }} />,
     { user },
   );
   await screen.findByText(/Nobody has checked it/);

@@ -14,13 +14,15 @@ import { PriceHeading } from './PriceHeading';
 type Props = StaticScreenProps<{
   restaurantId: string;
   restaurantName: string;
+  /** Null if the thread named no dish. */
+  dishName: string | null;
   price: string;
   city: CurrencyFormat;
 }>;
 
-/** A thread's price names no dish and has no reports, so there is nothing to confirm. */
+/** A thread's price has no reports, so there is nothing to confirm. */
 export function ThreadPriceSheet({ route }: Props) {
-  const { restaurantId, restaurantName, price, city } = route.params;
+  const { restaurantId, restaurantName, dishName, price, city } = route.params;
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
   const requireUser = useRequireUser();
@@ -38,8 +40,8 @@ export function ThreadPriceSheet({ route }: Props) {
       }
     >
       <PriceHeading
-        title={restaurantName}
-        subtitle={t('thread.subtitle')}
+        title={dishName ?? restaurantName}
+        subtitle={dishName ? restaurantName : t('thread.subtitle')}
         price={formatPrice(price, city)}
       />
       <LabelMeaning label="said_in_thread" />
