@@ -92,3 +92,24 @@ test('a long name is cut to the limit before its size', () => {
 
   expect(line!.dish).toMatch(/^.{60,74} \(Cup\)$/);
 });
+
+test('a name that starts with "with" gets its section', () => {
+  const items = ['Duck', 'Tofu'].map(section =>
+    createItem('With curry sauce', '9.00', { section }),
+  );
+
+  expect(listDishPrices(items)).toEqual([
+    'With curry sauce (Duck) 9.00',
+    'With curry sauce (Tofu) 9.00',
+  ]);
+});
+
+test.each([
+  ['IPA BEER', 'IPA beer'],
+  ['TURKEY BLT', 'Turkey BLT'],
+  ['宮保雞丁 Kung Pao Chicken', 'Kung Pao Chicken'],
+])('the name %s becomes %s', (name, expected) => {
+  expect(buildMenuLines([createItem(name, '9.00')], US)[0]!.dish).toBe(
+    expected,
+  );
+});

@@ -5,7 +5,7 @@ import {
   classifyDishes,
   hasVegetarianEvidence,
 } from '../dish-classifier/index.js';
-import { formatName } from './item-names.js';
+import { formatName, removeSecondScript } from './item-names.js';
 import type { MenuItem, MenuLine, MenuLocale } from './menu-item.js';
 
 /** One price of an item. `qualifiers` go in parentheses after `name`. */
@@ -17,19 +17,24 @@ interface Entry {
   qualifiers: string[];
 }
 
+const FRAGMENT_PATTERN = /^(with|in|mit|avec|con|com) /i;
 const MAX_QUALIFIERS_LENGTH = 36;
 const MAX_SIMILAR_PRICE_RATIO = 3;
 const MIN_PRICES_FOR_OUTLIERS = 4;
 
-function listEntries(item: MenuItem): Entry[] {
-  const name = formatName(item.name);
+function listEntries(item: MenuItem, { countryCode }: MenuLocale): Entry[] {
+  const name = formatName(removeSecondScript(item.name, countryCode));
   const section = formatName(item.section ?? '') || null;
   if (normalizeDishName(name) === '') return [];
+  // "With curry sauce" names a dish only together with its section.
+  const isFragment = FRAGMENT_PATTERN.test(name);
   const unnamedCount = item.prices.filter(price => !price.size).length;
   return item.prices.map(({ amount, size }, index) => {
     const qualifier =
       formatName(size ?? '') || (unnamedCount > 1 ? `Size ${index + 1}` : '');
-    const qualifiers = qualifier ? [qualifier] : [];
+    const qualifiers = [qualifier, isFragment ? section : null].flatMap(
+      text => text || [],
+    );
     return { item, name, section, price: amount, qualifiers };
   });
 }
@@ -68,7 +73,8 @@ function resolveRepeats(allEntries: Entry[]): Entry[] {
       if (new Set(qualifiers).size === 1) continue;
       group.forEach((entry, index) => {
         const qualifier = qualifiers[index];
-        if (qualifier) entry.qualifiers.push(qualifier);
+        if (qualifier && !entry.qualifiers.includes(qualifier))
+          entry.qualifiers.push(qualifier);
       });
     }
   }
@@ -93,7 +99,9 @@ export function buildMenuLines(
   items: MenuItem[],
   locale: MenuLocale,
 ): MenuLine[] {
-  const entries = resolveRepeats(items.flatMap(listEntries));
+  const entries = resolveRepeats(
+    items.flatMap(item => listEntries(item, locale)),
+  );
   const prices = entries.map(entry => Number(entry.price));
   const sideOrDrinkFlags = classifyDishes(
     entries.map(entry => ({

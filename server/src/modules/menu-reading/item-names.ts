@@ -11,6 +11,15 @@ const DIET_MARKS_PATTERN = new RegExp(
 const ALLERGEN_CODES_PATTERN =
   /\s*\((?:[a-z]\d?|\d{1,2})(?: ?, ?(?:[a-z]\d?|\d{1,2}))+\)/gi;
 
+const SECOND_SCRIPT_PATTERN =
+  /[(（]?[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}]+[)）]?/gu;
+/** Where that script is the reader's own. */
+const SECOND_SCRIPT_COUNTRIES = ['CN', 'HK', 'JP', 'KR', 'MO', 'TH', 'TW'];
+
+/** Three consonants, as in BLT, and the usual others. */
+const ABBREVIATION_PATTERN =
+  /^([^AEIOUY\P{ASCII}]{3}|IPA|APA|XL|XO|NY|NYC|USA|USDA|DOC|EVOO|OJ)$/u;
+
 function hasItemNumber(name: string): boolean {
   return ITEM_NUMBER_PATTERN.test(name) || BARE_ITEM_NUMBER_PATTERN.test(name);
 }
@@ -30,11 +39,19 @@ export function removeItemNumbers(names: string[]): string[] {
   });
 }
 
-/** Menus print names in capitals for effect. Words without a vowel, such as BLT, are abbreviations. */
+/** Removes the Chinese, Japanese, Korean or Thai name from a name that also has one in Latin letters. */
+export function removeSecondScript(name: string, countryCode: string): string {
+  return SECOND_SCRIPT_COUNTRIES.includes(countryCode) ||
+    !/[a-z]{4}/i.test(name)
+    ? name
+    : name.replace(SECOND_SCRIPT_PATTERN, ' ');
+}
+
+/** Menus print names in capitals for effect. */
 function convertCapitals(text: string): string {
   if (/\p{Ll}{3}/u.test(text) || !/\p{Lu}{3}/u.test(text)) return text;
   return text.replace(/\p{L}+/gu, word =>
-    /^[^AEIOUY\P{ASCII}]{3}$/u.test(word) ? word : word.toLowerCase(),
+    ABBREVIATION_PATTERN.test(word) ? word : word.toLowerCase(),
   );
 }
 

@@ -77,7 +77,7 @@ export const hasAddOnWord = matchWord(ADD_ON_WORDS);
 
 /** Whether `text` is a usual heading of a menu. */
 export const isSectionName = matchWhole(`
-  (our_|hot_|cold_|house_|lunch_|dinner_|les_|nos_)?(appeti[sz]ers|starters|small_plates|mains|main_(courses?|dishes)|entrees|specials|specialties|sides|side_(orders|dishes)|desserts|drinks|beverages|soups|salads|sandwiches|burgers|pizzas|pastas|wraps|platters|plates|curries|extras|breakfast|brunch|lunch|dinner|kids|beers|wines|cocktails)(_.{1,20})?
+  (our_|hot_|cold_|house_|lunch_|dinner_|les_|nos_)?(appeti[sz]ers|starters|small_plates|mains|main_(courses?|dishes)|entrees|specials|specialties|sides|side_(orders|dishes)|desserts|drinks|beverages|soups|salads|sandwiches|burgers|pizzas|calzones|pastas|wraps|platters|plates|curries|extras|breakfast|brunch|lunch|dinner|kids|beers|wines|cocktails)(_.{1,20})?
   entrantes entradas primeros segundos postres bebidas raciones carnes pescados ensaladas sopas sobremesas pratos
   antipasti primi(_piatti)? secondi(_piatti)? contorni dolci bevande pizze insalate plats boissons salades
   vorspeisen hauptgerichte hauptspeisen suppen salate beilagen nachspeisen getranke

@@ -14,7 +14,7 @@ const INLINE_TAGS = new Set(
   ),
 );
 const SKIPPED_CLASS_PATTERN =
-  /sr-only|screen-reader|visually-?hidden|(?:old|original|compare|was)[-_]?price|price[-_]+(?:old|was)|material-(?:icons|symbols)/i;
+  /sr-only|screen-reader|visually-?hidden|(?:old|original|compare|was)[-_]?price|price[-_]+(?:old|was)|material-(?:icons|symbols)|star-?rating/i;
 /** The first match decides. */
 const ROLE_PATTERNS: [CellRole, RegExp][] = [
   [
@@ -189,6 +189,11 @@ export function listCells(root: Element): TextCell[] {
     }
   }
 
+  function breakLine() {
+    gap.breakCount++;
+    lineIndex++;
+  }
+
   function crossEdge(element: Element) {
     if (INLINE_TAGS.has(element.name)) return;
     gap.hasBlockEdge = true;
@@ -208,11 +213,7 @@ export function listCells(root: Element): TextCell[] {
       attribs.style?.includes('line-through')
     )
       return;
-    if (name === 'br') {
-      gap.breakCount++;
-      lineIndex++;
-      return;
-    }
+    if (name === 'br') return breakLine();
     if (name === 'sup' && !/\p{Sc}/u.test(getText(element)))
       return addSuperscript(element);
 
@@ -227,9 +228,14 @@ export function listCells(root: Element): TextCell[] {
     crossEdge(element);
     for (const child of element.children) {
       gap.depth = Math.min(gap.depth, depth);
-      if (isText(child))
-        addText(child.data.replace(/[\s\u200b]+/g, ' '), format, blockDepth);
-      else if (isTag(child)) visit(child, format, depth + 1, blockDepth);
+      if (isText(child)) {
+        (name === 'pre' ? child.data.split('\n') : [child.data]).forEach(
+          (line, index) => {
+            if (index > 0) breakLine();
+            addText(line.replace(/[\s\u200b]+/g, ' '), format, blockDepth);
+          },
+        );
+      } else if (isTag(child)) visit(child, format, depth + 1, blockDepth);
     }
     crossEdge(element);
   }

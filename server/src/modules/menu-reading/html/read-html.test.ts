@@ -77,6 +77,15 @@ describe.each([
     'surcharges',
     '<div><h3>NAME</h3><b>$PRICE</b><p>Add feta $1.50, egg $1.00</p></div>',
   ],
+  [
+    'ratings and quantities',
+    '<div><span>4.8</span><h3>NAME</h3><p>$PRICE</p><button>-</button><b>1</b><button>+</button></div>',
+  ],
+  [
+    'siblings with the price first',
+    '<p class="a">$PRICE</p><h6>NAME</h6><p>TEXT</p>',
+  ],
+  ['preformatted text', '<pre>NAME   PRICE\nTEXT</pre>'],
   ['calories', '<div><h3>NAME</h3><p>NUMBER0 kcal</p><p>PRICE</p></div>'],
 ])('a menu of %s', (_layout, template) => {
   const html = `<h2>Middle Eastern</h2>${renderDishes(template)}`;

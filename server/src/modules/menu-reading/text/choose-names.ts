@@ -109,6 +109,30 @@ function scorePattern(
 }
 
 /**
+ * Handles items that have no node of their own and start with their price. There, the same style follows
+ * every price, and the first price has no text of that style before it.
+ */
+function findFollowingNames(
+  tokens: Token[],
+  groups: NamedGroup[],
+): NamedGroup[] | undefined {
+  const renamedGroups = groups.flatMap(group => {
+    const name = tokens[group.end + 1];
+    return name && canBeName(name)
+      ? { ...group, name, nameIndex: group.end + 1, nameScore: scoreName(name) }
+      : [];
+  });
+  const style = renamedGroups[0]?.name.cell.style;
+  const countStyle = (list: NamedGroup[]) =>
+    list.filter(group => group.name.cell.style === style).length;
+  const isPriceFirst =
+    groups[0]?.name.cell.style !== style &&
+    countStyle(renamedGroups) === groups.length &&
+    countStyle(groups) > groups.length / 2;
+  return isPriceFirst ? renamedGroups : undefined;
+}
+
+/**
  * Chooses the name of each group. Nearby items are laid out alike, so a name is the text whose style
  * all of them have, which rules out headings, and that reads like a name, which rules out descriptions.
  */
@@ -117,7 +141,7 @@ export function chooseNames(
   groups: PriceGroup[],
 ): NamedGroup[] {
   const candidateLists = listCandidates(tokens, groups);
-  return groups.flatMap((group, index) => {
+  const namedGroups = groups.flatMap((group, index) => {
     const start = Math.max(0, index - NEIGHBOUR_COUNT);
     const neighbours = candidateLists.slice(start, index + NEIGHBOUR_COUNT + 1);
     const [best] = (candidateLists[index] ?? [])
@@ -139,4 +163,5 @@ export function chooseNames(
         }
       : [];
   });
+  return findFollowingNames(tokens, namedGroups) ?? namedGroups;
 }

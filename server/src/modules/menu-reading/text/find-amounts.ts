@@ -13,7 +13,7 @@ export interface Amount {
 
 const CURRENCY_WORD =
   'rs|inr|usd|eur|euros?|gbp|chf|fr|aed|dhs?|rp|rm|kr|kč|zł|ft|lei|tl|baht|php|mxn|vnd|đ|円|元|원';
-const SIGN = String.raw`(?:(?:(?<!\p{L})(?:US|R|A|C|NZ|HK|S|MX))?\p{Sc}|(?<!\p{L})(?:${CURRENCY_WORD})(?!\p{L})\.?)`;
+const SIGN = String.raw`(?:(?:(?<!\p{L})(?:US|R|AU?|CA?|NZ|NT|HK|S|MX))?\p{Sc}|(?<!\p{L})(?:${CURRENCY_WORD})(?!\p{L})\.?)`;
 const NUMBER = String.raw`\d+€\d\d(?!\d)|\d{1,3}(?: \d{3})+(?= ?${SIGN})|\d+(?:[.,']\d+)*|(?<=\p{Sc})\.\d\d`;
 // In "12 $14" the sign belongs to 14, and in "12 € 14 €" each number has its own.
 const TRAILING_SIGN = String.raw` ?${SIGN}(?!\d| \d[\d.,]*(?![\d.,]| ?${SIGN}))`;
@@ -76,8 +76,10 @@ function isInPricePosition(text: string, amount: Amount, next?: Amount) {
   }
   if (!next) {
     return (
-      /^[\s*|]*(?:\(?(?:each|ea|pp|v|vg|gf)\b.{0,8})?$/i.test(after) ||
+      /^[\s*|~-]*(?:\(?(?:each|ea|pp|v|vg|gf)\b.{0,8})?$/i.test(after) ||
       (before !== '' && after === '.') ||
+      (/^[^\p{Ll}]*\p{Lu}{4}[^\p{Ll}]* $/u.test(before) &&
+        /^ \p{L}\p{Ll}/u.test(after)) ||
       (/\p{L}.*[-–—|.…] ?$/u.test(before) && /^ [-–—|(]/.test(after)) ||
       (/[/|] ?$/.test(before) && isSizeName(after))
     );
@@ -85,7 +87,7 @@ function isInPricePosition(text: string, amount: Amount, next?: Amount) {
   const ratio = Number(next.parsed.price) / Number(amount.parsed.price);
   return after.trim() === ''
     ? !next.isMarked && ratio > 1 && ratio < MAX_SIZE_PRICE_RATIO
-    : /^ ?[/|] ?$/.test(after) ||
+    : (/^ ?[/|] ?$/.test(after) && ratio > 1 / MAX_SIZE_PRICE_RATIO) ||
         (/\p{L}{2}/u.test(after) &&
           isSizeName(after) &&
           ratio > 1 / MAX_SIZE_PRICE_RATIO &&

@@ -10,6 +10,8 @@ import type { Token } from './tokenize.js';
 /** Punctuation that ends a name and starts its description. */
 const NAME_END_PATTERN =
   /\s[-–—~|•·]+\s|\s?[–—]\s?|[-:]\s|\.{2,}|…|\s\((?=[^)]{28}|served)/u;
+const CAPITALS_PATTERN =
+  /^(?:[^\p{Ll}\s]+\s){0,12}\p{Lu}{4,}[^\p{Ll}\s]*(?=\s\p{L}\p{Ll}+,?\s\p{Ll}{3}|(?:\s\p{L}\p{Ll}+,?){3})/u;
 export const CONTINUATION_PATTERN =
   /^(?:[([]|w\/|(?:with|served|includes?|choice|choose|your|all|comes|and|or|for|mit|dazu|con|com|avec)\s)/i;
 const MAX_SHORT_NAME_WORDS = 6;
@@ -23,16 +25,17 @@ export function isUpperCase(text: string): boolean {
   return /\p{Lu}{3}/u.test(text) && !/\p{Ll}{3}/u.test(text);
 }
 
+function isTitleCase(text: string): boolean {
+  return /\p{Lu}/u.test(text) && !/(?<!\S)\p{Ll}{5}/u.test(text);
+}
+
 /** Splits a text such as "Reuben - corned beef on rye" into the name and its description. */
 export function splitName(text: string): { name: string; description: string } {
   // The search starts after the first word, and so after an item number.
   const offset = /\p{L}{2}/u.exec(text)?.index ?? 0;
   const rest = text.slice(offset);
   // A name in capitals ends where the lower-case words start.
-  const capitals =
-    /^(?:[^\p{Ll}\s]+\s)*\p{Lu}{4,}[^\p{Ll}\s]*(?=(?:\s\p{L}\p{Ll}+,?){3})/u.exec(
-      rest,
-    );
+  const capitals = CAPITALS_PATTERN.exec(rest);
   const end = Math.min(
     NAME_END_PATTERN.exec(rest)?.index ?? rest.length,
     capitals?.[0].length ?? rest.length,
@@ -80,12 +83,14 @@ const ROLE_SCORES = {
 };
 const EMPHASIS_SCORES = { heading: 0.6, bold: 0.5 };
 
-/** How much `token` alone looks like the name of a dish. A short text in plain type scores 1. */
+/** How much `token` alone looks like the name of a dish. A short sentence in plain type scores 1. */
 export function scoreName({ text, cell }: Token): number {
+  const { name } = splitName(text);
   return (
     scoreWording(text) +
     (cell.role ? ROLE_SCORES[cell.role] : 0) +
     (cell.emphasis ? EMPHASIS_SCORES[cell.emphasis] : 0) +
-    (isUpperCase(splitName(text).name) ? 0.3 : 0)
+    (isUpperCase(name) ? 0.3 : 0) +
+    (isTitleCase(name) ? 0.2 : 0)
   );
 }

@@ -10,9 +10,9 @@ import {
   isSizeName,
 } from '../vocabulary.js';
 import { chooseNames, type NamedGroup } from './choose-names.js';
-import { findHeading, findSizeHeadings } from './headings.js';
+import { findHeadings, findSizeHeadings } from './headings.js';
 import { splitName } from './name-score.js';
-import { groupPrices } from './price-groups.js';
+import { getSharedDepth, groupPrices } from './price-groups.js';
 import {
   applyHeadingPrices,
   findNameStyles,
@@ -27,6 +27,7 @@ const MIN_NAME_SCORE = 0.35;
 /** A name below this score is kept only in a style that the page uses for names. */
 const MIN_UNSTYLED_NAME_SCORE = 0.65;
 const MAX_PRICES_PER_ITEM = 8;
+const MIN_VARIANT_PRICE_SHARE = 0.5;
 
 function isDish(group: NamedGroup, nameStyles: Set<string>): boolean {
   const { name } = splitName(group.name.text);
@@ -42,19 +43,19 @@ function isDish(group: NamedGroup, nameStyles: Set<string>): boolean {
   );
 }
 
-/** Returns the styles of text that stands between most pairs of items, and so is no heading. */
-function findItemStyles(gaps: Token[][]): Set<string> {
-  const counts = new Map<string, number>();
-  for (const gap of gaps) {
-    for (const style of new Set(gap.map(token => token.cell.style))) {
-      counts.set(style, (counts.get(style) ?? 0) + 1);
-    }
-  }
-  return new Set(
-    [...counts]
-      .filter(([, count]) => count > Math.max(3, gaps.length * 0.45))
-      .map(([style]) => style),
-  );
+/** Returns the text between two items, from where the node of the `previous` one ends. */
+function listGap(
+  tokens: Token[],
+  previous: NamedGroup | undefined,
+  group: NamedGroup,
+): Token[] {
+  const end = Math.min(group.start, group.nameIndex);
+  if (!previous) return tokens.slice(0, end);
+  const previousEnd = Math.max(previous.end, previous.nameIndex);
+  const depth = getSharedDepth(tokens, previousEnd, end);
+  const gap = tokens.slice(previousEnd + 1, end);
+  const start = gap.findIndex(token => token.sharedDepth === depth);
+  return start === -1 ? [] : gap.slice(start);
 }
 
 function listPrices(group: NamedGroup, sizeHeadings: string[]): ItemPrice[] {
@@ -72,10 +73,16 @@ function listPrices(group: NamedGroup, sizeHeadings: string[]): ItemPrice[] {
       size: size ?? ((isSizeColumn && columnHeading) || heading),
     };
   });
+  const [first] = prices;
+  // After the dish's own price, a much lower one is a surcharge: "Risotto 20, shrimp 6".
+  const minAmount = first?.size
+    ? 0
+    : MIN_VARIANT_PRICE_SHARE * Number(first?.amount);
   return prices.filter(
     (price, index) =>
-      price.size !== undefined ||
-      prices.findIndex(other => other.amount === price.amount) === index,
+      Number(price.amount) >= minAmount &&
+      (price.size !== undefined ||
+        prices.findIndex(other => other.amount === price.amount) === index),
   );
 }
 
@@ -111,14 +118,10 @@ export function readCells(cells: TextCell[], locale: MenuLocale): MenuItem[] {
   const groups = applyHeadingPrices(tokens, namedGroups, nameStyles).filter(
     group => isDish(group, nameStyles),
   );
-  const gaps = groups.map((group, index) => {
-    const previous = groups[index - 1];
-    return tokens.slice(
-      previous ? Math.max(previous.end, previous.nameIndex) + 1 : 0,
-      Math.min(group.start, group.nameIndex),
-    );
-  });
-  const itemStyles = findItemStyles(gaps);
+  const gaps = groups.map((group, index) =>
+    listGap(tokens, groups[index - 1], group),
+  );
+  const headings = findHeadings(gaps, nameStyles);
   const names = removeItemNumbers(
     shortenNames(groups.map(group => group.name)),
   );
@@ -127,7 +130,7 @@ export function readCells(cells: TextCell[], locale: MenuLocale): MenuItem[] {
   let sizeHeadings: string[] = [];
   const items = groups.map((group, index) => {
     const gap = gaps[index] ?? [];
-    const heading = findHeading(gap, style => itemStyles.has(style));
+    const heading = headings[index];
     sizeHeadings = findSizeHeadings(gap) ?? (heading ? [] : sizeHeadings);
     section = heading ?? section;
     return {

@@ -4,7 +4,7 @@ import type { Token } from './tokenize.js';
 
 const MIN_NAMES_PER_STYLE = 3;
 const MIN_COLUMN_LINES = 4;
-const MIN_COLUMN_NAME_SCORE = 0.5;
+const MIN_COLUMN_NAME_SCORE = 0.7;
 
 /** Returns the styles that hold names more often than not, among the tokens from the first item to the last. */
 export function findNameStyles(

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../group-by.js';
 import type { MenuLocale } from '../menu-item.js';
 import { findAmounts, type Amount } from './find-amounts.js';
 import type { TextCell } from './text-cell.js';
@@ -22,7 +23,7 @@ const ADD_ON_PREFIX_PATTERN =
   /(?:\b(?:add|adds|sub|substitute|upgrade|additional|agrega|aufpreis|supplement)\b[^.!]{0,60}|\+|\b(?:extra|save|over|under) )\s?$/i;
 const ADD_ON_SUFFIX_PATTERN =
   /^ ?(?:extra|more|off|additional|upcharge|charge|supplement|aufpreis)\b/i;
-const NEIGHBOUR_COUNT = 2;
+const MAX_CELLS_PER_LINE = 8;
 
 /** Removes the surcharges. Those that follow one in its cell are surcharges too: "Add ham 2, egg 1". */
 function removeAddOns(text: string, amounts: Amount[]): Amount[] {
@@ -43,6 +44,12 @@ function hasMarkedAmount(entry: CellAmounts): boolean {
   return entry.amounts.some(amount => amount.isMarked);
 }
 
+/** A marked price is clearer than a number alone, which is clearer than one after text, such as "Chicken 65". */
+function getClarity(entry: CellAmounts): number {
+  if (hasMarkedAmount(entry) || entry.cell.role === 'price') return 2;
+  return entry.amounts[0]?.start === 0 ? 1 : 0;
+}
+
 function isSequence(entries: CellAmounts[]): boolean {
   const values = entries.map(entry => Number(entry.amounts[0]?.parsed.price));
   const stepCount = values.filter(
@@ -51,46 +58,62 @@ function isSequence(entries: CellAmounts[]): boolean {
   return values.length >= 4 && stepCount > 0.5 * values.length;
 }
 
-/**
- * Returns the cells whose unmarked numbers are prices. Cells that look alike decide together: their
- * numbers must not count upwards, as item numbers do, nor stand beside marked prices, as calories and
- * the 65 of "Chicken 65" do.
- */
-function findBarePriceCells(entries: CellAmounts[]): Set<TextCell> {
-  const groups = new Map<string, number[]>();
-  entries.forEach(({ cell, amounts }, index) => {
-    if (amounts.length === 0) return;
-    const key = `${cell.style} ${amounts[0]?.start === 0}`;
-    const group = groups.get(key) ?? [];
-    group.push(index);
-    groups.set(key, group);
-  });
+/** Whether the cell is a number at the start of a line that goes on with a name and a price. */
+function isItemNumber(entries: CellAmounts[], index: number): boolean {
+  const entry = entries[index];
+  if (!entry || entry.amounts[0]?.start !== 0 || hasMarkedAmount(entry))
+    return false;
+  const isOnLine = (other?: CellAmounts) =>
+    other?.cell.lineIndex === entry.cell.lineIndex;
+  const following = entries
+    .slice(index + 1, index + MAX_CELLS_PER_LINE)
+    .filter(isOnLine);
+  return (
+    !isOnLine(entries[index - 1]) &&
+    following[0]?.amounts[0]?.start !== 0 &&
+    following.some(other => other.amounts.length > 0)
+  );
+}
 
-  const markedCellCount = entries.filter(hasMarkedAmount).length;
+/**
+ * Returns the cells whose unmarked numbers are prices. Cells that look alike decide together. Their numbers
+ * must not count upwards, as item numbers do, nor alternate with clearer prices, as ratings and quantities do.
+ */
+function findBarePriceCells(allEntries: CellAmounts[]): Set<TextCell> {
+  const entries = allEntries.filter(
+    (entry, index) =>
+      entry.amounts.length > 0 && !isItemNumber(allEntries, index),
+  );
+  const clarities = entries.map(getClarity);
+  const groups = groupBy(
+    entries.keys(),
+    index =>
+      `${entries[index]?.cell.style} ${entries[index]?.amounts[0]?.start === 0}`,
+  );
   const cells = new Set<TextCell>();
   for (const indexes of groups.values()) {
     const members = indexes.flatMap(index => entries[index] ?? []);
-    const memberSet = new Set(members);
-    const isBesideOtherPrice = (index: number) =>
-      entries
-        .slice(
-          Math.max(0, index - NEIGHBOUR_COUNT),
-          index + NEIGHBOUR_COUNT + 1,
-        )
-        .some(
-          other =>
-            !memberSet.has(other) &&
-            (hasMarkedAmount(other) ||
-              (other.cell.role === 'price' && other.amounts.length > 0)),
-        );
-    // A few numbers in a style of their own, on a page of many marked prices, are page numbers and the like.
-    const isRare = members.length < Math.min(3, markedCellCount / 10);
+    const memberIndexes = new Set(indexes);
+    const clarity = Math.min(
+      ...new Set(indexes.map(index => clarities[index] ?? 0)),
+    );
+    const isClearer = (index: number) =>
+      !memberIndexes.has(index) && (clarities[index] ?? 0) > clarity;
+    const alternates =
+      indexes.filter(
+        index =>
+          [index - 2, index - 1].some(isClearer) &&
+          [index + 1, index + 2].some(isClearer),
+      ).length >
+      members.length / 2;
+    // A few numbers in a style of their own, among many clearer prices, are page numbers and the like.
+    const isRare =
+      members.length < 3 &&
+      [...entries.keys()].filter(isClearer).length > 4 * members.length;
     const arePrices =
       members[0]?.cell.role === 'price' ||
-      (!isRare &&
-        !isSequence(members) &&
-        (members.filter(hasMarkedAmount).length > members.length / 4 ||
-          indexes.filter(isBesideOtherPrice).length <= members.length / 2));
+      members.filter(hasMarkedAmount).length > members.length / 4 ||
+      !(isSequence(members) || alternates || isRare);
     if (arePrices) members.forEach(member => cells.add(member.cell));
   }
   return cells;

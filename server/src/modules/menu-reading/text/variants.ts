@@ -7,7 +7,7 @@ import type { Token } from './tokenize.js';
 const MAX_VARIANTS = 6;
 const MAX_VARIANT_WORDS = 4;
 
-/** Returns the emphasised style that names the most items, if there is one. */
+/** Returns the emphasised style that names the most items, if that is a third of them or more. */
 function findTitleStyle(groups: NamedGroup[]): string | undefined {
   const counts = new Map<string, number>();
   for (const { cell } of groups.map(group => group.name)) {
@@ -17,7 +17,7 @@ function findTitleStyle(groups: NamedGroup[]): string | undefined {
   }
   const [style, count = 0] =
     [...counts].sort((first, second) => second[1] - first[1])[0] ?? [];
-  return count >= 3 ? style : undefined;
+  return count >= Math.max(3, groups.length / 3) ? style : undefined;
 }
 
 /** Returns the index of the last token of the largest node that holds the title at `index` and no other title. */
