@@ -63,6 +63,13 @@
 .field :is(.hint, .field-error) {
   margin-top: 4px;
 }
+.field-conflict {
+  margin-top: 4px;
+  color: #8a4b00;
+  font-size: 13px;
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
 .hint {
   color: var(--secondary);
   font-size: 13px;
@@ -164,6 +171,9 @@ details form {
   padding: 12px 16px;
   border-radius: 14px;
   font-weight: 600;
+}
+.notice[hidden] {
+  display: none;
 }
 dialog.card {
   width: min(420px, 100vw - 32px);

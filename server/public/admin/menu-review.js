@@ -1,6 +1,5 @@
 const CARD_DELAY_MS = 300;
 const form = document.getElementById('review');
-const publishButton = document.getElementById('publish');
 const sourceLines = [...document.querySelectorAll('.source-text p')];
 let cardTimer;
 let cardRequest;
@@ -93,11 +92,6 @@ form.addEventListener('click', ({ target }) => {
   handleEdit({ target: dishInput });
 });
 document.addEventListener('keydown', handleKey);
-// The second click of a double click can land on the next menu's button.
-publishButton.addEventListener(
-  'click',
-  event => event.detail > 1 && event.preventDefault(),
-);
 document.addEventListener('submit', () => (hasEdits = false));
 addEventListener('beforeunload', event => hasEdits && event.preventDefault());
 updateTotals();

@@ -1,3 +1,6 @@
+import assert from 'node:assert';
+import { parse } from 'node:querystring';
+import { load } from 'cheerio';
 import { createConsoleSession } from '../modules/team/console-sessions.js';
 import { grantTeamRole } from '../modules/team/roles.js';
 import { createCsrfToken } from '../web/admin/csrf.js';
@@ -13,7 +16,7 @@ export function useConsoleApp() {
   function createBrowser(cookieValue: string) {
     const cookie = `${SESSION_COOKIE_NAME}=${cookieValue}`;
     const csrfToken = createCsrfToken(cookieValue);
-    return {
+    const browser = {
       cookieValue,
       get: (path: string) =>
         app.request().get(`/admin${path}`).set('Cookie', cookie),
@@ -25,6 +28,40 @@ export function useConsoleApp() {
           .type('form')
           .send({ csrfToken, ...fields }),
     };
+
+    /** The forms that the page at `path` posts, each with its hidden fields. */
+    async function listForms(path: string) {
+      const $ = load((await browser.get(path).expect(200)).text);
+      return $('form[method="post"]')
+        .toArray()
+        .map(form => {
+          const action = form.attribs.action!.replace('/admin', '');
+          const hiddenInputs = $(form)
+            .find('input[type="hidden"]')
+            .add(`input[type="hidden"][form="${form.attribs.id}"]`);
+          const hiddenFields = parse(hiddenInputs.serialize());
+          return {
+            action,
+            hiddenFields,
+            submit: (fields: object = {}) =>
+              browser.post(action, { ...hiddenFields, ...fields }),
+          };
+        });
+    }
+
+    /** The first form of the page at `path` whose action ends with `actionSuffix`, to submit now or after the page is outdated. */
+    async function openForm(path: string, actionSuffix: string) {
+      const form = (await listForms(path)).find(({ action }) =>
+        action.endsWith(actionSuffix),
+      );
+      assert(
+        form,
+        `${path} has no form whose action ends with ${actionSuffix}`,
+      );
+      return form;
+    }
+
+    return { ...browser, listForms, openForm };
   }
 
   async function signInAsTeam() {

@@ -27,7 +27,7 @@ export const listItemFieldsSchema = z.object({
 
 type ListItemFields = z.output<typeof listItemFieldsSchema>;
 
-function listItemsInOrder(
+export function listItemsInOrder(
   listId: string,
   transaction: Transaction,
 ): Promise<ListItem[]> {

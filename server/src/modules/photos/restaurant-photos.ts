@@ -33,7 +33,7 @@ export function presentRestaurantPhoto(
 }
 
 /** Exact under concurrent uploads, because `transaction` holds the restaurant's lock. */
-async function assertBelowPhotoLimit(
+export async function assertBelowPhotoLimit(
   restaurantId: string,
   userId: string,
   transaction: Transaction,

@@ -5,6 +5,7 @@ import { Photo } from '../../models/photo.js';
 import { changePhotos } from './change-photos.js';
 import { deletePhotos } from './photo-deletion.js';
 import { lockProfilePhotos } from './profile-photos.js';
+import { assertBelowPhotoLimit } from './restaurant-photos.js';
 
 type Decision = 'approved' | 'rejected';
 
@@ -23,20 +24,32 @@ async function updateStatus(
   }
 }
 
-/** Records a moderator's decision, which may reverse an earlier one. An approved profile photo replaces the previous one. */
-export async function reviewPhoto(
+/** Records a moderator's decision, which may reverse an earlier one. An approved profile photo replaces the previous one. Returns the photo as it was. */
+export function reviewPhoto(
   photoId: string,
   decision: Decision,
   mediaStorage: MediaStorage,
   transaction: Transaction,
-): Promise<void> {
-  await changePhotos({ id: photoId }, transaction, ([photo]) => {
+): Promise<Photo> {
+  return changePhotos({ id: photoId }, transaction, async ([photo]) => {
     if (!photo) {
       throw createNotFoundError('photo', photoId);
     }
-    return photo.restaurantId
+    if (
+      photo.restaurantId &&
+      photo.status === 'rejected' &&
+      decision === 'approved'
+    ) {
+      await assertBelowPhotoLimit(
+        photo.restaurantId,
+        photo.userId,
+        transaction,
+      );
+    }
+    await (photo.restaurantId
       ? updateStatus(photoId, decision, transaction)
-      : reviewProfilePhoto(photo, decision, mediaStorage, transaction);
+      : reviewProfilePhoto(photo, decision, mediaStorage, transaction));
+    return photo;
   });
 }
 

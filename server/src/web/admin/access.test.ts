@@ -21,8 +21,9 @@ async function readCode(address: string) {
   return (await request().get('/dev/codes').query({ address })).body.code;
 }
 
-const routes = consoleRoutes.map(({ method, path }) => ({
+const routes = consoleRoutes.map(({ method, path, parseBody }) => ({
   method,
+  parseBody,
   path: path.replace(':size', 'full').replace(/:\w+/g, randomUUID()),
 }));
 const postPaths = [
@@ -47,12 +48,12 @@ async function expectEveryRouteToReject(
 
 describe('every console route', () => {
   test('rejects a guest with no cookie', async () => {
-    for (const { method, path } of routes) {
+    for (const { method, path, parseBody } of routes) {
       const response = await request()[method](`/admin${path}`);
       expect(
         response.get('Location') ?? response.status,
         `${method} ${path}`,
-      ).toBe(method === 'get' ? '/admin/sign-in' : 403);
+      ).toBe(method === 'get' || parseBody ? '/admin/sign-in' : 403);
     }
   });
 
@@ -118,6 +119,24 @@ describe('sign-in', () => {
       `^${SESSION_COOKIE_NAME}=(.{43}); Path=/; HttpOnly; Secure; SameSite=Lax$`,
     ).exec(String(response.get('Set-Cookie')))!;
     await createBrowser(token!).get('/').expect(200);
+  });
+
+  test('returns to the page whose form was posted after the session ended', async () => {
+    await grantTeamRole(TEAM_EMAIL);
+    const browser = createBrowser('expired');
+    const redirect = await browser.post('/foodlists/new', {
+      returnPath: '/admin/foodlists/new',
+    });
+    const [returnCookie] = String(redirect.get('Set-Cookie')).split(';');
+    await browser.post('/sign-in', { email: TEAM_EMAIL });
+
+    await browser
+      .post('/sign-in/code', {
+        email: TEAM_EMAIL,
+        code: await readCode(TEAM_EMAIL),
+      })
+      .set('Cookie', `${SESSION_COOKIE_NAME}=expired; ${returnCookie}`)
+      .expect('Location', '/admin/foodlists/new');
   });
 
   test('a wrong code is rejected beside its form', async () => {

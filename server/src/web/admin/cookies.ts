@@ -25,6 +25,13 @@ export function getSessionCookie(config: Config) {
   return defineCookie('fairplate_console', z.string().min(1), config);
 }
 
+export const consolePathSchema = z.string().regex(/^\/admin([/?][!-~]*)?$/);
+
+/** Holds the page to open after sign-in. */
+export function getReturnCookie(config: Config) {
+  return defineCookie('fairplate_return', consolePathSchema, config);
+}
+
 /** Carries a form's outcome across the redirect that follows it. */
 export function getNoticeCookie(config: Config) {
   return defineCookie(

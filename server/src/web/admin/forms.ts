@@ -6,6 +6,7 @@ import type { ErrorCode } from '../../http/error-codes.js';
 import { toApiError } from '../../http/error-handler.js';
 import { parseInput } from '../../http/validation.js';
 import { MAX_LIST_ITEM_COUNT } from '../../modules/foodlists/edit-items.js';
+import { MAX_PHOTOS_PER_USER } from '../../modules/photos/restaurant-photos.js';
 
 /** What the team reads in place of a module's technical message. */
 const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
@@ -30,11 +31,12 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   no_photo_selected: 'Select at least one photo.',
   no_restaurant_selected: 'Select at least one restaurant.',
   not_team_member: 'This address isn’t on the team.',
+  page_outdated:
+    'This changed after you opened the page, so nothing was saved. Check it again.',
+  photo_limit_reached: `Its author already has ${MAX_PHOTOS_PER_USER} photos of this restaurant.`,
   position_outside_city:
     'These coordinates are outside the city. Latitude comes first; check the minus signs too.',
   position_required: 'A listed restaurant needs coordinates.',
-  price_changed:
-    'That price has changed since the page loaded. Check it again.',
   provider_not_configured:
     'The server can’t send email: SMTP_URL and SMTP_FROM aren’t set.',
   provider_unavailable: 'We couldn’t send the email. Try again in a moment.',
@@ -43,6 +45,8 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   restaurant_merged: 'This restaurant has been merged into another.',
   restaurant_not_listable: 'Choose another listed restaurant in the same city.',
   service_unavailable: 'The database is unavailable. Try again in a moment.',
+  submission_in_progress:
+    'This is still being saved. Reload the page in a moment.',
   too_many_attempts: 'Too many wrong tries. Ask for a new code.',
   too_many_codes: 'Too many codes for this address. Try again in an hour.',
   website_missing: 'Only a listed restaurant with a website can be read.',
@@ -75,7 +79,7 @@ export function parseForm<Schema extends z.ZodType>(
   schema: Schema,
   request: Request,
 ): z.output<Schema> {
-  const storableFields = parseInput(z.unknown(), request.body);
+  const storableFields = parseInput(z.unknown(), request.body ?? {});
   const result = schema.safeParse(storableFields, { error: describeIssue });
   if (!result.success) {
     const fieldErrors = Object.fromEntries(

@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { deleteAccount } from '../../commands/delete-account.js';
 import { runInTransaction } from '../../database/connection.js';
+import { City } from '../../models/city.js';
 import { Photo } from '../../models/photo.js';
 import { createReport } from '../../modules/moderation/reports.js';
 import { Report } from '../../models/report.js';
@@ -12,7 +13,11 @@ import {
   TEAM_EMAIL,
   useConsoleApp,
 } from '../../test/console-app.js';
-import { createUser, createPrice } from '../../test/factories.js';
+import {
+  createUser,
+  createPrice,
+  createRestaurant,
+} from '../../test/factories.js';
 import { createListedRestaurant } from '../../test/foodlist-factories.js';
 import {
   createPhoto,
@@ -26,7 +31,7 @@ const { request, dependencies, signInAsTeam } = useConsoleApp();
 const { mediaStorage } = dependencies;
 
 const LOG_FAILURE = new Error('team_actions is not writable');
-const APPROVAL = { status: 'pending', decision: 'approved' };
+const APPROVAL = { decision: 'approved' };
 
 async function createFixture() {
   const author = await createUser({ username: 'theo_eats' });
@@ -62,13 +67,34 @@ describe('photos', () => {
 
   test('a stale page does not undo a teammate’s rejection', async () => {
     const { photo, browser } = await createFixture();
+    const form = await browser.openForm('/photos', '/review');
     await setPhotoStatus(photo.id, 'rejected', mediaStorage);
+    const response = await form.submit({ ...APPROVAL, photoIds: photo.id });
+    expect(readNotice(response)).toBe(
+      '0 photos approved; 1 already reviewed or deleted',
+    );
+  });
+
+  test('a selection skips the photos of a user who was banned since', async () => {
+    const { author, photo, browser } = await createFixture();
+    const form = await browser.openForm('/photos?selected=all', '/review');
+    await browser.post(`/members/${author.id}/ban`);
+    await form.submit({ ...APPROVAL, photoIds: photo.id });
+    expect(await Photo.count({ where: { status: 'approved' } })).toBe(0);
+  });
+
+  test('a rejected photo is not approved past the limit of five', async () => {
+    const { author, restaurant, photo, browser } = await createFixture();
+    await setPhotoStatus(photo.id, 'rejected', mediaStorage);
+    for (let index = 0; index < 5; index++) {
+      await createPhoto(restaurant, author, mediaStorage);
+    }
     const response = await browser.post('/photos/review', {
       ...APPROVAL,
       photoIds: photo.id,
     });
     expect(readNotice(response)).toBe(
-      '0 photos approved; 1 already reviewed or deleted',
+      '0 photos approved; 1 left, since a member can have only 5 of a restaurant',
     );
   });
 
@@ -168,6 +194,48 @@ describe('reports', () => {
       /Migas plate, \$7\.25.*never this cheap.*Ban theo_eats/s,
     );
     expect(text).not.toContain(`Ban ${reporter.username}`);
+  });
+
+  test('an offensive username is shown as reported after a rename', async () => {
+    const { author, browser } = await createFixture();
+    await createReport((await createUser()).id, {
+      targetType: 'profile',
+      targetId: author.id,
+      reason: 'offensive_username',
+      note: null,
+    });
+    await author.update({ username: 'theo_renamed' });
+    expect((await browser.get('/reports')).text).toContain(
+      'Reported as <strong>theo_eats</strong>',
+    );
+  });
+
+  test('a duplicate report links to Merge', async () => {
+    const { restaurant, browser } = await createFixture();
+    await Report.create({
+      targetType: 'restaurant',
+      targetId: restaurant.id,
+      reason: 'duplicate',
+    });
+    expect((await browser.get('/reports')).text).toContain(
+      `href="/admin/restaurants/${restaurant.id}/merge"`,
+    );
+  });
+
+  test('merging closes the duplicate report', async () => {
+    const { restaurant, browser } = await createFixture();
+    const duplicate = await createRestaurant(
+      (await City.findByPk(restaurant.cityId))!,
+    );
+    const report = await Report.create({
+      targetType: 'restaurant',
+      targetId: duplicate.id,
+      reason: 'duplicate',
+    });
+    await browser.post(`/restaurants/${duplicate.id}/merge`, {
+      survivorId: restaurant.id,
+    });
+    expect((await report.reload()).status).toBe('closed');
   });
 
   test('closing leaves the target as it is', async () => {

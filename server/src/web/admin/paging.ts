@@ -10,6 +10,11 @@ const listQuerySchema = z.object({
   query: z.string().trim().max(100).default(''),
 });
 
+export interface RowRange {
+  limit: number;
+  offset: number;
+}
+
 export interface NumberedPage<Row> {
   rows: Row[];
   number: number;
@@ -32,7 +37,7 @@ export function findPage<Row extends Model>(
 
 /** Loads one row more than a page, which shows whether another page follows. */
 export async function loadPage<Row>(
-  loadRows: (range: { limit: number; offset: number }) => Promise<Row[]>,
+  loadRows: (range: RowRange) => Promise<Row[]>,
   number: number,
 ): Promise<NumberedPage<Row>> {
   const rows = await loadRows({

@@ -1,16 +1,7 @@
-import type { QueryResultRow } from 'pg';
-import sql, { type Sql } from 'sql-template-tag';
-import { selectRows } from '../../database/query.js';
-import { loadPage, type NumberedPage } from './paging.js';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import type { RowRange } from './paging.js';
 
-/** `findPage` for a read that associations cannot express. `query` must end with an ORDER BY that has no ties. */
-export function selectPage<Row extends QueryResultRow>(
-  query: Sql,
-  number: number,
-): Promise<NumberedPage<Row>> {
-  return loadPage(
-    ({ limit, offset }) =>
-      selectRows<Row>(sql`${query} LIMIT ${limit} OFFSET ${offset}`),
-    number,
-  );
+/** The limit is a literal, because a prepared statement's generic plan assumes that a bound one keeps a tenth of the table. */
+export function buildRange({ limit, offset }: RowRange): Sql {
+  return sql`LIMIT ${raw(String(limit))} OFFSET ${offset}`;
 }

@@ -1,18 +1,14 @@
 import type { Request, RequestHandler, Response } from 'express';
-import type { CreationAttributes, Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 import { z } from 'zod';
-import { runInTransaction } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import { idSchema } from '../../http/validation.js';
-import { TeamAction } from '../../models/team-action.js';
 import type { TeamMember } from '../../modules/team/console-sessions.js';
 import { renderPage } from '../render.js';
-import { getNoticeCookie } from './cookies.js';
-import { describeFailure } from './forms.js';
+import { consolePathSchema, getNoticeCookie } from './cookies.js';
 import type { NumberedPage } from './paging.js';
 import { listQueues } from './queues.js';
-import { ACTION_TEXTS } from './texts.js';
 import { createViewHelpers } from './view-helpers.js';
 
 export interface ConsoleContext {
@@ -22,28 +18,26 @@ export interface ConsoleContext {
   actor: TeamMember;
 }
 
+/** Locks the record that a form acts on, and returns its current version. */
+export type Subject = (
+  request: Request,
+  transaction: Transaction,
+) => Promise<string>;
+
 export interface ConsoleRoute {
   method: 'get' | 'post';
   /** An Express path under /admin. */
   path: string;
   /** Replaces the small default form parser, for uploads and long forms. It runs only for a team member. */
   parseBody?: RequestHandler;
+  /** Set by `defineForm`. `pagePath` is the Express path of the page that shows the form's errors. */
+  form?: { subject: Subject | null; pagePath?: string };
   handle(context: ConsoleContext): Promise<void>;
-}
-
-export type ActionEntry = Omit<CreationAttributes<TeamAction>, 'actorId'>;
-
-interface FormOutcome {
-  notice: string;
-  /** The default is the page that held the form. */
-  location?: string;
 }
 
 type ViewData = Record<string, unknown> & { page?: NumberedPage<unknown> };
 
-const returnPathSchema = z.object({
-  returnPath: z.string().regex(/^\/admin([/?][!-~]*)?$/),
-});
+const returnPathSchema = z.object({ returnPath: consolePathSchema });
 
 /** The page that was requested, or that held the posted form. It is always one of the console's. */
 export function getPageUrl(request: Request): string {
@@ -60,7 +54,30 @@ export function readIdParameter(request: Request, name = 'id'): string {
   return id;
 }
 
-/** A page that renders `views/admin/<viewName>.eta` with what `loadData` returns. */
+/** Renders `views/admin/<viewName>.eta` in the console's frame. */
+export async function renderConsolePage(
+  { request, response, dependencies, actor }: ConsoleContext,
+  viewName: string,
+  data: ViewData,
+): Promise<void> {
+  const helpers = createViewHelpers(getPageUrl(request));
+  // Processing the last rows of a queue leaves its last page empty.
+  if (data.page?.rows.length === 0 && data.page.number > 1) {
+    response.redirect(303, helpers.getUrlWith('page', '1'));
+    return;
+  }
+  const noticeCookie = getNoticeCookie(dependencies.config);
+  noticeCookie.clear(response);
+  renderPage(response, `admin/${viewName}`, {
+    ...helpers,
+    ...data,
+    actor,
+    queues: await listQueues(),
+    notice: noticeCookie.read(request),
+  });
+}
+
+/** A page that renders `viewName` with what `loadData` returns. */
 export function definePage(
   path: string,
   viewName: string,
@@ -69,83 +86,7 @@ export function definePage(
   return {
     method: 'get',
     path,
-    async handle(context) {
-      const { request, response, dependencies, actor } = context;
-      const [data, queues] = await Promise.all([
-        loadData(context),
-        listQueues(),
-      ]);
-      const helpers = createViewHelpers(getPageUrl(request));
-      // Processing the last rows of a queue leaves its last page empty.
-      if (data.page?.rows.length === 0 && data.page.number > 1) {
-        response.redirect(303, helpers.getUrlWith('page', '1'));
-        return;
-      }
-      const noticeCookie = getNoticeCookie(dependencies.config);
-      noticeCookie.clear(response);
-      renderPage(response, `admin/${viewName}`, {
-        ...helpers,
-        ...data,
-        actor,
-        queues,
-        notice: noticeCookie.read(request),
-      });
-    },
+    handle: async context =>
+      renderConsolePage(context, viewName, await loadData(context)),
   };
-}
-
-/**
- * A form's target. If `submit` throws, `formPage` is shown again with the errors and the typed values; it reads the same
- * path parameters. A form with nothing typed needs none, and its error shows on the page that held it.
- */
-export function defineForm(
-  path: string,
-  submit: (context: ConsoleContext) => Promise<FormOutcome>,
-  formPage?: ConsoleRoute,
-): ConsoleRoute {
-  return {
-    method: 'post',
-    path,
-    async handle(context) {
-      const { request, response, dependencies } = context;
-      const noticeCookie = getNoticeCookie(dependencies.config);
-      try {
-        const { notice, location } = await submit(context);
-        noticeCookie.write(response, { text: notice, isError: false });
-        response.redirect(303, location ?? getPageUrl(request));
-      } catch (error) {
-        const failure = describeFailure(request, error);
-        if (formPage) {
-          response.status(failure.status).locals.failure = failure;
-          await formPage.handle(context);
-        } else {
-          noticeCookie.write(response, {
-            text: failure.summary,
-            isError: true,
-          });
-          response.redirect(303, getPageUrl(request));
-        }
-      }
-    },
-  };
-}
-
-/** Logs an action in its own `transaction`, so that no action goes unlogged. */
-export async function recordAction(
-  actor: TeamMember,
-  entry: ActionEntry,
-  transaction: Transaction,
-): Promise<FormOutcome> {
-  await TeamAction.create({ ...entry, actorId: actor.id }, { transaction });
-  return { notice: ACTION_TEXTS[entry.type] };
-}
-
-/** Runs `action` and logs the entry that it returns, in one transaction. */
-export function runAction(
-  actor: TeamMember,
-  action: (transaction: Transaction) => Promise<ActionEntry>,
-): Promise<FormOutcome> {
-  return runInTransaction(async transaction =>
-    recordAction(actor, await action(transaction), transaction),
-  );
 }

@@ -6,7 +6,7 @@ import { createErrorHandler } from '../../http/error-handler.js';
 import { findTeamMember } from '../../modules/team/console-sessions.js';
 import { renderPage } from '../render.js';
 import { activityRoutes } from './activity/routes.js';
-import { getSessionCookie } from './cookies.js';
+import { getReturnCookie, getSessionCookie } from './cookies.js';
 import { requireCsrfToken } from './csrf.js';
 import { foodlistRoutes } from './foodlists/routes.js';
 import { memberRoutes } from './members/routes.js';
@@ -15,7 +15,7 @@ import { photoRoutes } from './photos/routes.js';
 import { priceRoutes } from './prices/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { restaurantRoutes } from './restaurants/routes.js';
-import type { ConsoleRoute } from './route.js';
+import { getPageUrl, type ConsoleRoute } from './route.js';
 import { createConsoleSignInRouter, SIGN_IN_PATH } from './sign-in.js';
 
 /** Everything that needs a team member's session. */
@@ -39,12 +39,24 @@ export function createAdminRouter(dependencies: Dependencies): Router {
   const sessionCookie = getSessionCookie(dependencies.config);
   const findActor = (request: express.Request) =>
     findTeamMember(sessionCookie.read(request) ?? '');
+  function redirectToSignIn(response: express.Response, returnPath: string) {
+    getReturnCookie(dependencies.config).write(response, returnPath);
+    response.redirect(303, SIGN_IN_PATH);
+  }
   const router = Router().use(preventCaching, cookieParser());
-  for (const { path, parseBody } of consoleRoutes) {
+  for (const { path, parseBody, form } of consoleRoutes) {
     if (!parseBody) continue;
     router.post(path, async (request, response, next) => {
-      if (await findActor(request)) await parseBody(request, response, next);
-      else next();
+      if (await findActor(request)) {
+        await parseBody(request, response, next);
+      } else {
+        // The body stays unparsed, so its returnPath is unknown.
+        const pagePath = form?.pagePath?.replace(
+          ':id',
+          encodeURIComponent(String(request.params.id)),
+        );
+        redirectToSignIn(response, `/admin${pagePath ?? ''}`);
+      }
     });
   }
   router.use(
@@ -58,7 +70,7 @@ export function createAdminRouter(dependencies: Dependencies): Router {
       if (actor) {
         await route.handle({ request, response, dependencies, actor });
       } else {
-        response.redirect(303, SIGN_IN_PATH);
+        redirectToSignIn(response, getPageUrl(request));
       }
     });
   }
@@ -66,11 +78,15 @@ export function createAdminRouter(dependencies: Dependencies): Router {
     (request: express.Request) => {
       throw createNotFoundError('page', request.path);
     },
-    createErrorHandler((response, { status }) =>
-      renderPage(response, 'error', {
-        status,
-        link: { url: '/admin', text: 'Back to the console' },
-      }),
+    createErrorHandler((response, { status, code }) =>
+      code === 'invalid_csrf_token'
+        ? renderPage(response, 'admin/session-changed', {
+            pageUrl: getPageUrl(response.req),
+          })
+        : renderPage(response, 'error', {
+            status,
+            link: { url: '/admin', text: 'Back to the console' },
+          }),
     ),
   );
   return Router().use('/admin', router);

@@ -14,7 +14,7 @@ import {
   revokeConsoleSession,
 } from '../../modules/team/console-sessions.js';
 import { renderPage } from '../render.js';
-import { getSessionCookie } from './cookies.js';
+import { getReturnCookie, getSessionCookie } from './cookies.js';
 import { createCsrfToken } from './csrf.js';
 import { describeFailure, parseForm } from './forms.js';
 import { createViewHelpers } from './view-helpers.js';
@@ -52,6 +52,7 @@ export function createConsoleSignInRouter({
   signIn,
 }: Dependencies): Router {
   const sessionCookie = getSessionCookie(config);
+  const returnCookie = getReturnCookie(config);
   return Router()
     .get('/sign-in', (request, response) => {
       const cookieValue = sessionCookie.read(request) ?? generateSecret();
@@ -78,7 +79,9 @@ export function createConsoleSignInRouter({
           ipAddress: request.ip,
         });
         sessionCookie.write(response, await createConsoleSession(email));
-        response.redirect(303, '/admin');
+        const returnPath = returnCookie.read(request);
+        if (returnPath) returnCookie.clear(response);
+        response.redirect(303, returnPath ?? '/admin');
       } catch (error) {
         showFailure(
           request,

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { DateTime } from 'luxon';
 import { formatPrice } from '../../domain/format-price.js';
 import { User } from '../../models/user.js';
 import { formatLabel } from '../price-text.js';
+import { getVersion } from './form-guards/versions.js';
 import {
   ACTION_TEXTS,
   describeCorrection,
@@ -30,6 +32,8 @@ export function createViewHelpers(pageUrl: string) {
     SOURCE_TEXTS,
     STATUS_TEXTS,
     pageUrl,
+    submissionId: randomUUID(),
+    getVersion,
     describeCorrection,
     describeExclusion,
     getEmail,

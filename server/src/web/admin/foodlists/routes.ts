@@ -1,7 +1,6 @@
 import type { Request } from 'express';
 import { Op, type Transaction } from 'sequelize';
 import { z } from 'zod';
-import { runInTransaction } from '../../../database/connection.js';
 import { normalizeSearchText } from '../../../domain/search-text.js';
 import { createNotFoundError } from '../../../http/api-error.js';
 import { Foodlist } from '../../../models/foodlist.js';
@@ -27,6 +26,8 @@ import {
 } from '../../../modules/foodlists/edit-items.js';
 import { getShareUrl } from '../../../modules/foodlists/read-foodlists.js';
 import { listEditableItems } from '../../../modules/foodlists/vote-queries.js';
+import { defineForm } from '../form-guards/define-form.js';
+import { SUBJECTS } from '../form-guards/subjects.js';
 import { allowBlank, parseForm } from '../forms.js';
 import { findPage, readListQuery } from '../paging.js';
 import {
@@ -34,12 +35,10 @@ import {
   searchRestaurants,
 } from '../restaurants/read-restaurants.js';
 import {
-  defineForm,
   definePage,
   readIdParameter,
-  recordAction,
-  runAction,
   type ConsoleRoute,
+  type Subject,
 } from '../route.js';
 
 const listFormSchema = z.object({
@@ -103,8 +102,9 @@ function defineListForm(
 ): ConsoleRoute {
   return defineForm(
     `/foodlists/:id${subpath}`,
-    ({ request, actor }) =>
-      runAction(actor, async transaction => {
+    SUBJECTS.list,
+    ({ request, runAction }) =>
+      runAction(async transaction => {
         const listId = readIdParameter(request);
         await edit(listId, transaction, request);
         return { type, listId };
@@ -115,6 +115,7 @@ function defineListForm(
 
 function defineItemForm(
   operation: string,
+  subject: Subject | null,
   type: TeamActionType,
   edit: (
     listId: string,
@@ -125,8 +126,9 @@ function defineItemForm(
 ): ConsoleRoute {
   return defineForm(
     `/foodlists/:id/items/:restaurantId/${operation}`,
-    ({ request, actor }) =>
-      runAction(actor, async transaction => {
+    subject,
+    ({ request, runAction }) =>
+      runAction(async transaction => {
         const listId = readIdParameter(request);
         const restaurantId = readIdParameter(request, 'restaurantId');
         await edit(listId, restaurantId, transaction, request);
@@ -163,19 +165,19 @@ export const foodlistRoutes = [
   newListPage,
   defineForm(
     '/foodlists/new',
-    ({ request, actor }) =>
-      runInTransaction(async transaction => {
+    null,
+    ({ request, runAction }) =>
+      runAction(async transaction => {
         const form = parseForm(newListFormSchema, request);
         const { id } = await createFoodlist(
           { ...convertListForm(form), cityId: form.cityId, ownerId: null },
           transaction,
         );
-        const outcome = await recordAction(
-          actor,
-          { type: 'list_created', listId: id },
-          transaction,
-        );
-        return { ...outcome, location: `/admin/foodlists/${id}` };
+        return {
+          type: 'list_created',
+          listId: id,
+          location: `/admin/foodlists/${id}`,
+        };
       }),
     newListPage,
   ),
@@ -193,6 +195,7 @@ export const foodlistRoutes = [
 
   defineItemForm(
     'add',
+    null,
     'list_item_added',
     (listId, restaurantId, transaction) =>
       addListItem(
@@ -204,6 +207,7 @@ export const foodlistRoutes = [
   ),
   defineItemForm(
     'edit',
+    SUBJECTS.listItem,
     'list_item_edited',
     (listId, restaurantId, transaction, request) =>
       updateListItem(
@@ -215,6 +219,7 @@ export const foodlistRoutes = [
   ),
   defineItemForm(
     'move',
+    SUBJECTS.listOrder,
     'list_item_moved',
     (listId, restaurantId, transaction, request) =>
       moveListItem(
@@ -224,6 +229,16 @@ export const foodlistRoutes = [
         transaction,
       ),
   ),
-  defineItemForm('delete', 'list_item_deleted', deleteListItem),
-  defineItemForm('restore', 'list_item_restored', restoreListItem),
+  defineItemForm(
+    'delete',
+    SUBJECTS.listItem,
+    'list_item_deleted',
+    deleteListItem,
+  ),
+  defineItemForm(
+    'restore',
+    SUBJECTS.listItem,
+    'list_item_restored',
+    restoreListItem,
+  ),
 ];

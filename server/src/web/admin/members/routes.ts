@@ -10,14 +10,11 @@ import {
   listWhatsAppForms,
   parsePhoneNumber,
 } from '../../../modules/phone-numbers/parse-phone-number.js';
+import { defineForm } from '../form-guards/define-form.js';
+import { SUBJECTS } from '../form-guards/subjects.js';
 import { findPage, readListQuery } from '../paging.js';
 import { listUserReports } from '../prices/read-meals.js';
-import {
-  defineForm,
-  definePage,
-  readIdParameter,
-  runAction,
-} from '../route.js';
+import { definePage, readIdParameter } from '../route.js';
 
 const groupSchema = z.enum(['all', 'banned', 'team']).catch('all');
 
@@ -99,8 +96,8 @@ export const memberRoutes = [
     };
   }),
 
-  defineForm('/members/:id/ban', ({ request, actor }) =>
-    runAction(actor, async transaction => {
+  defineForm('/members/:id/ban', SUBJECTS.user, ({ request, runAction }) =>
+    runAction(async transaction => {
       const userId = readIdParameter(request);
       await assertNotOnTeam(userId, transaction);
       await banUser(userId, transaction);
@@ -108,8 +105,8 @@ export const memberRoutes = [
     }),
   ),
 
-  defineForm('/members/:id/unban', ({ request, actor }) =>
-    runAction(actor, async transaction => {
+  defineForm('/members/:id/unban', SUBJECTS.user, ({ request, runAction }) =>
+    runAction(async transaction => {
       const userId = readIdParameter(request);
       await unbanUser(userId, transaction);
       return { type: 'member_unbanned', userId };
@@ -119,14 +116,13 @@ export const memberRoutes = [
   // For a deletion requested by email, the only way for a banned user.
   defineForm(
     '/members/:id/delete',
-    async ({ request, actor, dependencies }) => {
-      const outcome = await runAction(actor, async transaction => {
+    SUBJECTS.user,
+    ({ request, runAction, dependencies }) =>
+      runAction(async transaction => {
         const userId = readIdParameter(request);
         await assertNotOnTeam(userId, transaction);
         await deleteAccount(userId, dependencies.mediaStorage, transaction);
-        return { type: 'member_deleted' };
-      });
-      return { ...outcome, location: '/admin/members' };
-    },
+        return { type: 'member_deleted', location: '/admin/members' };
+      }),
   ),
 ];

@@ -55,7 +55,8 @@ test('unticking Meal makes the dish a side', async () => {
 });
 
 test('a double click publishes once', async () => {
-  const { submit, restaurant } = await createFixture();
+  const { browser, path, restaurant } = await createFixture();
+  const { submit } = await browser.openForm(path, '/publish');
   const fields = createLineFields(0, 'Falafel wrap', '6.50');
 
   const responses = await Promise.all([submit(fields), submit(fields)]);

@@ -21,13 +21,9 @@ import {
 } from '../../../modules/menu-drafts/review-draft.js';
 import { HOUR_MS } from '../../../time.js';
 import { renderPage } from '../../render.js';
-import {
-  defineForm,
-  definePage,
-  readIdParameter,
-  runAction,
-  type ConsoleRoute,
-} from '../route.js';
+import { defineForm } from '../form-guards/define-form.js';
+import { SUBJECTS } from '../form-guards/subjects.js';
+import { definePage, readIdParameter, type ConsoleRoute } from '../route.js';
 import { createViewHelpers } from '../view-helpers.js';
 import { describeLine, describeReport, formatDay } from './line-notes.js';
 import { readReviewForm } from './review-form.js';
@@ -126,7 +122,8 @@ function describePublication({ publication, restaurant }: MenuDraft): string {
 
 const publishForm = defineForm(
   '/menus/drafts/:id/publish',
-  async ({ request, actor }) => {
+  SUBJECTS.menuReview,
+  async ({ request, runAction }) => {
     const { draft, comparison, rows, decision } = await loadReview(request);
     if (draft.status === 'pending' && rows.some(row => row.error)) {
       throw new ApiError(
@@ -143,19 +140,14 @@ const publishForm = defineForm(
     if (draft.status === 'pending' && isEmpty) {
       throw new ApiError(422, 'no_line_selected', 'No line is selected');
     }
-    try {
-      await runAction(actor, async transaction => {
-        await publishMenuDraft(draft.id, decision, transaction);
-        return {
-          type: 'menu_published',
-          restaurantId: draft.restaurantId,
-          detail: `${decision.lines.length} of ${rows.length} lines`,
-        };
-      });
-    } catch (error) {
-      // The second request of a double click ends as the first did.
-      if ((await getMenuDraft(draft.id)).status !== 'published') throw error;
-    }
+    await runAction(async transaction => {
+      await publishMenuDraft(draft.id, decision, transaction);
+      return {
+        type: 'menu_published',
+        restaurantId: draft.restaurantId,
+        detail: `${decision.lines.length} of ${rows.length} lines`,
+      };
+    });
     return {
       notice: describePublication(await getMenuDraft(draft.id)),
       location: (await locateInQueue(draft)).nextPath,
@@ -195,24 +187,31 @@ export const reviewRoutes: ConsoleRoute[] = [
       response.type('jpeg').send(image.jpeg);
     },
   },
-  defineForm('/menus/drafts/:id/discard', async ({ request, actor }) => {
-    const draft = await getMenuDraft(readIdParameter(request));
-    await runAction(actor, async transaction => {
-      await discardMenuDraft(draft.id, transaction);
-      return { type: 'menu_discarded', restaurantId: draft.restaurantId };
-    });
-    return {
-      notice: `Discarded the menu of ${draft.restaurant?.name}`,
-      location: (await locateInQueue(draft)).nextPath,
-    };
-  }),
-  defineForm('/menus/drafts/:id/withdraw', ({ request, actor }) =>
-    runAction(actor, async transaction => {
-      const { restaurantId } = await withdrawMenuDraft(
-        readIdParameter(request),
-        transaction,
-      );
-      return { type: 'menu_withdrawn', restaurantId };
-    }),
+  defineForm(
+    '/menus/drafts/:id/discard',
+    SUBJECTS.menuDraft,
+    async ({ request, runAction }) => {
+      const draft = await getMenuDraft(readIdParameter(request));
+      await runAction(async transaction => {
+        await discardMenuDraft(draft.id, transaction);
+        return { type: 'menu_discarded', restaurantId: draft.restaurantId };
+      });
+      return {
+        notice: `Discarded the menu of ${draft.restaurant?.name}`,
+        location: (await locateInQueue(draft)).nextPath,
+      };
+    },
+  ),
+  defineForm(
+    '/menus/drafts/:id/withdraw',
+    SUBJECTS.menuDraft,
+    ({ request, runAction }) =>
+      runAction(async transaction => {
+        const { restaurantId } = await withdrawMenuDraft(
+          readIdParameter(request),
+          transaction,
+        );
+        return { type: 'menu_withdrawn', restaurantId };
+      }),
   ),
 ];

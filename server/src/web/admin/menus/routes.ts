@@ -16,14 +16,10 @@ import {
   requestCityReadings,
   requestRestaurantReading,
 } from '../../../modules/menu-drafts/request-readings.js';
+import { defineForm } from '../form-guards/define-form.js';
+import { SUBJECTS } from '../form-guards/subjects.js';
 import { findPage, readListQuery } from '../paging.js';
-import {
-  defineForm,
-  definePage,
-  readIdParameter,
-  runAction,
-  type ConsoleRoute,
-} from '../route.js';
+import { definePage, readIdParameter, type ConsoleRoute } from '../route.js';
 import { reviewRoutes } from './review-routes.js';
 import { uploadRoutes } from './upload-routes.js';
 
@@ -91,13 +87,17 @@ export const menuRoutes: ConsoleRoute[] = [
       return { city, websites, status, page, READING_STATUS_TEXTS };
     },
   ),
-  defineForm('/menus/websites/:cityId/read', async ({ request, actor }) => {
-    const city = await readCity(request);
-    return runAction(actor, async transaction => {
-      const count = await requestCityReadings(city.id, transaction);
-      return { type: 'websites_queued', detail: `${count} in ${city.name}` };
-    });
-  }),
+  defineForm(
+    '/menus/websites/:cityId/read',
+    null,
+    async ({ request, runAction }) => {
+      const city = await readCity(request);
+      return runAction(async transaction => {
+        const count = await requestCityReadings(city.id, transaction);
+        return { type: 'websites_queued', detail: `${count} in ${city.name}` };
+      });
+    },
+  ),
   definePage(
     '/restaurants/:id/menus',
     'menus/restaurant',
@@ -124,18 +124,21 @@ export const menuRoutes: ConsoleRoute[] = [
       };
     },
   ),
-  defineForm('/restaurants/:id/read-website', ({ request, actor }) =>
-    runAction(actor, async transaction => {
-      const restaurantId = readIdParameter(request);
-      if (!(await requestRestaurantReading(restaurantId, transaction))) {
-        throw new ApiError(
-          422,
-          'website_missing',
-          `Restaurant "${restaurantId}" is not active or has no website`,
-        );
-      }
-      return { type: 'websites_queued', restaurantId };
-    }),
+  defineForm(
+    '/restaurants/:id/read-website',
+    SUBJECTS.restaurant,
+    ({ request, runAction }) =>
+      runAction(async transaction => {
+        const restaurantId = readIdParameter(request);
+        if (!(await requestRestaurantReading(restaurantId, transaction))) {
+          throw new ApiError(
+            422,
+            'website_missing',
+            `Restaurant "${restaurantId}" is not active or has no website`,
+          );
+        }
+        return { type: 'websites_queued', restaurantId };
+      }),
   ),
   ...uploadRoutes,
   ...reviewRoutes,

@@ -1,10 +1,10 @@
 import type { Request } from 'express';
-import multer from 'multer';
 import { z } from 'zod';
-import { ApiError, createFieldError } from '../../../http/api-error.js';
+import { createFieldError } from '../../../http/api-error.js';
 import { idSchema } from '../../../http/validation.js';
 import { RecognitionError } from '../../../integrations/ocr/index.js';
 import { City } from '../../../models/city.js';
+import type { FormOutcome } from '../../../models/console-submission.js';
 import { DRAFT_SOURCES } from '../../../models/menu-draft.js';
 import { Restaurant } from '../../../models/restaurant.js';
 import {
@@ -26,25 +26,23 @@ import {
 } from '../../../modules/menu-reading/menu-file.js';
 import type { MenuReader } from '../../../modules/menu-reading/menu-reader.js';
 import { parseWebUrl } from '../../../modules/text/web-url.js';
-import { allowBlank, describeFailure, parseForm } from '../forms.js';
+import { defineForm } from '../form-guards/define-form.js';
+import { allowBlank, parseForm } from '../forms.js';
 import {
   definePage,
   type ConsoleContext,
   type ConsoleRoute,
 } from '../route.js';
+import { createUploadParser, listUploadedFiles } from '../uploads.js';
 
 const MAX_FILE_COUNT = 8;
 const MAX_PASTE_BYTES = 500_000;
 
-const parseUpload = multer({
-  defParamCharset: 'utf8',
-  limits: {
-    fileSize: MAX_MENU_FILE_BYTES,
-    files: MAX_FILE_COUNT,
-    fields: 10,
-    fieldSize: MAX_PASTE_BYTES,
-  },
-}).array('files');
+const parseUpload = createUploadParser('files', {
+  fileSize: MAX_MENU_FILE_BYTES,
+  files: MAX_FILE_COUNT,
+  fieldSize: MAX_PASTE_BYTES,
+});
 
 const uploadFormSchema = z.object({
   cityId: cityIdSchema,
@@ -73,7 +71,7 @@ async function readPages(
   city: CityResponse,
   reader: MenuReader,
 ) {
-  const files = Array.isArray(request.files) ? request.files : [];
+  const files = listUploadedFiles(request);
   const inputs = [
     ...files.map(({ originalname, buffer }) => ({
       field: 'files',
@@ -182,8 +180,10 @@ const uploadPage = definePage(
 );
 
 /** Opens the draft of one restaurant, or shows which restaurants a file's Restaurant column matched. */
-async function submitUpload(context: ConsoleContext): Promise<void> {
-  const { request, response, dependencies } = context;
+async function submitUpload({
+  request,
+  dependencies,
+}: ConsoleContext): Promise<FormOutcome> {
   const form = parseForm(uploadFormSchema, request);
   const city = await getCity(form.cityId);
   const restaurantId = await findRestaurantId(form);
@@ -206,11 +206,8 @@ async function submitUpload(context: ConsoleContext): Promise<void> {
     );
   }
   if (restaurantId) {
-    response.redirect(
-      303,
-      `/admin/menus/drafts/${(await createUploadedDraft(restaurantId, upload)).id}`,
-    );
-    return;
+    const draft = await createUploadedDraft(restaurantId, upload);
+    return { location: `/admin/menus/drafts/${draft.id}` };
   }
   if (names.size === 1 && names.has(undefined)) {
     rejectField(
@@ -218,37 +215,23 @@ async function submitUpload(context: ConsoleContext): Promise<void> {
       'Name the restaurant, or use a spreadsheet with a Restaurant column',
     );
   }
-  const result = await createDraftsByRestaurantName(upload);
+  const { drafts, unmatchedNames } = await createDraftsByRestaurantName(upload);
   const warnings = pages.flatMap(page => page.document.warnings);
-  await definePage('', 'menus/upload-result', () =>
-    Promise.resolve({ ...result, warnings, city }),
-  ).handle(context);
+  return {
+    viewName: 'menus/upload-result',
+    data: {
+      draftIds: drafts.map(draft => draft.id),
+      unmatchedNames,
+      warnings,
+      city,
+    },
+  };
 }
 
 export const uploadRoutes: ConsoleRoute[] = [
   uploadPage,
   {
-    method: 'post',
-    path: '/menus/new',
-    parseBody: (request, response, next) =>
-      parseUpload(request, response, (error: unknown) =>
-        next(
-          error &&
-            new ApiError(
-              413,
-              'invalid_input',
-              `Invalid multipart body: ${(error as Error).message}`,
-            ),
-        ),
-      ),
-    async handle(context) {
-      try {
-        await submitUpload(context);
-      } catch (error) {
-        const failure = describeFailure(context.request, error);
-        context.response.status(failure.status).locals.failure = failure;
-        await uploadPage.handle(context);
-      }
-    },
+    ...defineForm('/menus/new', null, submitUpload, uploadPage),
+    parseBody: parseUpload,
   },
 ];

@@ -4,16 +4,17 @@ import { idSchema, parseInput } from '../../../http/validation.js';
 import { IMAGE_SIZES } from '../../../integrations/media/index.js';
 import { Photo, PHOTO_STATUSES } from '../../../models/photo.js';
 import { sendPrivatePhoto } from '../../../modules/photos/media-router.js';
+import { MAX_PHOTOS_PER_USER } from '../../../modules/photos/restaurant-photos.js';
 import { reviewPhoto } from '../../../modules/photos/review-photo.js';
-import { parseForm } from '../forms.js';
-import { CONSOLE_PAGE_SIZE, findPage, readListQuery } from '../paging.js';
 import {
   defineForm,
-  definePage,
-  readIdParameter,
-  runAction,
-  type ConsoleRoute,
-} from '../route.js';
+  recordAction,
+  runBatch,
+} from '../form-guards/define-form.js';
+import { lockPhotoVersion } from '../form-guards/subjects.js';
+import { parseForm } from '../forms.js';
+import { CONSOLE_PAGE_SIZE, findPage, readListQuery } from '../paging.js';
+import { definePage, readIdParameter, type ConsoleRoute } from '../route.js';
 
 const querySchema = z.object({
   status: z.enum(PHOTO_STATUSES).catch('pending'),
@@ -22,8 +23,6 @@ const querySchema = z.object({
 
 const reviewFormSchema = z.object({
   decision: z.enum(['approved', 'rejected']),
-  /** The status that the page showed. */
-  status: z.enum(PHOTO_STATUSES),
   // One checked checkbox arrives as a string, and several as an array.
   photoIds: z
     .preprocess(
@@ -32,6 +31,25 @@ const reviewFormSchema = z.object({
     )
     .default([]),
 });
+
+function describeReview(
+  decision: string,
+  photoCount: number,
+  errors: ApiError[],
+): string {
+  const overLimitCount = errors.filter(
+    error => error.code === 'photo_limit_reached',
+  ).length;
+  const changedCount = errors.length - overLimitCount;
+  return [
+    `${photoCount} ${photoCount === 1 ? 'photo' : 'photos'} ${decision}`,
+    changedCount > 0 && `${changedCount} already reviewed or deleted`,
+    overLimitCount > 0 &&
+      `${overLimitCount} left, since a member can have only ${MAX_PHOTOS_PER_USER} of a restaurant`,
+  ]
+    .filter(Boolean)
+    .join('; ');
+}
 
 function definePhotoPage(path: string, isProfile: boolean): ConsoleRoute {
   return definePage(path, 'photos', async ({ request }) => {
@@ -63,30 +81,33 @@ export const photoRoutes: ConsoleRoute[] = [
         dependencies.mediaStorage,
       ),
   },
-  defineForm('/photos/review', async ({ request, actor, dependencies }) => {
-    const { decision, status, photoIds } = parseForm(reviewFormSchema, request);
-    if (photoIds.length === 0) {
-      throw new ApiError(422, 'no_photo_selected', 'photoIds is empty');
-    }
-    // A photo that was deleted or withdrawn, or that a teammate decided on since the page loaded, is skipped.
-    const photos = await Photo.scope('notWithdrawn').findAll({
-      where: { id: photoIds, status },
-      order: ['createdAt'],
-    });
-    // One transaction each, so that the batch never holds two restaurants' locks.
-    for (const { id, userId, restaurantId } of photos) {
-      await runAction(actor, async transaction => {
-        await reviewPhoto(id, decision, dependencies.mediaStorage, transaction);
-        return { type: `photo_${decision}`, userId, restaurantId };
-      });
-    }
-    const skippedCount = photoIds.length - photos.length;
-    const summary = `${photos.length} ${photos.length === 1 ? 'photo' : 'photos'} ${decision}`;
-    return {
-      notice:
-        skippedCount > 0
-          ? `${summary}; ${skippedCount} already reviewed or deleted`
-          : summary,
-    };
-  }),
+  defineForm(
+    '/photos/review',
+    null,
+    async ({ request, actor, dependencies }) => {
+      const { decision, photoIds } = parseForm(reviewFormSchema, request);
+      if (photoIds.length === 0) {
+        throw new ApiError(422, 'no_photo_selected', 'photoIds is empty');
+      }
+      const { results, errors } = await runBatch(
+        request,
+        photoIds,
+        lockPhotoVersion,
+        async (id, transaction) => {
+          const { userId, restaurantId } = await reviewPhoto(
+            id,
+            decision,
+            dependencies.mediaStorage,
+            transaction,
+          );
+          await recordAction(
+            actor,
+            { type: `photo_${decision}`, userId, restaurantId },
+            transaction,
+          );
+        },
+      );
+      return { notice: describeReview(decision, results.length, errors) };
+    },
+  ),
 ];

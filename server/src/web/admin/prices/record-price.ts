@@ -7,7 +7,7 @@ import {
   MAX_PRICE_TEXT_LENGTH,
   MAX_SECTION_LENGTH,
 } from '../../../domain/limits.js';
-import { ApiError, createFieldError } from '../../../http/api-error.js';
+import { createFieldError } from '../../../http/api-error.js';
 import { Meal } from '../../../models/meal.js';
 import { classifyDishes } from '../../../modules/dish-classifier/index.js';
 import { changeMeal } from '../../../modules/prices/change-meal.js';
@@ -20,7 +20,7 @@ import { dishNameSchema } from '../../../modules/prices/schemas.js';
 import { changeRestaurantAsTeam } from '../../../modules/restaurant-changes/change-restaurants.js';
 import type { LockedRestaurant } from '../../../modules/restaurant-changes/queries.js';
 import { defineOptionalTextSchema } from '../../../modules/text/schemas.js';
-import type { ActionEntry } from '../route.js';
+import type { ActionEntry } from '../form-guards/define-form.js';
 
 export const priceFormSchema = z.object({
   price: z.string().trim().min(1).max(MAX_PRICE_TEXT_LENGTH),
@@ -100,24 +100,16 @@ export function recordTypedPrice(
   });
 }
 
-/** Verifies the price that a page showed, if that is still the meal's price. */
+/** Records the meal's current price as checked by the team. */
 export function verifyPrice(
   mealId: string,
-  price: string,
   transaction: Transaction,
 ): Promise<ActionEntry> {
   return changeMeal(mealId, transaction, meal => {
-    if (meal.currentPrice !== price || meal.isHidden) {
-      throw new ApiError(
-        409,
-        'price_changed',
-        `Meal "${mealId}" no longer shows the price ${JSON.stringify(price)}`,
-      );
-    }
     return changeRestaurantAsTeam(meal.restaurantId, transaction, restaurant =>
       savePrice(
         restaurant,
-        { dishName: meal.dishName, price },
+        { dishName: meal.dishName, price: meal.currentPrice },
         'team',
         transaction,
       ),

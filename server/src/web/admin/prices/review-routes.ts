@@ -6,13 +6,10 @@ import {
   applyCorrection,
   dismissCorrection,
 } from '../../../modules/prices/team-corrections.js';
+import { defineForm } from '../form-guards/define-form.js';
+import { SUBJECTS } from '../form-guards/subjects.js';
 import { readListQuery } from '../paging.js';
-import {
-  defineForm,
-  definePage,
-  readIdParameter,
-  runAction,
-} from '../route.js';
+import { definePage, readIdParameter } from '../route.js';
 import { describeCorrection } from '../texts.js';
 import { listMealGroup, listWaitingCorrections } from './read-meals.js';
 
@@ -41,8 +38,8 @@ function defineDecision(
     transaction: Transaction,
   ) => Promise<void>,
 ) {
-  return defineForm(path, ({ request, actor }) =>
-    runAction(actor, async transaction => {
+  return defineForm(path, SUBJECTS.correctedMeal, ({ request, runAction }) =>
+    runAction(async transaction => {
       const id = readIdParameter(request);
       const correction = await MealCorrection.findOne({
         where: { id, isWaiting: true },

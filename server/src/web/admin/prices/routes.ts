@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { deletePriceReport } from '../../../commands/delete-price-report.js';
-import { runInTransaction } from '../../../database/connection.js';
 import { formatPrice } from '../../../domain/format-price.js';
 import { createNotFoundError } from '../../../http/api-error.js';
 import { Meal } from '../../../models/meal.js';
@@ -12,17 +11,12 @@ import {
   getTeamChoices,
   markMealsNotServed,
 } from '../../../modules/prices/team-corrections.js';
+import { defineForm } from '../form-guards/define-form.js';
+import { SUBJECTS } from '../form-guards/subjects.js';
 import { allowBlank, parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
 import { getRestaurantAndCity } from '../restaurants/read-restaurants.js';
-import {
-  defineForm,
-  definePage,
-  getPageUrl,
-  readIdParameter,
-  recordAction,
-  runAction,
-} from '../route.js';
+import { definePage, getPageUrl, readIdParameter } from '../route.js';
 import {
   getMeal,
   listMealReports,
@@ -89,10 +83,11 @@ export const priceRoutes = [
 
   defineForm(
     '/restaurants/:id/prices',
-    async ({ request, actor }) => {
+    SUBJECTS.restaurant,
+    async ({ request, runAction }) => {
       const restaurantId = readIdParameter(request);
       const form = parseForm(newPriceFormSchema, request);
-      const outcome = await runAction(actor, transaction =>
+      const outcome = await runAction(transaction =>
         recordTypedPrice(restaurantId, form, transaction),
       );
       const query = new URLSearchParams(keptFieldsSchema.parse(form));
@@ -106,28 +101,29 @@ export const priceRoutes = [
 
   defineForm(
     '/meals/:id/prices',
-    async ({ request, actor }) => {
+    SUBJECTS.meal,
+    async ({ request, runAction }) => {
       const { restaurantId, dishName } = await getMeal(
         readIdParameter(request),
       );
       const form = { ...parseForm(priceFormSchema, request), dishName };
-      return runAction(actor, transaction =>
+      return runAction(transaction =>
         recordTypedPrice(restaurantId, form, transaction),
       );
     },
     mealPage,
   ),
 
-  defineForm('/meals/:id/verify', ({ request, actor }) => {
-    const { price } = parseForm(priceFormSchema.pick({ price: true }), request);
-    return runAction(actor, transaction =>
-      verifyPrice(readIdParameter(request), price, transaction),
-    );
-  }),
+  defineForm('/meals/:id/verify', SUBJECTS.meal, ({ request, runAction }) =>
+    runAction(transaction =>
+      verifyPrice(readIdParameter(request), transaction),
+    ),
+  ),
 
   defineForm(
     '/meals/:id',
-    async ({ request, actor }) => {
+    SUBJECTS.meal,
+    async ({ request, runAction }) => {
       const { id, restaurantId, dishName } = await getMeal(
         readIdParameter(request),
       );
@@ -136,49 +132,62 @@ export const priceRoutes = [
         dishName === correction.dishName
           ? dishName
           : `${dishName} → ${correction.dishName}`;
-      return runInTransaction(async transaction => {
+      return runAction(async transaction => {
         const mealId = await correctMeal(id, correction, transaction);
-        const outcome = await recordAction(
-          actor,
-          { type: 'meal_corrected', restaurantId, detail },
-          transaction,
-        );
-        return { ...outcome, location: `/admin/meals/${mealId}` };
+        return {
+          type: 'meal_corrected',
+          restaurantId,
+          detail,
+          location: `/admin/meals/${mealId}`,
+        };
       });
     },
     mealPage,
   ),
 
-  defineForm('/meals/:id/not-served', async ({ request, actor }) => {
-    const { id, restaurantId, dishName } = await getMeal(
-      readIdParameter(request),
-    );
-    return runAction(actor, async transaction => {
-      await markMealsNotServed([id], transaction);
-      return { type: 'meal_hidden', restaurantId, detail: dishName };
-    });
-  }),
+  defineForm(
+    '/meals/:id/not-served',
+    SUBJECTS.meal,
+    async ({ request, runAction }) => {
+      const { id, restaurantId, dishName } = await getMeal(
+        readIdParameter(request),
+      );
+      return runAction(async transaction => {
+        await markMealsNotServed([id], transaction);
+        return { type: 'meal_hidden', restaurantId, detail: dishName };
+      });
+    },
+  ),
 
-  defineForm('/meals/:id/delete', async ({ request, actor }) => {
-    const { id, restaurantId, dishName } = await getMeal(
-      readIdParameter(request),
-    );
-    const outcome = await runAction(actor, async transaction => {
-      await deleteMeal(id, transaction);
-      return { type: 'meal_deleted', restaurantId, detail: dishName };
-    });
-    return { ...outcome, location: getMenuUrl(restaurantId) };
-  }),
+  defineForm(
+    '/meals/:id/delete',
+    SUBJECTS.meal,
+    async ({ request, runAction }) => {
+      const { id, restaurantId, dishName } = await getMeal(
+        readIdParameter(request),
+      );
+      return runAction(async transaction => {
+        await deleteMeal(id, transaction);
+        return {
+          type: 'meal_deleted',
+          restaurantId,
+          detail: dishName,
+          location: getMenuUrl(restaurantId),
+        };
+      });
+    },
+  ),
 
   defineForm(
     '/price-reports/:id/delete',
-    async ({ request, actor, dependencies }) => {
+    null,
+    async ({ request, runAction, dependencies }) => {
       const id = readIdParameter(request);
       const { mealId, userId, price } = await PriceReport.findByPk(id, {
         rejectOnEmpty: createNotFoundError('price_report', id),
       });
       const { restaurantId, restaurant, dishName } = await getMeal(mealId);
-      const outcome = await runAction(actor, async transaction => {
+      const outcome = await runAction(async transaction => {
         await deletePriceReport({ id }, dependencies.mediaStorage, transaction);
         const detail = `${dishName}, ${formatPrice(price, restaurant!.city!)}`;
         return { type: 'price_deleted', restaurantId, userId, detail };

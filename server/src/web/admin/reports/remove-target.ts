@@ -11,7 +11,7 @@ import { reviewPhoto } from '../../../modules/photos/review-photo.js';
 import { deleteMeal } from '../../../modules/prices/edit-meals.js';
 import { removeRestaurant } from '../../../modules/restaurants/review-restaurant.js';
 import { generateUsername } from '../../../modules/team/generate-username.js';
-import type { ActionEntry } from '../route.js';
+import type { ActionEntry } from '../form-guards/define-form.js';
 import { REMOVAL_TEXTS } from '../texts.js';
 
 interface Removal {

@@ -6,14 +6,11 @@ import { getCity } from '../../../modules/cities/get-city.js';
 import { listLargestCitiesNear } from '../../../modules/cities/position-queries.js';
 import { searchCities } from '../../../modules/cities/search-cities.js';
 import { moveRestaurant } from '../../../modules/restaurants/review-restaurant.js';
+import { defineForm } from '../form-guards/define-form.js';
+import { SUBJECTS } from '../form-guards/subjects.js';
 import { parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
-import {
-  defineForm,
-  definePage,
-  readIdParameter,
-  runAction,
-} from '../route.js';
+import { definePage, readIdParameter } from '../route.js';
 import { getRestaurantAndCity } from './read-restaurants.js';
 
 const moveSchema = z.object({ cityId: cityIdSchema });
@@ -46,19 +43,23 @@ export const cityRoutes = [
     },
   ),
 
-  defineForm('/restaurants/:id/city', async ({ request, actor }) => {
-    const { restaurant, city } = await getRestaurantAndCity(
-      readIdParameter(request),
-    );
-    const newCity = await getCity(parseForm(moveSchema, request).cityId);
-    const outcome = await runAction(actor, async transaction => {
-      await moveRestaurant(restaurant.id, newCity, transaction);
-      return {
-        type: 'restaurant_moved',
-        restaurantId: restaurant.id,
-        detail: `From ${city.name} to ${newCity.name}`,
-      };
-    });
-    return { ...outcome, location: `/admin/restaurants/${restaurant.id}` };
-  }),
+  defineForm(
+    '/restaurants/:id/city',
+    SUBJECTS.restaurant,
+    async ({ request, runAction }) => {
+      const { restaurant, city } = await getRestaurantAndCity(
+        readIdParameter(request),
+      );
+      const newCity = await getCity(parseForm(moveSchema, request).cityId);
+      return runAction(async transaction => {
+        await moveRestaurant(restaurant.id, newCity, transaction);
+        return {
+          type: 'restaurant_moved',
+          restaurantId: restaurant.id,
+          detail: `From ${city.name} to ${newCity.name}`,
+          location: `/admin/restaurants/${restaurant.id}`,
+        };
+      });
+    },
+  ),
 ];

@@ -1,6 +1,8 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { selectRows } from '../../../database/query.js';
-import { selectPage } from '../queries.js';
+import { Restaurant } from '../../../models/restaurant.js';
+import { loadPage } from '../paging.js';
+import { buildRange } from '../queries.js';
 
 const SIMILAR_NAME_RADIUS_METERS = 1_000;
 const MIN_NAME_SIMILARITY = 0.4;
@@ -30,31 +32,50 @@ export async function getReviewHints(restaurantId: string) {
   return hints;
 }
 
+const IS_WAITING = sql`status <> 'removed' AND (status = 'pending' OR review_reason IS NOT NULL)`;
+
 const QUEUE_CONDITIONS = {
-  all: sql`status = 'pending' OR review_reason IS NOT NULL`,
+  all: IS_WAITING,
   members: sql`status = 'pending' AND external_place_id IS NULL`,
-  imports: sql`status = 'pending' AND external_place_id IS NOT NULL AND review_reason IS NULL`,
-  changes: sql`review_reason IS NOT NULL`,
+  imports: sql`${IS_WAITING} AND external_place_id IS NOT NULL AND review_reason IS NULL`,
+  changes: sql`status <> 'removed' AND review_reason IS NOT NULL`,
 };
 
-const IS_HELD_IMPORT = sql`external_place_id IS NOT NULL AND is_suspected_chain AND review_reason IS NULL`;
+const IS_HELD_IMPORT = sql`status = 'pending' AND external_place_id IS NOT NULL AND is_suspected_chain AND review_reason IS NULL`;
+
+/** The held imports in the chain group of `restaurants`, for a FROM clause. */
+const GROUP_SITES = sql`restaurants site WHERE ${IS_HELD_IMPORT} AND city_id = restaurants.city_id
+  AND COALESCE(chain_key, search_text) = COALESCE(restaurants.chain_key, restaurants.search_text)`;
+
+/** The queue's rows in order. The site with the shortest name stands for an imported suspected chain. */
+export function buildQueueQuery(origin: keyof typeof QUEUE_CONDITIONS): Sql {
+  return sql`SELECT id FROM restaurants WHERE ${QUEUE_CONDITIONS[origin]}
+    AND (NOT (${IS_HELD_IMPORT}) OR id = (SELECT id FROM ${GROUP_SITES} ORDER BY length(name), id LIMIT 1))
+    ORDER BY created_at, search_text, id`;
+}
 
 /** One row for each restaurant that waits for review, and one for all the `sites` of an imported suspected chain. */
 export function listPendingRestaurants(
   origin: keyof typeof QUEUE_CONDITIONS,
   pageNumber: number,
 ) {
-  return selectPage(
-    sql`SELECT restaurants.id, restaurants.name, address, category, status, created_at AS "createdAt",
-        cities.name AS "cityName", sites, ${IS_HELD_IMPORT} AS "isHeldImport", ${REVIEW_HINTS}
-      FROM (
-        SELECT (array_agg(id ORDER BY length(name), id))[1] AS id,
-          json_agg(json_build_object('id', id, 'name', name, 'address', address) ORDER BY search_text, address DESC, id) AS sites
-        FROM restaurants WHERE (${QUEUE_CONDITIONS[origin]}) AND status <> 'removed'
-        GROUP BY city_id, CASE WHEN ${IS_HELD_IMPORT} THEN COALESCE(chain_key, search_text) ELSE id::text END
-      ) groups
-      JOIN restaurants USING (id) JOIN cities ON cities.id = city_id
-      ORDER BY created_at, search_text, restaurants.id`,
-    pageNumber,
-  );
+  return loadPage(async range => {
+    const rows = await selectRows<{ id: string }>(
+      sql`SELECT id, ${IS_HELD_IMPORT} AS "isHeldImport", ${REVIEW_HINTS},
+          CASE WHEN ${IS_HELD_IMPORT} THEN (
+            SELECT json_agg(json_build_object('id', id, 'name', name, 'address', address) ORDER BY search_text, address DESC, id)
+            FROM ${GROUP_SITES}
+          ) ELSE '[]' END AS sites
+        FROM (${buildQueueQuery(origin)} ${buildRange(range)}) queue JOIN restaurants USING (id)`,
+    );
+    const restaurants = await Restaurant.findAll({
+      where: { id: rows.map(row => row.id) },
+      include: 'city',
+      order: ['createdAt', 'searchText', 'id'],
+    });
+    return restaurants.map(restaurant => ({
+      restaurant,
+      hints: rows.find(row => row.id === restaurant.id),
+    }));
+  }, pageNumber);
 }

@@ -113,8 +113,9 @@ describe('selected groups', () => {
   test("keep a teammate's earlier decision", async () => {
     await importNames(ZORNO_NAMES);
     const restaurantIds = await getId('Zorno');
+    const form = await browser.openForm('/pending-restaurants', '/groups');
     await browser.post(`/restaurants/${restaurantIds}/approve`);
-    await browser.post('/pending-restaurants/groups', {
+    await form.submit({
       decision: 'removed',
       restaurantIds,
     });

@@ -1,9 +1,7 @@
 import type { Transaction } from 'sequelize';
 import { z } from 'zod';
-import { runInTransaction } from '../../../database/connection.js';
 import { ApiError } from '../../../http/api-error.js';
 import { idSchema, parseInput } from '../../../http/validation.js';
-import { Restaurant } from '../../../models/restaurant.js';
 import { TeamAction } from '../../../models/team-action.js';
 import {
   approveRestaurant,
@@ -11,9 +9,11 @@ import {
   removeRestaurant,
 } from '../../../modules/restaurants/review-restaurant.js';
 import type { TeamMember } from '../../../modules/team/console-sessions.js';
+import { defineForm, runBatch } from '../form-guards/define-form.js';
+import { lockRestaurantVersion, SUBJECTS } from '../form-guards/subjects.js';
 import { parseForm } from '../forms.js';
 import { CONSOLE_PAGE_SIZE, readListQuery } from '../paging.js';
-import { defineForm, definePage, readIdParameter } from '../route.js';
+import { definePage, readIdParameter } from '../route.js';
 import { ACTION_TEXTS, REMOVAL_TEXTS } from '../texts.js';
 import { listPendingRestaurants } from './queries.js';
 import { REVIEW_TEXTS } from './review-texts.js';
@@ -73,31 +73,26 @@ export async function approveAndRecord(
   return formatNotice('approved', ids.length);
 }
 
-/** Returns the number of restaurants decided: none if a teammate decided on the group since the page loaded. */
-function decideGroup(
+/** Returns the number of restaurants decided. */
+async function decideGroup(
   restaurantId: string,
   decision: Decision,
   actor: TeamMember,
+  transaction: Transaction,
 ): Promise<number> {
-  return runInTransaction(async transaction => {
-    const where = { id: restaurantId };
-    if (!(await Restaurant.scope('pending').count({ where, transaction }))) {
-      return 0;
-    }
-    return decision === 'approved'
-      ? recordDecision(
-          await approveRestaurant(restaurantId, transaction, {
-            isWholeGroup: true,
-          }),
-          { decision, actor },
-          transaction,
-        )
-      : recordDecision(
-          await removeRestaurant(restaurantId, 'chain', transaction),
-          { decision, actor, detail: REMOVAL_TEXTS.chain },
-          transaction,
-        );
-  });
+  return decision === 'approved'
+    ? recordDecision(
+        await approveRestaurant(restaurantId, transaction, {
+          isWholeGroup: true,
+        }),
+        { decision, actor },
+        transaction,
+      )
+    : recordDecision(
+        await removeRestaurant(restaurantId, 'chain', transaction),
+        { decision, actor, detail: REMOVAL_TEXTS.chain },
+        transaction,
+      );
 }
 
 export const reviewRoutes = [
@@ -115,43 +110,62 @@ export const reviewRoutes = [
     },
   ),
 
-  defineForm('/pending-restaurants/groups', async ({ request, actor }) => {
-    const { decision, restaurantIds } = parseForm(groupsFormSchema, request);
-    if (restaurantIds.length === 0) {
-      throw new ApiError(
-        422,
-        'no_restaurant_selected',
-        'restaurantIds is empty',
+  defineForm(
+    '/pending-restaurants/groups',
+    null,
+    async ({ request, actor }) => {
+      const { decision, restaurantIds } = parseForm(groupsFormSchema, request);
+      if (restaurantIds.length === 0) {
+        throw new ApiError(
+          422,
+          'no_restaurant_selected',
+          'restaurantIds is empty',
+        );
+      }
+      const { results, errors } = await runBatch(
+        request,
+        restaurantIds,
+        lockRestaurantVersion,
+        (id, transaction) => decideGroup(id, decision, actor, transaction),
       );
-    }
-    let count = 0;
-    // One transaction each, so that the batch holds one group's locks at a time.
-    for (const restaurantId of restaurantIds) {
-      count += await decideGroup(restaurantId, decision, actor);
-    }
-    return count === 0
-      ? { notice: 'Already reviewed' }
-      : formatNotice(decision, count);
-  }),
-
-  defineForm('/restaurants/:id/approve', ({ request, actor }) =>
-    runInTransaction(transaction =>
-      approveAndRecord(readIdParameter(request), actor, transaction),
-    ),
+      if (errors[0] && results.length === 0) throw errors[0];
+      const { notice } = formatNotice(
+        decision,
+        results.reduce((total, count) => total + count),
+      );
+      return {
+        notice:
+          errors.length > 0
+            ? `${notice}; ${errors.length} changed after you opened the page`
+            : notice,
+      };
+    },
   ),
 
-  defineForm('/restaurants/:id/remove', ({ request, actor }) =>
-    runInTransaction(async transaction => {
-      const restaurantId = readIdParameter(request);
-      const { reason } = parseForm(removalSchema, request);
-      const ids = await removeRestaurant(restaurantId, reason, transaction);
-      const detail = REMOVAL_TEXTS[reason];
-      await recordDecision(
-        ids,
-        { decision: 'removed', actor, detail },
-        transaction,
-      );
-      return formatNotice('removed', ids.length);
-    }),
+  defineForm(
+    '/restaurants/:id/approve',
+    SUBJECTS.restaurant,
+    ({ request, actor, runChecked }) =>
+      runChecked(transaction =>
+        approveAndRecord(readIdParameter(request), actor, transaction),
+      ),
+  ),
+
+  defineForm(
+    '/restaurants/:id/remove',
+    SUBJECTS.restaurant,
+    ({ request, actor, runChecked }) =>
+      runChecked(async transaction => {
+        const restaurantId = readIdParameter(request);
+        const { reason } = parseForm(removalSchema, request);
+        const ids = await removeRestaurant(restaurantId, reason, transaction);
+        const detail = REMOVAL_TEXTS[reason];
+        await recordDecision(
+          ids,
+          { decision: 'removed', actor, detail },
+          transaction,
+        );
+        return formatNotice('removed', ids.length);
+      }),
   ),
 ];

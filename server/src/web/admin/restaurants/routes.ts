@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { mergeRestaurants } from '../../../commands/merge-restaurants.js';
-import { runInTransaction } from '../../../database/connection.js';
 import { idSchema, parseInput } from '../../../http/validation.js';
+import { Report } from '../../../models/report.js';
 import {
   CATEGORIES,
   DIETS,
@@ -10,15 +10,11 @@ import {
 import { cityIdSchema } from '../../../modules/cities/city-response.js';
 import { listDailyHours } from '../../../domain/opening-status.js';
 import { editRestaurant } from '../../../modules/restaurants/review-restaurant.js';
+import { defineForm, recordAction } from '../form-guards/define-form.js';
+import { SUBJECTS } from '../form-guards/subjects.js';
 import { allowBlank, parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
-import {
-  defineForm,
-  definePage,
-  readIdParameter,
-  recordAction,
-  runAction,
-} from '../route.js';
+import { definePage, readIdParameter } from '../route.js';
 import { formatKey } from '../view-helpers.js';
 import { cityRoutes } from './city-routes.js';
 import { defineDetailsFormSchema } from './details-form.js';
@@ -82,7 +78,8 @@ export const restaurantRoutes = [
 
   defineForm(
     '/restaurants/:id',
-    async ({ request, actor }) => {
+    SUBJECTS.restaurant,
+    async ({ request, actor, runChecked }) => {
       const restaurantId = readIdParameter(request);
       const { city } = await getRestaurantAndCity(restaurantId);
       const details = parseForm(
@@ -90,7 +87,7 @@ export const restaurantRoutes = [
         request,
       );
       const { intent } = parseForm(intentSchema, request);
-      return runInTransaction(async transaction => {
+      return runChecked(async transaction => {
         await editRestaurant(restaurantId, details, transaction);
         const outcome = await recordAction(
           actor,
@@ -128,17 +125,30 @@ export const restaurantRoutes = [
     },
   ),
 
-  defineForm('/restaurants/:id/merge', async ({ request, actor }) => {
-    const { restaurant } = await getRestaurantAndCity(readIdParameter(request));
-    const { survivorId } = parseForm(mergeSchema, request);
-    const outcome = await runAction(actor, async transaction => {
-      await mergeRestaurants(restaurant.id, survivorId, transaction);
-      return {
-        type: 'restaurant_merged',
-        restaurantId: survivorId,
-        detail: `Was “${restaurant.name}”`,
-      };
-    });
-    return { ...outcome, location: `/admin/restaurants/${survivorId}/prices` };
-  }),
+  defineForm(
+    '/restaurants/:id/merge',
+    SUBJECTS.restaurant,
+    async ({ request, runAction }) => {
+      const { restaurant } = await getRestaurantAndCity(
+        readIdParameter(request),
+      );
+      const { survivorId } = parseForm(mergeSchema, request);
+      return runAction(async transaction => {
+        await mergeRestaurants(restaurant.id, survivorId, transaction);
+        await Report.scope('open').update(
+          { status: 'closed' },
+          {
+            where: { targetId: restaurant.id, reason: 'duplicate' },
+            transaction,
+          },
+        );
+        return {
+          type: 'restaurant_merged',
+          restaurantId: survivorId,
+          detail: `Was “${restaurant.name}”`,
+          location: `/admin/restaurants/${survivorId}/prices`,
+        };
+      });
+    },
+  ),
 ];
