@@ -145,7 +145,9 @@ export function usePrivateImage(path: string | null) {
           return readDataUri(data);
         }
       : skipToken,
-    staleTime: 'static',
+    // A loaded image never changes. One that failed has no data, so it is stale and is refetched.
+    staleTime: Infinity,
+    refetchOnReconnect: true,
     gcTime: 0,
     meta: { persist: false },
   });

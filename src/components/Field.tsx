@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../theme';
+import { useScrollIntoView } from './FormScrollView';
 import { Text } from './Text';
 import { useErrorAnnouncement } from './useErrorAnnouncement';
 
@@ -13,6 +14,8 @@ export interface FieldProps {
   hint?: string;
   /** Replaces `hint`. */
   error?: string;
+  /** For a text input. Of several invalid ones, only the focused one scrolls its error into view. */
+  isFocused?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -24,14 +27,16 @@ export function Field({
   isOptional,
   hint,
   error,
+  isFocused = true,
   style,
   children,
 }: FieldProps) {
   const { t } = useTranslation();
   const message = error ?? hint;
   useErrorAnnouncement(error);
+  const ref = useScrollIntoView(isFocused ? error : undefined);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={ref} style={[styles.field, style]}>
       {!isLabelHidden && (
         <Text variant="secondaryStrong">
           {label}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
@@ -38,12 +38,11 @@ export function FormScreen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={[styles.content, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface TagProps {
   text: string;
@@ -18,12 +19,14 @@ export function Tag({
   backgroundColor = 'primaryTint',
 }: TagProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.tag, { backgroundColor: colors[backgroundColor] }]}>
       {icon && <Icon name={icon} size={13} color={color} />}
       <Text
         variant="captionStrong"
-        numberOfLines={1}
+        // Large text wraps, because truncation would drop the name in "Spotted by sam".
+        numberOfLines={isLargeText ? undefined : 1}
         color={color}
         style={styles.text}
       >
@@ -43,7 +46,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
   },
   text: { flexShrink: 1 },
 });

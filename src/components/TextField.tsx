@@ -19,7 +19,7 @@ import {
 import { Field, type FieldProps } from './Field';
 
 export interface TextFieldProps
-  extends TextInputProps, Omit<FieldProps, 'children' | 'style'> {
+  extends TextInputProps, Omit<FieldProps, 'children' | 'style' | 'isFocused'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Styles the label, box and message together; `style` is the input's. */
@@ -53,6 +53,7 @@ export function TextField({
       isOptional={isOptional}
       hint={hint}
       error={error}
+      isFocused={isFocused}
       style={containerStyle}
     >
       <View

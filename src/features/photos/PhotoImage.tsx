@@ -1,6 +1,7 @@
-import { Image, StyleSheet, type ImageProps } from 'react-native';
+import type { ImageProps } from 'react-native';
 import { resolveMediaUrl } from '../../api/client';
 import { usePrivateImage, type Photo } from '../../api/photos';
+import { RemoteImage } from '../../components/RemoteImage';
 
 interface PhotoImageProps extends Pick<ImageProps, 'resizeMode'> {
   photo: Photo;
@@ -17,11 +18,5 @@ export function PhotoImage({
   const isPublic = photo.status === 'approved';
   const { data: privateUri } = usePrivateImage(isPublic ? null : path);
   const uri = isPublic ? resolveMediaUrl(path) : privateUri;
-  return uri ? (
-    <Image
-      source={{ uri }}
-      resizeMode={resizeMode}
-      style={StyleSheet.absoluteFill}
-    />
-  ) : null;
+  return uri ? <RemoteImage uri={uri} resizeMode={resizeMode} /> : null;
 }

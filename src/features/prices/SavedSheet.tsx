@@ -18,6 +18,7 @@ import {
 } from '../../offline/OfflineQueueContext';
 import type { RestaurantChoice } from '../../offline/queueTypes';
 import { spacing, type IllustrationName } from '../../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface SavedSheetProps {
   /** The queue entry that was saved. */
@@ -84,7 +85,7 @@ export function SavedSheet({
     );
   }
 
-  return (
+  const sheet = (
     <SheetScreen
       footer={
         <View style={styles.footer}>
@@ -142,6 +143,12 @@ export function SavedSheet({
         </View>
       )}
     </SheetScreen>
+  );
+  return (
+    <>
+      {sheet}
+      <DoubleTapGuard />
+    </>
   );
 }
 

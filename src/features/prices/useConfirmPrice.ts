@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import type { Meal } from '../../api/types';
 import { showToast } from '../../components/Toast';
@@ -30,6 +31,7 @@ export interface MealSummary {
  * A guest signs in first. A sheet passes `replace`, so that the two sheets do not stack.
  */
 export function useConfirmPrice(transition: 'push' | 'replace' = 'push') {
+  const { t } = useTranslation('prices');
   const navigation = useNavigation();
   const queue = useOfflineQueue();
   const requireUser = useRequireUser();
@@ -55,9 +57,11 @@ export function useConfirmPrice(transition: 'push' | 'replace' = 'push') {
       } else if (navigation.isFocused()) {
         const params = { clientId: outcome.clientId, payload };
         navigation.dispatch(StackActions[transition]('PriceSaved', params));
+      } else {
+        showToast(t(`saveOutcomes.${outcome.status}`));
       }
     },
-    [navigation, queue, transition],
+    [navigation, queue, t, transition],
   );
 
   return useCallback(

@@ -1,17 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RestaurantDetail } from '../../api/restaurants';
 import { LabelChip } from '../../components/LabelChip';
 import { PressableArea } from '../../components/PressableArea';
 import { PriceText } from '../../components/PriceText';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatDayAge } from '../../format';
-import { useIsOffline } from '../../offline/useIsOffline';
 import { createThemedStyles, spacing } from '../../theme';
+import { ConfirmPriceButton } from '../prices/ConfirmPriceButton';
 import { ExclusionNote } from '../prices/ExclusionNote';
-import { useIsPriceQueued } from '../prices/useConfirmPrice';
 
 export type RestaurantMeal = RestaurantDetail['meals'][number];
 
@@ -20,36 +17,6 @@ interface MealRowProps {
   restaurant: RestaurantDetail;
   onHistoryPress: () => void;
   onConfirmPress: () => void;
-}
-
-function ConfirmButton({
-  meal,
-  restaurant,
-  onConfirmPress,
-}: Omit<MealRowProps, 'onHistoryPress'>) {
-  const { t } = useTranslation('restaurants');
-  const isQueued = useIsPriceQueued(restaurant.id, meal.dishName);
-  const isOffline = useIsOffline();
-  if (isQueued) {
-    return (
-      <Text variant="secondary" color="textSecondary">
-        {t(isOffline ? 'prices.waiting' : 'prices.sending')}
-      </Text>
-    );
-  }
-  return (
-    meal.canConfirm && (
-      <Touchable
-        aria-label={t('prices.confirmLabel', { dishName: meal.dishName })}
-        hitSlop={spacing.md}
-        onPress={onConfirmPress}
-      >
-        <Text variant="secondaryStrong" color="primaryText">
-          {t('prices.confirm')}
-        </Text>
-      </Touchable>
-    )
-  );
 }
 
 export function MealRow({
@@ -79,10 +46,10 @@ export function MealRow({
             {formatDayAge(meal.observedOn, restaurant.city)}
           </Text>
         </View>
-        <ConfirmButton
+        <ConfirmPriceButton
+          restaurantId={restaurant.id}
           meal={meal}
-          restaurant={restaurant}
-          onConfirmPress={onConfirmPress}
+          onPress={onConfirmPress}
         />
       </View>
       {!meal.isSideOrDrink && <ExclusionNote reason={meal.exclusionReason} />}
