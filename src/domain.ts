@@ -11,3 +11,4 @@ export * from '../server/src/domain/parse-price.ts';
 export * from '../server/src/domain/scanned-dishes.ts';
 export * from '../server/src/domain/search-text.ts';
 export * from '../server/src/domain/share-paths.ts';
+export * from '../server/src/domain/search-terms.ts';

@@ -41,3 +41,11 @@ export function avoidNullParameter<Value>(
 export function buildOptionalUpperBound(rank: Sql, id: Sql): Sql {
   return sql`(COALESCE(${rank}, 2147483647), COALESCE(${id}, '00000000-0000-0000-0000-000000000000'))`;
 }
+
+/**
+ * `subquery`, run as one index lookup for each outer row. Merged into the outer query, it can become a join that reads
+ * a whole city's rows.
+ */
+export function preventFlattening(subquery: Sql): Sql {
+  return sql`${subquery} OFFSET 0`;
+}

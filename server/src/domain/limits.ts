@@ -9,3 +9,4 @@ export const MAX_ADDRESS_LENGTH = 200;
 export const MIN_USERNAME_LENGTH = 3;
 export const MAX_USERNAME_LENGTH = 20;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_QUERY_LENGTH = 100;

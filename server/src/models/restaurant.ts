@@ -82,6 +82,7 @@ export class Restaurant extends Model<
   declare name: string;
   declare searchText: CreationOptional<string>;
   declare otherNames: CreationOptional<string[]>;
+  declare otherNamesSearchText: CreationOptional<string>;
   declare category: Category;
   declare otherCategories: CreationOptional<Category[]>;
   /** OpenStreetMap's `cuisine` values, such as `south_indian`. */
@@ -126,7 +127,17 @@ Restaurant.init(
     cityId: DataTypes.TEXT,
     name: defineSearchableColumn('name'),
     searchText: DataTypes.TEXT,
-    otherNames: defineTextListColumn(),
+    otherNames: {
+      ...defineTextListColumn(),
+      set(names: string[]) {
+        this.setDataValue('otherNames', names);
+        this.setDataValue(
+          'otherNamesSearchText',
+          normalizeSearchText(names.join(' ')),
+        );
+      },
+    },
+    otherNamesSearchText: { type: DataTypes.TEXT, defaultValue: '' },
     category: DataTypes.TEXT,
     otherCategories: defineTextListColumn(),
     cuisines: defineTextListColumn(),

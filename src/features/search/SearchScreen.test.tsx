@@ -17,6 +17,7 @@ import { SearchScreen } from './SearchScreen';
 const city = createCity();
 const restaurant = {
   ...createRestaurantCard({ name: 'Phở Bà Năm', category: 'noodles' }),
+  address: '14 Pecan Row',
   mealCount: 12,
 };
 const list = {
@@ -32,7 +33,10 @@ function createResults(overrides: Partial<SearchResults> = {}): SearchResults {
 
 function createDishResults(...dishNames: string[]) {
   return createResults({
-    dishes: dishNames.map(dishName => createSummary({ dishName })),
+    dishes: dishNames.map(dishName => ({
+      restaurant,
+      meal: createSummary({ dishName }).meal,
+    })),
   });
 }
 

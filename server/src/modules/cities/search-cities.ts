@@ -1,4 +1,5 @@
 import type { Sql } from 'sql-template-tag';
+import { listTypoCorrections } from '../../domain/edit-distance.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
 import type { CityResponse } from './city-response.js';
 import {
@@ -7,7 +8,6 @@ import {
   CITIES_WITH_RESTAURANTS,
   rankCities,
 } from './search-queries.js';
-import { listTypoCorrections } from './typo-corrections.js';
 
 /**
  * Finds cities, largest first, by the first reading of `query` that matches any: the start of a name, a name followed by

@@ -64,6 +64,7 @@ async function saveRecords(
         'name',
         'searchText',
         'otherNames',
+        'otherNamesSearchText',
         'lat',
         'lng',
         'category',

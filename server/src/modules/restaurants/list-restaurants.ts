@@ -3,8 +3,7 @@ import {
   decodeOffsetCursor,
   type Page,
 } from '../../http/pagination.js';
-import { parseTerms } from '../search/terms.js';
-import { findAlternativeTerms } from '../search/typo-queries.js';
+import { interpretQuery } from '../search/interpret-query.js';
 import { presentListItem } from './list-item.js';
 import {
   findListedRows,
@@ -15,19 +14,22 @@ import {
 } from './picker-queries.js';
 import type { RestaurantListItem } from './schemas.js';
 
-/** The city's restaurants whose names match `query` as in Search, nearest first. */
+/** The city's restaurants whose names match `query` as in Search, and in its order. */
 export async function searchRestaurants(
   scope: RestaurantScope,
   query: string,
 ): Promise<Page<RestaurantListItem>> {
-  const terms = parseTerms(query);
-  let rows = terms.length > 0 ? await findMatchingRows(scope, terms) : [];
-  if (terms.length > 0 && rows.length === 0) {
-    const alternativeTerms = await findAlternativeTerms({ ...scope, terms });
-    rows = alternativeTerms
-      ? await findMatchingRows(scope, alternativeTerms)
-      : [];
-  }
+  const interpretation = await interpretQuery(
+    { ...scope, query },
+    {
+      findRows: findMatchingRows,
+      countRows: rows => rows.length,
+      minRowCount: 1,
+      // A restaurant that lacks one of the words is another restaurant.
+      canDropTerms: false,
+    },
+  );
+  const rows = interpretation?.rows ?? [];
   return {
     items: rows.map(presentListItem),
     nextCursor: null,

@@ -3,7 +3,8 @@ import { selectRows } from '../../database/query.js';
 import type { Position } from '../../domain/distance.js';
 import type { Viewer } from '../../http/authentication.js';
 import { buildPoint } from '../geo/queries.js';
-import { buildMatchesQuery } from '../search/word-index-queries.js';
+import { buildRestaurantsQuery } from '../search/restaurant-queries.js';
+import type { SearchScope } from '../search/scope.js';
 import {
   buildListItemColumns,
   RESTAURANT_TABLES,
@@ -59,11 +60,15 @@ export function findPendingRows(
     ORDER BY restaurants.created_at DESC`);
 }
 
-export function findMatchingRows(
-  scope: RestaurantScope,
-  terms: string[],
-): Promise<ListItemRow[]> {
-  return selectRows(sql`SELECT ${buildListItemColumns(scope.viewer, scope.position)} FROM ${RESTAURANT_TABLES}
-    JOIN (${buildMatchesQuery({ ...scope, terms }, 'restaurant', MAX_MATCH_COUNT)}) matches ON target_id = restaurants.id
-    ORDER BY "distanceMeters", is_partial, rank, target_id`);
+export function findMatchingRows(scope: SearchScope): Promise<ListItemRow[]> {
+  return selectRows(
+    buildRestaurantsQuery(
+      scope,
+      { offset: 0, limit: MAX_MATCH_COUNT },
+      {
+        columns: buildListItemColumns(scope.viewer, scope.position),
+        isByNameOnly: true,
+      },
+    ),
+  );
 }

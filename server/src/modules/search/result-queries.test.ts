@@ -2,10 +2,11 @@ import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { sequelize } from '../../database/connection.js';
 import { executeStatement } from '../../database/query.js';
+import { parseSearchTerms } from '../../domain/search-terms.js';
 import { useTestDatabase } from '../../test/database.js';
 import { createCity, createRestaurant } from '../../test/factories.js';
 import { countRowsRead } from '../../test/rows-read.js';
-import { findResults } from './result-queries.js';
+import { findFirstRows } from './result-queries.js';
 
 const databaseUrl = useTestDatabase();
 
@@ -21,8 +22,17 @@ test.each([20, 200, 2_000])(
       FROM generate_series(1, 3000) index`);
     await sequelize.query('ANALYZE');
 
-    const readCount = await countRowsRead(databaseUrl, 'search_entries', () =>
-      findResults({ viewer: null, cityId: city.id, terms: ['chicken'] }),
+    const readCount = await countRowsRead(
+      databaseUrl,
+      'search_dish_entries',
+      () =>
+        findFirstRows({
+          viewer: null,
+          cityId: city.id,
+          position: null,
+          query: 'chicken',
+          terms: parseSearchTerms('chicken'),
+        }),
     );
 
     expect(readCount).toBeLessThanOrEqual(20);

@@ -1,86 +1,76 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { hideTextFromPlanner } from '../../database/planner-workarounds.js';
-import { selectRowSets } from '../../database/query.js';
-import { presentMeal, type MealRow } from '../cards/meal-response.js';
+import { selectRows, selectRowSets } from '../../database/query.js';
+import { getTermPattern } from '../../domain/search-terms.js';
+import type { MealRow } from '../cards/meal-response.js';
 import { buildRestaurantCardColumns, MEAL_COLUMNS } from '../cards/queries.js';
-import {
-  presentRestaurantCard,
-  type RestaurantCardRow,
-} from '../cards/restaurant-summary.js';
+import type { RestaurantCardRow } from '../cards/restaurant-summary.js';
 import { VISIBLE_ITEMS } from '../foodlists/queries.js';
 import { buildMealCount } from '../summaries/meal-queries.js';
-import { buildMealVisibilityCondition } from '../visibility/queries.js';
-import type { SearchResults } from './schemas.js';
-import { findCategory } from './terms.js';
-import { buildMatchesQuery, type SearchScope } from './word-index-queries.js';
+import { buildDishesQuery } from './dish-queries.js';
+import { buildRestaurantsQuery } from './restaurant-queries.js';
+import type { ListResult } from './schemas.js';
+import type { RowRange, SearchScope } from './scope.js';
+import { buildRowCount, buildTextArray } from './word-queries.js';
 
-const MAX_RESTAURANT_COUNT = 15;
-const MAX_DISH_COUNT = 20;
-const MAX_LIST_COUNT = 5;
+export type AddressedRow = RestaurantCardRow & { address: string };
 
-/** The closest names, with priced and popular restaurants first, and the cheapest of a category that the terms name. */
-function buildRestaurantsQuery(scope: SearchScope): Sql {
-  const limit = raw(String(MAX_RESTAURANT_COUNT));
-  return sql`
-    SELECT ${buildRestaurantCardColumns(scope.viewer)}, ${buildMealCount(scope.viewer)} AS "mealCount"
-    FROM (
-      SELECT target_id, bool_and(is_partial) AS is_partial, min(rank) AS rank FROM (
-        (${buildMatchesQuery(scope, 'restaurant', MAX_RESTAURANT_COUNT)})
-        UNION ALL (
-          SELECT restaurant_id, false, NULL FROM restaurant_summaries
-          WHERE is_listed AND city_id = ${hideTextFromPlanner(scope.cityId)}
-            AND category = ${hideTextFromPlanner(findCategory(scope.terms) ?? null)}
-          ORDER BY cheapest_price, restaurant_id LIMIT ${limit}
-        )
-      ) candidates GROUP BY target_id
-    ) matches
-    JOIN restaurants ON restaurants.id = target_id
-    JOIN restaurant_summaries summaries ON summaries.restaurant_id = target_id
-    ORDER BY rank IS DISTINCT FROM ${scope.terms.join(' ').length}, rank IS NULL, is_partial,
-      summaries.meal_count = 0, summaries.net_votes DESC, rank, target_id
-    LIMIT ${limit}`;
+export type ResultRows = {
+  restaurants: (AddressedRow & { mealCount: number })[];
+  dishes: (AddressedRow & MealRow)[];
+  lists: ListResult[];
+};
+export type ResultGroup = keyof ResultRows;
+
+function buildAddressedColumns({ viewer, position }: SearchScope): Sql {
+  return sql`${buildRestaurantCardColumns(viewer, position)}, restaurants.address`;
 }
 
-/** Cheapest first, with ranking meals before the rest. */
-function buildDishesQuery(scope: SearchScope): Sql {
-  return sql`
-    SELECT ${buildRestaurantCardColumns(scope.viewer)}, ${MEAL_COLUMNS}
-    FROM (${buildMatchesQuery(scope, 'dish', MAX_DISH_COUNT)}) matches
-    JOIN meals ON meals.id = target_id
-    JOIN restaurants ON restaurants.id = meals.restaurant_id
-    JOIN restaurant_summaries summaries ON summaries.restaurant_id = meals.restaurant_id
-    WHERE ${buildMealVisibilityCondition(scope.viewer)}
-    ORDER BY is_partial, rank, target_id`;
-}
-
-function buildListsQuery(scope: SearchScope): Sql {
+/** Shortest title first. A city has few lists, so they need no index of words. */
+function buildListsQuery(
+  { viewer, cityId, terms }: SearchScope,
+  { offset, limit }: RowRange,
+): Sql {
   return sql`
     SELECT id, title, official,
       (SELECT count(*)::int FROM ${VISIBLE_ITEMS} WHERE list_id = foodlists.id) AS "restaurantCount"
-    FROM (${buildMatchesQuery(scope, 'list', MAX_LIST_COUNT)}) matches
-    JOIN foodlists ON foodlists.id = target_id
-    ORDER BY is_partial, rank, target_id`;
+    FROM foodlists
+    WHERE city_id = ${hideTextFromPlanner(cityId)} AND published_at IS NOT NULL
+      AND search_text ~ ALL (${buildTextArray(terms.map(getTermPattern))})
+      AND (owner_id::text = ANY (${buildTextArray(viewer?.blockedUserIds ?? [])})) IS NOT TRUE
+    ORDER BY length(search_text), id LIMIT ${buildRowCount(limit)} OFFSET ${buildRowCount(offset)}`;
 }
 
-export async function findResults(scope: SearchScope): Promise<SearchResults> {
-  const { restaurants, dishes, lists } = await selectRowSets<{
-    restaurants: (RestaurantCardRow & { mealCount: number })[];
-    dishes: (RestaurantCardRow & MealRow)[];
-    lists: SearchResults['lists'];
-  }>({
-    restaurants: buildRestaurantsQuery(scope),
-    dishes: buildDishesQuery(scope),
-    lists: buildListsQuery(scope),
+const QUERY_BUILDERS: Record<
+  ResultGroup,
+  (scope: SearchScope, range: RowRange) => Sql
+> = {
+  restaurants: (scope, range) =>
+    buildRestaurantsQuery(scope, range, {
+      columns: sql`${buildAddressedColumns(scope)}, ${buildMealCount(scope.viewer)} AS "mealCount"`,
+    }),
+  dishes: (scope, range) =>
+    buildDishesQuery(
+      scope,
+      range,
+      sql`${buildAddressedColumns(scope)}, ${MEAL_COLUMNS}`,
+    ),
+  lists: buildListsQuery,
+};
+
+/** The first rows of each group, in one statement. */
+export function findFirstRows(scope: SearchScope): Promise<ResultRows> {
+  return selectRowSets<ResultRows>({
+    restaurants: QUERY_BUILDERS.restaurants(scope, { offset: 0, limit: 15 }),
+    dishes: QUERY_BUILDERS.dishes(scope, { offset: 0, limit: 20 }),
+    lists: QUERY_BUILDERS.lists(scope, { offset: 0, limit: 6 }),
   });
-  return {
-    restaurants: restaurants.map(row => ({
-      ...presentRestaurantCard(row),
-      mealCount: row.mealCount,
-    })),
-    dishes: dishes.map(row => ({
-      restaurant: presentRestaurantCard(row),
-      meal: presentMeal(row, scope.viewer),
-    })),
-    lists,
-  };
+}
+
+export function findGroupRows<Group extends ResultGroup>(
+  group: Group,
+  scope: SearchScope,
+  range: RowRange,
+): Promise<ResultRows[Group][number][]> {
+  return selectRows(QUERY_BUILDERS[group](scope, range));
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { runInTransaction } from '../../database/connection.js';
 import { Block } from '../../models/block.js';
 import type { City } from '../../models/city.js';
 import { Foodlist } from '../../models/foodlist.js';
@@ -11,6 +12,7 @@ import {
   createPrice,
   createRestaurant,
 } from '../../test/factories.js';
+import { markMealsNotServed } from '../prices/team-corrections.js';
 import type { SearchResults } from './schemas.js';
 
 const { request } = useTestApp();
@@ -119,7 +121,20 @@ describe('spelling', () => {
     ['面', '兰州牛肉面'],
     ['ラーメン 札幌', '味の札幌ラーメン'],
     ['มันไก่', 'ข้าวมันไก่ประตูน้ำ'],
+    ['찌개', '김치찌개집'],
+    ['пелменная', 'Пельменная'],
     ['100%', '100% Vegan'],
+    ['burger', 'Cheeseburger Joint'],
+    ['ajs', 'A.J.’s Bar-B-Q'],
+    ['aj bbq', 'A.J.’s Bar-B-Q'],
+    ['barbecue', 'A.J.’s Bar-B-Q'],
+    ["a.j.'s bar-b-q", 'AJs Barbecue'],
+    ['st james', 'Saint James Deli'],
+    ['saint james', 'St. James Deli'],
+    ['curries', 'Curry Hut'],
+    ['cheap tacos near me', 'Taco Stand'],
+    ['taco resturant', 'Taco Stand'],
+    ['delicious tacos', 'Taco Stand'],
   ])('%s finds %s', async (query, name) => {
     const city = await createCity();
     await createRestaurant(city, { name, category: 'other' });
@@ -181,7 +196,188 @@ describe('spelling', () => {
   });
 });
 
+describe('dishes', () => {
+  test.each([
+    ['burger', 'Cheeseburger'],
+    ['bacon burgers', 'Bacon cheeseburger'],
+    ['mushroom burger', 'Mushroom cheeseburger'],
+    ['blt', 'B.L.T.'],
+    ['toasted blt', 'Toasted B.L.T.'],
+    ['bbq ribs', 'Bar-B-Q ribs'],
+    ['prawn curry', 'Shrimp curry'],
+    ['牛肉面', '兰州牛肉面'],
+  ])('%s finds %s', async (query, dishName) => {
+    const { city } = await createCityWithDishes({ [dishName]: '9' });
+
+    expect(await fetchResults(city, query)).toEqual({
+      restaurants: [],
+      dishes: [
+        expect.objectContaining({
+          meal: expect.objectContaining({ dishName }),
+        }),
+      ],
+      lists: [],
+    });
+  });
+
+  test('a word that only rhymes is not a compound', async () => {
+    const { city } = await createCityWithDishes({
+      'Half price wings': '5',
+      'Fried rice': '8',
+    });
+
+    expect(await fetchDishNames(city, 'rice')).toEqual(['Fried rice']);
+  });
+});
+
+describe("a restaurant's details", () => {
+  test.each<[string, Parameters<typeof createRestaurant>[1]]>([
+    ['ethiopian', { cuisines: ['ethiopian'] }],
+    ['south indian restaurant', { cuisines: ['south_indian'] }],
+    ['mexcan', { category: 'mexican' }],
+    ['pizza', { otherCategories: ['pizza'] }],
+    ['gluten free', { diets: ['gluten_free'] }],
+    ['golden dragon', { otherNames: ['Golden Dragón'] }],
+    ['baxter ave', { address: '14 Baxter Avenue' }],
+    ['heron baxter', { address: '14 Baxter Avenue' }],
+  ])('%s finds one with %j', async (query, details) => {
+    const city = await createCity();
+    await createRestaurant(city, { name: 'Corner Table', category: 'other' });
+    await createRestaurant(city, {
+      name: 'Night Heron',
+      category: 'other',
+      ...details,
+    });
+
+    expect(await fetchRestaurantNames(city, query)).toEqual(['Night Heron']);
+  });
+
+  test('a result has its address', async () => {
+    const city = await createCity();
+    await createRestaurant(city, {
+      name: 'Heron',
+      address: '14 Baxter Avenue',
+    });
+
+    expect((await fetchResults(city, 'heron')).restaurants).toMatchObject([
+      { address: '14 Baxter Avenue' },
+    ]);
+  });
+});
+
+describe('correctedQuery', () => {
+  test.each([
+    ['fried chiken', 'fried chicken'],
+    ['zesty chicken', 'chicken'],
+    ['chicken', undefined],
+  ])('for %s is %s', async (query, expected) => {
+    const { city } = await createCityWithDishes({ 'Fried chicken': '9' });
+
+    expect((await fetchResults(city, query)).correctedQuery).toBe(expected);
+  });
+});
+
+describe('a whole group', () => {
+  async function fetchAllItems(group: string, query: object) {
+    const items = [];
+    let cursor: string | undefined;
+    do {
+      const { body } = await request()
+        .get(`/search/${group}`)
+        .query({ ...query, cursor })
+        .expect(200);
+      items.push(...body.items);
+      cursor = body.nextCursor ?? undefined;
+    } while (cursor);
+    return items;
+  }
+
+  async function createMexicanRestaurants(city: City, restaurantCount: number) {
+    const ids = [];
+    for (let index = 0; index < restaurantCount; index += 1) {
+      const restaurant = await createRestaurant(city, {
+        category: 'mexican',
+        lat: city.lat + index / 1000,
+        lng: city.lng,
+      });
+      ids.push(restaurant.id);
+    }
+    return ids;
+  }
+
+  test('has each restaurant once', async () => {
+    const city = await createCity();
+    const ids = await createMexicanRestaurants(city, 125);
+
+    const items = await fetchAllItems('restaurants', {
+      cityId: city.id,
+      query: 'mexcan',
+    });
+
+    expect(items.map(item => item.id).sort()).toEqual(ids.sort());
+  });
+
+  test('has the restaurants nearest first', async () => {
+    const city = await createCity();
+    const ids = await createMexicanRestaurants(city, 25);
+
+    const items = await fetchAllItems('restaurants', {
+      cityId: city.id,
+      query: 'mexican',
+      lat: city.lat,
+      lng: city.lng,
+    });
+
+    expect(items.map(item => item.id)).toEqual(ids);
+  });
+
+  test('has the dishes cheapest first', async () => {
+    const dishNames = Array.from(
+      { length: 45 },
+      (_, index) =>
+        `${['Burger', 'Cheeseburger', 'Burger hamburger'][index % 3]} ${index}`,
+    );
+    const { city } = await createCityWithDishes(
+      Object.fromEntries(
+        dishNames.map((name, index) => [name, (10 + index / 10).toFixed(2)]),
+      ),
+    );
+
+    const items = await fetchAllItems('dishes', {
+      cityId: city.id,
+      query: 'burger',
+    });
+
+    expect(items.map(item => item.meal.dishName)).toEqual(dishNames);
+  });
+
+  test('has every list', async () => {
+    const city = await createCity();
+    await Promise.all(Array.from({ length: 21 }, () => createList(city)));
+
+    expect(
+      await fetchAllItems('lists', { cityId: city.id, query: 'wher pho' }),
+    ).toHaveLength(21);
+  });
+});
+
 describe('ranking', () => {
+  test('a match by street follows a match by name', async () => {
+    const city = await createCity();
+    await createPrice(
+      await createRestaurant(city, {
+        name: 'Heron',
+        address: '1 Baxter Avenue',
+      }),
+    );
+    await createRestaurant(city, { name: 'Baxter Deli' });
+
+    expect(await fetchRestaurantNames(city, 'baxter')).toEqual([
+      'Baxter Deli',
+      'Heron',
+    ]);
+  });
+
   test('dishes come cheapest first', async () => {
     const { city } = await createCityWithDishes({
       'Fish taco': '10',
@@ -261,6 +457,27 @@ describe('visibility', () => {
     await createCityWithDishes({ 'Migas plate': '7' });
 
     expect(await fetchDishNames(await createCity(), 'migas')).toEqual([]);
+  });
+
+  test('a dish that is no longer served is left out', async () => {
+    const { city, restaurant } = await createCityWithDishes({});
+    const { meal } = await createPrice(restaurant, { dishName: 'Migas plate' });
+
+    await runInTransaction(transaction =>
+      markMealsNotServed([meal.id], transaction),
+    );
+
+    expect(await fetchDishNames(city, 'migas')).toEqual([]);
+  });
+
+  test("a removed restaurant's dishes are left out", async () => {
+    const { city, restaurant } = await createCityWithDishes({
+      'Migas plate': '7',
+    });
+
+    await restaurant.update({ status: 'removed' });
+
+    expect(await fetchDishNames(city, 'migas')).toEqual([]);
   });
 
   test('a pending restaurant and its dishes show to its author only', async () => {

@@ -1,0 +1,98 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { preventFlattening } from '../../database/planner-workarounds.js';
+import { getTermPattern, type SearchTerm } from '../../domain/search-terms.js';
+import {
+  buildMealVisibilityCondition,
+  buildRestaurantVisibilityCondition,
+} from '../visibility/queries.js';
+import type { RowRange, SearchScope } from './scope.js';
+import {
+  buildCityCondition,
+  buildCompoundCondition,
+  buildRowCount,
+  buildTextArray,
+  IS_LONG_ENOUGH_FOR_COMPOUND,
+  LAST_CHARACTER,
+} from './word-queries.js';
+
+/** A prefix that starts more of a city's words than this searches the first ones, in alphabetical order. */
+const MAX_WORD_COUNT = 32;
+
+/**
+ * Selects `prefix, text` for the distinct values of the index expression `key` that start with one of `prefixes`. The
+ * recursion steps from one value to the next, without reading the entries between.
+ */
+function buildExtensionsQuery(
+  key: Sql,
+  prefixes: string[],
+  condition: Sql,
+): Sql {
+  return sql`
+    WITH RECURSIVE found (prefix, text, step) AS (
+      SELECT prefix, prefix COLLATE "C", 0 FROM unnest(${buildTextArray(prefixes)}) AS prefix
+      UNION ALL
+      SELECT prefix, (
+        SELECT ${key} FROM search_dish_entries
+        WHERE ${condition} AND ${key} > text AND ${key} < prefix || ${LAST_CHARACTER} ORDER BY ${key} LIMIT 1
+      ), step + 1
+      FROM found WHERE text IS NOT NULL AND step < ${raw(String(MAX_WORD_COUNT))}
+    )
+    SELECT prefix, text FROM found WHERE text IS NOT NULL`;
+}
+
+/** Selects `text, is_whole_word` for the words of the city's dishes that match `term`. */
+function buildWordsQuery(cityId: string, term: SearchTerm): Sql {
+  const isInCity = buildCityCondition(cityId);
+  const reversedEndings = term.endings.map(ending =>
+    [...ending].reverse().join(''),
+  );
+  return sql`
+    SELECT text, bool_or(is_whole_word) AS is_whole_word FROM (
+      SELECT unnest(${buildTextArray(term.wholeWords)}) AS text, true AS is_whole_word
+      UNION ALL
+      SELECT text, false FROM (${buildExtensionsQuery(sql`word`, term.prefixes, isInCity)}) completions
+      UNION ALL
+      SELECT reverse(text), true
+      FROM (${buildExtensionsQuery(sql`reverse(word)`, reversedEndings, sql`${isInCity} AND ${IS_LONG_ENOUGH_FOR_COMPOUND}`)}) compounds
+      WHERE ${buildCompoundCondition(sql`text`, sql`prefix`)}
+    ) words GROUP BY text`;
+}
+
+/**
+ * Selects `columns` of `meals`, `restaurants` and `restaurant_summaries AS summaries` for the dishes that match and that
+ * the viewer may see: whole words before prefixes, meals that rank before the rest, then cheapest first. It reads the
+ * entries of the longest term's words until each has filled the range, and tests the other terms on the dish's name.
+ */
+export function buildDishesQuery(
+  { viewer, cityId, terms }: SearchScope,
+  { offset, limit }: RowRange,
+  columns: Sql,
+): Sql {
+  const longestTerm = terms.reduce((longest, term) =>
+    term.text.length > longest.text.length ? term : longest,
+  );
+  const otherPatterns = terms
+    .filter(term => term !== longestTerm)
+    .map(getTermPattern);
+  const order = sql`is_whole_word DESC, is_excluded, price, meal_id`;
+  return sql`
+    SELECT ${columns}
+    FROM (
+      SELECT meal_id, bool_or(is_whole_word) AS is_whole_word, is_excluded, price
+      FROM (${buildWordsQuery(cityId, longestTerm)}) words, LATERAL (
+        SELECT meal_id, is_excluded, price FROM search_dish_entries
+        WHERE ${buildCityCondition(cityId)} AND word = words.text AND EXISTS (${preventFlattening(sql`
+          SELECT FROM meals JOIN restaurants ON restaurants.id = meals.restaurant_id
+          WHERE meals.id = meal_id AND meals.search_text ~ ALL (${buildTextArray(otherPatterns)})
+            AND ${buildMealVisibilityCondition(viewer)}
+            AND restaurants.status <> 'removed' AND ${buildRestaurantVisibilityCondition(viewer?.id ?? null)}`)})
+        ORDER BY is_excluded, price, meal_id LIMIT ${buildRowCount(offset + limit)}
+      ) entries
+      GROUP BY is_excluded, price, meal_id
+      ORDER BY ${order} LIMIT ${buildRowCount(limit)} OFFSET ${buildRowCount(offset)}
+    ) page
+    JOIN meals ON meals.id = meal_id
+    JOIN restaurants ON restaurants.id = meals.restaurant_id
+    JOIN restaurant_summaries summaries ON summaries.restaurant_id = meals.restaurant_id
+    ORDER BY ${order}`;
+}

@@ -1,0 +1,125 @@
+import sql, { type Sql } from 'sql-template-tag';
+import {
+  hideFromPlanner,
+  hideTextFromPlanner,
+  preventFlattening,
+} from '../../database/planner-workarounds.js';
+import { normalizeSearchText } from '../../domain/search-text.js';
+import type { SearchTerm } from '../../domain/search-terms.js';
+import { buildRestaurantVisibilityCondition } from '../visibility/queries.js';
+import type { RowRange, SearchScope } from './scope.js';
+import {
+  buildCityCondition,
+  buildCompoundCondition,
+  buildRowCount,
+  buildTextArray,
+  IS_LONG_ENOUGH_FOR_COMPOUND,
+  LAST_CHARACTER,
+} from './word-queries.js';
+
+/** Without a position, prices and votes order the matches within blocks of this many, which bounds the rows joined. */
+const BLOCK_SIZE = 100;
+
+/** A table `lookups (term_bit, text)`. Each term has one bit, so that `bit_or` tells which terms a restaurant matches. */
+function buildLookups(
+  terms: SearchTerm[],
+  listTexts: (term: SearchTerm) => string[],
+): Sql {
+  const bits = terms.flatMap((term, index) =>
+    listTexts(term).map(() => 2 ** index),
+  );
+  return sql`unnest(${hideFromPlanner(sql`${bits}::int[]`)}, ${buildTextArray(terms.flatMap(listTexts))})
+    AS lookups (term_bit, text)`;
+}
+
+/** The whole words that the scan of `term`'s prefixes does not read. */
+function listSynonyms({ wholeWords, prefixes }: SearchTerm): string[] {
+  return wholeWords.filter(
+    word => !prefixes.some(prefix => word.startsWith(prefix)),
+  );
+}
+
+/** Every entry that matches a term, with `term_bit` and `is_whole_word`. */
+function buildEntriesQuery({ cityId, terms }: SearchScope): Sql {
+  const buildEntries = (condition: Sql) =>
+    sql`LATERAL (${preventFlattening(sql`
+      SELECT restaurant_id, lat, lng, field, word FROM search_restaurant_entries
+      WHERE ${buildCityCondition(cityId)} AND ${condition}`)}) entries`;
+  return sql`
+    SELECT term_bit, true AS is_whole_word, entries.*
+    FROM ${buildLookups(terms, listSynonyms)}, ${buildEntries(sql`word = text`)}
+    UNION ALL
+    SELECT term_bit, word = ANY (${buildTextArray(terms.flatMap(term => term.wholeWords))}), entries.*
+    FROM ${buildLookups(terms, term => term.prefixes)}, ${buildEntries(sql`word >= text AND word < text || ${LAST_CHARACTER}`)}
+    UNION ALL
+    SELECT term_bit, true, entries.*
+    FROM ${buildLookups(terms, term => term.endings)}, ${buildEntries(sql`${IS_LONG_ENOUGH_FOR_COMPOUND}
+      AND reverse(word) > reverse(text) AND reverse(word) < reverse(text) || ${LAST_CHARACTER}
+      AND ${buildCompoundCondition(sql`word`, sql`text`)}`)}`;
+}
+
+/** Orders as the distance does, within a city. Null without a position. */
+function buildSquaredDistance({ position }: SearchScope): Sql {
+  const { lat = null, lng = null } = position ?? {};
+  const lngScale = lat === null ? null : Math.cos((lat * Math.PI) / 180);
+  const latOffset = sql`(lat - ${lat}::float8)`;
+  const lngOffset = sql`((lng - ${lng}::float8) * ${lngScale}::float8)`;
+  return sql`${latOffset} * ${latOffset} + ${lngOffset} * ${lngOffset}`;
+}
+
+/** The restaurants that match every term, with the columns that order them. */
+function buildMatchesQuery(scope: SearchScope, isByNameOnly: boolean): Sql {
+  const allTermBits = hideFromPlanner(sql`${2 ** scope.terms.length - 1}::int`);
+  const buildAllTermsMatch = (condition: Sql) =>
+    sql`bit_or(CASE WHEN ${condition} THEN term_bit ELSE 0 END) = ${allTermBits}`;
+  const matchesName = buildAllTermsMatch(sql`field = 'name'`);
+  return sql`
+    SELECT restaurant_id,
+      restaurant_id = ANY (ARRAY(
+        SELECT id FROM restaurants
+        WHERE city_id = ${hideTextFromPlanner(scope.cityId)} AND search_text = ${normalizeSearchText(scope.query)}
+      )) AS is_exact_name,
+      ${buildAllTermsMatch(sql`field <> 'street'`)} AS matches_name_or_cuisine,
+      ${buildAllTermsMatch(sql`is_whole_word`)} AS matches_whole_words,
+      ${matchesName} AS matches_name,
+      min(${buildSquaredDistance(scope)}) AS squared_distance
+    FROM (${buildEntriesQuery(scope)}) entries
+    GROUP BY restaurant_id
+    HAVING ${isByNameOnly ? matchesName : sql`bit_or(term_bit) = ${allTermBits}`}`;
+}
+
+/**
+ * Selects `columns` of `restaurants` and `restaurant_summaries AS summaries` for the matches that the viewer may see.
+ * The exact name comes first, a match by street last, and whole words before prefixes. Equal matches are nearest first
+ * or, without a position, those with prices first.
+ */
+export function buildRestaurantsQuery(
+  scope: SearchScope,
+  { offset, limit }: RowRange,
+  { columns, isByNameOnly = false }: { columns: Sql; isByNameOnly?: boolean },
+): Sql {
+  const blockSize = scope.position ? 1 : BLOCK_SIZE;
+  const relevance = sql`is_exact_name DESC, matches_name_or_cuisine DESC, matches_whole_words DESC, squared_distance`;
+  const order = sql`${relevance}, matches_name DESC, restaurant_id`;
+  return sql`
+    SELECT ${columns}
+    FROM (
+      SELECT *, row_number() OVER (
+        ORDER BY match_index / ${blockSize}::int, ${relevance}, meal_count = 0, matches_name DESC, net_votes DESC,
+          search_text, restaurant_id
+      ) AS result_index
+      FROM (
+        SELECT *, row_number() OVER (ROWS UNBOUNDED PRECEDING) - 1 AS match_index
+        FROM (${buildMatchesQuery(scope, isByNameOnly)} ORDER BY ${order}) matches,
+          LATERAL (${preventFlattening(sql`
+            SELECT search_text, meal_count, net_votes
+            FROM restaurants JOIN restaurant_summaries summaries ON summaries.restaurant_id = restaurants.id
+            WHERE id = matches.restaurant_id AND ${buildRestaurantVisibilityCondition(scope.viewer?.id ?? null)}`)}) details
+        LIMIT ${buildRowCount(Math.ceil((offset + limit) / blockSize) * blockSize)}
+      ) blocks
+      ORDER BY result_index LIMIT ${buildRowCount(limit)} OFFSET ${buildRowCount(offset)}
+    ) page
+    JOIN restaurants ON restaurants.id = page.restaurant_id
+    JOIN restaurant_summaries summaries ON summaries.restaurant_id = page.restaurant_id
+    ORDER BY result_index`;
+}

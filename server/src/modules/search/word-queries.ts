@@ -1,0 +1,106 @@
+import sql, { join, raw, type Sql } from 'sql-template-tag';
+import {
+  hideFromPlanner,
+  hideTextFromPlanner,
+} from '../../database/planner-workarounds.js';
+import { selectRows } from '../../database/query.js';
+import {
+  MIN_COMPOUND_HEAD_LENGTH,
+  MIN_ENDING_LENGTH,
+} from '../../domain/search-terms.js';
+
+/** Counting a word's uses stops here: it only has to distinguish common from rare. */
+const MAX_USE_COUNT = raw('50');
+const ENTRY_TABLES = [sql`search_dish_entries`, sql`search_restaurant_entries`];
+
+/** Sorts after every letter, so `prefix || LAST_CHARACTER` ends the range of the words that start with `prefix`. */
+export const LAST_CHARACTER = sql`chr(1114111)`;
+
+/** The condition of the partial indexes on `reverse(word)`. */
+export const IS_LONG_ENOUGH_FOR_COMPOUND = raw(
+  `length(word) >= ${MIN_COMPOUND_HEAD_LENGTH + MIN_ENDING_LENGTH}`,
+);
+
+export function buildCompoundCondition(word: Sql, ending: Sql): Sql {
+  return sql`length(${word}) >= length(${ending}) + ${raw(String(MIN_COMPOUND_HEAD_LENGTH))}`;
+}
+
+export function buildCityCondition(cityId: string): Sql {
+  return sql`city_key = (SELECT search_key FROM cities WHERE id = ${cityId})`;
+}
+
+export function buildTextArray(texts: string[]): Sql {
+  return sql`${hideFromPlanner(sql`${texts}::text[]`)}::text[]`;
+}
+
+/** The recursion steps from one of `words` to the next that `table` holds, without reading the entries between. */
+function buildWordUsesQuery(table: Sql, cityId: string): Sql {
+  return sql`(
+    WITH RECURSIVE found (text) AS (
+      SELECT '' COLLATE "C"
+      UNION ALL
+      SELECT (
+        SELECT word FROM ${table}
+        WHERE ${buildCityCondition(cityId)} AND word = ANY ((SELECT words FROM requested)::text[]) AND word > found.text
+        ORDER BY word LIMIT 1
+      ) FROM found WHERE text IS NOT NULL
+    )
+    SELECT text FROM found, LATERAL (
+      SELECT FROM ${table} WHERE ${buildCityCondition(cityId)} AND word = text LIMIT ${MAX_USE_COUNT}
+    ) uses)`;
+}
+
+function buildPrefixUsesQuery(table: Sql, cityId: string): Sql {
+  return sql`SELECT text FROM requested, unnest(prefixes) AS text, LATERAL (
+    SELECT FROM ${table} WHERE ${buildCityCondition(cityId)} AND word >= text AND word < text || ${LAST_CHARACTER}
+    ORDER BY word LIMIT ${MAX_USE_COUNT}
+  ) uses`;
+}
+
+export interface UseCounts {
+  /** By word, for those that are used. */
+  words: Map<string, number>;
+  /** By prefix, for those that start a word. */
+  prefixes: Map<string, number>;
+}
+
+/** How often the city's dishes, restaurants and lists use each of `words`, and a word that starts with each of `prefixes`. */
+export async function countUses(
+  cityId: string,
+  words: string[],
+  prefixes: string[],
+): Promise<UseCounts> {
+  const buildUses = (buildQuery: typeof buildWordUsesQuery) =>
+    join(
+      ENTRY_TABLES.map(table => buildQuery(table, cityId)),
+      ' UNION ALL ',
+    );
+  const rows = await selectRows<{
+    isPrefix: boolean;
+    text: string;
+    count: number;
+  }>(sql`
+    WITH requested AS MATERIALIZED (SELECT ${words}::text[] AS words, ${[...new Set(prefixes)]}::text[] AS prefixes),
+    list_words AS (
+      SELECT word FROM foodlists, string_to_table(search_text, ' ') AS word
+      WHERE city_id = ${hideTextFromPlanner(cityId)} AND published_at IS NOT NULL
+    )
+    SELECT false AS "isPrefix", text, count(*)::int FROM (
+      ${buildUses(buildWordUsesQuery)}
+      UNION ALL SELECT word FROM list_words WHERE word IN (SELECT unnest(words) FROM requested)
+    ) uses GROUP BY text
+    UNION ALL
+    SELECT true, text, count(*)::int FROM (
+      ${buildUses(buildPrefixUsesQuery)}
+      UNION ALL SELECT word FROM list_words WHERE word IN (SELECT unnest(prefixes) FROM requested)
+    ) uses GROUP BY text`);
+  const counts: UseCounts = { words: new Map(), prefixes: new Map() };
+  for (const { isPrefix, text, count } of rows) {
+    counts[isPrefix ? 'prefixes' : 'words'].set(text, count);
+  }
+  return counts;
+}
+
+export function buildRowCount(rowCount: number): Sql {
+  return hideFromPlanner(sql`${rowCount}::int`);
+}
