@@ -42,7 +42,7 @@ export function PhotoViewerScreen({ route: { params } }: Props) {
     }
   }, [shouldClose, navigation]);
 
-  if (!photo) {
+  if (!restaurant || !photo) {
     return <View style={styles.screen} />;
   }
   const isOwn = photo.author.id === user?.id;
@@ -131,7 +131,7 @@ export function PhotoViewerScreen({ route: { params } }: Props) {
         {photos.length > 1 &&
           !isZoomed &&
           renderStepButton(-1, photos[photos.indexOf(photo) - 1])}
-        <PhotoCredit photo={photo} isOwn={isOwn} />
+        <PhotoCredit photo={photo} isOwn={isOwn} city={restaurant.city} />
         {photos.length > 1 &&
           !isZoomed &&
           renderStepButton(1, photos[photos.indexOf(photo) + 1])}

@@ -11,13 +11,16 @@ export type RestaurantPhotoRow = Omit<RestaurantPhoto, 'url' | 'thumbnailUrl'>;
 /**
  * The `RestaurantPhotoRow`s that `viewer` may see, as an array, for a query that joins `restaurant_summaries AS
  * summaries`. The order is the viewer's pending photos, the cover, the rest with menus after the others, and the viewer's
- * rejected photos. The limit never drops the viewer's own, which they may want to delete.
+ * rejected photos. The limit never drops the viewer's own, which they may want to delete. Only its author gets a
+ * photo's time: with the restaurant, it tells where a named user was.
  */
 export function buildRestaurantPhotosArray(viewer: Viewer | null): Sql {
   const viewerId = viewer?.id ?? null;
   const coverPhotoId = buildCoverPhotoId(viewer);
   return sql`ARRAY(
-    SELECT json_build_object('id', photos.id, 'status', status, 'category', photos.category, 'createdAt', photos.created_at,
+    SELECT json_build_object('id', photos.id, 'status', status, 'category', photos.category,
+      'createdAt', CASE WHEN user_id = ${viewerId} THEN photos.created_at
+        ELSE date_trunc('day', photos.created_at AT TIME ZONE summaries.time_zone) AT TIME ZONE 'UTC' END,
       'author', (SELECT json_build_object('id', id, 'username', username) FROM users WHERE id = user_id))
     FROM (
       SELECT * FROM photos

@@ -45,6 +45,29 @@ async function createPhotos(
   }
 }
 
+describe("a photo's time", () => {
+  const createdAt = new Date('2027-01-05T21:14:07.123-06:00');
+
+  beforeEach(async () => {
+    const { id } = await createPhoto(restaurant, author, mediaStorage);
+    await Photo.update({ createdAt }, { where: { id } });
+  });
+
+  test("is only the city's day to a guest and to another user", async () => {
+    for (const viewer of [undefined, otherUser]) {
+      const { photos } = await getRestaurant(viewer);
+
+      expect(photos[0].createdAt).toBe('2027-01-05T00:00:00.000Z');
+    }
+  });
+
+  test('is exact to its author', async () => {
+    const { photos } = await getRestaurant(author);
+
+    expect(photos[0].createdAt).toBe(createdAt.toISOString());
+  });
+});
+
 describe('uploading', () => {
   test('a new photo is pending', async () => {
     const { body } = await uploadPhoto(author, restaurant, {
