@@ -28,7 +28,7 @@ export const EXCLUSION_REASONS = [
 ] as const;
 export type ExclusionReason = (typeof EXCLUSION_REASONS)[number];
 
-/** A dish of a restaurant. Every field after `searchText` is derived from its reports and corrections. */
+/** A dish of a restaurant. Every field after `menuPosition` is derived from its reports and corrections. */
 export class Meal extends Model<
   InferAttributes<Meal>,
   InferCreationAttributes<Meal>
@@ -38,6 +38,8 @@ export class Meal extends Model<
   declare dishName: string;
   /** `normalizeDishName(dishName)`, unique within the restaurant. */
   declare searchText: string;
+  /** Orders the dishes of one restaurant as its menu does. Null if no menu has listed the dish. */
+  declare menuPosition: number | null;
   declare section: string | null;
   declare isSideOrDrink: boolean;
   declare isVegetarian: boolean;
@@ -72,6 +74,7 @@ Meal.init(
     restaurantId: DataTypes.UUID,
     dishName: DataTypes.TEXT,
     searchText: DataTypes.TEXT,
+    menuPosition: DataTypes.INTEGER,
     section: DataTypes.TEXT,
     isSideOrDrink: DataTypes.BOOLEAN,
     isVegetarian: DataTypes.BOOLEAN,

@@ -32,7 +32,12 @@ export function PhotoCredit({ photo, isOwn, city }: PhotoCreditProps) {
         {photo.status === 'approved'
           ? joinDetails(
               isOwn ? t('viewer.ownAuthor') : t('viewer.author', photo.author),
-              isOwn ? formatAge(photo.createdAt) : formatDayAge(photo.createdAt.slice(0, 'YYYY-MM-DD'.length), city),
+              isOwn
+                ? formatAge(photo.createdAt)
+                : formatDayAge(
+                    photo.createdAt.slice(0, 'YYYY-MM-DD'.length),
+                    city,
+                  ),
             )
           : t(`statusDetails.${photo.status}`)}
       </Text>

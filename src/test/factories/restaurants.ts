@@ -56,6 +56,7 @@ export function createRestaurantDetail(
     website: null,
     menuUrl: null,
     hours: null,
+    shareUrl: 'https://fairplate.example/places/restaurant-1',
     isFromOpenStreetMap: false,
     isRecommended: false,
     isPhotoLimitReached: false,

@@ -23,7 +23,9 @@ export const restaurantPhotoSchema = z
     category: photoCategorySchema,
     author: z.object({ id: z.string(), username: z.string() }),
     createdAt: z.iso.datetime().meta({
- description: "To all but the author, the day in the restaurant's city, at 00:00 UTC." }),
+      description:
+        "To all but the author, the day in the restaurant's city, at 00:00 UTC.",
+    }),
   })
   .meta({ id: 'RestaurantPhoto' });
 

@@ -34,7 +34,7 @@ export interface PriceOrigin {
   observedAt: Date;
 }
 
-/** A meal with no report yet. Its first report and `deriveMenu` replace every field but the first four. */
+/** A meal with no report yet. Its first report and `deriveMenu` replace every field but the first five. */
 export function buildMeal(
   restaurantId: string,
   { dishName, price }: PriceLine,
@@ -45,6 +45,7 @@ export function buildMeal(
     restaurantId,
     dishName,
     searchText: normalizeDishName(dishName),
+    menuPosition: null,
     ...WITHDRAWN_STATE,
     currentPrice: price,
     observedAt,

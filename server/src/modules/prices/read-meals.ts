@@ -21,10 +21,9 @@ export async function listRestaurantMeals(
   viewer: Viewer | null,
 ): Promise<RestaurantMeal[]> {
   const rows = await listMealRows(restaurantId, viewer);
-  return rows.map(row => ({
-    ...presentMeal(row, viewer),
-    canConfirm: row.canConfirm,
-  }));
+  return rows.map(row =>
+    Object.assign(presentMeal(row, viewer), { canConfirm: row.canConfirm }),
+  );
 }
 
 /** Only its author gets a report's time: with the restaurant, it tells where a named user was. */

@@ -26,6 +26,7 @@ import {
   type ReportOutcome,
 } from './rules/add-report.js';
 import { MAX_REWARDED_NEW_PRICES_PER_MENU } from './rules/heat.js';
+import { assignMenuPositions } from './rules/menu-positions.js';
 import type { MealRecord, ReportRecord } from './rules/records.js';
 import { applyPriceState, saveMenus } from './save-menus.js';
 
@@ -122,10 +123,17 @@ export async function recordPrices(
     transaction,
   );
   const reportsByMealId = groupBy(reports, report => report.mealId);
+  const menuPositions = assignMenuPositions(
+    matchedLines.map(({ meal }) => meal),
+    menu.meals,
+  );
 
   let rewardedLineCount = 0;
-  const additions = matchedLines.map(({ line, meal: storedMeal }) => {
-    const meal = storedMeal ?? buildMeal(restaurant.id, line, observedAt);
+  const additions = matchedLines.map(({ line, meal: storedMeal }, index) => {
+    const meal = {
+      ...(storedMeal ?? buildMeal(restaurant.id, line, observedAt)),
+      menuPosition: menuPositions[index] ?? null,
+    };
     const mealReports = reportsByMealId.get(meal.id) ?? [];
     const newReport = {
       ...buildReport(meal.id, line, origin, author, mealReports),

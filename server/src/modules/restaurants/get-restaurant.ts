@@ -7,6 +7,7 @@ import {
   listDailyHours,
   MINUTES_PER_DAY,
 } from '../../domain/opening-status.js';
+import { SHARE_PATH_SEGMENTS } from '../../domain/share-paths.js';
 import {
   MAX_PHOTOS_PER_USER,
   presentRestaurantPhoto,
@@ -32,10 +33,10 @@ function presentOpeningHours(
   };
 }
 
-/** A pending restaurant exists for its author only. A removed one has no meals or photos. */
+/** A pending or rejected restaurant exists for its author only. A removed one has no meals or photos. */
 export async function getRestaurantDetail(
   restaurantId: string,
-  viewer: Viewer | null,
+  { viewer, publicUrl }: { viewer: Viewer | null; publicUrl: string },
 ): Promise<RestaurantDetail> {
   const viewerId = viewer?.id ?? null;
   const [row, meals] = await Promise.all([
@@ -63,6 +64,10 @@ export async function getRestaurantDetail(
     website: row.website,
     menuUrl: row.menuUrl,
     hours: row.hours && presentOpeningHours(row.hours, row.city.timeZone),
+    shareUrl:
+      row.status === 'active'
+        ? `${publicUrl}/${SHARE_PATH_SEGMENTS.restaurant}/${restaurantId}`
+        : null,
     isFromOpenStreetMap: row.isFromOpenStreetMap,
     isRecommended: row.isRecommended,
     isPhotoLimitReached: ownPhotos.length >= MAX_PHOTOS_PER_USER,

@@ -38,6 +38,7 @@ describe('GET /restaurants/{id}', () => {
       name: 'Taquería Doña Luz',
       city: { id: city.id, currency: 'USD' },
       hours: null,
+      shareUrl: `https://fairplate.example/places/${restaurant.id}`,
       meals: [],
       photos: [],
     });

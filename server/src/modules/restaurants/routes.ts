@@ -80,7 +80,8 @@ export const restaurantRoutes: Route[] = [
     access: 'public',
     params: idParamsSchema,
     response: restaurantDetailSchema,
-    handle: ({ viewer, params }) => getRestaurantDetail(params.id, viewer),
+    handle: ({ viewer, params, dependencies: { config } }) =>
+      getRestaurantDetail(params.id, { viewer, publicUrl: config.publicUrl }),
   }),
   defineRoute({
     method: 'post',

@@ -90,10 +90,16 @@ export const restaurantDetailSchema = z
     website: z.string().nullable(),
     menuUrl: z.string().nullable(),
     hours: z.union([openingHoursSchema, z.null()]),
+    shareUrl: z
+      .string()
+      .nullable()
+      .describe('Its public page. Null unless it is listed'),
     isFromOpenStreetMap: z.boolean(),
     isRecommended: z.boolean(),
     isPhotoLimitReached: z.boolean(),
-    meals: z.array(restaurantMealSchema),
+    meals: z
+      .array(restaurantMealSchema)
+      .describe("Meals, then drinks and sides, each in the menu's order"),
     photos: z.array(restaurantPhotoSchema),
   })
   .meta({ id: 'RestaurantDetail' });

@@ -1,5 +1,5 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { selectRows } from '../../../database/query.js';
+import { selectRows, selectRowSets } from '../../../database/query.js';
 import { createNotFoundError } from '../../../http/api-error.js';
 import type { Viewer } from '../../../http/authentication.js';
 import { PAGE_SIZE } from '../../../http/pagination.js';
@@ -56,12 +56,18 @@ export function buildCanConfirmCondition(viewer: Viewer | null): Sql {
     : sql`true`;
 }
 
-/** The meals that `viewer` may see: ranking ones first, drinks and sides last, each by price. */
-export function listMealRows(restaurantId: string, viewer: Viewer | null) {
-  return selectRows<ConfirmableMealRow>(sql`
+/** The meals that `viewer` may see: drinks and sides last, each in the menu's order and otherwise by price. */
+export async function listMealRows(
+  restaurantId: string,
+  viewer: Viewer | null,
+) {
+  const { meals } = await selectRowSets<{ meals: ConfirmableMealRow[] }>({
+    meals: sql`
     SELECT ${MEAL_COLUMNS}, ${buildCanConfirmCondition(viewer)} AS "canConfirm"
     FROM meals WHERE restaurant_id = ${restaurantId} AND ${buildMealVisibilityCondition(viewer)}
-    ORDER BY is_side_or_drink, exclusion_reason IS NOT NULL, current_price, search_text`);
+    ORDER BY is_side_or_drink, menu_position, exclusion_reason IS NOT NULL, current_price, search_text`,
+  });
+  return meals;
 }
 
 /** A meal as it now is, whoever may see it. */

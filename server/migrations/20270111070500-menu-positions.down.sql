@@ -1,0 +1,1 @@
+ALTER TABLE meals DROP menu_position;
