@@ -9,6 +9,8 @@
   --text: #1e2329;
   --secondary: #5e6770;
   --danger: #c62828;
+  --success: #0b6b3a;
+  --artwork-tint: #ffe8d9;
 }
 * {
   box-sizing: border-box;
@@ -55,6 +57,10 @@ a {
   margin: 0;
   font-size: 20px;
   font-weight: 800;
+}
+a.brand {
+  color: inherit;
+  text-decoration: none;
 }
 .page {
   max-width: 640px;
@@ -123,7 +129,7 @@ textarea {
 }
 .label-verified {
   background: #e3f6ea;
-  color: #0b6b3a;
+  color: var(--success);
 }
 .label-spotted {
   background: #e8f0fe;

@@ -1,16 +1,3 @@
-/* The app shows this page in a web view, so it follows the app's dark theme. */
-@media (prefers-color-scheme: dark) {
-  :root {
-    color-scheme: dark;
-    --primary-text: #ff9a62;
-    --background: #121417;
-    --card: #1e2227;
-    --border: #363c44;
-    --text: #f2f4f6;
-    --secondary: #a9b1ba;
-    --danger: #ff8a80;
-  }
-}
 body {
   background: var(--card);
 }

@@ -27,6 +27,8 @@ const configSchema = z.object({
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_BUNDLE_ID: appleBundleIdSetting,
   ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintsSetting.optional(),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
@@ -45,6 +47,9 @@ export interface Config {
   appleAppId?: string;
   /** Of the certificates that sign the Android app that shared links open. */
   androidCertificateFingerprints?: string[];
+  /** The app's store listings, which the public pages link to. */
+  appStoreUrl?: string;
+  playStoreUrl?: string;
   logLevel: string;
 }
 
@@ -87,6 +92,8 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
       variables.APPLE_TEAM_ID &&
       `${variables.APPLE_TEAM_ID}.${variables.APPLE_BUNDLE_ID}`,
     androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
+    appStoreUrl: variables.APP_STORE_URL,
+    playStoreUrl: variables.PLAY_STORE_URL,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -7,8 +7,8 @@ import { createErrorHandler } from '../http/error-handler.js';
 import { createAdminRouter } from './admin/router.js';
 import { createAppLinksRouter } from './app-links/router.js';
 import { createLegalRouter } from './legal/router.js';
+import { createPublicPagesRouter } from './public-pages/router.js';
 import { renderPage } from './render.js';
-import { createSharedListRouter } from './shared-lists/router.js';
 import { createSignInRouter } from './sign-in/router.js';
 
 const PUBLIC_DIRECTORY = path.join(import.meta.dirname, '../../public');
@@ -26,7 +26,7 @@ export function createWebRouter(dependencies: Dependencies): Router {
       createSignInRouter(dependencies),
       createAppLinksRouter(dependencies.config),
       createLegalRouter(dependencies),
-      createSharedListRouter(dependencies),
+      createPublicPagesRouter(dependencies),
       createAdminRouter(dependencies),
     )
     .use(

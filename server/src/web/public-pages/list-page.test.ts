@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app.js';
 import { createUser, createPrice } from '../../test/factories.js';
@@ -40,6 +41,31 @@ describe('GET /lists/{id}', () => {
     });
 
     expect(await getPage(list)).toMatch(/\$8\.50.*Said in the thread/s);
+  });
+
+  it('does not claim that locals love a place with no votes', async () => {
+    const { list } = await createListedRestaurant();
+
+    const page = await getPage(list);
+
+    expect(page).toContain('1 place in Austin');
+    expect(page).not.toContain('locals love');
+  });
+
+  it('claims that locals love the places if each is up-voted', async () => {
+    const { list, restaurant } = await createListedRestaurant();
+    await request(await createUser())
+      .put(`/foodlists/${list.id}/items/${restaurant.id}/vote`)
+      .send({ value: 1, clientId: randomUUID() })
+      .expect(200);
+
+    expect(await getPage(list)).toContain('1 place that locals love in Austin');
+  });
+
+  it("links to each restaurant's page", async () => {
+    const { list, restaurant } = await createListedRestaurant();
+
+    expect(await getPage(list)).toContain(`href="/places/${restaurant.id}"`);
   });
 
   it('links to directions', async () => {

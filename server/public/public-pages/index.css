@@ -1,0 +1,4 @@
+@import 'frame.css';
+@import 'home.css';
+@import 'list.css';
+@import 'restaurant.css';
