@@ -21,7 +21,7 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 
 const profilePhotoQueryKey = ['profilePhoto'] as const;
 
-interface RestaurantPhotoUpload {
+export interface RestaurantPhotoUpload {
   photo: LocalPhoto;
   category: PhotoCategory;
   /** A repeated upload with the same `clientId` returns the first photo. */
@@ -52,21 +52,6 @@ export async function uploadRestaurantPhoto(
 
 export function deletePhoto(photoId: string) {
   return api.delete('/photos/{id}', { path: { id: photoId } });
-}
-
-export function useUploadRestaurantPhoto(
-  fileStore: FileStore,
-  restaurantId: string,
-) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (upload: RestaurantPhotoUpload) =>
-      uploadRestaurantPhoto(fileStore, restaurantId, upload),
-    onSuccess: () =>
-      queryClient.invalidateQueries({
-        queryKey: getRestaurantQueryKey(restaurantId),
-      }),
-  });
 }
 
 export function useDeleteRestaurantPhoto(restaurantId: string) {

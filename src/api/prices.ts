@@ -1,10 +1,4 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { invalidateDependentQueries } from './invalidation';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from './request';
 import type { RequestBody, ResponseBody } from './types';
 
@@ -58,14 +52,5 @@ export function useOwnPriceReports() {
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     select: data => data.pages.flatMap(page => page.items),
-  });
-}
-
-export function useDeletePriceReport() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: deletePriceReport,
-    // The mutation stays pending until the mounted queries are refetched.
-    onSuccess: () => invalidateDependentQueries(queryClient, 'prices'),
   });
 }

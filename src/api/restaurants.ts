@@ -26,7 +26,7 @@ export function useRestaurant(restaurantId: string | undefined) {
   });
 }
 
-/** Idempotent: the same `clientId`, or a duplicate, returns the existing restaurant. */
+/** Idempotent: a repeated `clientId` corrects its pending restaurant, and a duplicate returns the existing one. */
 export function createRestaurant(body: RequestBody<'/restaurants'>) {
   return api.post('/restaurants', { body });
 }

@@ -6,10 +6,10 @@ export type MapsApp = NonNullable<CurrentUser['mapsApp']>;
 export const MAPS_APPS: MapsApp[] = ['apple', 'google'];
 const STORAGE_KEY = 'mapsApp.v1';
 
-/** The phone's copy of the choice, for guests and for a choice made offline. */
-export async function loadMapsApp(): Promise<MapsApp | undefined> {
+/** A guest's choice. A user's is in their account. */
+export async function loadMapsApp(): Promise<MapsApp | null> {
   const value = await AsyncStorage.getItem(STORAGE_KEY);
-  return MAPS_APPS.find(mapsApp => mapsApp === value);
+  return MAPS_APPS.find(mapsApp => mapsApp === value) ?? null;
 }
 
 /** With null, Directions prompts again. */

@@ -130,3 +130,35 @@ test('Undo during the upload deletes the photo once it has arrived', async () =>
 
   expect(getRequests('DELETE /photos/photo-1')).toHaveLength(1);
 });
+
+describe('a photo that a form retains', () => {
+  async function sendRetainedPhoto() {
+    const opened = await queuePhotoOffline();
+    const original = opened.queue.getEntries()[0]!;
+    const release = opened.queue.retainPhoto(original)!;
+    await opened.reconnect();
+    return { ...opened, original, release };
+  }
+
+  test('outlives its sent entry', async () => {
+    const { fileStore, storedPhoto } = await sendRetainedPhoto();
+
+    expect(await fileStore.hasPhoto(storedPhoto)).toBe(true);
+  });
+
+  test('is deleted on release', async () => {
+    const { fileStore, storedPhoto, release } = await sendRetainedPhoto();
+
+    release();
+
+    expect(await fileStore.hasPhoto(storedPhoto)).toBe(false);
+  });
+
+  test('is kept on release while its entry is queued', async () => {
+    const { queue, fileStore, storedPhoto } = await queuePhotoOffline();
+
+    queue.retainPhoto(queue.getEntries()[0]!)!();
+
+    expect(await fileStore.hasPhoto(storedPhoto)).toBe(true);
+  });
+});

@@ -1,7 +1,14 @@
 import { invalidateDependentQueries } from '../api/invalidation';
 import { getHandler } from './mutations';
 import type { SendDependencies, StepResult } from './mutations/types';
-import { appendEntry, createEntry } from './queueEntries';
+import {
+  appendEntry,
+  applyRestaurantDetails,
+  createEntry,
+  getNewRestaurant,
+  getPhoto,
+  isSendable,
+} from './queueEntries';
 import { QueueSender } from './QueueSender';
 import { QueueStore } from './QueueStore';
 import type {
@@ -9,6 +16,7 @@ import type {
   QueuedPayload,
   SendResult,
   SubmitOutcome,
+  UndoOutcome,
 } from './queueTypes';
 
 /** How long a form waits for the server before its entry is shown as waiting to send. */
@@ -34,6 +42,7 @@ export interface QueueDependencies extends SendDependencies {
 export class OfflineQueue {
   private account: { store: QueueStore; sender: QueueSender } | null = null;
   private readonly listeners = new Set<() => void>();
+  private readonly idleListeners = new Set<() => void>();
   private readonly waiters = new Map<
     string,
     (outcome: SubmitOutcome) => void
@@ -49,8 +58,7 @@ export class OfflineQueue {
       onStepSent: (entry, step) => this.handleStepSent(entry, step),
       onRejected: (entry, error) => this.handleRejected(entry, error),
       onException: this.dependencies.onException,
-      onIdle: () =>
-        [...this.waiters.keys()].forEach(id => this.resolveAsWaiting(id)),
+      onIdle: () => this.handleIdle(),
     });
     this.account = { store, sender };
     await store.update(entries => entries);
@@ -78,6 +86,18 @@ export class OfflineQueue {
 
   getResult(clientId: string | undefined): SendResult | undefined {
     return clientId ? this.account?.store.results.get(clientId) : undefined;
+  }
+
+  /** The uploaded fraction of the entry's photo, or null unless it is in flight. */
+  getUploadProgress(clientId: string): number | null {
+    const upload = this.account?.store.upload;
+    return upload?.clientId === clientId ? upload.fraction : null;
+  }
+
+  /** Keeps the entry's photo for a form that edits it, until the returned function is called. */
+  retainPhoto({ payload }: QueuedMutation): (() => void) | undefined {
+    const photo = getPhoto(payload);
+    return photo ? this.account?.store.retainPhoto(photo) : undefined;
   }
 
   flush(): void {
@@ -119,6 +139,17 @@ export class OfflineQueue {
     }
   }
 
+  /** `replace` if there is an `original`, else `submit`. For a `mutationFn`, so a rejection is thrown. */
+  async submitOrThrow(payload: QueuedPayload, original?: QueuedMutation) {
+    const outcome = await (original
+      ? this.replace(original, payload)
+      : this.submit(payload));
+    if (outcome.status === 'rejected') {
+      throw outcome.error;
+    }
+    return outcome;
+  }
+
   async retry(clientId: string): Promise<void> {
     await this.getStore().dispatch(clientId, { type: 'retried' });
     this.flush();
@@ -130,11 +161,28 @@ export class OfflineQueue {
     this.flush();
   }
 
-  /** Reverts an entry, whether it is queued or sent. Works offline. */
-  async undo(clientId: string): Promise<void> {
+  /** Reverts an entry, whether it is queued or sent. Resolves with the client ids of the entries that do so. */
+  async undo(clientId: string): Promise<string[]> {
     await this.getStore().dispatch(clientId, { type: 'discarded' });
-    await this.enqueueUndoPayloads(clientId);
+    const removalIds = await this.enqueueUndoPayloads(clientId);
     this.flush();
+    return [clientId, ...removalIds];
+  }
+
+  /** Calls `undo`, then waits briefly for the server. */
+  async submitUndo(clientId: string): Promise<UndoOutcome> {
+    const store = this.getStore();
+    const reversalIds = await this.undo(clientId);
+    const listReversals = () =>
+      reversalIds.flatMap(id => store.findEntry(id) ?? []);
+    if (listReversals().length > 0) {
+      await this.waitUntilIdle();
+    }
+    const reversals = listReversals();
+    if (reversals.length === 0) {
+      return 'reverted';
+    }
+    return reversals.every(isSendable) ? 'waiting' : 'failed';
   }
 
   /** Deletes the account's entries and photos without sending them, for account deletion. */
@@ -149,13 +197,36 @@ export class OfflineQueue {
     return this.account.store;
   }
 
-  private async enqueueUndoPayloads(clientId: string): Promise<void> {
+  private async enqueueUndoPayloads(clientId: string): Promise<string[]> {
     const store = this.getStore();
     const undoEntries = (store.undoPayloads.get(clientId) ?? []).map(payload =>
       createEntry(this.dependencies.random.createUuid(), payload),
     );
     await store.update(entries => [...entries, ...undoEntries]);
     store.undoPayloads.delete(clientId);
+    return undoEntries.map(entry => entry.clientId);
+  }
+
+  /** Resolves when sending stops, or after `SUBMIT_TIMEOUT_MS`. */
+  private async waitUntilIdle(): Promise<void> {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    await new Promise<void>(resolve => {
+      timer = setTimeout(resolve, SUBMIT_TIMEOUT_MS);
+      this.idleListeners.add(resolve);
+      this.flush();
+    });
+    clearTimeout(timer);
+  }
+
+  /** A new restaurant can be named by several entries, and corrected in any of them. */
+  private async shareRestaurantDetails(payload: QueuedPayload): Promise<void> {
+    const restaurant = getNewRestaurant(payload);
+    if (restaurant) {
+      await this.account?.store.update(entries =>
+        entries.map(entry => applyRestaurantDetails(entry, restaurant)),
+      );
+      this.flush();
+    }
   }
 
   private async sendAndWait(payload: QueuedPayload, createdAt?: string) {
@@ -171,6 +242,8 @@ export class OfflineQueue {
     clearTimeout(timer);
     if (outcome.status === 'rejected') {
       await this.discard(clientId);
+    } else {
+      await this.shareRestaurantDetails(payload);
     }
     return outcome;
   }
@@ -200,7 +273,7 @@ export class OfflineQueue {
 
   private handleStepSent(
     { clientId, payload }: QueuedMutation,
-    { result, nextPayload }: StepResult,
+    { result, nextPayload, changes }: StepResult,
   ) {
     if (result || !nextPayload) {
       this.resolveWaiter(clientId, {
@@ -211,7 +284,7 @@ export class OfflineQueue {
     }
     void invalidateDependentQueries(
       this.dependencies.queryClient,
-      ...getHandler(payload).changes,
+      ...(changes ?? getHandler(payload).changes),
     );
   }
 
@@ -221,6 +294,12 @@ export class OfflineQueue {
     } else {
       this.dependencies.onBackgroundRejection(entry, error);
     }
+  }
+
+  private handleIdle(): void {
+    [...this.waiters.keys()].forEach(id => this.resolveAsWaiting(id));
+    this.idleListeners.forEach(listener => listener());
+    this.idleListeners.clear();
   }
 
   private resolveAsWaiting(clientId: string): void {

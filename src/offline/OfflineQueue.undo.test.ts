@@ -15,6 +15,7 @@ import {
   POST_PRICE,
   setUpQueueTests,
 } from '../test/queueHarness';
+import { SUBMIT_TIMEOUT_MS } from './OfflineQueue';
 
 const { openQueue } = setUpQueueTests();
 
@@ -104,6 +105,72 @@ describe('undo', () => {
 
     expect(queue.getEntries()).toEqual([]);
     expect(onBackgroundRejection).not.toHaveBeenCalled();
+  });
+});
+
+describe('submitUndo', () => {
+  async function sendPrice() {
+    const { queue } = await openQueue();
+    const clientId = await queue.enqueue(createPricePayload());
+    await advanceTime();
+    return { queue, clientId };
+  }
+
+  test.each([
+    ['succeeds', null, 'reverted'],
+    ['has no response', NETWORK_ERROR, 'waiting'],
+    ['receives a 500', createErrorResponse(500, 'internal_error'), 'waiting'],
+    ['receives a 403', createErrorResponse(403, 'account_banned'), 'failed'],
+  ])('reports a deletion that %s', async (_, response, expected) => {
+    const { queue, clientId } = await sendPrice();
+    mockApi({ [DELETE_REPORT]: response });
+
+    expect(await queue.submitUndo(clientId)).toBe(expected);
+  });
+
+  test('stops waiting for a slow server', async () => {
+    const { queue, clientId } = await sendPrice();
+    mockApi({ [DELETE_REPORT]: new Promise(() => {}) });
+
+    const outcome = queue.submitUndo(clientId);
+    await advanceTime(SUBMIT_TIMEOUT_MS);
+
+    expect(await outcome).toBe('waiting');
+  });
+
+  test('reverts an unsent entry while offline', async () => {
+    setDeviceConnected(false);
+    const { queue, clientId } = await sendPrice();
+
+    expect(await queue.submitUndo(clientId)).toBe('reverted');
+  });
+
+  test('waits for an entry whose response was lost', async () => {
+    mockApi({ [POST_PRICE]: NETWORK_ERROR });
+    const { queue, clientId } = await sendPrice();
+
+    expect(await queue.submitUndo(clientId)).toBe('waiting');
+  });
+
+  test('retries the deletion after a 500', async () => {
+    const { queue, clientId } = await sendPrice();
+    mockApi({ [DELETE_REPORT]: createErrorResponse(500, 'internal_error') });
+    await queue.submitUndo(clientId);
+    mockApi({ [DELETE_REPORT]: null });
+
+    await advanceTime(1_000);
+
+    expect(getRequests(DELETE_REPORT)).toHaveLength(2);
+  });
+
+  test('keeps an entry whose replay receives five 500s', async () => {
+    mockApi({ [POST_PRICE]: createErrorResponse(500, 'internal_error') });
+    const { queue, clientId } = await sendPrice();
+
+    await queue.submitUndo(clientId);
+    await advanceTime(120_000);
+
+    expect(queue.getEntries()).toMatchObject([{ status: 'cancelFailed' }]);
   });
 });
 

@@ -19,13 +19,8 @@ import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { i18n } from '../i18n';
 import { OfflineQueue } from './OfflineQueue';
-import { isVisibleEntry } from './queueEntries';
-import type {
-  QueuedMutation,
-  SendResult,
-  VisibleEntry,
-  VotePayload,
-} from './queueTypes';
+import { isReversal } from './queueEntries';
+import type { QueuedMutation, SendResult, VotePayload } from './queueTypes';
 
 const OfflineQueueContext = createContext<OfflineQueue | null>(null);
 
@@ -80,11 +75,33 @@ export function useOfflineQueue(): OfflineQueue {
   return queue;
 }
 
-/** The user's unsent entries, oldest first. */
-export function useQueuedMutations(): VisibleEntry[] {
+/** Every entry, oldest first. */
+export function useQueueEntries(): QueuedMutation[] {
   const queue = useOfflineQueue();
-  const entries = useSyncExternalStore(queue.subscribe, queue.getEntries);
-  return useMemo(() => entries.filter(isVisibleEntry), [entries]);
+  return useSyncExternalStore(queue.subscribe, queue.getEntries);
+}
+
+/** The user's unsent contributions, oldest first: every entry but the reversals. */
+export function useQueuedMutations(): QueuedMutation[] {
+  const entries = useQueueEntries();
+  return useMemo(() => entries.filter(entry => !isReversal(entry)), [entries]);
+}
+
+/** The entry that a form corrects. It and its photo stay readable if it is sent while the form is open. */
+export function useEditedEntry(
+  clientId: string | undefined,
+): QueuedMutation | undefined {
+  const queue = useOfflineQueue();
+  const [entry] = useState(() => queue.findEntry(clientId));
+  useLayoutEffect(() => entry && queue.retainPhoto(entry), [entry, queue]);
+  return entry;
+}
+
+export function useUploadProgress(clientId: string): number | null {
+  const queue = useOfflineQueue();
+  return useSyncExternalStore(queue.subscribe, () =>
+    queue.getUploadProgress(clientId),
+  );
 }
 
 /** What the server returned for an entry, once it is sent. */

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { getErrorCode } from '../api/errors';
 import { getHandler } from './mutations';
 import type { SendDependencies, StepResult } from './mutations/types';
-import { applyEvent, getFailureCause } from './queueEntries';
+import { applyEvent, getFailureCause, isSendable } from './queueEntries';
 import { QueueStorageError } from './queueStorage';
 import type { QueueStore } from './QueueStore';
 import type { QueuedMutation } from './queueTypes';
@@ -20,10 +20,6 @@ export interface SenderListener {
   onException: (error: unknown) => void;
   /** Sending stopped, because the queue is empty or until a retry or reconnection. */
   onIdle: () => void;
-}
-
-function isSendable({ status }: QueuedMutation): boolean {
-  return status === 'pending' || status === 'cancelled';
 }
 
 /** Sends one account's pending entries in order, one at a time, with exponential backoff. */
@@ -102,9 +98,12 @@ export class QueueSender {
         ...this.dependencies,
         clientId,
         createdAt,
+        onProgress: fraction => this.store.setUpload({ clientId, fraction }),
       });
     } catch (error) {
       return this.handleFailure(clientId, error);
+    } finally {
+      this.store.setUpload(null);
     }
     this.failureCount = 0;
     await this.store.updateEntry(clientId, current =>

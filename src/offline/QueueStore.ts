@@ -1,9 +1,15 @@
-import type { FileStore } from '../services';
+import type { FileStore, LocalPhoto } from '../services';
 import type { EntryEvent } from './entryState';
 import type { StepResult } from './mutations/types';
 import { applyEvent, getPhoto } from './queueEntries';
 import { updateStoredQueue, type QueueUpdate } from './queueStorage';
 import type { QueuedMutation, QueuedPayload, SendResult } from './queueTypes';
+
+interface Upload {
+  clientId: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
 
 /** One account's queue. A change is persisted before subscribers see it. */
 export class QueueStore {
@@ -12,6 +18,9 @@ export class QueueStore {
   readonly results = new Map<string, SendResult>();
   /** The mutations that revert the entries sent since launch, by client id, last step first. */
   readonly undoPayloads = new Map<string, QueuedPayload[]>();
+  /** The upload in flight. */
+  upload: Upload | null = null;
+  private readonly retainedPhotos = new Set<LocalPhoto>();
 
   constructor(
     readonly accountId: string,
@@ -31,15 +40,23 @@ export class QueueStore {
       return update(entries);
     });
     this.onChange();
+    this.deleteUnusedPhotos(
+      previousEntries.flatMap(entry => getPhoto(entry.payload) ?? []),
+    );
+  }
 
-    const usedUris = this.entries.map(entry => getPhoto(entry.payload)?.uri);
-    for (const { payload } of previousEntries) {
-      const photo = getPhoto(payload);
-      if (photo && !usedUris.includes(photo.uri)) {
-        // A file that cannot be deleted only wastes storage.
-        this.fileStore.deletePhoto(photo).catch(() => {});
-      }
-    }
+  /** Keeps `photo`'s file, even after its entry has left the queue, until the returned function is called. */
+  retainPhoto(photo: LocalPhoto): () => void {
+    this.retainedPhotos.add(photo);
+    return () => {
+      this.retainedPhotos.delete(photo);
+      this.deleteUnusedPhotos([photo]);
+    };
+  }
+
+  setUpload(upload: Upload | null): void {
+    this.upload = upload;
+    this.onChange();
   }
 
   recordStep(clientId: string, { result, undoPayload }: StepResult): void {
@@ -68,5 +85,16 @@ export class QueueStore {
         entry.clientId === clientId ? (update(entry) ?? []) : entry,
       ),
     );
+  }
+
+  private deleteUnusedPhotos(photos: LocalPhoto[]): void {
+    const usedUris = [
+      ...this.entries.map(entry => getPhoto(entry.payload)),
+      ...this.retainedPhotos,
+    ].map(photo => photo?.uri);
+    for (const photo of photos.filter(({ uri }) => !usedUris.includes(uri))) {
+      // A file that cannot be deleted only wastes storage.
+      this.fileStore.deletePhoto(photo).catch(() => {});
+    }
   }
 }

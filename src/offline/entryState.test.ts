@@ -12,6 +12,7 @@ const REJECTED: EntryState = { status: 'rejected', errorCode: 'code' };
 const FAILED: EntryState = { status: 'failed', isPossiblySaved: true };
 const REPLACING: EntryState = { status: 'replacing', isPossiblySaved: false };
 const CANCELLED: EntryState = { status: 'cancelled', serverErrorCount: 0 };
+const CANCEL_FAILED: EntryState = { status: 'cancelFailed' };
 
 function createFailure(cause: FailureCause): EntryEvent {
   return { type: 'requestFailed', cause, errorCode: 'code' };
@@ -88,6 +89,24 @@ test.each<[string, EntryState, EntryEvent, EntryState | null]>([
     FAILED,
     { type: 'discarded' },
     CANCELLED,
+  ],
+  [
+    'an exception fails a cancellation',
+    CANCELLED,
+    createFailure('exception'),
+    CANCEL_FAILED,
+  ],
+  [
+    'Retry resumes a failed cancellation',
+    CANCEL_FAILED,
+    { type: 'retried' },
+    CANCELLED,
+  ],
+  [
+    'Discard removes a failed cancellation',
+    CANCEL_FAILED,
+    { type: 'discarded' },
+    null,
   ],
   [
     'a 4xx removes a cancelled entry',

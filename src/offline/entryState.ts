@@ -22,6 +22,8 @@ export const entryStateSchema = v.variant('status', [
   v.object({ status: v.literal('replacing'), isPossiblySaved }),
   // Discarded while possibly saved. Replayed to obtain its ids, then reverted.
   v.object({ status: v.literal('cancelled'), serverErrorCount: v.number() }),
+  // The replay of a cancelled entry failed, so the server may still hold it. Waits for Retry.
+  v.object({ status: v.literal('cancelFailed') }),
 ]);
 
 export type EntryState = v.InferOutput<typeof entryStateSchema>;
@@ -51,6 +53,11 @@ export const INITIAL_STATE = {
   serverErrorCount: 0,
 } as const satisfies EntryState;
 
+const CANCELLED_STATE: EntryState = {
+  status: 'cancelled',
+  serverErrorCount: 0,
+};
+
 function getStateAfterFailure(
   state: EntryState,
   { cause, errorCode }: Extract<EntryEvent, { type: 'requestFailed' }>,
@@ -68,17 +75,22 @@ function getStateAfterFailure(
   const isFinal =
     cause === 'exception' || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
   if (state.status === 'cancelled') {
-    return isFinal ? null : { ...state, serverErrorCount };
+    return isFinal
+      ? { status: 'cancelFailed' }
+      : { ...state, serverErrorCount };
   }
   return isFinal
     ? { status: 'failed', isPossiblySaved: state.isPossiblySaved }
     : { ...state, errorCode, serverErrorCount };
 }
 
+export function isCancelled({ status }: EntryState): boolean {
+  return status === 'cancelled' || status === 'cancelFailed';
+}
+
 function mayBeSaved(state: EntryState): boolean {
   return (
-    state.status === 'cancelled' ||
-    (state.status !== 'rejected' && state.isPossiblySaved)
+    isCancelled(state) || ('isPossiblySaved' in state && state.isPossiblySaved)
   );
 }
 
@@ -99,18 +111,19 @@ export function getNextState(
     case 'replacementSubmitted':
       // A saved original is reverted first: the server would merge an equal price into it.
       if (mayBeSaved(state)) {
-        return { status: 'cancelled', serverErrorCount: 0 };
+        return CANCELLED_STATE;
       }
       return state.status === 'pending'
         ? { status: 'replacing', isPossiblySaved: false }
         : state;
     case 'retried':
-      return state.status === 'cancelled'
-        ? state
+      return isCancelled(state)
+        ? CANCELLED_STATE
         : { ...INITIAL_STATE, isPossiblySaved: mayBeSaved(state) };
     case 'discarded':
-      return mayBeSaved(state)
-        ? { status: 'cancelled', serverErrorCount: 0 }
+      // Discarding a failed cancellation leaves the server as it is.
+      return mayBeSaved(state) && state.status !== 'cancelFailed'
+        ? CANCELLED_STATE
         : null;
   }
 }

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import type { ReportReason } from '../api/moderation';
+import type { PhotoCategory } from '../api/photos';
 import type { Schema } from '../api/types';
+import type { MapsApp } from '../context/mapsAppStorage';
 
 // These schemas are the stored format. Phones keep their queues across updates, so a
 // change needs an optional field, a new kind, or a new version in queueStorage.ts.
@@ -34,7 +36,10 @@ export const existingRestaurantSchema = v.object({
 export const newRestaurantSchema = v.object({
   ...restaurantFields,
   type: v.literal('new'),
+  /** Kept when the details are corrected, so that the server updates one restaurant. */
   clientId: v.string(),
+  /** The server's id, once it has saved these details. */
+  savedId: v.optional(v.string()),
   address: v.string(),
   position: v.nullable(v.object({ lat: v.number(), lng: v.number() })),
 });
@@ -111,10 +116,29 @@ export const payloadSchema = v.variant('kind', [
     photo: photoSchema,
     photoClientId: v.string(),
   }),
-  // Deletes what an undone entry created on the server.
+  v.object({
+    kind: v.literal('restaurantPhoto'),
+    restaurantId: v.string(),
+    restaurantName: v.string(),
+    category: defineServerEnum<PhotoCategory>(),
+    photo: photoSchema,
+  }),
+  v.object({
+    kind: v.literal('recommendation'),
+    restaurant: restaurantSchema,
+  }),
+  v.object({
+    kind: v.literal('mapsApp'),
+    /** Null prompts on each use. */
+    mapsApp: v.nullable(defineServerEnum<MapsApp>()),
+  }),
+  // Deletes the user's own reports or photo.
   v.object({
     kind: v.literal('removal'),
     reportIds: v.array(v.string()),
     photoId: v.nullable(v.string()),
+    /** For display only. Version 1 stored neither. */
+    restaurantName: v.optional(v.string()),
+    dishName: v.optional(v.string()),
   }),
 ]);

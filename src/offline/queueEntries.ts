@@ -3,11 +3,17 @@ import type { LocalPhoto } from '../services';
 import {
   getNextState,
   INITIAL_STATE,
+  isCancelled,
   type EntryEvent,
   type FailureCause,
 } from './entryState';
 import { getHandler } from './mutations';
-import type { QueuedMutation, QueuedPayload, VisibleEntry } from './queueTypes';
+import type {
+  NewRestaurant,
+  QueuedMutation,
+  QueuedPayload,
+} from './queueTypes';
+import { hasSameDetails } from './restaurantChoice';
 
 /** These 4xx statuses do not depend on the entry. */
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
@@ -52,8 +58,46 @@ export function getPhoto(payload: QueuedPayload): LocalPhoto | null {
   return 'photo' in payload ? payload.photo : null;
 }
 
-export function isVisibleEntry(entry: QueuedMutation): entry is VisibleEntry {
-  return entry.status !== 'cancelled' && entry.payload.kind !== 'removal';
+export function getNewRestaurant(payload: QueuedPayload): NewRestaurant | null {
+  return 'restaurant' in payload && payload.restaurant.type === 'new'
+    ? payload.restaurant
+    : null;
+}
+
+/**
+ * Gives `entry` the current details of its new restaurant, so that it cannot send outdated ones.
+ * If the server rejected the outdated ones, the entry is sent again.
+ */
+export function applyRestaurantDetails(
+  entry: QueuedMutation,
+  restaurant: NewRestaurant,
+): QueuedMutation {
+  const previous = getNewRestaurant(entry.payload);
+  if (
+    previous?.clientId !== restaurant.clientId ||
+    hasSameDetails(previous, restaurant)
+  ) {
+    return entry;
+  }
+  const payload = { ...entry.payload, restaurant } as QueuedPayload;
+  return entry.status === 'rejected' && !previous.savedId
+    ? createEntry(entry.clientId, payload, entry.createdAt)
+    : { ...entry, payload };
+}
+
+/** True if the entry deletes something from the server, after Undo, Edit or Discard. */
+export function isReversal(entry: QueuedMutation): boolean {
+  return isCancelled(entry) || entry.payload.kind === 'removal';
+}
+
+/** True if the entry is sent without any action of the user's. */
+export function isSendable({ status }: QueuedMutation): boolean {
+  return status === 'pending' || status === 'cancelled';
+}
+
+/** True if the entry is sent automatically, and an earlier attempt did not complete. */
+export function isRetrying(entry: QueuedMutation): boolean {
+  return entry.status === 'cancelled' || getRetryErrorCode(entry) !== null;
 }
 
 /** The error code of the last attempt of an entry that is still sent automatically, or null. */

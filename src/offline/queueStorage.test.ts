@@ -4,9 +4,10 @@ import {
   createPricePayload,
   EXISTING_RESTAURANT,
 } from '../test/factories/queue';
-import { getRequests, mockApi } from '../test/mockApi';
+import { getRequests, mockApi, type MockRequest } from '../test/mockApi';
 import { POST_PRICE, setUpQueueTests } from '../test/queueHarness';
 import queueVersion1 from './fixtures/queue-v1.json';
+import type { PriceLine } from './queueTypes';
 
 const { openQueue } = setUpQueueTests();
 
@@ -52,6 +53,15 @@ describe('a queue in format version 1', () => {
     expect(getRequests(route)).toMatchObject([request]);
   });
 
+  test('does not send the guess for a menu line as a choice', async () => {
+    await openQueue();
+
+    expect(getRequests('POST /price-reports/batch')[0]?.body).toHaveProperty(
+      'lines',
+      [{ dishName: 'Mint tea', price: '2' }],
+    );
+  });
+
   test('keeps its rejected entry', async () => {
     const { queue } = await openQueue();
 
@@ -75,6 +85,30 @@ test.each([
 
   expect(queue.getEntries()).toMatchObject([{ status }]);
 });
+
+test.each([
+  [1, 'Pork dumplings', false, undefined],
+  [1, 'Mango lassi 300 ml', true, undefined],
+  [1, 'Burger and fries', false, undefined],
+  [1, 'Pork dumplings', true, true],
+  [1, 'Loaded fries', false, false],
+  [2, 'Pork dumplings', false, false],
+])(
+  'in version %i, %j with isSideOrDrink %s is sent with %s',
+  async (version, dishName, isSideOrDrink, expected) => {
+    const payload = createPricePayload({ dishName, isSideOrDrink });
+    const entries = [{ ...queueVersion1.entries[0], payload }];
+    await AsyncStorage.setItem(
+      STORAGE_KEY,
+      JSON.stringify({ version, entries }),
+    );
+
+    await openQueue();
+
+    const [{ body }] = getRequests(POST_PRICE) as [MockRequest];
+    expect((body as PriceLine).isSideOrDrink).toBe(expected);
+  },
+);
 
 test('an invalid entry does not affect the valid ones', async () => {
   const [entry] = queueVersion1.entries;

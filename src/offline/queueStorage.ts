@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { entryStateSchema } from './entryState';
 import { payloadSchema } from './payloadSchemas';
 import type { QueuedMutation } from './queueTypes';
+import { convertVersion1Payload } from './version1Payload';
 import { version1StateSchema } from './version1State';
 
 const FORMAT_VERSION = 2;
@@ -42,9 +43,15 @@ function parseEntry(entry: unknown, version: number): QueuedMutation | null {
     version === 1 ? version1StateSchema : entryStateSchema,
     entry,
   );
-  return fields.success && state.success
-    ? { ...fields.output, ...state.output }
-    : null;
+  if (!fields.success || !state.success) {
+    return null;
+  }
+  const { payload } = fields.output;
+  return {
+    ...fields.output,
+    ...state.output,
+    payload: version === 1 ? convertVersion1Payload(payload) : payload,
+  };
 }
 
 function parseQueue(json: string) {

@@ -37,11 +37,6 @@ export interface EntryIdentity {
 export type QueuedMutation = EntryIdentity &
   EntryState & { payload: QueuedPayload };
 
-/** An entry that is rendered, as opposed to the queue's clean-up after Undo and Discard. */
-export type VisibleEntry = QueuedMutation & {
-  payload: Exclude<QueuedPayload, { kind: 'removal' }>;
-};
-
 /** What the server returned for an entry. Each kind sets its own fields. */
 export interface SendResult {
   heatEarned?: number;
@@ -49,9 +44,13 @@ export interface SendResult {
   /** One for each line of a menu. */
   lineOutcomes?: CreatedPriceReport['outcome'][];
   correction?: Schema<'MealCorrectionResult'>;
+  recommendation?: Schema<'Recommendation'>;
 }
 
 export type SubmitOutcome =
   | { status: 'sent'; clientId: string; result: SendResult }
   | { status: 'waiting'; clientId: string }
   | { status: 'rejected'; error: unknown };
+
+/** `reverted` means that the server holds nothing of the entry. */
+export type UndoOutcome = 'reverted' | 'waiting' | 'failed';

@@ -1,5 +1,9 @@
 import { createRestaurant } from '../api/restaurants';
-import type { ExistingRestaurant, RestaurantChoice } from './queueTypes';
+import type {
+  ExistingRestaurant,
+  NewRestaurant,
+  RestaurantChoice,
+} from './queueTypes';
 
 export type RestaurantFields = Omit<ExistingRestaurant, 'type' | 'city'>;
 
@@ -29,22 +33,41 @@ export function createRestaurantChoice(
   };
 }
 
-/** Creates a new restaurant, idempotently. For a duplicate, returns the existing one. */
-export async function saveRestaurantChoice(
-  choice: RestaurantChoice,
-): Promise<ExistingRestaurant> {
-  if (choice.type === 'existing') {
-    return choice;
-  }
-  const { clientId, name, address, category, city, position } = choice;
-  const restaurant = await createRestaurant({
-    clientId,
+function getRequestFields({
+  name,
+  address,
+  category,
+  city,
+  position,
+}: NewRestaurant) {
+  return {
     cityId: city.id,
     name,
     address,
     category,
+    lat: position?.lat,
+    lng: position?.lng,
+  };
+}
+
+export function hasSameDetails(
+  first: NewRestaurant,
+  second: NewRestaurant,
+): boolean {
+  return (
+    JSON.stringify(getRequestFields(first)) ===
+    JSON.stringify(getRequestFields(second))
+  );
+}
+
+/** Creates or corrects a new restaurant, idempotently. For a duplicate, `savedId` is that of the existing one. */
+export async function saveNewRestaurant(
+  restaurant: NewRestaurant,
+): Promise<NewRestaurant> {
+  const { id } = await createRestaurant({
+    ...getRequestFields(restaurant),
+    clientId: restaurant.clientId,
     isIndependent: true,
-    ...position,
   });
-  return createRestaurantChoice(restaurant, city);
+  return { ...restaurant, savedId: id };
 }

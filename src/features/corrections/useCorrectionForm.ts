@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiError, getErrorMessage } from '../../api/errors';
 import { showToast } from '../../components/Toast';
 import { useRequireUser } from '../../context/useRequireUser';
-import { useOfflineQueue } from '../../offline/OfflineQueueContext';
+import {
+  useEditedEntry,
+  useOfflineQueue,
+} from '../../offline/OfflineQueueContext';
 import type {
   CorrectionPayload,
   Payload,
@@ -76,18 +79,11 @@ export function useCorrectionForm({
   const queue = useOfflineQueue();
   const requireUser = useRequireUser();
   const form = useForm({ defaultValues: getDefaultValues(draft) });
-  const [editedEntry] = useState(() => queue.findEntry(editedClientId));
+  const editedEntry = useEditedEntry(editedClientId);
 
   const submission = useMutation({
-    mutationFn: async (payload: CorrectionPayload) => {
-      const outcome = await (editedEntry
-        ? queue.replace(editedEntry, payload)
-        : queue.submit(payload));
-      if (outcome.status === 'rejected') {
-        throw outcome.error;
-      }
-      return outcome;
-    },
+    mutationFn: (payload: CorrectionPayload) =>
+      queue.submitOrThrow(payload, editedEntry),
     onSuccess: outcome => showToast(t(`outcomes.${getOutcomeKey(outcome)}`)),
     onError: error =>
       navigation.isFocused()

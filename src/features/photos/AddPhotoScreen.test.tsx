@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_PHOTO } from '../../test/createTestServices';
 import { createRestaurantPhoto } from '../../test/factories/restaurants';
 import { createCurrentUser } from '../../test/factories/users';
@@ -6,6 +6,7 @@ import {
   createErrorResponse,
   getRequests,
   mockApi,
+  NETWORK_ERROR,
   type MockRoutes,
 } from '../../test/mockApi';
 import { pressButton } from '../../test/pressButton';
@@ -13,19 +14,19 @@ import { renderWithProviders } from '../../test/renderWithProviders';
 import { AddPhotoScreen } from './AddPhotoScreen';
 
 const ROUTE = 'POST /restaurants/restaurant-1/photos';
+const params = {
+  restaurantId: 'restaurant-1',
+  restaurantName: 'Olive & Thyme',
+  photo: TEST_PHOTO,
+};
 
 function renderForm(
   mockResponse: MockRoutes[string] = createRestaurantPhoto(),
 ) {
-  return renderWithProviders(
-    <AddPhotoScreen
-      route={{ params: { restaurantId: 'restaurant-1', photo: TEST_PHOTO } }}
-    />,
-    {
-      user: createCurrentUser(),
-      api: { [ROUTE]: mockResponse },
-    },
-  );
+  return renderWithProviders(<AddPhotoScreen route={{ params }} />, {
+    user: createCurrentUser(),
+    api: { [ROUTE]: mockResponse },
+  });
 }
 
 async function submitMenuPhoto() {
@@ -72,19 +73,6 @@ test('requires a category', async () => {
   expect(getRequests(ROUTE)).toEqual([]);
 });
 
-test('shows progress until the upload ends', async () => {
-  let finishUpload = (_photo: object) => {};
-  await renderForm(new Promise(resolve => (finishUpload = resolve)));
-
-  await submitMenuPhoto();
-
-  expect(
-    await screen.findByRole('progressbar', { name: 'Uploading' }),
-  ).toBeOnTheScreen();
-  finishUpload(createRestaurantPhoto());
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
-});
-
 test("shows the server's rejection", async () => {
   await renderForm(createErrorResponse(422, 'photo_limit_reached'));
 
@@ -95,17 +83,30 @@ test("shows the server's rejection", async () => {
   ).toBeOnTheScreen();
 });
 
-test('a retry carries the same client id', async () => {
-  await renderForm(createErrorResponse(503, 'service_unavailable'));
+test.each([
+  ['no response', NETWORK_ERROR],
+  ['a 503', createErrorResponse(503, 'service_unavailable')],
+  ['a 401', createErrorResponse(401, 'unauthorized')],
+])('after %s, the photo is queued', async (_, response) => {
+  await renderForm(response);
+
   await submitMenuPhoto();
-  await screen.findByText(/busy right now/);
+
+  expect(await screen.findByText(/waiting to send/)).toBeOnTheScreen();
+});
+
+test('a retry carries the same client id', async () => {
+  const { services } = await renderForm(NETWORK_ERROR);
+  await submitMenuPhoto();
+  await screen.findByText(/waiting to send/);
   mockApi({ [ROUTE]: createRestaurantPhoto() });
 
-  await pressButton('Add photo');
+  await act(async () => services.connectivity.setConnected(true));
 
-  await screen.findByText(/^Photo added/);
   const [firstClientId] = listSentValues('clientId');
-  expect(listSentValues('clientId')).toEqual([firstClientId, firstClientId]);
+  await waitFor(() =>
+    expect(listSentValues('clientId')).toEqual([firstClientId, firstClientId]),
+  );
 });
 
 test('closing asks before discarding the photo', async () => {
@@ -116,25 +117,12 @@ test('closing asks before discarding the photo', async () => {
   expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
 });
 
-test('an ended session is reported once, in the form', async () => {
-  await renderForm(createErrorResponse(401, 'unauthorized'));
+test('submitting with no session asks for sign-in', async () => {
+  const { onNavigate } = await renderWithProviders(
+    <AddPhotoScreen route={{ params }} />,
+  );
 
   await submitMenuPhoto();
-
-  await screen.findByRole('button', { name: 'Add photo', busy: false });
-  await waitFor(() =>
-    expect(screen.getAllByText(/signed out/)).toHaveLength(1),
-  );
-});
-
-test('a retry after the session ended asks for sign-in', async () => {
-  const { onNavigate } = await renderForm(
-    createErrorResponse(401, 'unauthorized'),
-  );
-  await submitMenuPhoto();
-  await screen.findAllByText(/signed out/);
-
-  await pressButton('Add photo');
 
   expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'addPhoto' });
 });

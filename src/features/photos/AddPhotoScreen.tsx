@@ -2,21 +2,24 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
-import { useUploadRestaurantPhoto, type PhotoCategory } from '../../api/photos';
+import type { PhotoCategory } from '../../api/photos';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { FormScreen } from '../../components/FormScreen';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { showToast } from '../../components/Toast';
-import { useServices } from '../../context/ServicesContext';
 import { useRequireUser } from '../../context/useRequireUser';
+import { useOfflineQueue } from '../../offline/OfflineQueueContext';
+import { useIsOffline } from '../../offline/useIsOffline';
 import type { LocalPhoto } from '../../services';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { usePhotoPicker } from './usePhotoPicker';
@@ -31,73 +34,72 @@ const CATEGORY_OPTIONS = [
 interface PhotoForm {
   photo: LocalPhoto;
   category: PhotoCategory;
-  clientId: string;
 }
 
-type Props = StaticScreenProps<{ restaurantId: string; photo: LocalPhoto }>;
+type Props = StaticScreenProps<{
+  restaurantId: string;
+  restaurantName: string;
+  photo: LocalPhoto;
+}>;
 
 export function AddPhotoScreen({ route: { params } }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
   const requireUser = useRequireUser();
-  const { fileStore, random } = useServices();
-  const upload = useUploadRestaurantPhoto(fileStore, params.restaurantId);
+  const queue = useOfflineQueue();
+  const isOffline = useIsOffline();
+  const upload = useMutation({
+    mutationFn: (values: PhotoForm) =>
+      queue.submitOrThrow({ kind: 'restaurantPhoto', ...params, ...values }),
+    onSuccess: ({ status }) => showToast(t(`form.outcomes.${status}`)),
+    onError: error => {
+      if (!navigation.isFocused()) {
+        showToast(getErrorMessage(error), 'error');
+      }
+    },
+  });
   const previewHeight = useWindowDimensions().height / 3;
-  const [percent, setPercent] = useState(0);
   const { control, handleSubmit, setValue } = useForm<PhotoForm>({
-    defaultValues: { photo: params.photo, clientId: random.createUuid() },
+    defaultValues: { photo: params.photo },
   });
   const photo = useWatch({ control, name: 'photo' });
   const { openPhotoPicker, photoPickerOverlays } = usePhotoPicker(nextPhoto => {
     setValue('photo', nextPhoto);
-    setValue('clientId', random.createUuid());
     upload.reset();
   });
 
   // An effect, so that the unsaved-changes guard is disabled before navigating.
   useEffect(() => {
     if (upload.isSuccess) {
-      showToast(t('form.saved'));
       navigation.goBack();
     }
-  }, [upload.isSuccess, navigation, t]);
-
-  function uploadPhoto(values: PhotoForm) {
-    setPercent(0);
-    upload.mutate({
-      ...values,
-      onProgress: fraction => setPercent(Math.round(fraction * 100)),
-    });
-  }
+  }, [upload.isSuccess, navigation]);
 
   // The session can end while the form is open.
   const submitForm = handleSubmit(values =>
-    requireUser(() => uploadPhoto(values), 'addPhoto'),
+    requireUser(() => upload.mutate(values), 'addPhoto'),
   );
 
   return (
     <FormScreen
       title={t('addPhoto')}
       leading="close"
-      isDirty={!upload.isSuccess}
+      isDirty={!upload.isPending && !upload.isSuccess}
       footer={
         <>
           {upload.error && (
             <Notice tone="danger" message={getErrorMessage(upload.error)} />
           )}
           <Button
-            title={
-              upload.isPending
-                ? t('form.uploadingPercent', { percent })
-                : t('form.submit')
-            }
+            title={t('form.submit')}
             isLoading={upload.isPending}
             onPress={() => void submitForm()}
           />
         </>
       }
     >
+      {isOffline && <OfflineBanner message={t('form.offline')} />}
       <View style={[styles.preview, { height: previewHeight }]}>
         <Image
           accessible
@@ -105,19 +107,7 @@ export function AddPhotoScreen({ route: { params } }: Props) {
           source={{ uri: photo.uri }}
           style={StyleSheet.absoluteFill}
         />
-        {upload.isPending ? (
-          <View
-            accessible
-            role="progressbar"
-            aria-label={t('form.uploading')}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            style={styles.progressTrack}
-          >
-            <View style={[styles.progress, { width: `${percent}%` }]} />
-          </View>
-        ) : (
+        {!upload.isPending && (
           <IconButton
             icon="camera-reverse-outline"
             label={t('form.change')}
@@ -168,13 +158,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.skeleton,
   },
   changeButton: { alignSelf: 'flex-end' },
-  progressTrack: {
-    height: spacing.sm,
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: colors.card,
-  },
-  progress: { height: '100%', backgroundColor: colors.primary },
   categories: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   category: {
     flexGrow: 1,

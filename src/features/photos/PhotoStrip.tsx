@@ -16,6 +16,7 @@ import {
 import { PhotoImage } from './PhotoImage';
 import { PhotoStatusTag } from './PhotoStatusTag';
 import { describePhoto } from './photoText';
+import { QueuedPhoto, useQueuedPhotos } from './QueuedPhoto';
 
 const TILE_HEIGHT = 120;
 
@@ -24,7 +25,7 @@ interface PhotoStripProps {
   onAddPress: () => void;
 }
 
-/** The restaurant's thumbnails, including the user's own unapproved photos. */
+/** The restaurant's thumbnails, including the user's own unsent and unapproved photos. */
 export function PhotoStrip({
   restaurant: { id: restaurantId, photos },
   onAddPress,
@@ -32,12 +33,13 @@ export function PhotoStrip({
   const styles = useStyles();
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
+  const queuedPhotos = useQueuedPhotos(restaurantId);
   return (
     <View style={styles.section}>
       <Text role="heading" variant="section" style={styles.heading}>
         {t('section.title')}
       </Text>
-      {photos.length === 0 ? (
+      {photos.length + queuedPhotos.length === 0 ? (
         <ListRow
           leading={
             <Illustration name="camera" tint="blue" shape="square" size={56} />
@@ -55,17 +57,31 @@ export function PhotoStrip({
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.tiles}
           ListHeaderComponent={
-            <Touchable onPress={onAddPress} style={styles.addTile}>
-              <Icon name="camera-outline" size={26} color="primaryText" />
-              <Text
-                variant="captionStrong"
-                color="primaryText"
-                align="center"
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              >
-                {t('section.add')}
-              </Text>
-            </Touchable>
+            <View style={styles.leadingTiles}>
+              <Touchable onPress={onAddPress} style={styles.addTile}>
+                <Icon name="camera-outline" size={26} color="primaryText" />
+                <Text
+                  variant="captionStrong"
+                  color="primaryText"
+                  align="center"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
+                  {t('section.add')}
+                </Text>
+              </Touchable>
+              {queuedPhotos.map(queuedPhoto => (
+                <Touchable
+                  key={queuedPhoto.clientId}
+                  aria-label={t(
+                    `queued.${queuedPhoto.hasFailed ? 'failedLabel' : 'waitingLabel'}`,
+                  )}
+                  onPress={() => navigation.navigate('OfflineQueue')}
+                  style={styles.photoTile}
+                >
+                  <QueuedPhoto {...queuedPhoto} />
+                </Touchable>
+              ))}
+            </View>
           }
           renderItem={({ item: photo }) => (
             <Touchable
@@ -99,6 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
   },
   tiles: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  leadingTiles: { flexDirection: 'row', gap: spacing.sm },
   addTile: {
     width: 88,
     height: TILE_HEIGHT,

@@ -10,7 +10,11 @@ export function useAddPhoto(restaurant: RestaurantDetail) {
   const navigation = useNavigation();
   const requireUser = useRequireUser();
   const { openPhotoPicker, photoPickerOverlays } = usePhotoPicker(photo =>
-    navigation.navigate('AddPhoto', { restaurantId: restaurant.id, photo }),
+    navigation.navigate('AddPhoto', {
+      restaurantId: restaurant.id,
+      restaurantName: restaurant.name,
+      photo,
+    }),
   );
 
   function addPhoto() {

@@ -24,7 +24,7 @@ const OPTIONS = [
     route: 'RecommendRestaurant',
     illustration: 'heart',
     tint: 'pink',
-    requiresNetwork: true,
+    requiresNetwork: false,
   },
 ] as const;
 

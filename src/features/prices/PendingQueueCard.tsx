@@ -4,8 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useQueuedMutations } from '../../offline/OfflineQueueContext';
-import { getRetryErrorCode } from '../../offline/queueEntries';
+import { useQueueEntries } from '../../offline/OfflineQueueContext';
+import { isRetrying, isReversal, isSendable } from '../../offline/queueEntries';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { spacing } from '../../theme';
 import { summarizeEntry } from './queue/describeEntry';
@@ -15,11 +15,10 @@ export function PendingQueueCard({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation('prices');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const entries = useQueuedMutations();
+  const entries = useQueueEntries();
   // A first attempt online is too brief to justify a layout shift.
-  const isDelayed =
-    isOffline || entries.some(entry => getRetryErrorCode(entry) !== null);
-  const failedEntries = entries.filter(entry => entry.status !== 'pending');
+  const isDelayed = isOffline || entries.some(isRetrying);
+  const failedEntries = entries.filter(entry => !isSendable(entry));
   const hasFailed = failedEntries.length > 0;
   const shownEntries = hasFailed ? failedEntries : entries;
   const newestEntry = shownEntries[shownEntries.length - 1];
@@ -27,7 +26,9 @@ export function PendingQueueCard({ style }: { style?: StyleProp<ViewStyle> }) {
     return null;
   }
 
-  const noun = shownEntries.every(entry => entry.payload.kind === 'priceReport')
+  const noun = shownEntries.every(
+    entry => entry.payload.kind === 'priceReport' && !isReversal(entry),
+  )
     ? 'meals'
     : 'items';
   return (

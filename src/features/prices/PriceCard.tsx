@@ -45,9 +45,11 @@ export function PriceCard({
               </Text>
               {price ? <Text variant="price">{price}</Text> : null}
             </View>
-            <Text variant="secondary" color="textSecondary">
-              {subtitle}
-            </Text>
+            {subtitle ? (
+              <Text variant="secondary" color="textSecondary">
+                {subtitle}
+              </Text>
+            ) : null}
           </View>
           {status}
         </View>

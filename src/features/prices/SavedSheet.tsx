@@ -55,10 +55,18 @@ export function SavedSheet({
   const heatEarned = useSendResult(clientId)?.heatEarned ?? 0;
 
   const undo = useMutation({
-    mutationFn: () => queue.undo(clientId),
-    onSuccess: () => {
-      showToast(undoneMessage, 'info');
-      navigation.goBack();
+    mutationFn: () => queue.submitUndo(clientId),
+    onSuccess: outcome => {
+      showToast(
+        outcome === 'reverted'
+          ? undoneMessage
+          : t(`removalOutcomes.${outcome}`),
+        outcome === 'failed' ? 'error' : 'info',
+      );
+      // The user can close the sheet while the server is awaited.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
     onError: error => showToast(getErrorMessage(error), 'error'),
   });

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useSession } from '../../context/SessionContext';
-import { useQueuedMutations } from '../../offline/OfflineQueueContext';
+import { useQueueEntries } from '../../offline/OfflineQueueContext';
 
 /** Asks before signing out, with a warning if mutations are queued. Render `signOutDialog` once. */
 export function useSignOut() {
   const { t } = useTranslation('prices');
   const { signOut } = useSession();
-  const count = useQueuedMutations().length;
+  const count = useQueueEntries().length;
   const [isConfirming, setIsConfirming] = useState(false);
   const hasUnsentEntries = count > 0;
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
   FormProvider,
@@ -18,7 +19,8 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { SelectField } from '../../components/SelectField';
 import { showToast } from '../../components/Toast';
-import { MAPS_APPS, saveMapsApp } from '../../context/mapsAppStorage';
+import { MAPS_APPS } from '../../context/mapsAppStorage';
+import { useMapsApp } from '../../offline/useMapsApp';
 import { spacing } from '../../theme';
 import { FoodFriendField } from '../auth/FoodFriendField';
 import {
@@ -38,16 +40,34 @@ export function EditProfileScreen() {
 function EditProfileForm({ user }: { user: CurrentUser }) {
   const { t } = useTranslation(['profile', 'common']);
   const navigation = useNavigation();
-  const update = useUpdateProfile();
+  const updateProfile = useUpdateProfile();
+  const { mapsApp, setMapsApp } = useMapsApp();
   const form = useForm<ProfileForm>({
     defaultValues: {
       username: user.username,
       foodFriend: user.foodFriend,
-      mapsApp: user.mapsApp,
+      mapsApp,
     },
   });
-  const { errors, isDirty } = form.formState;
+  const { errors, isDirty, dirtyFields } = form.formState;
   const foodFriend = useWatch({ control: form.control, name: 'foodFriend' });
+
+  const update = useMutation({
+    async mutationFn(values: ProfileForm) {
+      if (dirtyFields.username || dirtyFields.foodFriend) {
+        await updateProfile.mutateAsync({
+          username: normalizeUsername(values.username),
+          foodFriend: values.foodFriend,
+        });
+      }
+      // Queued, so that it can be changed offline.
+      if (dirtyFields.mapsApp) {
+        await setMapsApp(values.mapsApp);
+      }
+    },
+    onSuccess: () => showToast(t('edit.saved')),
+    onError: error => showSaveError(error, form.setError),
+  });
 
   // Navigates back after the render that disables the unsaved-changes guard.
   useEffect(() => {
@@ -56,18 +76,7 @@ function EditProfileForm({ user }: { user: CurrentUser }) {
     }
   }, [update.isSuccess, navigation]);
 
-  const submit = form.handleSubmit(values =>
-    update.mutate(
-      { ...values, username: normalizeUsername(values.username) },
-      {
-        onSuccess: () => {
-          void saveMapsApp(values.mapsApp);
-          showToast(t('edit.saved'));
-        },
-        onError: error => showSaveError(error, form.setError),
-      },
-    ),
-  );
+  const submit = form.handleSubmit(values => update.mutate(values));
 
   return (
     <FormScreen

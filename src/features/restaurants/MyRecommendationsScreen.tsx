@@ -15,6 +15,7 @@ import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { VirtualList } from '../../components/VirtualList';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { createThemedStyles, spacing } from '../../theme';
+import { PendingQueueCard } from '../prices/PendingQueueCard';
 import { RecommendationCard } from './RecommendationCard';
 
 export function MyRecommendationsScreen() {
@@ -74,6 +75,7 @@ export function MyRecommendationsScreen() {
           style={styles.banner}
         />
       )}
+      <PendingQueueCard style={styles.banner} />
       <VirtualList
         data={query.data}
         keyExtractor={({ restaurant }) => restaurant.id}

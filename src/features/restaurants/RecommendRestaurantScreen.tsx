@@ -3,16 +3,12 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
-import {
-  createRecommendation,
-  useRecommendationMutation,
-  useRestaurant,
-  type Recommendation,
-} from '../../api/restaurants';
+import { useRestaurant } from '../../api/restaurants';
 import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
 import { EmptyState } from '../../components/EmptyState';
@@ -21,13 +17,19 @@ import { FormScreen } from '../../components/FormScreen';
 import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useRequireUser } from '../../context/useRequireUser';
-import type { RestaurantChoice } from '../../offline/queueTypes';
 import {
-  createRestaurantChoice,
-  saveRestaurantChoice,
-} from '../../offline/restaurantChoice';
+  useEditedEntry,
+  useOfflineQueue,
+  useQueuedMutations,
+  useSendResult,
+} from '../../offline/OfflineQueueContext';
+import type { RestaurantChoice } from '../../offline/queueTypes';
+import { createRestaurantChoice } from '../../offline/restaurantChoice';
+import { useIsOffline } from '../../offline/useIsOffline';
+import { getEntryErrorMessage } from '../prices/queue/describeEntry';
 import { RestaurantField } from '../prices/restaurant-picker/RestaurantField';
 
 interface RecommendationForm {
@@ -35,15 +37,16 @@ interface RecommendationForm {
   isIndependent: boolean;
 }
 
-/** Both requests are idempotent, so a retry after either one fails is safe. */
-async function recommendRestaurant(choice: RestaurantChoice) {
-  const { id } = await saveRestaurantChoice(choice);
-  return createRecommendation(id);
+interface RecommendationSavedProps {
+  clientId: string;
+  name: string;
 }
 
-function RecommendationSaved({
-  restaurant,
-}: Pick<Recommendation, 'restaurant'>) {
+/** Follows its queue entry, so a queued recommendation shows its outcome as soon as it is sent. */
+function RecommendationSaved({ clientId, name }: RecommendationSavedProps) {
+  const restaurant = useSendResult(clientId)?.recommendation?.restaurant;
+  const entry = useQueuedMutations().find(item => item.clientId === clientId);
+  const errorMessage = entry && getEntryErrorMessage(entry);
   const { t } = useTranslation(['restaurants', 'common']);
   const navigation = useNavigation();
   return (
@@ -66,22 +69,38 @@ function RecommendationSaved({
         </>
       }
     >
-      <EmptyState
-        illustration="party"
-        tint="pink"
-        title={t('recommend.savedTitle')}
-        message={t(
-          restaurant.status === 'pending'
-            ? 'recommend.savedPending'
-            : 'recommend.savedActive',
-          { name: restaurant.name },
-        )}
-      />
+      {restaurant ? (
+        <EmptyState
+          illustration="party"
+          tint="pink"
+          title={t('recommend.savedTitle')}
+          message={t(
+            restaurant.status === 'pending'
+              ? 'recommend.savedPending'
+              : 'recommend.savedActive',
+            { name: restaurant.name },
+          )}
+        />
+      ) : (
+        <EmptyState
+          illustration={errorMessage ? 'warning' : 'outbox'}
+          tint="pink"
+          title={t(`recommend.${errorMessage ? 'failedTitle' : 'queuedTitle'}`)}
+          message={errorMessage ?? t('recommend.queued', { name })}
+        />
+      )}
     </FormScreen>
   );
 }
 
-type Props = StaticScreenProps<{ restaurantId?: string } | undefined>;
+type Props = StaticScreenProps<
+  | {
+      restaurantId?: string;
+      /** The queue entry to correct. */
+      editedClientId?: string;
+    }
+  | undefined
+>;
 
 export function RecommendRestaurantScreen({ route }: Props) {
   const { t } = useTranslation('restaurants');
@@ -89,7 +108,18 @@ export function RecommendRestaurantScreen({ route }: Props) {
   // The restaurant page that passes an id has already cached this query.
   const { data: preselected } = useRestaurant(route.params?.restaurantId);
   const requireUser = useRequireUser();
-  const recommendation = useRecommendationMutation(recommendRestaurant);
+  const queue = useOfflineQueue();
+  const isOffline = useIsOffline();
+  const editedEntry = useEditedEntry(route.params?.editedClientId);
+  const recommendation = useMutation({
+    mutationFn: async (restaurant: RestaurantChoice) => {
+      const { clientId } = await queue.submitOrThrow(
+        { kind: 'recommendation', restaurant },
+        editedEntry,
+      );
+      return { clientId, name: restaurant.name };
+    },
+  });
   const {
     control,
     handleSubmit,
@@ -98,8 +128,11 @@ export function RecommendRestaurantScreen({ route }: Props) {
   } = useForm<RecommendationForm>({
     defaultValues: {
       restaurant:
-        preselected && createRestaurantChoice(preselected, preselected.city),
-      isIndependent: false,
+        editedEntry?.payload.kind === 'recommendation'
+          ? editedEntry.payload.restaurant
+          : preselected &&
+            createRestaurantChoice(preselected, preselected.city),
+      isIndependent: editedEntry !== undefined,
     },
   });
   // The session can end while the form is open.
@@ -108,7 +141,7 @@ export function RecommendRestaurantScreen({ route }: Props) {
   );
 
   if (recommendation.data) {
-    return <RecommendationSaved restaurant={recommendation.data.restaurant} />;
+    return <RecommendationSaved {...recommendation.data} />;
   }
   return (
     <FormScreen
@@ -131,6 +164,7 @@ export function RecommendRestaurantScreen({ route }: Props) {
         </>
       }
     >
+      {isOffline && <OfflineBanner message={t('recommend.offline')} />}
       <ListRow
         leading={
           !isLargeText && (

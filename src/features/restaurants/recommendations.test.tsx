@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createCity } from '../../test/factories/nearby';
 import {
   createRecommendation,
@@ -8,6 +8,7 @@ import { createCurrentUser } from '../../test/factories/users';
 import {
   createErrorResponse,
   getRequests,
+  NETWORK_ERROR,
   type MockRoutes,
 } from '../../test/mockApi';
 import { pressButton } from '../../test/pressButton';
@@ -19,7 +20,7 @@ const user = createCurrentUser();
 
 describe('Recommend place', () => {
   async function renderWithRestaurantChosen(api: MockRoutes = {}) {
-    await renderWithProviders(
+    const { services } = await renderWithProviders(
       <RecommendRestaurantScreen route={{ params: undefined }} />,
       {
         user,
@@ -36,6 +37,7 @@ describe('Recommend place', () => {
     );
     await pressButton(/Choose/);
     await pressButton(/Taquería Doña Luz/);
+    return services;
   }
 
   async function confirmAndSubmit() {
@@ -80,7 +82,28 @@ describe('Recommend place', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a failure shows its cause and keeps the form', async () => {
+  test('with no response, the recommendation is queued', async () => {
+    await renderWithRestaurantChosen({
+      'POST /recommendations': NETWORK_ERROR,
+    });
+
+    await confirmAndSubmit();
+
+    expect(await screen.findByText('Saved on your phone')).toBeOnTheScreen();
+  });
+
+  test('a queued recommendation shows its outcome on reconnection', async () => {
+    const { connectivity } = await renderWithRestaurantChosen();
+    act(() => connectivity.setConnected(false));
+    await confirmAndSubmit();
+    await screen.findByText('Saved on your phone');
+
+    act(() => connectivity.setConnected(true));
+
+    expect(await screen.findByText('Thanks for the tip')).toBeOnTheScreen();
+  });
+
+  test('a rejection renders its cause in the form', async () => {
     await renderWithRestaurantChosen({
       'POST /recommendations': createErrorResponse(410, 'restaurant_removed'),
     });

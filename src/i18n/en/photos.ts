@@ -36,9 +36,18 @@ export const photos = {
     reviewNotice:
       'We check every photo before others see it, and remove its location data.',
     submit: 'Add photo',
+    offline: 'We’ll send this later.',
+    outcomes: {
+      sent: 'Photo added. It shows once we’ve checked it.',
+      waiting: 'Photo saved on your phone, and waiting to send',
+    },
+  },
+  queued: {
+    waiting: 'Waiting to send',
+    waitingLabel: 'Your photo, waiting to send',
+    failed: 'Not sent',
+    failedLabel: 'Your photo, not sent',
     uploading: 'Uploading',
-    uploadingPercent: 'Uploading {{percent}}%',
-    saved: 'Photo added. It shows once we’ve checked it.',
   },
   section: {
     title: 'Photos',

@@ -40,6 +40,10 @@ export const prices = {
     sent: 'Saved',
     waiting: 'Saved on your phone, and waiting to send',
   },
+  removalOutcomes: {
+    waiting: 'Not removed yet. We’ll keep trying.',
+    failed: 'That couldn’t be removed. See Waiting to send.',
+  },
   priceErrors: {
     empty: 'Enter the price.',
     notNumber: 'Enter the price as a number.',
@@ -124,6 +128,9 @@ export const prices = {
   newRestaurant: {
     title: 'New place',
     introduction: 'In {{city}}. Our team checks it before others see it.',
+    editTitle: 'Edit new place',
+    editIntroduction: 'Changes apply to everything you’ve added at this place.',
+    chooseAnother: 'Choose a different place',
     name: 'Name',
     nameRequired: 'Enter the name of the place.',
     address: 'Address',
@@ -254,7 +261,12 @@ export const prices = {
     emptyMessage: 'Next time you eat out, add what you paid.',
     add: 'Add a meal',
     currentPrice: 'Now {{price}}',
-
+    removalQueued: 'Waiting to be removed',
+    restaurantRemoved: 'Place not listed',
+    hiddenReasons: {
+      pending: 'Only you see this until we’ve checked the place.',
+      removed: 'Nobody else sees this price.',
+    },
     remove: 'Remove {{dishName}}',
     removeTitle: 'Remove this price?',
     removeMessage:
@@ -271,6 +283,12 @@ export const prices = {
     menuLines_one: '1 menu price',
     menuLines_other: '{{count}} menu prices',
     mealPhoto: 'Photo of {{dishName}}',
+    photo: 'Photo',
+    prices_one: '1 price',
+    prices_other: '{{count}} prices',
+    recommendation: 'Recommendation',
+    mapsApp: 'Directions: {{name}}',
+    removal: 'Remove: {{subject}}',
     vote: { up: 'Up-vote', down: 'Down-vote', removed: 'Vote taken back' },
     reasons: {
       failed: 'We couldn’t get this through. Try it again.',
@@ -300,6 +318,9 @@ export const prices = {
       priceReport: 'A price couldn’t be sent. {{reason}}',
       menuLines: 'A menu couldn’t be sent. {{reason}}',
       mealPhoto: 'Your price is saved, but its photo isn’t. {{reason}}',
+      restaurantPhoto: 'A photo couldn’t be sent. {{reason}}',
+      recommendation: 'A recommendation couldn’t be sent. {{reason}}',
+      mapsApp: 'Your maps app couldn’t be saved. {{reason}}',
       vote: 'A vote couldn’t be sent. {{reason}}',
       mealCorrection: 'A correction couldn’t be sent. {{reason}}',
       report: 'A report couldn’t be sent. {{reason}}',

@@ -101,6 +101,10 @@ export const restaurants = {
     savedActive: 'Your up-vote for {{name}} now counts in Local favourites.',
     savedPending:
       'We’ll check {{name}} before others see it. You earn 5 Heat once it’s approved.',
+    offline: 'We’ll send this later.',
+    queuedTitle: 'Saved on your phone',
+    queued: 'We’ll send your recommendation of {{name}} as soon as we can.',
+    failedTitle: 'This recommendation wasn’t sent',
     withdrawn: 'Recommendation withdrawn',
   },
   recommendations: {

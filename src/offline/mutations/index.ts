@@ -1,7 +1,9 @@
 import type { MutationKind, Payload, QueuedPayload } from '../queueTypes';
 import { mealCorrectionHandler, reportHandler } from './corrections';
-import { mealPhotoHandler } from './mealPhoto';
+import { mapsAppHandler } from './mapsApp';
+import { mealPhotoHandler, restaurantPhotoHandler } from './photos';
 import { menuLinesHandler, priceReportHandler } from './prices';
+import { recommendationHandler } from './recommendation';
 import { removalHandler } from './removal';
 import type { MutationHandler } from './types';
 import { voteHandler } from './vote';
@@ -10,6 +12,9 @@ const HANDLERS: { [Kind in MutationKind]: MutationHandler<Payload<Kind>> } = {
   priceReport: priceReportHandler,
   menuLines: menuLinesHandler,
   mealPhoto: mealPhotoHandler,
+  restaurantPhoto: restaurantPhotoHandler,
+  recommendation: recommendationHandler,
+  mapsApp: mapsAppHandler,
   mealCorrection: mealCorrectionHandler,
   report: reportHandler,
   removal: removalHandler,

@@ -17,17 +17,21 @@ export interface StepResult {
   undoPayload?: QueuedPayload;
   /** Resolves a pending `submit` call, even if another step follows. */
   result?: SendResult;
+  /** Replaces the handler's `changes` for this step. */
+  changes?: ChangedData[];
+}
+
+export interface SendContext extends EntryIdentity, SendDependencies {
+  /** Receives the uploaded fraction, from 0 to 1. */
+  onProgress: (fraction: number) => void;
 }
 
 export interface MutationHandler<Payload> {
   /** Sends one request. It must be idempotent, because a lost response causes a retry. */
-  send: (
-    payload: Payload,
-    context: EntryIdentity & SendDependencies,
-  ) => Promise<StepResult>;
+  send: (payload: Payload, context: SendContext) => Promise<StepResult>;
   /** The queries that depend on this data are invalidated after each step. */
   changes: ChangedData[];
-  /** True if `send` returns an `undoPayload` for `payload`. */
+  /** True if `send` can return an `undoPayload` for `payload`. */
   isUndoable?: (payload: Payload) => boolean;
   /** A new entry replaces the queued entries of its kind that have the same key. */
   getReplacementKey?: (payload: Payload) => string;

@@ -8,7 +8,7 @@ import {
   findOutlierBasis,
   parsePrice,
 } from '../../../domain';
-import { useOfflineQueue } from '../../../offline/OfflineQueueContext';
+import { useEditedEntry } from '../../../offline/OfflineQueueContext';
 import type {
   PriceReportPayload,
   RestaurantChoice,
@@ -73,10 +73,7 @@ function getRejectedField(error: unknown) {
 
 /** The Add meal form's values, what follows from them, and saving. */
 export function useAddMealForm(params: AddMealParams) {
-  const queue = useOfflineQueue();
-
-  // Read once: the entry may be sent while the user is correcting it.
-  const [editedEntry] = useState(() => queue.findEntry(params.editedClientId));
+  const editedEntry = useEditedEntry(params.editedClientId);
   const form = useForm<AddMealValues>({
     defaultValues: getDefaultValues(
       params,

@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createRestaurantCard } from '../../../test/factories/nearby';
 import { createOwnPriceReport } from '../../../test/factories/prices';
 import { createCurrentUser } from '../../../test/factories/users';
-import { mockApi, NETWORK_ERROR } from '../../../test/mockApi';
+import {
+  createErrorResponse,
+  mockApi,
+  NETWORK_ERROR,
+} from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { MyPricesScreen } from './MyPricesScreen';
 
@@ -40,12 +45,41 @@ test('removing the last report leaves the empty state', async () => {
   expect(await screen.findByText('No prices yet')).toBeVisible();
 });
 
-test('a failed removal keeps the report, with an error message', async () => {
+test('a rejected removal keeps the report, with an error message', async () => {
+  await renderMyPrices();
+  mockApi({ [DELETE_ROUTE]: createErrorResponse(403, 'account_banned') });
+
+  await removeReport();
+
+  expect(await screen.findByText(/has been suspended/)).toBeOnTheScreen();
+  expect(await screen.findByText('Migas plate')).toBeOnTheScreen();
+});
+
+test('a removal with no response marks the report as waiting', async () => {
   await renderMyPrices();
   mockApi({ [DELETE_ROUTE]: NETWORK_ERROR });
 
   await removeReport();
 
-  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
-  expect(await screen.findByText('Migas plate')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Not removed yet/)).toBeOnTheScreen();
+  expect(await screen.findByText('Waiting to be removed')).toBeOnTheScreen();
+});
+
+function renderAtRestaurant(status: 'pending' | 'removed') {
+  return renderMyPrices(
+    createOwnPriceReport({ restaurant: createRestaurantCard({ status }) }),
+  );
+}
+
+test('a price at a rejected restaurant has "Place not listed" instead of its label', async () => {
+  await renderAtRestaurant('removed');
+
+  expect(screen.getByText('Place not listed')).toBeVisible();
+  expect(screen.queryByText(/Spotted by/)).toBeNull();
+});
+
+test('a price at a pending restaurant is marked as private', async () => {
+  await renderAtRestaurant('pending');
+
+  expect(screen.getByText(/^Only you see this/)).toBeVisible();
 });

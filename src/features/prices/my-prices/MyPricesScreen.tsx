@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../../api/errors';
-import {
-  useDeletePriceReport,
-  useOwnPriceReports,
-  type OwnPriceReport,
-} from '../../../api/prices';
+import { useOwnPriceReports, type OwnPriceReport } from '../../../api/prices';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
@@ -19,6 +16,7 @@ import { ListSkeleton } from '../../../components/Skeleton';
 import { showToast } from '../../../components/Toast';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import { VirtualList } from '../../../components/VirtualList';
+import { useOfflineQueue } from '../../../offline/OfflineQueueContext';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { createThemedStyles, spacing } from '../../../theme';
 import { PendingQueueCard } from '../PendingQueueCard';
@@ -32,18 +30,28 @@ export function MyPricesScreen() {
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const reports = useOwnPriceReports();
-  const removal = useDeletePriceReport();
+  const queue = useOfflineQueue();
   const [selectedReport, setSelectedReport] = useState<OwnPriceReport>();
   const [isConfirming, setIsConfirming] = useState(false);
   const refreshProps = usePullToRefresh(reports.refetch);
 
-  function removeReport(reportId: string) {
-    removal.mutate(reportId, {
-      onSuccess: () => showToast(t('saved.undone'), 'info'),
-      onError: error => showToast(getErrorMessage(error), 'error'),
-      onSettled: () => setIsConfirming(false),
-    });
-  }
+  const removal = useMutation({
+    mutationFn: ({ id, meal, restaurant }: OwnPriceReport) =>
+      queue.submitOrThrow({
+        kind: 'removal',
+        reportIds: [id],
+        photoId: null,
+        dishName: meal.dishName,
+        restaurantName: restaurant.name,
+      }),
+    onSuccess: ({ status }) =>
+      showToast(
+        t(status === 'sent' ? 'saved.undone' : 'removalOutcomes.waiting'),
+        'info',
+      ),
+    onError: error => showToast(getErrorMessage(error), 'error'),
+    onSettled: () => setIsConfirming(false),
+  });
 
   function renderEmptyState() {
     if (reports.data) {
@@ -116,7 +124,7 @@ export function MyPricesScreen() {
             dishName: selectedReport.meal.dishName,
           })}
           confirmLabel={t('myPrices.removeConfirm')}
-          onConfirm={() => removeReport(selectedReport.id)}
+          onConfirm={() => removal.mutate(selectedReport)}
           onCancel={() => setIsConfirming(false)}
         />
       )}

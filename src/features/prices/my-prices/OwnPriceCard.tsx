@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OwnPriceReport } from '../../../api/prices';
 import { IconButton } from '../../../components/IconButton';
-import { LabelChip } from '../../../components/LabelChip';
 import { RestaurantImage } from '../../../components/RestaurantImage';
 import { Text } from '../../../components/Text';
-import { isSamePrice } from '../../../domain';
 import { formatAge, formatPrice, joinDetails } from '../../../format';
+import { useQueueEntries } from '../../../offline/OfflineQueueContext';
 import { spacing } from '../../../theme';
 import { PRICE_CARD_IMAGE_SIZE, PriceCard } from '../PriceCard';
+import { OwnPriceStatus } from './OwnPriceStatus';
 
 interface OwnPriceCardProps {
   report: OwnPriceReport;
@@ -21,6 +21,10 @@ export function OwnPriceCard({ report, onRemove }: OwnPriceCardProps) {
   const navigation = useNavigation();
   const { meal, restaurant } = report;
   const restaurantId = restaurant.id;
+  const isRemovalQueued = useQueueEntries().some(
+    ({ payload }) =>
+      payload.kind === 'removal' && payload.reportIds.includes(report.id),
+  );
 
   return (
     <PriceCard
@@ -35,25 +39,16 @@ export function OwnPriceCard({ report, onRemove }: OwnPriceCardProps) {
         <View style={styles.status}>
           <View style={styles.details}>
             <View style={styles.label}>
-              {/* The label describes the current price, which may no longer be the user's. */}
-              {!isSamePrice(report.price, meal.currentPrice) && (
-                <Text variant="captionStrong" color="textSecondary">
-                  {t('myPrices.currentPrice', {
-                    price: formatPrice(meal.currentPrice, report),
-                  })}
-                </Text>
-              )}
-              <LabelChip
-                label={meal.label}
-                spottedBy={meal.spottedBy}
-                onPress={() =>
-                  navigation.navigate('PriceHistory', {
-                    mealId: meal.id,
-                    restaurantId,
-                  })
-                }
+              <OwnPriceStatus
+                report={report}
+                isRemovalQueued={isRemovalQueued}
               />
             </View>
+            {restaurant.status !== 'active' && (
+              <Text variant="caption" color="textSecondary">
+                {t(`myPrices.hiddenReasons.${restaurant.status}`)}
+              </Text>
+            )}
             <Text variant="caption" color="textMuted">
               {joinDetails(
                 formatAge(report.observedAt),
@@ -61,14 +56,16 @@ export function OwnPriceCard({ report, onRemove }: OwnPriceCardProps) {
               )}
             </Text>
           </View>
-          <IconButton
-            icon="trash-outline"
-            label={t('myPrices.remove', { dishName: meal.dishName })}
-            color="textSecondary"
-            size={20}
-            onPress={onRemove}
-            style={styles.remove}
-          />
+          {!isRemovalQueued && (
+            <IconButton
+              icon="trash-outline"
+              label={t('myPrices.remove', { dishName: meal.dishName })}
+              color="textSecondary"
+              size={20}
+              onPress={onRemove}
+              style={styles.remove}
+            />
+          )}
         </View>
       }
     />

@@ -11,17 +11,21 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useIsLargeText } from '../../../components/useIsLargeText';
 import {
   useOfflineQueue,
-  useQueuedMutations,
+  useQueueEntries,
 } from '../../../offline/OfflineQueueContext';
-import { getRetryErrorCode } from '../../../offline/queueEntries';
-import type { VisibleEntry } from '../../../offline/queueTypes';
+import {
+  isRetrying,
+  isReversal,
+  isSendable,
+} from '../../../offline/queueEntries';
+import type { QueuedMutation } from '../../../offline/queueTypes';
 import { useIsOffline } from '../../../offline/useIsOffline';
 import { createThemedStyles, spacing } from '../../../theme';
 import { describeEntry, summarizeEntry } from './describeEntry';
 import { QueuedEntryCard } from './QueuedEntryCard';
 
 /** Returns the navigation action that opens the entry's form, or null if its kind has none. */
-function getEditAction({ clientId: editedClientId, payload }: VisibleEntry) {
+function getEditAction({ clientId: editedClientId, payload }: QueuedMutation) {
   switch (payload.kind) {
     case 'priceReport':
       return StackActions.push('AddMeal', { editedClientId });
@@ -33,13 +37,15 @@ function getEditAction({ clientId: editedClientId, payload }: VisibleEntry) {
         editedClientId,
         draft: payload,
       });
+    case 'recommendation':
+      return StackActions.push('RecommendRestaurant', { editedClientId });
     default:
       return null;
   }
 }
 
 interface EntryActionsProps {
-  entry: VisibleEntry;
+  entry: QueuedMutation;
   onDiscard: () => void;
 }
 
@@ -51,9 +57,13 @@ function EntryActions({ entry, onDiscard }: EntryActionsProps) {
   const isOffline = useIsOffline();
   const isLargeText = useIsLargeText();
   const { clientId, status } = entry;
-  const editAction = getEditAction(entry);
+  const editAction = isReversal(entry) ? null : getEditAction(entry);
   const { title } = describeEntry(entry);
-  const isDelayed = getRetryErrorCode(entry) !== null && !isOffline;
+  const canRetry = isSendable(entry)
+    ? isRetrying(entry) && !isOffline
+    : status !== 'rejected';
+  // A reversal that is being sent cannot be stopped, because its request may have left.
+  const canDiscard = !(isReversal(entry) && isSendable(entry));
   const getButtonProps = (action: 'retry' | 'edit' | 'discard') =>
     ({
       title: t(`common:${action}`),
@@ -62,9 +72,12 @@ function EntryActions({ entry, onDiscard }: EntryActionsProps) {
       style: !isLargeText && styles.action,
     }) as const;
 
+  if (!canRetry && !canDiscard) {
+    return null;
+  }
   return (
     <View style={[styles.actions, !isLargeText && styles.actionRow]}>
-      {(status === 'failed' || status === 'replacing' || isDelayed) && (
+      {canRetry && (
         <Button
           {...getButtonProps('retry')}
           onPress={() => void queue.retry(clientId)}
@@ -77,11 +90,13 @@ function EntryActions({ entry, onDiscard }: EntryActionsProps) {
           onPress={() => navigation.dispatch(editAction)}
         />
       )}
-      <Button
-        {...getButtonProps('discard')}
-        variant="secondary"
-        onPress={onDiscard}
-      />
+      {canDiscard && (
+        <Button
+          {...getButtonProps('discard')}
+          variant="secondary"
+          onPress={onDiscard}
+        />
+      )}
     </View>
   );
 }
@@ -92,12 +107,12 @@ export function OfflineQueueScreen() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const queue = useOfflineQueue();
-  const entries = useQueuedMutations();
+  const entries = useQueueEntries();
   const isOffline = useIsOffline();
-  const [selectedEntry, setSelectedEntry] = useState<VisibleEntry>();
+  const [selectedEntry, setSelectedEntry] = useState<QueuedMutation>();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function discardEntry({ clientId, payload }: VisibleEntry) {
+  function discardEntry({ clientId, payload }: QueuedMutation) {
     setIsConfirming(false);
     // Prices may have been sent while the dialog was open. A photo's price must stay.
     void (payload.kind === 'mealPhoto'

@@ -8,7 +8,7 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { formatAge, joinDetails } from '../../../format';
 import { getRetryErrorCode } from '../../../offline/queueEntries';
-import type { VisibleEntry } from '../../../offline/queueTypes';
+import type { QueuedMutation } from '../../../offline/queueTypes';
 import { spacing } from '../../../theme';
 import { PRICE_CARD_IMAGE_SIZE, PriceCard } from '../PriceCard';
 import { describeEntry, getEntryErrorMessage } from './describeEntry';
@@ -16,13 +16,17 @@ import { describeEntry, getEntryErrorMessage } from './describeEntry';
 const KIND_ARTWORK = {
   menuLines: { name: 'scroll', tint: 'yellow' },
   mealPhoto: { name: 'camera', tint: 'blue' },
+  restaurantPhoto: { name: 'camera', tint: 'blue' },
+  recommendation: { name: 'heart', tint: 'pink' },
+  mapsApp: { name: 'map', tint: 'green' },
+  removal: { name: 'receipt', tint: 'peach' },
   mealCorrection: { name: 'receipt', tint: 'violet' },
   report: { name: 'shield', tint: 'green' },
   vote: { name: 'heart', tint: 'pink' },
 } as const;
 
 interface QueuedEntryCardProps {
-  entry: VisibleEntry;
+  entry: QueuedMutation;
   actions?: ReactNode;
 }
 

@@ -1,7 +1,13 @@
 import { getErrorCodeMessage } from '../../../api/errors';
 import { formatPrice, joinDetails } from '../../../format';
 import { i18n } from '../../../i18n';
-import type { VisibleEntry } from '../../../offline/queueTypes';
+import { isCancelled } from '../../../offline/entryState';
+import { isReversal, isSendable } from '../../../offline/queueEntries';
+import type {
+  Payload,
+  QueuedMutation,
+  QueuedPayload,
+} from '../../../offline/queueTypes';
 import { getCorrectionTopic } from './getCorrectionTopic';
 
 const t = i18n.getFixedT(null, 'prices');
@@ -10,13 +16,24 @@ const VOTE_KEYS = { '1': 'up', '-1': 'down', '0': 'removed' } as const;
 
 interface EntryDescription {
   title: string;
-  restaurantName: string;
+  restaurantName?: string;
   price?: string;
   /** The dish that a correction is about. */
   dishName?: string;
 }
 
-export function describeEntry({ payload }: VisibleEntry): EntryDescription {
+function describeRemovedData({
+  photoId,
+  reportIds,
+  dishName,
+}: Payload<'removal'>): string {
+  if (photoId) {
+    return dishName ? t('queue.mealPhoto', { dishName }) : t('queue.photo');
+  }
+  return dishName ?? t('queue.prices', { count: reportIds.length });
+}
+
+function describePayload(payload: QueuedPayload): EntryDescription {
   switch (payload.kind) {
     case 'priceReport':
       return {
@@ -33,6 +50,29 @@ export function describeEntry({ payload }: VisibleEntry): EntryDescription {
       return {
         title: t('queue.mealPhoto', { dishName: payload.dishName }),
         restaurantName: payload.restaurant.name,
+      };
+    case 'restaurantPhoto':
+      return {
+        title: t('queue.photo'),
+        restaurantName: payload.restaurantName,
+      };
+    case 'recommendation':
+      return {
+        title: t('queue.recommendation'),
+        restaurantName: payload.restaurant.name,
+      };
+    case 'mapsApp':
+      return {
+        title: t('queue.mapsApp', {
+          name: i18n.t(`edit.mapsApps.${payload.mapsApp ?? 'ask'}`, {
+            ns: 'profile',
+          }),
+        }),
+      };
+    case 'removal':
+      return {
+        title: describeRemovedData(payload),
+        restaurantName: payload.restaurantName,
       };
     case 'mealCorrection':
     case 'report':
@@ -51,25 +91,37 @@ export function describeEntry({ payload }: VisibleEntry): EntryDescription {
   }
 }
 
+export function describeEntry(entry: QueuedMutation): EntryDescription {
+  const description = describePayload(entry.payload);
+  return isReversal(entry)
+    ? {
+        title: t('queue.removal', { subject: description.title }),
+        restaurantName: description.restaurantName,
+      }
+    : description;
+}
+
 /** One line: "Falafel wrap · $6.00 at Olive & Thyme". */
-export function summarizeEntry(entry: VisibleEntry): string {
+export function summarizeEntry(entry: QueuedMutation): string {
   const { title, price, dishName, restaurantName } = describeEntry(entry);
-  return t('queue.summary', {
-    subject: joinDetails(title, price, dishName),
-    restaurantName,
-  });
+  const subject = joinDetails(title, price, dishName);
+  return restaurantName
+    ? t('queue.summary', { subject, restaurantName })
+    : subject;
 }
 
 /** Why the entry is no longer sent automatically, or null if it still is. */
-export function getEntryErrorMessage(entry: VisibleEntry): string | null {
-  if (entry.status === 'pending' || entry.status === 'cancelled') {
+export function getEntryErrorMessage(entry: QueuedMutation): string | null {
+  if (isSendable(entry)) {
     return null;
   }
   const reason =
     entry.status === 'rejected'
       ? getErrorCodeMessage(entry.errorCode)
-      : t(`queue.reasons.${entry.status}`);
-  return entry.payload.kind === 'mealPhoto'
+      : t(
+          `queue.reasons.${entry.status === 'replacing' ? 'replacing' : 'failed'}`,
+        );
+  return entry.payload.kind === 'mealPhoto' && !isCancelled(entry)
     ? t('queue.rejected.mealPhoto', { reason })
     : reason;
 }

@@ -99,7 +99,7 @@ export function NewRestaurantForm({
   const submit = handleSubmit(values =>
     onSelect({
       type: 'new',
-      clientId: random.createUuid(),
+      clientId: draft?.clientId ?? random.createUuid(),
       name: collapseWhitespace(values.name),
       address: collapseWhitespace(values.address),
       category: values.category ?? 'other',
@@ -110,7 +110,7 @@ export function NewRestaurantForm({
 
   return (
     <FormScreen
-      title={t('newRestaurant.title')}
+      title={t(`newRestaurant.${draft ? 'editTitle' : 'title'}`)}
       onLeadingPress={goBack}
       footer={
         <>
@@ -126,8 +126,19 @@ export function NewRestaurantForm({
       }
     >
       <Text variant="secondary" color="textSecondary">
-        {t('newRestaurant.introduction', { city: city.name })}
+        {draft
+          ? t('newRestaurant.editIntroduction')
+          : t('newRestaurant.introduction', { city: city.name })}
       </Text>
+      {draft && (
+        <Button
+          title={t('newRestaurant.chooseAnother')}
+          icon="swap-horizontal"
+          variant="tinted"
+          size="small"
+          onPress={goBack}
+        />
+      )}
       <RequiredTextField
         control={control}
         name="name"

@@ -33,17 +33,19 @@ export function RestaurantPicker({
   const { t } = useTranslation('prices');
   const city = useCurrentCity();
   const [query, setQuery] = useState('');
-  const [isAdding, setIsAdding] = useState(draft !== undefined);
+  const [mode, setMode] = useState<'list' | 'add' | 'edit'>(
+    draft ? 'edit' : 'list',
+  );
 
-  if (isAdding) {
+  if (mode !== 'list') {
     return (
       <NewRestaurantForm
         ref={formRef}
         city={city}
         initialName={query.trim()}
-        draft={query.trim() === '' ? draft : undefined}
+        draft={mode === 'edit' ? draft : undefined}
         onSelect={onSelect}
-        onBack={() => setIsAdding(false)}
+        onBack={() => setMode('list')}
       />
     );
   }
@@ -59,7 +61,7 @@ export function RestaurantPicker({
           title={t('picker.addNew')}
           icon="add"
           variant="tinted"
-          onPress={() => setIsAdding(true)}
+          onPress={() => setMode('add')}
         />
       }
     >

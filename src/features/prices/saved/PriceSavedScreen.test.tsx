@@ -14,6 +14,7 @@ import {
   createErrorResponse,
   getRequests,
   mockApi,
+  NETWORK_ERROR,
 } from '../../../test/mockApi';
 import { pressButton } from '../../../test/pressButton';
 import { renderWithProviders } from '../../../test/renderWithProviders';
@@ -145,6 +146,24 @@ test('Undo deletes the report', async () => {
   await waitFor(() =>
     expect(getRequests('DELETE /price-reports/report-1')).toHaveLength(1),
   );
+});
+
+test.each([
+  ['succeeds', null, /^Price removed/],
+  ['has no response', NETWORK_ERROR, /^Not removed yet/],
+  [
+    'receives a 500',
+    createErrorResponse(500, 'internal_error'),
+    /^Not removed yet/,
+  ],
+])('an Undo that %s has its own message', async (_, response, expected) => {
+  await renderSheet();
+  await screen.findByText('Price saved');
+  mockApi({ 'DELETE /price-reports/report-1': response });
+
+  fireEvent.press(screen.getByText('Undo'));
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 test('Add another dish keeps the restaurant', async () => {
