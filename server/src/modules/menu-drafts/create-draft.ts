@@ -1,5 +1,6 @@
 import type { Transaction } from 'sequelize';
 import { normalizeDishName } from '../../domain/dish-name.js';
+import { MAX_DISHES_PER_RESTAURANT } from '../../domain/limits.js';
 import { MenuDraftImage } from '../../models/menu-draft-image.js';
 import {
   MenuDraft,
@@ -21,7 +22,9 @@ export interface DraftContent extends Pick<
   images: Uint8Array[];
 }
 
-export const MAX_DRAFT_LINES = 1000;
+export const MAX_DRAFT_LINES = MAX_DISHES_PER_RESTAURANT;
+/** Several pages repeat an item, so more items than lines are read. */
+const MAX_DRAFT_ITEMS = 4 * MAX_DRAFT_LINES;
 const MAX_PAGE_TEXT_LENGTH = 60_000;
 const MAX_WARNINGS = 20;
 
@@ -44,7 +47,7 @@ export function buildDraftContent(
   const items = sourcePages.flatMap(({ url, document }) =>
     document.items.map(item => ({ ...item, sourceUrl: url ?? undefined })),
   );
-  const lines = buildMenuLines(items.slice(0, MAX_DRAFT_LINES + 1), locale);
+  const lines = buildMenuLines(items.slice(0, MAX_DRAFT_ITEMS), locale);
   const warnings = [
     ...(lines.length > MAX_DRAFT_LINES
       ? [`Only the first ${MAX_DRAFT_LINES} lines were kept.`]

@@ -83,15 +83,14 @@ function resolveRepeats(allEntries: Entry[]): Entry[] {
 
 /** Whether hardly any other of `prices` is within a factor of 3 of `price`. */
 function isIsolatedPrice(price: number, prices: number[]): boolean {
-  const similarCount =
-    prices.filter(
-      other =>
-        Math.max(other / price, price / other) <= MAX_SIMILAR_PRICE_RATIO,
-    ).length - 1;
-  return (
-    prices.length >= MIN_PRICES_FOR_OUTLIERS &&
-    similarCount < Math.min(3, 0.1 * prices.length)
-  );
+  const minSimilarCount = Math.min(3, 0.1 * prices.length);
+  // Starts at -1, since `prices` includes `price`.
+  let similarCount = -1;
+  for (const other of prices) {
+    if (Math.max(other / price, price / other) <= MAX_SIMILAR_PRICE_RATIO) similarCount++;
+    if (similarCount >= minSimilarCount) return false;
+  }
+  return prices.length >= MIN_PRICES_FOR_OUTLIERS;
 }
 
 /** Converts the items of one restaurant's menu, from any readers, to one line per dish and price. */

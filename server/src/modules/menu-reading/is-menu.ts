@@ -13,14 +13,13 @@ export function isMenu(
   { countryCode }: MenuLocale,
 ): boolean {
   const isLong = items.length >= MIN_LONG_MENU_ITEMS;
-  const foodCount = items.filter(
-    ({ name, section }) =>
-      mentionsFood(`${name} ${section ?? ''}`, countryCode) ||
-      (isLong && /^[^\p{Script=Latin}]+$/u.test(name)),
-  ).length;
+  const isFood = (text: string | null) =>
+    text !== null && (mentionsFood(text, countryCode) || (isLong && /^[^\p{Script=Latin}]+$/u.test(text)));
+  const foodCount = items.filter(({ name, section }) => isFood(name) || isFood(section)).length;
   const minShare = isLong ? MIN_LONG_MENU_FOOD_SHARE : MIN_FOOD_SHARE;
   return (
     items.length >= MIN_MENU_ITEMS &&
+(isLong || items.some(item => isFood(item.name))) &&
     foodCount >= Math.max(2, minShare * items.length)
   );
 }

@@ -21,9 +21,9 @@ const MAX_LINKS_PER_PAGE = 500;
 const MENU_WORD_PATTERN =
   /menu|karte|speisen|\b(carta|carte|cardapio|ementa|kaart|meny|listino|food|eat|dishes|prices|preise)\b/;
 const MEAL_WORD_PATTERN =
-  /\b(breakfast|brunch|lunch|dinner|supper|drinks?|wines?|desserts?|kids|catering|specials|happy hour|take ?(out|away)|to go|dining|essen|mittag\w*|getranke|comida|platos|cena|pranzo|almuerzo|jantar)\b/;
+  /\b(breakfast|brunch|lunch|dinner|supper|drinks?|wines?|desserts?|kids|catering|specials|happy hour|take ?(out|away)|to go|dining|cuisine|favou?rites|essen|mittag\w*|getranke|comida|platos|cena|pranzo|almuerzo|jantar)\b/;
 const OTHER_PAGE_PATTERN =
-  /\b(blog|news|press|recipes?|gallery|careers?|jobs?|employment|application|privacy|terms|cookies?|impressum|datenschutz|legal|allergens?|nutrition\w*|cart|checkout|login|account|gift|feed|tag|author|wp json)\b/;
+  /\b(about|contact|reservations?|blog|news|press|recipes?|gallery|careers?|jobs?|employment|application|privacy|terms|cookies?|impressum|datenschutz|legal|allergens?|nutrition\w*|cart|checkout|login|account|gift|feed|tag|author|wp json)\b/;
 const DECORATION_PATTERN =
   /logo|icon|banner|button|header|footer|background|sprite|avatar|\bbg\b/;
 
@@ -50,10 +50,8 @@ function getPriority(link: PageLink, url: URL, countryCode: string): number {
   const path = querystring.unescape(url.pathname).replace(/\.\w{2,5}$/, '');
   const fileName = path.split('/').findLast(Boolean) ?? '';
   const words = normalizeSearchText(`${link.text} ${path}`);
-  if (
-    OTHER_PAGE_PATTERN.test(words) &&
-    !MENU_WORD_PATTERN.test(normalizeSearchText(link.text))
-  )
+  const isNamedMenu = MENU_WORD_PATTERN.test(normalizeSearchText(`${link.text} ${fileName}`));
+if (OTHER_PAGE_PATTERN.test(words) && !isNamedMenu)
     return 0;
   if (MENU_WORD_PATTERN.test(words)) return 3;
   if (MEAL_WORD_PATTERN.test(words) || isSectionName(link.text)) return 2;

@@ -68,7 +68,7 @@ function listCandidates(tokens: Token[], groups: PriceGroup[]): Candidate[][] {
         token,
         index,
         score: scoreName(token),
-        isFirstInOwnNode: index === firstInNode?.index,
+        isFirstInOwnNode: index === firstInNode?.index && index < group.start,
         pattern: `${token.cell.style} ${index < group.start} ${isOnPriceLine}`,
         positionScore:
           (index >= node.start ? OWN_NODE_SCORE : 0) +

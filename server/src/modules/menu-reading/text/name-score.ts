@@ -79,7 +79,7 @@ const ROLE_SCORES = {
   name: 0.5,
   section: -0.5,
   description: -0.5,
-  price: -0.8,
+  price: -0.5,
 };
 const EMPHASIS_SCORES = { heading: 0.6, bold: 0.5 };
 

@@ -67,13 +67,12 @@ export function mergeVariants(
       ? index
       : [],
   );
-  const replacements = new Map<NamedGroup, NamedGroup[]>();
+  const groupsByName = new Map(groups.map(group => [group.name, group]));
+const replacements = new Map<NamedGroup, NamedGroup[]>();
   titleIndexes.forEach((nameIndex, position) => {
     const name = tokens[nameIndex];
     const end = findCardEnd(tokens, titleIndexes, position);
-    const members = groups.filter(
-      group => group.nameIndex >= nameIndex && group.nameIndex <= end,
-    );
+    const members = tokens.slice(nameIndex, end + 1).flatMap(token => groupsByName.get(token) ?? []);
     const [first] = members;
     const isCard =
       members.some(group => group.name !== name) &&

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { MAX_DISHES_PER_RESTAURANT } from '../../../domain/limits.js';
 import { MenuDraft } from '../../../models/menu-draft.js';
 import { TeamAction } from '../../../models/team-action.js';
 import { useConsoleApp } from '../../../test/console-app.js';
@@ -124,20 +125,22 @@ test.each([
   }).expect(status);
 });
 
-test('a menu of 600 lines is published', async () => {
-  const names = Array.from({ length: 600 }, (_, index) => `Pizza no${index}`);
-  const { submit, listPrices } = await createFixture(
-    ...names.map(name => `${name} $9.00`),
-  );
+const LONG_MENU_NAMES = Array.from({ length: MAX_DISHES_PER_RESTAURANT }, (_, index) => `Pizza no${index}`);
+const LONG_MENU_LINES = LONG_MENU_NAMES.map(name => `${name} $9.00`);
 
-  await submit(
-    Object.assign(
-      {},
-      ...names.map((name, index) => createLineFields(index, name, '9.00')),
-    ),
-  );
+test('a menu as long as the dish limit is published', async () => {
+  const { submit, listPrices } = await createFixture(...LONG_MENU_LINES);
 
-  expect(await listPrices()).toHaveLength(600);
+  await submit(Object.assign({}, ...LONG_MENU_NAMES.map((name, index) => createLineFields(index, name, '9.00'))));
+
+  expect(await listPrices()).toHaveLength(MAX_DISHES_PER_RESTAURANT);
+});
+
+test('a draft that would exceed the dish limit renders the limit', async () => {
+  const { browser, path, restaurant } = await createFixture(...LONG_MENU_LINES);
+  await createPrice(restaurant);
+
+  expect((await browser.get(path).expect(200)).text).toContain('Untick some lines');
 });
 
 test('a site’s text is rendered as text', async () => {

@@ -1,6 +1,7 @@
 import express from 'express';
 import { Op } from 'sequelize';
 import { z } from 'zod';
+import { MAX_DISHES_PER_RESTAURANT } from '../../../domain/limits.js';
 import { ApiError, createNotFoundError } from '../../../http/api-error.js';
 import { parseInput } from '../../../http/validation.js';
 import { MenuDraftImage } from '../../../models/menu-draft-image.js';
@@ -84,15 +85,19 @@ async function loadCard(
   city: CityResponse,
   decision: DraftDecision,
 ) {
-  const meal = await previewCheapestMeal(draft.id, decision);
-  return (
-    meal && {
+  try {
+    const meal = await previewCheapestMeal(draft.id, decision);
+    if (!meal) return { problem: 'Only meals rank in Cheap eats. Tick Meal on a ticked line.' };
+    return {
       meal,
       restaurantName: draft.restaurant?.name,
       illustration: getIllustrationKind(meal, city.countryCode) ?? 'plate',
       day: formatDay(meal.observedAt, city),
-    }
-  );
+    };
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'dish_limit_reached')) throw error;
+    return { problem: `A restaurant holds up to ${MAX_DISHES_PER_RESTAURANT} dishes. Untick some lines.` };
+  }
 }
 
 const reviewPage = definePage(
