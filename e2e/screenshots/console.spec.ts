@@ -1,13 +1,11 @@
-import path from 'node:path';
-import { expect, test } from '../fixtures';
+import { test } from '../fixtures';
 import {
   openSection,
   searchFor,
   signInToConsole,
   submitForm,
+  takeConsoleScreenshot,
 } from '../support/console';
-
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots/console');
 
 test('every page of the console, wide and narrow', async ({
   page,
@@ -15,23 +13,8 @@ test('every page of the console, wide and narrow', async ({
   api,
   database,
 }) => {
-  async function takeScreenshot(name: string) {
-    for (const [suffix, width] of [
-      ['.small', 320],
-      ['', 1280],
-    ] as const) {
-      await page.setViewportSize({ width, height: 800 });
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${name}${suffix}.png`),
-        scale: 'css',
-      });
-      const scrollWidth = await page.evaluate(
-        () => document.documentElement.scrollWidth,
-      );
-      expect.soft(scrollWidth, `the width of ${name}`).toBe(width);
-    }
-    await app.expectAccessible(name);
-  }
+  const takeScreenshot = (name: string) =>
+    takeConsoleScreenshot({ page, app }, name);
   const followLink = (name: string) =>
     page.getByRole('main').getByRole('link', { name }).first().click();
   const pressButton = (name: string) =>

@@ -87,7 +87,8 @@ function isIsolatedPrice(price: number, prices: number[]): boolean {
   // Starts at -1, since `prices` includes `price`.
   let similarCount = -1;
   for (const other of prices) {
-    if (Math.max(other / price, price / other) <= MAX_SIMILAR_PRICE_RATIO) similarCount++;
+    if (Math.max(other / price, price / other) <= MAX_SIMILAR_PRICE_RATIO)
+      similarCount++;
     if (similarCount >= minSimilarCount) return false;
   }
   return prices.length >= MIN_PRICES_FOR_OUTLIERS;

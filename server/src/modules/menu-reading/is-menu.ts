@@ -14,12 +14,16 @@ export function isMenu(
 ): boolean {
   const isLong = items.length >= MIN_LONG_MENU_ITEMS;
   const isFood = (text: string | null) =>
-    text !== null && (mentionsFood(text, countryCode) || (isLong && /^[^\p{Script=Latin}]+$/u.test(text)));
-  const foodCount = items.filter(({ name, section }) => isFood(name) || isFood(section)).length;
+    text !== null &&
+    (mentionsFood(text, countryCode) ||
+      (isLong && /^[^\p{Script=Latin}]+$/u.test(text)));
+  const foodCount = items.filter(
+    ({ name, section }) => isFood(name) || isFood(section),
+  ).length;
   const minShare = isLong ? MIN_LONG_MENU_FOOD_SHARE : MIN_FOOD_SHARE;
   return (
     items.length >= MIN_MENU_ITEMS &&
-(isLong || items.some(item => isFood(item.name))) &&
+    (isLong || items.some(item => isFood(item.name))) &&
     foodCount >= Math.max(2, minShare * items.length)
   );
 }

@@ -50,9 +50,10 @@ function getPriority(link: PageLink, url: URL, countryCode: string): number {
   const path = querystring.unescape(url.pathname).replace(/\.\w{2,5}$/, '');
   const fileName = path.split('/').findLast(Boolean) ?? '';
   const words = normalizeSearchText(`${link.text} ${path}`);
-  const isNamedMenu = MENU_WORD_PATTERN.test(normalizeSearchText(`${link.text} ${fileName}`));
-if (OTHER_PAGE_PATTERN.test(words) && !isNamedMenu)
-    return 0;
+  const isNamedMenu = MENU_WORD_PATTERN.test(
+    normalizeSearchText(`${link.text} ${fileName}`),
+  );
+  if (OTHER_PAGE_PATTERN.test(words) && !isNamedMenu) return 0;
   if (MENU_WORD_PATTERN.test(words)) return 3;
   if (MEAL_WORD_PATTERN.test(words) || isSectionName(link.text)) return 2;
   const namesFood = [link.text, fileName].some(

@@ -1,7 +1,10 @@
 import { isTag, type AnyNode, type Element } from 'domhandler';
 import type { CellRole, TextCell } from '../text/text-cell.js';
 
-export type Format = Pick<TextCell, 'style' | 'emphasis' | 'role' | 'columnHeading'>;
+export type Format = Pick<
+  TextCell,
+  'style' | 'emphasis' | 'role' | 'columnHeading'
+>;
 
 export const INLINE_TAGS = new Set(
   'a abbr b big cite code data em font i ins label mark small span strong sub sup time u wbr bdi img'.split(
@@ -16,7 +19,10 @@ const ROLE_PATTERNS: [CellRole, RegExp][] = [
   ],
   ['section', /(?:section|category|group|cat)\W?(?:title|name|head)/],
   ['name', /(?:name|title|nombre|nome|titel|titulo)\b/],
-  ['price', /(?:price|cost|amount|preis|precio|prix|prezzo|preco)s?(?![\w-]*(?:list|item|row|table))\b/],
+  [
+    'price',
+    /(?:price|cost|amount|preis|precio|prix|prezzo|preco)s?(?![\w-]*(?:list|item|row|table))\b/,
+  ],
 ];
 const BOLD_PATTERN = /font-weight: ?(?:bold|[6-9]00)|\b(?:semi)?bold\b/;
 const MAX_STYLE_ANCESTORS = 3;
@@ -47,7 +53,9 @@ export function getFormat(element: Element, parent: Format): Format {
     color,
     size,
     isCell ? listTableCells(element.parent).indexOf(element) : '',
-  ].join('.').replaceAll(' ', '');
+  ]
+    .join('.')
+    .replaceAll(' ', '');
   const isSmallPrint = element.name === 'small';
   const role = isSmallPrint
     ? 'description'
@@ -58,7 +66,9 @@ export function getFormat(element: Element, parent: Format): Format {
     : (parent.emphasis ?? (isBold ? 'bold' : null));
   // A class describes the element's own text, not the blocks of a container.
   const inheritsRole =
-    parent.role !== null && (isInline || element.parent?.children.every(node => node === element || !isTag(node)));
+    parent.role !== null &&
+    (isInline ||
+      element.parent?.children.every(node => node === element || !isTag(node)));
   return {
     style: [
       ...parent.style.split(' ').slice(1 - MAX_STYLE_ANCESTORS),
@@ -73,4 +83,3 @@ export function getFormat(element: Element, parent: Format): Format {
 export function listTableCells(row: AnyNode | null): Element[] {
   return row && isTag(row) ? row.children.filter(isTag) : [];
 }
-

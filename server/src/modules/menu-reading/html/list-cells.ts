@@ -1,6 +1,11 @@
 import { isTag, isText, type AnyNode, type Element } from 'domhandler';
 import type { TextCell } from '../text/text-cell.js';
-import { getFormat, INLINE_TAGS, listTableCells, type Format } from './cell-format.js';
+import {
+  getFormat,
+  INLINE_TAGS,
+  listTableCells,
+  type Format,
+} from './cell-format.js';
 
 const SKIPPED_TAGS = new Set(
   'head script style noscript template svg iframe select textarea del s strike'.split(

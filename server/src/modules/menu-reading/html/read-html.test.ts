@@ -86,8 +86,11 @@ describe.each([
     '<p class="a">$PRICE</p><h6>NAME</h6><p>TEXT</p>',
   ],
   ['preformatted text', '<pre>NAME   PRICE\nTEXT</pre>'],
-  ['price-list classes', '<li class="price-item"><span>NAME</span> <span>PRICE</span></li>'],
-['calories', '<div><h3>NAME</h3><p>NUMBER0 kcal</p><p>PRICE</p></div>'],
+  [
+    'price-list classes',
+    '<li class="price-item"><span>NAME</span> <span>PRICE</span></li>',
+  ],
+  ['calories', '<div><h3>NAME</h3><p>NUMBER0 kcal</p><p>PRICE</p></div>'],
 ])('a menu of %s', (_layout, template) => {
   const html = `<h2>Middle Eastern</h2>${renderDishes(template)}`;
 

@@ -68,11 +68,13 @@ export function mergeVariants(
       : [],
   );
   const groupsByName = new Map(groups.map(group => [group.name, group]));
-const replacements = new Map<NamedGroup, NamedGroup[]>();
+  const replacements = new Map<NamedGroup, NamedGroup[]>();
   titleIndexes.forEach((nameIndex, position) => {
     const name = tokens[nameIndex];
     const end = findCardEnd(tokens, titleIndexes, position);
-    const members = tokens.slice(nameIndex, end + 1).flatMap(token => groupsByName.get(token) ?? []);
+    const members = tokens
+      .slice(nameIndex, end + 1)
+      .flatMap(token => groupsByName.get(token) ?? []);
     const [first] = members;
     const isCard =
       members.some(group => group.name !== name) &&

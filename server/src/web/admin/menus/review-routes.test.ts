@@ -125,13 +125,23 @@ test.each([
   }).expect(status);
 });
 
-const LONG_MENU_NAMES = Array.from({ length: MAX_DISHES_PER_RESTAURANT }, (_, index) => `Pizza no${index}`);
+const LONG_MENU_NAMES = Array.from(
+  { length: MAX_DISHES_PER_RESTAURANT },
+  (_, index) => `Pizza no${index}`,
+);
 const LONG_MENU_LINES = LONG_MENU_NAMES.map(name => `${name} $9.00`);
 
 test('a menu as long as the dish limit is published', async () => {
   const { submit, listPrices } = await createFixture(...LONG_MENU_LINES);
 
-  await submit(Object.assign({}, ...LONG_MENU_NAMES.map((name, index) => createLineFields(index, name, '9.00'))));
+  await submit(
+    Object.assign(
+      {},
+      ...LONG_MENU_NAMES.map((name, index) =>
+        createLineFields(index, name, '9.00'),
+      ),
+    ),
+  );
 
   expect(await listPrices()).toHaveLength(MAX_DISHES_PER_RESTAURANT);
 });
@@ -140,7 +150,9 @@ test('a draft that would exceed the dish limit renders the limit', async () => {
   const { browser, path, restaurant } = await createFixture(...LONG_MENU_LINES);
   await createPrice(restaurant);
 
-  expect((await browser.get(path).expect(200)).text).toContain('Untick some lines');
+  expect((await browser.get(path).expect(200)).text).toContain(
+    'Untick some lines',
+  );
 });
 
 test('a site’s text is rendered as text', async () => {

@@ -87,7 +87,10 @@ async function loadCard(
 ) {
   try {
     const meal = await previewCheapestMeal(draft.id, decision);
-    if (!meal) return { problem: 'Only meals rank in Cheap eats. Tick Meal on a ticked line.' };
+    if (!meal)
+      return {
+        problem: 'Only meals rank in Cheap eats. Tick Meal on a ticked line.',
+      };
     return {
       meal,
       restaurantName: draft.restaurant?.name,
@@ -95,8 +98,11 @@ async function loadCard(
       day: formatDay(meal.observedAt, city),
     };
   } catch (error) {
-    if (!(error instanceof ApiError && error.code === 'dish_limit_reached')) throw error;
-    return { problem: `A restaurant holds up to ${MAX_DISHES_PER_RESTAURANT} dishes. Untick some lines.` };
+    if (!(error instanceof ApiError && error.code === 'dish_limit_reached'))
+      throw error;
+    return {
+      problem: `A restaurant holds up to ${MAX_DISHES_PER_RESTAURANT} dishes. Untick some lines.`,
+    };
   }
 }
 
