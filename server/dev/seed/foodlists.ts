@@ -1,4 +1,5 @@
 import { runInTransaction } from '../../src/database/connection.js';
+import { Meal } from '../../src/models/meal.js';
 import { Restaurant } from '../../src/models/restaurant.js';
 import { Vote } from '../../src/models/vote.js';
 import {
@@ -53,6 +54,10 @@ async function seedFoodlist(
         fromThread,
         official: !fromThread,
         ownerId: null,
+        ...(fromThread && {
+          threadUrl: 'https://forum.example/threads/cheap-eats',
+          threadPostedOn: getDateDaysAgo(40).toISOString().slice(0, 10),
+        }),
       },
       transaction,
     ),
@@ -64,11 +69,14 @@ async function seedFoodlist(
         `Demo list "${title}" names the unknown restaurant "${name}"`,
       ),
     });
+    const meal = await Meal.findOne({
+      where: { restaurantId: restaurant.id, dishName: dishName ?? '' },
+    });
     await runInTransaction(transaction =>
       addListItem(
         list.id,
         restaurant.id,
-        { dishName, threadPrice },
+        threadPrice ? { dishName, threadPrice } : { mealId: meal?.id },
         transaction,
       ),
     );

@@ -147,6 +147,16 @@ tbody tr > * {
   color: #fff;
   font-weight: 700;
 }
+.stack.list-item {
+  row-gap: 8px;
+}
+.post .source-text {
+  display: grid;
+  gap: 6px;
+  margin: 0;
+  font-size: 14px;
+  overflow-wrap: anywhere;
+}
 .hours {
   display: grid;
   grid-template-columns: 44px 1fr;

@@ -1,7 +1,6 @@
 import type { Transaction } from 'sequelize';
 import { normalizeDishName } from '../domain/dish-name.js';
 import { groupBy } from '../group-by.js';
-import { ListItem } from '../models/list-item.js';
 import { MealCorrection } from '../models/meal-correction.js';
 import { Meal } from '../models/meal.js';
 import { mergeMeal } from '../modules/prices/merge-meals.js';
@@ -10,30 +9,6 @@ import { refreshMenusInBatches } from '../modules/prices/refresh-in-batches.js';
 import { refreshMenus } from '../modules/prices/save-menus.js';
 import { recountListVotes } from '../modules/foodlists/vote-queries.js';
 import { Restaurant } from '../models/restaurant.js';
-
-/** An entry follows the meal that it named, which a spelling with "&" can now tell apart from one without. */
-async function updateListItemKeys(
-  restaurantIds: string[],
-  meals: Meal[],
-  transaction: Transaction,
-): Promise<void> {
-  const items = await ListItem.findAll({
-    where: { restaurantId: restaurantIds },
-    transaction,
-  });
-  for (const item of items) {
-    const meal = meals.find(
-      ({ restaurantId, searchText }) =>
-        restaurantId === item.restaurantId &&
-        searchText === item.dishSearchText,
-    );
-    const dishName = meal?.dishName ?? item.dishName;
-    await item.update(
-      { dishSearchText: dishName && normalizeDishName(dishName) },
-      { transaction },
-    );
-  }
-}
 
 /** Merges the meals that are now one dish, and returns the survivors. One that the team edited keeps its name. */
 async function mergeNamesakes(
@@ -84,7 +59,6 @@ async function migrateRestaurants(
     order: ['observedAt', 'id'],
     transaction,
   });
-  await updateListItemKeys(restaurantIds, meals, transaction);
   const survivors = await mergeNamesakes(meals, transaction);
   await updateMealKeys(survivors, transaction);
   await refreshMenus(

@@ -12,6 +12,12 @@ import { City } from './city.js';
 import { defineIdColumn, defineSearchableColumn } from './columns.js';
 import type { ListItem } from './list-item.js';
 
+/** A sentence of a pasted post. It is `unmatched` if it seems to be an entry but names no single restaurant. */
+export interface ThreadLine {
+  text: string;
+  status: 'used' | 'unmatched' | 'ignored';
+}
+
 export class Foodlist extends Model<
   InferAttributes<Foodlist>,
   InferCreationAttributes<Foodlist>
@@ -23,6 +29,10 @@ export class Foodlist extends Model<
   declare ownerId: string | null;
   declare official: CreationOptional<boolean>;
   declare fromThread: CreationOptional<boolean>;
+  declare threadUrl: string | null;
+  declare threadPostedOn: string | null;
+  /** Kept for the reviewer until the list is published. */
+  declare threadLines: ThreadLine[] | null;
   declare followerCount: CreationOptional<number>;
   declare publishedAt: Date | null;
   declare updatedAt: Date;
@@ -41,6 +51,9 @@ Foodlist.init(
     ownerId: DataTypes.UUID,
     official: DataTypes.BOOLEAN,
     fromThread: DataTypes.BOOLEAN,
+    threadUrl: DataTypes.TEXT,
+    threadPostedOn: DataTypes.DATEONLY,
+    threadLines: DataTypes.JSONB,
     followerCount: DataTypes.INTEGER,
     publishedAt: DataTypes.DATE,
     updatedAt: DataTypes.DATE,

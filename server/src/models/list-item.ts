@@ -7,6 +7,7 @@ import {
 } from 'sequelize';
 import { sequelize } from '../database/connection.js';
 import { Foodlist } from './foodlist.js';
+import { Restaurant } from './restaurant.js';
 
 export class ListItem extends Model<
   InferAttributes<ListItem>,
@@ -15,8 +16,10 @@ export class ListItem extends Model<
   declare listId: string;
   declare restaurantId: string;
   declare position: number;
+  /** The meal to show in place of the cheapest. */
+  declare mealId: string | null;
+  /** The dish that the thread priced. */
   declare dishName: string | null;
-  declare dishSearchText: string | null;
   declare threadPrice: string | null;
   declare upvoteCount: CreationOptional<number>;
   declare downvoteCount: CreationOptional<number>;
@@ -30,7 +33,7 @@ ListItem.init(
     restaurantId: { type: DataTypes.UUID, primaryKey: true },
     position: DataTypes.INTEGER,
     dishName: DataTypes.TEXT,
-    dishSearchText: DataTypes.TEXT,
+    mealId: DataTypes.UUID,
     threadPrice: DataTypes.DECIMAL,
     upvoteCount: DataTypes.INTEGER,
     downvoteCount: DataTypes.INTEGER,
@@ -41,5 +44,9 @@ ListItem.init(
 );
 
 Foodlist.hasMany(ListItem, { as: 'items', foreignKey: 'listId' });
+ListItem.belongsTo(Restaurant, {
+  as: 'restaurant',
+  foreignKey: 'restaurantId',
+});
 
 ListItem.addScope('notRemoved', { where: { removedAt: null } });

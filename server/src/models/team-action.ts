@@ -14,12 +14,12 @@ import { User } from './user.js';
 export type TeamActionType =
   | `role_${'granted' | 'revoked'}`
   | `member_${'banned' | 'unbanned' | 'renamed' | 'deleted'}`
-  | `photo_${'approved' | 'rejected'}`
-  | `restaurant_${'approved' | 'edited' | 'removed' | 'merged' | 'moved'}`
+  | `photo_${'added' | 'approved' | 'rejected'}`
+  | `restaurant_${'added' | 'approved' | 'edited' | 'removed' | 'merged' | 'moved'}`
   | `price_${'verified' | 'recorded' | 'deleted'}`
   | `meal_${'corrected' | 'hidden' | 'deleted'}`
   | `correction_${'applied' | 'dismissed'}`
-  | `list_${'created' | 'edited' | 'published' | 'unpublished'}`
+  | `list_${'created' | 'edited' | 'published' | 'unpublished' | 'deleted'}`
   | `list_item_${'added' | 'edited' | 'moved' | 'deleted' | 'restored'}`
   | `menu_${'published' | 'discarded' | 'withdrawn'}`
   | 'websites_queued'

@@ -42,6 +42,7 @@ export function createFoodlist(overrides: Partial<Foodlist> = {}): Foodlist {
     followerCount: 3,
     isFollowing: false,
     updatedAt: '2027-01-04T12:00:00.000Z',
+    threadPost: null,
     items,
     ...overrides,
   };

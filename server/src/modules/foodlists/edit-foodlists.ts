@@ -1,25 +1,24 @@
-import { Op, type Transaction } from 'sequelize';
-import { z } from 'zod';
+import { Op, type InferAttributes, type Transaction } from 'sequelize';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import {
   ApiError,
   createFieldError,
   createNotFoundError,
 } from '../../http/api-error.js';
+import { Follow } from '../../models/follow.js';
 import { Foodlist } from '../../models/foodlist.js';
 import { ListItem } from '../../models/list-item.js';
+import { Vote } from '../../models/vote.js';
 import { getCity } from '../cities/get-city.js';
-import { defineNameSchema } from '../text/schemas.js';
+import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
 import { publishListChange } from './list-changes.js';
 import { hasVisibleItems } from './queries.js';
 
-export const foodlistFieldsSchema = z.object({
-  title: defineNameSchema(80),
-  official: z.boolean(),
-  fromThread: z.boolean(),
-});
-
-type FoodlistFields = z.output<typeof foodlistFieldsSchema>;
+export type FoodlistFields = Pick<
+  InferAttributes<Foodlist>,
+  'title' | 'official' | 'fromThread'
+> &
+  Partial<Pick<Foodlist, 'threadUrl' | 'threadPostedOn' | 'threadLines'>>;
 
 /** Serializes the team's edits of a list, without the row lock that would block its voters. */
 export async function lockFoodlist(
@@ -80,7 +79,7 @@ export async function publishFoodlist(
     );
   }
   await list.update(
-    { publishedAt: list.publishedAt ?? new Date() },
+    { publishedAt: list.publishedAt ?? new Date(), threadLines: null },
     { transaction },
   );
   await publishListChange(
@@ -103,4 +102,35 @@ export async function unpublishFoodlist(
     transaction,
   );
   await list.update({ publishedAt: null }, { transaction });
+}
+
+/** Deletes an unpublished list with its votes and followers, and returns it. */
+export async function deleteFoodlist(
+  listId: string,
+  transaction: Transaction,
+): Promise<Foodlist> {
+  const list = await lockFoodlist(listId, transaction);
+  if (list.publishedAt) {
+    throw new ApiError(
+      409,
+      'foodlist_published',
+      `Foodlist "${listId}" must be unpublished before it is deleted`,
+    );
+  }
+  const votes = await Vote.findAll({
+    attributes: ['restaurantId'],
+    where: { listId },
+    group: 'restaurantId',
+    transaction,
+  });
+  await changeRestaurants(
+    votes.map(vote => vote.restaurantId),
+    transaction,
+    () => list.destroy({ transaction }),
+  );
+  await Follow.destroy({
+    where: { targetType: 'list', targetId: listId },
+    transaction,
+  });
+  return list;
 }

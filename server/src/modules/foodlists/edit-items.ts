@@ -1,7 +1,4 @@
 import type { Transaction } from 'sequelize';
-import { z } from 'zod';
-import type { PriceRules } from '../../domain/parse-price.js';
-import { normalizeDishName } from '../../domain/dish-name.js';
 import {
   ApiError,
   createFieldError,
@@ -9,23 +6,28 @@ import {
 } from '../../http/api-error.js';
 import type { Foodlist } from '../../models/foodlist.js';
 import { ListItem } from '../../models/list-item.js';
+import { Meal } from '../../models/meal.js';
+import { Vote } from '../../models/vote.js';
 import { parsePriceField } from '../prices/parse-price.js';
 import { changeRestaurant } from '../restaurant-changes/change-restaurants.js';
-import { defineNameSchema } from '../text/schemas.js';
+import type { LockedRestaurant } from '../restaurant-changes/queries.js';
 import { lockFoodlist } from './edit-foodlists.js';
 import { publishListChange } from './list-changes.js';
 import { recountListVotes } from './vote-queries.js';
 
 export const MAX_LIST_ITEM_COUNT = 50;
 
-export const listItemFieldsSchema = z.object({
-  /** The dish that the thread priced, or the restaurant's meal to show in place of its cheapest. */
-  dishName: defineNameSchema(80).nullable(),
-  /** As typed. Only for a list from a thread. */
-  threadPrice: z.string().max(40).nullable(),
-});
+/** An absent field is null. `threadPrice` is as typed, and only for a list from a thread. */
+type ListItemFields = Partial<
+  Pick<ListItem, 'mealId' | 'dishName' | 'threadPrice'>
+>;
 
-type ListItemFields = z.output<typeof listItemFieldsSchema>;
+/** Whether the team can choose `meal` for an item. `buildItemMealId` applies the same rule when a list is read. */
+export function canStandOnList({ isHidden, exclusionReason }: Meal): boolean {
+  return (
+    !isHidden && (exclusionReason === null || exclusionReason === 'not_a_meal')
+  );
+}
 
 export function listItemsInOrder(
   listId: string,
@@ -54,11 +56,32 @@ async function getItem(
   return item;
 }
 
-function convertItemFields(
-  { dishName, threadPrice }: ListItemFields,
+async function convertItemFields(
+  { mealId = null, dishName = null, threadPrice = null }: ListItemFields,
   list: Foodlist,
-  rules: PriceRules,
+  { id: restaurantId, city }: LockedRestaurant,
+  transaction: Transaction,
 ) {
+  if (mealId !== null) {
+    const meal = await Meal.findOne({
+      where: { id: mealId, restaurantId },
+      transaction,
+    });
+    if (!meal || !canStandOnList(meal)) {
+      throw createFieldError(
+        'meal_not_listable',
+        'mealId',
+        `"${mealId}" is not a meal of restaurant "${restaurantId}" that a list can show`,
+      );
+    }
+  }
+  if (dishName !== null && threadPrice === null) {
+    throw createFieldError(
+      'invalid_input',
+      'threadPrice',
+      'must be filled in for a dish from the thread',
+    );
+  }
   if (threadPrice !== null && !list.fromThread) {
     throw createFieldError(
       'invalid_input',
@@ -68,11 +91,11 @@ function convertItemFields(
   }
   return {
     dishName,
-    dishSearchText: dishName && normalizeDishName(dishName),
+    mealId,
     threadPrice:
       threadPrice === null
         ? null
-        : parsePriceField('threadPrice', threadPrice, rules),
+        : parsePriceField('threadPrice', threadPrice, city),
   };
 }
 
@@ -84,46 +107,49 @@ export async function addListItem(
   transaction: Transaction,
 ): Promise<void> {
   const list = await lockFoodlist(listId, transaction);
-  await changeRestaurant(
-    restaurantId,
-    transaction,
-    async ({ status, city }) => {
-      const items = await listItemsInOrder(listId, transaction);
-      if (status !== 'active' || city.id !== list.cityId) {
-        throw createFieldError(
-          'restaurant_not_listable',
-          'restaurantId',
-          `"${restaurantId}" is not an active restaurant of city "${list.cityId}"`,
-        );
-      }
-      if (items.some(item => item.restaurantId === restaurantId)) {
-        throw createFieldError(
-          'duplicate_list_item',
-          'restaurantId',
-          `"${restaurantId}" is already on the list`,
-        );
-      }
-      if (items.length >= MAX_LIST_ITEM_COUNT) {
-        throw new ApiError(
-          422,
-          'foodlist_full',
-          `Foodlist "${listId}" already has ${MAX_LIST_ITEM_COUNT} restaurants`,
-        );
-      }
-      const position = (items.at(-1)?.position ?? 0) + 1;
-      await ListItem.create(
-        {
-          listId,
-          restaurantId,
-          position,
-          ...convertItemFields(fields, list, city),
-        },
-        { transaction },
+  await changeRestaurant(restaurantId, transaction, async restaurant => {
+    const { status, city } = restaurant;
+    const items = await listItemsInOrder(listId, transaction);
+    if (status !== 'active' || city.id !== list.cityId) {
+      throw createFieldError(
+        'restaurant_not_listable',
+        'restaurantId',
+        `"${restaurantId}" is not an active restaurant of city "${list.cityId}"`,
       );
-      // The restaurant keeps its votes if it was on this list before.
-      await recountListVotes([restaurantId], transaction);
-    },
-  );
+    }
+    if (items.some(item => item.restaurantId === restaurantId)) {
+      throw createFieldError(
+        'duplicate_list_item',
+        'restaurantId',
+        `"${restaurantId}" is already on the list`,
+      );
+    }
+    if (items.length >= MAX_LIST_ITEM_COUNT) {
+      throw new ApiError(
+        422,
+        'foodlist_full',
+        `Foodlist "${listId}" already has ${MAX_LIST_ITEM_COUNT} restaurants`,
+      );
+    }
+    const earlierDownvote = await Vote.findOne({
+      where: { listId, restaurantId, value: -1 },
+      transaction,
+    });
+    const position = (items.at(-1)?.position ?? 0) + 1;
+    await ListItem.create(
+      {
+        listId,
+        restaurantId,
+        position,
+        // As with `restoreListItem`, the down-votes from an earlier time on the list cannot remove it again.
+        restoredAt: earlierDownvote && new Date(),
+        ...(await convertItemFields(fields, list, restaurant, transaction)),
+      },
+      { transaction },
+    );
+    // The restaurant keeps its votes if it was on this list before.
+    await recountListVotes([restaurantId], transaction);
+  });
   await publishListChange(
     listId,
     { haveRestaurantsChanged: true },
@@ -138,9 +164,12 @@ export async function updateListItem(
   transaction: Transaction,
 ): Promise<void> {
   const list = await lockFoodlist(listId, transaction);
-  await changeRestaurant(restaurantId, transaction, async ({ city }) => {
+  await changeRestaurant(restaurantId, transaction, async restaurant => {
     const item = await getItem(listId, restaurantId, transaction);
-    await item.update(convertItemFields(fields, list, city), { transaction });
+    await item.update(
+      await convertItemFields(fields, list, restaurant, transaction),
+      { transaction },
+    );
   });
   await publishListChange(
     listId,

@@ -5,7 +5,8 @@ import { publishListChange } from './list-changes.js';
 import { copyVotes, recountListVotes } from './vote-queries.js';
 
 /**
- * Moves a duplicate restaurant's list items and votes to the surviving one. Call it inside `changeRestaurants` for both.
+ * Moves a duplicate restaurant's list items and votes to the surviving one. On a list that has both, the survivor's item
+ * takes the quote or the dish that it lacks. Call it inside `changeRestaurants` for both.
  */
 export async function moveListItemsAndVotes(
   duplicateId: string,
@@ -31,6 +32,19 @@ export async function moveListItemsAndVotes(
       transaction,
     },
   );
+  for (const survivorItem of survivorItems) {
+    const item = items.find(({ listId }) => listId === survivorItem.listId);
+    const { dishName, threadPrice } =
+      item?.threadPrice && !survivorItem.threadPrice ? item : survivorItem;
+    await survivorItem.update(
+      {
+        dishName,
+        threadPrice,
+        mealId: survivorItem.mealId ?? item?.mealId ?? null,
+      },
+      { transaction },
+    );
+  }
   await copyVotes(duplicateId, survivorId, transaction);
   await ListItem.destroy({ where: { restaurantId: duplicateId }, transaction });
   await Vote.destroy({ where: { restaurantId: duplicateId }, transaction });

@@ -37,8 +37,7 @@ export const VISIBLE_ITEMS = sql`list_items JOIN restaurants
  */
 export function buildItemMealId(viewer: Viewer | null): Sql {
   return sql`CASE WHEN list_items.thread_price IS NULL THEN COALESCE(
-    (SELECT id FROM meals WHERE restaurant_id = list_items.restaurant_id
-      AND search_text = list_items.dish_search_text AND ${buildMealVisibilityCondition(viewer)}
+    (SELECT id FROM meals WHERE id = list_items.meal_id AND ${buildMealVisibilityCondition(viewer)}
       AND (exclusion_reason IS NULL OR exclusion_reason = 'not_a_meal')),
     ${buildCheapestMealId(viewer)}
   ) END`;
@@ -81,7 +80,9 @@ export async function findListRow(
   viewer: Viewer | null,
 ): Promise<ListRow<FoodlistResponse> | undefined> {
   const [row] = await selectRows<ListRow<FoodlistResponse>>(sql`
-    SELECT ${buildListColumns(viewer)}, ${CITY_JSON} AS city
+    SELECT ${buildListColumns(viewer)}, ${CITY_JSON} AS city,
+      CASE WHEN thread_url IS NOT NULL OR thread_posted_on IS NOT NULL
+        THEN json_build_object('url', thread_url, 'postedOn', thread_posted_on) END AS "threadPost"
     FROM foodlists JOIN cities ON cities.id = foodlists.city_id
     WHERE foodlists.id = ${listId} AND published_at IS NOT NULL`);
   return row;

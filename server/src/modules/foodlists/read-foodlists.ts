@@ -86,6 +86,7 @@ export async function getFoodlist(
   return {
     ...presentSharedFields(list, publicUrl),
     city: list.city,
+    threadPost: list.threadPost,
     itemCount: itemRows.length,
     items: itemRows.map(row => presentItem(row, viewer)),
   };

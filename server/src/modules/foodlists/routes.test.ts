@@ -87,7 +87,10 @@ describe('GET /foodlists', () => {
 describe('GET /foodlists/{id}', () => {
   it("shows a restaurant's cheapest meal with its label", async () => {
     const { list, restaurant } = await createListedRestaurant();
-    await createPrice(restaurant, { dishName: 'Pozole', price: '9.00' });
+    const { meal } = await createPrice(restaurant, {
+      dishName: 'Pozole',
+      price: '9.00',
+    });
     await createPrice(restaurant, { dishName: 'Tacos', price: '4.50' });
 
     expect(await getFirstItem(list)).toMatchObject({
@@ -102,12 +105,12 @@ describe('GET /foodlists/{id}', () => {
 
   it('shows the dish that the team chose instead of the cheapest', async () => {
     const { list, restaurant } = await createListedRestaurant();
-    await createPrice(restaurant, { dishName: 'Pozole', price: '9.00' });
-    await createPrice(restaurant, { dishName: 'Tacos', price: '4.50' });
-    await updateListItem(list.id, restaurant.id, {
-      dishName: 'POZOLE',
-      threadPrice: null,
+    const { meal } = await createPrice(restaurant, {
+      dishName: 'Pozole',
+      price: '9.00',
     });
+    await createPrice(restaurant, { dishName: 'Tacos', price: '4.50' });
+    await updateListItem(list.id, restaurant.id, { mealId: meal.id });
 
     expect((await getFirstItem(list)).meal.dishName).toBe('Pozole');
   });
@@ -133,15 +136,12 @@ describe('GET /foodlists/{id}', () => {
     const [viewer, blocked] = await Promise.all([createUser(), createUser()]);
     await Block.create({ blockerId: viewer.id, blockedId: blocked.id });
     await createPrice(restaurant, { dishName: 'Pozole', price: '9.00' });
-    await createPrice(restaurant, {
+    const { meal } = await createPrice(restaurant, {
       dishName: 'Tacos',
       price: '4.50',
       userId: blocked.id,
     });
-    await updateListItem(list.id, restaurant.id, {
-      dishName: 'Tacos',
-      threadPrice: null,
-    });
+    await updateListItem(list.id, restaurant.id, { mealId: meal.id });
 
     expect((await getFirstItem(list, viewer)).meal.dishName).toBe('Pozole');
   });

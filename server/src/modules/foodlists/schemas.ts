@@ -56,6 +56,10 @@ export const foodlistSchema = z
   .object({
     ...sharedFields,
     city: citySchema,
+    threadPost: z
+      .object({ url: z.string().nullable(), postedOn: z.iso.date().nullable() })
+      .nullable()
+      .meta({ description: 'The post that a list from a thread quotes.' }),
     items: z.array(foodlistItemSchema),
   })
   .meta({ id: 'Foodlist' });

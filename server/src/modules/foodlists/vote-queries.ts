@@ -74,6 +74,7 @@ export async function copyVotes(
 export interface EditableItem extends Pick<
   ListItem,
   | 'restaurantId'
+  | 'mealId'
   | 'dishName'
   | 'threadPrice'
   | 'upvoteCount'
@@ -90,7 +91,7 @@ export interface EditableItem extends Pick<
 export function listEditableItems(listId: string): Promise<EditableItem[]> {
   return selectRows<EditableItem>(sql`
     SELECT restaurant_id AS "restaurantId", name AS "restaurantName", status AS "restaurantStatus", address,
-      dish_name AS "dishName", thread_price AS "threadPrice", upvote_count AS "upvoteCount",
+      meal_id AS "mealId", dish_name AS "dishName", thread_price AS "threadPrice", upvote_count AS "upvoteCount",
       downvote_count AS "downvoteCount", ${buildEligibleDownvoteCount(new Date())} AS "eligibleDownvoteCount",
       removed_at AS "removedAt"
     FROM list_items JOIN restaurants ON restaurants.id = restaurant_id

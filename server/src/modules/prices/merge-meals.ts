@@ -49,13 +49,14 @@ export async function mergeMeal(
   const options = { where: { mealId: duplicateId }, transaction };
   await MealCorrection.update({ mealId: targetId }, options);
   await Photo.update({ mealId: targetId }, options);
+  await ListItem.update({ mealId: targetId }, options);
   await moveOpenReports(duplicateId, targetId, transaction);
   await Meal.destroy({ where: { id: duplicateId }, transaction });
 }
 
 /** Renames a locked meal, and returns the id of the meal that now has the name: an existing one absorbs this one. */
 export async function renameMeal(
-  { id, restaurantId, searchText: oldSearchText }: Meal,
+  { id, restaurantId }: Meal,
   dishName: string,
   transaction: Transaction,
 ): Promise<string> {
@@ -69,14 +70,6 @@ export async function renameMeal(
   } else {
     await Meal.update({ dishName, searchText }, { where: { id }, transaction });
   }
-  // A thread's entry quotes the thread, so it keeps the name that the thread used.
-  await ListItem.update(
-    { dishName, dishSearchText: searchText },
-    {
-      where: { restaurantId, dishSearchText: oldSearchText, threadPrice: null },
-      transaction,
-    },
-  );
   return namesake?.id ?? id;
 }
 

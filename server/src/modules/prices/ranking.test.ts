@@ -191,11 +191,8 @@ describe("a user's price under a fifth of the reference price", () => {
       await createRestaurant(city),
     ]);
     await addPrice(maya, restaurant);
-    await addPrice(maya, restaurant, { dishName: 'Burrito' });
-    await addListItem(list.id, restaurant.id, {
-      dishName: 'Burrito',
-      threadPrice: null,
-    });
+    const { meal } = await addPrice(maya, restaurant, { dishName: 'Burrito' });
+    await addListItem(list.id, restaurant.id, { mealId: meal.id });
     await addPrice(maya, restaurant, TYPO);
     const { body } = await request().get(`/foodlists/${list.id}`);
     expect(body.items[1].meal.dishName).toBe('Pad Thai');

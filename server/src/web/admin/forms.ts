@@ -7,6 +7,7 @@ import { toApiError } from '../../http/error-handler.js';
 import { parseInput } from '../../http/validation.js';
 import { MAX_LIST_ITEM_COUNT } from '../../modules/foodlists/edit-items.js';
 import { MAX_PHOTOS_PER_USER } from '../../modules/photos/restaurant-photos.js';
+import { parseWebUrl } from '../../modules/text/web-url.js';
 
 /** What the team reads in place of a module's technical message. */
 const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
@@ -22,8 +23,11 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   foodlist_full: `A list holds up to ${MAX_LIST_ITEM_COUNT} restaurants.`,
   foodlist_has_thread_prices:
     'Clear the list’s thread prices before you change its kind.',
+  foodlist_published: 'Unpublish the list before you delete it.',
   internal_error: 'Something went wrong on our side. Try again.',
   invalid_menu_lines: 'Nothing was published yet. Check the marked lines.',
+  meal_not_listable:
+    'Choose one of this restaurant’s dishes that has a current price.',
   menu_draft_reviewed: 'Someone has already reviewed this menu.',
   member_is_team:
     'A team member can’t be banned or deleted. Revoke their role first.',
@@ -99,9 +103,17 @@ export function allowBlank<Schema extends z.ZodType>(schema: Schema) {
   );
 }
 
+export const webUrlSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(2000)
+  .transform(parseWebUrl)
+  .pipe(z.string('Enter a web address'));
+
 /** The modules' messages are fragments, such as "must be 6 digits". */
 function formatSentence(message: string): string {
-  return message.replace(/^must/, 'This must').replace(/\.?$/, '.');
+  return message.replace(/^must/, 'This must').replace(/(?<![.?])$/, '.');
 }
 
 /** Logs a server fault, since the error handler never sees one that a form shows. */

@@ -51,6 +51,13 @@ test('the restaurant search matches words across the name and the address', asyn
   expect(text.match(/Casa \w+/g)).toEqual(['Casa Luz']);
 });
 
+test('the Foodlist search does not count a removed restaurant', async () => {
+  const { restaurants } = await createListedRestaurants(3);
+  await restaurants[0]!.update({ status: 'removed' });
+
+  expect(await getPageText('/foodlists')).toContain('Austin · 2 places');
+});
+
 test('the Foodlist search counts the items that are not removed', async () => {
   const { restaurants } = await createListedRestaurants(3);
   await ListItem.update(

@@ -1,94 +1,112 @@
-import type { Request } from 'express';
-import { Op, type Transaction } from 'sequelize';
+import express, { type Request } from 'express';
+import type { Transaction } from 'sequelize';
 import { z } from 'zod';
-import { normalizeSearchText } from '../../../domain/search-text.js';
-import { createNotFoundError } from '../../../http/api-error.js';
-import { Foodlist } from '../../../models/foodlist.js';
-import { ListItem } from '../../../models/list-item.js';
+import {
+  createThreadList,
+  MAX_POST_LENGTH,
+  readCityPost,
+} from '../../../commands/create-thread-list.js';
 import type { TeamActionType } from '../../../models/team-action.js';
 import { cityIdSchema } from '../../../modules/cities/city-response.js';
-import { getCity } from '../../../modules/cities/get-city.js';
 import {
   createFoodlist,
-  foodlistFieldsSchema,
+  deleteFoodlist,
   publishFoodlist,
   unpublishFoodlist,
   updateFoodlist,
 } from '../../../modules/foodlists/edit-foodlists.js';
-import {
-  addListItem,
-  deleteListItem,
-  listItemFieldsSchema,
-  MAX_LIST_ITEM_COUNT,
-  moveListItem,
-  restoreListItem,
-  updateListItem,
-} from '../../../modules/foodlists/edit-items.js';
-import { getShareUrl } from '../../../modules/foodlists/read-foodlists.js';
-import { listEditableItems } from '../../../modules/foodlists/vote-queries.js';
+import { defineNameSchema } from '../../../modules/text/schemas.js';
+import { getDateDaysAgo } from '../../../time.js';
 import { defineForm } from '../form-guards/define-form.js';
 import { SUBJECTS } from '../form-guards/subjects.js';
-import { allowBlank, parseForm } from '../forms.js';
-import { findPage, readListQuery } from '../paging.js';
-import {
-  listCityOptions,
-  searchRestaurants,
-} from '../restaurants/read-restaurants.js';
-import {
-  definePage,
-  readIdParameter,
-  type ConsoleRoute,
-  type Subject,
-} from '../route.js';
+import { allowBlank, parseForm, webUrlSchema } from '../forms.js';
+import { readListQuery } from '../paging.js';
+import { listCityOptions } from '../restaurants/read-restaurants.js';
+import { definePage, readIdParameter, type ConsoleRoute } from '../route.js';
+import { itemRoutes } from './item-routes.js';
+import { listPage } from './list-page.js';
+import { searchFoodlists } from './read-lists.js';
+
+const titleSchema = defineNameSchema(80);
+// A day of margin, because it is already tomorrow in some time zones.
+const postedOnSchema = z.iso
+  .date()
+  .regex(/^20/)
+  .refine(
+    day => new Date(day) <= getDateDaysAgo(-1),
+    'Choose a day that has passed',
+  );
 
 const listFormSchema = z.object({
-  title: foodlistFieldsSchema.shape.title,
+  title: titleSchema,
   kind: z.enum(['official', 'thread', 'plain']),
+  threadUrl: allowBlank(webUrlSchema),
+  threadPostedOn: allowBlank(postedOnSchema),
 });
 const newListFormSchema = listFormSchema.extend({ cityId: cityIdSchema });
-const itemFormSchema = z.object({
-  dishName: allowBlank(listItemFieldsSchema.shape.dishName).default(null),
-  threadPrice: allowBlank(listItemFieldsSchema.shape.threadPrice).default(null),
-});
-const moveFormSchema = z.object({
-  index: z.coerce.number().int().min(0).max(MAX_LIST_ITEM_COUNT),
+const postFormSchema = z.object({
+  title: titleSchema,
+  cityId: cityIdSchema,
+  threadUrl: webUrlSchema,
+  threadPostedOn: postedOnSchema,
+  // A browser counts a line break as one character, and sends two.
+  text: z
+    .string()
+    .overwrite(text => text.replaceAll('\r\n', '\n'))
+    .trim()
+    .min(1)
+    .max(MAX_POST_LENGTH),
 });
 
-function convertListForm({ title, kind }: z.output<typeof listFormSchema>) {
+function convertListForm({
+  title,
+  kind,
+  threadUrl,
+  threadPostedOn,
+}: z.output<typeof listFormSchema>) {
+  const fromThread = kind === 'thread';
   return {
     title,
     official: kind === 'official',
-    fromThread: kind === 'thread',
+    fromThread,
+    threadUrl: fromThread ? threadUrl : null,
+    threadPostedOn: fromThread ? threadPostedOn : null,
   };
+}
+
+function describeCreation(listId: string) {
+  return {
+    type: 'list_created',
+    listId,
+    location: `/admin/foodlists/${listId}`,
+  } as const;
 }
 
 const newListPage = definePage('/foodlists/new', 'foodlists/new', async () => ({
   cityOptions: await listCityOptions(),
 }));
 
-const listPage = definePage(
-  '/foodlists/:id',
-  'foodlists/edit',
-  async ({ request, dependencies }) => {
-    const listId = readIdParameter(request);
-    const list = await Foodlist.findByPk(listId, {
-      rejectOnEmpty: createNotFoundError('foodlist', listId),
-    });
-    const { query, page } = readListQuery(request);
-    return {
-      list,
-      query,
-      city: await getCity(list.cityId),
-      items: await listEditableItems(listId),
-      shareUrl: getShareUrl(dependencies.config.publicUrl, listId),
-      page: query
-        ? await searchRestaurants(
-            { query, cityId: list.cityId, status: 'active' },
-            page,
-          )
-        : undefined,
-    };
+const postPage = definePage(
+  '/foodlists/from-post',
+  'foodlists/from-post',
+  async () => ({ cityOptions: await listCityOptions(), MAX_POST_LENGTH }),
+);
+
+const postForm = defineForm(
+  '/foodlists/from-post',
+  null,
+  async ({ request, runAction, dependencies }) => {
+    const { text, ...fields } = parseForm(postFormSchema, request);
+    const post = await readCityPost(
+      text,
+      fields.cityId,
+      dependencies.menuReader,
+    );
+    return runAction(async transaction =>
+      describeCreation((await createThreadList(fields, post, transaction)).id),
+    );
   },
+  postPage,
 );
 
 function defineListForm(
@@ -113,53 +131,10 @@ function defineListForm(
   );
 }
 
-function defineItemForm(
-  operation: string,
-  subject: Subject | null,
-  type: TeamActionType,
-  edit: (
-    listId: string,
-    restaurantId: string,
-    transaction: Transaction,
-    request: Request,
-  ) => Promise<void>,
-): ConsoleRoute {
-  return defineForm(
-    `/foodlists/:id/items/:restaurantId/${operation}`,
-    subject,
-    ({ request, runAction }) =>
-      runAction(async transaction => {
-        const listId = readIdParameter(request);
-        const restaurantId = readIdParameter(request, 'restaurantId');
-        await edit(listId, restaurantId, transaction, request);
-        return { type, listId, restaurantId };
-      }),
-    listPage,
-  );
-}
-
 export const foodlistRoutes = [
   definePage('/foodlists', 'foodlists/search', async ({ request }) => {
     const { query, page } = readListQuery(request);
-    return {
-      query,
-      page: await findPage(
-        Foodlist,
-        {
-          where: { searchText: { [Op.substring]: normalizeSearchText(query) } },
-          include: [
-            'city',
-            {
-              model: ListItem.scope('notRemoved'),
-              as: 'items',
-              separate: true,
-            },
-          ],
-          order: [['updatedAt', 'DESC'], 'id'],
-        },
-        page,
-      ),
-    };
+    return { query, page: await searchFoodlists(query, page) };
   }),
 
   newListPage,
@@ -173,14 +148,13 @@ export const foodlistRoutes = [
           { ...convertListForm(form), cityId: form.cityId, ownerId: null },
           transaction,
         );
-        return {
-          type: 'list_created',
-          listId: id,
-          location: `/admin/foodlists/${id}`,
-        };
+        return describeCreation(id);
       }),
     newListPage,
   ),
+
+  postPage,
+  { ...postForm, parseBody: express.urlencoded({ limit: '300kb' }) },
 
   listPage,
   defineListForm('', 'list_edited', (listId, transaction, request) =>
@@ -192,53 +166,18 @@ export const foodlistRoutes = [
   ),
   defineListForm('/publish', 'list_published', publishFoodlist),
   defineListForm('/unpublish', 'list_unpublished', unpublishFoodlist),
-
-  defineItemForm(
-    'add',
-    null,
-    'list_item_added',
-    (listId, restaurantId, transaction) =>
-      addListItem(
-        listId,
-        restaurantId,
-        { dishName: null, threadPrice: null },
+  defineForm('/foodlists/:id/delete', SUBJECTS.list, ({ request, runAction }) =>
+    runAction(async transaction => {
+      const { title } = await deleteFoodlist(
+        readIdParameter(request),
         transaction,
-      ),
+      );
+      return {
+        type: 'list_deleted',
+        detail: title,
+        location: '/admin/foodlists',
+      };
+    }),
   ),
-  defineItemForm(
-    'edit',
-    SUBJECTS.listItem,
-    'list_item_edited',
-    (listId, restaurantId, transaction, request) =>
-      updateListItem(
-        listId,
-        restaurantId,
-        parseForm(itemFormSchema, request),
-        transaction,
-      ),
-  ),
-  defineItemForm(
-    'move',
-    SUBJECTS.listOrder,
-    'list_item_moved',
-    (listId, restaurantId, transaction, request) =>
-      moveListItem(
-        listId,
-        restaurantId,
-        parseForm(moveFormSchema, request).index,
-        transaction,
-      ),
-  ),
-  defineItemForm(
-    'delete',
-    SUBJECTS.listItem,
-    'list_item_deleted',
-    deleteListItem,
-  ),
-  defineItemForm(
-    'restore',
-    SUBJECTS.listItem,
-    'list_item_restored',
-    restoreListItem,
-  ),
+  ...itemRoutes,
 ];

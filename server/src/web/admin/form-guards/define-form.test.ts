@@ -135,6 +135,7 @@ describe('every form', () => {
       new Set([
         // These create records.
         '/foodlists/new',
+        '/foodlists/from-post',
         '/foodlists/:id/items/:restaurantId/add',
         '/menus/new',
         '/menus/websites/:cityId/read',

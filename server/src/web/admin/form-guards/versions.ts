@@ -63,10 +63,13 @@ export const getVersion = {
     'title',
     'official',
     'fromThread',
+    'threadUrl',
+    'threadPostedOn',
     'publishedAt',
   ),
   listItem: defineVersion<ListItem>(
     'restaurantId',
+    'mealId',
     'dishName',
     'threadPrice',
     'removedAt',

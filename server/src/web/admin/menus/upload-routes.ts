@@ -25,9 +25,8 @@ import {
   MenuFileError,
 } from '../../../modules/menu-reading/menu-file.js';
 import type { MenuReader } from '../../../modules/menu-reading/menu-reader.js';
-import { parseWebUrl } from '../../../modules/text/web-url.js';
 import { defineForm } from '../form-guards/define-form.js';
-import { allowBlank, parseForm } from '../forms.js';
+import { allowBlank, parseForm, webUrlSchema } from '../forms.js';
 import {
   definePage,
   type ConsoleContext,
@@ -49,14 +48,7 @@ const uploadFormSchema = z.object({
   restaurantId: allowBlank(idSchema),
   restaurantName: allowBlank(z.string().max(200)),
   source: z.enum(DRAFT_SOURCES),
-  sourceUrl: allowBlank(
-    z
-      .string()
-      .trim()
-      .max(2000)
-      .transform(parseWebUrl)
-      .pipe(z.string('Enter a web address')),
-  ),
+  sourceUrl: allowBlank(webUrlSchema),
   text: allowBlank(z.string()),
 });
 type UploadForm = z.output<typeof uploadFormSchema>;
