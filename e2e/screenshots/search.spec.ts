@@ -19,6 +19,12 @@ test('Search', async ({ app, page }) => {
   ).toBeHidden();
   await app.takeScreenshot('typo');
 
+  await page.getByRole('button', { name: 'See all dishes' }).click();
+  await expect(page.getByRole('heading', { name: '“chiken”' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /chicken/i }).first()).toBeVisible();
+  await app.takeScreenshot('all-dishes');
+  await page.getByRole('button', { name: 'Back' }).click();
+
   await field.fill('qqqzzz');
   await expect(page.getByText('No matches in Austin')).toBeVisible();
   await app.takeScreenshot('no-matches');
@@ -29,6 +35,10 @@ test('Search', async ({ app, page }) => {
 
   await app.goOffline();
   await field.fill('taco');
+  await expect(page.getByText('Searching only what’s saved')).toBeVisible();
+  await app.takeScreenshot('offline-results');
+
+  await field.fill('zzzqqq');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await app.takeScreenshot('offline');
 });

@@ -15,6 +15,7 @@ import { photosScreens } from '../features/photos/screens';
 import { pricesScreens } from '../features/prices/screens';
 import { profileScreens } from '../features/profile/screens';
 import { restaurantsScreens } from '../features/restaurants/screens';
+import { searchScreens } from '../features/search/screens';
 import { getStatusBarStyle } from '../theme';
 import { Tabs } from './Tabs';
 
@@ -48,6 +49,7 @@ export const RootStack = createNativeStackNavigator({
     ...pricesScreens,
     ...profileScreens,
     ...restaurantsScreens,
+    ...searchScreens,
   },
 });
 

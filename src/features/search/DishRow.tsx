@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { SearchResults } from '../../api/search';
-import type { City } from '../../api/types';
+import { DishName } from '../../components/DishName';
 import { LabelChip } from '../../components/LabelChip';
 import { PressableArea } from '../../components/PressableArea';
 import { PriceText } from '../../components/PriceText';
@@ -8,52 +7,57 @@ import { RestaurantImage } from '../../components/RestaurantImage';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useMealLinks } from '../../components/useMealLinks';
+import { useCurrentCity } from '../../context/LocationContext';
+import { useDistance } from '../../context/useDistance';
+import { formatDayAge, joinDetails } from '../../format';
 import { spacing } from '../../theme';
+import type { DishResult } from './resultTypes';
+import { ROW_IMAGE_SIZE, rowStyles } from './rowStyles';
 
 interface DishRowProps {
-  dish: SearchResults['dishes'][number];
-  city: City;
-  onOpen: () => void;
+  dish: DishResult;
+  onOpen?: () => void;
 }
 
-export function DishRow({ dish, city, onOpen }: DishRowProps) {
+export function DishRow({ dish, onOpen }: DishRowProps) {
   const { restaurant, meal } = dish;
+  const city = useCurrentCity();
   const links = useMealLinks(dish, city);
+  const distance = useDistance(restaurant);
   const isLargeText = useIsLargeText();
   return (
     <PressableArea
       onPress={() => {
-        onOpen();
+        onOpen?.();
         links.onPress();
       }}
-      style={styles.row}
+      style={rowStyles.row}
     >
-      <RestaurantImage restaurant={restaurant} meal={meal} size={48} />
-      <View style={styles.details}>
-        <View accessible role="button" style={!isLargeText && styles.line}>
-          <Text
-            variant="bodyStrong"
-            numberOfLines={isLargeText ? 4 : 2}
-            style={styles.dishName}
-          >
-            {meal.dishName}
-          </Text>
-          <PriceText
-            price={meal.currentPrice}
-            city={city}
-            variant="bodyStrong"
-            weight="extraBold"
-          />
-        </View>
-        <View style={[styles.line, styles.wrapping]}>
+      <RestaurantImage restaurant={restaurant} meal={meal} size={ROW_IMAGE_SIZE} />
+      <View style={rowStyles.details}>
+        <View accessible role="button">
+          <View style={!isLargeText && styles.line}>
+            <DishName meal={meal} numberOfLines={isLargeText ? 4 : 2} />
+            <PriceText
+              price={meal.currentPrice}
+              city={city}
+              variant="bodyStrong"
+              weight="extraBold"
+            />
+          </View>
           <Text variant="secondary" color="textSecondary">
-            {restaurant.name}
+            {joinDetails(restaurant.name, distance?.text ?? restaurant.address)}
           </Text>
+        </View>
+        <View style={[styles.line, styles.provenance]}>
           <LabelChip
             label={meal.label}
             spottedBy={meal.spottedBy}
             onPress={links.onLabelPress}
           />
+          <Text variant="caption" color="textMuted">
+            {formatDayAge(meal.observedOn, city)}
+          </Text>
         </View>
       </View>
     </PressableArea>
@@ -61,19 +65,10 @@ export function DishRow({ dish, city, onOpen }: DishRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-  details: { flex: 1, gap: 2 },
   line: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  wrapping: { flexWrap: 'wrap', alignItems: 'center', rowGap: 2 },
-  dishName: { flexShrink: 1 },
+  provenance: { flexWrap: 'wrap', alignItems: 'center', rowGap: 2, marginTop: spacing.xs },
 });

@@ -1,43 +1,43 @@
-import { Children, useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { SearchGroup } from '../../api/search';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SectionLabel } from '../../components/SectionLabel';
 import { spacing } from '../../theme';
+import { ResultRow } from './ResultRow';
+import { getResultId, type Result } from './resultTypes';
 
-/** Few enough that the next group's heading is on the first screen. */
-const COLLAPSED_ROW_COUNT = 4;
+interface ResultGroupProps {
+  group: SearchGroup;
+  query: string;
+  results: Result[];
+  /** With more results than this, the rest are behind "See all". */
+  maxRowCount: number;
+  onOpen: () => void;
+}
 
-/** A titled card of rows, of which the first few show until the user asks for the rest. */
-export function ResultGroup({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}) {
+/** A titled card with a group's first rows. */
+export function ResultGroup({ group, query, results, maxRowCount, onOpen }: ResultGroupProps) {
   const { t } = useTranslation('search');
-  const [isExpanded, setIsExpanded] = useState(false);
-  const rows = Children.toArray(children);
-  const hiddenCount = rows.length - COLLAPSED_ROW_COUNT;
-  // A single hidden row would need no more height than the button.
-  const isCollapsed = !isExpanded && hiddenCount > 1;
-
-  if (rows.length === 0) {
-    return null;
-  }
+  const navigation = useNavigation();
   return (
     <View style={styles.group}>
-      <SectionLabel>{title}</SectionLabel>
+      <SectionLabel>{t(`groups.${group}`)}</SectionLabel>
       <Card style={styles.card}>
-        {isCollapsed ? rows.slice(0, COLLAPSED_ROW_COUNT) : rows}
-        {isCollapsed && (
+        {results.slice(0, maxRowCount).map(result => (
+          <ResultRow key={getResultId(result)} result={result} onOpen={onOpen} />
+        ))}
+        {results.length > maxRowCount && (
           <Button
-            title={t('showMore', { count: hiddenCount })}
+            title={t(`seeAll.${group}`)}
             variant="text"
             size="small"
-            onPress={() => setIsExpanded(true)}
+            onPress={() => {
+              onOpen();
+              navigation.navigate('SearchGroup', { group, query });
+            }}
           />
         )}
       </Card>

@@ -7,6 +7,7 @@ import { SearchField } from '../../components/SearchField';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { useCurrentCity } from '../../context/LocationContext';
 import { useRecentItems } from '../../context/useRecentItems';
+import { MAX_QUERY_LENGTH } from '../../domain';
 import { spacing } from '../../theme';
 import { CategorySuggestions } from './CategorySuggestions';
 import { RecentSearches } from './RecentSearches';
@@ -37,6 +38,7 @@ export function SearchScreen() {
           label={t('fieldLabel')}
           placeholder={t('placeholder')}
           value={text}
+          maxLength={MAX_QUERY_LENGTH}
           onChangeText={setText}
           onSubmitEditing={addRecentQuery}
         />
@@ -51,7 +53,6 @@ export function SearchScreen() {
       >
         {hasQuery ? (
           <SearchOutcome
-            city={city}
             query={query}
             onOpenResult={addRecentQuery}
           />

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { listRestaurants } from '../../../api/restaurantLookup';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import { useSelectedLocation } from '../../../context/LocationContext';
-import { matchesQuery } from '../nameMatching';
+import { filterByQuery } from '../../../domain';
 import { sortByDistance } from './distance';
 import { useNearestRestaurants } from './useNearestRestaurants';
 
@@ -26,9 +26,7 @@ export function useRestaurantSearch(text: string) {
     meta: { persist: false },
   });
 
-  const localMatches = nearest.restaurants.filter(({ name }) =>
-    matchesQuery(name, query),
-  );
+  const localMatches = filterByQuery(nearest.restaurants, query, ({ name }) => name);
   const serverMatches = (query ? (search.data ?? []) : []).filter(
     ({ id }) => !localMatches.some(match => match.id === id),
   );
