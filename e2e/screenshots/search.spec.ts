@@ -21,7 +21,9 @@ test('Search', async ({ app, page }) => {
 
   await page.getByRole('button', { name: 'See all dishes' }).click();
   await expect(page.getByRole('heading', { name: '“chiken”' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /chicken/i }).first()).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /chicken/i }).first(),
+  ).toBeVisible();
   await app.takeScreenshot('all-dishes');
   await page.getByRole('button', { name: 'Back' }).click();
 

@@ -33,7 +33,11 @@ export function DishRow({ dish, onOpen }: DishRowProps) {
       }}
       style={rowStyles.row}
     >
-      <RestaurantImage restaurant={restaurant} meal={meal} size={ROW_IMAGE_SIZE} />
+      <RestaurantImage
+        restaurant={restaurant}
+        meal={meal}
+        size={ROW_IMAGE_SIZE}
+      />
       <View style={rowStyles.details}>
         <View accessible role="button">
           <View style={!isLargeText && styles.line}>
@@ -70,5 +74,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  provenance: { flexWrap: 'wrap', alignItems: 'center', rowGap: 2, marginTop: spacing.xs },
+  provenance: {
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: 2,
+    marginTop: spacing.xs,
+  },
 });

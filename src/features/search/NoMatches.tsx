@@ -18,7 +18,10 @@ export function NoMatches() {
       action={{
         title: t('noMatches.action'),
         onPress: () =>
-          requireUser(() => navigation.navigate('RecommendRestaurant'), 'recommend'),
+          requireUser(
+            () => navigation.navigate('RecommendRestaurant'),
+            'recommend',
+          ),
       }}
     />
   );

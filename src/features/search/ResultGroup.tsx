@@ -19,7 +19,13 @@ interface ResultGroupProps {
 }
 
 /** A titled card with a group's first rows. */
-export function ResultGroup({ group, query, results, maxRowCount, onOpen }: ResultGroupProps) {
+export function ResultGroup({
+  group,
+  query,
+  results,
+  maxRowCount,
+  onOpen,
+}: ResultGroupProps) {
   const { t } = useTranslation('search');
   const navigation = useNavigation();
   return (
@@ -27,7 +33,11 @@ export function ResultGroup({ group, query, results, maxRowCount, onOpen }: Resu
       <SectionLabel>{t(`groups.${group}`)}</SectionLabel>
       <Card style={styles.card}>
         {results.slice(0, maxRowCount).map(result => (
-          <ResultRow key={getResultId(result)} result={result} onOpen={onOpen} />
+          <ResultRow
+            key={getResultId(result)}
+            result={result}
+            onOpen={onOpen}
+          />
         ))}
         {results.length > maxRowCount && (
           <Button

@@ -8,7 +8,13 @@ import { RestaurantRow } from './RestaurantRow';
 import type { ListResult, Result } from './resultTypes';
 import { ROW_IMAGE_SIZE } from './rowStyles';
 
-function FoodlistRow({ list, onOpen }: { list: ListResult; onOpen?: () => void }) {
+function FoodlistRow({
+  list,
+  onOpen,
+}: {
+  list: ListResult;
+  onOpen?: () => void;
+}) {
   const { t } = useTranslation('search');
   const navigation = useNavigation();
   return (
@@ -18,7 +24,14 @@ function FoodlistRow({ list, onOpen }: { list: ListResult; onOpen?: () => void }
         list.official && t('official'),
         t('restaurantCount', { count: list.restaurantCount }),
       )}
-      leading={<Illustration name="map" tint="blue" shape="square" size={ROW_IMAGE_SIZE} />}
+      leading={
+        <Illustration
+          name="map"
+          tint="blue"
+          shape="square"
+          size={ROW_IMAGE_SIZE}
+        />
+      }
       onPress={() => {
         onOpen?.();
         navigation.navigate('Foodlist', { listId: list.id });
@@ -27,7 +40,13 @@ function FoodlistRow({ list, onOpen }: { list: ListResult; onOpen?: () => void }
   );
 }
 
-export function ResultRow({ result, onOpen }: { result: Result; onOpen?: () => void }) {
+export function ResultRow({
+  result,
+  onOpen,
+}: {
+  result: Result;
+  onOpen?: () => void;
+}) {
   if ('meal' in result) {
     return <DishRow dish={result} onOpen={onOpen} />;
   }

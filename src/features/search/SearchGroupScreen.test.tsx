@@ -10,21 +10,31 @@ import { SearchGroupScreen } from './SearchGroupScreen';
 
 function renderGroup(mockResponse: MockRoutes[string]) {
   return renderWithProviders(
-    <SearchGroupScreen route={{ params: { group: 'restaurants', query: 'mexican' } }} />,
+    <SearchGroupScreen
+      route={{ params: { group: 'restaurants', query: 'mexican' } }}
+    />,
     { city: createCity(), api: { 'GET /search/restaurants': mockResponse } },
   );
 }
 
 function createPage(name: string, nextCursor: string | null) {
   return {
-    items: [{ ...createRestaurantCard({ id: name, name }), address: '', mealCount: 0 }],
+    items: [
+      {
+        ...createRestaurantCard({ id: name, name }),
+        address: '',
+        mealCount: 0,
+      },
+    ],
     nextCursor,
   };
 }
 
 test('the next page loads at the end of the list', async () => {
   await renderGroup(({ params }: MockRequest) =>
-    params.cursor ? createPage('El Comal', null) : createPage('Doña Luz', 'next'),
+    params.cursor
+      ? createPage('El Comal', null)
+      : createPage('Doña Luz', 'next'),
   );
 
   expect(await screen.findByText('El Comal')).toBeOnTheScreen();
@@ -33,5 +43,7 @@ test('the next page loads at the end of the list', async () => {
 test('a failed request offers Retry', async () => {
   await renderGroup(NETWORK_ERROR);
 
-  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Retry' }),
+  ).toBeOnTheScreen();
 });

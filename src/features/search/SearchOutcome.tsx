@@ -53,7 +53,9 @@ export function SearchOutcome({ query, onOpenResult }: SearchOutcomeProps) {
             group={group}
             query={query}
             results={results[group]}
-            maxRowCount={groups.length > 1 ? SHARED_ROW_COUNT : SOLE_ROW_COUNTS[group]}
+            maxRowCount={
+              groups.length > 1 ? SHARED_ROW_COUNT : SOLE_ROW_COUNTS[group]
+            }
             onOpen={onOpenResult}
           />
         ))}

@@ -109,12 +109,19 @@ test('a slow earlier response never replaces a later one', async () => {
 });
 
 test('a long group opens in full', async () => {
-  const { onNavigate } = await renderSearch(createDishResults(...'ABCDEFGHIJK'));
+  const { onNavigate } = await renderSearch(
+    createDishResults(...'ABCDEFGHIJK'),
+  );
   typeQuery('taco');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'See all dishes' }));
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'See all dishes' }),
+  );
 
-  expect(onNavigate).toHaveBeenCalledWith('SearchGroup', { group: 'dishes', query: 'taco' });
+  expect(onNavigate).toHaveBeenCalledWith('SearchGroup', {
+    group: 'dishes',
+    query: 'taco',
+  });
 });
 
 test('a restaurant shows its address', async () => {
@@ -126,11 +133,16 @@ test('a restaurant shows its address', async () => {
 });
 
 test('a corrected query is named', async () => {
-  await renderSearch({ ...createDishResults('Fried chicken'), correctedQuery: 'chicken' });
+  await renderSearch({
+    ...createDishResults('Fried chicken'),
+    correctedQuery: 'chicken',
+  });
 
   typeQuery('chiken');
 
-  expect(await screen.findByText('Showing results for “chicken”')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Showing results for “chicken”'),
+  ).toBeOnTheScreen();
 });
 
 test('no results names the city', async () => {

@@ -52,10 +52,7 @@ export function SearchScreen() {
         contentContainerStyle={styles.content}
       >
         {hasQuery ? (
-          <SearchOutcome
-            query={query}
-            onOpenResult={addRecentQuery}
-          />
+          <SearchOutcome query={query} onOpenResult={addRecentQuery} />
         ) : (
           <>
             <RecentSearches

@@ -7,30 +7,47 @@ import {
 import { listCachedResults, searchCachedResults } from './cachedResults';
 
 const city = createCity();
-const restaurant = createRestaurantCard({ name: 'Doña Luz', lat: city.lat, lng: city.lng });
+const restaurant = createRestaurantCard({
+  name: 'Doña Luz',
+  lat: city.lat,
+  lng: city.lng,
+});
 const { meal } = createSummary({ dishName: 'Fish taco' });
 
 /** Searches a cache that holds `responses`, the last being the newest. */
 function searchResponses(query: string, ...responses: object[]) {
-  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity } },
+  });
   responses.forEach((response, index) =>
-    queryClient.setQueryData(['nearby', index], response, { updatedAt: index + 1 }),
+    queryClient.setQueryData(['nearby', index], response, {
+      updatedAt: index + 1,
+    }),
   );
   return searchCachedResults(listCachedResults(queryClient, city), query, null);
 }
 
 test('a restaurant on a later page of a list is found', () => {
-  const list = { pages: [{ items: [] }, { items: [{ restaurant, meal: null }] }] };
+  const list = {
+    pages: [{ items: [] }, { items: [{ restaurant, meal: null }] }],
+  };
 
-  expect(searchResponses('dona', list).restaurants).toMatchObject([{ id: restaurant.id }]);
+  expect(searchResponses('dona', list).restaurants).toMatchObject([
+    { id: restaurant.id },
+  ]);
 });
 
 test("an opened restaurant's dishes are found", () => {
-  expect(searchResponses('tacos', { ...restaurant, meals: [meal] }).dishes).toMatchObject([{ meal }]);
+  expect(
+    searchResponses('tacos', { ...restaurant, meals: [meal] }).dishes,
+  ).toMatchObject([{ meal }]);
 });
 
 test('an opened restaurant is found by its cuisine', () => {
-  expect(searchResponses('oaxacan', { ...restaurant, cuisines: ['oaxacan'] }).restaurants).toHaveLength(1);
+  expect(
+    searchResponses('oaxacan', { ...restaurant, cuisines: ['oaxacan'] })
+      .restaurants,
+  ).toHaveLength(1);
 });
 
 test('a dish in two responses shows once, at the newer price', () => {
@@ -48,5 +65,7 @@ test.each([
   ['uses another currency', { city: { currency: 'MXN' } }],
   ['was removed', { status: 'removed' }],
 ])('a restaurant that %s is left out', (_, attributes) => {
-  expect(searchResponses('dona', { ...restaurant, ...attributes }).restaurants).toEqual([]);
+  expect(
+    searchResponses('dona', { ...restaurant, ...attributes }).restaurants,
+  ).toEqual([]);
 });

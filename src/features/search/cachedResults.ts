@@ -16,7 +16,9 @@ import type {
 const CITY_RADIUS_METERS = 50_000;
 
 type CachedRestaurant = RestaurantResult &
-  Partial<Pick<RestaurantDetail, 'meals' | 'otherNames' | 'cuisines' | 'diets'>>;
+  Partial<
+    Pick<RestaurantDetail, 'meals' | 'otherNames' | 'cuisines' | 'diets'>
+  >;
 
 /** Every object within `data`. Results are recognised by their shape, so each query that holds cards is searched. */
 function listObjects(data: unknown): object[] {
@@ -97,7 +99,15 @@ export function listCachedResults(queryClient: QueryClient, city: City) {
 
 function getRestaurantText(restaurant: CachedRestaurant): string {
   const { name, otherNames, cuisine, cuisines, diets, address } = restaurant;
-  return [name, otherNames, formatCategory(restaurant), cuisine, cuisines, diets, address]
+  return [
+    name,
+    otherNames,
+    formatCategory(restaurant),
+    cuisine,
+    cuisines,
+    diets,
+    address,
+  ]
     .flat()
     .join(' ');
 }
@@ -111,13 +121,20 @@ export function searchCachedResults(
   const getExclusionOrder = ({ meal }: DishResult) =>
     Number(meal.exclusionReason !== null);
   return {
-    restaurants: filterByQuery(cached.restaurants, query, getRestaurantText).sort(
-      (a, b) =>
-        position
-          ? getDistance(a, position) - getDistance(b, position)
-          : a.name.localeCompare(b.name),
+    restaurants: filterByQuery(
+      cached.restaurants,
+      query,
+      getRestaurantText,
+    ).sort((a, b) =>
+      position
+        ? getDistance(a, position) - getDistance(b, position)
+        : a.name.localeCompare(b.name),
     ),
-    dishes: filterByQuery(cached.dishes, query, dish => dish.meal.dishName).sort(
+    dishes: filterByQuery(
+      cached.dishes,
+      query,
+      dish => dish.meal.dishName,
+    ).sort(
       (a, b) =>
         getExclusionOrder(a) - getExclusionOrder(b) ||
         Number(a.meal.currentPrice) - Number(b.meal.currentPrice),

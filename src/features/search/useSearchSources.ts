@@ -25,7 +25,11 @@ export function useCachedResults(
   return useMemo(
     () =>
       isEnabled
-        ? searchCachedResults(listCachedResults(queryClient, city), query, position)
+        ? searchCachedResults(
+            listCachedResults(queryClient, city),
+            query,
+            position,
+          )
         : undefined,
     [isEnabled, queryClient, city, query, position],
   );

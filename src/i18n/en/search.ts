@@ -7,7 +7,11 @@ export const search = {
   clearRecentLabel: 'Clear recent searches',
   suggestions: 'What do you fancy?',
   groups: { restaurants: 'Restaurants', dishes: 'Dishes', lists: 'Lists' },
-  seeAll: { restaurants: 'See all restaurants', dishes: 'See all dishes', lists: 'See all lists' },
+  seeAll: {
+    restaurants: 'See all restaurants',
+    dishes: 'See all dishes',
+    lists: 'See all lists',
+  },
   groupTitle: '“{{query}}”',
   correctedQuery: 'Showing results for “{{query}}”',
   offline: {

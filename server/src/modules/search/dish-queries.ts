@@ -1,4 +1,5 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import assert from 'node:assert';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { preventFlattening } from '../../database/planner-workarounds.js';
 import { getTermPattern, type SearchTerm } from '../../domain/search-terms.js';
 import {
@@ -17,6 +18,8 @@ import {
 
 /** A prefix that starts more of a city's words than this searches the first ones, in alphabetical order. */
 const MAX_WORD_COUNT = 32;
+/** Looking up more words than this in the index costs more than reading the dish's name. */
+const MAX_PREFILTER_WORD_COUNT = raw('4');
 
 /**
  * Selects `prefix, text` for the distinct values of the index expression `key` that start with one of `prefixes`. The
@@ -58,6 +61,19 @@ function buildWordsQuery(cityId: string, term: SearchTerm): Sql {
     ) words GROUP BY text`;
 }
 
+/** An array of the words of the city's dishes that match `term`. */
+function buildUsedWords(cityId: string, term: SearchTerm): Sql {
+  return sql`ARRAY(
+    SELECT text FROM (${buildWordsQuery(cityId, term)}) words,
+      LATERAL (SELECT FROM search_dish_entries WHERE ${buildCityCondition(cityId)} AND word = text LIMIT 1) uses)`;
+}
+
+/** Rules out `candidates` that have none of `second_term`'s words, from the index alone, which is cheaper than reading their rows. */
+const HAS_SECOND_TERM = sql`(cardinality((TABLE second_term)) > ${MAX_PREFILTER_WORD_COUNT} OR EXISTS (${preventFlattening(sql`
+  SELECT FROM search_dish_entries
+  WHERE word = ANY ((TABLE second_term)::text[]) AND (city_key, is_excluded, price, meal_id) =
+    (candidates.city_key, candidates.is_excluded, candidates.price, candidates.meal_id)`)}))`;
+
 /**
  * Selects `columns` of `meals`, `restaurants` and `restaurant_summaries AS summaries` for the dishes that match and that
  * the viewer may see: whole words before prefixes, meals that rank before the rest, then cheapest first. It reads the
@@ -68,24 +84,25 @@ export function buildDishesQuery(
   { offset, limit }: RowRange,
   columns: Sql,
 ): Sql {
-  const longestTerm = terms.reduce((longest, term) =>
-    term.text.length > longest.text.length ? term : longest,
+  const [longestTerm, ...otherTerms] = terms.toSorted(
+    (a, b) => b.text.length - a.text.length,
   );
-  const otherPatterns = terms
-    .filter(term => term !== longestTerm)
-    .map(getTermPattern);
+  assert(longestTerm, 'terms must not be empty');
+  const [secondTerm] = otherTerms;
   const order = sql`is_whole_word DESC, is_excluded, price, meal_id`;
   return sql`
+    ${secondTerm ? sql`WITH second_term AS MATERIALIZED (SELECT ${buildUsedWords(cityId, secondTerm)} AS words)` : empty}
     SELECT ${columns}
     FROM (
       SELECT meal_id, bool_or(is_whole_word) AS is_whole_word, is_excluded, price
       FROM (${buildWordsQuery(cityId, longestTerm)}) words, LATERAL (
-        SELECT meal_id, is_excluded, price FROM search_dish_entries
-        WHERE ${buildCityCondition(cityId)} AND word = words.text AND EXISTS (${preventFlattening(sql`
-          SELECT FROM meals JOIN restaurants ON restaurants.id = meals.restaurant_id
-          WHERE meals.id = meal_id AND meals.search_text ~ ALL (${buildTextArray(otherPatterns)})
-            AND ${buildMealVisibilityCondition(viewer)}
-            AND restaurants.status <> 'removed' AND ${buildRestaurantVisibilityCondition(viewer?.id ?? null)}`)})
+        SELECT meal_id, is_excluded, price FROM search_dish_entries candidates
+        WHERE ${buildCityCondition(cityId)} AND word = words.text
+          AND CASE WHEN ${secondTerm ? HAS_SECOND_TERM : sql`true`} THEN EXISTS (${preventFlattening(sql`
+            SELECT FROM meals JOIN restaurants ON restaurants.id = meals.restaurant_id
+            WHERE meals.id = meal_id AND meals.search_text ~ ALL (${buildTextArray(otherTerms.map(getTermPattern))})
+              AND ${buildMealVisibilityCondition(viewer)}
+              AND restaurants.status <> 'removed' AND ${buildRestaurantVisibilityCondition(viewer?.id ?? null)}`)}) END
         ORDER BY is_excluded, price, meal_id LIMIT ${buildRowCount(offset + limit)}
       ) entries
       GROUP BY is_excluded, price, meal_id

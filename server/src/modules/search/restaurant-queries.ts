@@ -20,6 +20,14 @@ import {
 /** Without a position, prices and votes order the matches within blocks of this many, which bounds the rows joined. */
 const BLOCK_SIZE = 100;
 
+/** A query of one or two Latin letters starts a large share of all words, so it reads only the first entries. */
+const SHORT_QUERY_ENTRY_COUNT = 200;
+
+function getMaxEntryCount(terms: SearchTerm[]): number | null {
+  const isShort = /^[a-z]{1,2}$/.test(terms.map(term => term.text).join(' '));
+  return isShort ? SHORT_QUERY_ENTRY_COUNT : null;
+}
+
 /** A table `lookups (term_bit, text)`. Each term has one bit, so that `bit_or` tells which terms a restaurant matches. */
 function buildLookups(
   terms: SearchTerm[],
@@ -50,7 +58,8 @@ function buildEntriesQuery({ cityId, terms }: SearchScope): Sql {
     FROM ${buildLookups(terms, listSynonyms)}, ${buildEntries(sql`word = text`)}
     UNION ALL
     SELECT term_bit, word = ANY (${buildTextArray(terms.flatMap(term => term.wholeWords))}), entries.*
-    FROM ${buildLookups(terms, term => term.prefixes)}, ${buildEntries(sql`word >= text AND word < text || ${LAST_CHARACTER}`)}
+    FROM ${buildLookups(terms, term => term.prefixes)}, ${buildEntries(sql`word >= text AND word < text || ${LAST_CHARACTER}
+      ORDER BY word, restaurant_id LIMIT ${buildRowCount(getMaxEntryCount(terms))}`)}
     UNION ALL
     SELECT term_bit, true, entries.*
     FROM ${buildLookups(terms, term => term.endings)}, ${buildEntries(sql`${IS_LONG_ENOUGH_FOR_COMPOUND}

@@ -33,21 +33,10 @@ export function buildTextArray(texts: string[]): Sql {
   return sql`${hideFromPlanner(sql`${texts}::text[]`)}::text[]`;
 }
 
-/** The recursion steps from one of `words` to the next that `table` holds, without reading the entries between. */
 function buildWordUsesQuery(table: Sql, cityId: string): Sql {
-  return sql`(
-    WITH RECURSIVE found (text) AS (
-      SELECT '' COLLATE "C"
-      UNION ALL
-      SELECT (
-        SELECT word FROM ${table}
-        WHERE ${buildCityCondition(cityId)} AND word = ANY ((SELECT words FROM requested)::text[]) AND word > found.text
-        ORDER BY word LIMIT 1
-      ) FROM found WHERE text IS NOT NULL
-    )
-    SELECT text FROM found, LATERAL (
-      SELECT FROM ${table} WHERE ${buildCityCondition(cityId)} AND word = text LIMIT ${MAX_USE_COUNT}
-    ) uses)`;
+  return sql`SELECT text FROM requested, unnest(words) AS text, LATERAL (
+    SELECT FROM ${table} WHERE ${buildCityCondition(cityId)} AND word = text LIMIT ${MAX_USE_COUNT}
+  ) uses`;
 }
 
 function buildPrefixUsesQuery(table: Sql, cityId: string): Sql {
@@ -80,7 +69,7 @@ export async function countUses(
     text: string;
     count: number;
   }>(sql`
-    WITH requested AS MATERIALIZED (SELECT ${words}::text[] AS words, ${[...new Set(prefixes)]}::text[] AS prefixes),
+    WITH requested AS MATERIALIZED (SELECT ${[...new Set(words)]}::text[] AS words, ${[...new Set(prefixes)]}::text[] AS prefixes),
     list_words AS (
       SELECT word FROM foodlists, string_to_table(search_text, ' ') AS word
       WHERE city_id = ${hideTextFromPlanner(cityId)} AND published_at IS NOT NULL
@@ -101,6 +90,7 @@ export async function countUses(
   return counts;
 }
 
-export function buildRowCount(rowCount: number): Sql {
+/** A LIMIT or OFFSET. Null means none. */
+export function buildRowCount(rowCount: number | null): Sql {
   return hideFromPlanner(sql`${rowCount}::int`);
 }

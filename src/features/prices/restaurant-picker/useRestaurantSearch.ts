@@ -26,7 +26,11 @@ export function useRestaurantSearch(text: string) {
     meta: { persist: false },
   });
 
-  const localMatches = filterByQuery(nearest.restaurants, query, ({ name }) => name);
+  const localMatches = filterByQuery(
+    nearest.restaurants,
+    query,
+    ({ name }) => name,
+  );
   const serverMatches = (query ? (search.data ?? []) : []).filter(
     ({ id }) => !localMatches.some(match => match.id === id),
   );
