@@ -12,7 +12,7 @@ import { createLogger } from '../src/logger.js';
 import { createMenuReader } from '../src/modules/menu-reading/menu-reader.js';
 import { createFakeWebFetcher } from './websites/fake-web-fetcher.js';
 import { Restaurant } from '../src/models/restaurant.js';
-import { findViewer } from '../src/modules/auth/queries.js';
+import { findViewer } from '../src/modules/auth/sessions.js';
 import { runServer } from '../src/server.js';
 import { upgradeDatabase } from '../src/upgrade-database.js';
 import { createDatabaseIfAbsent } from './databases.js';

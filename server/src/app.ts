@@ -11,7 +11,7 @@ import { ApiError } from './http/api-error.js';
 import { createApiRouter } from './http/api-router.js';
 import { createErrorHandler } from './http/error-handler.js';
 import { serializeError } from './logger.js';
-import { findViewer } from './modules/auth/queries.js';
+import { findViewer } from './modules/auth/sessions.js';
 import { createMediaRouter } from './modules/photos/media-router.js';
 import { routes } from './routes.js';
 import { createWebRouter } from './web/router.js';

@@ -5,6 +5,7 @@ import { revokeUserSessions } from '../modules/auth/sessions.js';
 import { reviewItemsVotedOnBy } from '../modules/foodlists/withdrawn-votes.js';
 import { replayUserReports } from '../modules/prices/user-prices.js';
 import { changeRestaurants } from '../modules/restaurant-changes/change-restaurants.js';
+import { adjustFollowerCounts } from '../modules/users/follow-queries.js';
 import { listAffectedRestaurantIds } from '../modules/users/queries.js';
 
 /** Nothing is deleted: everything that is derived from the user's contributions is derived again. */
@@ -21,7 +22,9 @@ async function setBannedAt(
   });
   const restaurantIds = await listAffectedRestaurantIds(userId, transaction);
   await changeRestaurants(restaurantIds, transaction, async () => {
+    await adjustFollowerCounts(userId, -1, transaction);
     await user.update({ bannedAt }, { transaction });
+    await adjustFollowerCounts(userId, 1, transaction);
     await replayUserReports(userId, restaurantIds, transaction);
     await reviewItemsVotedOnBy(userId, transaction);
   });

@@ -12,6 +12,7 @@ import {
 } from '../modules/moderation/reports.js';
 import { deletePhotos } from '../modules/photos/photo-deletion.js';
 import { changeRestaurants } from '../modules/restaurant-changes/change-restaurants.js';
+import { deleteUserFollows } from '../modules/users/follow-queries.js';
 import { listAffectedRestaurantIds } from '../modules/users/queries.js';
 import { deleteUserVotes } from '../modules/votes/votes.js';
 
@@ -41,6 +42,7 @@ export async function deleteAccount(
     await anonymizePrices(user, restaurantIds, transaction);
     await deleteUserVotes(userId, transaction);
     await unfollowAllFoodlists(userId, transaction);
+    await deleteUserFollows({ followerId: userId }, transaction);
     await Follow.destroy({
       where: { targetType: 'user', targetId: userId },
       transaction,

@@ -4,6 +4,7 @@ import {
 } from '../modules/auth/identities.js';
 import { deleteExpiredTokens } from '../modules/auth/one-time-tokens.js';
 import { requireProvider } from '../modules/auth/providers.js';
+import { deleteExpiredSessions } from '../modules/auth/sessions.js';
 import { deleteExpiredVerificationCodes } from '../modules/auth/verification-codes.js';
 import type { Job } from './job.js';
 
@@ -21,5 +22,11 @@ export const accountJobs: Job[] = [
     schedule: '17 * * * *',
     run: () =>
       Promise.all([deleteExpiredTokens(), deleteExpiredVerificationCodes()]),
+  },
+  {
+    name: 'delete_expired_sessions',
+    schedule: '40 3 * * *',
+    isBatch: true,
+    run: deleteExpiredSessions,
   },
 ];

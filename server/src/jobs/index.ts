@@ -2,6 +2,7 @@ import { accountJobs } from './accounts.js';
 import { foodlistJobs } from './foodlists.js';
 import type { Job } from './job.js';
 import { menuJobs } from './menus.js';
+import { notificationJobs } from './notifications.js';
 import { priceJobs } from './prices.js';
 import { restaurantJobs } from './restaurants.js';
 import { retentionJobs } from './retention.js';
@@ -10,6 +11,7 @@ export const jobs: Job[] = [
   ...accountJobs,
   ...foodlistJobs,
   ...menuJobs,
+  ...notificationJobs,
   ...priceJobs,
   ...restaurantJobs,
   ...retentionJobs,

@@ -15,6 +15,7 @@ export class Session extends Model<
   declare id: CreationOptional<string>;
   declare userId: string;
   declare tokenHash: string;
+  declare expiresAt: Date;
   declare createdAt: CreationOptional<Date>;
 }
 
@@ -23,6 +24,7 @@ Session.init(
     id: defineIdColumn(),
     userId: DataTypes.UUID,
     tokenHash: DataTypes.TEXT,
+    expiresAt: DataTypes.DATE,
     createdAt: DataTypes.DATE,
   },
   { sequelize, tableName: 'sessions' },

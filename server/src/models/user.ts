@@ -38,6 +38,9 @@ export class User extends Model<
   declare timeZone: CreationOptional<string>;
   declare quietStart: CreationOptional<string>;
   declare quietEnd: CreationOptional<string>;
+  /** The last unequal `quietStart` and `quietEnd`. */
+  declare lastQuietStart: CreationOptional<string>;
+  declare lastQuietEnd: CreationOptional<string>;
   declare notifyListChanges: CreationOptional<boolean>;
   declare notifyUpvotes: CreationOptional<boolean>;
   declare bannedAt: Date | null;
@@ -60,6 +63,8 @@ User.init(
     timeZone: DataTypes.TEXT,
     quietStart: DataTypes.TEXT,
     quietEnd: DataTypes.TEXT,
+    lastQuietStart: DataTypes.TEXT,
+    lastQuietEnd: DataTypes.TEXT,
     notifyListChanges: DataTypes.BOOLEAN,
     notifyUpvotes: DataTypes.BOOLEAN,
     bannedAt: DataTypes.DATE,

@@ -27,14 +27,32 @@ export async function startRealtime(
   { config, logger }: Dependencies,
 ): Promise<{ stop(): Promise<void> }> {
   const sockets = new Set<UserSocket>();
+  /** A list change sends one command for each follower, so finding a user's sockets must not scan them all. */
+  const socketsByUserId = new Map<string, Set<UserSocket>>();
 
   function findSockets({ userId, sessionId }: SocketFilter): UserSocket[] {
-    return [...sockets].filter(
-      ({ viewer }) =>
-        viewer &&
-        (!userId || viewer.id === userId) &&
-        (!sessionId || viewer.sessionId === sessionId),
+    const candidates = userId ? (socketsByUserId.get(userId) ?? []) : sockets;
+    return [...candidates].filter(
+      ({ viewer }) => viewer && (!sessionId || viewer.sessionId === sessionId),
     );
+  }
+
+  function indexSocket(socket: UserSocket, userId: string): void {
+    if (sockets.has(socket)) {
+      const userSockets = socketsByUserId.get(userId) ?? new Set();
+      socketsByUserId.set(userId, userSockets.add(socket));
+    }
+  }
+
+  function removeSocket(socket: UserSocket): void {
+    sockets.delete(socket);
+    if (socket.viewer) {
+      const userSockets = socketsByUserId.get(socket.viewer.id);
+      userSockets?.delete(socket);
+      if (userSockets?.size === 0) {
+        socketsByUserId.delete(socket.viewer.id);
+      }
+    }
   }
 
   function runCommand(command: RealtimeCommand): void {
@@ -66,9 +84,7 @@ export async function startRealtime(
   async function recoverMissedCommands(): Promise<void> {
     await closeRevokedSockets();
     runCommand({ action: 'send', filter: {}, event: { type: 'resync' } });
-    for (const userId of new Set(
-      [...sockets].flatMap(({ viewer }) => viewer?.id ?? []),
-    )) {
+    for (const userId of [...socketsByUserId.keys()]) {
       await redeliverMissedNotifications(userId);
     }
   }
@@ -96,9 +112,9 @@ export async function startRealtime(
     head: Buffer,
   ): void {
     socketServer.handleUpgrade(request, stream, head, webSocket => {
-      const socket = new UserSocket(webSocket, logger);
+      const socket = new UserSocket(webSocket, logger, indexSocket);
       sockets.add(socket);
-      webSocket.on('close', () => sockets.delete(socket));
+      webSocket.on('close', () => removeSocket(socket));
     });
   }
   httpServer.on('upgrade', handleUpgrade);

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { RawData, WebSocket } from 'ws';
 import type { Viewer } from '../http/authentication.js';
-import { findViewer } from '../modules/auth/queries.js';
+import { findViewer } from '../modules/auth/sessions.js';
 import {
   acknowledgeNotification,
   redeliverMissedNotifications,
@@ -41,6 +41,7 @@ export class UserSocket {
   constructor(
     private readonly socket: WebSocket,
     logger: Logger,
+    private readonly onAuthenticated: (socket: UserSocket, userId: string) => void,
   ) {
     const authenticationTimer = setTimeout(() => {
       if (!this.viewer) {
@@ -108,6 +109,7 @@ export class UserSocket {
       this.close(CLOSE_CODES.unauthorized);
       return;
     }
+    this.onAuthenticated(this, this.viewer.id);
     this.sendMessage({ type: 'ready' });
     await redeliverMissedNotifications(this.viewer.id);
   }

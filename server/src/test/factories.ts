@@ -4,8 +4,9 @@ import { runInTransaction } from '../database/connection.js';
 import { City } from '../models/city.js';
 import { Meal } from '../models/meal.js';
 import { Restaurant } from '../models/restaurant.js';
+import { Session } from '../models/session.js';
 import { User } from '../models/user.js';
-import { createSession } from '../modules/auth/sessions.js';
+import { generateSecret, hashToken } from '../modules/auth/secrets.js';
 import {
   recordPrices,
   type PriceLine,
@@ -33,7 +34,7 @@ export function createCity(attributes: Partial<CreationAttributes<City>> = {}) {
   });
 }
 
-/** A signed-in user whose account is a year old. */
+/** A signed-in user whose account is a year old. The session outlasts any time that a test sets. */
 export async function createUser(
   attributes: Partial<CreationAttributes<User>> = {},
 ) {
@@ -42,7 +43,9 @@ export async function createUser(
     createdAt: getDateDaysAgo(365),
     ...attributes,
   });
-  return Object.assign(user, { token: await createSession(user.id) });
+  const token = generateSecret();
+  await Session.create({ userId: user.id, tokenHash: hashToken(token), expiresAt: new Date('2100-01-01') });
+  return Object.assign(user, { token });
 }
 
 /** An active restaurant at the center of `city`, with its summary. */

@@ -90,9 +90,7 @@ export async function deleteUserIdentities(
   transaction: Transaction,
 ): Promise<void> {
   const identities = await Identity.findAll({ where: { userId }, transaction });
-  const subjects = identities.map(identity => identity.subject);
-  const emails = identities.flatMap(identity => identity.email ?? []);
-  await deleteUnfinishedSignIns(subjects, emails, transaction);
+  await deleteUnfinishedSignIns(userId, transaction);
   await Identity.destroy({ where: { userId }, transaction });
   for (const { appleGrant } of identities) {
     if (appleGrant) {

@@ -7,7 +7,9 @@ import { generateSecret, hashToken } from './secrets.js';
 export interface TokenStore<Payload> {
   createToken(payload: Payload, transaction?: Transaction): Promise<string>;
   /** Returns the payload and leaves the token usable. */
-  readToken(token: string): Promise<Payload>;
+  readToken(token: string, transaction?: Transaction): Promise<Payload>;
+  /** Replaces the payload and restarts the token's lifetime. */
+  renewToken(token: string, payload: Payload, transaction?: Transaction): Promise<void>;
   /** Deletes the token. Of concurrent calls, one succeeds. */
   consumeToken(token: string, transaction?: Transaction): Promise<void>;
 }
@@ -24,6 +26,7 @@ export function defineTokenStore<Payload>(options: {
     purpose,
     expiresAt: { [Op.gt]: new Date() },
   });
+  const getExpiryTime = () => new Date(Date.now() + lifetimeMinutes * 60_000);
   const createExpiredError = () =>
     new ApiError(
       422,
@@ -34,19 +37,25 @@ export function defineTokenStore<Payload>(options: {
   return {
     async createToken(payload, transaction) {
       const token = generateSecret();
-      const expiresAt = new Date(Date.now() + lifetimeMinutes * 60_000);
+      const expiresAt = getExpiryTime();
       await OneTimeToken.create(
         { tokenHash: hashToken(token), purpose, payload, expiresAt },
         { transaction },
       );
       return token;
     },
-    async readToken(token) {
-      const record = await OneTimeToken.findOne({ where: matchToken(token) });
+    async readToken(token, transaction) {
+      const record = await OneTimeToken.findOne({ where: matchToken(token), transaction });
       if (!record) {
         throw createExpiredError();
       }
       return payloadSchema.parse(record.payload);
+    },
+    async renewToken(token, payload, transaction) {
+      await OneTimeToken.update(
+        { payload, expiresAt: getExpiryTime() },
+        { where: { tokenHash: hashToken(token), purpose }, transaction },
+      );
     },
     async consumeToken(token, transaction) {
       if (

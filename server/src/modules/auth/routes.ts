@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { definePageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
+import { clientIdSchema } from '../client-mutations/run-once.js';
 import { getWhatsAppNumber } from '../phone-numbers/parse-phone-number.js';
 import { newUserSchema } from '../users/schemas.js';
 import { parsePhone, PHONE_COUNTRIES } from './addresses.js';
@@ -19,7 +20,7 @@ import {
   signInOptionsSchema,
   signInResultSchema,
 } from './schemas.js';
-import { revokeSession } from './sessions.js';
+import { revokeSession, signOutEverywhere } from './sessions.js';
 import { registerUser, signIn, signInWithApple } from './sign-in.js';
 import {
   consumeVerificationCode,
@@ -143,11 +144,11 @@ export const authRoutes = [
     summary: 'Creates the account after a first sign-in',
     access: 'public',
     rateLimit: signInRateLimit,
-    body: newUserSchema.extend({ registrationToken: secretSchema }),
+    body: newUserSchema.extend({ registrationToken: secretSchema, clientId: clientIdSchema.optional() }),
     response: z.object({ token: z.string() }),
     status: 201,
-    handle: async ({ body: { registrationToken, ...user } }) => ({
-      token: await registerUser(registrationToken, user),
+    handle: async ({ body: { registrationToken, clientId, ...user } }) => ({
+      token: await registerUser(registrationToken, user, clientId),
     }),
   }),
   defineRoute({
@@ -157,5 +158,13 @@ export const authRoutes = [
     summary: "Revokes the request's token",
     access: 'user',
     handle: ({ viewer }) => revokeSession(viewer.sessionId),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/auth/sessions',
+    operationId: 'signOutEverywhere',
+    summary: "Revokes all of the user's tokens, the request's included",
+    access: 'user',
+    handle: ({ viewer }) => signOutEverywhere(viewer.id),
   }),
 ];

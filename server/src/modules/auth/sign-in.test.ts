@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { JWTPayload } from 'jose';
 import { describe, expect, it } from 'vitest';
 import { banUser, unbanUser } from '../../commands/ban-user.js';
@@ -108,6 +109,38 @@ describe('registration', () => {
     ]);
 
     expect(await User.count()).toBe(1);
+  });
+});
+
+describe('a retried registration', () => {
+  async function registerWithClientId() {
+    const { registrationToken } = (await signInWithWhatsApp()).body;
+    const fields = { registrationToken, username: 'ana_eats', clientId: randomUUID() };
+    const sendRegistration = (changes = {}) =>
+      request().post('/auth/registrations').send({ ...fields, ...changes });
+    return { phone: (await sendRegistration().expect(201)).body, sendRegistration };
+  }
+
+  it('signs in to the account that was created', async () => {
+    const { sendRegistration } = await registerWithClientId();
+
+    expect(await getUsername(await sendRegistration())).toBe('ana_eats');
+  });
+
+  it('is rejected with another clientId', async () => {
+    const { sendRegistration } = await registerWithClientId();
+
+    const { body } = await sendRegistration({ clientId: randomUUID() });
+
+    expect(body.code).toBe('sign_in_expired');
+  });
+
+  it('is rejected after signing out everywhere', async () => {
+    const { phone, sendRegistration } = await registerWithClientId();
+
+    await request(phone).delete('/auth/sessions').expect(204);
+
+    expect((await sendRegistration()).body.code).toBe('sign_in_expired');
   });
 });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'sequelize';
 import { z } from 'zod';
 import { runInTransaction } from '../../database/connection.js';
@@ -23,7 +24,10 @@ import { createSession } from './sessions.js';
 const registrationTokens = defineTokenStore({
   purpose: 'registration',
   lifetimeMinutes: 30,
-  payloadSchema: z.object({ claims: identityClaimsSchema }),
+  payloadSchema: z.object({
+ claims: identityClaimsSchema,
+ /** Of the request that used the token. */
+ clientId: z.string().optional() }),
 });
 
 /** Starts a session for proven `claims`. An unregistered user gets a registration token instead, and no account until they use it. */
@@ -61,18 +65,27 @@ export async function signInWithApple(
   });
 }
 
-/** Creates the account and returns its session token. A rejected username leaves `registrationToken` usable. */
+/**
+ * Creates the account and returns a session token. A rejected username leaves `registrationToken` usable. Once used,
+ * it serves only a retry with the same `clientId`, which signs in to the account that was created.
+ */
 export async function registerUser(
   registrationToken: string,
   user: NewUser,
+  clientId: string = randomUUID(),
 ): Promise<string> {
   const { claims } = await registrationTokens.readToken(registrationToken);
   return runInTransaction(async transaction => {
-    await registrationTokens.consumeToken(registrationToken, transaction);
     // The same person can have registered on another phone since the token was issued.
-    const userId =
-      (await matchAccount(claims, transaction)) ??
-      (await createAccount(user, transaction)).id;
+    const existingUserId = await matchAccount(claims, transaction);
+    // Read again, now that `matchAccount` has serialized the token's requests.
+    const payload = await registrationTokens.readToken(registrationToken, transaction);
+    if (!payload.clientId) {
+      await registrationTokens.renewToken(registrationToken, { claims, clientId }, transaction);
+    } else if (payload.clientId !== clientId) {
+      throw new ApiError(422, 'sign_in_expired', 'registrationToken was used with another clientId');
+    }
+    const userId = existingUserId ?? (await createAccount(user, transaction)).id;
     return startSession(userId, claims, transaction);
   });
 }

@@ -98,6 +98,12 @@ describe('sending', () => {
     expect(sendCode).not.toHaveBeenCalled();
   });
 
+  it('sends a new code at once after 5 wrong guesses', async () => {
+    await guessWrongly(await sendAndReadCode(), 5);
+
+    await submitWhatsAppCode(await sendAndReadCode()).expect(200);
+  });
+
   it('returns the remaining cooldown', async () => {
     await sendWhatsAppCode();
 

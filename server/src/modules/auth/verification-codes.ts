@@ -46,7 +46,7 @@ interface CodeRequest {
 }
 
 /**
- * Sends a new code, which replaces any earlier one. Within 30 seconds of an unused code it sends nothing, because that
+ * Sends a new code, which replaces any earlier one. Within 30 seconds of a usable code it sends nothing, because that
  * code is still on its way. A failed delivery leaves no row.
  */
 export async function sendVerificationCode(
@@ -65,6 +65,7 @@ export async function sendVerificationCode(
     if (
       latest &&
       latest.status !== 'used' &&
+      latest.wrongGuessCount < MAX_GUESSES_PER_CODE &&
       getAgeMs(latest) < RESEND_INTERVAL_MS
     ) {
       return latest;

@@ -138,7 +138,8 @@ export async function resendEmailCode(
   request: ExchangeRequest,
   { integrations, ipAddress }: RequestContext,
 ) {
-  const { unprovenEmail } = await readExchangeCode(request);
+  const payload = await readExchangeCode(request);
+  const { unprovenEmail } = payload;
   if (!unprovenEmail) {
     throw new ApiError(
       422,
@@ -146,10 +147,12 @@ export async function resendEmailCode(
       'code can be exchanged without an emailCode',
     );
   }
-  return sendVerificationCode(requireProvider(integrations, 'email'), {
+  const delivery = await sendVerificationCode(requireProvider(integrations, 'email'), {
     address: unprovenEmail,
     ipAddress,
   });
+  await exchangeCodes.renewToken(request.code, payload);
+  return delivery;
 }
 
 /** Google is authoritative only for mailboxes that it hosts. Any other address can have changed owner since its verification. */

@@ -1,9 +1,11 @@
 import { runInTransaction } from '../../database/connection.js';
+import { createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
 import type { Page } from '../../http/pagination.js';
 import { Block } from '../../models/block.js';
-import { Follow } from '../../models/follow.js';
-import { lockUserPair } from '../users/lock-user-pair.js';
+import { PriceReport } from '../../models/price-report.js';
+import { deleteUserFollows } from '../users/follow-queries.js';
+import { lockUserPair } from '../users/lock-users.js';
 import { buildBlockedUsersQuery } from '../users/queries.js';
 import { selectUserPage } from '../users/user-page.js';
 import type { UserSummary } from '../users/user-summary.js';
@@ -16,12 +18,21 @@ export function blockUser(viewer: Viewer, userId: string): Promise<void> {
       { blockerId: viewer.id, blockedId: userId },
       { transaction },
     );
-    const pair = [viewer.id, userId];
-    await Follow.destroy({
-      where: { targetType: 'user', followerId: pair, targetId: pair },
-      transaction,
-    });
+    await deleteUserFollows({ followerId: viewer.id, targetId: userId }, transaction);
+    await deleteUserFollows({ followerId: userId, targetId: viewer.id }, transaction);
   });
+}
+
+/** For an author who blocked `viewer` first, and whose id `viewer` is therefore not given. */
+export async function blockPriceReportAuthor(
+  viewer: Viewer,
+  priceReportId: string,
+): Promise<void> {
+  const report = await PriceReport.findByPk(priceReportId);
+  if (!report?.userId) {
+    throw createNotFoundError('price_report', priceReportId);
+  }
+  await blockUser(viewer, report.userId);
 }
 
 export async function unblockUser(

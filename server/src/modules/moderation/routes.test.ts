@@ -139,6 +139,42 @@ describe('blocks', () => {
   });
 });
 
+describe('a user who was blocked first', () => {
+  async function readPriceAsBlockedUser() {
+    const { blocker, blocked } = await createPair();
+    const { restaurant } = await createListedRestaurant();
+    const { meal } = await createPrice(restaurant, { userId: blocker.id });
+    await blockUser(blocker, blocked);
+    const { body } = await request(blocked).get(`/meals/${meal.id}`);
+    return { blocker, blocked, meal, entry: body.reports[0] };
+  }
+
+  it("is offered to block a price's unnamed author", async () => {
+    const { entry } = await readPriceAsBlockedUser();
+
+    expect(entry).toMatchObject({ user: null, canBlockAuthor: true });
+  });
+
+  it('blocks the author through the price', async () => {
+    const { blocker, blocked, entry } = await readPriceAsBlockedUser();
+
+    await request(blocked).put(`/price-reports/${entry.id}/author-block`).expect(204);
+
+    expect((await request(blocked).get('/me/blocks')).body.items).toMatchObject([{ id: blocker.id }]);
+  });
+
+  it('reports the author through the price', async () => {
+    const { blocker, blocked, meal, entry } = await readPriceAsBlockedUser();
+
+    await request(blocked)
+      .post('/reports')
+      .send({ targetType: 'meal', targetId: meal.id, priceReportId: entry.id, reason: 'other' })
+      .expect(204);
+
+    expect(await Report.findOne()).toMatchObject({ authorId: blocker.id });
+  });
+});
+
 describe('POST /reports', () => {
   function sendReport(user: User, report: object) {
     return request(user).post('/reports').send(report);

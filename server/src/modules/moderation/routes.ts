@@ -7,7 +7,7 @@ import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { userSummarySchema } from '../users/user-summary.js';
-import { blockUser, listBlockedUsers, unblockUser } from './blocks.js';
+import { blockPriceReportAuthor, blockUser, listBlockedUsers, unblockUser } from './blocks.js';
 import { createReport } from './reports.js';
 import { newReportSchema } from './schemas.js';
 
@@ -52,6 +52,16 @@ export const moderationRoutes = [
     rateLimit: blockRateLimit,
     params: idParamsSchema,
     handle: ({ viewer, params }) => blockUser(viewer, params.id),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/price-reports/{id}/author-block',
+    operationId: 'blockPriceReportAuthor',
+    summary: 'Blocks the unnamed author of a report that has canBlockAuthor',
+    access: 'user',
+    rateLimit: blockRateLimit,
+    params: idParamsSchema,
+    handle: ({ viewer, params }) => blockPriceReportAuthor(viewer, params.id),
   }),
   defineRoute({
     method: 'delete',

@@ -149,6 +149,33 @@ describe('quiet hours', () => {
     expect(await countSentNotifications(author)).toBe(0);
   });
 
+  it('drop a queued notification about an up-vote that was withdrawn', async () => {
+    const { author, item } = await setUpAuthor();
+    const voter = await createUser();
+    setCurrentTime('2027-03-12T23:00:00Z');
+    await createVote(item, voter, 1);
+    await runDueJobs(dependencies);
+    await createVote(item, voter, 0);
+
+    await runJobsAt('2027-03-13T08:00:00Z');
+
+    expect(await countSentNotifications(author)).toBe(0);
+  });
+
+  it('end for each user at their own time', async () => {
+    const first = await setUpAuthor();
+    const second = await setUpAuthor({ quietEnd: '09:30' });
+    setCurrentTime('2027-03-12T23:00:00Z');
+    await first.triggerUpvotes(1);
+    await second.triggerUpvotes(1);
+
+    await runJobsAt('2027-03-13T08:00:00Z');
+    expect(await countSentNotifications(second.author)).toBe(0);
+
+    await runJobsAt('2027-03-13T09:30:00Z');
+    expect(await countSentNotifications(second.author)).toBe(1);
+  });
+
   it('drop a queued notification about a list that the user unfollowed', async () => {
     const { follower, list, addRestaurant } = await setUpFollower();
     setCurrentTime('2027-03-12T23:00:00Z');

@@ -2,112 +2,91 @@ import { Op, type Transaction } from 'sequelize';
 import { runInTransaction } from '../../database/connection.js';
 import { enqueueJob } from '../../database/enqueue-job.js';
 import { Notification } from '../../models/notification.js';
-import { User } from '../../models/user.js';
-import { DAY_MS, getDateDaysAgo } from '../../time.js';
-import { publishEvent } from '../realtime/events.js';
-import { listWaitingNotifications } from './queries.js';
-import { getQuietHoursEnd } from './quiet-hours.js';
+import { getDateDaysAgo } from '../../time.js';
+import { publishUserEvents } from '../realtime/events.js';
+import { lockUsers } from '../users/lock-users.js';
+import { planDeliveries } from './plan-deliveries.js';
+import {
+  listWaitingRecipients,
+  saveDeliveries,
+} from './queries.js';
 
 export const DELIVER_NOTIFICATIONS_JOB = 'deliver_notifications';
 
-const DAILY_NOTIFICATION_CAP = 3;
+/** The most recipients in one job, which bounds how long it holds their locks and delays a shutdown. */
+export const RECIPIENT_BATCH_SIZE = 500;
 /** A missed notification that is older than this is not redelivered. */
 const MISSED_MAX_AGE_DAYS = 7;
 
-/** Serializes deliveries to one user, which makes the cap hold for concurrent triggers. */
-function lockRecipient(
-  userId: string,
-  transaction: Transaction,
-): Promise<User | null> {
-  return User.findByPk(userId, {
-    transaction,
-    lock: transaction.LOCK.NO_KEY_UPDATE,
-  });
-}
-
-async function deliverWaitingNotifications(
-  user: User,
-  transaction: Transaction,
-): Promise<void> {
-  const notifications = await listWaitingNotifications(user, transaction);
-  if (notifications.length === 0) {
-    return;
-  }
-  const now = new Date();
-  const userId = user.id;
-
-  const queuedUntil = getQuietHoursEnd(user, now);
-  if (queuedUntil) {
-    await Notification.update(
-      { queuedUntil },
-      { where: { id: notifications.map(({ id }) => id) }, transaction },
-    );
+/** Enqueues the job for the earliest queued notification. That job enqueues the next. */
+async function scheduleQueuedDelivery(transaction: Transaction): Promise<void> {
+  const runAt = await Notification.min<Date | null, Notification>(
+    'queuedUntil',
+    { transaction },
+  );
+  if (runAt) {
+    const jobKey = `${DELIVER_NOTIFICATIONS_JOB}:${runAt.toISOString()}`;
     await enqueueJob(
       DELIVER_NOTIFICATIONS_JOB,
-      { userId },
-      {
-        transaction,
-        runAt: queuedUntil,
-        jobKey: `${DELIVER_NOTIFICATIONS_JOB}:${userId}`,
-      },
+      {},
+      { transaction, runAt, jobKey },
     );
-    return;
-  }
-
-  let sentCount = await Notification.count({
-    where: {
-      userId,
-      droppedAt: null,
-      sentAt: { [Op.gt]: new Date(now.getTime() - DAY_MS) },
-    },
-    transaction,
-  });
-  for (const { id, content } of notifications) {
-    if (content && sentCount < DAILY_NOTIFICATION_CAP) {
-      sentCount += 1;
-      await Notification.update(
-        { sentAt: now, queuedUntil: null },
-        { where: { id }, transaction },
-      );
-      await publishEvent(
-        { userId },
-        { type: 'notification', notification: content },
-        transaction,
-      );
-    } else {
-      await Notification.update(
-        { droppedAt: now, queuedUntil: null },
-        { where: { id }, transaction },
-      );
-    }
   }
 }
 
-/** Sends the user's waiting notifications up to the cap and drops the rest. In quiet hours it queues them all. */
-export function deliverNotifications(userId: string): Promise<void> {
+/** Sends, queues or drops each waiting notification. The caller has locked the users, which makes the cap hold. */
+export async function deliverNotifications(
+  userIds: string[],
+  transaction: Transaction,
+): Promise<void> {
+  const now = new Date();
+  const recipients = await listWaitingRecipients(userIds, transaction);
+  if (recipients.length === 0) {
+    return;
+  }
+  const deliveries = planDeliveries(recipients, now);
+  await saveDeliveries(deliveries, transaction);
+  await publishUserEvents(
+    deliveries.flatMap(({ userId, sentAt, content }) =>
+      sentAt && content
+        ? { userId, event: { type: 'notification', notification: content } }
+        : [],
+    ),
+    transaction,
+  );
+  if (deliveries.some(delivery => delivery.queuedUntil)) {
+    await scheduleQueuedDelivery(transaction);
+  }
+}
+
+/** Delivers to one batch of the users whose quiet hours have ended, and enqueues the next batch. */
+export function deliverQueuedNotifications(): Promise<void> {
   return runInTransaction(async transaction => {
-    const user = await lockRecipient(userId, transaction);
-    if (user) {
-      await deliverWaitingNotifications(user, transaction);
-    }
+    const notifications = await Notification.findAll({
+      attributes: ['userId'],
+      where: { queuedUntil: { [Op.lte]: new Date() } },
+      order: ['queuedUntil'],
+      limit: RECIPIENT_BATCH_SIZE,
+      raw: true,
+      transaction,
+    });
+    const userIds = notifications.map(({ userId }) => userId);
+    await lockUsers(userIds, transaction);
+    await deliverNotifications(userIds, transaction);
+    await scheduleQueuedDelivery(transaction);
   });
 }
 
 /** Redelivers unacknowledged notifications. Quiet hours and the cap apply as of now, when the user sees it. */
 export function redeliverMissedNotifications(userId: string): Promise<void> {
+  const sentAt = { [Op.gt]: getDateDaysAgo(MISSED_MAX_AGE_DAYS) };
   return runInTransaction(async transaction => {
-    const user = await lockRecipient(userId, transaction);
-    if (user) {
-      const sentAt = { [Op.gt]: getDateDaysAgo(MISSED_MAX_AGE_DAYS) };
-      await Notification.update(
-        { sentAt: null },
-        {
-          where: { userId, sentAt, receivedAt: null, droppedAt: null },
-          transaction,
-        },
-      );
-      await deliverWaitingNotifications(user, transaction);
-    }
+    await lockUsers([userId], transaction);
+    await Notification.update(
+      { sentAt: null },
+      { where: { userId, sentAt, receivedAt: null, droppedAt: null }, transaction },
+    );
+    await deliverNotifications([userId], transaction);
   });
 }
 

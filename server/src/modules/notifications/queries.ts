@@ -1,55 +1,108 @@
 import type { Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { executeStatement, selectRows } from '../../database/query.js';
-import { User } from '../../models/user.js';
+import { getDateDaysAgo, HOUR_MS } from '../../time.js';
 import { buildItemMealId } from '../foodlists/queries.js';
-import type { NotificationContent } from '../realtime/schemas.js';
+import { buildNotBannedCondition } from '../visibility/queries.js';
+import type { Delivery, WaitingRecipient } from './plan-deliveries.js';
 
-interface WaitingNotification {
-  id: string;
-  /** Null if the user would no longer get it: its toggle is off, its list or restaurant is gone, or its voter is blocked. */
-  content: NotificationContent | null;
+const LIST_CHANGE_WINDOW_MS = HOUR_MS;
+
+/** A condition on the recipient in `users`: the up-vote stands, and its voter is neither banned nor blocked. */
+function buildStandingUpvoteCondition(voterId: Sql, restaurantId: Sql): Sql {
+  return sql`EXISTS (SELECT FROM votes WHERE restaurant_id = ${restaurantId} AND votes.user_id = ${voterId} AND value = 1)
+    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = users.id AND blocked_id = ${voterId})
+    AND ${buildNotBannedCondition(voterId)}`;
 }
 
-export function listWaitingNotifications(
-  user: User,
+/** The `NotificationContent` of a row of `notifications` for its recipient in `users`, or null. */
+const NOTIFICATION_CONTENT = sql`CASE
+  WHEN type = 'list_changed' AND notify_list_changes THEN (
+    SELECT json_build_object('id', notifications.id, 'type', type, 'listId', ref_id, 'listTitle', title)
+    FROM foodlists JOIN follows ON (follower_id, target_type, target_id) = (users.id, 'list', foodlists.id)
+    WHERE foodlists.id = ref_id AND published_at IS NOT NULL)
+  WHEN type = 'upvote' AND notify_upvotes THEN (
+    SELECT json_build_object('id', notifications.id, 'type', type, 'restaurantId', ref_id, 'restaurantName', name)
+    FROM restaurants WHERE restaurants.id = ref_id AND status = 'active'
+      AND ${buildStandingUpvoteCondition(sql`voter_id`, sql`ref_id`)})
+  END`;
+
+/** Those of `userIds` who have a notification that is neither sent nor dropped. */
+export function listWaitingRecipients(
+  userIds: string[],
   transaction: Transaction,
-): Promise<WaitingNotification[]> {
-  return selectRows<WaitingNotification>(
-    sql`SELECT notifications.id, CASE
-        WHEN type = 'list_changed' AND ${user.notifyListChanges} THEN (
-          SELECT json_build_object('id', notifications.id, 'type', type, 'listId', ref_id, 'listTitle', title)
-          FROM foodlists JOIN follows ON (follower_id, target_type, target_id) = (user_id, 'list', foodlists.id)
-          WHERE foodlists.id = ref_id AND published_at IS NOT NULL)
-        WHEN type = 'upvote' AND ${user.notifyUpvotes} THEN (
-          SELECT json_build_object('id', notifications.id, 'type', type, 'restaurantId', ref_id, 'restaurantName', name)
-          FROM restaurants WHERE restaurants.id = ref_id AND status = 'active'
-            AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = user_id AND blocked_id = voter_id))
-      END AS content
-      FROM notifications WHERE user_id = ${user.id} AND sent_at IS NULL AND dropped_at IS NULL
-      ORDER BY created_at, id`,
+): Promise<WaitingRecipient[]> {
+  return selectRows(
+    sql`SELECT users.id AS "userId", quiet_start AS "quietStart", quiet_end AS "quietEnd", time_zone AS "timeZone",
+        waiting.notifications, (
+          SELECT count(*)::integer FROM notifications
+          WHERE user_id = users.id AND dropped_at IS NULL AND sent_at > ${getDateDaysAgo(1)}
+        ) AS "sentCount"
+      FROM users, LATERAL (
+        SELECT json_agg(json_build_object('id', id, 'content', ${NOTIFICATION_CONTENT}) ORDER BY created_at, id) AS notifications
+        FROM notifications WHERE user_id = users.id AND sent_at IS NULL AND dropped_at IS NULL
+        HAVING count(*) > 0
+      ) waiting
+      WHERE users.id = ANY(${userIds}::uuid[])`,
     transaction,
   );
 }
 
-/** Returns the list's followers. A notification that is queued until quiet hours end covers this change too. */
-export function insertListNotifications(
-  listId: string,
-  changedAt: Date,
-): Promise<{ userId: string }[]> {
-  return executeStatement(sql`
-    WITH followers AS (
-      SELECT users.id FROM follows JOIN users ON users.id = follower_id
-      WHERE target_type = 'list' AND target_id = ${listId} AND follows.created_at <= ${changedAt} AND notify_list_changes
-    ), inserted AS (
-      INSERT INTO notifications (user_id, type, ref_id, created_at)
-      SELECT id, 'list_changed', ${listId}, ${changedAt} FROM followers
-      WHERE NOT EXISTS (
-        SELECT FROM notifications WHERE user_id = followers.id AND ref_id = ${listId}
-          AND (created_at = ${changedAt} OR queued_until IS NOT NULL)
+export async function saveDeliveries(
+  deliveries: Delivery[],
+  transaction: Transaction,
+): Promise<void> {
+  const getColumn = (name: keyof Delivery) =>
+    deliveries.map(delivery => delivery[name] ?? null);
+  await executeStatement(
+    sql`UPDATE notifications
+      SET queued_until = saved.queued_until, sent_at = saved.sent_at, dropped_at = saved.dropped_at
+      FROM unnest(${getColumn('id')}::uuid[], ${getColumn('queuedUntil')}::timestamptz[],
+        ${getColumn('sentAt')}::timestamptz[], ${getColumn('droppedAt')}::timestamptz[]
+      ) AS saved (id, queued_until, sent_at, dropped_at)
+      WHERE notifications.id = saved.id`,
+    transaction,
+  );
+}
+
+interface ListFollow {
+  followerId: string;
+  createdAt: Date;
+}
+
+/** The follows of a list that precede `cursor`, newest first. */
+export function listFollowsBefore(
+  { listId, cursor, limit }: { listId: string; cursor: ListFollow; limit: number },
+  transaction: Transaction,
+): Promise<ListFollow[]> {
+  return selectRows(
+    sql`SELECT follower_id AS "followerId", created_at AS "createdAt" FROM follows
+      WHERE target_type = 'list' AND target_id = ${listId}
+        AND (created_at, follower_id) < (${cursor.createdAt}, ${cursor.followerId}::uuid)
+      ORDER BY created_at DESC, follower_id DESC LIMIT ${limit}`,
+    transaction,
+  );
+}
+
+/** A notification about the list from the last hour covers this change too. An older one that no phone received is replaced. */
+export async function insertListNotifications(
+  userIds: string[],
+  { listId, changedAt }: { listId: string; changedAt: Date },
+  transaction: Transaction,
+): Promise<void> {
+  const windowStart = new Date(changedAt.getTime() - LIST_CHANGE_WINDOW_MS);
+  await executeStatement(
+    sql`WITH inserted AS (
+        INSERT INTO notifications (user_id, type, ref_id, created_at)
+        SELECT id, 'list_changed', ${listId}, ${changedAt} FROM users
+        WHERE id = ANY(${userIds}::uuid[]) AND notify_list_changes AND banned_at IS NULL
+          AND (SELECT max(created_at) > ${windowStart} FROM notifications WHERE user_id = users.id AND ref_id = ${listId}) IS NOT TRUE
+        RETURNING user_id
       )
-    )
-    SELECT id AS "userId" FROM followers`);
+      DELETE FROM notifications
+      WHERE user_id = ANY(ARRAY(SELECT user_id FROM inserted)) AND ref_id = ${listId} AND received_at IS NULL`,
+    transaction,
+  );
 }
 
 /** Returns the recipients, those who have disabled the notification included. */
@@ -72,9 +125,7 @@ export function insertUpvoteNotifications(
       )
     ), recipients AS (
       SELECT users.id, users.notify_upvotes FROM contributors JOIN users USING (id)
-      WHERE users.id <> ${voterId}
-        AND EXISTS (SELECT FROM votes WHERE restaurant_id = ${restaurantId} AND user_id = ${voterId} AND value = 1)
-        AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = users.id AND blocked_id = ${voterId})
+      WHERE users.id <> ${voterId} AND ${buildStandingUpvoteCondition(sql`${voterId}`, sql`${restaurantId}`)}
     ), inserted AS (
       INSERT INTO notifications (user_id, type, ref_id, voter_id, created_at)
       SELECT id, 'upvote', ${restaurantId}, ${voterId}, ${new Date()} FROM recipients WHERE notify_upvotes

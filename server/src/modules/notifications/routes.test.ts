@@ -16,6 +16,7 @@ describe(PATH, () => {
       notifyUpvotes: true,
       quietStart: '22:00',
       quietEnd: '08:00',
+      lastQuietHours: { quietStart: '22:00', quietEnd: '08:00' },
       timeZone: 'UTC',
     });
   });
@@ -33,7 +34,18 @@ describe(PATH, () => {
     expect((await request(user).get(PATH)).body).toEqual({
       ...before,
       ...changes,
+      lastQuietHours: expect.anything(),
     });
+  });
+
+  it('keeps the times while quiet hours are off', async () => {
+    const user = await createUser();
+    const quietHours = { quietStart: '23:30', quietEnd: '06:15' };
+    await request(user).patch(PATH).send(quietHours);
+
+    const { body } = await request(user).patch(PATH).send({ quietStart: '00:00', quietEnd: '00:00' });
+
+    expect(body.lastQuietHours).toEqual(quietHours);
   });
 
   it.each([

@@ -18,6 +18,10 @@ import { notifyListFollowers } from './triggers.js';
 
 const { dependencies, setUpAuthor, setUpFollower } = useNotificationApp();
 
+function acknowledgeAll() {
+  return Notification.update({ receivedAt: new Date() }, { where: {} });
+}
+
 describe('list_changed', () => {
   it('is sent to a follower when a restaurant is added', async () => {
     const { follower, addRestaurant } = await setUpFollower();
@@ -66,6 +70,44 @@ describe('list_changed', () => {
     await notifyListFollowers({ listId: list.id, changedAt: new Date() });
 
     expect(await countSentNotifications(follower)).toBe(1);
+  });
+
+  it('leaves room in the cap for an up-vote after three edits in an hour', async () => {
+    const { follower, item, restaurant, addRestaurant } = await setUpFollower();
+    await restaurant.update({ createdBy: follower.id });
+    for (const time of ['12:00', '12:20', '12:59']) {
+      setCurrentTime(`2027-03-12T${time}:00Z`);
+      await addRestaurant();
+      await acknowledgeAll();
+    }
+
+    await createVotes(item, { count: 1, value: 1 });
+    await runDueJobs(dependencies);
+
+    expect(
+      await Notification.findAll({ where: { droppedAt: null }, order: ['type'] }),
+    ).toMatchObject([{ type: 'list_changed' }, { type: 'upvote' }]);
+  });
+
+  it('is sent again for a change an hour after one that was received', async () => {
+    const { follower, addRestaurant } = await setUpFollower();
+    await addRestaurant();
+    await acknowledgeAll();
+
+    setCurrentTime('2027-03-12T13:00:00Z');
+    await addRestaurant();
+
+    expect(await countSentNotifications(follower)).toBe(2);
+  });
+
+  it('replaces one that no phone received', async () => {
+    const { addRestaurant } = await setUpFollower();
+    await addRestaurant();
+
+    setCurrentTime('2027-03-18T12:00:00Z');
+    await addRestaurant();
+
+    expect(await Notification.findAll()).toMatchObject([{ sentAt: new Date() }]);
   });
 
   it('is deleted after a week', async () => {

@@ -76,6 +76,16 @@ test('rejecting the approved photo removes it from the profile', async () => {
   expect(await getPublicPhotoUrl()).toBeNull();
 });
 
+test('deleting a rejected replacement keeps the approved photo', async () => {
+  const approved = await submitApprovedPhoto();
+  const replacement = await submitPhoto();
+  await setPhotoStatus(replacement.id, 'rejected', mediaStorage);
+
+  await request(user).delete(`/photos/${replacement.id}`).expect(204);
+
+  expect(await getPublicPhotoUrl()).toBe(approved.thumbnailUrl);
+});
+
 test('deleting removes the approved and the pending photo', async () => {
   await submitApprovedPhoto();
   await submitPhoto();

@@ -34,13 +34,15 @@ function presentHistoryEntry(
 ): PriceHistory['reports'][number] {
   const isOwn = user !== null && user.id === viewer?.id;
   const observedOn = getLocalDay(observedAt, timeZone);
+  const isUnnamed = user !== null && isAnonymousTo(user.id, viewer);
   return {
     ...report,
     observedOn,
     observedAt: isOwn ? observedAt.toISOString() : convertDayToTime(observedOn),
     user:
-      user && !isAnonymousTo(user.id, viewer) ? presentUserSummary(user) : null,
+      user && !isUnnamed ? presentUserSummary(user) : null,
     isOwn,
+    canBlockAuthor: isUnnamed && !viewer?.blockedUserIds.includes(user.id),
   };
 }
 

@@ -98,6 +98,9 @@ const priceHistoryEntrySchema = z
     }),
     user: z.union([userSummarySchema, z.null()]),
     isOwn: z.boolean(),
+    canBlockAuthor: z.boolean().meta({
+      description: 'user is null, but the viewer can block the author through this report.',
+    }),
     isConfirmation: z.boolean(),
   })
   .meta({ id: 'PriceHistoryEntry' });

@@ -1,5 +1,5 @@
 import type { Transaction } from 'sequelize';
-import { publishCommand } from './queries.js';
+import { publishCommands } from './queries.js';
 import type { RealtimeEvent, SocketFilter } from './schemas.js';
 
 export function publishEvent(
@@ -7,7 +7,18 @@ export function publishEvent(
   event: RealtimeEvent,
   transaction?: Transaction,
 ): Promise<void> {
-  return publishCommand({ action: 'send', filter, event }, transaction);
+  return publishCommands([{ action: 'send', filter, event }], transaction);
+}
+
+/** Sends each event to its user's sockets, in one statement. */
+export function publishUserEvents(
+  events: { userId: string; event: RealtimeEvent }[],
+  transaction: Transaction,
+): Promise<void> {
+  return publishCommands(
+    events.map(({ userId, event }) => ({ action: 'send', filter: { userId }, event })),
+    transaction,
+  );
 }
 
 /** Closes the sockets of revoked sessions. Their clients do not reconnect. */
@@ -15,5 +26,5 @@ export function closeSockets(
   filter: { userId: string } | { sessionId: string },
   transaction?: Transaction,
 ): Promise<void> {
-  return publishCommand({ action: 'close', filter }, transaction);
+  return publishCommands([{ action: 'close', filter }], transaction);
 }

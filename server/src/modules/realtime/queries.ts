@@ -5,13 +5,14 @@ import type { RealtimeCommand } from './schemas.js';
 
 export const REALTIME_CHANNEL = 'realtime';
 
-/** Every server process receives `command`; inside a transaction, only once that commits. */
-export async function publishCommand(
-  command: RealtimeCommand,
+/** Every server process receives `commands`; inside a transaction, only once that commits. */
+export async function publishCommands(
+  commands: RealtimeCommand[],
   transaction?: Transaction,
 ): Promise<void> {
+  const payloads = commands.map(command => JSON.stringify(command));
   await executeStatement(
-    sql`SELECT pg_notify(${REALTIME_CHANNEL}, ${JSON.stringify(command)})`,
+    sql`SELECT pg_notify(${REALTIME_CHANNEL}, payload) FROM unnest(${payloads}::text[]) payload`,
     transaction,
   );
 }

@@ -5,8 +5,12 @@ import { createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
 import { PAGE_SIZE } from '../../http/pagination.js';
 import { User } from '../../models/user.js';
+import { buildRestaurantCardColumns } from '../cards/queries.js';
+import type { RestaurantCardRow } from '../cards/restaurant-summary.js';
 import { buildProfileVisibilityCondition } from '../visibility/queries.js';
+import { buildFollowerCount } from './follow-queries.js';
 import type { Profile } from './schemas.js';
+import type { UserSummaryRow } from './user-summary.js';
 
 const HEAT_PER_APPROVED_PHOTO = 2;
 
@@ -17,6 +21,8 @@ export interface Contributions {
   priceCount: number;
   confirmationCount: number;
   menuLineCount: number;
+  photoCount: number;
+  recommendationCount: number;
 }
 
 export type ProfileRow = Pick<
@@ -28,37 +34,46 @@ export type ProfileRow = Pick<
     'cityName' | 'followerCount' | 'followingCount' | 'isFollowing'
   >;
 
-export type UserSummaryRow = Pick<
-  User,
-  'id' | 'username' | 'photoId' | 'foodFriend'
->;
+/** A condition on `restaurants`: it is listed, and the user recommends it. */
+function buildRecommendedByCondition(userId: string): Sql {
+  return sql`restaurants.status = 'active' AND restaurants.id = ANY(ARRAY(
+    SELECT restaurant_id FROM votes WHERE user_id = ${userId} AND list_id IS NULL AND value = 1))`;
+}
+
+/** One more than a page, by name: an order by time would disclose where the user has just been. */
+export function listRecommendedRestaurantRows(
+  userId: string,
+  viewer: Viewer | null,
+  offset: number,
+): Promise<(RestaurantCardRow & { cityName: string })[]> {
+  return selectRows(sql`
+    SELECT ${buildRestaurantCardColumns(viewer)}, cities.name AS "cityName"
+    FROM restaurants JOIN restaurant_summaries summaries ON summaries.restaurant_id = restaurants.id
+      JOIN cities ON cities.id = restaurants.city_id
+    WHERE ${buildRecommendedByCondition(userId)}
+    ORDER BY restaurants.search_text, restaurants.id LIMIT ${PAGE_SIZE + 1} OFFSET ${offset}`);
+}
 
 /** Heat is derived on each read, so that undoing a price or removing a photo needs no second write. */
 export async function countContributions(
   userId: string,
 ): Promise<Contributions> {
   const [contributions] = await selectRows<Contributions>(sql`
-    SELECT
-      (coalesce(sum(heat), 0)
-        + ${HEAT_PER_APPROVED_PHOTO} * (
-          SELECT count(*) FROM photos WHERE user_id = ${userId} AND status = 'approved' AND restaurant_id IS NOT NULL)
-        + ${HEAT_PER_APPROVED_RESTAURANT} * (
-          SELECT count(*) FROM restaurants WHERE created_by = ${userId} AND status = 'active')
-      )::integer AS heat,
-      count(*)::integer AS "priceCount",
-      count(*) FILTER (WHERE is_confirmation)::integer AS "confirmationCount",
-      count(*) FILTER (WHERE source = 'menu_scan')::integer AS "menuLineCount"
-    FROM price_reports WHERE user_id = ${userId}`);
+    SELECT prices."priceCount", prices."confirmationCount", prices."menuLineCount", photos."photoCount",
+      prices.heat + ${HEAT_PER_APPROVED_PHOTO} * "photoCount" + ${HEAT_PER_APPROVED_RESTAURANT} * (
+        SELECT count(*)::integer FROM restaurants WHERE created_by = ${userId} AND status = 'active') AS heat,
+      (SELECT count(*)::integer FROM restaurants WHERE ${buildRecommendedByCondition(userId)}) AS "recommendationCount"
+    FROM (
+      SELECT coalesce(sum(heat), 0)::integer AS heat, count(*)::integer AS "priceCount",
+        count(*) FILTER (WHERE is_confirmation)::integer AS "confirmationCount",
+        count(*) FILTER (WHERE source = 'menu_scan')::integer AS "menuLineCount"
+      FROM price_reports WHERE user_id = ${userId}
+    ) prices, (
+      SELECT count(*)::integer AS "photoCount" FROM photos
+      WHERE user_id = ${userId} AND status = 'approved' AND restaurant_id IS NOT NULL
+    ) photos`);
   // An aggregate without GROUP BY returns exactly one row.
   return contributions!;
-}
-
-export function buildFollowersQuery(
-  userId: string,
-  viewer: Viewer | null,
-): Sql {
-  return sql`SELECT users.* FROM follows JOIN users ON users.id = follows.follower_id
-    WHERE target_type = 'user' AND target_id = ${userId} AND ${buildProfileVisibilityCondition(viewer)}`;
 }
 
 export function buildFollowedUsersQuery(
@@ -76,7 +91,7 @@ export async function getProfileRow(
   const [row] = await selectRows<ProfileRow>(sql`
     SELECT users.id, username, photo_id AS "photoId", food_friend AS "foodFriend", city_id AS "cityId",
       maps_app AS "mapsApp", cities.name AS "cityName",
-      (SELECT count(*) FROM (${buildFollowersQuery(userId, viewer)}) followers)::integer AS "followerCount",
+      ${buildFollowerCount(viewer)} AS "followerCount",
       (SELECT count(*) FROM (${buildFollowedUsersQuery(userId, viewer)}) followed)::integer AS "followingCount",
       EXISTS (
         SELECT FROM follows WHERE follower_id = ${viewer?.id ?? null} AND target_type = 'user' AND target_id = users.id

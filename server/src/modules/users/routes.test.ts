@@ -133,6 +133,7 @@ describe('GET /users/{id}', () => {
     expect(Object.keys(body).sort()).toEqual([
       'badges',
       'cityName',
+      'contributions',
       'followerCount',
       'followingCount',
       'foodFriend',
@@ -233,7 +234,7 @@ describe('Heat and badges', () => {
         heat: 0,
         priceCount: 0,
         confirmationCount: 0,
-        menuLineCount: 0,
+        menuLineCount: 0, photoCount: 0, recommendationCount: 0,
         [measure]: value,
       })
         .filter(badge => badge.isEarned)

@@ -10,13 +10,14 @@ import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { assertProfileVisible } from '../visibility/queries.js';
 import { updateProfile } from './accounts.js';
-import { followUser, unfollowUser } from './follows.js';
-import { getCurrentUser, getProfile } from './profiles.js';
-import { buildFollowedUsersQuery, buildFollowersQuery } from './queries.js';
+import { followUser, listFollowers, unfollowUser } from './follows.js';
+import { getCurrentUser, getProfile, listRecommendedRestaurants } from './profiles.js';
+import { buildFollowedUsersQuery } from './queries.js';
 import {
   currentUserSchema,
   profileChangesSchema,
   profileSchema,
+  recommendedRestaurantSchema,
 } from './schemas.js';
 import { selectUserPage } from './user-page.js';
 import { userSummarySchema } from './user-summary.js';
@@ -100,18 +101,25 @@ export const userRoutes = [
     method: 'get',
     path: '/users/{id}/followers',
     operationId: 'listFollowers',
-    summary: "A user's followers, by username",
+    summary: "A user's followers, newest first",
     access: 'public',
     params: idParamsSchema,
     query: z.object({ cursor: cursorParameterSchema }),
     response: definePageSchema(userSummarySchema),
-    async handle({ viewer, params, query }) {
-      await assertProfileVisible(params.id, viewer);
-      return selectUserPage(
-        buildFollowersQuery(params.id, viewer),
-        query.cursor,
-      );
-    },
+    handle: ({ viewer, params, query }) =>
+      listFollowers(params.id, viewer, query.cursor),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/users/{id}/recommendations',
+    operationId: 'listRecommendedRestaurants',
+    summary: 'The listed restaurants that a user recommends, by name',
+    access: 'public',
+    params: idParamsSchema,
+    query: z.object({ cursor: cursorParameterSchema }),
+    response: definePageSchema(recommendedRestaurantSchema),
+    handle: ({ viewer, params, query }) =>
+      listRecommendedRestaurants(params.id, viewer, query.cursor),
   }),
   defineRoute({
     method: 'get',

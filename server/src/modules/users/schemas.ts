@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { restaurantCardSchema } from '../cards/restaurant-summary.js';
 import { cityIdSchema } from '../cities/city-response.js';
 import { BADGE_IDS } from './badges.js';
 import { foodFriendSchema, userSummarySchema } from './user-summary.js';
@@ -29,12 +30,23 @@ const profileFields = {
 export const profileSchema = z
   .object({
     ...profileFields,
+    contributions: z.object({
+      priceCount: z.int().meta({ description: 'Includes confirmations' }),
+      confirmationCount: z.int(),
+      photoCount: z.int(),
+      recommendationCount: z.int(),
+    }),
     isFollowing: z
       .boolean()
       .meta({ description: 'Whether the viewer follows this user' }),
   })
   .meta({ id: 'Profile' });
 export type Profile = z.output<typeof profileSchema>;
+
+export const recommendedRestaurantSchema = restaurantCardSchema
+  .extend({ cityName: z.string() })
+  .meta({ id: 'RecommendedRestaurant' });
+export type RecommendedRestaurant = z.output<typeof recommendedRestaurantSchema>;
 
 export const currentUserSchema = z
   .object({

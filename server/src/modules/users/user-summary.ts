@@ -15,8 +15,10 @@ export const userSummarySchema = z
 
 export type UserSummary = z.output<typeof userSummarySchema>;
 
+export type UserSummaryRow = Pick<User, 'id' | 'username' | 'photoId' | 'foodFriend'>;
+
 export function presentUserSummary(
-  user: Pick<User, 'id' | 'username' | 'photoId' | 'foodFriend'>,
+  user: UserSummaryRow,
 ): UserSummary {
   return {
     id: user.id,

@@ -162,6 +162,17 @@ describe('POST /auth/exchange', () => {
     );
   });
 
+  it('accepts a late resent email code for its whole 10 minutes', async () => {
+    const grant = await startEmailSignIn();
+    const sendCode = vi.spyOn(dependencies.signIn.email!, 'sendCode');
+    advanceTime({ minutes: 9, seconds: 50 });
+    await request().post('/auth/email/codes').send(grant).expect(200);
+
+    advanceTime({ minutes: 9, seconds: 50 });
+
+    await exchange({ ...grant, emailCode: sendCode.mock.lastCall![1] }).expect(200);
+  });
+
   it('rejects a wrong PKCE verifier', async () => {
     const response = await exchange({
       ...(await getGoogleGrant()),
