@@ -30,6 +30,7 @@ const QUERY_DEPENDENCIES = {
   // Prices and photos earn Heat and badges.
   me: ['prices', 'photos', 'recommendations', 'follows'],
   profile: ['prices', 'photos', 'recommendations', 'users'],
+  userRecommendations: ['recommendations', 'restaurants', 'photos', 'votes'],
   userLists: ['follows', 'users'],
   cities: [],
   city: [],

@@ -6,7 +6,7 @@ import { createRestaurantDetail } from '../test/factories/restaurants';
 import { createCurrentUser } from '../test/factories/users';
 import { pressButton } from '../test/pressButton';
 import { renderWithProviders } from '../test/renderWithProviders';
-import { useSetBlocked } from './moderation';
+import { useBlockUser } from './moderation';
 import { getRestaurantQueryKey } from './restaurants';
 
 function BlockButton({
@@ -15,9 +15,9 @@ function BlockButton({
   onMount: (queryClient: QueryClient) => void;
 }) {
   const queryClient = useQueryClient();
-  const { mutate } = useSetBlocked('user-2');
+  const { mutate } = useBlockUser({ userId: 'user-2' });
   useEffect(() => onMount(queryClient), [onMount, queryClient]);
-  return <Button title="Block" onPress={() => mutate(true)} />;
+  return <Button title="Block" onPress={() => mutate()} />;
 }
 
 test('a block removes inactive queries', async () => {

@@ -1,5 +1,5 @@
 import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
-import { dependsOn } from './invalidation';
+import { dependsOn, invalidateDependentQueries } from './invalidation';
 import { api } from './request';
 import type { Schema } from './types';
 import { getProfileQueryKey, useUserList } from './users';
@@ -14,7 +14,9 @@ export function createReport(body: NewReport) {
 }
 
 export function useCreateReport(
-  target: Pick<NewReport, 'targetType' | 'targetId'>,
+  target: Pick<NewReport, 'targetType' | 'targetId'> & {
+    priceReportId?: string;
+  },
 ) {
   return useMutation({
     mutationFn: (details: { reason: ReportReason; note?: string }) =>
@@ -28,26 +30,43 @@ export function useBlockedUsers() {
   );
 }
 
-export function useSetBlocked(userId: string) {
+/** A user, or the unnamed author of a price report. */
+export type BlockTarget = { userId: string } | { priceReportId: string };
+
+export function useBlockUser(target: BlockTarget) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (isBlocked: boolean) =>
-      isBlocked
-        ? api.put('/users/{id}/block', { path: { id: userId } })
-        : api.delete('/users/{id}/block', { path: { id: userId } }),
-    onSuccess: (_, isBlocked) => {
-      if (isBlocked) {
-        // A stale query would still render the blocked user's content while it refetches, and offline.
-        queryClient.removeQueries({ type: 'inactive' });
-      }
-      const queryKey = getProfileQueryKey(userId);
-      // The profile screen is closing, so it is only marked stale.
+    mutationFn: () =>
+      'userId' in target
+        ? api.put('/users/{id}/block', { path: { id: target.userId } })
+        : api.put('/price-reports/{id}/author-block', {
+            path: { id: target.priceReportId },
+          }),
+    onSuccess: () => {
+      // A stale query would still render the blocked user's content while it refetches, and offline.
+      queryClient.removeQueries({ type: 'inactive' });
+      // The blocked user's profile is about to close, so it is not refetched.
       void queryClient.invalidateQueries({
         predicate: query =>
           dependsOn(query, ['users', 'follows']) &&
-          query.queryHash !== hashKey(queryKey),
+          !(
+            'userId' in target &&
+            query.queryHash === hashKey(getProfileQueryKey(target.userId))
+          ),
       });
-      void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+      void queryClient.invalidateQueries({
+        queryKey: ['profile'],
+        refetchType: 'none',
+      });
     },
+  });
+}
+
+export function useUnblockUser(userId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.delete('/users/{id}/block', { path: { id: userId } }),
+    onSuccess: () =>
+      void invalidateDependentQueries(queryClient, 'users', 'follows'),
   });
 }

@@ -19,7 +19,7 @@ export type PhotoCategory = RestaurantPhoto['category'];
 /** A full-size photo takes minutes on a weak signal. */
 const UPLOAD_TIMEOUT_MS = 180_000;
 
-const profilePhotoQueryKey = ['profilePhoto'] as const;
+export const profilePhotoQueryKey = ['profilePhoto'] as const;
 
 export interface RestaurantPhotoUpload {
   photo: LocalPhoto;
@@ -92,12 +92,15 @@ export function useUploadProfilePhoto(fileStore: FileStore) {
   });
 }
 
+/** Deletes the unapproved photo `replacementId`, which leaves the approved one. Without an id it deletes both. */
 export function useDeleteProfilePhoto() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => api.delete('/me/photo'),
+    mutationFn: (replacementId: string | undefined) =>
+      replacementId ? deletePhoto(replacementId) : api.delete('/me/photo'),
     onSuccess: () => {
       queryClient.setQueryData(profilePhotoQueryKey, null);
+      void queryClient.invalidateQueries({ queryKey: profilePhotoQueryKey });
       return queryClient.invalidateQueries({ queryKey: currentUserQueryKey });
     },
   });

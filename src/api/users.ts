@@ -13,6 +13,7 @@ import type { RequestBody, ResponseBody, Schema } from './types';
 export type Profile = Schema<'Profile'>;
 export type Badge = Schema<'Badge'>;
 export type UserSummary = Schema<'UserSummary'>;
+export type RecommendedRestaurant = Schema<'RecommendedRestaurant'>;
 export type FollowListKind = 'followers' | 'following';
 
 export function getProfileQueryKey(userId: string) {
@@ -23,6 +24,20 @@ export function useProfile(userId: string) {
   return useQuery({
     queryKey: getProfileQueryKey(userId),
     queryFn: () => api.get('/users/{id}', { path: { id: userId } }),
+  });
+}
+
+export function useUserRecommendations(userId: string) {
+  return useInfiniteQuery({
+    queryKey: ['userRecommendations', userId],
+    queryFn: ({ pageParam }: { pageParam: string | null }) =>
+      api.get('/users/{id}/recommendations', {
+        path: { id: userId },
+        query: { cursor: pageParam ?? undefined },
+      }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    select: ({ pages }) => pages.flatMap(page => page.items),
   });
 }
 

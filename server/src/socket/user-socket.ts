@@ -41,7 +41,10 @@ export class UserSocket {
   constructor(
     private readonly socket: WebSocket,
     logger: Logger,
-    private readonly onAuthenticated: (socket: UserSocket, userId: string) => void,
+    private readonly onAuthenticated: (
+      socket: UserSocket,
+      userId: string,
+    ) => void,
   ) {
     const authenticationTimer = setTimeout(() => {
       if (!this.viewer) {

@@ -44,7 +44,11 @@ export async function createUser(
     ...attributes,
   });
   const token = generateSecret();
-  await Session.create({ userId: user.id, tokenHash: hashToken(token), expiresAt: new Date('2100-01-01') });
+  await Session.create({
+    userId: user.id,
+    tokenHash: hashToken(token),
+    expiresAt: new Date('2100-01-01'),
+  });
   return Object.assign(user, { token });
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   getErrorCode,
   getErrorMessage,
+  hasErrorCode,
   isOfflineError,
   type ErrorCode,
 } from '../../api/errors';
@@ -52,6 +53,9 @@ export function CodeForm({
       setError(submitError);
       if (!isOfflineError(submitError)) {
         setCode('');
+      }
+      if (hasErrorCode(submitError, 'too_many_attempts')) {
+        restartCountdown(0);
       }
     },
   });

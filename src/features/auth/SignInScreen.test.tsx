@@ -278,6 +278,18 @@ describe('WhatsApp', () => {
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('042517');
   });
 
+  test('offers a new code at once after too many attempts', async () => {
+    await openCodeStep({
+      'POST /auth/whatsapp': createErrorResponse(429, 'too_many_attempts'),
+    });
+
+    await typeText('6-digit code', '042517');
+
+    expect(
+      await screen.findByRole('button', { name: 'Send a new code' }),
+    ).toBeOnTheScreen();
+  });
+
   test('counts down again after a new code', async () => {
     await openCodeStep({
       'POST /auth/whatsapp/codes': { ...DELIVERY, resendAfterSeconds: 0 },
@@ -314,6 +326,7 @@ describe('the username step', () => {
     await expectSignedIn(result);
     expect(getRequests('POST /auth/registrations')[0]?.body).toEqual({
       registrationToken: 'registration',
+      clientId: expect.any(String),
       username: 'sam_eats',
       foodFriend: 'taco',
       cityId: createCity().id,
@@ -342,6 +355,34 @@ describe('the username step', () => {
     expect(
       await screen.findByText('Someone already has that username.'),
     ).toBeOnTheScreen();
+  });
+
+  async function loseRegistrationResponse() {
+    const result = await openUsernameStep({
+      'POST /auth/registrations': NETWORK_ERROR,
+    });
+    await typeText('Username', 'sam_eats');
+    await screen.findByText('sam_eats is available.');
+    await pressButton('Create account');
+    await screen.findByText(/offline/);
+    return result;
+  }
+
+  test('retries a lost registration with the same clientId', async () => {
+    const result = await loseRegistrationResponse();
+    mockApi({ 'POST /auth/registrations': { token: 'new-token' } });
+
+    await pressButton('Create account');
+
+    await expectSignedIn(result);
+    const [first, second] = getRequests('POST /auth/registrations');
+    expect(second?.body).toEqual(first?.body);
+  });
+
+  test('stops checking the username of a lost registration', async () => {
+    await loseRegistrationResponse();
+
+    expect(screen.queryByText(/is available|already has/)).toBeNull();
   });
 
   test('goes back to the providers, not to the used code', async () => {

@@ -38,8 +38,17 @@ export function showSaveError(
   });
 }
 
+interface UsernameFieldProps {
+  autoFocus?: boolean;
+  /** A value whose availability is not checked. */
+  uncheckedUsername?: string;
+}
+
 /** The `username` field of the surrounding FormProvider. It checks availability while the user types. */
-export function UsernameField({ autoFocus }: { autoFocus?: boolean }) {
+export function UsernameField({
+  autoFocus,
+  uncheckedUsername,
+}: UsernameFieldProps) {
   const { t } = useTranslation('auth');
   const {
     field: { value, onChange },
@@ -56,9 +65,12 @@ export function UsernameField({ autoFocus }: { autoFocus?: boolean }) {
   const username = normalizeUsername(value);
   const errorKey = findUsernameError(username);
   const isSettled = useDebouncedValue(username) === username;
-  const { data: status } = useUsernameStatus(
-    isSettled && fieldState.isDirty && !errorKey ? username : null,
-  );
+  const shouldCheck =
+    isSettled &&
+    fieldState.isDirty &&
+    !errorKey &&
+    username !== uncheckedUsername;
+  const { data: status } = useUsernameStatus(shouldCheck ? username : null);
 
   function getFieldError(): string | undefined {
     // The minimum length is validated only on submit.

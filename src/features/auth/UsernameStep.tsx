@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { registerUser } from '../../api/auth';
-import { hasErrorCode } from '../../api/errors';
+import { hasErrorCode, isOfflineError } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { useSelectedLocation } from '../../context/LocationContext';
+import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import type { FoodFriend } from '../../theme';
 import { FoodFriendField } from './FoodFriendField';
@@ -27,6 +29,10 @@ export function UsernameStep({ navigation, route }: StepProps<'Username'>) {
   const { t } = useTranslation('auth');
   const { signIn } = useSession();
   const { city } = useSelectedLocation();
+  const { random } = useServices();
+  const [clientId] = useState(() => random.createUuid());
+  // If its response was lost, this username is taken by the user's own account.
+  const [unconfirmedUsername, setUnconfirmedUsername] = useState<string>();
   const form = useForm<NewUserForm>({
     defaultValues: { username: '', foodFriend: null },
   });
@@ -36,13 +42,19 @@ export function UsernameStep({ navigation, route }: StepProps<'Username'>) {
     mutationFn: async ({ username, foodFriend }: NewUserForm) => {
       const token = await registerUser({
         registrationToken: route.params.registrationToken,
+        clientId,
         username: normalizeUsername(username),
         foodFriend,
         cityId: city?.id,
       });
       await signIn(token);
     },
-    onError: error => showSaveError(error, form.setError),
+    onError: (error, { username }) => {
+      if (isOfflineError(error)) {
+        setUnconfirmedUsername(normalizeUsername(username));
+      }
+      showSaveError(error, form.setError);
+    },
   });
   const submit = form.handleSubmit(values => registration.mutate(values));
 
@@ -73,7 +85,7 @@ export function UsernameStep({ navigation, route }: StepProps<'Username'>) {
         {t('username.subtitle')}
       </StepHeading>
       <FormProvider {...form}>
-        <UsernameField autoFocus />
+        <UsernameField autoFocus uncheckedUsername={unconfirmedUsername} />
         <FoodFriendField />
       </FormProvider>
     </FormScreen>

@@ -1,6 +1,38 @@
 import type { PhoneCountry } from '../../api/auth';
+import { normalizeSearchText } from '../../domain';
 
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+
+/** Abbreviations, former names and local names that people search for. */
+const OTHER_NAMES: Record<string, string[]> = {
+  AE: ['UAE', 'Emirates', 'Dubai'],
+  BR: ['Brasil'],
+  CD: ['DRC', 'Democratic Republic of the Congo'],
+  CI: ['Ivory Coast'],
+  CV: ['Cabo Verde'],
+  CZ: ['Czech Republic'],
+  DE: ['Deutschland'],
+  ES: ['España'],
+  GB: [
+    'UK',
+    'Great Britain',
+    'Britain',
+    'England',
+    'Scotland',
+    'Wales',
+    'Northern Ireland',
+  ],
+  IN: ['Bharat'],
+  IT: ['Italia'],
+  MM: ['Burma'],
+  NL: ['Holland', 'Nederland', 'The Netherlands'],
+  SA: ['KSA'],
+  SZ: ['Swaziland'],
+  TL: ['East Timor'],
+  TR: ['Turkey'],
+  US: ['USA', 'America', 'United States of America'],
+  ZA: ['RSA'],
+};
 
 export function getFlagEmoji(countryCode: string): string {
   return String.fromCodePoint(
@@ -10,15 +42,29 @@ export function getFlagEmoji(countryCode: string): string {
   );
 }
 
-function normalizeDishName(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’.]/g, '')
-    .toLowerCase()
-    .trim();
+/** Without spaces, so that "U.S.A." equals "usa". */
+function normalizeName(name: string): string {
+  return normalizeSearchText(name.replace(/&/g, 'and'))
+    .replace(/\bsaint\b/, 'st')
+    .replace(/ /g, '');
 }
 
-/** Matches a calling code ("44", "+44", "0044"), or a name or ISO code, with names that start with `query` first. */
+/** Lower ranks come first: a whole name or ISO code, the start of a name, then a part of one. Null for no match. */
+function getMatchRank(
+  { name, countryCode }: PhoneCountry,
+  text: string,
+): number | null {
+  const names = [name, ...(OTHER_NAMES[countryCode] ?? [])].map(normalizeName);
+  if (names.includes(text) || countryCode.toLowerCase() === text) {
+    return 0;
+  }
+  if (names.some(candidate => candidate.startsWith(text))) {
+    return 1;
+  }
+  return normalizeName(name).includes(text) ? 2 : null;
+}
+
+/** Matches a calling code ("44", "+44", "0044"), a name or an ISO code. */
 export function filterCountries(
   countries: PhoneCountry[],
   query: string,
@@ -29,16 +75,8 @@ export function filterCountries(
       country.callingCode.startsWith(`+${digits}`),
     );
   }
-  const text = normalizeDishName(query);
-  const isLeadingMatch = ({ name, countryCode }: PhoneCountry) =>
-    normalizeDishName(name).startsWith(text) ||
-    countryCode.toLowerCase() === text;
-  return [
-    ...countries.filter(isLeadingMatch),
-    ...countries.filter(
-      country =>
-        !isLeadingMatch(country) &&
-        normalizeDishName(country.name).includes(text),
-    ),
-  ];
+  const text = normalizeName(query);
+  return [0, 1, 2].flatMap(rank =>
+    countries.filter(country => getMatchRank(country, text) === rank),
+  );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
-import { useBlockedUsers, useSetBlocked } from '../../api/moderation';
+import { useBlockedUsers, useUnblockUser } from '../../api/moderation';
 import type { UserSummary } from '../../api/users';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/Toast';
@@ -31,16 +31,16 @@ export function BlockedUsersScreen() {
 
 function UnblockButton({ user: { id, username } }: { user: UserSummary }) {
   const { t } = useTranslation('moderation');
-  const setBlocked = useSetBlocked(id);
+  const unblock = useUnblockUser(id);
   return (
     <Button
       title={t('blockedUsers.unblock')}
       aria-label={t('blockedUsers.unblockLabel', { username })}
       variant="tinted"
       size="small"
-      isLoading={setBlocked.isPending}
+      isLoading={unblock.isPending}
       onPress={() =>
-        setBlocked.mutate(false, {
+        unblock.mutate(undefined, {
           onSuccess: () => showToast(t('blockedUsers.unblocked', { username })),
           onError: error => showToast(getErrorMessage(error), 'error'),
         })

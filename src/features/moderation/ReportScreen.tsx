@@ -23,10 +23,10 @@ import { useRequireUser } from '../../context/useRequireUser';
 import { MAX_NOTE_LENGTH } from '../../domain';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
-/** Dishes and restaurants are reported from the "What's wrong?" sheet. */
-type TargetType = Exclude<ReportTargetType, 'meal' | 'restaurant'>;
+/** Restaurants are reported from the "What's wrong?" sheet. */
+type TargetType = Exclude<ReportTargetType, 'restaurant'>;
 
-const REASONS: { [Target in TargetType]: ReportReason<Target>[] } = {
+const REASONS = {
   profile: [
     'offensive_username',
     'impersonation',
@@ -37,14 +37,17 @@ const REASONS: { [Target in TargetType]: ReportReason<Target>[] } = {
   profile_photo: ['offensive', 'impersonation', 'spam', 'other'],
   photo: ['offensive', 'wrong_restaurant', 'privacy', 'spam', 'other'],
   list: ['offensive', 'misleading', 'spam', 'other'],
-};
+  meal: ['false_price', 'other'],
+} as const satisfies { [Target in TargetType]: ReportReason<Target>[] };
 
-type ReportScreenProps = StaticScreenProps<{
+export type ReportTarget = {
   targetType: TargetType;
   targetId: string;
-}>;
+  /** For a meal: the price whose author is reported. */
+  priceReportId?: string;
+};
 
-export function ReportScreen({ route }: ReportScreenProps) {
+export function ReportScreen({ route }: StaticScreenProps<ReportTarget>) {
   const styles = useStyles();
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();

@@ -1,12 +1,21 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
-import { modalScreenOptions } from '../../theme';
+import { renderSignedInLayout } from '../../components/SignedInOnly';
+import { modalScreenOptions, sheetScreenOptions } from '../../theme';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 import { ReportScreen } from './ReportScreen';
+import { SafetySheet } from './SafetySheet';
 
 export const moderationScreens = {
   Report: createNativeStackScreen({
     screen: ReportScreen,
     options: modalScreenOptions,
   }),
-  BlockedUsers: createNativeStackScreen({ screen: BlockedUsersScreen }),
+  Safety: createNativeStackScreen({
+    screen: SafetySheet,
+    options: sheetScreenOptions,
+  }),
+  BlockedUsers: createNativeStackScreen({
+    screen: BlockedUsersScreen,
+    layout: renderSignedInLayout,
+  }),
 };

@@ -51,6 +51,22 @@ test.each([
   ]);
 });
 
+test("switching quiet hours on restores the user's times", async () => {
+  const lastQuietHours = { quietStart: '23:30', quietEnd: '06:15' };
+  await renderScreen({
+    'GET /me/notification-settings': createNotificationSettings({
+      quietStart: '00:00',
+      quietEnd: '00:00',
+      lastQuietHours,
+    }),
+  });
+
+  fireEvent(screen.getByLabelText('Pause notifications'), 'valueChange', true);
+
+  await screen.findByText('23:30');
+  expect(getRequests(SAVE_ROUTE)).toMatchObject([{ body: lastQuietHours }]);
+});
+
 test('reverts a change that fails with an error message', async () => {
   await renderScreen({
     [SAVE_ROUTE]: createErrorResponse(503, 'service_unavailable'),

@@ -75,6 +75,7 @@ function SettingsForm({
       </SectionLabel>
       <QuietHoursCard
         quietHours={settings}
+        lastQuietHours={settings.lastQuietHours}
         disabled={isOffline}
         onChange={updateSettings}
       />

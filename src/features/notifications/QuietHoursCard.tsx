@@ -15,21 +15,20 @@ const TIME_FIELDS = ['quietStart', 'quietEnd'] as const;
 type TimeField = (typeof TIME_FIELDS)[number];
 type QuietHours = Pick<NotificationSettings, TimeField>;
 
-const DEFAULT_QUIET_HOURS: QuietHours = {
-  quietStart: '22:00',
-  quietEnd: '08:00',
-};
 /** The API reads an equal start and end as no quiet hours. */
 const NO_QUIET_HOURS: QuietHours = { quietStart: '00:00', quietEnd: '00:00' };
 
 interface QuietHoursCardProps {
   quietHours: QuietHours;
+  /** What switching them on restores. */
+  lastQuietHours: QuietHours;
   disabled: boolean;
   onChange: (changes: Partial<QuietHours>) => void;
 }
 
 export function QuietHoursCard({
   quietHours,
+  lastQuietHours,
   disabled,
   onChange,
 }: QuietHoursCardProps) {
@@ -63,7 +62,7 @@ export function QuietHoursCard({
         value={isEnabled}
         disabled={disabled}
         onValueChange={value =>
-          onChange(value ? DEFAULT_QUIET_HOURS : NO_QUIET_HOURS)
+          onChange(value ? lastQuietHours : NO_QUIET_HOURS)
         }
       />
       {isEnabled &&

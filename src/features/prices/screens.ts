@@ -1,4 +1,5 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
+import { renderSignedInLayout } from '../../components/SignedInOnly';
 import { modalScreenOptions, sheetScreenOptions } from '../../theme';
 import { AddMealScreen } from './add-meal/AddMealScreen';
 import { AddSheetScreen } from './AddSheetScreen';
@@ -29,6 +30,12 @@ export const pricesScreens = {
     screen: ThreadPriceSheet,
     options: sheetScreenOptions,
   }),
-  MyPrices: createNativeStackScreen({ screen: MyPricesScreen }),
-  OfflineQueue: createNativeStackScreen({ screen: OfflineQueueScreen }),
+  MyPrices: createNativeStackScreen({
+    screen: MyPricesScreen,
+    layout: renderSignedInLayout,
+  }),
+  OfflineQueue: createNativeStackScreen({
+    screen: OfflineQueueScreen,
+    layout: renderSignedInLayout,
+  }),
 };

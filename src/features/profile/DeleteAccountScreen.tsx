@@ -15,7 +15,7 @@ import { showToast } from '../../components/Toast';
 import { useSession } from '../../context/SessionContext';
 import { useOfflineQueue } from '../../offline/OfflineQueueContext';
 import { spacing } from '../../theme';
-import { SignedInOnly } from './SignedInOnly';
+import { SignedInOnly } from '../../components/SignedInOnly';
 
 export function DeleteAccountScreen() {
   return <SignedInOnly>{() => <DeleteAccountForm />}</SignedInOnly>;

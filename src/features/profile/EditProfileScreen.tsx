@@ -28,7 +28,7 @@ import {
   showSaveError,
   UsernameField,
 } from '../auth/UsernameField';
-import { SignedInOnly } from './SignedInOnly';
+import { SignedInOnly } from '../../components/SignedInOnly';
 import { ProfilePhotoField } from './ProfilePhotoField';
 
 type ProfileForm = Pick<CurrentUser, 'username' | 'foodFriend' | 'mapsApp'>;

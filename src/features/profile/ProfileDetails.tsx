@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CurrentUser } from '../../api/types';
 import type { Profile } from '../../api/users';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useIsOffline } from '../../offline/useIsOffline';
@@ -8,10 +9,10 @@ import { ProfileLayout } from './ProfileLayout';
 import { ProfileStats } from './ProfileStats';
 
 interface ProfileDetailsProps {
-  profile: Omit<Profile, 'isFollowing'>;
+  profile: Profile | CurrentUser;
   topBar?: ReactNode;
   /** Shown between the statistics and the badges. */
-  action?: ReactNode;
+  highlights?: ReactNode;
   children: ReactNode;
 }
 
@@ -19,7 +20,7 @@ interface ProfileDetailsProps {
 export function ProfileDetails({
   profile,
   topBar,
-  action,
+  highlights,
   children,
 }: ProfileDetailsProps) {
   const { t } = useTranslation('profile');
@@ -36,7 +37,7 @@ export function ProfileDetails({
     >
       <ProfileStats profile={profile} />
       {isOffline && <OfflineBanner message={t('offline')} />}
-      {action}
+      {highlights}
       <BadgesSection badges={profile.badges} />
       {children}
     </ProfileLayout>

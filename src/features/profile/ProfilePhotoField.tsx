@@ -30,9 +30,12 @@ export function ProfilePhotoField({ user }: { user: UserSummary }) {
   );
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const hasPhoto = Boolean(photo ?? user.photoUrl);
+  const replacementId =
+    user.photoUrl && photo?.status !== 'approved' ? photo?.id : undefined;
+  const removalKey = replacementId ? 'removeNewPhoto' : 'removePhoto';
 
   function removePhoto() {
-    removal.mutate(undefined, {
+    removal.mutate(replacementId, {
       onError: error => showToast(getErrorMessage(error), 'error'),
       onSettled: () => setIsConfirmingRemoval(false),
     });
@@ -58,6 +61,8 @@ export function ProfilePhotoField({ user }: { user: UserSummary }) {
             title={t('edit.removePhoto')}
             variant="textMuted"
             size="small"
+            // Until the latest photo is known, it is not known which one this would remove.
+            disabled={photo === undefined}
             onPress={() => setIsConfirmingRemoval(true)}
           />
         )}
@@ -76,8 +81,8 @@ export function ProfilePhotoField({ user }: { user: UserSummary }) {
         isDestructive
         isVisible={isConfirmingRemoval}
         isLoading={removal.isPending}
-        title={t('edit.removePhotoTitle')}
-        message={t('edit.removePhotoMessage')}
+        title={t(`edit.${removalKey}Title`)}
+        message={t(`edit.${removalKey}Message`)}
         confirmLabel={t('common:remove')}
         onConfirm={removePhoto}
         onCancel={() => setIsConfirmingRemoval(false)}

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createCurrentUser } from '../../test/factories/users';
-import { createErrorResponse } from '../../test/mockApi';
+import {
+  createErrorResponse,
+  NETWORK_ERROR,
+  type MockRoutes,
+} from '../../test/mockApi';
+import { pressButton } from '../../test/pressButton';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { ProfileScreen } from './ProfileScreen';
 
@@ -72,4 +77,43 @@ test('shows a toast when a 401 ends the session', async () => {
   });
 
   expect(await screen.findByText(/been signed out/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['pending', /new photo is waiting/],
+  ['rejected', /new photo wasn’t approved/],
+])('shows that a new photo is %s', async (status, message) => {
+  await renderWithProviders(<ProfileScreen />, {
+    user,
+    api: { 'GET /me/photo': { photo: { id: '1', status } } },
+  });
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+describe('Sign out everywhere', () => {
+  async function signOutEverywhere(response: MockRoutes[string]) {
+    const result = await renderWithProviders(<ProfileScreen />, {
+      user,
+      api: { 'DELETE /auth/sessions': response },
+    });
+    await pressButton('Sign out everywhere');
+    await screen.findByText('Sign out everywhere?');
+    fireEvent.press(screen.getAllByText('Sign out everywhere').at(-1)!);
+    return result;
+  }
+
+  test('signs this phone out too', async () => {
+    const { services } = await signOutEverywhere({});
+
+    await screen.findByText(/signed out on all your phones/);
+    expect(await services.secureStore.getSessionToken()).toBeNull();
+  });
+
+  test('stays signed in when the request fails', async () => {
+    const { services } = await signOutEverywhere(NETWORK_ERROR);
+
+    await screen.findByText(/Check your connection/);
+    expect(await services.secureStore.getSessionToken()).not.toBeNull();
+  });
 });

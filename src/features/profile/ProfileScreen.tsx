@@ -2,26 +2,36 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { profilePhotoQueryKey, useProfilePhoto } from '../../api/photos';
 import { currentUserQueryKey } from '../../api/session';
 import type { CurrentUser } from '../../api/types';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { useSession } from '../../context/SessionContext';
 import { useSignOut } from '../prices/useSignOut';
 import { GuestProfile } from './GuestProfile';
 import { ProfileDetails } from './ProfileDetails';
 import { Section } from './Section';
+import { useSignOutEverywhere } from './useSignOutEverywhere';
 
 export function ProfileScreen() {
   const { user } = useSession();
   const { requestSignOut, signOutDialog } = useSignOut();
+  const { requestSignOutEverywhere, signOutEverywhereDialog } =
+    useSignOutEverywhere();
   return (
     <>
       {user ? (
-        <OwnProfile user={user} onSignOut={requestSignOut} />
+        <OwnProfile
+          user={user}
+          onSignOut={requestSignOut}
+          onSignOutEverywhere={requestSignOutEverywhere}
+        />
       ) : (
         <GuestProfile />
       )}
       {signOutDialog}
+      {signOutEverywhereDialog}
     </>
   );
 }
@@ -29,23 +39,26 @@ export function ProfileScreen() {
 function OwnProfile({
   user,
   onSignOut,
+  onSignOutEverywhere,
 }: {
   user: CurrentUser;
   onSignOut: () => void;
+  onSignOutEverywhere: () => void;
 }) {
   const { t } = useTranslation(['profile', 'moderation']);
   const navigation = useNavigation();
   const queryClient = useQueryClient();
 
-  // Other users change Heat and followers, and the tab stays mounted.
+  // Others change Heat, followers and the photo's status, and the tab stays mounted.
   useFocusEffect(
     useCallback(() => {
       void queryClient.invalidateQueries({ queryKey: currentUserQueryKey });
+      void queryClient.invalidateQueries({ queryKey: profilePhotoQueryKey });
     }, [queryClient]),
   );
 
   return (
-    <ProfileDetails profile={user}>
+    <ProfileDetails profile={user} highlights={<PhotoReviewNotice />}>
       <Section title={t('menu.title')}>
         <ListRow
           icon="pricetags-outline"
@@ -83,6 +96,11 @@ function OwnProfile({
           onPress={onSignOut}
         />
         <ListRow
+          icon="phone-portrait-outline"
+          title={t('signOutEverywhere.title')}
+          onPress={onSignOutEverywhere}
+        />
+        <ListRow
           isDestructive
           icon="trash-outline"
           title={t('deletion.title')}
@@ -90,5 +108,26 @@ function OwnProfile({
         />
       </Section>
     </ProfileDetails>
+  );
+}
+
+function PhotoReviewNotice() {
+  const { t } = useTranslation('profile');
+  const navigation = useNavigation();
+  const status = useProfilePhoto().data?.status;
+  if (status === 'pending') {
+    return <Notice icon="time" message={t('photoReview.pending')} />;
+  }
+  return (
+    status === 'rejected' && (
+      <Notice
+        tone="warning"
+        message={t('photoReview.rejected')}
+        action={{
+          title: t('photoReview.change'),
+          onPress: () => navigation.navigate('EditProfile'),
+        }}
+      />
+    )
   );
 }

@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { createRestaurantCard } from '../../test/factories/nearby';
 import { createCurrentUser, createProfile } from '../../test/factories/users';
 import {
   createErrorResponse,
-  getRequests,
+  NETWORK_ERROR,
   type MockRoutes,
 } from '../../test/mockApi';
 import { pressButton } from '../../test/pressButton';
@@ -20,7 +21,11 @@ function renderProfile(
     <UserProfileScreen route={{ params: { userId: profile.id } }} />,
     {
       ...session,
-      api: { [`GET ${PATH}`]: profile, ...api },
+      api: {
+        [`GET ${PATH}`]: profile,
+        [`GET ${PATH}/recommendations`]: { items: [], nextCursor: null },
+        ...api,
+      },
     },
   );
 }
@@ -60,34 +65,52 @@ test('prompts a guest to sign in before following', async () => {
   expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'follow' });
 });
 
-test('blocks only after a confirmation', async () => {
-  await renderProfile({ [`PUT ${PATH}/block`]: {} });
-  await pressButton('Block this person');
-  expect(getRequests(`PUT ${PATH}/block`)).toEqual([]);
+test('has Report and Block in a menu', async () => {
+  const { onNavigate } = await renderProfile();
 
-  await pressButton('Block');
+  await pressButton('Report or block');
 
-  await waitFor(() => expect(getRequests(`PUT ${PATH}/block`)).toHaveLength(1));
+  expect(onNavigate).toHaveBeenCalledWith('Safety', {
+    userId: profile.id,
+    username: 'maya',
+    hasPhoto: false,
+  });
 });
 
-test('offers to report a profile photo that exists', async () => {
+test('counts confirmations apart from spotted prices', async () => {
+  await renderProfile();
+
+  expect(await screen.findByText('27')).toBeOnTheScreen();
+});
+
+test('opens a recommended restaurant', async () => {
+  const restaurant = { ...createRestaurantCard(), cityName: 'Austin' };
   const { onNavigate } = await renderProfile({
-    [`GET ${PATH}`]: { ...profile, photoUrl: '/media/1/thumbnail.jpg' },
+    [`GET ${PATH}/recommendations`]: { items: [restaurant], nextCursor: null },
   });
 
-  await pressButton('Report profile photo');
+  await pressButton(new RegExp(restaurant.name));
 
-  expect(onNavigate).toHaveBeenCalledWith('Report', {
-    targetType: 'profile_photo',
-    targetId: profile.id,
+  expect(onNavigate).toHaveBeenCalledWith('Restaurant', {
+    restaurantId: restaurant.id,
   });
+});
+
+test('offers Retry when the recommendations cannot be loaded', async () => {
+  await renderProfile({ [`GET ${PATH}/recommendations`]: NETWORK_ERROR });
+
+  expect(
+    await screen.findByRole('button', { name: 'Retry' }),
+  ).toBeOnTheScreen();
 });
 
 test("offers Edit profile instead of Follow and Block on one's own profile", async () => {
   await renderProfile({}, { user: createCurrentUser({ id: profile.id }) });
 
   expect(await screen.findByText('Edit profile')).toBeOnTheScreen();
-  expect(screen.queryByText(/^(Follow|Block this person)$/)).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^(Follow|Report or block)$/ }),
+  ).toBeNull();
 });
 
 test('shows that a deleted profile is not found', async () => {

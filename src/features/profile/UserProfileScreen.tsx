@@ -11,16 +11,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { FormScreen } from '../../components/FormScreen';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { showToast } from '../../components/Toast';
 import { useLightStatusBar } from '../../components/useLightStatusBar';
 import { useSession } from '../../context/SessionContext';
 import { useRequireUser } from '../../context/useRequireUser';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme';
-import { BlockRow } from '../moderation/BlockRow';
+import { ContributionsSection } from './ContributionsSection';
 import { ProfileDetails } from './ProfileDetails';
-import { Section } from './Section';
+import { RecommendationsSection } from './RecommendationsSection';
 
 export function UserProfileScreen({
   route,
@@ -71,29 +70,47 @@ export function UserProfileScreen({
     <ProfileDetails
       profile={profile}
       topBar={
-        <IconButton
-          icon="chevron-back"
-          label={t('common:back')}
-          color="textInverse"
-          size={26}
-          onPress={goBack}
-          style={styles.back}
-        />
-      }
-      action={
-        isOwnProfile ? (
-          <Button
-            title={t('edit.title')}
-            variant="secondary"
-            icon="create-outline"
-            onPress={() => navigation.navigate('EditProfile')}
+        <View style={styles.topBar}>
+          <IconButton
+            icon="chevron-back"
+            label={t('common:back')}
+            color="textInverse"
+            size={26}
+            onPress={goBack}
           />
-        ) : (
-          <FollowButton profile={profile} />
-        )
+          {!isOwnProfile && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('other.menu')}
+              color="textInverse"
+              onPress={() =>
+                navigation.navigate('Safety', {
+                  userId: profile.id,
+                  username: profile.username,
+                  hasPhoto: profile.photoUrl !== null,
+                })
+              }
+            />
+          )}
+        </View>
+      }
+      highlights={
+        <>
+          {isOwnProfile ? (
+            <Button
+              title={t('edit.title')}
+              variant="secondary"
+              icon="create-outline"
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+          ) : (
+            <FollowButton profile={profile} />
+          )}
+          <ContributionsSection contributions={profile.contributions} />
+        </>
       }
     >
-      {!isOwnProfile && <SafetySection profile={profile} />}
+      <RecommendationsSection profile={profile} />
     </ProfileDetails>
   );
 }
@@ -119,30 +136,6 @@ function FollowButton({ profile: { id, isFollowing } }: { profile: Profile }) {
   );
 }
 
-function SafetySection({ profile }: { profile: Profile }) {
-  const { t } = useTranslation('profile');
-  const navigation = useNavigation();
-  const openReport = (targetType: 'profile' | 'profile_photo') =>
-    navigation.navigate('Report', { targetType, targetId: profile.id });
-  return (
-    <Section title={t('other.safety')}>
-      <ListRow
-        icon="flag-outline"
-        title={t('other.reportProfile')}
-        onPress={() => openReport('profile')}
-      />
-      {profile.photoUrl !== null && (
-        <ListRow
-          icon="image-outline"
-          title={t('other.reportPhoto')}
-          onPress={() => openReport('profile_photo')}
-        />
-      )}
-      <BlockRow user={profile} onBlocked={() => navigation.goBack()} />
-    </Section>
-  );
-}
-
 function ProfileSkeleton() {
   return (
     <SkeletonGroup style={styles.skeleton}>
@@ -153,12 +146,17 @@ function ProfileSkeleton() {
       <Skeleton height={66} radius={radii.card} />
       <Skeleton height={CONTROL_HEIGHT} radius={radii.control} />
       <Skeleton height={104} radius={radii.card} />
+      <Skeleton height={104} radius={radii.card} />
     </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  back: { margin: spacing.xs },
+  topBar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    padding: spacing.xs,
+  },
   skeleton: { gap: spacing.lg },
   skeletonHeader: {
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
+import { renderSignedInLayout } from '../../components/SignedInOnly';
 import { SHARE_PATH_SEGMENTS } from '../../domain';
 import { modalScreenOptions } from '../../theme';
 import { MyRecommendationsScreen } from './MyRecommendationsScreen';
@@ -19,5 +20,6 @@ export const restaurantsScreens = {
   }),
   MyRecommendations: createNativeStackScreen({
     screen: MyRecommendationsScreen,
+    layout: renderSignedInLayout,
   }),
 };

@@ -5,6 +5,7 @@ export const moderation = {
       profile_photo: 'Report this profile photo',
       photo: 'Report this photo',
       list: 'Report this Foodlist',
+      meal: 'Report this price',
     },
     prompt: 'What’s wrong? Only our team sees your report.',
     reasons: {
@@ -12,6 +13,7 @@ export const moderation = {
       offensive_username: 'Offensive username',
       impersonation: 'Pretending to be someone else',
       false_prices: 'Keeps adding false prices',
+      false_price: 'The price is made up',
       spam: 'Spam or advertising',
       wrong_restaurant: 'Not from this place',
       privacy: 'Shows someone without their consent',
@@ -22,7 +24,16 @@ export const moderation = {
     submit: 'Send report',
     sent: 'Thanks. Our team will take a look.',
   },
+  safety: {
+    unnamedTitle: 'Added by a local',
+    report: {
+      profile: 'Report profile',
+      profile_photo: 'Report profile photo',
+      meal: 'Report this price',
+    },
+  },
   block: {
+    unnamedUser: 'this person',
     action: 'Block this person',
     title: 'Block {{username}}?',
     message:

@@ -84,6 +84,8 @@ export const profile = {
     removePhoto: 'Remove photo',
     removePhotoTitle: 'Remove your photo?',
     removePhotoMessage: 'Your food friend or initial will show instead.',
+    removeNewPhotoTitle: 'Remove your new photo?',
+    removeNewPhotoMessage: 'Your current photo stays on your profile.',
     photoPending:
       'Our team checks every photo. Others will see yours once it’s approved.',
     photoRejected:
@@ -92,13 +94,42 @@ export const profile = {
   other: {
     follow: 'Follow',
     following: 'Following',
-    safety: 'Safety',
-    reportProfile: 'Report profile',
-    reportPhoto: 'Report profile photo',
+    menu: 'Report or block',
     notFoundTitle: 'Profile not found',
     notFoundMessage:
       'This account may have been deleted, or it isn’t available to you.',
     goBack: 'Go back',
+  },
+  contributions: {
+    prices_one: 'Price spotted',
+    prices_other: 'Prices spotted',
+    confirmations_one: 'Confirmed',
+    confirmations_other: 'Confirmed',
+    photos_one: 'Photo',
+    photos_other: 'Photos',
+  },
+  recommendations: {
+    title_zero: 'Recommends',
+    title_one: 'Recommends 1 place',
+    title_other: 'Recommends {{count}} places',
+    emptyTitle: 'No places yet',
+    emptyMessage: 'The places {{username}} recommends will show here.',
+    more: 'Show more',
+    retry: 'Couldn’t load more. Try again',
+  },
+  photoReview: {
+    pending:
+      'Your new photo is waiting for our team’s check. Others will see it once it’s approved.',
+    rejected: 'Your new photo wasn’t approved, so others can’t see it.',
+    change: 'Choose another',
+  },
+  signOutEverywhere: {
+    title: 'Sign out everywhere',
+    question: 'Sign out everywhere?',
+    message:
+      'You’ll be signed out on this phone and every other one. Do this if a phone is lost or someone else has your account.',
+    confirm: 'Sign out everywhere',
+    done: 'You’re signed out on all your phones.',
   },
   followLists: {
     followers: {
@@ -168,5 +199,7 @@ export const profile = {
     word: 'DELETE',
     submit: 'Delete my account',
     done: 'Your account has been deleted.',
+    unconfirmed:
+      'We didn’t hear back, so we can’t tell yet whether your account was deleted. Check your connection and try again.',
   },
 } as const;

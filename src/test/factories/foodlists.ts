@@ -64,6 +64,7 @@ export function createNotificationSettings(
     notifyUpvotes: true,
     quietStart: '22:00',
     quietEnd: '08:00',
+    lastQuietHours: { quietStart: '22:00', quietEnd: '08:00' },
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     ...overrides,
   };

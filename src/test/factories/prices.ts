@@ -46,6 +46,7 @@ export function createHistoryEntry(
     user: THEO,
     isOwn: false,
     isConfirmation: false,
+    canBlockAuthor: false,
     ...overrides,
   };
 }

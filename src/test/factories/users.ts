@@ -45,6 +45,12 @@ export function createProfile(overrides: Partial<Profile> = {}): Profile {
   return {
     ...createUserSummary(),
     ...PROFILE_FIELDS,
+    contributions: {
+      priceCount: 31,
+      confirmationCount: 4,
+      photoCount: 2,
+      recommendationCount: 1,
+    },
     isFollowing: false,
     ...overrides,
   };

@@ -9,7 +9,11 @@ export interface TokenStore<Payload> {
   /** Returns the payload and leaves the token usable. */
   readToken(token: string, transaction?: Transaction): Promise<Payload>;
   /** Replaces the payload and restarts the token's lifetime. */
-  renewToken(token: string, payload: Payload, transaction?: Transaction): Promise<void>;
+  renewToken(
+    token: string,
+    payload: Payload,
+    transaction?: Transaction,
+  ): Promise<void>;
   /** Deletes the token. Of concurrent calls, one succeeds. */
   consumeToken(token: string, transaction?: Transaction): Promise<void>;
 }
@@ -45,7 +49,10 @@ export function defineTokenStore<Payload>(options: {
       return token;
     },
     async readToken(token, transaction) {
-      const record = await OneTimeToken.findOne({ where: matchToken(token), transaction });
+      const record = await OneTimeToken.findOne({
+        where: matchToken(token),
+        transaction,
+      });
       if (!record) {
         throw createExpiredError();
       }

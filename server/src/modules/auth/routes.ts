@@ -144,7 +144,10 @@ export const authRoutes = [
     summary: 'Creates the account after a first sign-in',
     access: 'public',
     rateLimit: signInRateLimit,
-    body: newUserSchema.extend({ registrationToken: secretSchema, clientId: clientIdSchema.optional() }),
+    body: newUserSchema.extend({
+      registrationToken: secretSchema,
+      clientId: clientIdSchema.optional(),
+    }),
     response: z.object({ token: z.string() }),
     status: 201,
     handle: async ({ body: { registrationToken, clientId, ...user } }) => ({

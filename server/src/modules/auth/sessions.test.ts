@@ -24,7 +24,10 @@ beforeAll(async () => {
 
 it.each([
   ['signing out', (user: User) => request(user).delete('/auth/session')],
-  ['signing out everywhere', (user: User) => request(user).delete('/auth/sessions')],
+  [
+    'signing out everywhere',
+    (user: User) => request(user).delete('/auth/sessions'),
+  ],
   ['deleting the account', (user: User) => request(user).delete('/me')],
   [
     'a ban',

@@ -115,10 +115,19 @@ describe('registration', () => {
 describe('a retried registration', () => {
   async function registerWithClientId() {
     const { registrationToken } = (await signInWithWhatsApp()).body;
-    const fields = { registrationToken, username: 'ana_eats', clientId: randomUUID() };
+    const fields = {
+      registrationToken,
+      username: 'ana_eats',
+      clientId: randomUUID(),
+    };
     const sendRegistration = (changes = {}) =>
-      request().post('/auth/registrations').send({ ...fields, ...changes });
-    return { phone: (await sendRegistration().expect(201)).body, sendRegistration };
+      request()
+        .post('/auth/registrations')
+        .send({ ...fields, ...changes });
+    return {
+      phone: (await sendRegistration().expect(201)).body,
+      sendRegistration,
+    };
   }
 
   it('signs in to the account that was created', async () => {

@@ -25,9 +25,10 @@ const registrationTokens = defineTokenStore({
   purpose: 'registration',
   lifetimeMinutes: 30,
   payloadSchema: z.object({
- claims: identityClaimsSchema,
- /** Of the request that used the token. */
- clientId: z.string().optional() }),
+    claims: identityClaimsSchema,
+    /** Of the request that used the token. */
+    clientId: z.string().optional(),
+  }),
 });
 
 /** Starts a session for proven `claims`. An unregistered user gets a registration token instead, and no account until they use it. */
@@ -79,13 +80,25 @@ export async function registerUser(
     // The same person can have registered on another phone since the token was issued.
     const existingUserId = await matchAccount(claims, transaction);
     // Read again, now that `matchAccount` has serialized the token's requests.
-    const payload = await registrationTokens.readToken(registrationToken, transaction);
+    const payload = await registrationTokens.readToken(
+      registrationToken,
+      transaction,
+    );
     if (!payload.clientId) {
-      await registrationTokens.renewToken(registrationToken, { claims, clientId }, transaction);
+      await registrationTokens.renewToken(
+        registrationToken,
+        { claims, clientId },
+        transaction,
+      );
     } else if (payload.clientId !== clientId) {
-      throw new ApiError(422, 'sign_in_expired', 'registrationToken was used with another clientId');
+      throw new ApiError(
+        422,
+        'sign_in_expired',
+        'registrationToken was used with another clientId',
+      );
     }
-    const userId = existingUserId ?? (await createAccount(user, transaction)).id;
+    const userId =
+      existingUserId ?? (await createAccount(user, transaction)).id;
     return startSession(userId, claims, transaction);
   });
 }

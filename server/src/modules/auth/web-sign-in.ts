@@ -147,10 +147,13 @@ export async function resendEmailCode(
       'code can be exchanged without an emailCode',
     );
   }
-  const delivery = await sendVerificationCode(requireProvider(integrations, 'email'), {
-    address: unprovenEmail,
-    ipAddress,
-  });
+  const delivery = await sendVerificationCode(
+    requireProvider(integrations, 'email'),
+    {
+      address: unprovenEmail,
+      ipAddress,
+    },
+  );
   await exchangeCodes.renewToken(request.code, payload);
   return delivery;
 }

@@ -18,8 +18,14 @@ export function blockUser(viewer: Viewer, userId: string): Promise<void> {
       { blockerId: viewer.id, blockedId: userId },
       { transaction },
     );
-    await deleteUserFollows({ followerId: viewer.id, targetId: userId }, transaction);
-    await deleteUserFollows({ followerId: userId, targetId: viewer.id }, transaction);
+    await deleteUserFollows(
+      { followerId: viewer.id, targetId: userId },
+      transaction,
+    );
+    await deleteUserFollows(
+      { followerId: userId, targetId: viewer.id },
+      transaction,
+    );
   });
 }
 

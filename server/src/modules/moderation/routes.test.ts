@@ -158,9 +158,13 @@ describe('a user who was blocked first', () => {
   it('blocks the author through the price', async () => {
     const { blocker, blocked, entry } = await readPriceAsBlockedUser();
 
-    await request(blocked).put(`/price-reports/${entry.id}/author-block`).expect(204);
+    await request(blocked)
+      .put(`/price-reports/${entry.id}/author-block`)
+      .expect(204);
 
-    expect((await request(blocked).get('/me/blocks')).body.items).toMatchObject([{ id: blocker.id }]);
+    expect((await request(blocked).get('/me/blocks')).body.items).toMatchObject(
+      [{ id: blocker.id }],
+    );
   });
 
   it('reports the author through the price', async () => {
@@ -168,7 +172,12 @@ describe('a user who was blocked first', () => {
 
     await request(blocked)
       .post('/reports')
-      .send({ targetType: 'meal', targetId: meal.id, priceReportId: entry.id, reason: 'other' })
+      .send({
+        targetType: 'meal',
+        targetId: meal.id,
+        priceReportId: entry.id,
+        reason: 'other',
+      })
       .expect(204);
 
     expect(await Report.findOne()).toMatchObject({ authorId: blocker.id });

@@ -7,7 +7,12 @@ import { defineRateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { userSummarySchema } from '../users/user-summary.js';
-import { blockPriceReportAuthor, blockUser, listBlockedUsers, unblockUser } from './blocks.js';
+import {
+  blockPriceReportAuthor,
+  blockUser,
+  listBlockedUsers,
+  unblockUser,
+} from './blocks.js';
 import { createReport } from './reports.js';
 import { newReportSchema } from './schemas.js';
 

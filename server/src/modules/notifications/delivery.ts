@@ -6,10 +6,7 @@ import { getDateDaysAgo } from '../../time.js';
 import { publishUserEvents } from '../realtime/events.js';
 import { lockUsers } from '../users/lock-users.js';
 import { planDeliveries } from './plan-deliveries.js';
-import {
-  listWaitingRecipients,
-  saveDeliveries,
-} from './queries.js';
+import { listWaitingRecipients, saveDeliveries } from './queries.js';
 
 export const DELIVER_NOTIFICATIONS_JOB = 'deliver_notifications';
 
@@ -84,7 +81,10 @@ export function redeliverMissedNotifications(userId: string): Promise<void> {
     await lockUsers([userId], transaction);
     await Notification.update(
       { sentAt: null },
-      { where: { userId, sentAt, receivedAt: null, droppedAt: null }, transaction },
+      {
+        where: { userId, sentAt, receivedAt: null, droppedAt: null },
+        transaction,
+      },
     );
     await deliverNotifications([userId], transaction);
   });

@@ -22,10 +22,16 @@ function countSent() {
 beforeEach(async () => {
   fixture = await setUpFollower();
   const users = await User.bulkCreate(
-    Array.from({ length: FOLLOWER_COUNT - 1 }, (_, index) => ({ username: `follower${index}` })),
+    Array.from({ length: FOLLOWER_COUNT - 1 }, (_, index) => ({
+      username: `follower${index}`,
+    })),
   );
   await Follow.bulkCreate(
-    users.map(user => ({ followerId: user.id, targetType: 'list', targetId: fixture.list.id })),
+    users.map(user => ({
+      followerId: user.id,
+      targetType: 'list',
+      targetId: fixture.list.id,
+    })),
   );
 });
 

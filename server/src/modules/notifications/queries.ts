@@ -72,7 +72,11 @@ interface ListFollow {
 
 /** The follows of a list that precede `cursor`, newest first. */
 export function listFollowsBefore(
-  { listId, cursor, limit }: { listId: string; cursor: ListFollow; limit: number },
+  {
+    listId,
+    cursor,
+    limit,
+  }: { listId: string; cursor: ListFollow; limit: number },
   transaction: Transaction,
 ): Promise<ListFollow[]> {
   return selectRows(

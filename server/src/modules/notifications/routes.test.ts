@@ -43,7 +43,9 @@ describe(PATH, () => {
     const quietHours = { quietStart: '23:30', quietEnd: '06:15' };
     await request(user).patch(PATH).send(quietHours);
 
-    const { body } = await request(user).patch(PATH).send({ quietStart: '00:00', quietEnd: '00:00' });
+    const { body } = await request(user)
+      .patch(PATH)
+      .send({ quietStart: '00:00', quietEnd: '00:00' });
 
     expect(body.lastQuietHours).toEqual(quietHours);
   });

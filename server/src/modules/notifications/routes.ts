@@ -1,5 +1,10 @@
 import { defineRoute } from '../../http/route.js';
-import { getSettings, settingsChangesSchema, settingsSchema, updateSettings } from './settings.js';
+import {
+  getSettings,
+  settingsChangesSchema,
+  settingsSchema,
+  updateSettings,
+} from './settings.js';
 
 export const notificationRoutes = [
   defineRoute({

@@ -85,7 +85,10 @@ describe('list_changed', () => {
     await runDueJobs(dependencies);
 
     expect(
-      await Notification.findAll({ where: { droppedAt: null }, order: ['type'] }),
+      await Notification.findAll({
+        where: { droppedAt: null },
+        order: ['type'],
+      }),
     ).toMatchObject([{ type: 'list_changed' }, { type: 'upvote' }]);
   });
 
@@ -107,7 +110,9 @@ describe('list_changed', () => {
     setCurrentTime('2027-03-18T12:00:00Z');
     await addRestaurant();
 
-    expect(await Notification.findAll()).toMatchObject([{ sentAt: new Date() }]);
+    expect(await Notification.findAll()).toMatchObject([
+      { sentAt: new Date() },
+    ]);
   });
 
   it('is deleted after a week', async () => {

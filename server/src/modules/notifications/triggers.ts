@@ -71,7 +71,11 @@ export async function notifyUpvote({
     restaurantId,
   );
   const event = { type: 'upvote', listId, restaurantId } as const;
-  for (let start = 0; start < recipients.length; start += RECIPIENT_BATCH_SIZE) {
+  for (
+    let start = 0;
+    start < recipients.length;
+    start += RECIPIENT_BATCH_SIZE
+  ) {
     const userIds = recipients
       .slice(start, start + RECIPIENT_BATCH_SIZE)
       .map(({ userId }) => userId);

@@ -39,8 +39,7 @@ function presentHistoryEntry(
     ...report,
     observedOn,
     observedAt: isOwn ? observedAt.toISOString() : convertDayToTime(observedOn),
-    user:
-      user && !isUnnamed ? presentUserSummary(user) : null,
+    user: user && !isUnnamed ? presentUserSummary(user) : null,
     isOwn,
     canBlockAuthor: isUnnamed && !viewer?.blockedUserIds.includes(user.id),
   };

@@ -99,7 +99,8 @@ const priceHistoryEntrySchema = z
     user: z.union([userSummarySchema, z.null()]),
     isOwn: z.boolean(),
     canBlockAuthor: z.boolean().meta({
-      description: 'user is null, but the viewer can block the author through this report.',
+      description:
+        'user is null, but the viewer can block the author through this report.',
     }),
     isConfirmation: z.boolean(),
   })
@@ -111,11 +112,9 @@ export const priceHistorySchema = z
     restaurant: restaurantCardSchema,
     city: citySchema,
     canConfirm: z.boolean(),
-    reports: z
-      .array(priceHistoryEntrySchema)
-      .meta({
-        description: 'The newest of each user, newest first, at most 30.',
-      }),
+    reports: z.array(priceHistoryEntrySchema).meta({
+      description: 'The newest of each user, newest first, at most 30.',
+    }),
   })
   .meta({ id: 'PriceHistory' });
 

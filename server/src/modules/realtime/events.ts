@@ -16,7 +16,11 @@ export function publishUserEvents(
   transaction: Transaction,
 ): Promise<void> {
   return publishCommands(
-    events.map(({ userId, event }) => ({ action: 'send', filter: { userId }, event })),
+    events.map(({ userId, event }) => ({
+      action: 'send',
+      filter: { userId },
+      event,
+    })),
     transaction,
   );
 }

@@ -1,6 +1,11 @@
 import { runInTransaction } from '../../database/connection.js';
 import type { Viewer } from '../../http/authentication.js';
-import { createPage, decodeOffsetCursor, PAGE_SIZE, type Page } from '../../http/pagination.js';
+import {
+  createPage,
+  decodeOffsetCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../http/pagination.js';
 import { assertProfileVisible } from '../visibility/queries.js';
 import {
   deleteUserFollows,

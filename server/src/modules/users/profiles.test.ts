@@ -4,7 +4,12 @@ import { runInTransaction, sequelize } from '../../database/connection.js';
 import { Follow } from '../../models/follow.js';
 import { User } from '../../models/user.js';
 import { useTestApp } from '../../test/app.js';
-import { createCity, createPrice, createRestaurant, createUser } from '../../test/factories.js';
+import {
+  createCity,
+  createPrice,
+  createRestaurant,
+  createUser,
+} from '../../test/factories.js';
 import { createPhoto } from '../../test/photo-factories.js';
 import { countRowsRead } from '../../test/rows-read.js';
 import { getProfileRow } from './queries.js';
@@ -24,13 +29,18 @@ async function getProfile(user: SignedInUser, viewer?: SignedInUser) {
 }
 
 function recommendRestaurant(user: SignedInUser, restaurant: { id: string }) {
-  return request(user).post('/recommendations').send({ restaurantId: restaurant.id }).expect(201);
+  return request(user)
+    .post('/recommendations')
+    .send({ restaurantId: restaurant.id })
+    .expect(201);
 }
 
 /** Follower `index` follows one second after follower `index - 1`. */
 async function addFollowers(user: SignedInUser, count: number) {
   const followers = await User.bulkCreate(
-    Array.from({ length: count }, (_, index) => ({ username: `follower${index}` })),
+    Array.from({ length: count }, (_, index) => ({
+      username: `follower${index}`,
+    })),
   );
   await Follow.bulkCreate(
     followers.map((follower, index) => ({
@@ -43,11 +53,23 @@ async function addFollowers(user: SignedInUser, count: number) {
 }
 
 describe('followerCount', () => {
-  const ban = (user: SignedInUser) => runInTransaction(transaction => banUser(user.id, transaction));
+  const ban = (user: SignedInUser) =>
+    runInTransaction(transaction => banUser(user.id, transaction));
 
-  it.each<[string, (follower: SignedInUser, user: SignedInUser) => PromiseLike<unknown>]>([
-    ['an unfollow', (follower, user) => request(follower).delete(`/users/${user.id}/follow`)],
-    ['a block', (follower, user) => request(user).put(`/users/${follower.id}/block`)],
+  it.each<
+    [
+      string,
+      (follower: SignedInUser, user: SignedInUser) => PromiseLike<unknown>,
+    ]
+  >([
+    [
+      'an unfollow',
+      (follower, user) => request(follower).delete(`/users/${user.id}/follow`),
+    ],
+    [
+      'a block',
+      (follower, user) => request(user).put(`/users/${follower.id}/block`),
+    ],
     ['a deletion', follower => request(follower).delete('/me')],
     ['a ban', ban],
     ['a repeated ban', follower => ban(follower).then(() => ban(follower))],
@@ -83,7 +105,11 @@ describe('followerCount', () => {
     await addFollowers(user, 2000);
     await sequelize.query('ANALYZE follows, users');
 
-    const rowCount = await countRowsRead(dependencies.config.databaseUrl, 'follows', () => getProfileRow(user.id, null));
+    const rowCount = await countRowsRead(
+      dependencies.config.databaseUrl,
+      'follows',
+      () => getProfileRow(user.id, null),
+    );
 
     expect(rowCount).toBeLessThan(10);
   });
@@ -97,7 +123,10 @@ it('pages through followers, newest first', async () => {
 
   const { body } = await request().get(path).query({ cursor: nextCursor });
 
-  expect(body).toMatchObject({ items: [{ username: 'follower1' }, { username: 'follower0' }], nextCursor: null });
+  expect(body).toMatchObject({
+    items: [{ username: 'follower1' }, { username: 'follower0' }],
+    nextCursor: null,
+  });
 });
 
 it("counts a user's contributions", async () => {
@@ -126,12 +155,20 @@ describe('GET /users/{id}/recommendations', () => {
 
     const { body } = await request().get(`/users/${user.id}/recommendations`);
 
-    expect(body.items).toMatchObject(['Abba', 'Mimi', 'Zaza'].map(name => ({ name, cityName: 'Austin' })));
+    expect(body.items).toMatchObject(
+      ['Abba', 'Mimi', 'Zaza'].map(name => ({ name, cityName: 'Austin' })),
+    );
   });
 
   it('omits a pending restaurant', async () => {
     const user = await createUser();
-    await recommendRestaurant(user, await createRestaurant(await createCity(), { status: 'pending', createdBy: user.id }));
+    await recommendRestaurant(
+      user,
+      await createRestaurant(await createCity(), {
+        status: 'pending',
+        createdBy: user.id,
+      }),
+    );
 
     const { body } = await request().get(`/users/${user.id}/recommendations`);
 

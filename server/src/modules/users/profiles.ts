@@ -1,5 +1,10 @@
 import type { Viewer } from '../../http/authentication.js';
-import { createPage, decodeOffsetCursor, PAGE_SIZE, type Page } from '../../http/pagination.js';
+import {
+  createPage,
+  decodeOffsetCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../http/pagination.js';
 import { presentRestaurantCard } from '../cards/restaurant-summary.js';
 import { assertProfileVisible } from '../visibility/queries.js';
 import { listBadges } from './badges.js';
@@ -30,10 +35,16 @@ export async function getProfile(
 ): Promise<Profile> {
   const row = await getProfileRow(userId, viewer);
   const contributions = await countContributions(userId);
-  const { priceCount, confirmationCount, photoCount, recommendationCount } = contributions;
+  const { priceCount, confirmationCount, photoCount, recommendationCount } =
+    contributions;
   return {
     ...presentPublicFields(row, contributions),
-    contributions: { priceCount, confirmationCount, photoCount, recommendationCount },
+    contributions: {
+      priceCount,
+      confirmationCount,
+      photoCount,
+      recommendationCount,
+    },
     isFollowing: row.isFollowing,
   };
 }

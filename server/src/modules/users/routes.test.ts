@@ -234,7 +234,9 @@ describe('Heat and badges', () => {
         heat: 0,
         priceCount: 0,
         confirmationCount: 0,
-        menuLineCount: 0, photoCount: 0, recommendationCount: 0,
+        menuLineCount: 0,
+        photoCount: 0,
+        recommendationCount: 0,
         [measure]: value,
       })
         .filter(badge => badge.isEarned)

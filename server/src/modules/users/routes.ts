@@ -11,7 +11,11 @@ import { idParamsSchema } from '../../http/validation.js';
 import { assertProfileVisible } from '../visibility/queries.js';
 import { updateProfile } from './accounts.js';
 import { followUser, listFollowers, unfollowUser } from './follows.js';
-import { getCurrentUser, getProfile, listRecommendedRestaurants } from './profiles.js';
+import {
+  getCurrentUser,
+  getProfile,
+  listRecommendedRestaurants,
+} from './profiles.js';
 import { buildFollowedUsersQuery } from './queries.js';
 import {
   currentUserSchema,

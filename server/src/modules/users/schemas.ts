@@ -46,7 +46,9 @@ export type Profile = z.output<typeof profileSchema>;
 export const recommendedRestaurantSchema = restaurantCardSchema
   .extend({ cityName: z.string() })
   .meta({ id: 'RecommendedRestaurant' });
-export type RecommendedRestaurant = z.output<typeof recommendedRestaurantSchema>;
+export type RecommendedRestaurant = z.output<
+  typeof recommendedRestaurantSchema
+>;
 
 export const currentUserSchema = z
   .object({

@@ -15,11 +15,12 @@ export const userSummarySchema = z
 
 export type UserSummary = z.output<typeof userSummarySchema>;
 
-export type UserSummaryRow = Pick<User, 'id' | 'username' | 'photoId' | 'foodFriend'>;
+export type UserSummaryRow = Pick<
+  User,
+  'id' | 'username' | 'photoId' | 'foodFriend'
+>;
 
-export function presentUserSummary(
-  user: UserSummaryRow,
-): UserSummary {
+export function presentUserSummary(user: UserSummaryRow): UserSummary {
   return {
     id: user.id,
     username: user.username,

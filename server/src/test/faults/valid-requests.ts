@@ -60,7 +60,8 @@ async function createFixture(
       id: (await createPhoto(restaurant, user, dependencies.mediaStorage)).id,
     }),
     '/price-reports/{id}/author-block': async () => ({
- id: (await createPrice(restaurant, { userId: otherUser.id })).report.id }),
+      id: (await createPrice(restaurant, { userId: otherUser.id })).report.id,
+    }),
     '/price-reports': () => ({ id: report.id }),
     '/reports': () => ({ targetId: otherUser.id }),
     '/users': () => ({ id: otherUser.id }),

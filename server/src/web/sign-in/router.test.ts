@@ -170,7 +170,9 @@ describe('POST /auth/exchange', () => {
 
     advanceTime({ minutes: 9, seconds: 50 });
 
-    await exchange({ ...grant, emailCode: sendCode.mock.lastCall![1] }).expect(200);
+    await exchange({ ...grant, emailCode: sendCode.mock.lastCall![1] }).expect(
+      200,
+    );
   });
 
   it('rejects a wrong PKCE verifier', async () => {

@@ -240,3 +240,16 @@ test('a thread’s price is explained as unchecked, and leads to Add meal', asyn
     restaurantId: 'restaurant-1',
   });
 });
+
+test('an unnamed author who can be blocked opens Report and Block', async () => {
+  const entry = createHistoryEntry({ user: null, canBlockAuthor: true });
+  const history = createPriceHistory({ reports: [entry] });
+  const { onNavigate } = await renderSheet(history);
+
+  fireEvent.press(await screen.findByRole('button', { name: /^A local/ }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Safety', {
+    mealId: history.meal.id,
+    priceReportId: entry.id,
+  });
+});

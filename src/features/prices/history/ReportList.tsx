@@ -22,9 +22,11 @@ export function ReportList({ history }: { history: PriceHistory }) {
   const hiddenCount = reports.length - shownReports.length;
 
   function getPressHandler({
+    id,
     sourceUrl,
     isOwn,
     user,
+    canBlockAuthor,
   }: PriceHistory['reports'][number]) {
     if (sourceUrl) {
       return () => openLink(sourceUrl);
@@ -34,6 +36,15 @@ export function ReportList({ history }: { history: PriceHistory }) {
       return () =>
         navigation.dispatch(
           StackActions.replace('UserProfile', { userId: user.id }),
+        );
+    }
+    if (canBlockAuthor) {
+      return () =>
+        navigation.dispatch(
+          StackActions.replace('Safety', {
+            mealId: meal.id,
+            priceReportId: id,
+          }),
         );
     }
   }
