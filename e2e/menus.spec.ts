@@ -34,16 +34,18 @@ test('a published menu is From the restaurant with its link, and Spotted after a
   app,
   api,
   database,
+  viewport,
 }) => {
   const { id, position } = await openWebsiteDraft(
     { page, api, database },
-    'Boise',
+    'Duluth',
   );
   await getButton(page, 'Publish 8 prices').click();
   await expect(page.getByRole('status')).toHaveText(
     'Published 8 prices for Casa Marisol',
   );
 
+  await page.setViewportSize(viewport!);
   await app.openApp({ position });
   const card = page.getByTestId('meal-card').first();
   await expect(card).toContainText('Biscuits and gravy');
@@ -63,7 +65,7 @@ test('a published menu is From the restaurant with its link, and Spotted after a
 });
 
 test('the card preview follows an edit', async ({ page, api, database }) => {
-  await openWebsiteDraft({ page, api, database }, 'Spokane');
+  await openWebsiteDraft({ page, api, database }, 'Billings');
 
   await page.getByLabel('Price of Turkey club').fill('4,50');
 
@@ -77,7 +79,7 @@ test('Control+Enter publishes the ticked sections', async ({
   api,
   database,
 }) => {
-  await openWebsiteDraft({ page, api, database }, 'Reno');
+  await openWebsiteDraft({ page, api, database }, 'Topeka');
   await page.getByLabel('Publish all of Sides and drinks').uncheck();
 
   await page.keyboard.press('Control+Enter');
