@@ -48,24 +48,29 @@ export function createRecommendation(restaurantId: string) {
   return api.post('/recommendations', { body: { restaurantId } });
 }
 
-/** Wraps a mutation that changes a recommendation, and may create its restaurant. */
-export function useRecommendationMutation<Variables, Result>(
-  mutationFn: (variables: Variables) => Promise<Result>,
-) {
+export function useDeleteRecommendation() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn,
+    mutationFn: (restaurantId: string) =>
+      api.delete('/recommendations/{restaurantId}', { path: { restaurantId } }),
     onSuccess: () =>
-      void invalidateDependentQueries(
-        queryClient,
-        'recommendations',
-        'restaurants',
-      ),
+      void invalidateDependentQueries(queryClient, 'recommendations'),
   });
 }
 
-export function useDeleteRecommendation() {
-  return useRecommendationMutation((restaurantId: string) =>
-    api.delete('/recommendations/{restaurantId}', { path: { restaurantId } }),
-  );
+/** Deletes a pending restaurant that the user added, with its prices and photos. */
+export function useWithdrawRestaurant() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string) =>
+      api.delete('/restaurants/{id}', { path: { id } }),
+    onSuccess: (_, id) =>
+      queryClient.removeQueries({
+        queryKey: getRestaurantQueryKey(id),
+        type: 'inactive',
+      }),
+    // Also after an error, which can mean that the review has ended.
+    onSettled: () =>
+      void invalidateDependentQueries(queryClient, 'restaurants', 'prices'),
+  });
 }

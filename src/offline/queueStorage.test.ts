@@ -111,7 +111,9 @@ test.each([
 );
 
 test('an invalid entry does not affect the valid ones', async () => {
-  const [entry] = queueVersion1.entries;
+  const entry = queueVersion1.entries.find(
+    ({ clientId }) => clientId === 'vote',
+  );
   const entries = [{ ...entry, payload: { kind: 'priceReport' } }, entry];
   await AsyncStorage.setItem(
     STORAGE_KEY,

@@ -42,9 +42,14 @@ function TestMap({ pins, renderPin, selectedPinId, onPinPress }: MapProps) {
 
 function createTestFileStore() {
   const storedUris = new Set([TEST_PHOTO.uri]);
+  let copyCount = 0;
   return {
     persistPhoto: jest.fn(async (photo: LocalPhoto) => {
-      const uri = `file:///documents/${storedUris.size}-${photo.fileName}`;
+      if (!storedUris.has(photo.uri)) {
+        throw new Error(`The photo ${photo.uri} does not exist.`);
+      }
+      copyCount += 1;
+      const uri = `file:///documents/${copyCount}-${photo.fileName}`;
       storedUris.add(uri);
       return { ...photo, uri };
     }),

@@ -2,6 +2,7 @@
 export const ERROR_CODES = [
   'account_banned',
   'address_locked',
+  'chain_rejected',
   'city_currency_differs',
   'city_not_found',
   'city_too_far',
@@ -64,6 +65,7 @@ export const ERROR_CODES = [
   'restaurant_merged',
   'restaurant_not_found',
   'restaurant_not_listable',
+  'restaurant_not_pending',
   'restaurant_removed',
   'route_not_found',
   'service_unavailable',

@@ -1,9 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/errors';
-import { useMyRecommendations } from '../../api/restaurants';
+import {
+  useMyRecommendations,
+  useWithdrawRestaurant,
+  type Recommendation,
+} from '../../api/restaurants';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
@@ -11,6 +17,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { loadNextPage, PagingFooter } from '../../components/PagingFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton } from '../../components/Skeleton';
+import { showToast } from '../../components/Toast';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { VirtualList } from '../../components/VirtualList';
 import { useIsOffline } from '../../offline/useIsOffline';
@@ -27,6 +34,17 @@ export function MyRecommendationsScreen() {
   const query = useMyRecommendations();
   const refreshProps = usePullToRefresh(query.refetch);
   const openForm = () => navigation.navigate('RecommendRestaurant');
+  const withdrawal = useWithdrawRestaurant();
+  const [selected, setSelected] = useState<Recommendation['restaurant']>();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function withdrawRestaurant(restaurantId: string) {
+    withdrawal.mutate(restaurantId, {
+      onSuccess: () => showToast(t('recommendations.withdraw.done'), 'info'),
+      onError: error => showToast(getErrorMessage(error), 'error'),
+      onSettled: () => setIsConfirming(false),
+    });
+  }
 
   function renderEmptyList() {
     if (query.data) {
@@ -79,7 +97,15 @@ export function MyRecommendationsScreen() {
       <VirtualList
         data={query.data}
         keyExtractor={({ restaurant }) => restaurant.id}
-        renderItem={({ item }) => <RecommendationCard recommendation={item} />}
+        renderItem={({ item }) => (
+          <RecommendationCard
+            recommendation={item}
+            onWithdraw={() => {
+              setSelected(item.restaurant);
+              setIsConfirming(true);
+            }}
+          />
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={<PagingFooter query={query} />}
@@ -87,6 +113,21 @@ export function MyRecommendationsScreen() {
         onEndReached={() => loadNextPage(query)}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       />
+      {selected && (
+        <ConfirmDialog
+          isVisible={isConfirming}
+          isDestructive
+          isLoading={withdrawal.isPending}
+          title={t('recommendations.withdraw.title')}
+          message={t('recommendations.withdraw.message', {
+            name: selected.name,
+          })}
+          confirmLabel={t('recommendations.withdraw.confirm')}
+          cancelLabel={t('recommendations.withdraw.cancel')}
+          onConfirm={() => withdrawRestaurant(selected.id)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </View>
   );
 }

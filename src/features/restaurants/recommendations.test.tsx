@@ -8,6 +8,7 @@ import { createCurrentUser } from '../../test/factories/users';
 import {
   createErrorResponse,
   getRequests,
+  mockApi,
   NETWORK_ERROR,
   type MockRoutes,
 } from '../../test/mockApi';
@@ -153,6 +154,27 @@ describe('My recommendations', () => {
     ]);
 
     expect(await screen.findByText(/part of a chain/)).toBeOnTheScreen();
+  });
+
+  test('the author withdraws a pending restaurant', async () => {
+    const restaurant = createRestaurantListItem({ status: 'pending' });
+    await renderList([createRecommendation({ restaurant, isAuthor: true })]);
+    await pressButton(`Withdraw ${restaurant.name}`);
+    mockApi({
+      [`DELETE /restaurants/${restaurant.id}`]: () =>
+        mockApi({ 'GET /me/recommendations': { items: [], nextCursor: null } }),
+    });
+
+    await pressButton('Withdraw place');
+
+    expect(await screen.findByText('No recommendations yet')).toBeOnTheScreen();
+  });
+
+  test('an approved restaurant has no Withdraw button', async () => {
+    await renderList([createRecommendation({ isAuthor: true })]);
+    await screen.findByText('Approved');
+
+    expect(screen.queryByText('Withdraw')).toBeNull();
   });
 
   test('an empty list leads to Recommend place', async () => {

@@ -17,6 +17,9 @@ export const errors = {
   city_not_found: 'We couldn’t find that city.',
   restaurant_not_found: 'This place isn’t listed any more.',
   restaurant_removed: 'This place isn’t listed any more.',
+  restaurant_not_pending: 'Our team has already checked this place.',
+  chain_rejected:
+    'Our team has checked this place. It’s a chain, so we can’t list it.',
   position_outside_city:
     'You seem to be far from this city. Switch off “I’m here now”.',
   meal_not_found: 'This price has been removed.',

@@ -114,6 +114,16 @@ export const restaurants = {
       'Places you recommend or add show here, and whether they’re listed yet.',
     emptyAction: 'Recommend a place',
     offline: 'This list may be out of date.',
+    withdraw: {
+      action: 'Withdraw',
+      label: 'Withdraw {{name}}',
+      title: 'Withdraw this place?',
+      message:
+        '{{name}} goes, along with the prices and photos you added there.',
+      confirm: 'Withdraw place',
+      cancel: 'Keep it',
+      done: 'Place withdrawn',
+    },
     outcomes: {
       pending: 'Waiting for review',
       approved: 'Approved',

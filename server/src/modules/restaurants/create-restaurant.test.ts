@@ -251,3 +251,135 @@ describe("a new restaurant's city", () => {
     expect(body.code).toBe('position_outside_city');
   });
 });
+
+describe('a repeated client id', () => {
+  const clientId = 'draft';
+  const correction = { clientId, name: 'Rosita’s Cart' };
+
+  async function listNames() {
+    const restaurants = await Restaurant.findAll({
+      where: { cityId: city.id },
+      order: ['name'],
+    });
+    return restaurants.map(({ name }) => name);
+  }
+
+  test('corrects the one restaurant', async () => {
+    await addRestaurant({ clientId });
+
+    await addRestaurant(correction);
+
+    expect(await listNames()).toEqual(['Rosita’s Cart']);
+  });
+
+  test('clears the chain flag of a corrected name', async () => {
+    await addRestaurant({ clientId, name: 'Taco Bell' });
+
+    expect(await addRestaurant(correction)).toMatchObject({
+      isSuspectedChain: false,
+      chainKey: null,
+    });
+  });
+
+  test('does not overwrite the team’s edit', async () => {
+    await (
+      await addRestaurant({ clientId })
+    ).update({ reviewedAt: new Date() });
+
+    await addRestaurant(correction);
+
+    expect(await listNames()).toEqual(['Rosa’s Cart']);
+  });
+
+  test('adds a restaurant if the first name was a duplicate', async () => {
+    const position = getPositionNorth(0);
+    await createRestaurant(city, { name: 'Rosa’s Cart', ...position });
+    await addRestaurant({ clientId, ...position });
+
+    await addRestaurant({ ...correction, ...position });
+
+    expect(await listNames()).toEqual(['Rosa’s Cart', 'Rosita’s Cart']);
+  });
+
+  test('cannot move the restaurant to another currency', async () => {
+    await addRestaurant({ clientId });
+    const { id: cityId } = await createCity({
+      countryCode: 'PT',
+      currency: 'EUR',
+      lat: 38.72,
+      lng: -9.14,
+    });
+
+    const { body } = await postRestaurant({ clientId, cityId }).expect(422);
+
+    expect(body.code).toBe('city_currency_differs');
+  });
+
+  test('does not recreate a withdrawn restaurant', async () => {
+    const { id } = await addRestaurant({ clientId });
+    await request(user).delete(`/restaurants/${id}`).expect(204);
+
+    await postRestaurant({ clientId }).expect(404);
+
+    expect(await listNames()).toEqual([]);
+  });
+});
+
+function checkName(name: string) {
+  return request(user)
+    .get('/restaurants/check')
+    .query({ cityId: city.id, name })
+    .expect(200);
+}
+
+test.each([
+  ['Rosa’s Cart', null],
+  ['Fuck Burgers', 'offensive_text'],
+])('the check of %j has the nameErrorCode %j', async (name, expected) => {
+  expect((await checkName(name)).body.nameErrorCode).toBe(expected);
+});
+
+describe('a name that was rejected', () => {
+  async function rejectRestaurant(removalReason: 'chain' | 'other') {
+    await (await addRestaurant()).update({ status: 'removed', removalReason });
+  }
+
+  test('as a chain cannot be resubmitted by its author', async () => {
+    await rejectRestaurant('chain');
+
+    const { body } = await postRestaurant({
+      name: 'ROSAS cart',
+      address: '9 Other Road',
+    }).expect(422);
+
+    expect(body.code).toBe('chain_rejected');
+  });
+
+  test('as a chain cannot be resubmitted as a correction', async () => {
+    await rejectRestaurant('chain');
+    await addRestaurant({ clientId: 'draft', name: 'Other Cart' });
+
+    await postRestaurant({ clientId: 'draft' }).expect(422);
+  });
+
+  test('as a chain fails its author’s check', async () => {
+    await rejectRestaurant('chain');
+
+    expect((await checkName('Rosa’s Cart')).body.nameErrorCode).toBe(
+      'chain_rejected',
+    );
+  });
+
+  test('as a chain is flagged when another user adds it', async () => {
+    await rejectRestaurant('chain');
+    user = await createUser();
+
+    expect((await addRestaurant()).isSuspectedChain).toBe(true);
+  });
+
+  test('for another reason can be resubmitted', async () => {
+    await rejectRestaurant('other');
+
+    expect((await addRestaurant()).status).toBe('pending');
+  });
+});

@@ -1,95 +1,161 @@
 import { randomUUID } from 'node:crypto';
+import type { Transaction } from 'sequelize';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
+import { runInTransaction } from '../../database/connection.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
-import { createNotFoundError } from '../../http/api-error.js';
+import { createFieldError, createNotFoundError } from '../../http/api-error.js';
 import type { Viewer } from '../../http/authentication.js';
-import { Restaurant } from '../../models/restaurant.js';
-import { findChainByName } from '../chains/suspected-chains.js';
-import { resolveCityArea } from '../cities/city-area.js';
-import { getCity } from '../cities/get-city.js';
-import { runOnce } from '../client-mutations/run-once.js';
-import { readPosition, type Position } from '../geo/position.js';
-import { changeRestaurants } from '../restaurant-changes/change-restaurants.js';
-import { assertInoffensiveText } from '../text/offensive-text.js';
-import { geocodeAddress } from './geocode-address.js';
-import { presentListItem } from './list-item.js';
+import { Restaurant, type Category } from '../../models/restaurant.js';
 import {
-  findDuplicate,
-  findListItemRow,
-  type LocatedDraft,
-} from './queries.js';
-import { resolveRestaurantCity } from './restaurant-city.js';
+  claimMutation,
+  saveMutationResult,
+} from '../client-mutations/queries.js';
+import { refreshMenus } from '../prices/save-menus.js';
+import {
+  changeRestaurant,
+  changeRestaurants,
+} from '../restaurant-changes/change-restaurants.js';
+import { assertInoffensiveText } from '../text/offensive-text.js';
+import { presentListItem } from './list-item.js';
+import { findDuplicate, findListItemRow } from './queries.js';
+import { inspectDraft, type InspectedDraft } from './restaurant-draft.js';
 import type { NewRestaurant } from './schemas.js';
 
-interface RestaurantDraft extends Partial<Position> {
-  cityId: string;
-  name: string;
-  address?: string;
+type Submission = InspectedDraft & { category: Category };
+
+interface SubmissionResult {
+  restaurantId: string;
+  isDuplicate: boolean;
 }
 
-async function locateDraft(draft: RestaurantDraft): Promise<LocatedDraft> {
-  const { name, address = '' } = draft;
-  const { cityId } = await resolveCityArea(draft.cityId);
-  const chosenCity = await getCity(cityId);
-  const position =
-    readPosition(draft) ?? (await geocodeAddress(address, cityId));
-  const city = position
-    ? await resolveRestaurantCity(position, chosenCity)
-    : chosenCity;
-  return { name, address, city, position };
-}
-
-/** The warnings that the form shows before saving. */
-export async function checkRestaurantDraft(
-  draft: RestaurantDraft,
-  viewer: Viewer,
-) {
-  const locatedDraft = await locateDraft(draft);
-  const duplicate = await findDuplicate(locatedDraft, viewer);
-  const chain = await findChainByName(draft.name, locatedDraft.city);
+function getAttributes({
+  name,
+  address,
+  category,
+  city,
+  position,
+  chainAttributes,
+}: Submission) {
   return {
-    duplicate: duplicate ? presentListItem(duplicate) : null,
-    isSuspectedChain: chain !== undefined,
+    cityId: city.id,
+    name,
+    address,
+    category,
+    lat: position?.lat ?? null,
+    lng: position?.lng ?? null,
+    ...chainAttributes,
   };
 }
 
-/** Adds a pending restaurant, once per client id. For a duplicate it returns the existing one, so that a queued price is still saved. */
+function assertNotRejectedChain({
+  name,
+  city,
+  isRejectedChain,
+}: Submission): void {
+  if (isRejectedChain) {
+    throw createFieldError(
+      'chain_rejected',
+      'name',
+      `${JSON.stringify(name)} was rejected as a chain in city "${city.id}"`,
+    );
+  }
+}
+
+async function findOrInsertRestaurant(
+  submission: Submission,
+  viewer: Viewer,
+  transaction: Transaction,
+): Promise<SubmissionResult> {
+  // Concurrent submissions of one name are serialized, so the later one finds the earlier.
+  await acquireAdvisoryLock(
+    `restaurant:${normalizeSearchText(submission.name)}`,
+    transaction,
+  );
+  const duplicate = await findDuplicate(submission, viewer, transaction);
+  if (duplicate) {
+    return { restaurantId: duplicate.restaurantId, isDuplicate: true };
+  }
+  assertNotRejectedChain(submission);
+  const id = randomUUID();
+  await changeRestaurants([id], transaction, () =>
+    Restaurant.create(
+      {
+        id,
+        ...getAttributes(submission),
+        status: 'pending',
+        createdBy: viewer.id,
+      },
+      { transaction },
+    ),
+  );
+  return { restaurantId: id, isDuplicate: false };
+}
+
+/** Changes nothing once the team has edited or decided on the restaurant. */
+function correctRestaurant(
+  restaurantId: string,
+  submission: Submission,
+  transaction: Transaction,
+): Promise<void> {
+  return changeRestaurant(restaurantId, transaction, async ({ city }) => {
+    const restaurant = await Restaurant.scope('pending').findOne({
+      where: { id: restaurantId, reviewedAt: null },
+      transaction,
+    });
+    if (!restaurant) {
+      return;
+    }
+    assertNotRejectedChain(submission);
+    if (submission.city.currency !== city.currency) {
+      throw createFieldError(
+        'city_currency_differs',
+        'cityId',
+        `city "${submission.city.id}" uses ${submission.city.currency}, and the restaurant's prices are in ${city.currency}`,
+      );
+    }
+    await restaurant.update(getAttributes(submission), { transaction });
+    if (submission.city.id !== city.id) {
+      await refreshMenus([restaurantId], transaction);
+    }
+  });
+}
+
+/**
+ * Adds at most one pending restaurant per client id: a later request with that id corrects its details. For a duplicate it
+ * returns the existing restaurant, so that a queued price is still saved.
+ */
 export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
   assertInoffensiveText('name', input.name);
-  const draft = await locateDraft(input);
-  const chain = await findChainByName(draft.name, draft.city);
-  const isSuspectedChain = chain !== undefined;
-  const { restaurantId, isDuplicate } = await runOnce(
-    { userId: viewer.id, operation: 'restaurant', clientId: input.clientId },
+  const submission = {
+    ...(await inspectDraft(input, viewer)),
+    category: input.category,
+  };
+  const key = {
+    userId: viewer.id,
+    operation: 'restaurant',
+    clientId: input.clientId,
+  };
+  const { restaurantId, isDuplicate } = await runInTransaction(
     async transaction => {
-      // Concurrent submissions of one name are serialized, so the later one finds the earlier.
-      await acquireAdvisoryLock(
-        `restaurant:${normalizeSearchText(draft.name)}`,
+      const storedResult = await claimMutation<SubmissionResult>(
+        key,
         transaction,
       );
-      const duplicate = await findDuplicate(draft, viewer, transaction);
-      if (duplicate) {
-        return { restaurantId: duplicate.restaurantId, isDuplicate: true };
+      if (storedResult && !storedResult.isDuplicate) {
+        await correctRestaurant(
+          storedResult.restaurantId,
+          submission,
+          transaction,
+        );
+        return storedResult;
       }
-      const id = randomUUID();
-      await changeRestaurants([id], transaction, () =>
-        Restaurant.create(
-          {
-            id,
-            cityId: draft.city.id,
-            name: draft.name,
-            address: draft.address,
-            category: input.category,
-            ...draft.position,
-            status: 'pending',
-            isSuspectedChain,
-            ...chain,
-            createdBy: viewer.id,
-          },
-          { transaction },
-        ),
+      const result = await findOrInsertRestaurant(
+        submission,
+        viewer,
+        transaction,
       );
-      return { restaurantId: id, isDuplicate: false };
+      await saveMutationResult(key, result, transaction);
+      return result;
     },
   );
   const row = await findListItemRow(restaurantId, viewer);
@@ -99,6 +165,6 @@ export async function createRestaurant(input: NewRestaurant, viewer: Viewer) {
   return {
     ...presentListItem(row),
     isDuplicate,
-    isSuspectedChain,
+    isSuspectedChain: submission.chainAttributes.isSuspectedChain,
   };
 }

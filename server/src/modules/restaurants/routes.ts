@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { withdrawRestaurant } from '../../commands/withdraw-restaurant.js';
+import { runInTransaction } from '../../database/connection.js';
 import {
   cursorParameterSchema,
   definePageSchema,
@@ -8,7 +10,7 @@ import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema, idSchema } from '../../http/validation.js';
 import { queryCityArea } from '../cities/city-area.js';
 import { readPosition } from '../geo/position.js';
-import { checkRestaurantDraft, createRestaurant } from './create-restaurant.js';
+import { createRestaurant } from './create-restaurant.js';
 import { getRestaurantDetail } from './get-restaurant.js';
 import { listRestaurants, searchRestaurants } from './list-restaurants.js';
 import {
@@ -16,6 +18,7 @@ import {
   deleteRecommendation,
   listRecommendations,
 } from './recommendations.js';
+import { checkRestaurantDraft } from './restaurant-draft.js';
 import {
   checkRestaurantQuerySchema,
   createdRestaurantSchema,
@@ -88,7 +91,7 @@ export const restaurantRoutes: Route[] = [
     path: '/restaurants',
     operationId: 'createRestaurant',
     summary:
-      'Add a restaurant for review, or get the existing one that it duplicates',
+      'Add a restaurant for review, or get the existing one that it duplicates. A repeated clientId corrects it until it is reviewed',
     access: 'user',
     body: newRestaurantSchema,
     rateLimit: defineRateLimit({
@@ -99,6 +102,23 @@ export const restaurantRoutes: Route[] = [
     response: createdRestaurantSchema,
     status: 201,
     handle: ({ viewer, body }) => createRestaurant(body, viewer),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/restaurants/{id}',
+    operationId: 'withdrawRestaurant',
+    summary:
+      'Delete a pending restaurant that the user added, with its prices and photos',
+    access: 'user',
+    params: idParamsSchema,
+    handle: ({ viewer, params, dependencies: { mediaStorage } }) =>
+      runInTransaction(transaction =>
+        withdrawRestaurant(
+          { restaurantId: params.id, userId: viewer.id },
+          mediaStorage,
+          transaction,
+        ),
+      ),
   }),
   defineRoute({
     method: 'post',

@@ -121,6 +121,9 @@ export const checkRestaurantQuerySchema = z.object({
 export const restaurantWarningsSchema = z.object({
   duplicate: z.union([restaurantListItemSchema, z.null()]),
   isSuspectedChain: z.boolean(),
+  nameErrorCode: z
+    .union([z.enum(['offensive_text', 'chain_rejected']), z.null()])
+    .describe('The error that adding the name would cause'),
 });
 
 export const newRestaurantSchema = z.object({

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type supertest from 'supertest';
 import { executeStatement } from '../../database/query.js';
 import { useTestApp } from '../app.js';
-import { createPrice, createUser } from '../factories.js';
+import { createPrice, createRestaurant, createUser } from '../factories.js';
 import { createListedRestaurants } from '../foodlist-factories.js';
 import { renderMenuImage } from '../menu-image.js';
 import { createPhoto } from '../photo-factories.js';
@@ -64,6 +64,17 @@ async function createFixture(
     }),
     '/price-reports': () => ({ id: report.id }),
     '/reports': () => ({ targetId: otherUser.id }),
+    '/restaurants/{id}': async () =>
+      operation.method === 'delete'
+        ? {
+            id: (
+              await createRestaurant(city, {
+                status: 'pending',
+                createdBy: user.id,
+              })
+            ).id,
+          }
+        : {},
     '/users': () => ({ id: otherUser.id }),
   };
   const [, createPathValues] =

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestServices,
+  TEST_PHOTO,
   TEST_POSITION,
 } from '../../../test/createTestServices';
 import { createCity } from '../../../test/factories/nearby';
@@ -11,6 +12,7 @@ import {
 import {
   createPricePayload,
   createPriceReportResult,
+  NEW_RESTAURANT,
   storeQueue,
 } from '../../../test/factories/queue';
 import { createCurrentUser } from '../../../test/factories/users';
@@ -31,12 +33,14 @@ function renderAddMeal({
   accuracyMeters = 20,
   restaurantCity = createCity(),
   params = {},
+  isConnected = true,
 } = {}) {
   const restaurant = {
     ...createNearestRestaurant('Taquería Doña Luz', distanceMeters),
     id: 'taqueria',
   };
   const services = createTestServices();
+  services.connectivity.setConnected(isConnected);
   services.location.getCurrentPosition.mockResolvedValue({
     status: 'granted',
     position: TEST_POSITION,
@@ -114,8 +118,8 @@ describe('preselection', () => {
   });
 });
 
-test('saves the cleaned input and opens the saved sheet', async () => {
-  const { onNavigate } = await renderAtRestaurant();
+test('saves the cleaned input', async () => {
+  await renderAtRestaurant();
   await fillMeal('  Pad  thai ', '8,5');
 
   expect(await saveAndGetBody()).toMatchObject({
@@ -123,6 +127,14 @@ test('saves the cleaned input and opens the saved sheet', async () => {
     dishName: 'Pad thai',
     price: '8.50',
   });
+});
+
+test('saving opens the saved sheet', async () => {
+  const { onNavigate } = await renderAtRestaurant();
+  await fillMeal('Pad thai', '8');
+
+  await pressButton('Save price');
+
   await waitFor(() => expect(onNavigate.mock.calls[0]?.[0]).toBe('PriceSaved'));
 });
 
@@ -157,7 +169,15 @@ test.each([
   expect(getRequests(POST_PRICE)).toEqual([]);
 });
 
-test('a suggested dish fills the name, and an equal price names its reporter', async () => {
+test('a suggested dish fills the name', async () => {
+  await renderAtRestaurant();
+
+  await pressButton('Migas plate');
+
+  expect(screen.getByLabelText('Dish')).toHaveDisplayValue('Migas plate');
+});
+
+test('an equal price names its reporter', async () => {
   await renderAtRestaurant();
 
   await pressButton('Migas plate');
@@ -304,19 +324,42 @@ test('a near match can be saved as the listed dish', async () => {
   expect(await saveAndGetBody()).toMatchObject({ dishName: 'Migas plate' });
 });
 
-test('a rejection shows its reason and keeps the input', async () => {
-  await renderAtRestaurant();
-  mockApi({
-    [POST_PRICE]: createErrorResponse(422, 'offensive_text', {
-      fieldErrors: { dishName: 'contains an offensive word' },
-    }),
+describe('a rejection', () => {
+  async function saveRejectedDish() {
+    await renderAtRestaurant();
+    mockApi({
+      [POST_PRICE]: createErrorResponse(422, 'offensive_text', {
+        fieldErrors: { dishName: 'contains an offensive word' },
+      }),
+    });
+    await fillMeal('Rude dish', '8');
+    await pressButton('Save price');
+    return screen.findByText(/words we don’t allow/);
+  }
+
+  test('renders its reason', async () => {
+    expect(await saveRejectedDish()).toBeVisible();
   });
-  await fillMeal('Rude dish', '8');
 
-  await pressButton('Save price');
+  test('keeps the input', async () => {
+    await saveRejectedDish();
 
-  expect(await screen.findByText(/words we don’t allow/)).toBeVisible();
-  expect(screen.getByLabelText('Dish')).toHaveDisplayValue('Rude dish');
+    expect(screen.getByLabelText('Dish')).toHaveDisplayValue('Rude dish');
+  });
+
+  test('of a new restaurant’s name renders its reason', async () => {
+    await renderAddMeal({ params: { restaurant: NEW_RESTAURANT } });
+    mockApi({
+      'POST /restaurants': createErrorResponse(422, 'offensive_text', {
+        fieldErrors: { name: 'contains an offensive word' },
+      }),
+    });
+    await fillMeal('Pad thai', '8');
+
+    await pressButton('Save price');
+
+    expect(await screen.findByText(/words we don’t allow/)).toBeVisible();
+  });
 });
 
 test('closing a filled form asks first', async () => {
@@ -345,6 +388,25 @@ test('editing a rejected entry sends it again with the correction', async () => 
     dishName: 'Wrap',
     price: '6.50',
   });
+});
+
+test('an edited entry keeps its photo if it is sent while the form is open', async () => {
+  const POST_PHOTO = 'POST /restaurants/restaurant-1/photos';
+  await storeQueue(user.id, [
+    { payload: createPricePayload({ photo: TEST_PHOTO }) },
+  ]);
+  const { services } = await renderAddMeal({
+    params: { editedClientId: 'entry-1' },
+    isConnected: false,
+  });
+  await screen.findByDisplayValue('Falafel wrap');
+  mockApi({ [POST_PHOTO]: { id: 'photo-1' } });
+  await act(async () => services.connectivity.setConnected(true));
+  await waitFor(() => expect(getRequests(POST_PHOTO)).toHaveLength(1));
+
+  await pressButton('Save price');
+
+  await waitFor(() => expect(getRequests(POST_PHOTO)).toHaveLength(2));
 });
 
 describe('closing the form while it saves', () => {

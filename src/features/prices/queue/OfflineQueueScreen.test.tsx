@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { QueuedPayload } from '../../../offline/queueTypes';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   createPricePayload,
@@ -73,6 +74,46 @@ test('Retry sends a failed entry', async () => {
   await pressButton('Retry Falafel wrap');
 
   expect(await screen.findByText('Nothing is waiting')).toBeVisible();
+});
+
+describe('an Undo', () => {
+  const removal: QueuedPayload = {
+    kind: 'removal',
+    reportIds: ['report-1'],
+    photoId: null,
+  };
+  const namedRemoval = { ...removal, dishName: 'Falafel wrap' };
+
+  test.each([
+    ['Remove: Falafel wrap', { payload: namedRemoval }],
+    [
+      'Remove: Falafel wrap',
+      { payload, status: 'cancelled', serverErrorCount: 0 },
+    ],
+    ['Remove: 1 price', { payload: removal }],
+  ] as const)('that is queued renders as %j', async (title, entry) => {
+    await renderQueue([entry], { isConnected: false });
+
+    expect(await screen.findByText(title)).toBeVisible();
+  });
+
+  test('that failed is sent by Retry', async () => {
+    await renderQueue([{ payload: namedRemoval, status: 'failed' }]);
+
+    await pressButton('Retry Remove: Falafel wrap');
+
+    await screen.findByText('Nothing is waiting');
+    expect(getRequests('DELETE /price-reports/report-1')).toHaveLength(1);
+  });
+
+  test('counts in PendingQueueCard', async () => {
+    await renderQueue([{ payload: removal }], {
+      isConnected: false,
+      element: <PendingQueueCard />,
+    });
+
+    expect(await screen.findByText('1 item waiting to send')).toBeVisible();
+  });
 });
 
 describe('PendingQueueCard', () => {

@@ -85,11 +85,14 @@ export function NewRestaurantForm({
     control,
     name: ['name', 'address', 'position'],
   });
-  const { duplicate, isSuspectedChain } = useRestaurantWarnings(city, {
-    name,
-    address,
-    position,
-  });
+  const { duplicate, isSuspectedChain, nameError } = useRestaurantWarnings(
+    city,
+    {
+      name,
+      address,
+      position,
+    },
+  );
 
   const { isDirty } = formState;
   const independenceError = formState.errors.isIndependent?.message;
@@ -104,7 +107,7 @@ export function NewRestaurantForm({
       address: collapseWhitespace(values.address),
       category: values.category ?? 'other',
       position: values.position,
-      city: pickCityRules(city),
+      city: draft?.city ?? pickCityRules(city),
     }),
   );
 
@@ -144,16 +147,17 @@ export function NewRestaurantForm({
         name="name"
         label={t('newRestaurant.name')}
         requiredMessage={t('newRestaurant.nameRequired')}
+        error={nameError}
         maxLength={MAX_RESTAURANT_NAME_LENGTH}
         autoFocus={!draft && initialName === ''}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('address')}
       />
-      {isSuspectedChain && (
+      {isSuspectedChain && !nameError && (
         <Notice tone="warning" message={t('newRestaurant.chainWarning')} />
       )}
-      {duplicate && (
+      {duplicate && duplicate.id !== draft?.savedId && (
         <View style={styles.duplicate}>
           <Text
             role="status"

@@ -6,12 +6,15 @@ interface RequiredTextFieldProps extends TextFieldProps {
   control: Control<NewRestaurantValues>;
   name: 'name' | 'address';
   requiredMessage: string;
+  /** The server's error for the current value. It also blocks submission. */
+  error?: string;
 }
 
 export function RequiredTextField({
   control,
   name,
   requiredMessage,
+  error,
   ...fieldProps
 }: RequiredTextFieldProps) {
   const {
@@ -20,14 +23,16 @@ export function RequiredTextField({
   } = useController({
     control,
     name,
-    rules: { validate: text => text.trim() !== '' || requiredMessage },
+    rules: {
+      validate: text => (text.trim() === '' ? requiredMessage : !error),
+    },
   });
   return (
     <TextField
       ref={ref}
       value={value}
       onChangeText={onChange}
-      error={fieldState.error?.message}
+      error={error ?? (fieldState.error?.message || undefined)}
       autoCapitalize="words"
       autoCorrect={false}
       {...fieldProps}

@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { getErrorCodeMessage } from '../../../api/errors';
 import { checkRestaurant } from '../../../api/restaurantLookup';
 import type { City } from '../../../api/types';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
@@ -15,7 +16,7 @@ interface RestaurantDraft {
   position: Coordinates | null;
 }
 
-/** Looks for a duplicate and a chain's name as the user types. Offline, only for a duplicate. */
+/** Looks for a duplicate, a chain's name and a name that the server rejects, as the user types. Offline, only for a duplicate. */
 export function useRestaurantWarnings(city: City, draft: RestaurantDraft) {
   const name = useDebouncedValue(draft.name.trim(), CHECK_DELAY_MS);
   const address = useDebouncedValue(draft.address.trim(), CHECK_DELAY_MS);
@@ -46,5 +47,10 @@ export function useRestaurantWarnings(city: City, draft: RestaurantDraft) {
   return {
     duplicate: data?.duplicate ?? cachedDuplicate,
     isSuspectedChain: data?.isSuspectedChain ?? false,
+    // The response is for the debounced name, which may have been corrected since.
+    nameError:
+      data?.nameErrorCode && name === draft.name.trim()
+        ? getErrorCodeMessage(data.nameErrorCode)
+        : undefined,
   };
 }
