@@ -28,7 +28,7 @@ test('an offline Undo is listed as waiting until it is sent', async ({
 }) => {
   const { user } = await openAtRestaurant(
     { page, app, api, database },
-    'Akron',
+    'Tallahassee',
   );
   await saveMeal(page, 'Tamales', '6');
   await expect(page.getByText('Price saved')).toBeVisible();
@@ -83,7 +83,7 @@ test('correcting the restaurant’s name in a rejected meal leaves one restauran
 }) => {
   const { user } = await openAtRestaurant(
     { page, app, api, database },
-    'Chattanooga',
+    'Shreveport',
   );
   await app.goOffline();
   await openAddMeal(page);
@@ -145,7 +145,9 @@ test('a photo added offline is uploaded on reconnection', async ({
   await app.goOnline();
 
   await expect(
-    getButton(page, /^Front photo 1 of 1/).locator('img'),
+    getButton(page, /^Front photo 1 of 1/)
+      .locator('img')
+      .last(),
   ).toBeAttached();
 });
 
@@ -167,8 +169,8 @@ test('the author withdraws a pending restaurant', async ({
 });
 
 for (const [cityName, responseDelayMs] of [
-  ['Eugene', 0],
-  ['Fargo', 800],
+  ['Billings', 0],
+  ['Bismarck', 800],
 ] as const) {
   test(`a double tap on Confirm shows the saved sheet after a ${responseDelayMs} ms response`, async ({
     page,

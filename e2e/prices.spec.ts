@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { openAtRestaurant } from './support/offline';
 import {
   addMeal,
   createListedRestaurant,
@@ -53,7 +54,7 @@ test('adding a meal at the restaurant one is in takes 4 taps', async ({
   expect(await listOwnReports(api, user)).toMatchObject([{ price: '6.00' }]);
 });
 
-test('confirming a price takes 2 taps, and Undo deletes the report', async ({
+test('confirming a price takes 2 taps', async ({
   page,
   app,
   api,
@@ -77,11 +78,29 @@ test('confirming a price takes 2 taps, and Undo deletes the report', async ({
 
   await expect(page.getByText('You verified this price')).toBeVisible();
   await expect(card).toContainText('Verified');
+});
+
+test('Undo of a confirmation restores the label', async ({
+  page,
+  app,
+  api,
+  database,
+}) => {
+  const { spotter } = await openAtRestaurant(
+    { page, app, api, database },
+    'Flagstaff',
+  );
+  const card = page.getByTestId('meal-card').first();
+  await card.getByRole('button', { name: /^Spotted by/ }).click();
+  await getButton(page, 'I paid $9.00 too').click();
+  await expect(card).toContainText('Verified');
+
   await getButton(page, 'Undo').click();
+
   await expect(card).toContainText(`Spotted by ${spotter.username}`);
 });
 
-test('two offline mutations survive restarts and a lost response, and are stored once each', async ({
+test('offline mutations are stored once each, despite restarts and a lost response', async ({
   page,
   app,
   api,

@@ -10,7 +10,7 @@ import { getButton, openAddMeal, reportPrice } from '../support/prices';
 import { createPendingRestaurant } from '../support/restaurants';
 
 test('queued Undo and recommendation', async ({ page, app, api, database }) => {
-  await openAtRestaurant({ page, app, api, database }, 'Lubbock');
+  await openAtRestaurant({ page, app, api, database }, 'Roanoke');
   await saveMeal(page, 'Tamales', '16');
   await expect(page.getByText('Price saved')).toBeVisible();
   await app.goOffline();
@@ -45,7 +45,7 @@ test('errors in Add meal and its new restaurant', async ({
   api,
   database,
 }) => {
-  await openAtRestaurant({ page, app, api, database }, 'Peoria');
+  await openAtRestaurant({ page, app, api, database }, 'Yakima');
   await openAddMeal(page);
   await enterNewRestaurant(page, 'Nadia’s Pirogi');
   await page.getByRole('textbox', { name: 'Dish' }).fill('Potato pierogi');

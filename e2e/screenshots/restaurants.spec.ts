@@ -133,8 +133,7 @@ test('photos', async ({ page, app, api, database }) => {
   await page.getByRole('radio', { name: 'Food', exact: true }).click();
   await app.takeScreenshot('add-photo');
   await app.goOffline();
-  await pressButton(page, 'Add photo');
-  await app.takeScreenshot('add-photo-failed');
+  await app.takeScreenshot('add-photo-offline');
   await app.goOnline();
   const heldUpload = new Promise<() => void>(resolve => {
     void page.route(`${api.url}/restaurants/*/photos`, route =>
@@ -142,11 +141,13 @@ test('photos', async ({ page, app, api, database }) => {
     );
   });
   await pressButton(page, 'Add photo');
-  await app.takeScreenshot('add-photo-uploading');
+  const progressBar = page.getByRole('progressbar', { name: 'Uploading' });
+  await expect(page.getByText(/^Photo saved on your phone/)).toBeVisible();
+  await progressBar.scrollIntoViewIfNeeded();
+  await app.takeScreenshot('photo-uploading');
   (await heldUpload)();
 
-  await expect(page.getByText('Photo added')).toBeVisible();
-  await expect(page.getByText('Photo added')).toBeHidden();
+  await expect(progressBar).toBeHidden();
   await app.takeScreenshot('own-photo');
   await page.getByRole('heading', { name: 'Photos' }).hover();
   await page.mouse.wheel(0, 2000);

@@ -28,7 +28,8 @@ export async function openAtRestaurant(
     { api, database },
     cityName,
   );
-  await reportPrice(api, await api.createUser(), {
+  const spotter = await api.createUser();
+  await reportPrice(api, spotter, {
     restaurantId,
     dishName: 'Pozole',
     price: '9',
@@ -36,7 +37,7 @@ export async function openAtRestaurant(
   const user = await api.createUser();
   await app.openApp({ user, position });
   await waitUntilCached(page, 'nearestRestaurants');
-  return { user, restaurantId };
+  return { user, spotter };
 }
 
 export async function openRestaurantPage(page: Page): Promise<void> {

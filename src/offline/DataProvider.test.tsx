@@ -152,7 +152,7 @@ describe('an unreachable API on a connected network', () => {
     },
   );
 
-  test('is probed, and the queue is sent once it responds', async () => {
+  test('receives the queue once it responds to a probe', async () => {
     const { result, signIn } = await launchApp();
     await signIn('maya');
     mockApi({ [POST_PRICE]: NETWORK_ERROR });
@@ -182,7 +182,7 @@ describe('a 401', () => {
     expect(await services.secureStore.getSessionToken()).toBeNull();
   });
 
-  test('keeps the queue for that account, and never sends it as another', async () => {
+  test('withholds the queue until the same account signs in', async () => {
     const { signIn } = await queuePriceIntoExpiredSession();
 
     await signIn('theo');

@@ -55,36 +55,35 @@ test('the copy is deleted with a discarded entry', async () => {
   expect(await fileStore.hasPhoto(storedPhoto)).toBe(false);
 });
 
-test('if the photo is missing, the price is saved and the rejection is reported', async () => {
-  const { fileStore, storedPhoto, reconnect, onBackgroundRejection } =
-    await queuePhotoOffline();
-  await fileStore.deletePhoto(storedPhoto);
+describe.each(['photo_missing', 'photo_limit_reached'] as const)(
+  'after %s',
+  errorCode => {
+    async function sendUnusablePhoto() {
+      const opened = await queuePhotoOffline();
+      if (errorCode === 'photo_missing') {
+        await opened.fileStore.deletePhoto(opened.storedPhoto);
+      } else {
+        mockApi({ [POST_PHOTO]: createErrorResponse(422, errorCode) });
+      }
+      await opened.reconnect();
+      return opened;
+    }
 
-  await reconnect();
+    test('the price is saved', async () => {
+      await sendUnusablePhoto();
 
-  expect(getSentDishNames()).toEqual(['Falafel wrap']);
-  expect(onBackgroundRejection.mock.calls).toMatchObject([
-    [
-      { errorCode: 'photo_missing', payload: { kind: 'mealPhoto' } },
-      expect.anything(),
-    ],
-  ]);
-});
+      expect(getSentDishNames()).toEqual(['Falafel wrap']);
+    });
 
-test('if the photo is rejected, the price is saved and the rejection is reported', async () => {
-  const { reconnect, onBackgroundRejection } = await queuePhotoOffline();
-  mockApi({ [POST_PHOTO]: createErrorResponse(422, 'photo_limit_reached') });
+    test('the rejection is reported', async () => {
+      const { onBackgroundRejection } = await sendUnusablePhoto();
 
-  await reconnect();
-
-  expect(getSentDishNames()).toEqual(['Falafel wrap']);
-  expect(onBackgroundRejection.mock.calls).toMatchObject([
-    [
-      { errorCode: 'photo_limit_reached', payload: { kind: 'mealPhoto' } },
-      expect.anything(),
-    ],
-  ]);
-});
+      expect(onBackgroundRejection.mock.calls).toMatchObject([
+        [{ errorCode, payload: { kind: 'mealPhoto' } }, expect.anything()],
+      ]);
+    });
+  },
+);
 
 test('a failed upload is retried without sending the price again', async () => {
   const { reconnect } = await queuePhotoOffline();

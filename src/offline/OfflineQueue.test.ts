@@ -40,7 +40,7 @@ function failDish(dishName: string, response: unknown) {
 }
 
 describe('submit', () => {
-  test('resolves with the server’s result and leaves nothing queued', async () => {
+  test('resolves with the server’s result', async () => {
     const { queue } = await openQueue();
 
     const outcome = await queue.submit(createPricePayload());
@@ -49,6 +49,13 @@ describe('submit', () => {
       status: 'sent',
       result: { heatEarned: 1 },
     });
+  });
+
+  test('leaves nothing queued after a success', async () => {
+    const { queue } = await openQueue();
+
+    await queue.submit(createPricePayload());
+
     expect(queue.getEntries()).toEqual([]);
   });
 
@@ -69,7 +76,7 @@ describe('submit', () => {
     expect(storedAtRequest).toContain('Shakshuka');
   });
 
-  test('stops waiting for a slow server and keeps the entry', async () => {
+  test('stops waiting for a slow server', async () => {
     const { queue } = await openQueue();
     mockApi({ [POST_PRICE]: new Promise(() => {}) });
 
@@ -77,6 +84,15 @@ describe('submit', () => {
     await advanceTime(SUBMIT_TIMEOUT_MS);
 
     expect(await outcome).toMatchObject({ status: 'waiting' });
+  });
+
+  test('keeps the entry after it stops waiting', async () => {
+    const { queue } = await openQueue();
+    mockApi({ [POST_PRICE]: new Promise(() => {}) });
+
+    void queue.submit(createPricePayload());
+    await advanceTime(SUBMIT_TIMEOUT_MS);
+
     expect(queue.getEntries()).toHaveLength(1);
   });
 
@@ -114,7 +130,7 @@ describe('submit', () => {
 });
 
 describe('delivery', () => {
-  test('an offline mutation survives a force-quit and is sent with the time it was saved', async () => {
+  test('after a force-quit, an offline mutation is sent with the time it was saved', async () => {
     const observedAt = new Date().toISOString();
     const firstLaunch = await openQueue();
     await enqueueOffline(firstLaunch.queue, ['Falafel wrap']);
@@ -154,17 +170,28 @@ describe('delivery', () => {
     expect(queue.getEntries()).toEqual([]);
   });
 
-  test('a rejected entry keeps its reason and does not block the others', async () => {
-    const { queue, reconnect } = await openQueue();
-    await enqueueOffline(queue, ['First', 'Rejected', 'Third']);
-    failDish('Rejected', createErrorResponse(422, 'offensive_text'));
+  describe('a rejected entry', () => {
+    async function rejectSecondEntry() {
+      const { queue, reconnect } = await openQueue();
+      await enqueueOffline(queue, ['First', 'Rejected', 'Third']);
+      failDish('Rejected', createErrorResponse(422, 'offensive_text'));
+      await reconnect();
+      return queue;
+    }
 
-    await reconnect();
+    test('does not block the others', async () => {
+      await rejectSecondEntry();
 
-    expect(getSentDishNames()).toEqual(['First', 'Rejected', 'Third']);
-    expect(queue.getEntries()).toMatchObject([
-      { status: 'rejected', errorCode: 'offensive_text' },
-    ]);
+      expect(getSentDishNames()).toEqual(['First', 'Rejected', 'Third']);
+    });
+
+    test('keeps its error code', async () => {
+      const queue = await rejectSecondEntry();
+
+      expect(queue.getEntries()).toMatchObject([
+        { status: 'rejected', errorCode: 'offensive_text' },
+      ]);
+    });
   });
 
   test.each([
@@ -200,16 +227,30 @@ describe('delivery', () => {
     expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 63, 123, 183]);
   });
 
-  test('after five 500s the entry is marked as failed and later entries are sent', async () => {
-    const { queue, reconnect } = await openQueue();
-    await enqueueOffline(queue, ['Faulty', 'Second']);
-    failDish('Faulty', createErrorResponse(500, 'internal_error'));
+  describe('after five 500s', () => {
+    async function failFirstEntry() {
+      const { queue, reconnect } = await openQueue();
+      await enqueueOffline(queue, ['Faulty', 'Second']);
+      failDish('Faulty', createErrorResponse(500, 'internal_error'));
+      await reconnect();
+      await advanceTime(600_000);
+      return queue;
+    }
 
-    await reconnect();
-    await advanceTime(600_000);
+    test('the entry is marked as failed', async () => {
+      const queue = await failFirstEntry();
 
-    expect(getSentDishNames()).toEqual([...Array(5).fill('Faulty'), 'Second']);
-    expect(queue.getEntries()).toMatchObject([{ status: 'failed' }]);
+      expect(queue.getEntries()).toMatchObject([{ status: 'failed' }]);
+    });
+
+    test('later entries are sent', async () => {
+      await failFirstEntry();
+
+      expect(getSentDishNames()).toEqual([
+        ...Array(5).fill('Faulty'),
+        'Second',
+      ]);
+    });
   });
 
   test('an exception fails its entry without a retry', async () => {

@@ -18,7 +18,7 @@ function renderMealSheet(meal = createSpottedMeal()) {
 }
 
 describe('a dish’s sheet', () => {
-  test('names the dish, its price and its restaurant', async () => {
+  test('renders a summary of the meal', async () => {
     await renderMealSheet();
 
     expect(

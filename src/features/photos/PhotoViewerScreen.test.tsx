@@ -32,20 +32,27 @@ async function confirmDeletion() {
   await pressButton('Delete');
 }
 
-test('opens on the chosen photo and steps to the next', async () => {
-  await renderViewer([
-    createRestaurantPhoto({ id: 'photo-0' }),
-    createRestaurantPhoto(),
-    createRestaurantPhoto({ id: 'photo-2', category: 'menu' }),
-  ]);
-  await screen.findByText('Food · 2/3');
+const threePhotos = [
+  createRestaurantPhoto({ id: 'photo-0' }),
+  createRestaurantPhoto(),
+  createRestaurantPhoto({ id: 'photo-2', category: 'menu' }),
+];
+
+test('opens on the chosen photo', async () => {
+  await renderViewer(threePhotos);
+
+  expect(await screen.findByText('Food · 2/3')).toBeOnTheScreen();
+});
+
+test('Next photo shows the next one', async () => {
+  await renderViewer(threePhotos);
 
   await pressButton('Next photo');
 
   expect(screen.getByText('Menu · 3/3')).toBeOnTheScreen();
 });
 
-test("another user's photo can be reported, not deleted", async () => {
+test("another user's photo can be reported", async () => {
   const { onNavigate } = await renderViewer([createRestaurantPhoto()]);
 
   await pressButton('Report photo');
@@ -54,6 +61,12 @@ test("another user's photo can be reported, not deleted", async () => {
     targetType: 'photo',
     targetId: 'photo-1',
   });
+});
+
+test("another user's photo cannot be deleted", async () => {
+  await renderViewer([createRestaurantPhoto()]);
+  await screen.findByRole('button', { name: 'Report photo' });
+
   expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
 });
 
@@ -72,16 +85,24 @@ test('deleting the only photo closes the viewer', async () => {
   );
 });
 
-test('a failed deletion is reported and the photo stays', async () => {
-  await renderViewer([ownPhoto]);
-  mockApi({
-    'DELETE /photos/photo-1': createErrorResponse(503, 'service_unavailable'),
+describe('a failed deletion', () => {
+  beforeEach(async () => {
+    await renderViewer([ownPhoto]);
+    mockApi({
+      'DELETE /photos/photo-1': createErrorResponse(503, 'service_unavailable'),
+    });
+    await confirmDeletion();
   });
 
-  await confirmDeletion();
+  test('is reported', async () => {
+    expect(await screen.findByText(/busy right now/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/busy right now/)).toBeOnTheScreen();
-  expect(screen.getByText('Food')).toBeOnTheScreen();
+  test('keeps the photo', async () => {
+    await screen.findByText(/busy right now/);
+
+    expect(screen.getByText('Food')).toBeOnTheScreen();
+  });
 });
 
 test("the author's name opens their profile", async () => {

@@ -12,6 +12,14 @@ export function DoubleTapGuard() {
     return () => clearTimeout(timer);
   }, []);
   return (
-    isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />
+    isActive && (
+      <View
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, styles.guard]}
+      />
+    )
   );
 }
+
+// An inline react-native-modal has zIndex 2.
+const styles = StyleSheet.create({ guard: { zIndex: 3 } });

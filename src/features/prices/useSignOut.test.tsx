@@ -27,8 +27,8 @@ async function openDialog() {
   return rendered;
 }
 
-test('signing out deletes the token and revokes it', async () => {
-  const { services } = await openDialog();
+test('signing out revokes the token', async () => {
+  await openDialog();
 
   fireEvent.press(await screen.findByText('Sign out'));
 
@@ -37,7 +37,16 @@ test('signing out deletes the token and revokes it', async () => {
       { authorization: `Bearer ${TEST_SESSION_TOKEN}` },
     ]),
   );
-  expect(await services.secureStore.getSessionToken()).toBeNull();
+});
+
+test('signing out deletes the token', async () => {
+  const { services } = await openDialog();
+
+  fireEvent.press(await screen.findByText('Sign out'));
+
+  await waitFor(async () =>
+    expect(await services.secureStore.getSessionToken()).toBeNull(),
+  );
 });
 
 test('with queued mutations, a warning comes first', async () => {

@@ -133,15 +133,24 @@ test.each([
   expect(onNavigate.mock.calls).toMatchObject([[routeName, routeParams]]);
 });
 
-test('confirming reports the same dish and price', async () => {
+test('confirming reports the current price', async () => {
+  await renderSheet();
+
+  await pressText(CONFIRM);
+
+  await waitFor(() =>
+    expect(getRequests('POST /price-reports')).toMatchObject([
+      { body: { dishName: 'Migas plate', price: '7.25' } },
+    ]),
+  );
+});
+
+test('confirming opens the saved sheet', async () => {
   const { onNavigate } = await renderSheet();
 
   await pressText(CONFIRM);
 
   await waitFor(() => expect(onNavigate.mock.calls[0]?.[0]).toBe('PriceSaved'));
-  expect(getRequests('POST /price-reports')).toMatchObject([
-    { body: { dishName: 'Migas plate', price: '7.25' } },
-  ]);
 });
 
 test('a guest who confirms is asked to sign in', async () => {
@@ -227,17 +236,28 @@ test("a thread's price names its dish", async () => {
   ).toBeOnTheScreen();
 });
 
-test('a thread’s price is explained as unchecked, and leads to Add meal', async () => {
-  const { onNavigate } = await renderWithProviders(
-    <ThreadPriceSheet route={{ params: THREAD_PRICE }} />,
-    { user },
-  );
-  await screen.findByText(/Nobody has checked it/);
+describe('a thread’s price', () => {
+  function renderThreadPrice() {
+    return renderWithProviders(
+      <ThreadPriceSheet route={{ params: THREAD_PRICE }} />,
+      { user },
+    );
+  }
 
-  await pressText('Add what you paid');
+  test('is explained as unchecked', async () => {
+    await renderThreadPrice();
 
-  expect(onNavigate).toHaveBeenCalledWith('AddMeal', {
-    restaurantId: 'restaurant-1',
+    expect(await screen.findByText(/Nobody has checked it/)).toBeOnTheScreen();
+  });
+
+  test('leads to Add meal', async () => {
+    const { onNavigate } = await renderThreadPrice();
+
+    await pressText('Add what you paid');
+
+    expect(onNavigate).toHaveBeenCalledWith('AddMeal', {
+      restaurantId: 'restaurant-1',
+    });
   });
 });
 

@@ -45,14 +45,22 @@ test('removing the last report leaves the empty state', async () => {
   expect(await screen.findByText('No prices yet')).toBeVisible();
 });
 
-test('a rejected removal keeps the report, with an error message', async () => {
-  await renderMyPrices();
-  mockApi({ [DELETE_ROUTE]: createErrorResponse(403, 'account_banned') });
+describe('a rejected removal', () => {
+  beforeEach(async () => {
+    await renderMyPrices();
+    mockApi({ [DELETE_ROUTE]: createErrorResponse(403, 'account_banned') });
+    await removeReport();
+  });
 
-  await removeReport();
+  test('is reported', async () => {
+    expect(await screen.findByText(/has been suspended/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/has been suspended/)).toBeOnTheScreen();
-  expect(await screen.findByText('Migas plate')).toBeOnTheScreen();
+  test('keeps the report', async () => {
+    await screen.findByText(/has been suspended/);
+
+    expect(await screen.findByText('Migas plate')).toBeOnTheScreen();
+  });
 });
 
 test('a removal with no response marks the report as waiting', async () => {

@@ -46,9 +46,16 @@ test('a listed entry is sent on reconnection', async () => {
   expect(getRequests('POST /price-reports')).toHaveLength(1);
 });
 
-test('a rejected entry shows its reason, with Edit', async () => {
+test('a rejected entry renders its reason', async () => {
+  await renderQueue([rejectedEntry]);
+
+  expect(
+    await screen.findByText('This place isn’t listed any more.'),
+  ).toBeVisible();
+});
+
+test('Edit opens the form of a rejected entry', async () => {
   const { onNavigate } = await renderQueue([rejectedEntry]);
-  await screen.findByText('This place isn’t listed any more.');
 
   await pressButton('Edit Falafel wrap');
 

@@ -58,12 +58,14 @@ async function renderSheet({
   );
 }
 
-test('a first report shows its label and Heat', async () => {
-  await renderSheet();
+test.each(['Spotted by sam_eats', '+1 Heat'])(
+  'a first report renders %j',
+  async text => {
+    await renderSheet();
 
-  expect(await screen.findByText('Spotted by sam_eats')).toBeVisible();
-  expect(screen.getByText('+1 Heat')).toBeVisible();
-});
+    expect(await screen.findByText(text)).toBeVisible();
+  },
+);
 
 test.each([
   [
