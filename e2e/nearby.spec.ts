@@ -33,7 +33,7 @@ test('Acceptance check 4: an empty city shows the empty message and the + button
   ).toBeVisible();
 });
 
-test('scrolling pages on to the restaurants that need a first price', async ({
+test('scrolling pages on to the restaurants that need a meal price', async ({
   app,
   page,
 }) => {
@@ -43,7 +43,7 @@ test('scrolling pages on to the restaurants that need a first price', async ({
   await expect(async () => {
     await page.mouse.wheel(0, 600);
     await expect(
-      page.getByRole('button', { name: 'Add a price at Little Pho House' }),
+      page.getByRole('button', { name: 'Add a meal at Little Pho House' }),
     ).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0] });
 });
@@ -65,6 +65,56 @@ test('a cold start offline in another city shows the last prices, then refetches
   await app.goOnline();
   await expect(page.getByText('Within 5 km · Lisbon')).toBeVisible();
   await expect(page.getByTestId('meal-card').first()).toContainText('€');
+});
+
+test('a budget and a sort apply to the list, and survive a restart', async ({
+  app,
+  page,
+}) => {
+  await app.openApp();
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByLabel('Budget for a meal').fill('5');
+  await page.getByRole('radio', { name: 'Nearest' }).click();
+  await page.getByRole('button', { name: /^Show \d/ }).click();
+
+  await app.restartApp();
+
+  await expect(
+    page.getByRole('button', { name: 'Under $5', exact: true }),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Nearest' })).toBeVisible();
+  await expect(page.getByTestId('meal-card').first()).toContainText(
+    /\$([0-4]\.\d\d|5\.00)/,
+  );
+});
+
+test('offline, Use my location shows the cached nearby list', async ({
+  app,
+  page,
+}) => {
+  await app.openApp();
+  await page.getByRole('button', { name: /^Near you/ }).click();
+  await page.getByRole('button', { name: /^Mumbai/ }).click();
+  await expect(page.getByTestId('meal-card').first()).toContainText('₹');
+  await app.goOffline();
+
+  await page.getByRole('button', { name: 'Mumbai Whole city' }).click();
+  await page.getByRole('button', { name: /^Use my location/ }).click();
+
+  await expect(page.getByText('Within 3 mi · Austin')).toBeVisible();
+  await expect(page.getByTestId('meal-card').first()).toContainText('$');
+});
+
+test('the + button asks a guest to sign in, from any tab', async ({
+  app,
+  page,
+}) => {
+  await app.openApp();
+  await app.getTab('Foodlists').click();
+
+  await page.getByRole('button', { name: 'Add a meal, menu or place' }).click();
+
+  await expect(page.getByRole('button', { name: /WhatsApp/ })).toBeVisible();
 });
 
 test("a user's chosen city is restored after a reinstall", async ({

@@ -23,11 +23,15 @@ test('Near me', async ({ app, page }) => {
   await expect(page.getByText('Two al pastor tacos').first()).toBeVisible();
   await app.takeScreenshot('near-me');
 
-  await page.getByRole('radio', { name: 'Mexican' }).click();
-  await page.getByRole('button', { name: 'Max price' }).click();
-  await app.takeScreenshot('max-price');
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByLabel('Budget for a meal').fill('6');
+  await page.getByRole('radio', { name: /^20.min walk/ }).click();
+  await expect(page.getByRole('button', { name: /^Show \d/ })).toBeVisible();
+  await app.takeScreenshot('filter-sheet');
 
-  await page.getByRole('button', { name: 'Up to' }).first().click();
+  await page.getByRole('button', { name: /^Show \d/ }).click();
+  await app.takeScreenshot('filtered');
+
   await page.getByRole('radio', { name: 'Barbecue' }).click();
   await expect(page.getByText('No prices match')).toBeVisible();
   await app.takeScreenshot('no-filter-matches');
@@ -36,8 +40,14 @@ test('Near me', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'Noodles' }).click();
   await page.getByText('Beef phở').first().hover();
   await page.mouse.wheel(0, 5000);
-  await expect(page.getByText('Need a first price')).toBeVisible();
-  await app.takeScreenshot('first-price');
+  await expect(page.getByText('Need a meal price')).toBeVisible();
+  await app.takeScreenshot('unpriced');
+});
+
+test('Check a price', async ({ app, api, page }) => {
+  await app.openApp({ user: await api.createUser() });
+  await page.getByTestId('unverified-card').first().scrollIntoViewIfNeeded();
+  await app.takeScreenshot('check-a-price');
 });
 
 test('Near me offline and without a fix', async ({ app, page }) => {
@@ -45,6 +55,11 @@ test('Near me offline and without a fix', async ({ app, page }) => {
   await app.goOffline();
   await expect(page.getByText('You’re offline.')).toBeVisible();
   await app.takeScreenshot('offline');
+
+  await app.setDevice({ position: { lat: 19.15, lng: 72.85 } });
+  await app.restartApp();
+  await expect(page.getByText('You’ve moved')).toBeVisible();
+  await app.takeScreenshot('moved');
 
   await app.setDevice({ network: 'online', location: 'timeout' });
   await app.restartApp();
@@ -58,7 +73,7 @@ test('Near me with nothing to show', async ({ app, page }) => {
   await app.takeScreenshot('empty-city');
 
   await app.openApp({ position: { lat: 30.4, lng: -97.85 } });
-  await expect(page.getByText('No prices within 5 km')).toBeVisible();
+  await expect(page.getByText('No prices within 3 mi')).toBeVisible();
   await app.takeScreenshot('out-of-range');
 });
 

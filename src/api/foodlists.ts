@@ -49,12 +49,13 @@ function selectFoodlists(data: InfiniteData<FoodlistPage>): FoodlistSummary[] {
   return data.pages.flatMap(page => page.items);
 }
 
-export function useCityFoodlists(cityId: string) {
-  return useInfiniteQuery(
-    getCollectionOptions(foodlistKeys.city(cityId), (cursor, signal) =>
+export function useCityFoodlists(cityId: string, isEnabled = true) {
+  return useInfiniteQuery({
+    ...getCollectionOptions(foodlistKeys.city(cityId), (cursor, signal) =>
       api.get('/foodlists', { query: { cityId, cursor }, signal }),
     ),
-  );
+    enabled: isEnabled,
+  });
 }
 
 /** Requires a session. */

@@ -1,4 +1,9 @@
-import { infiniteQueryOptions } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import type { Coordinates } from '../services';
 import { api } from './request';
 import type { QueryParams, Schema } from './types';
@@ -10,17 +15,20 @@ export type NearbyFilters = Omit<
 >;
 export type NearbyArea = { cityId: string } | Coordinates;
 
+type PageParams = QueryParams<'/nearby/meals'>;
+
 /** Identifies a page after the first. It repeats the first page's area, to which `cursor` belongs. */
 interface PageRequest {
   list: 'meals' | 'unpriced';
-  params: QueryParams<'/nearby/meals'>;
+  params: PageParams;
 }
 
 export interface NearbyOverview extends Omit<
   Schema<'Nearby'>,
   'meals' | 'unpriced'
 > {
-  area: NearbyArea;
+  /** The parameters of the lists' later pages. */
+  params: PageParams;
 }
 
 export interface NearbyPage {
@@ -54,7 +62,7 @@ async function fetchFirstPage(
   });
   const params = { ...area, ...filters, cityId: overview.city.id };
   return {
-    overview: { ...overview, area },
+    overview: { ...overview, params },
     items: [...meals.items, ...(unpriced?.items ?? [])],
     nextPage: getNextPage(
       { list: unpriced ? 'unpriced' : 'meals', params },
@@ -78,17 +86,81 @@ async function fetchPage(
  * The key omits the coordinates, so that a cold start offline finds the
  * last results from any position. `useNearbyFeed` refetches after a move.
  */
+export function getAreaQueryKey(area: NearbyArea) {
+  return ['nearby', 'cityId' in area ? area.cityId : 'position'] as const;
+}
+
 export function getNearbyQueryOptions(
   area: NearbyArea,
   filters: NearbyFilters = {},
 ) {
   return infiniteQueryOptions({
-    queryKey: ['nearby', 'cityId' in area ? area.cityId : 'position', filters],
+    queryKey: [...getAreaQueryKey(area), filters],
     queryFn: ({ pageParam, signal }) =>
       pageParam
         ? fetchPage(pageParam, signal)
         : fetchFirstPage(area, filters, signal),
     initialPageParam: null as PageRequest | null,
     getNextPageParam: lastPage => lastPage.nextPage,
+  });
+}
+
+/** The pages of Local favourites after the first. Nothing is requested until `fetchNextPage` is called. */
+export function useMoreFavourites({ params, favourites }: NearbyOverview) {
+  return useInfiniteQuery({
+    queryKey: ['nearbyFavourites', params, favourites.nextCursor],
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/nearby/restaurants', {
+        query: { ...params, cursor: pageParam ?? undefined },
+        signal,
+      }),
+    initialPageParam: favourites.nextCursor,
+    getNextPageParam: page => page.nextCursor,
+    enabled: query => query.state.data !== undefined,
+  });
+}
+
+/** Check a price. Requires a session. */
+export function useUnverifiedMeals(
+  { params: { cityId, lat, lng } }: NearbyOverview,
+  isEnabled: boolean,
+) {
+  return useQuery({
+    queryKey: ['unverifiedMeals', cityId, lat, lng],
+    queryFn: async ({ signal }) =>
+      (
+        await api.get('/nearby/unverified', {
+          query: { cityId, lat, lng },
+          signal,
+        })
+      ).items,
+    enabled: isEnabled,
+    meta: { persist: false },
+  });
+}
+
+export function useNearbyStatistics(
+  query: QueryParams<'/nearby/statistics'>,
+  isEnabled: boolean,
+) {
+  return useQuery({
+    queryKey: ['nearbyStatistics', query],
+    queryFn: ({ signal }) => api.get('/nearby/statistics', { query, signal }),
+    enabled: isEnabled,
+    placeholderData: keepPreviousData,
+    meta: { persist: false },
+  });
+}
+
+const CATEGORIES_STALE_TIME_MS = 24 * 60 * 60 * 1000;
+
+/** The categories that the city has, most common first. */
+export function useCityCategories(cityId: string) {
+  return useQuery({
+    queryKey: ['cityCategories', cityId],
+    queryFn: async ({ signal }) =>
+      (await api.get('/nearby/categories', { query: { cityId }, signal }))
+        .items,
+    staleTime: CATEGORIES_STALE_TIME_MS,
   });
 }

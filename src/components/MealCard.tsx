@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Meal, Schema } from '../api/types';
 import { formatDayAge, type CurrencyFormat } from '../format';
 import { spacing } from '../theme';
@@ -11,6 +11,8 @@ import { RestaurantImage } from './RestaurantImage';
 import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
 import { VisitDetails } from './VisitDetails';
+
+const MIN_WIDE_SCREEN_WIDTH = 360;
 
 type Restaurant = Schema<'RestaurantCard'>;
 
@@ -37,6 +39,8 @@ export function MealCard({
   onLabelPress,
 }: MealCardProps) {
   const isLargeText = useIsLargeText();
+  const hasSmallImage =
+    useWindowDimensions().width < MIN_WIDE_SCREEN_WIDTH || isLargeText;
   const Container = onPress ? PressableArea : View;
   return (
     <Card testID="meal-card">
@@ -44,8 +48,8 @@ export function MealCard({
         <RestaurantImage
           restaurant={restaurant}
           meal={meal}
-          size={isLargeText ? 56 : 76}
-          style={!isLargeText && styles.tallImage}
+          size={hasSmallImage ? 52 : 76}
+          style={!hasSmallImage && styles.tallImage}
         />
         <View style={styles.details}>
           <View accessible role={onPress && 'button'} style={styles.summary}>
@@ -53,7 +57,7 @@ export function MealCard({
               <DishName meal={meal} numberOfLines={isLargeText ? 4 : 2} />
               <PriceText price={meal.currentPrice} city={city} />
             </View>
-            <View style={[styles.line, styles.wrapping]}>
+            <View style={[styles.line, styles.nameLine]}>
               <Text
                 variant="secondary"
                 color="textSecondary"
@@ -104,7 +108,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   wrapping: { flexWrap: 'wrap', alignItems: 'center', rowGap: 2 },
+  nameLine: { flexWrap: 'wrap', alignItems: 'baseline' },
   // The note moves to its own line where it would leave the name less than this.
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   wholeLine: { width: '100%' },
 });

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 export interface SheetProps extends Omit<OverlayProps, 'position' | 'label'> {
   title?: string;
+  /** A button at the end of the title's line. */
+  titleAction?: ReactNode;
   /** Stays in view while `children` scroll. */
   footer?: ReactNode;
 }
@@ -16,6 +18,7 @@ export interface SheetProps extends Omit<OverlayProps, 'position' | 'label'> {
 /** A bottom sheet inside a screen. For a sheet that is a route, see `SheetScreen`. */
 export function Sheet({
   title,
+  titleAction,
   footer,
   children,
   ...overlayProps
@@ -42,9 +45,14 @@ export function Sheet({
           />
         </View>
         {title ? (
-          <Text role="heading" variant="section" style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="section" style={styles.title}>
+              {title}
+            </Text>
+            {titleAction ? (
+              <View style={styles.titleAction}>{titleAction}</View>
+            ) : null}
+          </View>
         ) : null}
         <ScrollView
           bounces={false}
@@ -92,7 +100,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
-  title: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  // The button's touch area overhangs the line.
+  titleAction: { margin: -spacing.sm },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.screen,

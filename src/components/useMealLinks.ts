@@ -10,7 +10,8 @@ export function useMealLinks(
   const navigation = useNavigation();
   const restaurantId = restaurant.id;
   return {
-    onPress: () => navigation.navigate('Restaurant', { restaurantId }),
+    onPress: () =>
+      navigation.navigate('Restaurant', { restaurantId, mealId: meal?.id }),
     onLabelPress: () => {
       if (meal) {
         navigation.navigate('PriceHistory', {

@@ -10,6 +10,7 @@ import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { i18n } from '../i18n';
 import { fonts, themes } from '../theme';
+import { TabBar } from './TabBar';
 
 function createTabOptions(
   title: string,
@@ -29,6 +30,7 @@ function createTabOptions(
 }
 
 export const Tabs = createBottomTabNavigator({
+  tabBar: props => <TabBar {...props} />,
   screenOptions: ({ theme }) => ({
     headerShown: false,
     tabBarInactiveTintColor:
@@ -45,7 +47,10 @@ export const Tabs = createBottomTabNavigator({
     },
     Foodlists: {
       screen: FoodlistsScreen,
-      options: createTabOptions(i18n.t('tabs.foodlists'), 'map'),
+      options: () => ({
+        ...createTabOptions(i18n.t('tabs.foodlists'), 'map'),
+        tabBarItemStyle: [styles.item, styles.beforeAddButton],
+      }),
     },
     Search: {
       screen: SearchScreen,
@@ -60,6 +65,7 @@ export const Tabs = createBottomTabNavigator({
 
 const styles = StyleSheet.create({
   item: { marginTop: -1 },
+  beforeAddButton: { marginEnd: '20%' },
   label: {
     flexShrink: 0,
     fontFamily: fonts.semiBold,

@@ -1,11 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { useQueryClient, type Query } from '@tanstack/react-query';
+import {
+  useQueryClient,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { removePendingRestaurants } from '../api/nearbyCache';
 import { useSession } from '../context/SessionContext';
 import {
   CACHE_MAX_AGE_MS,
@@ -16,6 +21,8 @@ import {
 export const CACHE_STORAGE_KEY = 'queryCache';
 /** Increment when a release cannot render the responses that an earlier one cached. */
 const CACHE_VERSION = 2;
+
+const PUBLIC_QUERY_NAMES: unknown[] = ['nearby', 'cityCategories'];
 
 /** A cache that was written with another buster is discarded, so accounts never share one. */
 function getBuster(accountId: string | null): string {
@@ -38,6 +45,15 @@ function createPersister(isCurrent = () => true) {
     serialize: serializeCache,
     deserialize: deserializeCache,
   });
+}
+
+/** Clears an account's queries. Near me stays, without the account's own rows, so that signing out offline leaves a list. */
+function keepPublicQueries(queryClient: QueryClient): void {
+  removePendingRestaurants(queryClient);
+  void queryClient.resetQueries({
+    predicate: query => !PUBLIC_QUERY_NAMES.includes(query.queryKey[0]),
+  });
+  void queryClient.invalidateQueries({ queryKey: ['nearby'] });
 }
 
 /** Restores the account's query cache before rendering its children, and persists its changes. */
@@ -71,7 +87,7 @@ export function PersistedCacheGate({ children }: { children: ReactNode }) {
       void queryClient.invalidateQueries();
     } else if (previousAccountId !== accountId) {
       void persister.removeClient();
-      void queryClient.resetQueries();
+      keepPublicQueries(queryClient);
     }
     const unsubscribe = persistQueryClientSubscribe({
       queryClient,

@@ -92,3 +92,9 @@ test('a paged list keeps its first page', () => {
     list: { pages: ['first'], pageParams: [null] },
   });
 });
+
+test('Near me keeps its later pages', () => {
+  const data = { pages: ['first', 'second'], pageParams: [null, 'cursor'] };
+
+  expect(restoreQueries([{ key: 'nearby', data }])).toEqual({ nearby: data });
+});

@@ -4,8 +4,13 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 export const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 /** Android cannot read a stored value over about 2 MB, and a character takes up to 3 bytes. */
 export const CACHE_MAX_LENGTH = 600_000;
-/** What an offline cold start and an offline Add meal need. These are dropped last. */
-const PRIORITY_KEYS: unknown[] = ['nearby', 'nearestRestaurants'];
+/** What an offline cold start and an offline Add meal need. The newest queries of these names are dropped last. */
+const PRIORITY_NAMES = ['nearby', 'nearestRestaurants'];
+const PRIORITY_QUERY_COUNT = 2;
+/** The lists whose later pages are kept too. */
+const DEEP_LIST_NAMES: unknown[] = ['nearby', 'nearbyFavourites'];
+/** 400 rows, which take about half of `CACHE_MAX_LENGTH`. */
+const MAX_PAGE_COUNT = 20;
 
 type StoredQuery = DehydratedState['queries'][number];
 
@@ -13,12 +18,13 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-/** Every restored page is refetched in turn at launch, so only the first is kept. */
-function truncatePages(data: unknown): unknown {
+/** Every restored page is refetched in turn at launch, so a list keeps only its first unless it is needed offline. */
+function truncatePages({ queryKey, state: { data } }: StoredQuery): unknown {
+  const pageCount = DEEP_LIST_NAMES.includes(queryKey[0]) ? MAX_PAGE_COUNT : 1;
   return isInfiniteData(data)
     ? {
-        pages: data.pages.slice(0, 1),
-        pageParams: data.pageParams.slice(0, 1),
+        pages: data.pages.slice(0, pageCount),
+        pageParams: data.pageParams.slice(0, pageCount),
       }
     : data;
 }
@@ -29,7 +35,7 @@ function convertToStoredQuery(query: StoredQuery): StoredQuery {
     ...query,
     state: {
       ...query.state,
-      data: truncatePages(query.state.data),
+      data: truncatePages(query),
       status: 'success',
       error: null,
       fetchFailureCount: 0,
@@ -39,8 +45,16 @@ function convertToStoredQuery(query: StoredQuery): StoredQuery {
   };
 }
 
-function getPriority({ queryKey }: StoredQuery): number {
-  return PRIORITY_KEYS.includes(queryKey[0]) ? 1 : 0;
+function sortByPriority(queries: StoredQuery[]): StoredQuery[] {
+  const newestFirst = [...queries].sort(
+    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  const priorityQueries = PRIORITY_NAMES.flatMap(name =>
+    newestFirst
+      .filter(query => query.queryKey[0] === name)
+      .slice(0, PRIORITY_QUERY_COUNT),
+  );
+  return [...new Set([...priorityQueries, ...newestFirst])];
 }
 
 function replaceQueries(
@@ -52,13 +66,9 @@ function replaceQueries(
 
 /** Keeps the most recently fetched queries that fit in `CACHE_MAX_LENGTH`. */
 export function serializeCache(client: PersistedClient): string {
-  const candidates = client.clientState.queries
-    .map(convertToStoredQuery)
-    .sort(
-      (a, b) =>
-        getPriority(b) - getPriority(a) ||
-        b.state.dataUpdatedAt - a.state.dataUpdatedAt,
-    );
+  const candidates = sortByPriority(
+    client.clientState.queries.map(convertToStoredQuery),
+  );
   const queries: StoredQuery[] = [];
   let totalLength = 0;
   for (const query of candidates) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
+import { useIsOffline } from '../../offline/useIsOffline';
 import { spacing } from '../../theme';
-import { ADD_BUTTON_CLEARANCE } from './AddButton';
 import { FeedSkeleton } from './FeedSkeleton';
 import type { NearbyFeed } from './useNearbyFeed';
 
@@ -12,13 +12,14 @@ export function FeedFooter({
   feed: NearbyFeed;
 }) {
   const { t } = useTranslation(['nearby', 'common']);
+  const isOffline = useIsOffline();
   return (
     <View style={styles.footer}>
       {query.isFetchingNextPage && <FeedSkeleton cardCount={2} />}
       {query.isFetchNextPageError && !query.isFetching && (
         <Notice
           tone="warning"
-          message={t('pageFailed')}
+          message={t(isOffline ? 'pageOffline' : 'pageFailed')}
           action={{ title: t('common:retry'), onPress: () => void loadMore() }}
           style={styles.notice}
         />
@@ -28,6 +29,6 @@ export function FeedFooter({
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingBottom: ADD_BUTTON_CLEARANCE },
+  footer: { paddingBottom: spacing.screen },
   notice: { marginHorizontal: spacing.screen, marginTop: spacing.sm },
 });

@@ -6,14 +6,14 @@ import {
   useCurrentCity,
   useSelectedLocation,
 } from '../../context/LocationContext';
-import { formatTimestamp } from '../../format';
+import { formatDistance, formatTimestamp } from '../../format';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { PendingQueueCard } from '../prices/PendingQueueCard';
 import type { NearbyFeed } from './useNearbyFeed';
 
 /** Renders the reason that the list may be stale, and the offline queue's summary. */
 export function FeedNotices({
-  feed: { query, refresh },
+  feed: { query, pages, updatedAt, driftMeters, refresh },
 }: {
   feed: NearbyFeed;
 }) {
@@ -25,16 +25,22 @@ export function FeedNotices({
 
   return (
     <>
-      {isOffline && query.data && (
-        <OfflineBanner updatedAt={query.dataUpdatedAt} />
-      )}
+      {isOffline && pages && <OfflineBanner updatedAt={updatedAt} />}
       {!isOffline && query.isRefetchError && !query.isFetching && (
         <Notice
           tone="warning"
           message={t('refreshFailed', {
-            time: formatTimestamp(query.dataUpdatedAt),
+            time: formatTimestamp(updatedAt),
           })}
           action={{ title: t('common:retry'), onPress: () => void refresh() }}
+        />
+      )}
+      {driftMeters !== null && (
+        <Notice
+          icon="navigate"
+          message={t('moved', {
+            distance: formatDistance(driftMeters, city.countryCode),
+          })}
         />
       )}
       {!isOffline && failure && (

@@ -11,6 +11,8 @@ import {
   useSelectedLocation,
 } from '../../context/LocationContext';
 import { useSession } from '../../context/SessionContext';
+import { NEARBY_RADIUS_METERS } from '../../domain';
+import { formatRadius } from '../../format';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
@@ -25,13 +27,27 @@ const barTextProps = {
   maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
 } as const;
 
-export function LocationBar() {
+interface LocationBarProps {
+  radiusMeters?: number;
+  /** True if the list was loaded for an earlier position. */
+  hasDrifted?: boolean;
+}
+
+export function LocationBar({
+  radiusMeters = NEARBY_RADIUS_METERS,
+  hasDrifted,
+}: LocationBarProps) {
   const styles = useStyles();
   const { t } = useTranslation('nearby');
   const navigation = useNavigation();
   const { user } = useSession();
   const city = useCurrentCity();
-  const isNearUser = useSelectedLocation().mode === 'position';
+  const { mode, failure } = useSelectedLocation();
+  const isNearUser = mode === 'position';
+  const areaText = t(hasDrifted || failure ? 'lastPosition' : 'withinRadius', {
+    city: city.name,
+    radius: formatRadius(radiusMeters, city.countryCode),
+  });
 
   return (
     <GradientHeader style={styles.bar}>
@@ -49,9 +65,7 @@ export function LocationBar() {
             <Icon name="chevron-down" size={16} color="textInverse" />
           </View>
           <Text variant="caption" weight="medium" {...barTextProps}>
-            {isNearUser
-              ? t('withinRadius', { city: city.name })
-              : t('wholeCity')}
+            {isNearUser ? areaText : t('wholeCity')}
           </Text>
         </View>
       </Touchable>

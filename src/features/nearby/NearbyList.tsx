@@ -1,70 +1,91 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
-import type { NearbyFilters } from '../../api/nearby';
 import { ErrorState } from '../../components/ErrorState';
+import { useCurrentMinute } from '../../components/useCurrentMinute';
 import { VirtualList } from '../../components/VirtualList';
 import { useIsOffline } from '../../offline/useIsOffline';
 import { radii, spacing, useTheme } from '../../theme';
-import { CategoryRow } from './CategoryRow';
-import { FavouritesRow } from './FavouritesRow';
 import { FeedFooter } from './FeedFooter';
 import { FeedNotices } from './FeedNotices';
 import { createFeedRows, type FeedRow } from './feedRows';
 import { FeedSkeleton } from './FeedSkeleton';
-import { FilterBar } from './FilterBar';
-import { hasActiveFilter } from './filters';
+import { CategoryRow } from './filters/CategoryRow';
+import { FilterBar } from './filters/FilterBar';
+import { countActiveFilters, type FiltersProps } from './filters/filters';
+import { SortButton } from './filters/SortButton';
+import { Highlights } from './highlights/Highlights';
 import { MealRow } from './MealRow';
 import { NoMeals } from './NoMeals';
 import { SectionHeading } from './SectionHeading';
 import { UnpricedRow } from './UnpricedRow';
-import { useNearbyFeed } from './useNearbyFeed';
+import type { NearbyFeed } from './useNearbyFeed';
 
 /** The list starts this far under the location bar, behind its rounded corners. */
 const BAR_OVERLAP = radii.sheet;
 
-export function NearbyList() {
+interface NearbyListProps extends FiltersProps {
+  feed: NearbyFeed;
+}
+
+export function NearbyList({ feed, ...filtersProps }: NearbyListProps) {
+  const { t } = useTranslation('nearby');
   const { colors } = useTheme();
   const isOffline = useIsOffline();
-  const [filters, setFilters] = useState<NearbyFilters>({});
-  const feed = useNearbyFeed(filters);
-  const { query, overview } = feed;
-  const pages = query.isPlaceholderData ? undefined : query.data?.pages;
-  const rows = useMemo(() => createFeedRows(pages ?? []), [pages]);
+  const { filters } = filtersProps;
+  const { query, pages, overview } = feed;
+  const minuteStart = useCurrentMinute();
+  const rows = useMemo(
+    () => createFeedRows(pages ?? [], filters, new Date(minuteStart)),
+    [pages, filters, minuteStart],
+  );
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   useScrollToTop(listRef);
 
-  const filtersProps = {
-    filters,
-    // Offline a filter can only be cleared, and only the unfiltered list is sure to be cached.
-    onChange: (nextFilters: NearbyFilters) =>
-      setFilters(isOffline ? {} : nextFilters),
-  };
   const isLoading = !pages && !query.error;
-  const hasFilterBar = rows.length > 0 || isLoading || hasActiveFilter(filters);
+  const hasFilterBar =
+    rows.length > 0 || isLoading || countActiveFilters(filters) > 0;
   const hasCategoryRow =
     hasFilterBar && (!isOffline || filters.category !== undefined);
+  const mealsHeading = (
+    <SectionHeading
+      title={t('sections.cheapEats')}
+      action={<SortButton {...filtersProps} />}
+    />
+  );
 
   function renderRow({ item: row }: { item: FeedRow }) {
     if (!overview) {
       return null;
     }
     switch (row.type) {
-      case 'heading':
-        return <SectionHeading section={row.section} />;
+      case 'mealsHeading':
+        return mealsHeading;
       case 'meal':
         return (
           <MealRow
             restaurant={row.restaurant}
             meal={row.meal}
+            moreMealCount={row.moreMealCount}
+            maxPrice={filters.maxPrice}
             city={overview.city}
           />
         );
-      case 'favourites':
+      case 'highlights':
         return (
-          <FavouritesRow favourites={row.favourites} city={overview.city} />
+          <Highlights
+            overview={overview}
+            isFollowedByMeals={row.isFollowedByMeals}
+          />
+        );
+      case 'unpricedHeading':
+        return (
+          <SectionHeading
+            {...t('sections.unpriced', { returnObjects: true })}
+          />
         );
       case 'unpriced':
         return <UnpricedRow restaurant={row.restaurant} />;
@@ -88,7 +109,7 @@ export function NearbyList() {
     }
     return (
       <View>
-        <SectionHeading section="cheapEats" />
+        {mealsHeading}
         <FeedSkeleton cardCount={5} />
       </View>
     );
@@ -123,12 +144,7 @@ export function NearbyList() {
             {hasCategoryRow && <CategoryRow {...filtersProps} />}
             <View style={styles.controls}>
               <FeedNotices feed={feed} />
-              {hasFilterBar && (
-                <FilterBar
-                  {...filtersProps}
-                  priceSteps={overview?.priceSteps ?? []}
-                />
-              )}
+              {hasFilterBar && <FilterBar {...filtersProps} />}
             </View>
           </View>
         }

@@ -18,6 +18,7 @@ const austin = createCity();
 const lisbon = createCity({
   id: '2267057',
   name: 'Lisbon',
+  countryCode: 'PT',
   currency: 'EUR',
   lat: 38.7167,
   lng: -9.1333,
@@ -48,7 +49,7 @@ test('the first page takes one request', async () => {
 
   await screen.findByText('Nearby dish');
 
-  expect(screen.getByText('Within 5 km · Austin')).toBeOnTheScreen();
+  expect(screen.getByText('Within 3 mi · Austin')).toBeOnTheScreen();
   expect(getRequests('GET /nearby')).toMatchObject([{ params: TEST_POSITION }]);
 });
 
@@ -71,7 +72,7 @@ test('with no price in range, the whole city is offered', async () => {
   await renderAtPosition(createTestServices(), () =>
     createNearby({ meals: createSummaryPage() }),
   );
-  await screen.findByText('No prices within 5 km of you');
+  await screen.findByText('No prices within 3 mi of you');
 
   mockApi({ 'GET /nearby': respondByArea });
   fireEvent.press(screen.getByRole('button', { name: 'Show all of Austin' }));

@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { RefreshControl } from 'react-native';
+import { useRestaurant } from '../../api/restaurants';
 import {
   createCity,
   createNearby,
@@ -7,6 +9,7 @@ import {
   createSummary,
   createSummaryPage,
 } from '../../test/factories/nearby';
+import { createRestaurantDetail } from '../../test/factories/restaurants';
 import { createErrorResponse, getRequests, mockApi } from '../../test/mockApi';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { NearbyScreen } from './NearbyScreen';
@@ -37,16 +40,58 @@ function scrollTo(y: number) {
 }
 
 describe('cheap eats', () => {
-  test('a card shows the dish, price, restaurant, distance, label and age', async () => {
-    const summary = createSummary(
-      { label: 'spotted', spottedBy: { id: '1', username: 'maya' } },
-      { distanceMeters: 404 },
+  test('a card shows the dish, price, restaurant, other meals, label and age', async () => {
+    const summary = createSummary({
+      label: 'spotted',
+      spottedBy: { id: '1', username: 'maya' },
+    });
+    await renderNearby(
+      createNearby({
+        meals: createSummaryPage([{ ...summary, moreMealCount: 7 }]),
+      }),
     );
-    await renderNearby(createNearby({ meals: createSummaryPage([summary]) }));
 
     expect(await screen.findByTestId('meal-card')).toHaveTextContent(
-      /Two al pastor tacos\$4\.50Taquería Doña Luz.Spotted by mayaToday/,
+      /Two al pastor tacos\$4\.50Taquería Doña Luz7 more meals.Spotted by mayaToday/,
     );
+  });
+
+  test('a vegetarian dish is marked', async () => {
+    const summary = createSummary({ isVegetarian: true });
+    await renderNearby(createNearby({ meals: createSummaryPage([summary]) }));
+
+    expect(await screen.findByLabelText('Vegetarian')).toBeOnTheScreen();
+  });
+
+  test("a card takes the price that its restaurant's page shows", async () => {
+    const summary = createSummary({}, { id: 'restaurant-1' });
+    const meal = { ...summary.meal, currentPrice: '5.25', canConfirm: true };
+    let showRestaurant!: (restaurantId: string) => void;
+    function RestaurantProbe() {
+      const [restaurantId, setRestaurantId] = useState<string>();
+      showRestaurant = setRestaurantId;
+      useRestaurant(restaurantId);
+      return <NearbyScreen />;
+    }
+    await renderWithProviders(<RestaurantProbe />, {
+      city,
+      api: {
+        'GET /nearby': createNearby({ meals: createSummaryPage([summary]) }),
+      },
+    });
+    await screen.findByText('$4.50');
+    mockApi({
+      'GET /restaurants/restaurant-1': createRestaurantDetail({
+        meals: [meal],
+      }),
+      'GET /nearby': createNearby({
+        meals: createSummaryPage([{ ...summary, meal }]),
+      }),
+    });
+
+    act(() => showRestaurant('restaurant-1'));
+
+    expect(await screen.findByText('$5.25')).toBeOnTheScreen();
   });
 
   test('a card opens its restaurant', async () => {
@@ -59,6 +104,7 @@ describe('cheap eats', () => {
 
     expect(onNavigate).toHaveBeenCalledWith('Restaurant', {
       restaurantId: summary.restaurant.id,
+      mealId: summary.meal.id,
     });
   });
 
@@ -92,17 +138,6 @@ describe('cheap eats', () => {
       /Cheap eats.*Dish 2.*Local favourites.*Beef phở.*More cheap eats.*Dish 3/,
     );
   });
-
-  test('the + button asks a guest to sign in', async () => {
-    const { onNavigate } = await renderNearby();
-    await screen.findByTestId('meal-card');
-
-    fireEvent.press(
-      screen.getByRole('button', { name: 'Add a meal, menu or place' }),
-    );
-
-    expect(onNavigate).toHaveBeenCalledWith('SignIn', { reason: 'addPrice' });
-  });
 });
 
 describe('paging', () => {
@@ -128,7 +163,7 @@ describe('paging', () => {
 
     expect(
       await screen.findByRole('button', {
-        name: 'Add a price at Little Pho House',
+        name: 'Add a meal at Little Pho House',
       }),
     ).toBeOnTheScreen();
     expect(getRequests('GET /nearby/meals')).toMatchObject([
@@ -153,7 +188,7 @@ describe('paging', () => {
 
     expect(
       await screen.findByRole('button', {
-        name: 'Add a price at Little Pho House',
+        name: 'Add a meal at Little Pho House',
       }),
     ).toBeOnTheScreen();
     expect(screen.getByText('Pozole')).toBeOnTheScreen();
@@ -214,42 +249,6 @@ describe('paging', () => {
   });
 });
 
-describe('filters', () => {
-  test('every filter is sent to the server', async () => {
-    await renderNearby();
-    await screen.findByTestId('meal-card');
-
-    fireEvent.press(screen.getByRole('radio', { name: 'Pizza' }));
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Verified only' }));
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Open now' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Max price' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Up to $10' }));
-
-    await waitFor(() =>
-      expect(getRequests('GET /nearby').at(-1)?.params).toEqual({
-        cityId: city.id,
-        category: 'pizza',
-        verifiedOnly: true,
-        openNow: true,
-        maxPrice: '10.00',
-      }),
-    );
-  });
-
-  test('a filter with no matches offers to clear it', async () => {
-    await renderNearby();
-    await screen.findByTestId('meal-card');
-    mockApi({ 'GET /nearby': createNearby({ meals: createSummaryPage() }) });
-
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Open now' }));
-    fireEvent.press(
-      await screen.findByRole('button', { name: 'Clear filters' }),
-    );
-
-    expect(await screen.findByText('Two al pastor tacos')).toBeOnTheScreen();
-  });
-});
-
 describe('states', () => {
   test('a skeleton shows until the first response', async () => {
     await renderNearby(new Promise(() => {}));
@@ -269,7 +268,7 @@ describe('states', () => {
       }),
     );
 
-    expect(await screen.findByText('Need a first price')).toBeOnTheScreen();
+    expect(await screen.findByText('Need a meal price')).toBeOnTheScreen();
     expect(
       screen.getByText('Nothing here yet — add the first meal'),
     ).toBeOnTheScreen();

@@ -4,19 +4,34 @@ import {
   useSelectedLocation,
 } from '../../context/LocationContext';
 import { RestaurantPrefetch } from '../prices/restaurant-picker/RestaurantPrefetch';
-import { AddButton } from './AddButton';
+import type { FiltersProps } from './filters/filters';
+import { useStoredFilters } from './filters/useStoredFilters';
 import { LocationBar } from './LocationBar';
 import { NearbyList } from './NearbyList';
+import { useNearbyFeed } from './useNearbyFeed';
 
-export function NearbyScreen() {
+function NearbyContent(filtersProps: FiltersProps) {
+  const { filters } = filtersProps;
   const city = useCurrentCity();
   const { mode } = useSelectedLocation();
+  const feed = useNearbyFeed(filters);
+  return (
+    <>
+      <LocationBar
+        radiusMeters={filters.radiusMeters}
+        hasDrifted={feed.driftMeters !== null}
+      />
+      {/* A new area starts at the top. */}
+      <NearbyList key={`${mode}:${city.id}`} feed={feed} {...filtersProps} />
+    </>
+  );
+}
+
+export function NearbyScreen() {
+  const filtersProps = useStoredFilters();
   return (
     <View style={styles.screen}>
-      <LocationBar />
-      {/* A new area starts at the top with no filters: a maximum price belongs to one currency. */}
-      <NearbyList key={`${mode}:${city.id}`} />
-      <AddButton />
+      {filtersProps ? <NearbyContent {...filtersProps} /> : <LocationBar />}
       <RestaurantPrefetch />
     </View>
   );

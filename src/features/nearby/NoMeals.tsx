@@ -4,7 +4,9 @@ import type { NearbyOverview } from '../../api/nearby';
 import { EmptyState } from '../../components/EmptyState';
 import { useSelectedLocation } from '../../context/LocationContext';
 import { useRequireUser } from '../../context/useRequireUser';
-import { hasActiveFilter, type FiltersProps } from './filters';
+import { NEARBY_RADIUS_METERS } from '../../domain';
+import { formatRadius } from '../../format';
+import { countActiveFilters, type FiltersProps } from './filters/filters';
 
 /** Wraps the title after its dash. */
 const EMPTY_TITLE_WIDTH = 204;
@@ -28,7 +30,7 @@ export function NoMeals({
   const { mode, dispatchLocation } = useSelectedLocation();
   const { city, cityHasPrices } = overview;
 
-  if (hasActiveFilter(filters)) {
+  if (cityHasPrices && countActiveFilters(filters) > 0) {
     return (
       <EmptyState
         isCompact
@@ -45,7 +47,9 @@ export function NoMeals({
       <EmptyState
         isCompact={isCompact}
         illustration="compass"
-        title={t('outOfRange.title')}
+        title={t('outOfRange.title', {
+          radius: formatRadius(NEARBY_RADIUS_METERS, city.countryCode),
+        })}
         message={t('outOfRange.message', { city: city.name })}
         action={{
           title: t('outOfRange.action', { city: city.name }),

@@ -1,19 +1,26 @@
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
-import type { SectionName } from './feedRows';
 
-export function SectionHeading({ section }: { section: SectionName }) {
-  const { t } = useTranslation('nearby');
+interface SectionHeadingProps {
+  title: string;
+  note?: string;
+  /** Takes the note's position. */
+  action?: ReactNode;
+}
+
+export function SectionHeading({ title, note, action }: SectionHeadingProps) {
   return (
     <View style={styles.heading}>
       <Text role="heading" variant="section">
-        {t(`sections.${section}.title`)}
+        {title}
       </Text>
-      <Text variant="caption" color="textSecondary">
-        {t(`sections.${section}.note`)}
-      </Text>
+      {action ?? (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      )}
     </View>
   );
 }
@@ -22,7 +29,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.screen,

@@ -39,8 +39,8 @@ export const UnpricedRow = memo(function UnpricedRow({
         style={[styles.restaurant, isSingleLine && styles.fill]}
       />
       <Button
-        title={t('addPrice')}
-        aria-label={t('addPriceAt', { restaurant: name })}
+        title={t('addMeal')}
+        aria-label={t('addMealAt', { restaurant: name })}
         variant="tinted"
         size="small"
         onPress={() =>

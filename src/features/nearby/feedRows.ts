@@ -1,61 +1,83 @@
-import type { NearbyPage, RestaurantSummary } from '../../api/nearby';
+import type {
+  NearbyFilters,
+  NearbyPage,
+  RestaurantSummary,
+} from '../../api/nearby';
 import type { Meal, Schema } from '../../api/types';
+import { getOpeningStatus } from '../../domain';
+import { countActiveFilters } from './filters/filters';
 
 const LEADING_MEAL_COUNT = 3;
 
-export type SectionName =
-  'cheapEats' | 'favourites' | 'moreCheapEats' | 'unpriced';
+type Restaurant = Schema<'RestaurantCard'>;
 
 export type FeedRow = { key: string } & (
-  | { type: 'heading'; section: SectionName }
-  | { type: 'meal'; restaurant: Schema<'RestaurantCard'>; meal: Meal }
-  | { type: 'unpriced'; restaurant: Schema<'RestaurantCard'> }
-  | { type: 'favourites'; favourites: RestaurantSummary[] }
-  | { type: 'noMeals' }
+  | { type: 'meal'; restaurant: Restaurant; meal: Meal; moreMealCount: number }
+  | { type: 'unpriced'; restaurant: Restaurant }
+  | { type: 'highlights'; isFollowedByMeals: boolean }
+  | { type: 'mealsHeading' | 'unpricedHeading' | 'noMeals' }
 );
 
-function createSection(section: SectionName, rows: FeedRow[]): FeedRow[] {
-  return rows.length > 0
-    ? [{ type: 'heading', key: `heading:${section}`, section }, ...rows]
-    : [];
+/** A change between two page loads can put a restaurant on both pages. Its last version takes its first position. */
+export function removeRepeats(
+  summaries: RestaurantSummary[],
+): RestaurantSummary[] {
+  return [
+    ...new Map(summaries.map(item => [item.restaurant.id, item])).values(),
+  ];
 }
 
-function createRestaurantRows(pages: NearbyPage[]): FeedRow[] {
-  // A price that changes between two page loads can put a restaurant on both pages.
-  const summaries = new Map(
-    pages
-      .flatMap(page => page.items)
-      .map(summary => [summary.restaurant.id, summary]),
+function isOpen({ schedule }: Restaurant, now: Date): boolean {
+  return (
+    schedule !== null &&
+    getOpeningStatus(schedule, schedule.timeZone, now).state === 'open'
   );
-  return [...summaries.values()].map(({ restaurant, meal }) =>
-    meal
-      ? { type: 'meal', key: restaurant.id, restaurant, meal }
-      : { type: 'unpriced', key: restaurant.id, restaurant },
-  );
+}
+
+function createRow({
+  restaurant,
+  meal,
+  moreMealCount,
+}: RestaurantSummary): FeedRow {
+  return meal
+    ? { type: 'meal', key: restaurant.id, restaurant, meal, moreMealCount }
+    : { type: 'unpriced', key: restaurant.id, restaurant };
+}
+
+function createSingleRow(
+  type: 'mealsHeading' | 'unpricedHeading' | 'noMeals',
+): FeedRow {
+  return { type, key: type };
 }
 
 /** Flattens `pages` into the rows of Near me's list. No rows means that there is nothing to show. */
-export function createFeedRows(pages: NearbyPage[]): FeedRow[] {
-  const restaurantRows = createRestaurantRows(pages);
+export function createFeedRows(
+  pages: NearbyPage[],
+  filters: NearbyFilters,
+  now: Date,
+): FeedRow[] {
+  const restaurantRows = removeRepeats(pages.flatMap(page => page.items))
+    // A restaurant can have closed since its page was loaded.
+    .filter(({ restaurant }) => !filters.openNow || isOpen(restaurant, now))
+    .map(createRow);
+  if (restaurantRows.length === 0) {
+    return [];
+  }
   const mealRows = restaurantRows.filter(row => row.type === 'meal');
-  const favourites = pages[0]?.overview?.favourites.items ?? [];
-  const leadingCount =
-    favourites.length > 0 ? LEADING_MEAL_COUNT : mealRows.length;
-  const rows = [
-    ...createSection('cheapEats', mealRows.slice(0, leadingCount)),
-    ...createSection(
-      'favourites',
-      favourites.length > 0
-        ? [{ type: 'favourites', key: 'favourites', favourites }]
-        : [],
-    ),
-    ...createSection('moreCheapEats', mealRows.slice(leadingCount)),
-    ...createSection(
-      'unpriced',
-      restaurantRows.filter(row => row.type === 'unpriced'),
-    ),
+  const unpricedRows = restaurantRows.filter(row => row.type === 'unpriced');
+  const highlightsRow: FeedRow = {
+    type: 'highlights',
+    key: 'highlights',
+    isFollowedByMeals: mealRows.length > LEADING_MEAL_COUNT,
+  };
+  const hasHighlights =
+    mealRows.length > 0 || countActiveFilters(filters) === 0;
+  return [
+    createSingleRow(mealRows.length > 0 ? 'mealsHeading' : 'noMeals'),
+    ...mealRows.slice(0, LEADING_MEAL_COUNT),
+    ...(hasHighlights ? [highlightsRow] : []),
+    ...mealRows.slice(LEADING_MEAL_COUNT),
+    ...(unpricedRows.length > 0 ? [createSingleRow('unpricedHeading')] : []),
+    ...unpricedRows,
   ];
-  return mealRows.length === 0 && rows.length > 0
-    ? [{ type: 'noMeals', key: 'noMeals' }, ...rows]
-    : rows;
 }

@@ -1,12 +1,35 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { getErrorMessage } from '../../api/errors';
 import { getNearbyQueryOptions } from '../../api/nearby';
+import { listCachedFeeds } from '../../api/nearbyCache';
 import { showToast } from '../../components/Toast';
 import { useSelectedLocation } from '../../context/LocationContext';
 import { useServices } from '../../context/ServicesContext';
-import type { LocationResult } from '../../services';
+import type { Coordinates, LocationResult } from '../../services';
 
-/** Asks for the position and switches to it. The request that finds its city also fills Near me. */
+/** The request that finds the city also fills Near me. If it fails, Near me opens on the list that it last showed there. */
+async function findCity(queryClient: QueryClient, position: Coordinates) {
+  try {
+    const { pages } = await queryClient.fetchInfiniteQuery({
+      ...getNearbyQueryOptions(position),
+      pages: 1,
+      staleTime: 0,
+    });
+    return pages[0]?.overview?.city;
+  } catch (error) {
+    const [cachedFeed] = listCachedFeeds(queryClient, position);
+    if (!cachedFeed) {
+      throw error;
+    }
+    return cachedFeed.overview.city;
+  }
+}
+
+/** Asks for the position and switches to it. */
 export function useSelectPosition() {
   const { location } = useServices();
   const { dispatchLocation } = useSelectedLocation();
@@ -18,12 +41,7 @@ export function useSelectPosition() {
       if (fix.status !== 'granted') {
         return { fix };
       }
-      const { pages } = await queryClient.fetchInfiniteQuery({
-        ...getNearbyQueryOptions(fix.position),
-        pages: 1,
-        staleTime: 0,
-      });
-      return { fix, city: pages[0]?.overview?.city };
+      return { fix, city: await findCity(queryClient, fix.position) };
     },
   });
 

@@ -24,6 +24,7 @@ export const common = {
     foodlists: 'Foodlists',
     search: 'Search',
     profile: 'Profile',
+    add: 'Add a meal, menu or place',
   },
   labels: {
     verified: 'Verified',

@@ -7,6 +7,8 @@ const MAX_BUCKET_COUNT = 30;
 /** The quantiles at which budgets are offered, among restaurants' cheapest meals and among all meals. */
 const CHEAPEST_MEAL_QUANTILES = [0.2, 0.45, 0.7, 0.9];
 const MEAL_QUANTILES = [0.08, 0.25, 0.5, 0.75];
+/** A price just above a round one, such as 16, gives that step instead of the next, 20. */
+const STEP_TOLERANCE = 0.9;
 
 function roundUp(value: number, mantissas: number[]): number {
   const magnitude = 10 ** Math.floor(Math.log10(value));
@@ -21,16 +23,19 @@ function getQuantiles(prices: number[], quantiles: number[]): number[] {
   );
 }
 
-/** Up to four round prices that split `prices` into useful shares, ascending. */
+function formatSteps(steps: number[], currencyDigits: number): string[] {
+  return [...new Set(steps.map(step => step.toFixed(currencyDigits)))];
+}
+
+/** Up to four round prices that split restaurants' `cheapestPrices` into useful shares, ascending. */
 export function choosePriceSteps(
-  prices: number[],
+  cheapestPrices: number[],
   currencyDigits: number,
-  quantiles = CHEAPEST_MEAL_QUANTILES,
 ): string[] {
-  const steps = getQuantiles(prices, quantiles).map(price =>
-    roundUp(price, ROUND_MANTISSAS).toFixed(currencyDigits),
+  const steps = getQuantiles(cheapestPrices, CHEAPEST_MEAL_QUANTILES).map(
+    price => roundUp(price, ROUND_MANTISSAS),
   );
-  return [...new Set(steps)];
+  return formatSteps(steps, currencyDigits);
 }
 
 /** A histogram of `prices` in buckets of a round width, and the range of their middle half. */
@@ -52,6 +57,9 @@ export function describePriceSpread(
     Math.ceil(Math.round(Math.min(price, max) * scale) / width);
   const formatBound = (index: number) =>
     ((index * width) / scale).toFixed(currencyDigits);
+  const steps = getQuantiles(prices, MEAL_QUANTILES).map(price =>
+    roundUp(Math.max(price * STEP_TOLERANCE, min), ROUND_MANTISSAS),
+  );
   const indexes = prices.map(getBucketIndex);
   const firstIndex = getBucketIndex(min);
   return {
@@ -65,6 +73,6 @@ export function describePriceSpread(
     ),
     typicalMinPrice: formatBound(getBucketIndex(low)),
     typicalMaxPrice: formatBound(getBucketIndex(high)),
-    steps: choosePriceSteps(prices, currencyDigits, MEAL_QUANTILES),
+    steps: formatSteps(steps, currencyDigits),
   };
 }

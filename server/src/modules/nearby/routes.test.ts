@@ -312,6 +312,8 @@ describe('GET /nearby/meals', () => {
     [{ lat: 30 }, 422],
     [{ lat: 91, lng: 0 }, 422],
     [{ cursor: 'abc' }, 422],
+    [{ radiusMeters: 5001 }, 422],
+    [{ sort: 'votes' }, 422],
     [{ cityId: 'nowhere' }, 404],
   ])('rejects %j with %i', async (query, status) => {
     const city = await createCity();
@@ -349,6 +351,31 @@ test('GET /nearby/unpriced pages through restaurants with no price, nearest firs
   await createPricedRestaurant(city, '5.00');
   const items = await listAllItems('/nearby/unpriced', getCenterQuery(city));
   expect(items.map(item => item.restaurant.distanceMeters)).toEqual(distances);
+});
+
+test("GET /nearby/categories orders the city's categories by their restaurants", async () => {
+  const city = await createCity();
+  await createRestaurant(city, { category: 'pizza' });
+  await createRestaurant(city, {
+    category: 'burgers',
+    otherCategories: ['pizza'],
+  });
+  await createRestaurant(city, { category: 'other' });
+  const { body } = await request()
+    .get('/nearby/categories')
+    .query({ cityId: city.id });
+  expect(body.items).toEqual(['pizza', 'burgers']);
+});
+
+test('GET /nearby/statistics describes all ranking meals, whatever the budget', async () => {
+  const city = await createCity();
+  const restaurant = await createPricedRestaurant(city, '8.00');
+  await createPrice(restaurant, { dishName: 'Torta', price: '15.00' });
+  await createPrice(restaurant, { dishName: 'Water', price: '1.00' });
+  const { body } = await request()
+    .get('/nearby/statistics')
+    .query({ ...getCenterQuery(city), maxPrice: '5' });
+  expect(body.spread.steps).toEqual(['8.00', '15.00']);
 });
 
 describe('GET /nearby', () => {

@@ -1,36 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { RestaurantSummary } from '../../api/nearby';
-import type { City } from '../../api/types';
-import { Card } from '../../components/Card';
-import { LabelChip } from '../../components/LabelChip';
-import { PressableArea } from '../../components/PressableArea';
-import { PriceText } from '../../components/PriceText';
-import { RestaurantImage } from '../../components/RestaurantImage';
-import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
-import { useMealLinks } from '../../components/useMealLinks';
-import { useDistance } from '../../context/useDistance';
-import { formatCategory } from '../../format';
-import { radii, spacing } from '../../theme';
+import type { RestaurantSummary } from '../../../api/nearby';
+import type { City } from '../../../api/types';
+import { Card } from '../../../components/Card';
+import { LabelChip } from '../../../components/LabelChip';
+import { PressableArea } from '../../../components/PressableArea';
+import { PriceText } from '../../../components/PriceText';
+import { RestaurantImage } from '../../../components/RestaurantImage';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
+import { useMealLinks } from '../../../components/useMealLinks';
+import { useDistance } from '../../../context/useDistance';
+import { formatCategory } from '../../../format';
+import { radii, spacing } from '../../../theme';
 
 interface FavouriteCardProps extends RestaurantSummary {
   city: City;
-  width: number;
 }
 
-export function FavouriteCard({
-  restaurant,
-  meal,
-  city,
-  width,
-}: FavouriteCardProps) {
+export function FavouriteCard({ restaurant, meal, city }: FavouriteCardProps) {
   const { t } = useTranslation(['nearby', 'common']);
+  const isLargeText = useIsLargeText();
   const distance = useDistance(restaurant);
   const { onPress, onLabelPress } = useMealLinks({ restaurant, meal }, city);
 
   return (
-    <Card style={[styles.card, { width }]}>
+    <Card style={styles.card}>
       <PressableArea onPress={onPress}>
         <RestaurantImage
           restaurant={restaurant}
@@ -61,7 +57,7 @@ export function FavouriteCard({
         </View>
         <View style={styles.details}>
           <View accessible role="button">
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1}>
               {restaurant.name}
             </Text>
             <View style={styles.mealRow}>
@@ -91,7 +87,7 @@ export function FavouriteCard({
             />
           ) : (
             <Text variant="caption" color="textMuted">
-              {t('noPrices')}
+              {t('noMealPrices')}
             </Text>
           )}
         </View>

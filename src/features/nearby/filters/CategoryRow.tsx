@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Gradient } from '../../components/Gradient';
-import { Illustration } from '../../components/Illustration';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useIsOffline } from '../../offline/useIsOffline';
+import { useCityCategories } from '../../../api/nearby';
+import { Gradient } from '../../../components/Gradient';
+import { Illustration } from '../../../components/Illustration';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useCurrentCity } from '../../../context/LocationContext';
+import { useIsOffline } from '../../../offline/useIsOffline';
 import {
   categoryArtwork,
   createThemedStyles,
@@ -13,11 +15,9 @@ import {
   opacities,
   radii,
   spacing,
-} from '../../theme';
+} from '../../../theme';
 import type { FiltersProps } from './filters';
 
-/** `undefined` is All. */
-const OPTIONS = [undefined, ...FOOD_CATEGORIES];
 /** How far the gradient continues upwards, so that pulling the list down opens no gap. */
 const OVERSCROLL_HEIGHT = 600;
 
@@ -26,6 +26,15 @@ export function CategoryRow({ filters, onChange }: FiltersProps) {
   const styles = useStyles();
   const { t } = useTranslation(['nearby', 'common']);
   const isOffline = useIsOffline();
+  const { data: cityCategories = [] } = useCityCategories(useCurrentCity().id);
+  // `undefined` is All. The categories that the city lacks come last.
+  const options = [
+    undefined,
+    ...new Set([
+      ...cityCategories.filter(category => category in categoryArtwork),
+      ...FOOD_CATEGORIES,
+    ]),
+  ];
 
   return (
     <View>
@@ -37,7 +46,7 @@ export function CategoryRow({ filters, onChange }: FiltersProps) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.options}
       >
-        {OPTIONS.map(category => {
+        {options.map(category => {
           const isSelected = category === filters.category;
           const isDisabled = isOffline && category !== undefined && !isSelected;
           return (

@@ -1,0 +1,92 @@
+import type {
+  NearbyFilters,
+  NearbyOverview,
+  RestaurantSummary,
+} from '../../api/nearby';
+import type { CachedFeed } from '../../api/nearbyCache';
+import { getDistanceMeters, type Position } from '../../domain';
+import { removeRepeats } from './feedRows';
+import { isMealMatch } from './filters/filters';
+
+/** A list that was loaded further than this from a position is not that position's list. */
+export const MAX_DRIFT_METERS = 250;
+
+/** The distance between two positions, or 0 if either is unknown. */
+export function measureDistance(
+  from: { lat?: number | null; lng?: number | null } | null,
+  to: { lat?: number | null; lng?: number | null } | null,
+): number {
+  return [from?.lat, from?.lng, to?.lat, to?.lng].every(Number.isFinite)
+    ? getDistanceMeters(from as Position, to as Position)
+    : 0;
+}
+
+/** The rows of one cached list, loaded with `params`, that pass `filters`. Opening hours are checked when rows render. */
+function filterItems(
+  items: RestaurantSummary[],
+  { params }: NearbyOverview,
+  filters: NearbyFilters,
+): RestaurantSummary[] {
+  const { category, radiusMeters = Infinity } = filters;
+  const needsMeal =
+    filters.maxPrice || filters.verifiedOnly || filters.vegetarianOnly;
+  return (
+    items
+      .filter(
+        ({ restaurant, meal }) =>
+          (meal ? isMealMatch(meal, filters) : !needsMeal) &&
+          [undefined, params.category, restaurant.category].includes(
+            category,
+          ) &&
+          measureDistance(params, restaurant) <= radiusMeters,
+      )
+      // The count was for the other list's filters.
+      .map(item => ({ ...item, moreMealCount: 0 }))
+  );
+}
+
+/**
+ * A list for `filters`, which were never requested, from the rows of the `feeds` that were. `feeds` is newest first, and
+ * the newest version of a row wins. Undefined if there are no feeds.
+ */
+export function deriveOfflineFeed(
+  feeds: CachedFeed[],
+  filters: NearbyFilters,
+): CachedFeed | undefined {
+  const [newest] = feeds;
+  if (!newest) {
+    return undefined;
+  }
+  const { params } = newest.overview;
+  const sources = feeds
+    .filter(
+      feed => measureDistance(feed.overview.params, params) <= MAX_DRIFT_METERS,
+    )
+    .reverse();
+  const mergeItems = (getItems: (feed: CachedFeed) => RestaurantSummary[]) =>
+    removeRepeats(
+      sources.flatMap(feed =>
+        filterItems(getItems(feed), feed.overview, filters),
+      ),
+    );
+  const getRank = ({ restaurant, meal }: RestaurantSummary) =>
+    meal && filters.sort !== 'distance'
+      ? Number(meal.currentPrice)
+      : measureDistance(params, restaurant);
+
+  const items = mergeItems(feed => feed.pages.flatMap(page => page.items)).sort(
+    (first, second) => getRank(first) - getRank(second),
+  );
+  const favourites = mergeItems(feed => feed.overview.favourites.items).sort(
+    (first, second) => second.restaurant.netVotes - first.restaurant.netVotes,
+  );
+  const overview = {
+    ...newest.overview,
+    favourites: { items: favourites, nextCursor: null },
+  };
+  return {
+    overview,
+    pages: [{ overview, items, nextPage: null }],
+    updatedAt: Math.min(...sources.map(feed => feed.updatedAt)),
+  };
+}
