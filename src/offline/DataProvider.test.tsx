@@ -28,7 +28,7 @@ const POST_PRICE = 'POST /price-reports';
 
 function useAppState() {
   const { data, refetch } = useQuery({
-    queryKey: ['nearby'],
+    queryKey: ['restaurant'],
     queryFn: async () => (await apiClient.get<string>('/meals')).data,
   });
   return {

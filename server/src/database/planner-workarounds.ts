@@ -49,3 +49,11 @@ export function buildOptionalUpperBound(rank: Sql, id: Sql): Sql {
 export function preventFlattening(subquery: Sql): Sql {
   return sql`${subquery} OFFSET 0`;
 }
+
+/**
+ * `orderedQuery` as a subquery that is read in its index's order, and only as far as the outer query needs. The planner
+ * expects so few rows in a `cube` that it would otherwise read and sort them all. The LIMIT has no effect on the rows.
+ */
+export function readInIndexOrder(orderedQuery: Sql): Sql {
+  return sql`(${orderedQuery} LIMIT ${hideFromPlanner(sql`NULL::int`)})`;
+}

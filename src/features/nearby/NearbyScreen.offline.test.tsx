@@ -20,6 +20,13 @@ import { NearbyScreen } from './NearbyScreen';
 
 const CACHED_DISH = 'Two al pastor tacos';
 
+const UNREACHABLE_API = {
+  'GET /nearby': NETWORK_ERROR,
+  'GET /nearby/categories': NETWORK_ERROR,
+  'GET /foodlists': NETWORK_ERROR,
+  'GET /restaurants': NETWORK_ERROR,
+};
+
 /** 400 m north of `TEST_POSITION`. */
 const SITE = { ...TEST_POSITION, lat: TEST_POSITION.lat + 0.0036 };
 /** 8 km south of `TEST_POSITION`. */
@@ -88,7 +95,7 @@ test('an unreachable API counts as offline', async () => {
   await fillCacheAndQuit();
 
   await renderWithProviders(<NearbyScreen />, {
-    api: { 'GET /nearby': NETWORK_ERROR, 'GET /restaurants': NETWORK_ERROR },
+    api: UNREACHABLE_API,
   });
 
   expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
@@ -125,7 +132,7 @@ test('offline, clearing one filter keeps the other', async () => {
   fireEvent.press(screen.getByRole('checkbox', { name: 'Vegetarian' }));
   fireEvent.press(screen.getByRole('checkbox', { name: 'Verified only' }));
   await screen.findByText('Dal');
-  mockApi({ 'GET /nearby': NETWORK_ERROR });
+  mockApi(UNREACHABLE_API);
   act(() => services.connectivity.setConnected(false));
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Vegetarian' }));
@@ -178,7 +185,7 @@ test('a cold start offline has the rows of later pages', async () => {
   await quitOnceCached('Pozole');
 
   await renderWithProviders(<NearbyScreen />, {
-    api: { 'GET /nearby': NETWORK_ERROR, 'GET /restaurants': NETWORK_ERROR },
+    api: UNREACHABLE_API,
   });
 
   await screen.findByText(/You’re offline/);
@@ -207,7 +214,7 @@ test("signing out offline keeps the list, without the user's pending restaurant"
     },
   );
   await screen.findByText('Pozole');
-  mockApi({ 'GET /nearby': NETWORK_ERROR });
+  mockApi(UNREACHABLE_API);
   act(() => services.connectivity.setConnected(false));
 
   fireEvent.press(screen.getByText('Sign out'));

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { matchQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type {
   NearbyFilters,
@@ -56,7 +56,7 @@ export function useRefetchOnPriceChange(
         if (
           event.type === 'updated' &&
           event.action.type === 'success' &&
-          event.query.queryKey[0] === 'restaurant'
+          matchQuery({ queryKey: ['restaurant'] }, event.query)
         ) {
           onRestaurantFetched(event.action.data as RestaurantDetail);
         }

@@ -1,5 +1,6 @@
 import type { Transaction } from 'sequelize';
 import sql, { raw, type Sql } from 'sql-template-tag';
+import { readInIndexOrder } from '../../database/planner-workarounds.js';
 import { selectRows } from '../../database/query.js';
 import type { Position } from '../geo/position.js';
 import { buildPoint } from '../geo/queries.js';
@@ -29,11 +30,11 @@ function buildNearestListedCityId(
   maxDistanceMeters: number,
   cityCondition: Sql,
 ): Sql {
-  return sql`(SELECT city_id COLLATE "default" FROM restaurant_summaries
-    WHERE is_listed AND position <@ cube_enlarge(${point}, ${maxDistanceMeters}, 3)
-      AND position <-> ${point} <= ${maxDistanceMeters}
-      AND (SELECT ${cityCondition} FROM cities WHERE cities.id = city_id COLLATE "default")
-    ORDER BY position <-> ${point} LIMIT 1)`;
+  const nearestFirst = sql`SELECT city_id COLLATE "default", position <-> ${point} AS distance FROM restaurant_summaries
+    WHERE is_listed AND position <@ cube_enlarge(${point}, ${maxDistanceMeters}, 3) ORDER BY distance`;
+  return sql`(SELECT city_id FROM ${readInIndexOrder(nearestFirst)} nearest
+    WHERE distance <= ${maxDistanceMeters} AND (SELECT ${cityCondition} FROM cities WHERE cities.id = city_id)
+    ORDER BY distance LIMIT 1)`;
 }
 
 /**

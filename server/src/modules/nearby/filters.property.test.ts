@@ -153,13 +153,11 @@ async function createWorld() {
   );
   await Vote.bulkCreate(
     restaurants.flatMap(({ id, voteCount }) =>
-      reporters
-        .slice(0, voteCount)
-        .map(user => ({
-          userId: user.id,
-          restaurantId: id,
-          value: 1 as const,
-        })),
+      reporters.slice(0, voteCount).map(user => ({
+        userId: user.id,
+        restaurantId: id,
+        value: 1 as const,
+      })),
     ),
   );
   await runInTransaction(transaction =>

@@ -5,6 +5,7 @@ import {
   buildLiteralLimit,
   buildOptionalUpperBound,
   hideSelectivity,
+  readInIndexOrder,
 } from '../../../database/planner-workarounds.js';
 import { getGridCell, listGridCells } from '../../geo/grid.js';
 import { getRadiusMeters, type Scope } from '../scope.js';
@@ -12,6 +13,7 @@ import {
   buildAreaCondition,
   buildCenter,
   buildDistance,
+  CITY_CONDITION,
 } from './conditions.js';
 
 /** The first `limit` rows after `cursor`. */
@@ -20,30 +22,34 @@ export interface Range {
   cursor?: [rank: string, restaurantId: string];
 }
 
-function buildRowsQuery(rank: Sql, condition: Sql, { cursor }: Range): Sql {
-  return sql`SELECT summaries.*, ${rank} AS rank FROM restaurant_summaries summaries
-    WHERE ${condition} ${cursor ? sql`AND (${rank}, summaries.restaurant_id) > (${cursor[0]}, ${cursor[1]})` : empty}`;
+function buildCursorCondition(rank: Sql, { cursor }: Range): Sql {
+  return cursor
+    ? sql`(${rank}, summaries.restaurant_id) > (${cursor[0]}, ${cursor[1]})`
+    : sql`true`;
 }
 
 /** The summaries that pass `condition`, listed or not and anywhere, by ascending `rank`. */
 export function buildRankedQuery(rank: Sql, condition: Sql, range: Range): Sql {
-  return sql`${buildRowsQuery(rank, condition, range)}
-    ORDER BY rank, restaurant_id LIMIT ${range.limit}`;
+  return sql`SELECT summaries.*, ${rank} AS rank FROM restaurant_summaries summaries
+    WHERE ${condition} AND ${buildCursorCondition(rank, range)} ORDER BY rank, restaurant_id LIMIT ${range.limit}`;
 }
 
-/** Ranks by the distance from the position, or from the city's center. */
+/** Ranks by the distance from the position, or from the city's center. `indexCondition` selects a partial GiST index. */
 export function buildNearestQuery(
   scope: Scope,
+  indexCondition: Sql,
   condition: Sql,
   range: Range,
 ): Sql {
   // The box ends the scan, which would otherwise continue past the radius until the page is full.
-  const areaCondition = scope.position
-    ? sql`summaries.position <@ cube_enlarge(${buildCenter(scope)}, ${getRadiusMeters(scope)}, 3)
-        AND ${hideSelectivity(buildAreaCondition(scope))}`
-    : buildAreaCondition(scope);
+  const boundCondition = scope.position
+    ? sql`summaries.position <@ cube_enlarge(${buildCenter(scope)}, ${getRadiusMeters(scope)}, 3)`
+    : CITY_CONDITION;
+  const nearestFirst = sql`SELECT summaries.*, ${buildDistance(scope)} AS rank FROM restaurant_summaries summaries
+    WHERE summaries.is_listed AND ${indexCondition} AND ${boundCondition} ORDER BY rank`;
   // A GiST index cannot order by id as well, so every row at the last distance is kept for the caller to sort.
-  return sql`${buildRowsQuery(buildDistance(scope), sql`summaries.is_listed AND ${areaCondition} AND ${condition}`, range)}
+  return sql`SELECT * FROM ${readInIndexOrder(nearestFirst)} summaries
+    WHERE ${buildAreaCondition(scope)} AND ${condition} AND ${buildCursorCondition(sql`rank`, range)}
     ORDER BY rank FETCH FIRST ${buildLiteralLimit(range.limit)} ROWS WITH TIES`;
 }
 

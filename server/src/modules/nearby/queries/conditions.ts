@@ -9,6 +9,7 @@ import { buildPoint } from '../../geo/queries.js';
 import { getRadiusMeters, type Scope } from '../scope.js';
 
 export const CITY_CONDITION = sql`summaries.city_id = cities.id COLLATE "C"`;
+export const PRICED_CONDITION = sql`summaries.cheapest_price IS NOT NULL`;
 
 /** The position, or the city's center. */
 export function buildCenter({ position }: Scope): Sql {

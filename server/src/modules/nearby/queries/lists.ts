@@ -39,6 +39,7 @@ import {
   buildPriceCondition,
   buildRestaurantCondition,
   CITY_CONDITION,
+  PRICED_CONDITION,
 } from './conditions.js';
 
 export type RankedRow = RestaurantSummaryRow & { rank: string };
@@ -100,8 +101,8 @@ export function buildPricedCandidatesQuery(
       ? buildLowestPriceQuery(scope, condition, range)
       : buildNearestQuery(
           scope,
-          // Every kind implies the first condition, which selects the index.
-          sql`${MEAL_KINDS.any.price} IS NOT NULL AND ${hideSelectivity(sql`(${condition} AND ${restaurantCondition})`)}`,
+          PRICED_CONDITION,
+          sql`${condition} AND ${restaurantCondition}`,
           range,
         );
   const storedCondition = sql`${buildPriceCondition(kind.price, scope)} AND ${extraCondition}`;
@@ -139,8 +140,12 @@ export function buildTopVotedQuery(scope: Scope, range: Range): Sql {
 }
 
 export function buildUnpricedQuery(scope: Scope, range: Range): Sql {
-  const condition = sql`summaries.cheapest_price IS NULL AND ${buildRestaurantCondition(scope)}`;
-  const candidates = buildNearestQuery(scope, condition, range);
+  const candidates = buildNearestQuery(
+    scope,
+    sql`summaries.cheapest_price IS NULL`,
+    buildRestaurantCondition(scope),
+    range,
+  );
   return buildCardsQuery(scope, candidates, range);
 }
 
@@ -156,7 +161,11 @@ function buildConfirmableMealId(viewer: Viewer | null): Sql {
 
 export function buildUnverifiedQuery(scope: Scope, range: Range): Sql {
   const mealId = buildConfirmableMealId(scope.viewer);
-  const condition = sql`summaries.has_unverified_meals AND ${mealId} IS NOT NULL`;
-  const candidates = buildNearestQuery(scope, condition, range);
+  const candidates = buildNearestQuery(
+    scope,
+    sql`summaries.has_unverified_meals`,
+    sql`${mealId} IS NOT NULL`,
+    range,
+  );
   return buildCardsQuery(scope, candidates, range, mealId);
 }

@@ -1,15 +1,13 @@
 // Values for `selectInCity`. Each reads a bounded sample.
 import sql, { type Sql } from 'sql-template-tag';
-import {
-  buildLiteralLimit,
-  hideSelectivity,
-} from '../../../database/planner-workarounds.js';
+import { buildLiteralLimit } from '../../../database/planner-workarounds.js';
 import { getMealKind, type Scope } from '../scope.js';
 import { buildNearestQuery } from './candidates.js';
 import {
   buildCategoryCondition,
   buildUnknownHoursCondition,
   CITY_CONDITION,
+  PRICED_CONDITION,
 } from './conditions.js';
 import { buildPricedCandidatesQuery } from './lists.js';
 
@@ -37,11 +35,10 @@ export const CITY_CATEGORIES = sql`array_to_json(ARRAY(
 /** Five evenly spaced prices from each of the nearest menus, so that a long menu weighs no more than a short one. */
 export function buildPriceSample(scope: Scope): Sql {
   const { price, prices } = getMealKind(scope);
-  const condition = sql`summaries.cheapest_price IS NOT NULL
-    AND ${hideSelectivity(sql`${price} IS NOT NULL`)} AND ${buildCategoryCondition(scope)}`;
+  const condition = sql`${price} IS NOT NULL AND ${buildCategoryCondition(scope)}`;
   return sql`array_to_json(ARRAY(
     SELECT ${prices}[1 + cardinality(${prices}) * percentile / 100]
-    FROM (${buildNearestQuery(scope, condition, { limit: SPREAD_RESTAURANT_COUNT })}) summaries,
+    FROM (${buildNearestQuery(scope, PRICED_CONDITION, condition, { limit: SPREAD_RESTAURANT_COUNT })}) summaries,
       unnest('{10,30,50,70,90}'::int[]) percentile))`;
 }
 
