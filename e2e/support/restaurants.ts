@@ -61,6 +61,40 @@ export async function createPendingRestaurant(
   return id;
 }
 
+const MENU_SECTIONS = ['Wraps', 'Plates', 'Noodles', 'Rice bowls', 'Burgers'];
+const MENU_FILLINGS = [
+  'Falafel',
+  'Chicken',
+  'Lamb',
+  'Tofu',
+  'Beef',
+  'Prawn',
+  'Halloumi',
+  'Pork',
+];
+
+/** Saves 40 meals, such as "Lamb noodles", and returns their ids by name. */
+export async function saveLongMenu(
+  api: ApiDriver,
+  user: TestUser,
+  restaurantId: string,
+): Promise<Map<string, string>> {
+  const lines = MENU_SECTIONS.flatMap((section, sectionIndex) =>
+    MENU_FILLINGS.map((filling, index) => ({
+      dishName: `${filling} ${section.toLowerCase()}`,
+      section,
+      price: (7 + sectionIndex + index / 2).toFixed(2),
+    })),
+  );
+  const { items } = await api.fetchJson<{
+    items: { meal: { id: string; dishName: string } }[];
+  }>('POST', '/price-reports/batch', {
+    user,
+    data: { clientId: randomUUID(), restaurantId, lines },
+  });
+  return new Map(items.map(({ meal }) => [meal.dishName, meal.id]));
+}
+
 /** Returns the id of the pending photo. */
 export async function uploadPhoto(
   api: ApiDriver,

@@ -1,17 +1,8 @@
+import { formatCuisine } from '../domain';
 import { i18n } from '../i18n';
 import type { Category } from '../theme';
 
 const MAX_CUISINE_COUNT = 3;
-
-/** `south_indian` reads "South Indian". Cuisines are an open set, so they have no translations. */
-function formatCuisine(cuisine: string): string {
-  return cuisine
-    .split('_')
-    .map(word =>
-      word === 'and' ? word : word.charAt(0).toUpperCase() + word.slice(1),
-    )
-    .join(' ');
-}
 
 /** A card's label: the category, or the cuisine where no category fits it. */
 export function formatCategory({

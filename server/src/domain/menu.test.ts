@@ -1,5 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { groupMenuSections, summarizeMenu } from './menu.ts';
+import {
+  groupMenuSections,
+  removeSectionQualifier,
+  summarizeMenu,
+} from './menu.ts';
 
 describe('groupMenuSections', () => {
   const createMeal = (section: string | null) => ({
@@ -42,6 +46,14 @@ describe('groupMenuSections', () => {
 
     expect(sections.map(section => section.mealCount)).toEqual([1, 0]);
   });
+});
+
+test.each([
+  ['Chicken parmesan (Sandwiches)', 'SANDWICHES', 'Chicken parmesan'],
+  ['Chicken parmesan (Large)', 'Sandwiches', 'Chicken parmesan (Large)'],
+  ['Chicken parmesan (Sandwiches)', null, 'Chicken parmesan (Sandwiches)'],
+])('%s in the section %s reads %s', (dishName, section, expectedName) => {
+  expect(removeSectionQualifier({ dishName, section })).toBe(expectedName);
 });
 
 describe('summarizeMenu', () => {

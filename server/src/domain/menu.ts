@@ -51,6 +51,20 @@ export function groupMenuSections<Dish extends SectionedDish>(
   );
 }
 
+/** A dish's name under its section's heading, which makes a qualifier such as "(Sandwiches)" redundant. */
+export function removeSectionQualifier({
+  dishName,
+  section,
+}: {
+  dishName: string;
+  section: string | null;
+}): string {
+  const qualifier = ` (${section})`.toLowerCase();
+  return section && dishName.toLowerCase().endsWith(qualifier)
+    ? dishName.slice(0, -qualifier.length)
+    : dishName;
+}
+
 interface PricedDish {
   currentPrice: string;
   label: string;

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenLink } from '../../components/useOpenLink';
+import { listContactLinks, type ContactLink } from '../../domain';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
@@ -12,7 +13,6 @@ import {
   radii,
   spacing,
 } from '../../theme';
-import { listContactLinks, type ContactLink } from './restaurantLinks';
 
 type ActionKind = 'directions' | ContactLink['kind'];
 

@@ -1,58 +1,77 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RestaurantDetail } from '../../api/restaurants';
-import { Tag } from '../../components/Tag';
+import { Illustration } from '../../components/Illustration';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useDistance } from '../../context/useDistance';
 import { formatCuisines, joinDetails } from '../../format';
-import { spacing } from '../../theme';
-import { DietTags } from './DietTags';
+import { spacing, type Artwork } from '../../theme';
+import { OpeningStatusButton, WeeklyHoursTable } from './OpeningHours';
+import { RestaurantTags } from './RestaurantTags';
 
-/** The name and net votes, then other names, cuisines, address, distance and diets. */
+const ILLUSTRATION_SIZE = 76;
+
+interface RestaurantHeadingProps {
+  restaurant: RestaurantDetail;
+  /** When `restaurant` was fetched. */
+  updatedAt: number;
+  /** Stands beside the name, unless the text is large. */
+  illustration?: Artwork['illustration'];
+}
+
+/** The name, then other names, cuisines, address, distance, hours, votes and diets. */
 export function RestaurantHeading({
   restaurant,
-}: {
-  restaurant: RestaurantDetail;
-}) {
+  updatedAt,
+  illustration,
+}: RestaurantHeadingProps) {
   const { t } = useTranslation('restaurants');
-  const { name, otherNames, netVotes, address, city } = restaurant;
+  const { name, otherNames, address, city, hours } = restaurant;
   const distance = useDistance(restaurant)?.text;
+  const isLargeText = useIsLargeText();
+  const [areHoursExpanded, setAreHoursExpanded] = useState(false);
   return (
-    <>
+    <View style={styles.heading}>
       <View style={styles.row}>
-        <Text role="heading" variant="title" style={styles.name}>
-          {name}
-        </Text>
-        {netVotes > 0 && (
-          <View
-            accessible
-            role="img"
-            aria-label={t('netVotes', { count: netVotes })}
-            style={styles.votes}
-          >
-            <Tag icon="arrow-up" text={String(netVotes)} />
-          </View>
+        <View style={styles.text}>
+          <Text role="heading" variant="title">
+            {name}
+          </Text>
+          {otherNames.length > 0 && (
+            <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+              {t('otherNames', { names: otherNames.join(', ') })}
+            </Text>
+          )}
+          <Text variant="secondary" color="textSecondary" selectable>
+            {joinDetails(
+              formatCuisines(restaurant),
+              address || city.name,
+              distance,
+            )}
+          </Text>
+          <OpeningStatusButton
+            restaurant={restaurant}
+            updatedAt={updatedAt}
+            isExpanded={areHoursExpanded}
+            onPress={() => setAreHoursExpanded(!areHoursExpanded)}
+          />
+        </View>
+        {illustration && !isLargeText && (
+          <Illustration name={illustration} size={ILLUSTRATION_SIZE} />
         )}
       </View>
-      {otherNames.length > 0 && (
-        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-          {t('otherNames', { names: otherNames.join(', ') })}
-        </Text>
+      {hours && areHoursExpanded && (
+        <WeeklyHoursTable hours={hours} timeZone={city.timeZone} />
       )}
-      <Text variant="secondary" color="textSecondary" selectable>
-        {joinDetails(
-          formatCuisines(restaurant),
-          address || city.name,
-          distance,
-        )}
-      </Text>
-      <DietTags restaurant={restaurant} />
-    </>
+      <RestaurantTags restaurant={restaurant} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  name: { flex: 1 },
-  votes: { marginTop: spacing.xs },
+  heading: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
 });

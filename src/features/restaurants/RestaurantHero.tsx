@@ -4,17 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RestaurantPhoto } from '../../api/photos';
 import type { RestaurantDetail } from '../../api/restaurants';
-import { Illustration } from '../../components/Illustration';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
-import {
-  categoryArtwork,
-  createThemedStyles,
-  radii,
-  spacing,
-  useTheme,
-} from '../../theme';
+import { radii, spacing, useTheme } from '../../theme';
 import { PhotoCarousel } from '../photos/PhotoCarousel';
 import { PhotoImage } from '../photos/PhotoImage';
 import { PhotoStatusTag } from '../photos/PhotoStatusTag';
@@ -34,41 +27,12 @@ export function useHeroHeight(): number {
   return useSafeAreaInsets().top + Math.min(height * 0.25, 240);
 }
 
-function CategoryHero({ category }: Pick<RestaurantDetail, 'category'>) {
-  const styles = useStyles();
-  const { tints } = useTheme();
-  const { top } = useSafeAreaInsets();
-  const height = useHeroHeight();
-  const { illustration, tint } = categoryArtwork[category];
-  const haloSize = height - top - HERO_OVERLAP - spacing.lg;
-  return (
-    <View
-      style={[
-        styles.artwork,
-        { height, paddingTop: top, backgroundColor: tints[tint] },
-      ]}
-    >
-      <View
-        style={[styles.halo, { width: haloSize * 2, height: haloSize * 2 }]}
-      />
-      <View
-        style={[
-          styles.halo,
-          { width: haloSize * 1.45, height: haloSize * 1.45 },
-        ]}
-      />
-      <Illustration name={illustration} size={haloSize * 0.86} />
-    </View>
-  );
-}
-
-/** The photo carousel, or the category's illustration while there is no photo. */
+/** The photo carousel. Renders nothing while there is no photo. */
 export function RestaurantHero({
   restaurant,
 }: {
   restaurant: RestaurantDetail;
 }) {
-  const styles = useStyles();
   const { colors, gradients } = useTheme();
   const navigation = useNavigation();
   const { getGradientStyle } = useServices();
@@ -79,7 +43,7 @@ export function RestaurantHero({
   const currentPhoto = photos.find(({ id }) => id === photoId) ?? photos[0];
 
   if (!currentPhoto) {
-    return <CategoryHero category={restaurant.category} />;
+    return null;
   }
   return (
     <View style={{ height, backgroundColor: colors.neutralFill }}>
@@ -125,19 +89,7 @@ export function RestaurantHero({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  artwork: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingBottom: HERO_OVERLAP,
-    overflow: 'hidden',
-  },
-  halo: {
-    position: 'absolute',
-    borderRadius: radii.pill,
-    backgroundColor: colors.card,
-    opacity: 0.3,
-  },
+const styles = StyleSheet.create({
   scrim: {
     position: 'absolute',
     top: 0,
@@ -156,4 +108,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   caption: { marginLeft: 'auto' },
-}));
+});

@@ -102,6 +102,7 @@ export function RestaurantScreen({
         key={restaurant.id}
         restaurant={restaurant}
         updatedAt={query.dataUpdatedAt}
+        openedMealId={route.params.mealId}
         isRefreshing={refreshing}
         onRefresh={onRefresh}
       />

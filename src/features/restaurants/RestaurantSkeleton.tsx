@@ -1,43 +1,44 @@
 import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { createThemedStyles, radii, spacing } from '../../theme';
-import { HERO_OVERLAP, useHeroHeight } from './RestaurantHero';
+import { radii, spacing } from '../../theme';
+import { useTopBarHeight } from './RestaurantTopBar';
 
 const MEAL_NAME_WIDTHS = ['55%', '40%', '62%', '48%'] as const;
 
+/** It has the compact header's shape, since most restaurants have no photo. */
 export function RestaurantSkeleton() {
-  const styles = useStyles();
   return (
-    <SkeletonGroup style={StyleSheet.absoluteFill}>
-      <Skeleton height={useHeroHeight()} radius={0} />
-      <View style={styles.page}>
-        <Skeleton width="65%" height={24} />
-        <Skeleton width="80%" />
-        <Skeleton width="45%" />
+    <SkeletonGroup
+      style={[styles.page, { paddingTop: useTopBarHeight() + spacing.sm }]}
+    >
+      <Skeleton width="65%" height={24} />
+      <Skeleton width="80%" />
+      <Skeleton width="45%" />
+      <View style={styles.actions}>
         <Skeleton height={60} radius={radii.control} />
-        {MEAL_NAME_WIDTHS.map(width => (
-          <View key={width} style={styles.meal}>
-            <View style={styles.line}>
-              <Skeleton width={width} height={16} />
-              <Skeleton width={56} height={16} />
-            </View>
-            <Skeleton width={96} height={20} radius={radii.pill} />
-          </View>
-        ))}
+        <Skeleton height={60} radius={radii.control} />
       </View>
+      {MEAL_NAME_WIDTHS.map(width => (
+        <View key={width} style={styles.meal}>
+          <View style={styles.line}>
+            <Skeleton width={width} height={16} />
+            <Skeleton width={56} height={16} />
+          </View>
+          <Skeleton width={96} height={20} radius={radii.pill} />
+        </View>
+      ))}
     </SkeletonGroup>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   page: {
+    ...StyleSheet.absoluteFill,
     gap: spacing.md,
-    marginTop: -HERO_OVERLAP,
-    paddingTop: spacing.xl,
     paddingHorizontal: spacing.screen,
-    borderRadius: radii.sheet,
-    backgroundColor: colors.card,
+    overflow: 'hidden',
   },
+  actions: { gap: spacing.md, marginTop: spacing.lg },
   meal: { gap: spacing.sm, marginTop: spacing.lg },
   line: { flexDirection: 'row', justifyContent: 'space-between' },
-}));
+});

@@ -1,4 +1,3 @@
-import { createOpeningHours } from '../../test/factories/restaurants';
 import { formatClockTime } from '../../format';
 import { formatNextChange, formatPeriods } from './hoursText';
 
@@ -14,24 +13,26 @@ test.each([
 });
 
 test.each([
-  [true, { weekday: 1, time: '22:00', daysAhead: 0 }, 'closes 10 PM'],
-  [true, { weekday: 2, time: '02:00', daysAhead: 1 }, 'closes 2 AM'],
-  [true, { weekday: 2, time: '22:00', daysAhead: 1 }, 'closes Tuesday 10 PM'],
-  [true, null, '24 hours'],
+  ['open', { weekday: 1, time: '22:00', daysAhead: 0 }, 'closes 10 PM'],
+  ['open', { weekday: 2, time: '02:00', daysAhead: 1 }, 'closes 2 AM'],
+  ['open', { weekday: 2, time: '22:00', daysAhead: 1 }, 'closes Tuesday 10 PM'],
+  ['open', null, '24 hours'],
   [
-    true,
-    { weekday: 1, time: '21:00', daysAhead: 0, isEstimated: true as const },
+    'open',
+    { weekday: 1, time: '21:00', daysAhead: 0, isEstimated: true },
     'closing time not known',
   ],
-  [false, { weekday: 1, time: '16:30', daysAhead: 0 }, 'opens 4:30 PM'],
-  [false, { weekday: 2, time: '08:00', daysAhead: 1 }, 'opens 8 AM tomorrow'],
-  [false, { weekday: 7, time: '08:00', daysAhead: 6 }, 'opens Sunday 8 AM'],
-])(
-  'isOpen %s with nextChange %j renders as "%s"',
-  (isOpen, nextChange, expectedText) => {
-    expect(formatNextChange(createOpeningHours({ isOpen, nextChange }))).toBe(
-      expectedText,
-    );
+  ['closed', { weekday: 1, time: '16:30', daysAhead: 0 }, 'opens 4:30 PM'],
+  [
+    'closed',
+    { weekday: 2, time: '08:00', daysAhead: 1 },
+    'opens 8 AM tomorrow',
+  ],
+  ['closed', { weekday: 7, time: '08:00', daysAhead: 6 }, 'opens Sunday 8 AM'],
+] as const)(
+  'the state %s with nextChange %j renders as "%s"',
+  (state, nextChange, expectedText) => {
+    expect(formatNextChange({ state, nextChange })).toBe(expectedText);
   },
 );
 

@@ -1,4 +1,5 @@
 import type { RestaurantDetail } from '../../api/restaurants';
+import type { OpeningStatus } from '../../domain';
 import { formatClockTime } from '../../format';
 import { i18n } from '../../i18n';
 
@@ -29,9 +30,10 @@ export function formatPeriods({
 
 /** What follows "Open" or "Closed": "closes 10 PM", "opens 8 AM tomorrow". */
 export function formatNextChange({
-  isOpen,
+  state,
   nextChange,
-}: OpeningHours): string | null {
+}: OpeningStatus): string | null {
+  const isOpen = state === 'open';
   if (!nextChange) {
     return isOpen ? t('hours.alwaysOpen') : null;
   }

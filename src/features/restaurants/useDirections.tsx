@@ -7,8 +7,8 @@ import { SheetRow } from '../../components/SheetRow';
 import { Text } from '../../components/Text';
 import { useOpenLink } from '../../components/useOpenLink';
 import { MAPS_APPS, type MapsApp } from '../../context/mapsAppStorage';
+import { getDirectionsUrl } from '../../domain';
 import { useMapsApp } from '../../offline/useMapsApp';
-import { getDirectionsUrl } from './restaurantLinks';
 
 /** `openDirections` asks for a maps app the first time. Render `mapsAppSheet` once. */
 export function useDirections(restaurant: RestaurantDetail) {

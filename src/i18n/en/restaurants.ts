@@ -56,8 +56,27 @@ export const restaurants = {
     apple: 'Apple Maps',
     google: 'Google Maps',
   },
+  share: {
+    title: 'Share',
+    message: 'What a meal costs at {{name}}',
+    failed: 'We couldn’t open sharing. Try again.',
+  },
+  figures: {
+    cheapest: 'Cheapest meal',
+    typical: 'Typical meal',
+    verified: 'Verified',
+    verifiedCount: '{{verifiedCount}} of {{dishCount}}',
+  },
+  menu: {
+    search: 'Search the menu',
+    sections: 'Menu sections',
+    noMatchTitle: 'No “{{query}}” on this menu',
+    noMatchMessage: 'Try another word. If they do serve it, add what you paid.',
+  },
   prices: {
-    title: 'Prices',
+    meals: 'Meals',
+    moreMeals: 'More meals',
+    extras: 'Smaller dishes and extras',
     sidesAndDrinks: 'Drinks, sides and desserts',
     add: 'Add a meal',
     confirm: 'Confirm',

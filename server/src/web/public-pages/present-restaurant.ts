@@ -3,6 +3,7 @@ import { formatCuisine } from '../../domain/format-cuisine.js';
 import { formatShortPrice } from '../../domain/format-price.js';
 import {
   groupMenuSections,
+  removeSectionQualifier,
   summarizeMenu,
   type MenuSection,
 } from '../../domain/menu.js';
@@ -26,7 +27,7 @@ const EXCLUSION_NOTES: Partial<Record<ExclusionReason, string>> = {
 
 function presentDish(meal: MealResponse, city: CityResponse) {
   return {
-    name: meal.dishName,
+    name: removeSectionQualifier(meal),
     isVegetarian: meal.isVegetarian,
     price: presentPrice(meal, city),
     day: formatDay(meal.observedOn),
@@ -34,15 +35,19 @@ function presentDish(meal: MealResponse, city: CityResponse) {
   };
 }
 
+function getDefaultTitle(mealCount: number, sectionIndex: number): string {
+  if (mealCount === 0) {
+    return 'Drinks, sides and desserts';
+  }
+  return sectionIndex === 0 ? 'Meals' : 'More meals';
+}
+
 function presentSections(
   sections: MenuSection<MealResponse>[],
   city: CityResponse,
 ) {
-  const hasHeadings = sections.some(section => section.heading);
-  const mealsTitle = hasHeadings ? 'More meals' : 'Prices';
-  return sections.map(({ heading, mealCount, dishes }) => ({
-    title:
-      heading ?? (mealCount > 0 ? mealsTitle : 'Drinks, sides and desserts'),
+  return sections.map(({ heading, mealCount, dishes }, index) => ({
+    title: heading ?? getDefaultTitle(mealCount, index),
     dishes: dishes.map(dish => presentDish(dish, city)),
   }));
 }

@@ -4,24 +4,31 @@ import type { RestaurantDetail } from '../../api/restaurants';
 import { Tag } from '../../components/Tag';
 import { spacing } from '../../theme';
 
-/** The diets that a restaurant caters for. Renders nothing if none is known. */
-export function DietTags({
-  restaurant: { diets, isWhollyVegetarian },
+/** A restaurant's up-votes and the diets that it caters for. Renders nothing if it has neither. */
+export function RestaurantTags({
+  restaurant: { netVotes, diets, isWhollyVegetarian },
 }: {
-  restaurant: Pick<RestaurantDetail, 'diets' | 'isWhollyVegetarian'>;
+  restaurant: RestaurantDetail;
 }) {
   const { t } = useTranslation('restaurants');
-  if (diets.length === 0 && !isWhollyVegetarian) {
+  if (netVotes <= 0 && diets.length === 0 && !isWhollyVegetarian) {
     return null;
   }
   return (
     <View style={styles.tags}>
+      {netVotes > 0 && (
+        <Tag
+          icon="arrow-up"
+          text={t('netVotes', { count: netVotes })}
+          backgroundColor="background"
+        />
+      )}
       {isWhollyVegetarian && (
         <Tag
           icon="leaf"
           text={t('whollyVegetarian')}
           color="success"
-          backgroundColor="successTint"
+          backgroundColor="background"
         />
       )}
       {diets

@@ -1,11 +1,19 @@
-import { createRestaurantDetail } from '../../test/factories/restaurants';
-import { getDirectionsUrl, listContactLinks } from './restaurantLinks';
+import { expect, test } from 'vitest';
+import { getDirectionsUrl, listContactLinks } from './restaurant-links.ts';
+
+const NO_CONTACTS = {
+  phone: null,
+  whatsapp: null,
+  website: null,
+  menuUrl: null,
+};
 
 test('phone numbers become dialable links', () => {
-  const restaurant = createRestaurantDetail({
+  const restaurant = {
+    ...NO_CONTACTS,
     phone: '+1 (512) 555-0142',
     whatsapp: '+91 98200 12345',
-  });
+  };
 
   expect(listContactLinks(restaurant)).toEqual([
     { kind: 'call', url: 'tel:+15125550142' },
@@ -21,16 +29,17 @@ test.each([
   'https://',
 ])('%s is not offered as a website or a menu', url => {
   expect(
-    listContactLinks(createRestaurantDetail({ website: url, menuUrl: url })),
+    listContactLinks({ ...NO_CONTACTS, website: url, menuUrl: url }),
   ).toEqual([]);
 });
 
 test('directions to a restaurant with no position search for its address', () => {
-  const restaurant = createRestaurantDetail({
+  const restaurant = {
+    city: { name: 'Austin' },
     lat: null,
     lng: null,
     address: '5th & Main #2',
-  });
+  };
 
   expect(getDirectionsUrl(restaurant, 'apple')).toBe(
     'https://maps.apple.com/?daddr=5th%20%26%20Main%20%232%2C%20Austin',
