@@ -38,7 +38,7 @@ test('a published menu is From the restaurant with its link, and Spotted after a
 }) => {
   const { id, position } = await openWebsiteDraft(
     { page, api, database },
-    'Duluth',
+    'Bakersfield',
   );
   await getButton(page, 'Publish 8 prices').click();
   await expect(page.getByRole('status')).toHaveText(
@@ -79,7 +79,7 @@ test('Control+Enter publishes the ticked sections', async ({
   api,
   database,
 }) => {
-  await openWebsiteDraft({ page, api, database }, 'Topeka');
+  await openWebsiteDraft({ page, api, database }, 'Sioux Falls');
   await page.getByLabel('Publish all of Sides and drinks').uncheck();
 
   await page.keyboard.press('Control+Enter');

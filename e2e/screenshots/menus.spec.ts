@@ -18,7 +18,7 @@ test('every page of Menus to review, wide and narrow', async ({
     page.getByRole('main').getByRole('link', { name }).first().click();
   const pressButton = (name: string | RegExp) =>
     page.getByRole('button', { name }).first().click();
-  const { id } = await createListedRestaurant({ api, database }, 'Lubbock');
+  const { id } = await createListedRestaurant({ api, database }, 'Fargo');
   await signInToConsole({ page, api, database });
 
   await openSection(page, 'Menus to review');
@@ -43,9 +43,7 @@ test('every page of Menus to review, wide and narrow', async ({
   await openSection(page, 'Menus to review');
   await followLink('Upload or paste');
   await takeScreenshot('upload');
-  await page
-    .getByLabel('City')
-    .selectOption({ label: 'Lubbock, United States' });
+  await page.getByLabel('City').selectOption({ label: 'Fargo, United States' });
   await page.getByLabel('Source').selectOption('owner');
   await page.getByLabel('Or paste the menu').fill('Tacos €3.50');
   await pressButton('Read the menu');

@@ -250,3 +250,15 @@ test('any mix of tags, words and numbers gives only valid lines', () => {
     { seed: 1, numRuns: 300 },
   );
 });
+
+test('an image inside a link is not listed as a file to read', () => {
+  const html =
+    '<a href="subs.html"><img src="thumbnail.jpg"></a><img src="subs.jpg">';
+
+  const { links } = readHtml(
+    { format: 'html', content: Buffer.from(html) },
+    US,
+  );
+
+  expect(links.map(link => link.href)).toEqual(['subs.html', 'subs.jpg']);
+});

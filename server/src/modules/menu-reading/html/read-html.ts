@@ -49,7 +49,8 @@ function listLinks($: CheerioAPI): PageLink[] {
   return [
     ...list('a[href], area[href]', 'link'),
     ...list('iframe, frame, embed, object', 'frame'),
-    ...list('img', 'image'),
+    // An image in a link is a thumbnail of the link's target.
+    ...list('img:not(a[href]:not([href^="#"]) img)', 'image'),
     ...(refreshTarget
       ? [{ kind: 'frame' as const, href: refreshTarget, text: '' }]
       : []),
