@@ -114,6 +114,13 @@ tbody tr > * {
   font-weight: 800;
 }
 
+.cities progress {
+  display: block;
+  width: 100%;
+  max-width: 240px;
+  margin-top: 4px;
+}
+
 .queue-item {
   display: flex;
   flex-wrap: wrap;

@@ -64,6 +64,22 @@ function ignoreSecondClick(event) {
   }
 }
 
+/** The server rejects a whole upload that exceeds a limit, so the limits are checked before it is sent. */
+function checkFileLimits({ target: input }) {
+  if (input.type !== 'file') return;
+  const { maxCount, maxBytes } = input.dataset;
+  const largeFile = [...input.files].find(file => file.size > maxBytes);
+  const countMessage =
+    input.files.length > maxCount ? `Choose up to ${maxCount} files.` : '';
+  input.setCustomValidity(
+    largeFile
+      ? `${largeFile.name} is over ${maxBytes / 2 ** 20} MB.`
+      : countMessage,
+  );
+  input.reportValidity();
+}
+
+document.addEventListener('change', checkFileLimits);
 document.addEventListener('submit', storeForm);
 document.addEventListener('click', ignoreSecondClick);
 resumeStoredForm();

@@ -1,5 +1,5 @@
 const form = document.getElementById('upload');
-const { cityId, restaurantName, files } = form.elements;
+const { cityId, restaurantName } = form.elements;
 const submitButton = form.querySelector('button');
 const submitText = submitButton.textContent;
 
@@ -14,19 +14,6 @@ restaurantName?.addEventListener('input', async () => {
   restaurantName.list.replaceChildren(
     ...items.map(item => new Option(item.name)),
   );
-});
-
-files.addEventListener('change', () => {
-  const { maxCount, maxBytes } = files.dataset;
-  const largeFile = [...files.files].find(file => file.size > maxBytes);
-  const countMessage =
-    files.files.length > maxCount ? `Choose up to ${maxCount} files.` : '';
-  files.setCustomValidity(
-    largeFile
-      ? `${largeFile.name} is over ${maxBytes / 2 ** 20} MB.`
-      : countMessage,
-  );
-  files.reportValidity();
 });
 
 // A photo takes several seconds to read.

@@ -208,17 +208,17 @@ progress::-moz-progress-bar {
 #upload .field-grid:not(:has(*)) {
   display: none;
 }
-#upload textarea {
+.field textarea {
   display: block;
   width: 100%;
   resize: vertical;
 }
-#upload [type='file'] {
+.field [type='file'] {
   height: auto;
   padding: 16px;
   border-style: dashed;
 }
-#upload ::file-selector-button {
+.field ::file-selector-button {
   margin-right: 12px;
   padding: 8px 14px;
   border: 0;

@@ -13,6 +13,7 @@ export const ERROR_CODES = [
   'dish_limit_reached',
   'duplicate_dish',
   'duplicate_list_item',
+  'duplicate_restaurant',
   'email_code_not_required',
   'foodlist_empty',
   'foodlist_full',

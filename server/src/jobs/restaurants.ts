@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { refreshCityStatistics } from '../modules/city-statistics/statistics.js';
 import {
   deleteOrphanedImages,
   IMAGE_CLEANUP_JOB,
@@ -22,5 +23,11 @@ export const restaurantJobs: Job[] = [
     schedule: '40 3 * * *',
     isBatch: true,
     run: (_payload, _dependencies, signal) => renewDateDependentHours(signal),
+  },
+  {
+    name: 'refresh_city_statistics',
+    schedule: '*/10 * * * *',
+    isBatch: true,
+    run: refreshCityStatistics,
   },
 ];

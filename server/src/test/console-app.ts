@@ -17,6 +17,7 @@ export function useConsoleApp() {
     const cookie = `${SESSION_COOKIE_NAME}=${cookieValue}`;
     const csrfToken = createCsrfToken(cookieValue);
     const browser = {
+      cookie,
       cookieValue,
       get: (path: string) =>
         app.request().get(`/admin${path}`).set('Cookie', cookie),

@@ -1,5 +1,5 @@
 import type { Transaction } from 'sequelize';
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { selectRows } from '../../database/query.js';
 import type { ReadingStatus } from '../../models/website-reading.js';
 
@@ -31,7 +31,7 @@ export function countWebsitesByCity(cityId: string | null = null) {
       SELECT city_id, website_readings.status, count(*) FROM restaurants
       LEFT JOIN website_readings ON restaurant_id = restaurants.id
       WHERE restaurants.status = 'active' AND COALESCE(menu_url, website) IS NOT NULL
-        AND (${cityId}::text IS NULL OR city_id = ${cityId})
+        ${cityId === null ? empty : sql`AND city_id = ${cityId}`}
       GROUP BY city_id, website_readings.status
     ) counts JOIN cities ON cities.id = city_id
     GROUP BY cities.id ORDER BY "websiteCount" DESC, cities.name`);

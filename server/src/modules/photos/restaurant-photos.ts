@@ -4,7 +4,10 @@ import type { MediaStorage } from '../../integrations/media/index.js';
 import { Meal } from '../../models/meal.js';
 import { Photo, type PhotoCategory } from '../../models/photo.js';
 import { runOnce } from '../client-mutations/run-once.js';
-import { changeRestaurantAsUser } from '../restaurant-changes/change-restaurants.js';
+import {
+  changeRestaurantAsTeam,
+  changeRestaurantAsUser,
+} from '../restaurant-changes/change-restaurants.js';
 import { storePhotoFiles } from './photo-files.js';
 import type { RestaurantPhotoRow } from './queries.js';
 import { presentPhoto, type RestaurantPhoto } from './schemas.js';
@@ -101,4 +104,22 @@ export async function addRestaurantPhoto(
     ...stored,
     author: { id: userId, username: author.username },
   });
+}
+
+/** Creates the row of a team member's photo, which needs no review and has no limit. Call it inside `storePhotoFiles`. */
+export function addTeamPhoto(
+  photo: {
+    id: string;
+    restaurantId: string;
+    userId: string;
+    category: PhotoCategory;
+  },
+  transaction: Transaction,
+): Promise<Photo> {
+  return changeRestaurantAsTeam(photo.restaurantId, transaction, () =>
+    Photo.create(
+      { ...photo, status: 'approved', reviewedAt: new Date() },
+      { transaction },
+    ),
+  );
 }

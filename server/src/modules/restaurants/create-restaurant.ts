@@ -61,16 +61,23 @@ function assertNotRejectedChain({
   }
 }
 
+/** Serializes concurrent submissions of one name, so that the later one finds the earlier. */
+export function lockRestaurantName(
+  name: string,
+  transaction: Transaction,
+): Promise<void> {
+  return acquireAdvisoryLock(
+    `restaurant:${normalizeSearchText(name)}`,
+    transaction,
+  );
+}
+
 async function findOrInsertRestaurant(
   submission: Submission,
   viewer: Viewer,
   transaction: Transaction,
 ): Promise<SubmissionResult> {
-  // Concurrent submissions of one name are serialized, so the later one finds the earlier.
-  await acquireAdvisoryLock(
-    `restaurant:${normalizeSearchText(submission.name)}`,
-    transaction,
-  );
+  await lockRestaurantName(submission.name, transaction);
   const duplicate = await findDuplicate(submission, viewer, transaction);
   if (duplicate) {
     return { restaurantId: duplicate.restaurantId, isDuplicate: true };

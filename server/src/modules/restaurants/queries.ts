@@ -43,14 +43,14 @@ export interface LocatedDraft {
 /** A restaurant that `viewer` can see, with the same name, within 100 m or at the same address. */
 export async function findDuplicate(
   { name, address, city, position }: LocatedDraft,
-  viewer: Viewer,
+  viewer: Viewer | null,
   transaction?: Transaction,
 ): Promise<ListItemRow | undefined> {
   const point = buildPoint(position);
   const [duplicate] = await selectRows<ListItemRow>(
     sql`SELECT ${buildListItemColumns(viewer, position)} FROM ${RESTAURANT_TABLES}
       WHERE restaurants.search_text = ${normalizeSearchText(name)} AND summaries.currency = ${city.currency}
-        AND restaurants.status <> 'removed' AND ${buildRestaurantVisibilityCondition(viewer.id)}
+        AND restaurants.status <> 'removed' AND ${buildRestaurantVisibilityCondition(viewer?.id ?? null)}
         AND (summaries.position <-> ${point} <= ${SAME_SITE_METERS}
           OR (restaurants.city_id = ${city.id} AND address_search_text = ${normalizeSearchText(address) || null}))
       ORDER BY summaries.is_listed DESC, "distanceMeters" LIMIT 1`,

@@ -40,7 +40,7 @@ async function locateDraft(draft: RestaurantDraft): Promise<LocatedDraft> {
 /** Resolves the draft's position and city, and matches its name against the known chains. */
 export async function inspectDraft(
   draft: RestaurantDraft,
-  viewer: Viewer,
+  viewer: Pick<Viewer, 'id'>,
 ): Promise<InspectedDraft> {
   const locatedDraft = await locateDraft(draft);
   const { name, city } = locatedDraft;

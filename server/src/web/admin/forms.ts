@@ -19,6 +19,8 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   code_expired: 'That code has expired. Ask for a new one.',
   dish_limit_reached: `A restaurant holds up to ${MAX_DISHES_PER_RESTAURANT} dishes. Mark some as no longer served first.`,
   duplicate_list_item: 'That restaurant is already on the list.',
+  duplicate_restaurant:
+    'A restaurant with this name is already at this address or within 100 m.',
   foodlist_empty: 'Add a restaurant before you publish the list.',
   foodlist_full: `A list holds up to ${MAX_LIST_ITEM_COUNT} restaurants.`,
   foodlist_has_thread_prices:

@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { ListItem } from '../../models/list-item.js';
+import { User } from '../../models/user.js';
 import { TEAM_EMAIL, useConsoleApp } from '../../test/console-app.js';
 import {
   createCity,
+  createPrice,
   createRestaurant,
   createUser,
 } from '../../test/factories.js';
@@ -23,6 +25,15 @@ describe('the user list', () => {
     const text = await getPageText('/members?query=ANA_');
 
     expect(new Set(text.match(/ana.eats/g))).toEqual(new Set(['ana_eats']));
+  });
+
+  test('includes the exact username among too many matches', async () => {
+    await User.bulkCreate(
+      Array.from({ length: 300 }, (_, index) => ({ username: `ana_${index}` })),
+    );
+    const { id } = await createUser({ username: 'Ana' });
+
+    expect(await getPageText('/members?query=ana')).toContain(id);
   });
 
   test('filters by group', async () => {
@@ -49,6 +60,40 @@ test('the restaurant search matches words across the name and the address', asyn
   const text = await getPageText('/restaurants?query=casa+pecan');
 
   expect(text.match(/Casa \w+/g)).toEqual(['Casa Luz']);
+});
+
+describe('the restaurant list', () => {
+  test('counts each restaurant’s prices', async () => {
+    const restaurant = await createRestaurant(await createCity());
+    await createPrice(restaurant);
+    await createPrice(restaurant, { dishName: 'Burrito' });
+
+    expect(await getPageText('/restaurants')).toContain('2 prices');
+  });
+
+  test('filters by having a website and no prices', async () => {
+    const city = await createCity();
+    const website = 'https://restaurant.example';
+    await createRestaurant(city, { name: 'Casa Luz', website });
+    await createRestaurant(city, { name: 'Casa Sol' });
+    await createPrice(
+      await createRestaurant(city, { name: 'Casa Mar', website }),
+    );
+
+    expect(
+      (await getPageText('/restaurants?needsMenu=true')).match(/Casa \w+/g),
+    ).toEqual(['Casa Luz']);
+  });
+
+  test('filters by city', async () => {
+    const city = await createCity();
+    await createRestaurant(city, { name: 'Casa Luz' });
+    await createRestaurant(await createCity(), { name: 'Casa Sol' });
+
+    expect(
+      (await getPageText(`/restaurants?cityId=${city.id}`)).match(/Casa \w+/g),
+    ).toEqual(['Casa Luz']);
+  });
 });
 
 test('the Foodlist search does not count a removed restaurant', async () => {

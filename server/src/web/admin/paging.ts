@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { parseInput } from '../../http/validation.js';
 
 export const CONSOLE_PAGE_SIZE = 24;
+export const COUNT_LIMIT = 100;
 
 const listQuerySchema = z.object({
   page: z.coerce.number().int().min(1).max(100_000).catch(1),
@@ -33,6 +34,20 @@ export function findPage<Row extends Model>(
   number: number,
 ): Promise<NumberedPage<Row>> {
   return loadPage(range => model.findAll({ ...options, ...range }), number);
+}
+
+/** The number of `model`'s rows, up to `COUNT_LIMIT`. `options.order` should be an index's, or the planner may scan the table. */
+export async function countUpToLimit<Row extends Model>(
+  model: ModelStatic<Row>,
+  options: FindOptions<Attributes<Row>>,
+): Promise<number> {
+  const rows = await model.findAll({
+    ...options,
+    attributes: ['id'],
+    limit: COUNT_LIMIT,
+    raw: true,
+  });
+  return rows.length;
 }
 
 /** Loads one row more than a page, which shows whether another page follows. */

@@ -1,8 +1,17 @@
 import { MenuDraft } from '../../models/menu-draft.js';
 import { Photo } from '../../models/photo.js';
-import { Report } from '../../models/report.js';
 import { Restaurant } from '../../models/restaurant.js';
+import { countUpToLimit } from './paging.js';
 import { countPricesToCheck } from './prices/read-meals.js';
+import { countReportedTargets } from './reports/queries.js';
+
+function countPendingPhotos(scope: 'ofRestaurants' | 'ofProfiles') {
+  return countUpToLimit(Photo.scope(scope), {
+    where: { status: 'pending' },
+    include: { association: 'user', attributes: [], where: { bannedAt: null } },
+    order: ['createdAt'],
+  });
+}
 
 /** The review queues, as the sidebar and the overview show them. */
 export async function listQueues() {
@@ -11,18 +20,16 @@ export async function listQueues() {
     photoCount,
     profilePhotoCount,
     restaurantCount,
-    reportCounts,
+    reportCount,
     priceCount,
   ] = await Promise.all([
-    MenuDraft.scope('queued').count(),
-    Photo.scope(['ofRestaurants', 'notWithdrawn']).count({
-      where: { status: 'pending' },
+    countUpToLimit(MenuDraft.scope('queued'), { order: ['createdAt'] }),
+    countPendingPhotos('ofRestaurants'),
+    countPendingPhotos('ofProfiles'),
+    countUpToLimit(Restaurant.scope('awaitingReview'), {
+      order: ['createdAt'],
     }),
-    Photo.scope(['ofProfiles', 'notWithdrawn']).count({
-      where: { status: 'pending' },
-    }),
-    Restaurant.scope('awaitingReview').count(),
-    Report.scope('open').count({ group: ['targetType', 'targetId'] }),
+    countReportedTargets(),
     countPricesToCheck(),
   ]);
   return [
@@ -49,7 +56,7 @@ export async function listQueues() {
       path: '/reports',
       text: 'Reports',
       icon: 'flag',
-      count: reportCounts.length,
+      count: reportCount,
     },
     {
       path: '/prices',

@@ -1,4 +1,14 @@
-import { Op } from 'sequelize';
+import {
+  Op,
+  type Attributes,
+  type FindOptions,
+  type Model,
+  type ModelStatic,
+  type WhereOptions,
+} from 'sequelize';
+import { loadPage } from './paging.js';
+
+const MAX_MATCH_COUNT = 240;
 
 /**
  * A column's condition for containing `text`, ignoring case, in a form that a trigram index serves. One or two Latin
@@ -14,4 +24,45 @@ export function buildContainsCondition(text: string) {
         ],
       }
     : { [Op.iLike]: `%${pattern}%` };
+}
+
+/**
+ * `findPage` for a text search in name order. Sorting every match would take longer as the table grows, so it sorts the
+ * first `MAX_MATCH_COUNT` that the planner finds, and always includes those that also pass `exactCondition`.
+ */
+export async function findSearchPage<Row extends Model & { id: string }>(
+  model: ModelStatic<Row>,
+  options: FindOptions<Attributes<Row>> & { where: WhereOptions },
+  exactCondition: WhereOptions,
+  pageNumber: number,
+) {
+  const findMatches = (where: WhereOptions) =>
+    model.findAll({
+      attributes: ['id'],
+      where,
+      limit: MAX_MATCH_COUNT,
+      raw: true,
+    });
+  const matches = await findMatches(options.where);
+  const isTruncated = matches.length === MAX_MATCH_COUNT;
+  const exactMatches = isTruncated
+    ? await findMatches({ [Op.and]: [options.where, exactCondition] })
+    : [];
+  const findByIds = (rows: Row[], moreOptions: FindOptions<Attributes<Row>>) =>
+    model.findAll({
+      ...moreOptions,
+      where: { id: rows.map(({ id }) => id) } as WhereOptions,
+    });
+  // With a LIMIT, the planner would walk the whole name index to reach matches that sort late.
+  const sortedMatches = await findByIds([...matches, ...exactMatches], {
+    attributes: ['id'],
+    order: options.order,
+    raw: true,
+  });
+  const page = await loadPage(
+    ({ limit, offset }) =>
+      findByIds(sortedMatches.slice(offset, offset + limit), options),
+    pageNumber,
+  );
+  return { ...page, isTruncated };
 }

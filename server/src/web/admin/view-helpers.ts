@@ -4,6 +4,7 @@ import { formatPrice } from '../../domain/format-price.js';
 import { User } from '../../models/user.js';
 import { formatLabel } from '../price-text.js';
 import { getVersion } from './form-guards/versions.js';
+import { COUNT_LIMIT } from './paging.js';
 import {
   ACTION_TEXTS,
   describeCorrection,
@@ -16,6 +17,17 @@ import {
 /** "home_cooking" becomes "Home cooking". */
 export function formatKey(key: string): string {
   return key.replaceAll('_', ' ').replace(/^./, letter => letter.toUpperCase());
+}
+
+/** "1,250", or with `noun` "1,250 prices". */
+function formatCount(count: number, noun?: string): string {
+  const number = count.toLocaleString('en-GB');
+  return noun ? `${number} ${noun}${count === 1 ? '' : 's'}` : number;
+}
+
+/** For the result of `countUpToLimit`. */
+function formatBoundedCount(count: number): string {
+  return count >= COUNT_LIMIT ? `${COUNT_LIMIT - 1}+` : String(count);
 }
 
 /** The alphabetically first email address of a user whose `identities` are loaded. */
@@ -32,11 +44,15 @@ export function createViewHelpers(pageUrl: string) {
     SOURCE_TEXTS,
     STATUS_TEXTS,
     pageUrl,
+    isAllSelected:
+      new URLSearchParams(pageUrl.split('?')[1]).get('selected') === 'all',
     submissionId: randomUUID(),
     getVersion,
     describeCorrection,
     describeExclusion,
     getEmail,
+    formatBoundedCount,
+    formatCount,
     formatKey,
     formatLabel,
     formatPrice,

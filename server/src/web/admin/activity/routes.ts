@@ -1,5 +1,7 @@
+import { CityStatistics } from '../../../models/city-statistics.js';
 import { Identity } from '../../../models/identity.js';
 import { TeamAction } from '../../../models/team-action.js';
+import { prepareCityStatistics } from '../../../modules/city-statistics/statistics.js';
 import { findPage, readListQuery } from '../paging.js';
 import { definePage } from '../route.js';
 
@@ -23,8 +25,18 @@ function listTeamActions(pageNumber: number) {
   );
 }
 
+async function listCityStatistics(pageNumber: number) {
+  await prepareCityStatistics();
+  return findPage(
+    CityStatistics,
+    { include: 'city', order: [['restaurantCount', 'DESC'], 'cityId'] },
+    pageNumber,
+  );
+}
+
 export const activityRoutes = [
-  definePage('/', 'overview', async () => ({
+  definePage('/', 'overview', async ({ request }) => ({
+    page: await listCityStatistics(readListQuery(request).page),
     actions: (await listTeamActions(1)).rows,
   })),
   definePage('/activity', 'activity', async ({ request }) => ({

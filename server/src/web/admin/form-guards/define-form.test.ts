@@ -138,6 +138,7 @@ describe('every form', () => {
         '/foodlists/from-post',
         '/foodlists/:id/items/:restaurantId/add',
         '/menus/new',
+        '/restaurants/new',
         '/menus/websites/:cityId/read',
         // These check each row in runBatch.
         '/photos/review',

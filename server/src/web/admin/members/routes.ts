@@ -1,4 +1,4 @@
-import { col, fn, Op, type Transaction } from 'sequelize';
+import { col, fn, Op, where, type Transaction } from 'sequelize';
 import { z } from 'zod';
 import { banUser, unbanUser } from '../../../commands/ban-user.js';
 import { deleteAccount } from '../../../commands/delete-account.js';
@@ -12,9 +12,10 @@ import {
 } from '../../../modules/phone-numbers/parse-phone-number.js';
 import { defineForm } from '../form-guards/define-form.js';
 import { SUBJECTS } from '../form-guards/subjects.js';
-import { findPage, readListQuery } from '../paging.js';
+import { countUpToLimit, findPage, readListQuery } from '../paging.js';
 import { listUserReports } from '../prices/read-meals.js';
 import { definePage, readIdParameter } from '../route.js';
+import { buildContainsCondition, findSearchPage } from '../text-search.js';
 
 const groupSchema = z.enum(['all', 'banned', 'team']).catch('all');
 
@@ -39,21 +40,21 @@ async function searchUsers(
       },
     },
   });
-  const escapedText = query.replace(/^@/, '').replace(/[\\%_]/g, '\\$&');
-  return findPage(
-    GROUPS[group],
-    {
-      where: {
-        [Op.or]: [
-          { username: { [Op.iLike]: `%${escapedText}%` } },
-          { id: identities.map(identity => identity.userId) },
-        ],
-      },
-      include: ['city', { association: 'identities', separate: true }],
-      order: [fn('lower', col('username'))],
+  const username = query.replace(/^@/, '');
+  const options = {
+    where: {
+      [Op.or]: [
+        { username: buildContainsCondition(username) },
+        { id: identities.map(identity => identity.userId) },
+      ],
     },
-    pageNumber,
-  );
+    include: ['city', { association: 'identities', separate: true }],
+    order: [fn('lower', col('username'))],
+  };
+  const isExact = where(fn('lower', col('username')), username.toLowerCase());
+  return query
+    ? findSearchPage(GROUPS[group], options, isExact, pageNumber)
+    : findPage(GROUPS[group], options, pageNumber);
 }
 
 async function assertNotOnTeam(
@@ -91,7 +92,10 @@ export const memberRoutes = [
         include: 'city',
         rejectOnEmpty: createNotFoundError('user', userId),
       }),
-      reportCount: await PriceReport.count({ where: { userId } }),
+      reportCount: await countUpToLimit(PriceReport, {
+        where: { userId },
+        order: ['receiptOrder'],
+      }),
       page: await listUserReports(userId, readListQuery(request).page),
     };
   }),

@@ -1,12 +1,10 @@
 import express from 'express';
-import { Op } from 'sequelize';
 import { z } from 'zod';
 import { MAX_DISHES_PER_RESTAURANT } from '../../../domain/limits.js';
 import { ApiError, createNotFoundError } from '../../../http/api-error.js';
 import { parseInput } from '../../../http/validation.js';
 import { MenuDraftImage } from '../../../models/menu-draft-image.js';
 import { MenuDraft } from '../../../models/menu-draft.js';
-import { Restaurant } from '../../../models/restaurant.js';
 import type { CityResponse } from '../../../modules/cities/city-response.js';
 import { getCity } from '../../../modules/cities/get-city.js';
 import { getIllustrationKind } from '../../../modules/dish-classifier/index.js';
@@ -20,17 +18,15 @@ import {
   withdrawMenuDraft,
   type DraftDecision,
 } from '../../../modules/menu-drafts/review-draft.js';
-import { HOUR_MS } from '../../../time.js';
 import { renderPage } from '../../render.js';
 import { defineForm } from '../form-guards/define-form.js';
 import { SUBJECTS } from '../form-guards/subjects.js';
 import { definePage, readIdParameter, type ConsoleRoute } from '../route.js';
 import { createViewHelpers } from '../view-helpers.js';
 import { describeLine, describeReport, formatDay } from './line-notes.js';
+import { locateInQueue } from './queue-position.js';
 import { readReviewForm } from './review-form.js';
 
-/** Drafts reviewed within this time count towards "menu 12 of 118". */
-const REVIEW_SESSION_MS = 12 * HOUR_MS;
 const FIELDS_PER_LINE = 6;
 const parseReviewBody = express.urlencoded({
   limit: '2mb',
@@ -46,38 +42,6 @@ async function loadReview(request: express.Request) {
       ? parseInput(z.unknown(), request.body)
       : undefined;
   return { draft, city, comparison, ...readReviewForm(comparison, city, body) };
-}
-
-/** Returns the draft's position among its city's, and the path of the next one. After the last comes the first that was skipped. */
-async function locateInQueue(draft: MenuDraft) {
-  const include = {
-    model: Restaurant.scope('active'),
-    as: 'restaurant',
-    attributes: [],
-    where: { cityId: draft.restaurant?.cityId },
-  };
-  const [pending, reviewedCount] = await Promise.all([
-    MenuDraft.findAll({
-      attributes: ['id'],
-      where: { [Op.or]: [{ status: 'pending' }, { id: draft.id }] },
-      include,
-      order: ['createdAt', 'id'],
-    }),
-    MenuDraft.count({
-      where: {
-        reviewedAt: { [Op.gt]: new Date(Date.now() - REVIEW_SESSION_MS) },
-      },
-      include,
-    }),
-  ]);
-  const index = pending.findIndex(({ id }) => id === draft.id);
-  const next = pending[index + 1] ?? pending.find(({ id }) => id !== draft.id);
-  return {
-    position: reviewedCount + index + 1,
-    total: reviewedCount + pending.length,
-    hasNext: next !== undefined,
-    nextPath: next ? `/admin/menus/drafts/${next.id}` : '/admin/menus',
-  };
 }
 
 async function loadCard(

@@ -10,7 +10,7 @@ import {
 } from '../../../models/website-reading.js';
 import { cityIdSchema } from '../../../modules/cities/city-response.js';
 import { getCity } from '../../../modules/cities/get-city.js';
-import { countWebsitesByCity } from '../../../modules/menu-drafts/queries.js';
+import { listCityWebsites } from '../../../modules/city-statistics/statistics.js';
 import { READING_STATUS_TEXTS } from '../../../modules/menu-drafts/reading-texts.js';
 import {
   requestCityReadings,
@@ -61,7 +61,7 @@ export const menuRoutes: ConsoleRoute[] = [
   defineDraftList('/menus', 'pending'),
   defineDraftList('/menus/published', 'published'),
   definePage('/menus/websites', 'menus/websites', async () => ({
-    cities: await countWebsitesByCity(),
+    cities: await listCityWebsites(),
     READING_STATUS_TEXTS,
   })),
   definePage(
@@ -70,7 +70,7 @@ export const menuRoutes: ConsoleRoute[] = [
     async ({ request }) => {
       const city = await readCity(request);
       const { status } = parseInput(statusQuerySchema, request.query);
-      const [websites] = await countWebsitesByCity(city.id);
+      const [websites] = await listCityWebsites(city.id);
       const page = await findPage(
         WebsiteReading,
         {
@@ -80,7 +80,7 @@ export const menuRoutes: ConsoleRoute[] = [
             as: 'restaurant',
             where: { cityId: city.id },
           },
-          order: [['restaurant', 'name', 'ASC'], 'restaurantId'],
+          order: [['restaurant', 'searchText', 'ASC'], 'restaurantId'],
         },
         readListQuery(request).page,
       );

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { createFieldError } from '../../../http/api-error.js';
 import { idSchema } from '../../../http/validation.js';
 import { RecognitionError } from '../../../integrations/ocr/index.js';
-import { City } from '../../../models/city.js';
 import type { FormOutcome } from '../../../models/console-submission.js';
 import { DRAFT_SOURCES } from '../../../models/menu-draft.js';
 import { Restaurant } from '../../../models/restaurant.js';
@@ -27,6 +26,7 @@ import {
 import type { MenuReader } from '../../../modules/menu-reading/menu-reader.js';
 import { defineForm } from '../form-guards/define-form.js';
 import { allowBlank, parseForm, webUrlSchema } from '../forms.js';
+import { listCityOptions } from '../restaurants/read-restaurants.js';
 import {
   definePage,
   type ConsoleContext,
@@ -152,15 +152,9 @@ const uploadPage = definePage(
       request.method === 'POST' ? request.body : request.query;
     const restaurantId = z.object({ restaurantId: idSchema }).safeParse(fields)
       .data?.restaurantId;
-    const cityRows = await Restaurant.scope('active').count({
-      group: ['cityId'],
-    });
     return {
       restaurant: await Restaurant.findByPk(restaurantId),
-      cities: await City.findAll({
-        where: { id: cityRows.map(row => String(row.cityId)) },
-        order: ['name'],
-      }),
+      cityOptions: await listCityOptions(),
       limits: {
         MAX_FILE_COUNT,
         MAX_MENU_FILE_BYTES,

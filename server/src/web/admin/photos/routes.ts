@@ -15,10 +15,10 @@ import { lockPhotoVersion } from '../form-guards/subjects.js';
 import { parseForm } from '../forms.js';
 import { CONSOLE_PAGE_SIZE, findPage, readListQuery } from '../paging.js';
 import { definePage, readIdParameter, type ConsoleRoute } from '../route.js';
+import { photoUploadRoutes } from './upload-routes.js';
 
 const querySchema = z.object({
   status: z.enum(PHOTO_STATUSES).catch('pending'),
-  selected: z.string().optional(),
 });
 
 const reviewFormSchema = z.object({
@@ -53,7 +53,7 @@ function describeReview(
 
 function definePhotoPage(path: string, isProfile: boolean): ConsoleRoute {
   return definePage(path, 'photos', async ({ request }) => {
-    const { status, selected } = parseInput(querySchema, request.query);
+    const { status } = parseInput(querySchema, request.query);
     const page = await findPage(
       Photo.scope([isProfile ? 'ofProfiles' : 'ofRestaurants', 'notWithdrawn']),
       {
@@ -63,11 +63,12 @@ function definePhotoPage(path: string, isProfile: boolean): ConsoleRoute {
       },
       readListQuery(request).page,
     );
-    return { page, isProfile, status, isAllSelected: selected === 'all' };
+    return { page, isProfile, status };
   });
 }
 
 export const photoRoutes: ConsoleRoute[] = [
+  ...photoUploadRoutes,
   definePhotoPage('/photos', false),
   definePhotoPage('/profile-photos', true),
   {

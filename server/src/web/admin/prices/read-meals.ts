@@ -4,7 +4,7 @@ import { MealCorrection } from '../../../models/meal-correction.js';
 import { Meal } from '../../../models/meal.js';
 import { PriceReport } from '../../../models/price-report.js';
 import { Restaurant } from '../../../models/restaurant.js';
-import { findPage } from '../paging.js';
+import { countUpToLimit, findPage } from '../paging.js';
 
 const RESTAURANT = { association: 'restaurant', include: ['city'] };
 const LISTED_RESTAURANT = {
@@ -66,16 +66,27 @@ export function listWaitingCorrections(pageNumber: number) {
   );
 }
 
-/** How many held-back prices, waiting corrections and lapsed verifications there are. */
+/** How many held-back prices, waiting corrections and lapsed verifications there are, each up to the count limit. */
 export async function countPricesToCheck(): Promise<number> {
+  const include = { ...LISTED_RESTAURANT, attributes: [] };
   const countMeals = (group: MealGroup) =>
-    Meal.count({ where: MEAL_GROUPS[group].where, include: LISTED_RESTAURANT });
+    countUpToLimit(Meal, {
+      where: MEAL_GROUPS[group].where,
+      include,
+      order: ['observedAt'],
+    });
   const counts = await Promise.all([
     countMeals('held_back'),
     countMeals('needs_check'),
-    MealCorrection.count({
+    countUpToLimit(MealCorrection, {
       where: { isWaiting: true },
-      include: buildMealInclude(LISTED_RESTAURANT),
+      include: {
+        association: 'meal',
+        attributes: [],
+        required: true,
+        include: [include],
+      },
+      order: ['receiptOrder'],
     }),
   ]);
   return counts.reduce((total, count) => total + count);

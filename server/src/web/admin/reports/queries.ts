@@ -5,7 +5,7 @@ import { selectRows } from '../../../database/query.js';
 import { idSchema } from '../../../http/validation.js';
 import { REPORT_TARGET_TYPES } from '../../../models/report.js';
 import { CITY_JSON } from '../../../modules/cities/queries.js';
-import { loadPage } from '../paging.js';
+import { COUNT_LIMIT, loadPage } from '../paging.js';
 import { buildRange } from '../queries.js';
 
 const MAX_COMPLAINTS_SHOWN = 5;
@@ -32,7 +32,7 @@ export interface ReportedTarget extends ReportTargetKey {
 }
 
 /** The first open report of each target, the longest waiting first. OFFSET 0 keeps the subquery an index lookup per row. */
-export const OPEN_TARGETS = sql`SELECT target_type, target_id FROM reports first
+const OPEN_TARGETS = sql`SELECT target_type, target_id FROM reports first
   WHERE status = 'open' AND NOT EXISTS (
     SELECT FROM reports WHERE status = 'open' AND target_id = first.target_id AND target_type = first.target_type
       AND (created_at, id) < (first.created_at, first.id) OFFSET 0)
@@ -97,6 +97,13 @@ export function listReportedTargets(pageNumber: number) {
     range => selectTargets(sql`${OPEN_TARGETS} ${buildRange(range)}`),
     pageNumber,
   );
+}
+
+export async function countReportedTargets(): Promise<number> {
+  const rows = await selectRows(
+    sql`${OPEN_TARGETS} ${buildRange({ limit: COUNT_LIMIT, offset: 0 })}`,
+  );
+  return rows.length;
 }
 
 export async function findReportedTarget(

@@ -14,6 +14,13 @@ import { newRestaurantSchema } from '../../../modules/restaurants/schemas.js';
 import { cleanText } from '../../../modules/text/schemas.js';
 import { parseWebUrl } from '../../../modules/text/web-url.js';
 import { allowBlank } from '../forms.js';
+import { formatKey } from '../view-helpers.js';
+
+/** Spread into the data of a page that shows the form. */
+export const DETAILS_OPTIONS = {
+  categoryOptions: CATEGORIES.map(category => [category, formatKey(category)]),
+  dietOptions: DIETS.map(diet => [diet, formatKey(diet)]),
+};
 
 const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 

@@ -20,7 +20,6 @@ import { REVIEW_TEXTS } from './review-texts.js';
 
 const queueQuerySchema = z.object({
   origin: z.enum(['all', 'members', 'imports', 'changes']).catch('all'),
-  selected: z.string().optional(),
 });
 const removalSchema = z.object({ reason: removalReasonSchema });
 const groupsFormSchema = z.object({
@@ -100,11 +99,10 @@ export const reviewRoutes = [
     '/pending-restaurants',
     'restaurants/pending',
     async ({ request }) => {
-      const { origin, selected } = parseInput(queueQuerySchema, request.query);
+      const { origin } = parseInput(queueQuerySchema, request.query);
       return {
         ...REVIEW_TEXTS,
         origin,
-        isAllSelected: selected === 'all',
         page: await listPendingRestaurants(origin, readListQuery(request).page),
       };
     },

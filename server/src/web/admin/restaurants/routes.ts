@@ -2,11 +2,7 @@ import { z } from 'zod';
 import { mergeRestaurants } from '../../../commands/merge-restaurants.js';
 import { idSchema, parseInput } from '../../../http/validation.js';
 import { Report } from '../../../models/report.js';
-import {
-  CATEGORIES,
-  DIETS,
-  RESTAURANT_STATUSES,
-} from '../../../models/restaurant.js';
+import { RESTAURANT_STATUSES } from '../../../models/restaurant.js';
 import { cityIdSchema } from '../../../modules/cities/city-response.js';
 import { listDailyHours } from '../../../domain/opening-status.js';
 import { editRestaurant } from '../../../modules/restaurants/review-restaurant.js';
@@ -15,11 +11,12 @@ import { SUBJECTS } from '../form-guards/subjects.js';
 import { allowBlank, parseForm } from '../forms.js';
 import { readListQuery } from '../paging.js';
 import { definePage, readIdParameter } from '../route.js';
-import { formatKey } from '../view-helpers.js';
 import { cityRoutes } from './city-routes.js';
-import { defineDetailsFormSchema } from './details-form.js';
+import { defineDetailsFormSchema, DETAILS_OPTIONS } from './details-form.js';
+import { newRestaurantRoutes } from './new-routes.js';
 import { getReviewHints } from './queries.js';
 import {
+  countDishes,
   getRestaurantAndCity,
   listCityOptions,
   searchRestaurants,
@@ -27,14 +24,10 @@ import {
 import { approveAndRecord, reviewRoutes } from './review-routes.js';
 import { REVIEW_TEXTS } from './review-texts.js';
 
-const CATEGORY_OPTIONS = CATEGORIES.map(category => [
-  category,
-  formatKey(category),
-]);
-
 const filtersSchema = z.object({
   cityId: allowBlank(cityIdSchema).optional(),
   status: allowBlank(z.enum(RESTAURANT_STATUSES)).optional(),
+  needsMenu: z.stringbool().catch(false),
 });
 const intentSchema = z.object({
   intent: z.enum(['save', 'approve']).default('save'),
@@ -53,8 +46,7 @@ const detailsPage = definePage(
       city,
       hints: await getReviewHints(restaurant.id),
       dailyHours: restaurant.hours && listDailyHours(restaurant.hours),
-      categoryOptions: CATEGORY_OPTIONS,
-      dietOptions: DIETS.map(diet => [diet, formatKey(diet)]),
+      ...DETAILS_OPTIONS,
       ...REVIEW_TEXTS,
     };
   },
@@ -63,14 +55,17 @@ const detailsPage = definePage(
 export const restaurantRoutes = [
   ...reviewRoutes,
   ...cityRoutes,
+  ...newRestaurantRoutes,
 
   definePage('/restaurants', 'restaurants/search', async ({ request }) => {
     const { query, page } = readListQuery(request);
     const filters = { ...parseInput(filtersSchema, request.query), query };
+    const restaurantPage = await searchRestaurants(filters, page);
     return {
       filters,
       cityOptions: await listCityOptions(),
-      page: await searchRestaurants(filters, page),
+      page: restaurantPage,
+      dishCounts: await countDishes(restaurantPage.rows),
     };
   }),
 
