@@ -5,22 +5,24 @@ const ROW_HEIGHT = 40;
 const STYLES = {
   regular: { height: 20, strokeWidth: 3 },
   heading: { height: 28, strokeWidth: 5 },
+  footnote: { height: 12, strokeWidth: 1.5 },
   description: { height: 16, strokeWidth: 2 },
 };
 const STYLE_MARKERS: Record<string, keyof typeof STYLES> = {
   '#': 'heading',
   '~': 'description',
+  '^': 'footnote',
 };
 
 /**
  * Builds the word boxes that OCR returns for a page drawn as text. Three or more spaces separate
- * lines. `#` starts a heading, `~` starts small type, and `¿` marks the next character as unclear.
+ * lines. `#` starts a heading, `~` small type, `^` very small type, and `¿` marks the next character as unclear.
  */
 export function createTextLines(drawing: string): TextLine[] {
   return drawing.split('\n').flatMap((row, rowIndex) =>
     [...row.matchAll(/\S+(?: {1,2}\S+)*/g)].map(line => {
       let style = STYLES.regular;
-      const words = [...line[0].matchAll(/([#~]?)(\S+)/g)].map(
+      const words = [...line[0].matchAll(/([#~^]?)(\S+)/g)].map(
         ({ 1: marker = '', 2: markedText = '', index }) => {
           style = marker ? STYLES[STYLE_MARKERS[marker]!] : style;
           const characterConfidences = [...markedText.matchAll(/¿?./gu)].map(

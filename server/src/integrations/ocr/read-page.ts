@@ -23,6 +23,8 @@ interface Reading {
 
 const MIN_GLYPH_HEIGHT = 8;
 const MIN_CLEAR_CONFIDENCE = 85;
+const MIN_CLEAR_NUMBER_CONFIDENCE = 95;
+const MAX_DIGIT_WIDTH_IN_HEIGHTS = 0.8;
 const MIN_TEXT_CONFIDENCE = 40;
 const MAX_NUMBER_GLYPHS = 8;
 const NUMBERS_PER_LINE = 12;
@@ -69,6 +71,16 @@ function isInNumberColumn(region: TextRegion, numbers: TextRegion[]): boolean {
   return region.glyphs.length <= MAX_NUMBER_GLYPHS && neighbours.length >= 2;
 }
 
+/** Whether `reading` is a number that was read with confidence, and is too narrow to have lost a digit. */
+function isClearNumber({ region, words }: Reading): boolean {
+  const digitCount = joinText(words).replace(/[ .,]/g, '').length;
+  return (
+    isNumberText(words) &&
+    words.every(word => word.confidence >= MIN_CLEAR_NUMBER_CONFIDENCE) &&
+    region.right - region.left < (digitCount + 0.5) * MAX_DIGIT_WIDTH_IN_HEIGHTS * region.capHeight
+  );
+}
+
 /** Whether `reading` is in doubt and may be a name or a price, as opposed to a description or noise. */
 function needsRereading({ region, words }: Reading): boolean {
   const isClear = (word: WordBox) =>
@@ -101,7 +113,7 @@ export async function readPage(
     .map(({ region }) => region);
 
   const columnReadings = readings
-    .filter(({ region }) => isInNumberColumn(region, numbers))
+    .filter(reading => !isClearNumber(reading) && isInNumberColumn(reading.region, numbers))
     .sort((a, b) => a.region.baseline - b.region.baseline);
   const secondReadings = new Map<Reading, WordBox[]>();
   // A number alone is often read as letters, or loses a digit. Among other numbers it is not.

@@ -12,6 +12,7 @@ const MAX_RUN_COUNT = 5000;
 const CAP_HEIGHT = 0.7;
 const MAX_BASELINE_SHIFT = 0.45;
 const MAX_LETTER_GAP = 0.1;
+const MIN_SPACE_WIDTH = 0.02;
 const MAX_WORD_GAP = 1;
 
 /** Whether `run` is printed over `previous` to imitate a shadow or bold type. */
@@ -48,7 +49,7 @@ function joinIntoWords(line: TextRun[]): TextRun[] {
     const word = words.at(-1);
     if (
       word &&
-      run.left - word.right < MAX_LETTER_GAP * word.fontSize &&
+      run.left - word.right < (run.isAfterSpace ? MIN_SPACE_WIDTH : MAX_LETTER_GAP) * word.fontSize &&
       Math.abs(run.baseline - word.baseline) < 0.1 * word.fontSize
     ) {
       word.text += run.text;

@@ -8,6 +8,8 @@ export interface TextRun {
   baseline: number;
   fontSize: number;
   fontName: string;
+  /** Whether the text has a space before it. A narrow one cannot be told from kerning by position. */
+  isAfterSpace: boolean;
 }
 
 type Matrix = [number, number, number, number, number, number];
@@ -54,6 +56,7 @@ export async function listTextRuns(
   const { normalizeUnicode, Util } =
     await import('pdfjs-dist/legacy/build/pdf.mjs');
   const { items } = await page.getTextContent({ disableNormalization: true });
+  let previousText = '';
   const runs = items.flatMap(item => {
     if (!('str' in item)) return [];
     const [scaleX, skewY, , scaleY, left, baseline] = Util.transform(
@@ -66,6 +69,8 @@ export async function listTextRuns(
     return item.str.split(/(\s+)/).flatMap(text => {
       const width = unit * estimateWidth(text);
       right += width;
+      const isAfterSpace = /\s$/.test(previousText);
+      previousText = text || previousText;
       if (text.trim() === '') return [];
       return {
         text,
@@ -74,6 +79,7 @@ export async function listTextRuns(
         baseline,
         fontSize: Math.abs(scaleY),
         fontName: item.fontName,
+        isAfterSpace,
       };
     });
   });

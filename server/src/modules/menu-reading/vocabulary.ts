@@ -27,7 +27,7 @@ const SIZES = `
   slab rack serving pint pt quart qt gallon pound slice pie whole dozen doz tray pan order size portion side entree starter main lunch dinner
   chic[oa] median[oa] grande pequen[oa] medi[oa] meia inteira enter[oa] broto familiar racion tapa copa botella dose
   piccol[oa] maxi normale? calice bottiglia petite? moyenne grand demi verre bouteille kleine? mittel grosse? glas
-  flasche \\d+(_\\d+)?(_?(${joinAlternatives(UNITS)}))?
+  flasche tasse \\d+(_\\d+)?(_?(${joinAlternatives(UNITS)}))?
 `;
 const SIZE = `(${joinAlternatives(SIZES)})`.replaceAll(' ', '_');
 const isSize = matchWhole(`${SIZE}(_${SIZE}){0,2}`);

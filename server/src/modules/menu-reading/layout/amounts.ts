@@ -30,6 +30,8 @@ interface Hypothesis extends PriceText {
 const MIN_CLEAR_CONFIDENCE = 96;
 /** Currencies whose limit is this high are often printed in thousands: "25" for 25,000. */
 const MIN_LIMIT_FOR_THOUSANDS = 10_000_000;
+/** Few dishes cost 300 or more in these, so a page of such prices has lost its decimal points. */
+const HIGH_VALUE_CURRENCIES = 'AUD BRL CAD CHF EUR GBP NZD SGD USD'.split(' ');
 const OTHER_READING_COST = 0.5;
 /** Prices within this factor of their neighbours' median cost nothing. */
 const TYPICAL_RATIO = 1.8;
@@ -55,12 +57,14 @@ function showsPrefix({ prefix, word }: PriceToken): boolean {
 }
 
 function getFormat(tokens: PriceToken[], locale: MenuLocale): PriceFormat {
+  const areCentsLost =
+    HIGH_VALUE_CURRENCIES.includes(locale.currency) && getShare(tokens, token => /^[3-9]\d\d$|^\d{4}$/.test(token.number)) > 0.5;
   return {
     prefixShare: getShare(tokens, showsPrefix),
     suffixShare: getShare(tokens, token => token.suffix !== ''),
-    centsShare: getShare(tokens, hasCents),
+    centsShare: areCentsLost ? 1 : getShare(tokens, hasCents),
     roundShare: getShare(tokens, isRound),
-    decimalCount: getMedian(tokens.filter(hasCents).map(countDecimals)),
+    decimalCount: getMedian(tokens.filter(hasCents).map(countDecimals)) || 2,
     isInThousands:
       Number(locale.maxPrice) >= MIN_LIMIT_FOR_THOUSANDS &&
       getShare(tokens, token => /\d{4}|[.,]\d{3}/.test(token.number)) < 0.5,

@@ -9,6 +9,7 @@ import {
 } from './geometry.js';
 import { isCell, listRowCells, type Cell, type Page } from './page.js';
 import type { PriceGroup } from './price-groups.js';
+import { readChoices } from './size-headings.js';
 import { isMoreProminent } from './text-style.js';
 
 /** Where a name is, seen from its price. `block` is above the line that the price ends. */
@@ -149,6 +150,6 @@ export function listCandidates(
     candidates.push({ group, name: right, relation: 'right', score });
   }
   return candidates.filter(
-    ({ name }) => !isNotice(name.text) && !isInterfaceText(name.text),
+    ({ name }) => !readChoices(name, group) && !isNotice(name.text) && !isInterfaceText(name.text),
   );
 }

@@ -45,13 +45,13 @@ export function measureDoubt(
   match: Match,
   nameCells: Cell[],
   amounts: Amount[],
-  freeCells: Set<Cell>,
+  freeCells: Cell[],
 ): DoubtFeatures {
   const nameWords = nameCells.flatMap(cell => cell.words);
   const priceWords = match.group.prices.map(({ token }) => token.word);
   const values = amounts.map(amount => Number(amount.price));
   const isLoose = (cell: Cell | undefined) =>
-    cell !== undefined && freeCells.has(cell) && isSameStyle(cell, match.name);
+    cell !== undefined && freeCells.includes(cell) && isSameStyle(cell, match.name);
   return {
     intercept: 1,
     unclearName: clamp((95 - getMeanConfidence(nameWords)) / 50),

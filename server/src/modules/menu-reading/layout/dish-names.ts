@@ -4,6 +4,7 @@ import { isConnector, isSectionName } from '../vocabulary.js';
 import { getGap, getPitch, isAligned, listRowNeighbours } from './geometry.js';
 import type { Match } from './match-prices.js';
 import type { Cell, Page } from './page.js';
+import { joinText } from './phrases.js';
 import { getProminence, isSameStyle } from './text-style.js';
 
 const MAX_NAME_LENGTH = 80;
@@ -168,7 +169,7 @@ export function findParent(name: Cell, habits: NameHabits): Cell | undefined {
 }
 
 /** Joins the text of `cells`, and corrects the characters that recognition confuses. */
-export function joinName(cells: Cell[]): string {
+function joinName(cells: Cell[]): string {
   return cells
     .map(cell => cell.text.replace(/:$/, ''))
     .join(' ')
@@ -181,4 +182,15 @@ export function joinName(cells: Cell[]): string {
       /(?<=\p{Lu})[1!l](?=\p{Lu}{2})|(?<=\p{Lu}{3})[!l](?!\p{Ll})|(?<![\d\p{L}])[1l](?=[^\P{Ll}aeiouyàáâãèéêìíòóôõùúlt]\p{Ll}{2})/gu,
       'I',
     );
+}
+
+/** Returns the name of each dish, followed by its description where only that tells it from another of the section. */
+export function listDistinctNames(dishes: Cell[][]): string[] {
+  const names = dishes.map(joinName);
+  const keys = names.map(name => name.replace(/^\P{L}+/u, ''));
+  return names.map((name, index) => {
+    const description = joinText(dishes[index]?.at(-1)?.descriptionWords ?? []);
+    const isRepeated = keys.filter(key => key === keys[index]).length > 1;
+    return isRepeated ? `${name} ${description}`.trim() : name;
+  });
 }

@@ -209,6 +209,30 @@ describe('names', () => {
     expect(pairs).toEqual(['Goulash = 5.5', 'Dumplings = 6.5']);
   });
 
+  it('keeps allergen codes in small type out of names and prices', () => {
+    const pairs = readPairs(`
+      Rice     ^3, 9        3,20 €
+      Couscous ^4           3,00 €
+      Beans    ^4,7         7,50 €`);
+    expect(pairs).toEqual(['Rice = 3.2', 'Couscous = 3', 'Beans = 7.5']);
+  });
+
+  it('keeps the descriptions of dishes that share a name', () => {
+    const pairs = readPairs(`
+      Kebab plate ~with rice and salad       6,50
+      Kebab plate ~with chips and salad      7,00`);
+    expect(pairs).toEqual(['Kebab plate with rice and salad = 6.5', 'Kebab plate with chips and salad = 7']);
+  });
+
+  it('corrects an unclear word that the page has clearly elsewhere', () => {
+    const lines = createTextLines(`
+      Chicken korma     9.00
+      Chlcken tikka     8.00`);
+    lines[2]!.words[0]!.confidence = 60;
+
+    expect(readLayout(lines, USD)[1]?.item.name).toBe('Chicken tikka');
+  });
+
   it('removes item numbers', () => {
     const pairs = readPairs(`
       12. Beef pho     11.00
@@ -259,6 +283,14 @@ describe('sizes', () => {
       Margherita      8.00    12.00
       Calzone                 14.00`);
     expect(pairs).toContain('Calzone = 14');
+  });
+
+  it('names prices after the choices on the line above them', () => {
+    const pairs = readPairs(`
+      Korma
+      Paneer / Lamb
+      9.99 / 12.99`);
+    expect(pairs).toEqual(['Korma (Paneer) = 9.99', 'Korma (Lamb) = 12.99']);
   });
 
   it('numbers sizes that have no heading', () => {

@@ -1,5 +1,7 @@
 import type { TextLine } from '../../../integrations/ocr/index.js';
 import { alignColumns } from './align-columns.js';
+import { removeAllergenCodes } from './allergen-codes.js';
+import { correctSpelling } from './correct-spelling.js';
 import {
   findColumnNeighbour,
   getPitch,
@@ -47,7 +49,7 @@ export function listRowCells(
 
 /** Sorts the words of a page into phrases and groups of prices, and links each phrase to its neighbours. */
 export function parsePage(textLines: TextLine[]): Page {
-  const lines = normalizeLines(textLines);
+  const lines = correctSpelling(removeAllergenCodes(normalizeLines(textLines)));
   const tokens = findPriceTokens(lines);
   const phrases = lines.flatMap(line => splitIntoPhrases(line, tokens));
   const unalignedGroups = groupPrices(tokens, phrases);

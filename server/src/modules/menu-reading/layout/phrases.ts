@@ -20,6 +20,7 @@ const MIN_CONFIDENCE = 45;
 const MIN_LONG_PHRASE_CONFIDENCE = 15;
 const MIN_EDGE_WORD_CONFIDENCE = 60;
 const MAX_SIZE_WORDS = 2;
+const MAX_NAME_WORDS = 12;
 /** Text beside a price that names nothing: "each", "or 3 for", "/plate". */
 const LINK_PATTERN =
   /^(?:(?:ea\.?|each) )?(?:or|ou|oder)(?: \d.{0,8})?$|^(?:ea\.?|each|\/\S*)$/i;
@@ -65,7 +66,6 @@ function scoreSplit(name: WordBox[], rest: WordBox[]): number {
         ? 1
         : 0.2,
     ],
-    [first.text === LEADER, 1],
     [restText.startsWith('('), restText.includes(')') ? 0.25 : 1],
     [
       /^\p{Lu}/u.test(name.at(-1)?.text ?? '') &&
@@ -91,7 +91,9 @@ function scoreSplit(name: WordBox[], rest: WordBox[]): number {
 }
 
 function findDescriptionIndex(words: WordBox[]): number {
-  const splits = words.map((_, index) => ({
+  const leaderIndex = words.findIndex((word, index) => word.text === LEADER && index > 0);
+  if (leaderIndex > 0) return findDescriptionIndex(words.slice(0, leaderIndex));
+  const splits = words.slice(0, MAX_NAME_WORDS + 1).map((_, index) => ({
     index,
     score:
       index === 0 ? 0 : scoreSplit(words.slice(0, index), words.slice(index)),

@@ -9,12 +9,14 @@ import {
 } from './geometry.js';
 import { LEADER } from './normalize-words.js';
 import {
+  hasMisreadSign,
   hasPriceSign,
   isMarkedPrice,
   isPriceWord,
   parsePriceText,
   type PriceText,
 } from './price-words.js';
+import { isExactWord } from './text-style.js';
 
 /** A word that is taken to be a price. */
 export interface PriceToken extends Span, PriceText {
@@ -31,7 +33,9 @@ export interface PriceToken extends Span, PriceText {
 const SEPARATOR_PATTERN = /^[|/•·:=–—…-]$/;
 const PER_UNIT_PATTERN = /^(?:\/\p{L}*|ea\.?|each|pp|\(?(?:v|vg|gf)\)?)$/iu;
 const QUANTITY_PREFIX_PATTERN =
-  /^(?:for|serves|of|no|nr|para|für|pour|x|page|seite|#|c[oó]d)\.?$/i;
+  /^(?:for|serves|of|no|nr|para|für|pour|x|page|seite|str|#|c[oó]d)\.?$/i;
+const YEAR_PATTERN = /^(?:19\d\d|20[0-3][1-9])$/;
+const MAX_CODE_HEIGHT = 0.85;
 const MIN_WIDE_GAP = 0.9;
 const MIN_LONE_DIGIT_CONFIDENCE = 60;
 const MAX_COLUMN_PITCH = 12;
@@ -47,7 +51,7 @@ function parseWord(word: WordBox, isAlone: boolean): PriceText | undefined {
     ...(isAlone || /\d/.test(word.text) ? word.otherReadings : []),
   ]
     .map(parsePriceText)
-    .find(price => price && /[1-9]/.test(price.number));
+    .find(price => price && /[1-9]/.test(price.number) && !(isExactWord(word) && hasMisreadSign(price)));
 }
 
 /** Whether the number at `index` is followed by a unit. The L of "8.50 L 10.50" is a size. */
@@ -61,7 +65,7 @@ function isQuantity(words: WordBox[], index: number, price: PriceText) {
     index === 0 && next !== '' && /^0[.,]/.test(price.number);
   return (
     !hasPriceSign(price) &&
-    (isUnit(next) || /^[I1]$/.test(next) || isLeadingVolume) &&
+    (isUnit(next.split('/')[0] ?? '') || /^[I1]$/.test(next) || isLeadingVolume) &&
     !isSizeLabel
   );
 }
@@ -194,16 +198,29 @@ function classifyColumns(tokens: PriceToken[]): PriceToken[] {
   return prices;
 }
 
+/** Whether `token` is an allergen code or the like: smaller or plainer than the price that follows it on its row. */
+function isCodeBeforePrice(token: PriceToken, prices: PriceToken[], words: WordBox[]): boolean {
+  if (token.isMarked) return false;
+  const price = listRowNeighbours(token, prices, 1).find(other => other.isMarked);
+  return (
+    price !== undefined &&
+    (token.height < MAX_CODE_HEIGHT * price.height || (hasPriceSign(price) && /^\d(?:[.,]\d)*$/.test(token.number) && token.prefix === '')) &&
+    !listRowNeighbours(token, words, 1).some(word => word.right < price.left && /\p{L}{4}/u.test(word.text))
+  );
+}
+
 /**
  * Finds the prices of a page. A number counts only where the page's other prices are printed the
  * same way, which keeps the 65 of "Chicken 65" and the 0,33 of "Water 0,33" in their names.
  */
 export function findPriceTokens(lines: WordBox[][]): PriceToken[] {
-  const tokens = classifyColumns(lines.flatMap(findLineCandidates));
+  const allWords = lines.flat();
+  const candidates = lines.flatMap(findLineCandidates);
+  const tokens = classifyColumns(candidates.filter(token => !isCodeBeforePrice(token, candidates, allWords)));
   const tenths = tokens.filter(token => /[.,]\d$/.test(token.number));
   if (tenths.length >= 0.3 * tokens.length)
     tenths.forEach(token => (token.isMarked = true));
-  const words = lines.flat().filter(word => /\p{L}{3}|\d/u.test(word.text));
+  const words = allWords.filter(word => /\p{L}{3}|\d/u.test(word.text));
   const clearTokens = tokens.filter(
     token =>
       token.number.length > 1 || token.isMarked || token.word.confidence >= 85,
@@ -243,8 +260,8 @@ export function findPriceTokens(lines: WordBox[][]): PriceToken[] {
     )
       return token.isInColumn && markedShare < 0.6;
     if (token.isInColumn) return token.number.length > 1 || markedShare < 0.8;
-    if (token.isInline)
-      return hasBareInlinePrices || (token.prefix !== '' && markedShare > 0.3);
+    if (YEAR_PATTERN.test(token.number)) return false;
+    if (token.isInline) return hasBareInlinePrices || (token.prefix !== '' && markedShare > 0.3);
     return markedShare < 0.6 || token.prefix !== '';
   });
 }

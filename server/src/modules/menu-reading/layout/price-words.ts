@@ -76,6 +76,10 @@ export function hasPriceSign({ prefix, suffix }: PriceText): boolean {
   );
 }
 
+export function hasMisreadSign({ prefix }: PriceText): boolean {
+  return new RegExp(`^${MISREAD_PREFIX}$`).test(prefix);
+}
+
 /** Whether `price` has a sign, cents or grouped thousands, unlike a quantity or an item number. */
 export function isMarkedPrice(price: PriceText): boolean {
   return hasPriceSign(price) || /[.,€]\d{2,3}$/.test(price.number);

@@ -9,7 +9,7 @@ import {
 import {
   getCenterX,
   getEnclosingSpan,
-  getPitch,
+  getPitch, groupIntoColumns,
   isAligned,
   overlapsInX,
   type Span,
@@ -73,7 +73,7 @@ function standsOut(cell: Cell, rows: DishRow[]): boolean {
 }
 
 /** Returns the headings among `cells`: short lines that stand out from the dishes below them. */
-export function findHeadings(cells: Cell[], rows: DishRow[]): Cell[] {
+function findHeadings(cells: Cell[], rows: DishRow[]): Cell[] {
   const headings = cells.filter(
     cell => canBeHeading(cell) && standsOut(cell, rows),
   );
@@ -115,7 +115,7 @@ function spansColumns(
 }
 
 /** Returns the nearest of `headings` that is above `row` and heads its column. */
-export function findSection(
+function findSection(
   row: DishRow,
   rows: DishRow[],
   headings: Cell[],
@@ -135,4 +135,15 @@ export function findSection(
     .find(
       heading => headsColumn(heading) || spansColumns(heading, rows, headings),
     );
+}
+
+/** Groups `rows` in reading order by the heading among `freeCells` that each is under. */
+export function groupIntoSections<Row extends DishRow>(rows: Row[], freeCells: Cell[]): Map<string | null, Row[]> {
+  const headings = findHeadings(freeCells, rows);
+  const sections = new Map<string | null, Row[]>();
+  for (const row of groupIntoColumns(rows).flat()) {
+    const section = findSection(row, rows, headings)?.text ?? null;
+    sections.set(section, [...(sections.get(section) ?? []), row]);
+  }
+  return sections;
 }

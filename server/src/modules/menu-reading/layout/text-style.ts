@@ -1,9 +1,4 @@
 import type { WordBox } from '../../../integrations/ocr/index.js';
-import {
-  getMedian,
-  getPercentile,
-  getShare,
-} from '../../../integrations/ocr/statistics.js';
 
 export interface TextStyle {
   height: number;
@@ -21,17 +16,20 @@ const EXACT_STYLE_GAIN = 1.6;
 /** Recognition never gives full confidence, and a PDF's text layer always does. */
 export const isExactWord = (word: WordBox) => word.confidence === 100;
 
+/** Returns the value at `fraction` of the characters of `words`, sorted by `key`. */
+function getCharacterPercentile(words: WordBox[], key: 'height' | 'strokeWidth', fraction: number): number {
+  let remaining = fraction * words.reduce((sum, word) => sum + word.text.length, 0);
+  const word = words.toSorted((a, b) => a[key] - b[key]).find(({ text }) => (remaining -= text.length) < 0);
+  return word?.[key] ?? 0;
+}
+
 export function getStyle(words: WordBox[]): TextStyle {
-  const letters = words.flatMap(word => word.text.match(/\p{L}/gu) ?? []);
-  const repeatPerCharacter = (getValue: (word: WordBox) => number) =>
-    words.flatMap(word => Array.from(word.text, () => getValue(word)));
+  const text = words.map(word => word.text).join('');
+  const countMatches = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
   return {
-    height: getPercentile(
-      repeatPerCharacter(word => word.height),
-      0.75,
-    ),
-    strokeWidth: getMedian(repeatPerCharacter(word => word.strokeWidth)),
-    isUpperCase: getShare(letters, letter => /\p{Lu}/u.test(letter)) > 0.7,
+    height: getCharacterPercentile(words, 'height', 0.75),
+    strokeWidth: getCharacterPercentile(words, 'strokeWidth', 0.5),
+    isUpperCase: countMatches(/\p{Lu}/gu) > 0.7 * countMatches(/\p{L}/gu),
     isExact: words.every(isExactWord),
   };
 }

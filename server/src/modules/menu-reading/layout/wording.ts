@@ -15,7 +15,7 @@ export function scoreWording(printedText: string): number {
     [/\p{Ll}{4}[.!?]( |$)/u.test(text) && wordCount > 3, 0.3],
     [!/\p{L}{4}/u.test(text), 0.5],
     [isSizeName(text), 1],
-    [isSectionName(text), 0.4],
+    [isSectionName(text), 0.7],
   ];
   return penalties.reduce(
     (score, [applies, penalty]) => (applies ? score - penalty : score),
