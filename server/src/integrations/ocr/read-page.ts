@@ -77,7 +77,8 @@ function isClearNumber({ region, words }: Reading): boolean {
   return (
     isNumberText(words) &&
     words.every(word => word.confidence >= MIN_CLEAR_NUMBER_CONFIDENCE) &&
-    region.right - region.left < (digitCount + 0.5) * MAX_DIGIT_WIDTH_IN_HEIGHTS * region.capHeight
+    region.right - region.left <
+      (digitCount + 0.5) * MAX_DIGIT_WIDTH_IN_HEIGHTS * region.capHeight
   );
 }
 
@@ -113,7 +114,10 @@ export async function readPage(
     .map(({ region }) => region);
 
   const columnReadings = readings
-    .filter(reading => !isClearNumber(reading) && isInNumberColumn(reading.region, numbers))
+    .filter(
+      reading =>
+        !isClearNumber(reading) && isInNumberColumn(reading.region, numbers),
+    )
     .sort((a, b) => a.region.baseline - b.region.baseline);
   const secondReadings = new Map<Reading, WordBox[]>();
   // A number alone is often read as letters, or loses a digit. Among other numbers it is not.

@@ -49,7 +49,8 @@ function joinIntoWords(line: TextRun[]): TextRun[] {
     const word = words.at(-1);
     if (
       word &&
-      run.left - word.right < (run.isAfterSpace ? MIN_SPACE_WIDTH : MAX_LETTER_GAP) * word.fontSize &&
+      run.left - word.right <
+        (run.isAfterSpace ? MIN_SPACE_WIDTH : MAX_LETTER_GAP) * word.fontSize &&
       Math.abs(run.baseline - word.baseline) < 0.1 * word.fontSize
     ) {
       word.text += run.text;

@@ -37,6 +37,8 @@ const OTHER_READING_COST = 0.5;
 const TYPICAL_RATIO = 1.8;
 const MINORITY_DISTANCE = 1;
 const NEIGHBOUR_COUNT = 9;
+/** From this share of prices with cents, one without may have lost its decimal point. */
+const MIN_CENTS_SHARE = 0.3;
 
 const countDecimals = ({ number }: PriceText) =>
   /[.,€](\d\d?)$/.exec(number)?.[1]?.length ?? 0;
@@ -58,7 +60,9 @@ function showsPrefix({ prefix, word }: PriceToken): boolean {
 
 function getFormat(tokens: PriceToken[], locale: MenuLocale): PriceFormat {
   const areCentsLost =
-    HIGH_VALUE_CURRENCIES.includes(locale.currency) && getShare(tokens, token => /^[3-9]\d\d$|^\d{4}$/.test(token.number)) > 0.5;
+    HIGH_VALUE_CURRENCIES.includes(locale.currency) &&
+    !tokens.some(token => isExactWord(token.word)) &&
+    getShare(tokens, token => /^[3-9]\d\d$|^\d{4}$/.test(token.number)) > 0.5;
   return {
     prefixShare: getShare(tokens, showsPrefix),
     suffixShare: getShare(tokens, token => token.suffix !== ''),
@@ -126,7 +130,7 @@ function listRepairs(
   // `12,00` as `1200`, and `5.5` as `55`.
   addRepair(
     ({ number }) =>
-      format.centsShare > 0.3 &&
+      format.centsShare > MIN_CENTS_SHARE &&
       /^\d+$/.test(number) &&
       number.length > format.decimalCount && {
         number: `${number.slice(0, -format.decimalCount)}.${number.slice(-format.decimalCount)}`,
@@ -189,7 +193,11 @@ export function readAmounts(
   const format = getFormat(tokens, locale);
   const references = tokens.flatMap(token => {
     const price = parseAmount(token, format, locale);
-    return price && getFormatCost({ ...token, cost: 0 }, token, format) < 0.3
+    const mayHaveLostCents =
+      format.centsShare > MIN_CENTS_SHARE && /^\d{3,}$/.test(token.number);
+    return price &&
+      !mayHaveLostCents &&
+      getFormatCost({ ...token, cost: 0 }, token, format) < 0.3
       ? { token, price: Number(price) }
       : [];
   });

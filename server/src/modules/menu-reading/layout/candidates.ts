@@ -150,6 +150,9 @@ export function listCandidates(
     candidates.push({ group, name: right, relation: 'right', score });
   }
   return candidates.filter(
-    ({ name }) => !readChoices(name, group) && !isNotice(name.text) && !isInterfaceText(name.text),
+    ({ name }) =>
+      !readChoices(name, group) &&
+      !isNotice(name.text) &&
+      !isInterfaceText(name.text),
   );
 }

@@ -9,24 +9,24 @@ import { scoreWording } from './wording.js';
 
 /** The weights of a logistic regression on whether a line is wrong. `npm run fit:menus` prints them. */
 export const DOUBT_WEIGHTS = {
-  intercept: -3.8,
-  unclearName: 0.6,
-  unclearDigit: 2.3,
-  disputedPrice: 1.2,
+  intercept: -3.7,
+  unclearName: 1.4,
+  unclearDigit: 2.5,
+  disputedPrice: 0.7,
   unlikelyPrice: 2.4,
   distantSizes: 1.5,
-  weakMatch: 3.7,
-  closeRival: 1.8,
-  oddWording: 0.9,
-  assembledName: 2.1,
-  looseLine: 0.7,
-  pageDoubt: 1.5,
+  weakMatch: 3.1,
+  closeRival: 1.6,
+  oddWording: 0.8,
+  assembledName: 1.9,
+  looseLine: 0.3,
+  pageDoubt: 1.6,
 };
 
 export type DoubtFeatures = Record<keyof typeof DOUBT_WEIGHTS, number>;
 
 /** A line is flagged from this probability of being wrong. */
-const MAX_ERROR_PROBABILITY = 0.17;
+const MAX_ERROR_PROBABILITY = 0.15;
 
 const MAX_SIZE_RATIO = 7;
 
@@ -51,7 +51,9 @@ export function measureDoubt(
   const priceWords = match.group.prices.map(({ token }) => token.word);
   const values = amounts.map(amount => Number(amount.price));
   const isLoose = (cell: Cell | undefined) =>
-    cell !== undefined && freeCells.includes(cell) && isSameStyle(cell, match.name);
+    cell !== undefined &&
+    freeCells.includes(cell) &&
+    isSameStyle(cell, match.name);
   return {
     intercept: 1,
     unclearName: clamp((95 - getMeanConfidence(nameWords)) / 50),

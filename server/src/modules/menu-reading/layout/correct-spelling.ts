@@ -17,9 +17,18 @@ export function correctSpelling(lines: WordBox[][]): WordBox[][] {
   return lines.map(line =>
     line.map(word => {
       const [stem] = WORD_PATTERN.exec(word.text) ?? [];
-      if (!stem || word.confidence > MAX_UNCLEAR_CONFIDENCE || clearWords.has(stem)) return word;
-      const correction = [...clearWords].find(other => other.length === stem.length && isOneEditApart(other, stem));
-      return correction ? { ...word, text: word.text.replace(stem, correction) } : word;
+      if (
+        !stem ||
+        word.confidence > MAX_UNCLEAR_CONFIDENCE ||
+        clearWords.has(stem)
+      )
+        return word;
+      const correction = [...clearWords].find(
+        other => other.length === stem.length && isOneEditApart(other, stem),
+      );
+      return correction
+        ? { ...word, text: word.text.replace(stem, correction) }
+        : word;
     }),
   );
 }

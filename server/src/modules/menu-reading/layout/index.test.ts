@@ -12,6 +12,8 @@ const USD = {
   currencyDigits: 2,
   maxPrice: '10000',
 };
+const INR = { ...USD, countryCode: 'IN', currency: 'INR' };
+const XOF = { ...USD, countryCode: 'CI', currency: 'XOF', currencyDigits: 0 };
 const IDR = {
   countryCode: 'ID',
   currency: 'IDR',
@@ -221,7 +223,10 @@ describe('names', () => {
     const pairs = readPairs(`
       Kebab plate ~with rice and salad       6,50
       Kebab plate ~with chips and salad      7,00`);
-    expect(pairs).toEqual(['Kebab plate with rice and salad = 6.5', 'Kebab plate with chips and salad = 7']);
+    expect(pairs).toEqual([
+      'Kebab plate with rice and salad = 6.5',
+      'Kebab plate with chips and salad = 7',
+    ]);
   });
 
   it('corrects an unclear word that the page has clearly elsewhere', () => {
@@ -321,7 +326,7 @@ describe('prices', () => {
     ['$.50', 0.5, USD],
     ['75¢', 0.75, USD],
     ['12 euros', 12, USD],
-    ['6 500 FCFA', 6500, USD],
+    ['6 500 FCFA', 6500, XOF],
     ['25k', 25_000, IDR],
     ['Rp 25.000', 25_000, IDR],
     ['25', 25_000, IDR],
@@ -332,10 +337,13 @@ describe('prices', () => {
   });
 
   it('removes a currency sign that was read as a digit', () => {
-    const pairs = readPairs(`
+    const pairs = readPairs(
+      `
       Medu vada       ¿345
       Masala dosa     %120
-      Paneer tikka   ¿2260`);
+      Paneer tikka   ¿2260`,
+      INR,
+    );
     expect(pairs).toEqual([
       'Medu vada = 45',
       'Masala dosa = 120',
@@ -349,6 +357,23 @@ describe('prices', () => {
       Gnocchi     13,00
       Ravioli     11,00`);
     expect(lines[0]).toMatchObject({ price: '12.00' });
+  });
+
+  it('restores the decimal point of several prices that lost it', () => {
+    const pairs = readPairs(`
+      Classic      320
+      Tripel       3,20
+      Ambrio       320
+      Lucifer      3,50
+      Anker        320`);
+    expect(pairs).toContain('Ambrio = 3.2');
+  });
+
+  it('restores the decimal points of a page in dollars that lost them all', () => {
+    const pairs = readPairs(`
+      Risotto      1200
+      Gnocchi      1350`);
+    expect(pairs).toEqual(['Risotto = 12', 'Gnocchi = 13.5']);
   });
 
   it('flags a price with an unclear digit', () => {

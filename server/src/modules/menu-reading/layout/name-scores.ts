@@ -56,7 +56,7 @@ export function scoreNames({ cells }: Page): Map<Cell, number> {
         [isTitle, 0.5],
         [
           title !== undefined && !isTitle && !startsList,
-          -1.4 * titledShare ** 2,
+          -1.8 * titledShare ** 2,
         ],
         [
           above !== undefined &&

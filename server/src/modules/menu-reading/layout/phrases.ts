@@ -91,7 +91,9 @@ function scoreSplit(name: WordBox[], rest: WordBox[]): number {
 }
 
 function findDescriptionIndex(words: WordBox[]): number {
-  const leaderIndex = words.findIndex((word, index) => word.text === LEADER && index > 0);
+  const leaderIndex = words.findIndex(
+    (word, index) => word.text === LEADER && index > 0,
+  );
   if (leaderIndex > 0) return findDescriptionIndex(words.slice(0, leaderIndex));
   const splits = words.slice(0, MAX_NAME_WORDS + 1).map((_, index) => ({
     index,

@@ -51,7 +51,12 @@ function parseWord(word: WordBox, isAlone: boolean): PriceText | undefined {
     ...(isAlone || /\d/.test(word.text) ? word.otherReadings : []),
   ]
     .map(parsePriceText)
-    .find(price => price && /[1-9]/.test(price.number) && !(isExactWord(word) && hasMisreadSign(price)));
+    .find(
+      price =>
+        price &&
+        /[1-9]/.test(price.number) &&
+        !(isExactWord(word) && hasMisreadSign(price)),
+    );
 }
 
 /** Whether the number at `index` is followed by a unit. The L of "8.50 L 10.50" is a size. */
@@ -65,7 +70,9 @@ function isQuantity(words: WordBox[], index: number, price: PriceText) {
     index === 0 && next !== '' && /^0[.,]/.test(price.number);
   return (
     !hasPriceSign(price) &&
-    (isUnit(next.split('/')[0] ?? '') || /^[I1]$/.test(next) || isLeadingVolume) &&
+    (isUnit(next.split('/')[0] ?? '') ||
+      /^[I1]$/.test(next) ||
+      isLeadingVolume) &&
     !isSizeLabel
   );
 }
@@ -199,13 +206,24 @@ function classifyColumns(tokens: PriceToken[]): PriceToken[] {
 }
 
 /** Whether `token` is an allergen code or the like: smaller or plainer than the price that follows it on its row. */
-function isCodeBeforePrice(token: PriceToken, prices: PriceToken[], words: WordBox[]): boolean {
+function isCodeBeforePrice(
+  token: PriceToken,
+  prices: PriceToken[],
+  words: WordBox[],
+): boolean {
   if (token.isMarked) return false;
-  const price = listRowNeighbours(token, prices, 1).find(other => other.isMarked);
+  // A code is often raised above its row.
+  const row = { ...token, baseline: token.baseline + token.height / 2 };
+  const price = listRowNeighbours(row, prices, 1).find(other => other.isMarked);
   return (
     price !== undefined &&
-    (token.height < MAX_CODE_HEIGHT * price.height || (hasPriceSign(price) && /^\d(?:[.,]\d)*$/.test(token.number) && token.prefix === '')) &&
-    !listRowNeighbours(token, words, 1).some(word => word.right < price.left && /\p{L}{4}/u.test(word.text))
+    (token.height < MAX_CODE_HEIGHT * price.height ||
+      (hasPriceSign(price) &&
+        /^\d(?:[.,]\d)*$/.test(token.number) &&
+        token.prefix === '')) &&
+    !listRowNeighbours(row, words, 1).some(
+      word => word.right < price.left && /\p{L}{4}/u.test(word.text),
+    )
   );
 }
 
@@ -216,7 +234,9 @@ function isCodeBeforePrice(token: PriceToken, prices: PriceToken[], words: WordB
 export function findPriceTokens(lines: WordBox[][]): PriceToken[] {
   const allWords = lines.flat();
   const candidates = lines.flatMap(findLineCandidates);
-  const tokens = classifyColumns(candidates.filter(token => !isCodeBeforePrice(token, candidates, allWords)));
+  const tokens = classifyColumns(
+    candidates.filter(token => !isCodeBeforePrice(token, candidates, allWords)),
+  );
   const tenths = tokens.filter(token => /[.,]\d$/.test(token.number));
   if (tenths.length >= 0.3 * tokens.length)
     tenths.forEach(token => (token.isMarked = true));
@@ -261,7 +281,8 @@ export function findPriceTokens(lines: WordBox[][]): PriceToken[] {
       return token.isInColumn && markedShare < 0.6;
     if (token.isInColumn) return token.number.length > 1 || markedShare < 0.8;
     if (YEAR_PATTERN.test(token.number)) return false;
-    if (token.isInline) return hasBareInlinePrices || (token.prefix !== '' && markedShare > 0.3);
+    if (token.isInline)
+      return hasBareInlinePrices || (token.prefix !== '' && markedShare > 0.3);
     return markedShare < 0.6 || token.prefix !== '';
   });
 }

@@ -72,7 +72,7 @@ export function parsePriceText(text: string): PriceText | undefined {
 export function hasPriceSign({ prefix, suffix }: PriceText): boolean {
   return (
     isCurrencySign(prefix.replace('+', '')) ||
-    /\p{Sc}|^[kKđĐ/]|^[.,]-|\p{L}{2}/u.test(suffix)
+    /\p{Sc}|^[kKđĐ]|^[/.,][-=]|\p{L}{2}/u.test(suffix)
   );
 }
 

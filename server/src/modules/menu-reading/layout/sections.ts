@@ -9,7 +9,8 @@ import {
 import {
   getCenterX,
   getEnclosingSpan,
-  getPitch, groupIntoColumns,
+  getPitch,
+  groupIntoColumns,
   isAligned,
   overlapsInX,
   type Span,
@@ -138,7 +139,10 @@ function findSection(
 }
 
 /** Groups `rows` in reading order by the heading among `freeCells` that each is under. */
-export function groupIntoSections<Row extends DishRow>(rows: Row[], freeCells: Cell[]): Map<string | null, Row[]> {
+export function groupIntoSections<Row extends DishRow>(
+  rows: Row[],
+  freeCells: Cell[],
+): Map<string | null, Row[]> {
   const headings = findHeadings(freeCells, rows);
   const sections = new Map<string | null, Row[]>();
   for (const row of groupIntoColumns(rows).flat()) {

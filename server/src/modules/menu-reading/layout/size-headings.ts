@@ -1,5 +1,11 @@
 import { isSizeName } from '../vocabulary.js';
-import { findBest, findColumnNeighbour, getCenterX, getPitch, isSameRow } from './geometry.js';
+import {
+  findBest,
+  findColumnNeighbour,
+  getCenterX,
+  getPitch,
+  isSameRow,
+} from './geometry.js';
 import type { Cell } from './page.js';
 import { getMeanConfidence, joinText } from './phrases.js';
 import type { PriceGroup } from './price-groups.js';
@@ -9,10 +15,18 @@ const MAX_CHOICES_PITCH = 2.5;
 const MIN_HEADING_CONFIDENCE = 80;
 
 /** Returns the parts of "Paneer / Chicken / Lamb", if `cell` is such a line directly above as many prices. */
-export function readChoices(cell: Cell, group: PriceGroup): string[] | undefined {
+export function readChoices(
+  cell: Cell,
+  group: PriceGroup,
+): string[] | undefined {
   const choices = cell.text.split(/ ?[/|] ?/);
-  const isDirectlyAbove = !isSameRow(cell, group) && getPitch(cell, group) < MAX_CHOICES_PITCH;
-  return isDirectlyAbove && choices.length > 1 && choices.length === group.prices.length ? choices : undefined;
+  const isDirectlyAbove =
+    !isSameRow(cell, group) && getPitch(cell, group) < MAX_CHOICES_PITCH;
+  return isDirectlyAbove &&
+    choices.length > 1 &&
+    choices.length === group.prices.length
+    ? choices
+    : undefined;
 }
 
 /** Divides the words of `row` among the columns of `group`. Returns undefined unless each column gets a short heading. */
@@ -37,7 +51,11 @@ function readHeadingRow(
     headings.every(
       ({ length }) => length >= 1 && length <= MAX_HEADING_WORDS,
     ) &&
-    headings.every(heading => isSizeName(joinText(heading)) || getMeanConfidence(heading) >= MIN_HEADING_CONFIDENCE) &&
+    headings.every(
+      heading =>
+        isSizeName(joinText(heading)) ||
+        getMeanConfidence(heading) >= MIN_HEADING_CONFIDENCE,
+    ) &&
     new Set(texts).size === texts.length &&
     (row.length >= prices.length || texts.some(isSizeName));
   return isValid ? texts : undefined;

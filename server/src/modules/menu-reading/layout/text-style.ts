@@ -17,9 +17,16 @@ const EXACT_STYLE_GAIN = 1.6;
 export const isExactWord = (word: WordBox) => word.confidence === 100;
 
 /** Returns the value at `fraction` of the characters of `words`, sorted by `key`. */
-function getCharacterPercentile(words: WordBox[], key: 'height' | 'strokeWidth', fraction: number): number {
-  let remaining = fraction * words.reduce((sum, word) => sum + word.text.length, 0);
-  const word = words.toSorted((a, b) => a[key] - b[key]).find(({ text }) => (remaining -= text.length) < 0);
+function getCharacterPercentile(
+  words: WordBox[],
+  key: 'height' | 'strokeWidth',
+  fraction: number,
+): number {
+  let remaining =
+    fraction * words.reduce((sum, word) => sum + word.text.length, 0);
+  const word = words
+    .toSorted((a, b) => a[key] - b[key])
+    .find(({ text }) => (remaining -= text.length) < 0);
   return word?.[key] ?? 0;
 }
 
