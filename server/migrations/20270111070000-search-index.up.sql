@@ -32,7 +32,7 @@ CREATE TABLE search_restaurant_entries (
 );
 
 -- The words of a normalised text. domain/search-terms.ts splits a query to match, with the same ranges and lengths.
---   * A single letter is also joined to what follows it: "a js bar b q" adds "ajs" and "bq".
+--   * Single letters are also joined, with and without the next word: "a js" adds "ajs", "b l t wrap" "blt" and "bltwrap".
 --   * Thai, Lao, Burmese, Khmer, Japanese, Chinese and Korean give each pair of neighboring characters.
 CREATE FUNCTION list_search_words(search_text text) RETURNS SETOF text
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT ROWS 3 AS $$
@@ -42,7 +42,11 @@ DECLARE
 BEGIN
   RETURN QUERY
     SELECT left(word, 40)
-    FROM string_to_table(spaced_text || ' ' || regexp_replace(spaced_text, '(?<![^ ])([a-z]) (?=[a-z])', '\1', 'g'), ' ') AS word
+    FROM string_to_table(concat_ws(' ',
+      spaced_text,
+      regexp_replace(spaced_text, '(?<![^ ])([a-z]) (?=[a-z])', '\1', 'g'),
+      regexp_replace(spaced_text, '(?<![^ ])([a-z]) (?=[a-z](?![^ ]))', '\1', 'g')
+    ), ' ') AS word
     WHERE word <> ''
     UNION
     SELECT substr(run[1], start, 2)

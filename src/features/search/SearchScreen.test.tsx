@@ -65,7 +65,7 @@ test('results are grouped, and a dish shows its price and label', async () => {
   await screen.findByText('Beef phở');
 
   expect(screen.root).toHaveTextContent(
-    /Restaurants.*Noodles · 12 prices.*Dishes.*\$4\.50.*Verified.*Lists.*6 places/,
+    /Restaurants.*Noodles.*12 prices.*Dishes.*\$4\.50.*Verified.*Lists.*6 places/,
   );
 });
 

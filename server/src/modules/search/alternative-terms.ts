@@ -4,7 +4,7 @@ import {
   removePluralEnding,
   type SearchTerm,
 } from '../../domain/search-terms.js';
-import { countUses, type UseCounts } from './word-queries.js';
+import { countUses, MAX_USE_COUNT, type UseCounts } from './word-queries.js';
 
 /** A term that the city's names use is corrected only to a word that is this many times as common. */
 const CORRECTION_FACTOR = 5;
@@ -39,6 +39,18 @@ function addCorrections(
   };
 }
 
+/** `candidates` are those of each term. Restaurants are not counted if every term is common, or has a correction that is common in dishes. */
+async function countCandidateUses(cityId: string, terms: SearchTerm[], candidates: string[][]): Promise<UseCounts> {
+  const prefixes = terms.flatMap(term => term.prefixes);
+  const counts = await countUses(cityId, candidates.flat(), prefixes, { skipsRestaurants: true });
+  const isCommon = (useCount = 0) => useCount >= MAX_USE_COUNT;
+  const isConclusive = terms.every(
+    (term, index) =>
+      isCommon(countTermUses(term, counts)) || candidates[index]?.some(word => isCommon(counts.words.get(word))),
+  );
+  return isConclusive ? counts : countUses(cityId, candidates.flat(), prefixes);
+}
+
 /** For each term, the words of the city that are one typo from `getSpelling(term)`. */
 async function findCorrections(
   cityId: string,
@@ -51,16 +63,14 @@ async function findCorrections(
   if (candidates.every(words => words.length === 0)) {
     return [];
   }
-  const counts = await countUses(
-    cityId,
-    candidates.flat(),
-    terms.flatMap(term => term.prefixes),
-  );
+  const counts = await countCandidateUses(cityId, terms, candidates);
   const countWordUses = (word: string) => counts.words.get(word) ?? 0;
   return terms.map((term, index) => {
     const termUseCount = countTermUses(term, counts);
     const words = (candidates[index] ?? [])
       .filter(word => countWordUses(word) > CORRECTION_FACTOR * termUseCount)
+      // A word that is in use and differs in its first letter is rarely a typo: "chai" is not "thai".
+      .filter(word => termUseCount === 0 || word[0] === term.text[0])
       .sort((first, second) => countWordUses(second) - countWordUses(first));
     return { term, isTermUsed: termUseCount > 0, words };
   });

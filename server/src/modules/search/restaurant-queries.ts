@@ -47,19 +47,19 @@ function listSynonyms({ wholeWords, prefixes }: SearchTerm): string[] {
   );
 }
 
-/** Every entry that matches a term, with `term_bit` and `is_whole_word`. */
-function buildEntriesQuery({ cityId, terms }: SearchScope): Sql {
+/** The entries that match a term, with `term_bit` and `is_whole_word`: up to `maxEntryCount` a lookup, or all for null. */
+function buildEntriesQuery({ cityId, terms }: SearchScope, maxEntryCount: number | null): Sql {
   const buildEntries = (condition: Sql) =>
-    sql`LATERAL (${preventFlattening(sql`
+    sql`LATERAL (
       SELECT restaurant_id, lat, lng, field, word FROM search_restaurant_entries
-      WHERE ${buildCityCondition(cityId)} AND ${condition}`)}) entries`;
+      WHERE ${buildCityCondition(cityId)} AND ${condition} LIMIT ${buildRowCount(maxEntryCount)}) entries`;
   return sql`
     SELECT term_bit, true AS is_whole_word, entries.*
     FROM ${buildLookups(terms, listSynonyms)}, ${buildEntries(sql`word = text`)}
     UNION ALL
     SELECT term_bit, word = ANY (${buildTextArray(terms.flatMap(term => term.wholeWords))}), entries.*
     FROM ${buildLookups(terms, term => term.prefixes)}, ${buildEntries(sql`word >= text AND word < text || ${LAST_CHARACTER}
-      ORDER BY word, restaurant_id LIMIT ${buildRowCount(getMaxEntryCount(terms))}`)}
+      ORDER BY word, restaurant_id`)}
     UNION ALL
     SELECT term_bit, true, entries.*
     FROM ${buildLookups(terms, term => term.endings)}, ${buildEntries(sql`${IS_LONG_ENOUGH_FOR_COMPOUND}
@@ -82,6 +82,10 @@ function buildMatchesQuery(scope: SearchScope, isByNameOnly: boolean): Sql {
   const buildAllTermsMatch = (condition: Sql) =>
     sql`bit_or(CASE WHEN ${condition} THEN term_bit ELSE 0 END) = ${allTermBits}`;
   const matchesName = buildAllTermsMatch(sql`field = 'name'`);
+  // A dish's name usually has a word that no restaurant has, which saves reading the other words' entries.
+  const areAllTermsUsed = scope.terms.length > 1
+      ? sql`(SELECT bit_or(term_bit) FROM (${buildEntriesQuery(scope, 1)}) first_entries) = ${allTermBits}`
+      : sql`true`;
   return sql`
     SELECT restaurant_id,
       restaurant_id = ANY (ARRAY(
@@ -92,7 +96,8 @@ function buildMatchesQuery(scope: SearchScope, isByNameOnly: boolean): Sql {
       ${buildAllTermsMatch(sql`is_whole_word`)} AS matches_whole_words,
       ${matchesName} AS matches_name,
       min(${buildSquaredDistance(scope)}) AS squared_distance
-    FROM (${buildEntriesQuery(scope)}) entries
+    FROM (${buildEntriesQuery(scope, getMaxEntryCount(scope.terms))}) entries
+    WHERE ${areAllTermsUsed}
     GROUP BY restaurant_id
     HAVING ${isByNameOnly ? matchesName : sql`bit_or(term_bit) = ${allTermBits}`}`;
 }

@@ -31,11 +31,16 @@ function buildListsQuery(
   { viewer, cityId, terms }: SearchScope,
   { offset, limit }: RowRange,
 ): Sql {
+  // LIKE is several times faster than the regular expressions, so it rules most titles out first.
+  const substringPatterns = terms
+    .flatMap(term => [...term.prefixes, ...term.wholeWords])
+    .map(text => `%${text}%`);
   return sql`
     SELECT id, title, official,
       (SELECT count(*)::int FROM ${VISIBLE_ITEMS} WHERE list_id = foodlists.id) AS "restaurantCount"
     FROM foodlists
     WHERE city_id = ${hideTextFromPlanner(cityId)} AND published_at IS NOT NULL
+      AND search_text LIKE ANY (${buildTextArray(substringPatterns)})
       AND search_text ~ ALL (${buildTextArray(terms.map(getTermPattern))})
       AND (owner_id::text = ANY (${buildTextArray(viewer?.blockedUserIds ?? [])})) IS NOT TRUE
     ORDER BY length(search_text), id LIMIT ${buildRowCount(limit)} OFFSET ${buildRowCount(offset)}`;

@@ -133,6 +133,7 @@ describe('spelling', () => {
     ['saint james', 'St. James Deli'],
     ['curries', 'Curry Hut'],
     ['cheap tacos near me', 'Taco Stand'],
+    ['tacos under $10', 'Taco Stand'],
     ['taco resturant', 'Taco Stand'],
     ['delicious tacos', 'Taco Stand'],
   ])('%s finds %s', async (query, name) => {
@@ -183,6 +184,13 @@ describe('spelling', () => {
     });
 
     expect(await fetchDishNames(city, 'bahn mi')).toEqual(['Bánh mì']);
+  });
+
+  test('a rare word is not replaced by a common one with another first letter', async () => {
+    const styles = ['curry', 'soup', 'salad', 'rice', 'omelette', 'noodles'];
+    const { city } = await createCityWithDishes({ Chai: '3', ...Object.fromEntries(styles.map(style => [`Thai ${style}`, '8'])) });
+
+    expect(await fetchDishNames(city, 'chai')).toEqual(['Chai']);
   });
 
   test('a correctly spelt word is not replaced by a similar one', async () => {

@@ -1,5 +1,6 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import {
+  buildLiteralLimit,
   hideFromPlanner,
   hideTextFromPlanner,
 } from '../../database/planner-workarounds.js';
@@ -10,8 +11,10 @@ import {
 } from '../../domain/search-terms.js';
 
 /** Counting a word's uses stops here: it only has to distinguish common from rare. */
-const MAX_USE_COUNT = raw('50');
-const ENTRY_TABLES = [sql`search_dish_entries`, sql`search_restaurant_entries`];
+export const MAX_USE_COUNT = 50;
+const USE_LIMIT = buildLiteralLimit(MAX_USE_COUNT);
+const DISH_ENTRIES = sql`search_dish_entries`;
+const ENTRY_TABLES = [DISH_ENTRIES, sql`search_restaurant_entries`];
 
 /** Sorts after every letter, so `prefix || LAST_CHARACTER` ends the range of the words that start with `prefix`. */
 export const LAST_CHARACTER = sql`chr(1114111)`;
@@ -35,14 +38,14 @@ export function buildTextArray(texts: string[]): Sql {
 
 function buildWordUsesQuery(table: Sql, cityId: string): Sql {
   return sql`SELECT text FROM requested, unnest(words) AS text, LATERAL (
-    SELECT FROM ${table} WHERE ${buildCityCondition(cityId)} AND word = text LIMIT ${MAX_USE_COUNT}
+    SELECT FROM ${table} WHERE ${buildCityCondition(cityId)} AND word = text LIMIT ${USE_LIMIT}
   ) uses`;
 }
 
 function buildPrefixUsesQuery(table: Sql, cityId: string): Sql {
   return sql`SELECT text FROM requested, unnest(prefixes) AS text, LATERAL (
     SELECT FROM ${table} WHERE ${buildCityCondition(cityId)} AND word >= text AND word < text || ${LAST_CHARACTER}
-    ORDER BY word LIMIT ${MAX_USE_COUNT}
+    ORDER BY word LIMIT ${USE_LIMIT}
   ) uses`;
 }
 
@@ -53,17 +56,18 @@ export interface UseCounts {
   prefixes: Map<string, number>;
 }
 
-/** How often the city's dishes, restaurants and lists use each of `words`, and a word that starts with each of `prefixes`. */
+/**
+ * How often the city's dishes, restaurants and lists use each of `words`, and a word that starts with each of `prefixes`.
+ * With `skipsRestaurants`, `words` cost half as many lookups.
+ */
 export async function countUses(
   cityId: string,
   words: string[],
   prefixes: string[],
+  { skipsRestaurants = false } = {},
 ): Promise<UseCounts> {
-  const buildUses = (buildQuery: typeof buildWordUsesQuery) =>
-    join(
-      ENTRY_TABLES.map(table => buildQuery(table, cityId)),
-      ' UNION ALL ',
-    );
+  const buildUses = (tables: Sql[], buildQuery: typeof buildWordUsesQuery) =>
+    join(tables.map(table => buildQuery(table, cityId)), ' UNION ALL ');
   const rows = await selectRows<{
     isPrefix: boolean;
     text: string;
@@ -75,12 +79,12 @@ export async function countUses(
       WHERE city_id = ${hideTextFromPlanner(cityId)} AND published_at IS NOT NULL
     )
     SELECT false AS "isPrefix", text, count(*)::int FROM (
-      ${buildUses(buildWordUsesQuery)}
+      ${buildUses(skipsRestaurants ? [DISH_ENTRIES] : ENTRY_TABLES, buildWordUsesQuery)}
       UNION ALL SELECT word FROM list_words WHERE word IN (SELECT unnest(words) FROM requested)
     ) uses GROUP BY text
     UNION ALL
     SELECT true, text, count(*)::int FROM (
-      ${buildUses(buildPrefixUsesQuery)}
+      ${buildUses(ENTRY_TABLES, buildPrefixUsesQuery)}
       UNION ALL SELECT word FROM list_words WHERE word IN (SELECT unnest(prefixes) FROM requested)
     ) uses GROUP BY text`);
   const counts: UseCounts = { words: new Map(), prefixes: new Map() };
