@@ -1,7 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import {
   hideFromPlanner,
-  hideTextFromPlanner,
   preventFlattening,
 } from '../../database/planner-workarounds.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
@@ -90,7 +89,7 @@ function buildMatchesQuery(scope: SearchScope, isByNameOnly: boolean): Sql {
     SELECT restaurant_id,
       restaurant_id = ANY (ARRAY(
         SELECT id FROM restaurants
-        WHERE city_id = ${hideTextFromPlanner(scope.cityId)} AND search_text = ${normalizeSearchText(scope.query)}
+        WHERE city_id = ${scope.cityId} AND search_text = ${normalizeSearchText(scope.query)}
       )) AS is_exact_name,
       ${buildAllTermsMatch(sql`field <> 'street'`)} AS matches_name_or_cuisine,
       ${buildAllTermsMatch(sql`is_whole_word`)} AS matches_whole_words,

@@ -1,5 +1,4 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { hideTextFromPlanner } from '../../database/planner-workarounds.js';
 import { selectRows, selectRowSets } from '../../database/query.js';
 import { getTermPattern } from '../../domain/search-terms.js';
 import type { MealRow } from '../cards/meal-response.js';
@@ -39,7 +38,7 @@ function buildListsQuery(
     SELECT id, title, official,
       (SELECT count(*)::int FROM ${VISIBLE_ITEMS} WHERE list_id = foodlists.id) AS "restaurantCount"
     FROM foodlists
-    WHERE city_id = ${hideTextFromPlanner(cityId)} AND published_at IS NOT NULL
+    WHERE city_id = ${cityId} AND published_at IS NOT NULL
       AND search_text LIKE ANY (${buildTextArray(substringPatterns)})
       AND search_text ~ ALL (${buildTextArray(terms.map(getTermPattern))})
       AND (owner_id::text = ANY (${buildTextArray(viewer?.blockedUserIds ?? [])})) IS NOT TRUE

@@ -2,7 +2,6 @@ import sql, { join, raw, type Sql } from 'sql-template-tag';
 import {
   buildLiteralLimit,
   hideFromPlanner,
-  hideTextFromPlanner,
 } from '../../database/planner-workarounds.js';
 import { selectRows } from '../../database/query.js';
 import {
@@ -76,7 +75,7 @@ export async function countUses(
     WITH requested AS MATERIALIZED (SELECT ${[...new Set(words)]}::text[] AS words, ${[...new Set(prefixes)]}::text[] AS prefixes),
     list_words AS (
       SELECT word FROM foodlists, string_to_table(search_text, ' ') AS word
-      WHERE city_id = ${hideTextFromPlanner(cityId)} AND published_at IS NOT NULL
+      WHERE city_id = ${cityId} AND published_at IS NOT NULL
     )
     SELECT false AS "isPrefix", text, count(*)::int FROM (
       ${buildUses(skipsRestaurants ? [DISH_ENTRIES] : ENTRY_TABLES, buildWordUsesQuery)}
