@@ -16,8 +16,18 @@ export function hideFromPlanner(expression: Sql): Sql {
   return sql`(SELECT ${expression})`;
 }
 
-export function hideTextFromPlanner(value: string | null): Sql {
-  return hideFromPlanner(sql`${value}::text`);
+/** An array whose length the planner cannot see. For a short one that it can see, it replans. */
+export function hideArrayLength(
+  values: string[] | number[],
+  type: 'text' | 'int' = 'text',
+): Sql {
+  const arrayType = raw(`${type}[]`);
+  return sql`${hideFromPlanner(sql`${values}::${arrayType}`)}::${arrayType}`;
+}
+
+/** A LIMIT or OFFSET that varies, in a form that gives the planner no reason to replan. Null means none. */
+export function hideRowCount(rowCount: number | null): Sql {
+  return hideFromPlanner(sql`${rowCount}::int`);
 }
 
 /** A LIMIT as a literal. The planner takes a bound one as a tenth of the rows, overestimates the joins, and replans. */

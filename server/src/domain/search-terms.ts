@@ -116,7 +116,10 @@ export function parseSearchTerms(query: string): SearchTerm[] {
   )
     .replace(/\bbar b ?(q|que|cue)\b/, 'bbq')
     // A budget, as in "pizza under 10", is no part of a dish's name.
-    .replace(/ (under|below|less than) (rs )?\d+( dollars| rupees| pounds| euros)?$/, '')
+    .replace(
+      / (under|below|less than) (rs )?\d+( dollars| rupees| pounds| euros)?$/,
+      '',
+    )
     .split(' ')
     .flatMap(splitUnspacedRuns)
     .filter(Boolean);

@@ -21,7 +21,8 @@ export function RestaurantRow({ restaurant, onOpen }: RestaurantRowProps) {
   const navigation = useNavigation();
   const { id, name, status, mealCount, address } = restaurant;
   const isLargeText = useIsLargeText();
-  const priceCountText = mealCount === undefined ? undefined : t('prices', { count: mealCount });
+  const priceCountText =
+    mealCount === undefined ? undefined : t('prices', { count: mealCount });
   return (
     <Touchable
       onPress={() => {
@@ -33,10 +34,17 @@ export function RestaurantRow({ restaurant, onOpen }: RestaurantRowProps) {
       <RestaurantImage restaurant={restaurant} size={ROW_IMAGE_SIZE} />
       <View style={rowStyles.details}>
         <Text variant="bodyStrong">{name}</Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={isLargeText ? 3 : 1}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={isLargeText ? 3 : 1}
+        >
           {joinDetails(formatCategory(restaurant), address)}
         </Text>
-        <VisitDetails restaurant={restaurant} prefix={status === 'pending' ? t('pending') : priceCountText} />
+        <VisitDetails
+          restaurant={restaurant}
+          prefix={status === 'pending' ? t('pending') : priceCountText}
+        />
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Touchable>

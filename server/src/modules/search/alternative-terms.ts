@@ -40,13 +40,20 @@ function addCorrections(
 }
 
 /** `candidates` are those of each term. Restaurants are not counted if every term is common, or has a correction that is common in dishes. */
-async function countCandidateUses(cityId: string, terms: SearchTerm[], candidates: string[][]): Promise<UseCounts> {
+async function countCandidateUses(
+  cityId: string,
+  terms: SearchTerm[],
+  candidates: string[][],
+): Promise<UseCounts> {
   const prefixes = terms.flatMap(term => term.prefixes);
-  const counts = await countUses(cityId, candidates.flat(), prefixes, { skipsRestaurants: true });
+  const counts = await countUses(cityId, candidates.flat(), prefixes, {
+    skipsRestaurants: true,
+  });
   const isCommon = (useCount = 0) => useCount >= MAX_USE_COUNT;
   const isConclusive = terms.every(
     (term, index) =>
-      isCommon(countTermUses(term, counts)) || candidates[index]?.some(word => isCommon(counts.words.get(word))),
+      isCommon(countTermUses(term, counts)) ||
+      candidates[index]?.some(word => isCommon(counts.words.get(word))),
   );
   return isConclusive ? counts : countUses(cityId, candidates.flat(), prefixes);
 }

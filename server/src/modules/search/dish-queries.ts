@@ -1,6 +1,10 @@
 import assert from 'node:assert';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
-import { preventFlattening } from '../../database/planner-workarounds.js';
+import {
+  hideArrayLength,
+  hideRowCount,
+  preventFlattening,
+} from '../../database/planner-workarounds.js';
 import { getTermPattern, type SearchTerm } from '../../domain/search-terms.js';
 import {
   buildMealVisibilityCondition,
@@ -10,8 +14,6 @@ import type { RowRange, SearchScope } from './scope.js';
 import {
   buildCityCondition,
   buildCompoundCondition,
-  buildRowCount,
-  buildTextArray,
   IS_LONG_ENOUGH_FOR_COMPOUND,
   LAST_CHARACTER,
 } from './word-queries.js';
@@ -32,7 +34,7 @@ function buildExtensionsQuery(
 ): Sql {
   return sql`
     WITH RECURSIVE found (prefix, text, step) AS (
-      SELECT prefix, prefix COLLATE "C", 0 FROM unnest(${buildTextArray(prefixes)}) AS prefix
+      SELECT prefix, prefix COLLATE "C", 0 FROM unnest(${hideArrayLength(prefixes)}) AS prefix
       UNION ALL
       SELECT prefix, (
         SELECT ${key} FROM search_dish_entries
@@ -51,7 +53,7 @@ function buildWordsQuery(cityId: string, term: SearchTerm): Sql {
   );
   return sql`
     SELECT text, bool_or(is_whole_word) AS is_whole_word FROM (
-      SELECT unnest(${buildTextArray(term.wholeWords)}) AS text, true AS is_whole_word
+      SELECT unnest(${hideArrayLength(term.wholeWords)}) AS text, true AS is_whole_word
       UNION ALL
       SELECT text, false FROM (${buildExtensionsQuery(sql`word`, term.prefixes, isInCity)}) completions
       UNION ALL
@@ -100,13 +102,13 @@ export function buildDishesQuery(
         WHERE ${buildCityCondition(cityId)} AND word = words.text
           AND CASE WHEN ${secondTerm ? HAS_SECOND_TERM : sql`true`} THEN EXISTS (${preventFlattening(sql`
             SELECT FROM meals JOIN restaurants ON restaurants.id = meals.restaurant_id
-            WHERE meals.id = meal_id AND meals.search_text ~ ALL (${buildTextArray(otherTerms.map(getTermPattern))})
+            WHERE meals.id = meal_id AND meals.search_text ~ ALL (${hideArrayLength(otherTerms.map(getTermPattern))})
               AND ${buildMealVisibilityCondition(viewer)}
               AND restaurants.status <> 'removed' AND ${buildRestaurantVisibilityCondition(viewer?.id ?? null)}`)}) END
-        ORDER BY is_excluded, price, meal_id LIMIT ${buildRowCount(offset + limit)}
+        ORDER BY is_excluded, price, meal_id LIMIT ${hideRowCount(offset + limit)}
       ) entries
       GROUP BY is_excluded, price, meal_id
-      ORDER BY ${order} LIMIT ${buildRowCount(limit)} OFFSET ${buildRowCount(offset)}
+      ORDER BY ${order} LIMIT ${hideRowCount(limit)} OFFSET ${hideRowCount(offset)}
     ) page
     JOIN meals ON meals.id = meal_id
     JOIN restaurants ON restaurants.id = meals.restaurant_id

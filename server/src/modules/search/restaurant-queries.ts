@@ -1,6 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import {
-  hideFromPlanner,
+  hideArrayLength,
+  hideRowCount,
   preventFlattening,
 } from '../../database/planner-workarounds.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
@@ -10,8 +11,6 @@ import type { RowRange, SearchScope } from './scope.js';
 import {
   buildCityCondition,
   buildCompoundCondition,
-  buildRowCount,
-  buildTextArray,
   IS_LONG_ENOUGH_FOR_COMPOUND,
   LAST_CHARACTER,
 } from './word-queries.js';
@@ -35,7 +34,7 @@ function buildLookups(
   const bits = terms.flatMap((term, index) =>
     listTexts(term).map(() => 2 ** index),
   );
-  return sql`unnest(${hideFromPlanner(sql`${bits}::int[]`)}, ${buildTextArray(terms.flatMap(listTexts))})
+  return sql`unnest(${hideArrayLength(bits, 'int')}, ${hideArrayLength(terms.flatMap(listTexts))})
     AS lookups (term_bit, text)`;
 }
 
@@ -47,16 +46,19 @@ function listSynonyms({ wholeWords, prefixes }: SearchTerm): string[] {
 }
 
 /** The entries that match a term, with `term_bit` and `is_whole_word`: up to `maxEntryCount` a lookup, or all for null. */
-function buildEntriesQuery({ cityId, terms }: SearchScope, maxEntryCount: number | null): Sql {
+function buildEntriesQuery(
+  { cityId, terms }: SearchScope,
+  maxEntryCount: number | null,
+): Sql {
   const buildEntries = (condition: Sql) =>
     sql`LATERAL (
       SELECT restaurant_id, lat, lng, field, word FROM search_restaurant_entries
-      WHERE ${buildCityCondition(cityId)} AND ${condition} LIMIT ${buildRowCount(maxEntryCount)}) entries`;
+      WHERE ${buildCityCondition(cityId)} AND ${condition} LIMIT ${hideRowCount(maxEntryCount)}) entries`;
   return sql`
     SELECT term_bit, true AS is_whole_word, entries.*
     FROM ${buildLookups(terms, listSynonyms)}, ${buildEntries(sql`word = text`)}
     UNION ALL
-    SELECT term_bit, word = ANY (${buildTextArray(terms.flatMap(term => term.wholeWords))}), entries.*
+    SELECT term_bit, word = ANY (${hideArrayLength(terms.flatMap(term => term.wholeWords))}), entries.*
     FROM ${buildLookups(terms, term => term.prefixes)}, ${buildEntries(sql`word >= text AND word < text || ${LAST_CHARACTER}
       ORDER BY word, restaurant_id`)}
     UNION ALL
@@ -77,12 +79,13 @@ function buildSquaredDistance({ position }: SearchScope): Sql {
 
 /** The restaurants that match every term, with the columns that order them. */
 function buildMatchesQuery(scope: SearchScope, isByNameOnly: boolean): Sql {
-  const allTermBits = hideFromPlanner(sql`${2 ** scope.terms.length - 1}::int`);
+  const allTermBits = sql`${2 ** scope.terms.length - 1}::int`;
   const buildAllTermsMatch = (condition: Sql) =>
     sql`bit_or(CASE WHEN ${condition} THEN term_bit ELSE 0 END) = ${allTermBits}`;
   const matchesName = buildAllTermsMatch(sql`field = 'name'`);
   // A dish's name usually has a word that no restaurant has, which saves reading the other words' entries.
-  const areAllTermsUsed = scope.terms.length > 1
+  const areAllTermsUsed =
+    scope.terms.length > 1
       ? sql`(SELECT bit_or(term_bit) FROM (${buildEntriesQuery(scope, 1)}) first_entries) = ${allTermBits}`
       : sql`true`;
   return sql`
@@ -128,9 +131,9 @@ export function buildRestaurantsQuery(
             SELECT search_text, meal_count, net_votes
             FROM restaurants JOIN restaurant_summaries summaries ON summaries.restaurant_id = restaurants.id
             WHERE id = matches.restaurant_id AND ${buildRestaurantVisibilityCondition(scope.viewer?.id ?? null)}`)}) details
-        LIMIT ${buildRowCount(Math.ceil((offset + limit) / blockSize) * blockSize)}
+        LIMIT ${hideRowCount(Math.ceil((offset + limit) / blockSize) * blockSize)}
       ) blocks
-      ORDER BY result_index LIMIT ${buildRowCount(limit)} OFFSET ${buildRowCount(offset)}
+      ORDER BY result_index LIMIT ${hideRowCount(limit)} OFFSET ${hideRowCount(offset)}
     ) page
     JOIN restaurants ON restaurants.id = page.restaurant_id
     JOIN restaurant_summaries summaries ON summaries.restaurant_id = page.restaurant_id

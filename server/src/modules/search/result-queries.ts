@@ -1,4 +1,8 @@
 import sql, { type Sql } from 'sql-template-tag';
+import {
+  hideArrayLength,
+  hideRowCount,
+} from '../../database/planner-workarounds.js';
 import { selectRows, selectRowSets } from '../../database/query.js';
 import { getTermPattern } from '../../domain/search-terms.js';
 import type { MealRow } from '../cards/meal-response.js';
@@ -10,7 +14,6 @@ import { buildDishesQuery } from './dish-queries.js';
 import { buildRestaurantsQuery } from './restaurant-queries.js';
 import type { ListResult } from './schemas.js';
 import type { RowRange, SearchScope } from './scope.js';
-import { buildRowCount, buildTextArray } from './word-queries.js';
 
 export type AddressedRow = RestaurantCardRow & { address: string };
 
@@ -39,10 +42,10 @@ function buildListsQuery(
       (SELECT count(*)::int FROM ${VISIBLE_ITEMS} WHERE list_id = foodlists.id) AS "restaurantCount"
     FROM foodlists
     WHERE city_id = ${cityId} AND published_at IS NOT NULL
-      AND search_text LIKE ANY (${buildTextArray(substringPatterns)})
-      AND search_text ~ ALL (${buildTextArray(terms.map(getTermPattern))})
-      AND (owner_id::text = ANY (${buildTextArray(viewer?.blockedUserIds ?? [])})) IS NOT TRUE
-    ORDER BY length(search_text), id LIMIT ${buildRowCount(limit)} OFFSET ${buildRowCount(offset)}`;
+      AND search_text LIKE ANY (${hideArrayLength(substringPatterns)})
+      AND search_text ~ ALL (${hideArrayLength(terms.map(getTermPattern))})
+      AND (owner_id::text = ANY (${hideArrayLength(viewer?.blockedUserIds ?? [])})) IS NOT TRUE
+    ORDER BY length(search_text), id LIMIT ${hideRowCount(limit)} OFFSET ${hideRowCount(offset)}`;
 }
 
 const QUERY_BUILDERS: Record<

@@ -1,8 +1,5 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
-import {
-  buildLiteralLimit,
-  hideFromPlanner,
-} from '../../database/planner-workarounds.js';
+import { buildLiteralLimit } from '../../database/planner-workarounds.js';
 import { selectRows } from '../../database/query.js';
 import {
   MIN_COMPOUND_HEAD_LENGTH,
@@ -29,10 +26,6 @@ export function buildCompoundCondition(word: Sql, ending: Sql): Sql {
 
 export function buildCityCondition(cityId: string): Sql {
   return sql`city_key = (SELECT search_key FROM cities WHERE id = ${cityId})`;
-}
-
-export function buildTextArray(texts: string[]): Sql {
-  return sql`${hideFromPlanner(sql`${texts}::text[]`)}::text[]`;
 }
 
 function buildWordUsesQuery(table: Sql, cityId: string): Sql {
@@ -66,7 +59,10 @@ export async function countUses(
   { skipsRestaurants = false } = {},
 ): Promise<UseCounts> {
   const buildUses = (tables: Sql[], buildQuery: typeof buildWordUsesQuery) =>
-    join(tables.map(table => buildQuery(table, cityId)), ' UNION ALL ');
+    join(
+      tables.map(table => buildQuery(table, cityId)),
+      ' UNION ALL ',
+    );
   const rows = await selectRows<{
     isPrefix: boolean;
     text: string;
@@ -91,9 +87,4 @@ export async function countUses(
     counts[isPrefix ? 'prefixes' : 'words'].set(text, count);
   }
   return counts;
-}
-
-/** A LIMIT or OFFSET. Null means none. */
-export function buildRowCount(rowCount: number | null): Sql {
-  return hideFromPlanner(sql`${rowCount}::int`);
 }
