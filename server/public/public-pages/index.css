@@ -1,4 +1,4 @@
-@import 'frame.css';
-@import 'home.css';
-@import 'list.css';
-@import 'restaurant.css';
+@import '/assets/public-pages/frame.css';
+@import '/assets/public-pages/home.css';
+@import '/assets/public-pages/list.css';
+@import '/assets/public-pages/restaurant.css';

@@ -2,6 +2,9 @@
   background: var(--primary-tint);
   color: var(--primary-text);
 }
+.thread-source {
+  font-size: 14px;
+}
 .places .card {
   display: flex;
   gap: 12px;

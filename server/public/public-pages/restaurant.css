@@ -66,7 +66,7 @@
 }
 .figures div {
   display: flex;
-  flex: 1;
+  flex: 1 1 auto;
   flex-direction: column-reverse;
   justify-content: flex-end;
   padding: 0 4px;

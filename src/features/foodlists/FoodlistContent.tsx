@@ -135,6 +135,7 @@ export function FoodlistContent({ list, updatedAt }: FoodlistContentProps) {
             <FoodlistRow
               listId={list.id}
               city={list.city}
+              threadPost={list.threadPost}
               item={item}
               index={index}
               isSelected={item.restaurant.id === selectedId}

@@ -18,6 +18,7 @@ import { VoteControl } from './VoteControl';
 interface FoodlistRowProps {
   listId: string;
   city: Foodlist['city'];
+  threadPost: Foodlist['threadPost'];
   item: FoodlistItem;
   index: number;
   isSelected: boolean;
@@ -29,6 +30,7 @@ interface FoodlistRowProps {
 export const FoodlistRow = memo(function FoodlistRow({
   listId,
   city,
+  threadPost,
   item,
   index,
   isSelected,
@@ -91,6 +93,7 @@ export const FoodlistRow = memo(function FoodlistRow({
                 dishName: thread.dishName,
                 price: thread.price,
                 city,
+                post: threadPost,
               })
             }
           />

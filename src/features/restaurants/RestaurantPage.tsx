@@ -58,7 +58,11 @@ export function RestaurantPage({
     () => listMenuRows(restaurant.meals),
     [restaurant.meals],
   );
-  const menu = useMenuNavigation({ rows, openedMealId, topBarHeight });
+  const { listRef, ...menu } = useMenuNavigation({
+    rows,
+    openedMealId,
+    topBarHeight,
+  });
 
   const artwork =
     listHeroPhotos(restaurant).length > 0
@@ -97,7 +101,7 @@ export function RestaurantPage({
         {menu.isBarPinned && sectionBar}
       </RestaurantTopBar>
       <MenuList
-        ref={menu.listRef}
+        ref={listRef}
         restaurant={restaurant}
         rows={rows}
         highlightedMealId={menu.highlightedMealId}

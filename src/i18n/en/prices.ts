@@ -254,6 +254,8 @@ export const prices = {
   thread: {
     subtitle: 'From a local food group’s post',
     addPrice: 'Add what you paid',
+    postedOn: 'Posted on {{day}}. The price may have changed since.',
+    openPost: 'Read the post',
   },
   myPrices: {
     title: 'My prices',

@@ -43,6 +43,20 @@ describe('GET /lists/{id}', () => {
     expect(await getPage(list)).toMatch(/\$8\.50.*Said in the thread/s);
   });
 
+  it("gives the day of a thread's post, and links to it", async () => {
+    const { list } = await createListedRestaurant({
+      listFields: {
+        fromThread: true,
+        threadUrl: 'https://forum.example/t/1',
+        threadPostedOn: '2026-12-05',
+      },
+    });
+
+    expect(await getPage(list)).toMatch(
+      /post of 5 Dec 2026.*href="https:\/\/forum.example\/t\/1"/s,
+    );
+  });
+
   it('does not claim that locals love a place with no votes', async () => {
     const { list } = await createListedRestaurant();
 

@@ -5,7 +5,7 @@ import type {
   FoodlistItem,
   FoodlistResponse,
 } from '../../modules/foodlists/schemas.js';
-import { presentLegend, presentPrice } from './present-prices.js';
+import { formatDay, presentLegend, presentPrice } from './present-prices.js';
 
 const PREVIEW_NAME_COUNT = 3;
 
@@ -47,6 +47,8 @@ export function presentListPage(list: FoodlistResponse) {
     description: [summary, ...previewNames].join(' · '),
     official: list.official,
     summary,
+    threadUrl: list.threadPost?.url,
+    threadDay: list.threadPost?.postedOn && formatDay(list.threadPost.postedOn),
     items,
     legend: presentLegend(items.flatMap(item => item.price?.label ?? [])),
   };

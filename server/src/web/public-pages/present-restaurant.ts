@@ -1,6 +1,7 @@
 import { Info } from 'luxon';
 import { formatCuisine } from '../../domain/format-cuisine.js';
 import { formatShortPrice } from '../../domain/format-price.js';
+import type { IllustrationKind } from '../../domain/illustration-kinds.js';
 import {
   groupMenuSections,
   removeSectionQualifier,
@@ -13,6 +14,7 @@ import {
   listContactLinks,
 } from '../../domain/restaurant-links.js';
 import type { ExclusionReason } from '../../models/meal.js';
+import type { Category } from '../../models/restaurant.js';
 import type { MealResponse } from '../../modules/cards/meal-response.js';
 import type { CityResponse } from '../../modules/cities/city-response.js';
 import type { RestaurantDetail } from '../../modules/restaurants/schemas.js';
@@ -23,6 +25,28 @@ const WEEKDAY_NAMES = Info.weekdays('long', { locale: 'en-GB' });
 const EXCLUSION_NOTES: Partial<Record<ExclusionReason, string>> = {
   low_price: 'Unusually cheap, and not verified yet',
   stale: 'Over a year old',
+};
+
+const CATEGORY_ILLUSTRATIONS: Record<Category, IllustrationKind | null> = {
+  mexican: 'taco',
+  indian: 'curry',
+  noodles: 'noodles',
+  pizza: 'pizza',
+  burgers: 'burger',
+  chinese: 'dumpling',
+  japanese: 'sushi',
+  italian: 'pasta',
+  middle_eastern: 'falafel',
+  barbecue: 'meat',
+  chicken: 'chicken',
+  seafood: 'seafood',
+  sandwiches: 'sandwich',
+  breakfast: 'egg',
+  cafe: 'coffee',
+  bakery: 'cake',
+  vegetarian: 'salad',
+  home_cooking: 'soup',
+  other: null,
 };
 
 function presentDish(meal: MealResponse, city: CityResponse) {
@@ -89,8 +113,8 @@ export function presentRestaurantPage(restaurant: RestaurantDetail) {
     imagePath: photo?.url,
     photoAuthor: photo?.author.username,
     illustration:
+      CATEGORY_ILLUSTRATIONS[restaurant.category] ??
       summary?.typicalMeal.illustration ??
-      summary?.cheapestMeal.illustration ??
       'plate',
     details,
     appleMapsUrl: getDirectionsUrl(restaurant, 'apple'),

@@ -223,8 +223,29 @@ const THREAD_PRICE = {
   restaurantName: 'Olive & Thyme',
   price: '6',
   dishName: 'Brisket taco',
+  post: { url: 'https://forum.example/t/1', postedOn: '2026-12-05' },
   city: createCity(),
 };
+
+test("a thread's price gives the day of its post", async () => {
+  await renderWithProviders(
+    <ThreadPriceSheet route={{ params: THREAD_PRICE }} />,
+  );
+
+  expect(await screen.findByText(/^Posted on 5 Dec 2026/)).toBeOnTheScreen();
+});
+
+test("a thread's price links to its post", async () => {
+  const { services } = await renderWithProviders(
+    <ThreadPriceSheet route={{ params: THREAD_PRICE }} />,
+  );
+
+  await pressText('Read the post');
+
+  expect(services.links.openUrl).toHaveBeenCalledWith(
+    'https://forum.example/t/1',
+  );
+});
 
 test("a thread's price names its dish", async () => {
   await renderWithProviders(
