@@ -201,6 +201,8 @@ test('at 320 points, the price error is above the footer', async ({
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openAtRestaurant({ page, app, api, database }, 'Green Bay');
+  // The offline banner moves the price field down to the footer.
+  await app.goOffline();
 
   await saveMeal(page, 'Po', '4.5.0');
 

@@ -52,13 +52,16 @@ export async function saveMeal(page: Page, dishName: string, price: string) {
   await getButton(page, 'Save price').click();
 }
 
-/** Enters a new restaurant in the open Add meal form. */
+/** Enters a new restaurant in the open form's restaurant field. */
 export async function enterNewRestaurant(page: Page, name: string) {
   await getButton(page, /Choose$|Change$/).click();
   await getButton(page, 'Add a new place').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await page.getByRole('textbox', { name: 'Address' }).fill('4 River Road');
-  await page.getByRole('checkbox', { name: /independent/ }).click();
+  await page
+    .getByRole('checkbox', { name: /independent/ })
+    .last()
+    .click();
   await getButton(page, 'Use this place').click();
 }
 
