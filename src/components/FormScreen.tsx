@@ -38,9 +38,7 @@ export function FormScreen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
-          <FormScrollView
-            contentContainerStyle={[styles.content, contentStyle]}
-          >
+          <FormScrollView contentStyle={[styles.content, contentStyle]}>
             {children}
           </FormScrollView>
         ) : (

@@ -5,9 +5,15 @@ import {
   useEffect,
   useRef,
   useState,
-  type RefObject,
+  type ReactNode,
 } from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { spacing } from '../theme';
 
 const MARGIN = spacing.md;
@@ -16,16 +22,27 @@ const ScrollIntoViewContext = createContext<((view: View) => void) | null>(
   null,
 );
 
+interface FormScrollViewProps {
+  contentStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
 /** A scroll view whose descendants can use `useScrollIntoView`. */
-export function FormScrollView(props: ScrollViewProps) {
+export function FormScrollView({
+  contentStyle,
+  children,
+}: FormScrollViewProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null) as RefObject<View>;
+  const contentRef = useRef<View>(null);
   const offset = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
 
   // Its identity changes with the viewport, so a view is revealed again when the keyboard opens.
   const scrollIntoView = useCallback(
-    (view: View) =>
+    (view: View) => {
+      if (!contentRef.current) {
+        return;
+      }
       view.measureLayout(contentRef.current, (_left, top, _width, height) => {
         const maxOffset = top - MARGIN;
         const minOffset = top + height + MARGIN - viewportHeight;
@@ -33,23 +50,27 @@ export function FormScrollView(props: ScrollViewProps) {
         if (y !== offset.current) {
           scrollRef.current?.scrollTo({ y });
         }
-      }),
+      });
+    },
     [viewportHeight],
   );
 
   return (
     <ScrollIntoViewContext value={viewportHeight > 0 ? scrollIntoView : null}>
       <ScrollView
-        {...props}
         ref={scrollRef}
-        innerViewRef={contentRef}
+        contentContainerStyle={styles.container}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={event => {
           offset.current = event.nativeEvent.contentOffset.y;
         }}
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-      />
+      >
+        <View ref={contentRef} collapsable={false} style={contentStyle}>
+          {children}
+        </View>
+      </ScrollView>
     </ScrollIntoViewContext>
   );
 }
@@ -65,3 +86,5 @@ export function useScrollIntoView(message: string | undefined) {
   }, [message, scrollIntoView]);
   return ref;
 }
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });

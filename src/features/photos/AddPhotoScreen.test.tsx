@@ -109,7 +109,7 @@ test('a retry carries the same client id', async () => {
   );
 });
 
-test('closing asks before discarding the photo', async () => {
+test('closing requires confirmation', async () => {
   await renderForm();
 
   await pressButton('Close');
@@ -117,7 +117,7 @@ test('closing asks before discarding the photo', async () => {
   expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
 });
 
-test('submitting with no session asks for sign-in', async () => {
+test('submitting with no session opens sign-in', async () => {
   const { onNavigate } = await renderWithProviders(
     <AddPhotoScreen route={{ params }} />,
   );

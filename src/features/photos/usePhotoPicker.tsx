@@ -11,7 +11,7 @@ import type { LocalPhoto, PhotoSource } from '../../services';
 
 /**
  * Picks a photo from the camera or the library, with a dialog for each failure. Render
- * `photoPickerOverlays` once. `openPhotoPicker` asks for the source; `pickPhoto` takes it.
+ * `photoPickerOverlays` once. `openPhotoPicker` prompts for the source; `pickPhoto` takes it as an argument.
  */
 export function usePhotoPicker(onPicked: (photo: LocalPhoto) => void) {
   const { t } = useTranslation('photos');

@@ -242,6 +242,7 @@ describe('photos', () => {
     await waitFor(() =>
       expect(onNavigate).toHaveBeenCalledWith('AddPhoto', {
         restaurantId: 'restaurant-1',
+        restaurantName: 'Taquería Doña Luz',
         photo: TEST_PHOTO,
       }),
     );

@@ -145,7 +145,7 @@ describe('My recommendations', () => {
     },
   );
 
-  test('a rejected restaurant gives the reason', async () => {
+  test('a rejected restaurant renders the reason', async () => {
     await renderList([
       createRecommendation({
         restaurant: createRestaurantListItem({ status: 'removed' }),

@@ -214,7 +214,7 @@ describe('an outlier', () => {
     );
   });
 
-  test('is not saved if the user goes back to change it', async () => {
+  test('is not saved if the dialog is cancelled', async () => {
     await saveOutlier();
 
     await pressButton('Change the price');
@@ -362,7 +362,7 @@ describe('a rejection', () => {
   });
 });
 
-test('closing a filled form asks first', async () => {
+test('closing a filled form requires confirmation', async () => {
   await renderAtRestaurant();
   await fillMeal('Pad thai', '8');
 

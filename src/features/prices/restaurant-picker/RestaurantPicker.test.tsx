@@ -214,7 +214,7 @@ describe('correcting a new restaurant', () => {
     );
   });
 
-  test('a different place starts from an empty form', async () => {
+  test('a different restaurant starts from an empty form', async () => {
     await renderPicker(NEW_RESTAURANT);
 
     pressText('Choose a different place');
