@@ -1,5 +1,6 @@
 import eslint from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.ts', 'src/test/**'];
@@ -19,6 +20,7 @@ export default defineConfig(
   },
   { files: TEST_FILES, extends: [typescript.configs.disableTypeChecked] },
   { files: ['*.cjs'], languageOptions: { sourceType: 'commonjs' } },
+  { files: ['public/**/*.js'], languageOptions: { globals: globals.browser } },
   // dependency-cruiser checks the imports between directories.
   {
     files: ['src/**'],

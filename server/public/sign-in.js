@@ -1,4 +1,3 @@
-const { document } = globalThis;
 const form = document.querySelector('form');
 
 form.elements.email.focus();
