@@ -1,5 +1,6 @@
 import { expect, test } from './accountFixtures';
 import { createPhoneNumber, createUsername } from './support/AccountDriver';
+import { loseResponses } from './support/requests';
 
 test('a new user signs in by WhatsApp and returns to the action that asked for it', async ({
   account,
@@ -66,6 +67,7 @@ test('a blocked follower disappears until unblocked', async ({
   const [user, follower] = [await api.createUser(), await api.createUser()];
   await account.openFollowerProfile(user, follower);
 
+  await account.tapButton('Report or block');
   await account.tapButton('Block this person');
   await account.tapButton('Block');
 
@@ -94,7 +96,7 @@ test('Acceptance check 11: deleting the account signs the user out, and their pr
   );
 });
 
-test('a city chosen in Edit profile is saved, and the form keeps its input', async ({
+test('a city chosen in Edit profile is saved with the typed username', async ({
   account,
   api,
   page,
@@ -107,10 +109,10 @@ test('a city chosen in Edit profile is saved, and the form keeps its input', asy
   await account.tapButton(/^City:/);
   await account.tapButton(/^Lisbon/);
 
-  await expect(
-    page.getByRole('button', { name: 'City: Lisbon' }),
-  ).toBeVisible();
-  await expect(page.getByLabel('Username')).toHaveValue(username);
+  await account.tapButton('Save');
+
+  await expect(page.getByText('Explorer in Lisbon')).toBeVisible();
+  await expect(page.getByRole('heading', { name: username })).toBeVisible();
 });
 
 test("a guest's report is sent once they have signed in", async ({
@@ -130,4 +132,71 @@ test("a guest's report is sent once they have signed in", async ({
   await account.submitUsername(username);
 
   await expect(page.getByText('Our team will take a look')).toBeVisible();
+});
+
+test('Use my location in Edit profile saves the city of the position', async ({
+  account,
+  api,
+  page,
+}) => {
+  await account.openProfileTab({
+    user: await api.createUser(),
+    city: 'Mumbai',
+  });
+  await account.tapButton('Edit profile');
+  await account.tapButton(/^City:/);
+
+  await account.tapButton(/^Use my location/);
+  await account.tapButton('Save');
+
+  await expect(page.getByText('Explorer in Mumbai')).toBeVisible();
+});
+
+test('My prices closes when the session has ended', async ({
+  account,
+  api,
+  page,
+}) => {
+  const user = await api.createUser();
+  await account.openProfileTab({ user });
+  await account.tapButton('My prices');
+  await expect(page.getByRole('heading', { name: 'My prices' })).toBeVisible();
+
+  await api.fetchJson('DELETE', '/auth/sessions', { user });
+
+  await expect(page.getByRole('heading', { name: 'My prices' })).toBeHidden();
+  await expect(page.getByText('Become an Explorer')).toBeVisible();
+});
+
+test('a deletion whose response is lost is still confirmed', async ({
+  account,
+  api,
+  page,
+}) => {
+  await account.openProfileTab({ user: await api.createUser() });
+  await loseResponses(page, 'DELETE', `${api.url}/me`);
+
+  await account.tapButton('Delete account');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await account.tapButton('Delete my account');
+
+  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+});
+
+test('a registration whose response is lost signs in on the next tap', async ({
+  account,
+  api,
+  page,
+}) => {
+  const username = createUsername();
+  await account.openProfileTab({ appleEmail: `${username}@example.com` });
+  await account.chooseProvider('Apple');
+  await loseResponses(page, 'POST', `${api.url}/auth/registrations`);
+  await account.submitUsername(username);
+  await expect(page.getByRole('alert')).toContainText('offline');
+  await page.unrouteAll();
+
+  await account.tapButton('Create account');
+
+  await expect(page.getByRole('heading', { name: username })).toBeVisible();
 });

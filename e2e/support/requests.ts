@@ -15,3 +15,18 @@ export function failRequests(
     }),
   );
 }
+
+/** The server handles each matching request, but its response never arrives. */
+export async function loseResponses(
+  page: Page,
+  method: string,
+  url: string,
+): Promise<void> {
+  await page.route(url, async route => {
+    if (route.request().method() !== method) {
+      return route.fallback();
+    }
+    await route.fetch();
+    return route.abort();
+  });
+}

@@ -20,10 +20,14 @@ export function getProfileQueryKey(userId: string) {
   return ['profile', userId] as const;
 }
 
+export function fetchProfile(userId: string) {
+  return api.get('/users/{id}', { path: { id: userId } });
+}
+
 export function useProfile(userId: string) {
   return useQuery({
     queryKey: getProfileQueryKey(userId),
-    queryFn: () => api.get('/users/{id}', { path: { id: userId } }),
+    queryFn: () => fetchProfile(userId),
   });
 }
 

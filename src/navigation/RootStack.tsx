@@ -13,6 +13,7 @@ import { OnboardingGate } from '../features/onboarding/OnboardingGate';
 import { onboardingScreens } from '../features/onboarding/screens';
 import { photosScreens } from '../features/photos/screens';
 import { pricesScreens } from '../features/prices/screens';
+import { UnconfirmedDeletionCheck } from '../features/profile/accountDeletion';
 import { profileScreens } from '../features/profile/screens';
 import { restaurantsScreens } from '../features/restaurants/screens';
 import { searchScreens } from '../features/search/screens';
@@ -29,6 +30,7 @@ export const RootStack = createNativeStackNavigator({
     <>
       {children}
       <Realtime />
+      <UnconfirmedDeletionCheck />
     </>
   ),
   screens: {

@@ -185,9 +185,10 @@ export class OfflineQueue {
     return reversals.every(isSendable) ? 'waiting' : 'failed';
   }
 
-  /** Deletes the account's entries and photos without sending them, for account deletion. */
-  async clear(): Promise<void> {
-    await this.getStore().update(() => []);
+  /** Deletes a signed-out account's entries and photos without sending them, for account deletion. */
+  async clear(accountId: string): Promise<void> {
+    const { fileStore } = this.dependencies;
+    await new QueueStore(accountId, fileStore, () => {}).update(() => []);
   }
 
   private getStore(): QueueStore {

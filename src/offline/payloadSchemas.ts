@@ -132,6 +132,11 @@ export const payloadSchema = v.variant('kind', [
     /** Null prompts on each use. */
     mapsApp: v.nullable(defineServerEnum<MapsApp>()),
   }),
+  v.object({
+    kind: v.literal('city'),
+    cityId: v.string(),
+    cityName: v.string(),
+  }),
   // Deletes the user's own reports or photo.
   v.object({
     kind: v.literal('removal'),

@@ -19,8 +19,9 @@ import type { ReportTarget } from './ReportScreen';
 /** Opens above the user's profile. */
 type ProfileSubject = {
   userId: string;
-  username: string;
-  hasPhoto: boolean;
+  /** Absent if the profile is hidden from the viewer. */
+  username?: string;
+  hasPhoto?: boolean;
 };
 
 /** A price whose author the viewer reads as "a local". */
@@ -56,7 +57,8 @@ export function SafetySheet({ route }: StaticScreenProps<Subject>) {
   const block = useBlockUser(subject);
   const [isConfirming, setIsConfirming] = useState(false);
   const isProfile = 'userId' in subject;
-  const username = isProfile ? subject.username : t('block.unnamedUser');
+  const knownUsername = isProfile ? subject.username : undefined;
+  const username = knownUsername ?? t('block.unnamedUser');
 
   function blockUser() {
     block.mutate(undefined, {
@@ -96,7 +98,7 @@ export function SafetySheet({ route }: StaticScreenProps<Subject>) {
   }
 
   return (
-    <SheetScreen title={isProfile ? username : t('safety.unnamedTitle')}>
+    <SheetScreen title={knownUsername ?? t('safety.unnamedTitle')}>
       {listReportTargets(subject).map(target => (
         <SheetRow
           key={target.targetType}

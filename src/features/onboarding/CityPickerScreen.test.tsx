@@ -3,6 +3,7 @@ import { loadLocation } from '../../context/locationStorage';
 import type { LocationFailure } from '../../services';
 import { TEST_POSITION } from '../../test/createTestServices';
 import { createCity, createNearby } from '../../test/factories/nearby';
+import { createCurrentUser } from '../../test/factories/users';
 import {
   getRequests,
   mockApi,
@@ -121,4 +122,43 @@ test('a slow fix does not replace a city that was chosen meanwhile', async () =>
   await act(async () => sendResponse(createNearby()));
 
   expect(await loadLocation()).toMatchObject({ position: null });
+});
+
+describe('for a user', () => {
+  const user = createCurrentUser({ cityId: 'lisbon' });
+
+  function renderUserPicker(params?: { isForProfile: true }) {
+    return renderWithProviders(<CityPickerScreen route={{ params }} />, {
+      user,
+      api: {
+        'GET /cities': respondWithCities,
+        'GET /nearby': createNearby(),
+        'PATCH /me': user,
+      },
+    });
+  }
+
+  test('a chosen city is saved to the account', async () => {
+    await renderUserPicker();
+
+    await pressButton(/Austin/);
+
+    await waitFor(() =>
+      expect(getRequests('PATCH /me')).toMatchObject([
+        { body: { cityId: createCity().id } },
+      ]),
+    );
+  });
+
+  test("Use my location returns the position's city to Edit profile", async () => {
+    const { onNavigate } = await renderUserPicker({ isForProfile: true });
+
+    await pressButton(/Use my location/);
+
+    await waitFor(() =>
+      expect(onNavigate).toHaveBeenCalledWith('EditProfile', {
+        city: createCity(),
+      }),
+    );
+  });
 });

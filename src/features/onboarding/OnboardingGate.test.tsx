@@ -70,7 +70,7 @@ test('offline, onboarding stays, with the reason', async () => {
 describe("a user's city", () => {
   const city = createCity();
 
-  test('a city chosen offline is saved to the account on reconnection', async () => {
+  test("an account with no city takes the phone's on reconnection", async () => {
     const user = createCurrentUser({ cityId: null });
     const services = createTestServices();
     services.connectivity.setConnected(false);
@@ -88,6 +88,14 @@ describe("a user's city", () => {
         { body: { cityId: city.id } },
       ]),
     );
+  });
+
+  test("the phone's city does not replace the account's", async () => {
+    await renderGate({ user: createCurrentUser({ cityId: 'lisbon' }), city });
+
+    await waitFor(() => expect(getRequests('GET /me')).toHaveLength(1));
+
+    expect(getRequests('PATCH /me')).toEqual([]);
   });
 
   test('a phone with no city takes the one on the account', async () => {

@@ -6,6 +6,7 @@ import {
 import { getErrorMessage } from '../../api/errors';
 import { getNearbyQueryOptions } from '../../api/nearby';
 import { listCachedFeeds } from '../../api/nearbyCache';
+import type { City } from '../../api/types';
 import { showToast } from '../../components/Toast';
 import { useSelectedLocation } from '../../context/LocationContext';
 import { useServices } from '../../context/ServicesContext';
@@ -46,13 +47,15 @@ export function useSelectPosition() {
   });
 
   /** Has no effect once the screen has closed, so a slow fix cannot replace a chosen city. */
-  function selectPosition(onDone: (status: LocationResult['status']) => void) {
+  function selectPosition(
+    onDone: (status: LocationResult['status'], city?: City) => void,
+  ) {
     mutate(undefined, {
       onSuccess: ({ fix, city }) => {
         if (fix.status === 'granted' && city) {
           dispatchLocation({ type: 'positionSelected', city, fix });
         }
-        onDone(fix.status);
+        onDone(fix.status, city);
       },
       onError: error => showToast(getErrorMessage(error), 'error'),
     });

@@ -5,7 +5,7 @@ import { useSelectedLocation } from '../../context/LocationContext';
 import { useSession } from '../../context/SessionContext';
 import { useIsOffline } from '../../offline/useIsOffline';
 
-/** Saves a user's chosen city to their account, and restores it on a phone that has none. */
+/** A phone with no city takes the account's, and an account with none takes the phone's. Neither replaces the other's. */
 export function useUserCity(): void {
   const { user } = useSession();
   const { city, mode, dispatchLocation } = useSelectedLocation();
@@ -24,7 +24,7 @@ export function useUserCity(): void {
   }, [restoredCity, dispatchLocation]);
 
   const unsavedCityId =
-    user && mode === 'city' && city?.id !== user.cityId ? city?.id : undefined;
+    user?.cityId === null && mode === 'city' ? city?.id : undefined;
   useEffect(() => {
     if (unsavedCityId && !isOffline) {
       updateProfile({ cityId: unsavedCityId });

@@ -1,7 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createCurrentUser } from '../../test/factories/users';
+import { getQueueStorageKey } from '../../offline/queueStorage';
+import { createPricePayload, storeQueue } from '../../test/factories/queue';
+import { createCurrentUser, createProfile } from '../../test/factories/users';
 import {
+  createErrorResponse,
   getRequests,
+  type MockRequest,
   NETWORK_ERROR,
   type MockRoutes,
 } from '../../test/mockApi';
@@ -9,6 +14,7 @@ import {
   renderWithProviders,
   TEST_SESSION_TOKEN,
 } from '../../test/renderWithProviders';
+import { UnconfirmedDeletionCheck } from './accountDeletion';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
 async function submitConfirmation(
@@ -56,6 +62,58 @@ test('stays signed in, with an error message, when the request fails', async () 
     'DELETE /me': NETWORK_ERROR,
   });
 
-  expect(await screen.findByText(/offline/)).toBeOnTheScreen();
+  expect(await screen.findByText(/didn’t hear back/)).toBeOnTheScreen();
   expect(await services.secureStore.getSessionToken()).toBe(TEST_SESSION_TOKEN);
+});
+
+describe('after a lost response', () => {
+  const user = createCurrentUser();
+  const PROFILE_ROUTE = `GET /users/${user.id}`;
+
+  async function loseResponseAndRestart(api: MockRoutes) {
+    const { services } = await submitConfirmation('DELETE', {
+      'DELETE /me': NETWORK_ERROR,
+    });
+    await screen.findByText(/didn’t hear back/);
+    screen.unmount();
+    await storeQueue(user.id, [
+      { payload: createPricePayload(), status: 'failed' },
+    ]);
+    await renderWithProviders(<UnconfirmedDeletionCheck />, { services, api });
+  }
+
+  const DELETED_ACCOUNT_API = {
+    [PROFILE_ROUTE]: ({ authorization }: MockRequest) =>
+      authorization
+        ? createErrorResponse(401, 'unauthorized')
+        : createErrorResponse(404, 'user_not_found'),
+  };
+
+  test('shows that the account was deleted', async () => {
+    await loseResponseAndRestart(DELETED_ACCOUNT_API);
+
+    expect(
+      await screen.findByText('Your account has been deleted.'),
+    ).toBeOnTheScreen();
+  });
+
+  test("deletes the deleted account's queue", async () => {
+    await loseResponseAndRestart(DELETED_ACCOUNT_API);
+
+    await waitFor(async () =>
+      expect(
+        await AsyncStorage.getItem(getQueueStorageKey(user.id)),
+      ).toBeNull(),
+    );
+  });
+
+  test('keeps the queue of an account that still exists', async () => {
+    await loseResponseAndRestart({ [PROFILE_ROUTE]: createProfile() });
+
+    await waitFor(() => expect(getRequests(PROFILE_ROUTE)).not.toEqual([]));
+
+    expect(
+      await AsyncStorage.getItem(getQueueStorageKey(user.id)),
+    ).not.toBeNull();
+  });
 });

@@ -1,30 +1,28 @@
-import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
-import { deleteAccount } from '../../api/users';
+import { getErrorMessage, isOfflineError } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { SignedInOnly } from '../../components/SignedInOnly';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { showToast } from '../../components/Toast';
-import { useSession } from '../../context/SessionContext';
-import { useOfflineQueue } from '../../offline/OfflineQueueContext';
 import { spacing } from '../../theme';
-import { SignedInOnly } from '../../components/SignedInOnly';
+import { useDeleteAccount } from './accountDeletion';
 
 export function DeleteAccountScreen() {
-  return <SignedInOnly>{() => <DeleteAccountForm />}</SignedInOnly>;
+  return (
+    <SignedInOnly>
+      {user => <DeleteAccountForm userId={user.id} />}
+    </SignedInOnly>
+  );
 }
 
-function DeleteAccountForm() {
+function DeleteAccountForm({ userId }: { userId: string }) {
   const { t } = useTranslation('profile');
-  const { signOut } = useSession();
-  const offlineQueue = useOfflineQueue();
   const word = t('deletion.word');
   const { control, handleSubmit } = useForm({
     defaultValues: { confirmation: '' },
@@ -41,14 +39,10 @@ function DeleteAccountForm() {
     },
   });
 
-  const deletion = useMutation({
-    mutationFn: async () => {
-      await deleteAccount();
-      await offlineQueue.clear();
-      await signOut();
-    },
-    onSuccess: () => showToast(t('deletion.done'), 'info'),
-  });
+  const deletion = useDeleteAccount(userId);
+  const errorMessage = isOfflineError(deletion.error)
+    ? t('deletion.unconfirmed')
+    : getErrorMessage(deletion.error);
   const submit = handleSubmit(() => deletion.mutate());
 
   return (
@@ -68,9 +62,7 @@ function DeleteAccountForm() {
             autoCorrect={false}
             enterKeyHint="done"
           />
-          {deletion.isError && (
-            <Notice tone="danger" message={getErrorMessage(deletion.error)} />
-          )}
+          {deletion.isError && <Notice tone="danger" message={errorMessage} />}
           <Button
             title={t('deletion.submit')}
             variant="danger"

@@ -1,4 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { City } from '../../api/types';
+import { createCity } from '../../test/factories/nearby';
 import { createCurrentUser } from '../../test/factories/users';
 import {
   createErrorResponse,
@@ -12,8 +14,8 @@ import { EditProfileScreen } from './EditProfileScreen';
 
 const user = createCurrentUser();
 
-function renderForm(api: MockRoutes = {}) {
-  return renderWithProviders(<EditProfileScreen />, {
+function renderForm(api: MockRoutes = {}, params?: { city: City }) {
+  return renderWithProviders(<EditProfileScreen route={{ params }} />, {
     user,
     api: {
       'GET /me/photo': { photo: null },
@@ -100,4 +102,53 @@ test('the maps app can be changed offline', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Profile saved')).toBeOnTheScreen();
+});
+
+test('sends only the field that was changed', async () => {
+  await renderForm({ 'PATCH /me': user });
+  fireEvent.press(screen.getByRole('radio', { name: 'Sushi' }));
+
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(getRequests('PATCH /me')[0]?.body).toEqual({ foodFriend: 'sushi' });
+});
+
+test('shows a username that another phone has changed', async () => {
+  await renderForm({ 'GET /me': { ...user, username: 'sam_cooks' } });
+
+  expect(await screen.findByDisplayValue('sam_cooks')).toBeOnTheScreen();
+});
+
+test('saves the city that the picker returned', async () => {
+  const city = createCity({ id: 'lisbon', name: 'Lisbon' });
+  await renderForm({ 'PATCH /me': user }, { city });
+
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(getRequests('PATCH /me')[0]?.body).toEqual({ cityId: 'lisbon' });
+});
+
+test('removing a rejected replacement keeps the approved photo', async () => {
+  await renderForm({
+    'GET /me': { ...user, photoUrl: '/media/approved/thumbnail.jpg' },
+    'GET /me/photo': {
+      photo: {
+        id: 'new',
+        thumbnailUrl: '/media/new/thumbnail.jpg',
+        status: 'rejected',
+      },
+    },
+    'DELETE /photos/new': {},
+  });
+  await screen.findByText(/wasn’t approved/);
+
+  await pressButton('Remove photo');
+  await pressButton('Remove');
+
+  await waitFor(() =>
+    expect(getRequests('DELETE /photos/new')).toHaveLength(1),
+  );
+  expect(getRequests('DELETE /me/photo')).toEqual([]);
 });

@@ -1,4 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
@@ -9,7 +12,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { CurrentUser } from '../../api/types';
+import type { City, CurrentUser } from '../../api/types';
 import { useUpdateProfile } from '../../api/users';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -18,7 +21,9 @@ import { FormScreen } from '../../components/FormScreen';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { SelectField } from '../../components/SelectField';
+import { SignedInOnly } from '../../components/SignedInOnly';
 import { showToast } from '../../components/Toast';
+import { useSelectedLocation } from '../../context/LocationContext';
 import { MAPS_APPS } from '../../context/mapsAppStorage';
 import { useMapsApp } from '../../offline/useMapsApp';
 import { spacing } from '../../theme';
@@ -28,36 +33,53 @@ import {
   showSaveError,
   UsernameField,
 } from '../auth/UsernameField';
-import { SignedInOnly } from '../../components/SignedInOnly';
 import { ProfilePhotoField } from './ProfilePhotoField';
 
 type ProfileForm = Pick<CurrentUser, 'username' | 'foodFriend' | 'mapsApp'>;
 
-export function EditProfileScreen() {
-  return <SignedInOnly>{user => <EditProfileForm user={user} />}</SignedInOnly>;
+/** `city` is what the city picker returns. */
+type EditProfileScreenProps = StaticScreenProps<{ city: City } | undefined>;
+
+export function EditProfileScreen({ route }: EditProfileScreenProps) {
+  return (
+    <SignedInOnly>
+      {user => <EditProfileForm user={user} city={route.params?.city} />}
+    </SignedInOnly>
+  );
 }
 
-function EditProfileForm({ user }: { user: CurrentUser }) {
+function EditProfileForm({ user, city }: { user: CurrentUser; city?: City }) {
   const { t } = useTranslation(['profile', 'common']);
   const navigation = useNavigation();
   const updateProfile = useUpdateProfile();
   const { mapsApp, setMapsApp } = useMapsApp();
+  const { mode, dispatchLocation } = useSelectedLocation();
+  const newCity = city?.id === user.cityId ? undefined : city;
   const form = useForm<ProfileForm>({
-    defaultValues: {
-      username: user.username,
-      foodFriend: user.foodFriend,
-      mapsApp,
-    },
+    // An untouched field follows the account, which another phone can change.
+    values: { username: user.username, foodFriend: user.foodFriend, mapsApp },
+    resetOptions: { keepDirtyValues: true },
   });
   const { errors, isDirty, dirtyFields } = form.formState;
   const foodFriend = useWatch({ control: form.control, name: 'foodFriend' });
 
   const update = useMutation({
     async mutationFn(values: ProfileForm) {
-      if (dirtyFields.username || dirtyFields.foodFriend) {
-        await updateProfile.mutateAsync({
+      const changes = {
+        ...(dirtyFields.username && {
           username: normalizeUsername(values.username),
-          foodFriend: values.foodFriend,
+        }),
+        ...(dirtyFields.foodFriend && { foodFriend: values.foodFriend }),
+        ...(newCity && { cityId: newCity.id }),
+      };
+      if (Object.keys(changes).length > 0) {
+        await updateProfile.mutateAsync(changes);
+      }
+      if (newCity && mode === 'city') {
+        dispatchLocation({
+          type: 'citySelected',
+          city: newCity,
+          prefersPosition: false,
         });
       }
       // Queued, so that it can be changed offline.
@@ -82,7 +104,11 @@ function EditProfileForm({ user }: { user: CurrentUser }) {
     <FormScreen
       title={t('edit.title')}
       leading="close"
-      isDirty={isDirty && !update.isPending && !update.isSuccess}
+      isDirty={
+        (isDirty || newCity !== undefined) &&
+        !update.isPending &&
+        !update.isSuccess
+      }
       contentStyle={styles.content}
       footer={
         <>
@@ -103,9 +129,11 @@ function EditProfileForm({ user }: { user: CurrentUser }) {
         <SelectField
           label={t('edit.city')}
           hint={t('edit.cityHint')}
-          value={user.cityName ?? t('edit.chooseCity')}
+          value={city?.name ?? user.cityName ?? t('edit.chooseCity')}
           leading={<Icon name="location-outline" color="primaryText" />}
-          onPress={() => navigation.navigate('CityPicker')}
+          onPress={() =>
+            navigation.navigate('CityPicker', { isForProfile: true })
+          }
         />
         <FoodFriendField />
         <MapsAppField />

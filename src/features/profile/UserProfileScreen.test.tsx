@@ -120,3 +120,13 @@ test('shows that a deleted profile is not found', async () => {
 
   expect(await screen.findByText('Profile not found')).toBeOnTheScreen();
 });
+
+test('offers Report and Block on a profile that is hidden', async () => {
+  const { onNavigate } = await renderProfile({
+    [`GET ${PATH}`]: createErrorResponse(404, 'user_not_found'),
+  });
+
+  await pressButton('Report or block');
+
+  expect(onNavigate).toHaveBeenCalledWith('Safety', { userId: profile.id });
+});

@@ -39,7 +39,18 @@ export function UserProfileScreen({
 
   if (isMissing) {
     return (
-      <FormScreen>
+      <FormScreen
+        footer={
+          // The profile is also missing for a user whom its owner blocked.
+          user && (
+            <Button
+              title={t('other.menu')}
+              variant="textMuted"
+              onPress={() => navigation.navigate('Safety', route.params)}
+            />
+          )
+        }
+      >
         <EmptyState
           illustration="magnifier"
           title={t('other.notFoundTitle')}

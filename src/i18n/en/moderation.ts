@@ -25,7 +25,7 @@ export const moderation = {
     sent: 'Thanks. Our team will take a look.',
   },
   safety: {
-    unnamedTitle: 'Added by a local',
+    unnamedTitle: 'A local',
     report: {
       profile: 'Report profile',
       profile_photo: 'Report profile photo',

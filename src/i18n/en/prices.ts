@@ -290,6 +290,7 @@ export const prices = {
     prices_other: '{{count}} prices',
     recommendation: 'Recommendation',
     mapsApp: 'Directions: {{name}}',
+    city: 'Your city: {{name}}',
     removal: 'Remove: {{subject}}',
     vote: { up: 'Up-vote', down: 'Down-vote', removed: 'Vote taken back' },
     reasons: {
@@ -323,6 +324,7 @@ export const prices = {
       restaurantPhoto: 'A photo couldn’t be sent. {{reason}}',
       recommendation: 'A recommendation couldn’t be sent. {{reason}}',
       mapsApp: 'Your maps app couldn’t be saved. {{reason}}',
+      city: 'Your city couldn’t be saved. {{reason}}',
       vote: 'A vote couldn’t be sent. {{reason}}',
       mealCorrection: 'A correction couldn’t be sent. {{reason}}',
       report: 'A report couldn’t be sent. {{reason}}',

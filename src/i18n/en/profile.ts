@@ -75,7 +75,7 @@ export const profile = {
     title: 'Edit profile',
     saved: 'Profile saved',
     city: 'City',
-    cityHint: 'Saved at once, and Near me switches to it.',
+    cityHint: 'Shown on your profile.',
     chooseCity: 'Choose a city',
     mapsApp: 'Open directions in',
     mapsApps: { apple: 'Apple Maps', google: 'Google Maps', ask: 'Ask me' },

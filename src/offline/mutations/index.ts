@@ -1,7 +1,7 @@
 import type { MutationKind, Payload, QueuedPayload } from '../queueTypes';
 import { mealCorrectionHandler, reportHandler } from './corrections';
-import { mapsAppHandler } from './mapsApp';
 import { mealPhotoHandler, restaurantPhotoHandler } from './photos';
+import { cityHandler, mapsAppHandler } from './preferences';
 import { menuLinesHandler, priceReportHandler } from './prices';
 import { recommendationHandler } from './recommendation';
 import { removalHandler } from './removal';
@@ -15,6 +15,7 @@ const HANDLERS: { [Kind in MutationKind]: MutationHandler<Payload<Kind>> } = {
   restaurantPhoto: restaurantPhotoHandler,
   recommendation: recommendationHandler,
   mapsApp: mapsAppHandler,
+  city: cityHandler,
   mealCorrection: mealCorrectionHandler,
   report: reportHandler,
   removal: removalHandler,

@@ -5,6 +5,8 @@ import { buildPhotoVisibilityCondition } from '../visibility/queries.js';
 import type { RestaurantPhoto } from './schemas.js';
 
 const MAX_LISTED_PHOTOS = 40;
+/** The username of an author who blocks the viewer. Released apps require one. */
+const UNNAMED_AUTHOR = 'a local';
 
 export type RestaurantPhotoRow = Omit<RestaurantPhoto, 'url' | 'thumbnailUrl'>;
 
@@ -21,7 +23,8 @@ export function buildRestaurantPhotosArray(viewer: Viewer | null): Sql {
     SELECT json_build_object('id', photos.id, 'status', status, 'category', photos.category,
       'createdAt', CASE WHEN user_id = ${viewerId} THEN photos.created_at
         ELSE date_trunc('day', photos.created_at AT TIME ZONE summaries.time_zone) AT TIME ZONE 'UTC' END,
-      'author', (SELECT json_build_object('id', id, 'username', username) FROM users WHERE id = user_id))
+      'author', (SELECT json_build_object('id', id, 'username',
+        CASE WHEN id = ANY(${viewer?.blockerUserIds ?? []}::uuid[]) THEN ${UNNAMED_AUTHOR} ELSE username END) FROM users WHERE id = user_id))
     FROM (
       SELECT * FROM photos
       WHERE restaurant_id = summaries.restaurant_id AND ${buildPhotoVisibilityCondition(viewer)}

@@ -317,6 +317,15 @@ describe('visibility', () => {
     await request().get(photo.url).expect(404);
   });
 
+  test('an author is unnamed to a user whom they blocked', async () => {
+    await createPhotos(1, 'approved');
+    await Block.create({ blockerId: author.id, blockedId: otherUser.id });
+
+    const { photos } = await getRestaurant(otherUser);
+
+    expect(photos).toMatchObject([{ author: { username: 'a local' } }]);
+  });
+
   test("a blocked user's photos are hidden from the blocker", async () => {
     await createPhoto(restaurant, author, mediaStorage);
     await Block.create({ blockerId: otherUser.id, blockedId: author.id });

@@ -18,6 +18,7 @@ const KIND_ARTWORK = {
   mealPhoto: { name: 'camera', tint: 'blue' },
   restaurantPhoto: { name: 'camera', tint: 'blue' },
   recommendation: { name: 'heart', tint: 'pink' },
+  city: { name: 'cityscape', tint: 'blue' },
   mapsApp: { name: 'map', tint: 'green' },
   removal: { name: 'receipt', tint: 'peach' },
   mealCorrection: { name: 'receipt', tint: 'violet' },

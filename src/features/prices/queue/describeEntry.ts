@@ -61,6 +61,8 @@ function describePayload(payload: QueuedPayload): EntryDescription {
         title: t('queue.recommendation'),
         restaurantName: payload.restaurant.name,
       };
+    case 'city':
+      return { title: t('queue.city', { name: payload.cityName }) };
     case 'mapsApp':
       return {
         title: t('queue.mapsApp', {
