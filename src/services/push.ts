@@ -6,11 +6,10 @@ export type ClientSocketMessage = components['schemas']['ClientSocketMessage'];
 /** A notification that passed the user's toggles, quiet hours and daily cap. */
 export type PushNotification = components['schemas']['Notification'];
 
-/** Only `notification` is shown to the user. The other events mark cached data as stale. */
-export type PushEvent = Exclude<
-  ServerSocketMessage,
-  { type: 'ready' | 'heartbeat' }
->;
+/** Only `notification` is shown to the user. `unauthorized` ends delivery, and the other events mark cached data as stale. */
+export type PushEvent =
+  | Exclude<ServerSocketMessage, { type: 'ready' | 'heartbeat' }>
+  | { type: 'unauthorized' };
 
 export type PushListener = (event: PushEvent) => void;
 

@@ -77,6 +77,15 @@ export function openPushConnection({
     }
   }
 
+  function handleClose(code: number | undefined) {
+    if (code === UNAUTHORIZED_CLOSE_CODE) {
+      disconnect();
+      onEvent({ type: 'unauthorized' });
+    } else {
+      scheduleReconnect();
+    }
+  }
+
   function connect() {
     socket = new WebSocket(url);
     resetIdleTimer();
@@ -85,10 +94,7 @@ export function openPushConnection({
       sendMessage({ type: 'authenticate', token: sessionToken });
     socket.onmessage = event =>
       handleMessage(JSON.parse(String(event.data)) as ServerSocketMessage);
-    socket.onclose = event =>
-      event.code === UNAUTHORIZED_CLOSE_CODE
-        ? disconnect()
-        : scheduleReconnect();
+    socket.onclose = event => handleClose(event.code);
   }
 
   connect();

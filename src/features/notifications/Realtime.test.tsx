@@ -6,7 +6,12 @@ import {
   createNotificationSettings,
 } from '../../test/factories/foodlists';
 import { createCurrentUser } from '../../test/factories/users';
-import { getRequests, mockApi, type MockRoutes } from '../../test/mockApi';
+import {
+  createErrorResponse,
+  getRequests,
+  mockApi,
+  type MockRoutes,
+} from '../../test/mockApi';
 import {
   renderWithProviders,
   TEST_SESSION_TOKEN,
@@ -146,4 +151,13 @@ test("saves the phone's time zone when it differs", async () => {
       { body: { timeZone: settings.timeZone } },
     ]),
   );
+});
+
+test('signs out when the server revokes the session', async () => {
+  const { emitEvents } = await renderRealtime();
+  mockApi({ 'GET /me': createErrorResponse(401, 'unauthorized') });
+
+  emitEvents({ type: 'unauthorized' });
+
+  expect(await screen.findByText(/been signed out/)).toBeOnTheScreen();
 });

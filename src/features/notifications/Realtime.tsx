@@ -2,6 +2,7 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { getSessionToken } from '../../api/client';
 import { foodlistKeys, invalidateFoodlist } from '../../api/foodlists';
+import { currentUserQueryKey } from '../../api/session';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import type { PushEvent, PushNotification } from '../../services/push';
@@ -13,7 +14,10 @@ function invalidateChangedData(
   queryClient: QueryClient,
   event: PushEvent,
 ): void {
-  if (event.type === 'resync') {
+  if (event.type === 'unauthorized') {
+    // The 401 of this request ends the session.
+    void queryClient.invalidateQueries({ queryKey: currentUserQueryKey });
+  } else if (event.type === 'resync') {
     // A fetch that is in flight is not restarted.
     void queryClient.invalidateQueries(
       { queryKey: foodlistKeys.all },
