@@ -91,10 +91,15 @@ test('every page of the console, wide and narrow', async ({
   await followLink('Taquería Doña Luz');
   await submitForm(page, 'Save', 'Restaurant saved');
   await takeScreenshot('restaurant');
+  await followLink('Photos');
+  await takeScreenshot('restaurant-photos');
   await followLink('Prices');
   await takeScreenshot('restaurant-prices');
   await followLink('Two al pastor tacos');
   await takeScreenshot('meal');
+  await openSection(page, 'Restaurants');
+  await followLink('Add a restaurant');
+  await takeScreenshot('restaurant-new');
 
   await openSection(page, 'Foodlists');
   await takeScreenshot('foodlists');
@@ -110,6 +115,25 @@ test('every page of the console, wide and narrow', async ({
   await followLink('Foodlists');
   await followLink('New list');
   await takeScreenshot('foodlist-new');
+  await followLink('Foodlists');
+  await followLink('Paste a post');
+  await page.getByLabel('Title').fill('Lunch under $10');
+  await page.getByLabel('City').selectOption('Austin, Texas, US');
+  await page.getByLabel('Link to the post').fill('forum.example/t/lunch');
+  await page.getByLabel('Posted on').fill('2025-03-09');
+  await page
+    .getByLabel('The post and its comments')
+    .fill(
+      [
+        'Where do you eat for under ten?',
+        'Saigon Corner - chicken phở $8',
+        'The pad thai at Bangkok Porch is $9.50.',
+        'Harbour Diner - patty melt $9',
+      ].join('\n'),
+    );
+  await takeScreenshot('foodlist-post');
+  await submitForm(page, 'Read the post', 'List created');
+  await takeScreenshot('foodlist-from-post');
 
   for (const section of ['Members', 'Activity', 'Overview']) {
     await openSection(page, section);

@@ -24,11 +24,11 @@ async function createTeamEmail({ api, database }: ConsoleFixtures) {
   return email;
 }
 
-export async function signInToConsole(fixtures: ConsoleFixtures) {
-  const { page, api } = fixtures;
-  const email = await createTeamEmail(fixtures);
-  await page.setViewportSize({ width: 1280, height: 800 });
-  await page.goto(`${api.url}/admin`);
+/** Completes the sign-in page that `page` shows. */
+export async function enterConsoleCode(
+  { page, api }: Omit<ConsoleFixtures, 'database'>,
+  email: string,
+) {
   await page.getByLabel('Email address').fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByText('Check your email')).toBeVisible();
@@ -36,7 +36,17 @@ export async function signInToConsole(fixtures: ConsoleFixtures) {
     .getByRole('textbox', { name: 'Code' })
     .fill(await api.getLoggedCode(email));
   await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+/** Returns the team member's email address. */
+export async function signInToConsole(fixtures: ConsoleFixtures) {
+  const { page, api } = fixtures;
+  const email = await createTeamEmail(fixtures);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto(`${api.url}/admin`);
+  await enterConsoleCode(fixtures, email);
   await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  return email;
 }
 
 export function openSection(page: Page, name: string) {

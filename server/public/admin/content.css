@@ -154,8 +154,18 @@ tbody tr > * {
   color: #fff;
   font-weight: 700;
 }
+.list-item .field:has([name='index']) {
+  flex: 0 1 110px;
+}
 .stack.list-item {
   row-gap: 8px;
+}
+.source.post {
+  position: static;
+  max-height: 560px;
+}
+.post .is-marked a {
+  color: var(--text);
 }
 .post .source-text {
   display: grid;

@@ -51,6 +51,7 @@
   padding-right: 40px;
   background: var(--background) url('chevron-down.svg') no-repeat right 12px
     center / 18px;
+  text-overflow: ellipsis;
   appearance: none;
 }
 .field .code {
@@ -89,6 +90,11 @@
 .form-row .field {
   flex: 1 1 160px;
   min-width: 0;
+}
+.form-row > .checkbox {
+  flex-basis: 100%;
+  margin-top: 12px;
+  font-size: 14px;
 }
 /* The height of a field's label. */
 .form-row > .button {

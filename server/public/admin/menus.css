@@ -218,6 +218,9 @@ progress::-moz-progress-bar {
   padding: 16px;
   border-style: dashed;
 }
+.form-row [type='file'] {
+  padding: 3px;
+}
 .field ::file-selector-button {
   margin-right: 12px;
   padding: 8px 14px;

@@ -43,6 +43,7 @@ test.each([
   '1. **Cedar Street Deli**: Falafel wrap, $6.50',
   '* [Cedar Street Deli](https://example.test) – falafel wrap 6.50',
   'cedar street deli has a falafel wrap for only $6.50',
+  "Cedar Street Deli has a falafel wrap for $6.50, can't beat it.",
   'The falafel wrap at Cedar Street Deli is $6.50.',
   'Falafel wrap for $6.50 from Cedar Street Deli',
   'I love Cedar Street Deli. Their falafel wrap is $6.50',

@@ -28,6 +28,10 @@ const TRAILING_FILLER_PATTERN = new RegExp(
   'giu',
 );
 
+/** A remark after a dish and its price: the end of "gyro $8, can't beat it". */
+const TRAILING_REMARK_PATTERN =
+  /(?<=\p{L}.{1,3}(?:\p{Sc}\d+(?:[.,]\d+)?|\d[.,]\d\d))[,;.!]? +\p{L}.*/u;
+
 function listSentences(line: string): string[] {
   return line.replace(LIST_MARKER_PATTERN, '').split(SENTENCE_END_PATTERN);
 }
@@ -50,7 +54,9 @@ function getDishText({ before, after }: Mention): string {
 }
 
 async function readQuote(text: string, readItems: ReadItems) {
-  const [item] = /\d/.test(text) ? await readItems(text) : [];
+  const [item] = /\d/.test(text)
+    ? await readItems(text.replace(TRAILING_REMARK_PATTERN, ''))
+    : [];
   const dishName = item?.name
     .replace(/,$/, '')
     .replace(/^./u, letter => letter.toUpperCase());

@@ -14,6 +14,8 @@ import {
   STATUS_TEXTS,
 } from './texts.js';
 
+const JUST_NOW_MS = 60_000;
+
 /** "home_cooking" becomes "Home cooking". */
 export function formatKey(key: string): string {
   return key.replaceAll('_', ' ').replace(/^./, letter => letter.toUpperCase());
@@ -58,7 +60,9 @@ export function createViewHelpers(pageUrl: string) {
     formatPrice,
     formatUrl: (url: string) => url.replace(/^https?:\/\/(www\.)?|\/$/g, ''),
     formatAge: (date: Date) =>
-      DateTime.fromJSDate(date).toRelative({ locale: 'en-GB' }),
+      Date.now() - date.getTime() < JUST_NOW_MS
+        ? 'just now'
+        : DateTime.fromJSDate(date).toRelative({ locale: 'en-GB' }),
     formatTime: (date: Date) =>
       DateTime.fromJSDate(date, { zone: 'UTC' }).toFormat(
         "d MMM y, HH:mm 'UTC'",

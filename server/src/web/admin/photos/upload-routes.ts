@@ -33,7 +33,7 @@ const photosPage = definePage(
         Photo.scope('notWithdrawn'),
         {
           where: { restaurantId, status: 'approved' },
-          include: 'meal',
+          include: ['meal'],
           order: [['createdAt', 'DESC'], 'id'],
         },
         readListQuery(request).page,

@@ -72,6 +72,7 @@ describe('photos that the team uploads', () => {
     const response = await upload;
     return {
       response,
+      pageText: (await browser.get(action)).text,
       photos: (await request().get(`/restaurants/${id}`)).body.photos,
     };
   }
@@ -80,6 +81,11 @@ describe('photos that the team uploads', () => {
     expect(
       (await uploadPhotos(SIDEWAYS_JPEG, SIDEWAYS_JPEG)).photos,
     ).toHaveLength(2);
+  });
+
+  test('are listed on the restaurant’s Photos tab', async () => {
+    const { pageText, photos } = await uploadPhotos(SIDEWAYS_JPEG);
+    expect(pageText).toContain(`/admin/photos/${photos[0].id}/full.jpg`);
   });
 
   test('are rejected by name if they are not photos', async () => {
