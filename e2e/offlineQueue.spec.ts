@@ -2,6 +2,7 @@ import { expect, test } from './fixtures';
 import {
   addRestaurantPhoto,
   countPhotos,
+  doubleTap,
   enterNewRestaurant,
   listRecommendedNames,
   openAtRestaurant,
@@ -184,7 +185,7 @@ for (const [cityName, responseDelayMs] of [
       setTimeout(() => void route.continue(), responseDelayMs);
     });
 
-    await getButton(page, /^Confirm.*Pozole/).dblclick({ delay: 120 });
+    await doubleTap(page, getButton(page, /^Confirm.*Pozole/));
 
     await expect(page.getByText('You verified this price')).toBeVisible();
     // A sheet that the second tap dismissed is still visible while it closes.

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Client } from 'pg';
 import type { ApiDriver, TestUser } from './ApiDriver';
 import type { AppDriver } from './AppDriver';
@@ -87,4 +87,12 @@ export async function countPhotos(database: Client, user: TestUser) {
     [user.id],
   );
   return rowCount;
+}
+
+/** Unlike `dblclick`, pauses between the taps, so that the second one hits whatever the first one rendered. */
+export async function doubleTap(page: Page, target: Locator): Promise<void> {
+  await target.click();
+  await page.waitForTimeout(150);
+  await page.mouse.down();
+  await page.mouse.up();
 }
