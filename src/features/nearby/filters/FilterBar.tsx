@@ -51,6 +51,8 @@ export function FilterBar({ filters, onChange }: FiltersProps) {
     <View style={styles.bar}>
       <ScrollView
         horizontal
+        // Offline, every chip can be disabled, which would leave a keyboard no way to scroll.
+        tabIndex={isOffline ? 0 : undefined}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
