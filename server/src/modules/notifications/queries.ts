@@ -123,7 +123,7 @@ export function insertUpvoteNotifications(
         SELECT price_reports.user_id FROM list_items
         JOIN restaurant_summaries AS summaries USING (restaurant_id)
         JOIN meals ON meals.id = ${buildItemMealId(null)}
-        JOIN price_reports ON meal_id = meals.id AND price = current_price AND source IN ('user', 'menu_scan')
+        JOIN price_reports ON price_reports.meal_id = meals.id AND price = current_price AND source IN ('user', 'menu_scan')
         WHERE list_id = ${listId} AND list_items.restaurant_id = ${restaurantId}
         ORDER BY price_reports.observed_at, receipt_order LIMIT 1
       )
