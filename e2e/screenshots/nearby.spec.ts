@@ -56,7 +56,7 @@ test('Near me offline and without a fix', async ({ app, page }) => {
   await expect(page.getByText('You’re offline.')).toBeVisible();
   await app.takeScreenshot('offline');
 
-  await app.setDevice({ position: { lat: 19.15, lng: 72.85 } });
+  await app.setDevice({ position: { lat: 19.09, lng: 72.87 } });
   await app.restartApp();
   await expect(page.getByText('You’ve moved')).toBeVisible();
   await app.takeScreenshot('moved');

@@ -3,10 +3,20 @@ export interface Position {
   lng: number;
 }
 
+/** Something whose position may be unknown. */
+export interface Site {
+  lat?: number | null;
+  lng?: number | null;
+}
+
 const EARTH_DIAMETER_METERS = 12_742_018;
 export const SAME_SITE_METERS = 100;
 /** Near me's default and largest radius. */
 export const NEARBY_RADIUS_METERS = 5_000;
+
+export function hasPosition(site: Site | null): site is Position {
+  return typeof site?.lat === 'number' && typeof site.lng === 'number';
+}
 
 /** The great-circle distance, by the haversine formula. */
 export function getDistanceMeters(from: Position, to: Position): number {

@@ -4,22 +4,9 @@ import type {
   RestaurantSummary,
 } from '../../api/nearby';
 import type { CachedFeed } from '../../api/nearbyCache';
-import { getDistanceMeters, type Position } from '../../domain';
 import { removeRepeats } from './feedRows';
 import { isMealMatch } from './filters/filters';
-
-/** A list that was loaded further than this from a position is not that position's list. */
-export const MAX_DRIFT_METERS = 250;
-
-/** The distance between two positions, or 0 if either is unknown. */
-export function measureDistance(
-  from: { lat?: number | null; lng?: number | null } | null,
-  to: { lat?: number | null; lng?: number | null } | null,
-): number {
-  return [from?.lat, from?.lng, to?.lat, to?.lng].every(Number.isFinite)
-    ? getDistanceMeters(from as Position, to as Position)
-    : 0;
-}
+import { MAX_DRIFT_METERS, measureDistance } from './measureDistance';
 
 /** The rows of one cached list, loaded with `params`, that pass `filters`. Opening hours are checked when rows render. */
 function filterItems(

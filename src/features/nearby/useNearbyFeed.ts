@@ -8,11 +8,8 @@ import {
   useSelectedLocation,
 } from '../../context/LocationContext';
 import { useIsOffline } from '../../offline/useIsOffline';
-import {
-  deriveOfflineFeed,
-  MAX_DRIFT_METERS,
-  measureDistance,
-} from './deriveOfflineFeed';
+import { deriveOfflineFeed } from './deriveOfflineFeed';
+import { MAX_DRIFT_METERS, measureDistance } from './measureDistance';
 import { useRefetchOnPriceChange } from './useRefetchOnPriceChange';
 
 /** A smaller difference between two fixes is mostly noise. */

@@ -53,3 +53,11 @@ test('every step admits a meal', () => {
     { seed: 1 },
   );
 });
+
+test('a few very dear meals do not widen the buckets', () => {
+  const prices = [40, 60, 80, 100, 100, 120, 150, 200, 1200];
+  expect(describePriceSpread(prices, 0)?.buckets.at(-1)).toEqual({
+    maxPrice: '300',
+    mealCount: 1,
+  });
+});

@@ -43,10 +43,12 @@ export function describePriceSpread(
   prices: number[],
   currencyDigits: number,
 ): PriceSpread | null {
-  const [min, low, high, max] = getQuantiles(prices, [0, 0.25, 0.75, 0.95]);
-  if (!min || !low || !high || !max) {
+  const [min, low, high, top] = getQuantiles(prices, [0, 0.25, 0.75, 0.95]);
+  if (!min || !low || !high || !top) {
     return null;
   }
+  // A few very dear menus would otherwise squeeze the rest into a few buckets.
+  const max = Math.min(top, 2 * high);
   // In the currency's smallest unit, so that the division is exact.
   const scale = 10 ** currencyDigits;
   const width = roundUp(

@@ -103,7 +103,7 @@ test.each([
       getNearby({ lat: scope.position?.lat, lng: scope.position?.lng }, null),
     5 * PAGE_SIZE,
   ],
-  ['the filter sheet', getNearbyStatistics, 300],
+  ['the filter sheet', getNearbyStatistics, 10 * PAGE_SIZE],
 ])(
   'the rows read for %s are bounded in a dense cell',
   async (_name, read, maxRowCount) => {

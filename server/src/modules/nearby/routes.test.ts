@@ -248,6 +248,21 @@ describe('GET /nearby/meals', () => {
     ]);
   });
 
+  test("applies openNow in a neighboring city's own time zone", async () => {
+    const city = await createCity();
+    await createPricedRestaurant(
+      await createCity({ timeZone: 'America/New_York' }),
+      '5.00',
+      {
+        hours: { source: 'Mo 13:00-14:00', weeklyIntervals: [[780, 840]] },
+      },
+    );
+    setCurrentTime('2027-01-11T12:30:00-06:00');
+    expect(
+      await listPrices({ ...getCenterQuery(city), openNow: true }),
+    ).toEqual(['5.00']);
+  });
+
   test('ranks a restaurant by its next meal when a blocked user spotted the cheapest', async () => {
     const city = await createCity();
     const [viewer, blocked] = [await createUser(), await createUser()];

@@ -70,7 +70,7 @@ export function buildLowestRankQuery(
   const buildHead = (rowCondition: Sql) =>
     buildRankedQuery(
       rank,
-      sql`summaries.is_listed AND ${rowCondition} AND ${areaCondition}`,
+      sql`summaries.is_listed AND ${areaCondition} AND ${rowCondition}`,
       range,
     );
   if (!position) {

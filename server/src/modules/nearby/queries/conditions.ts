@@ -30,11 +30,18 @@ export function buildAreaCondition(scope: Scope): Sql {
     : CITY_CONDITION;
 }
 
-/** The minute of the week in the restaurant's time zone. */
-function buildCurrentMinute(): Sql {
+function buildMinuteOfWeek(time: Date, timeZone: Sql): Sql {
   // The epoch fell on a Thursday, 4320 minutes into a week that starts on Monday.
-  const localMinutes = sql`floor(date_part('epoch', ${new Date()}::timestamptz AT TIME ZONE summaries.time_zone) / 60)::int`;
+  const localMinutes = sql`floor(date_part('epoch', ${time}::timestamptz AT TIME ZONE ${timeZone}) / 60)::int`;
   return sql`((${localMinutes} + 4320) % ${MINUTES_PER_WEEK})`;
+}
+
+/** The minute of the week in the restaurant's time zone. Nearly every row shares the city's, which is converted once. */
+function buildCurrentMinute(): Sql {
+  const now = new Date();
+  return sql`CASE WHEN summaries.time_zone = cities.time_zone COLLATE "C"
+    THEN ${hideFromPlanner(buildMinuteOfWeek(now, sql`cities.time_zone`))}
+    ELSE ${buildMinuteOfWeek(now, sql`summaries.time_zone`)} END`;
 }
 
 export function buildOpenCondition({ filters }: Scope): Sql {

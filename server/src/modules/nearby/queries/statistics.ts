@@ -11,8 +11,8 @@ import {
 } from './conditions.js';
 import { buildPricedCandidatesQuery } from './lists.js';
 
-export const MAX_RESTAURANT_COUNT = 100;
-const SPREAD_RESTAURANT_COUNT = 60;
+export const MAX_RESTAURANT_COUNT = 50;
+const SPREAD_RESTAURANT_COUNT = 50;
 
 export const CURRENCY_DIGITS = sql`cities.currency_digits`;
 
