@@ -49,16 +49,20 @@ export function selectRows<Row extends QueryResultRow>(
   return executeStatement<Row>(query, transaction);
 }
 
+/** The rows of `query` as one JSON value, which is faster to parse than their fields one by one. */
+export function buildJsonRows(query: Sql): Sql {
+  return sql`array_to_json(ARRAY(SELECT selected FROM (${query}) selected))`;
+}
+
 /**
  * Runs several queries in one round trip, and returns the rows of each under its key in `queries`. Their columns must be
- * of JSON types: each result comes as one JSON value, which is faster to parse than its fields one by one.
+ * of JSON types.
  */
 export async function selectRowSets<RowSets extends Record<string, object[]>>(
   queries: Record<keyof RowSets, Sql>,
 ): Promise<RowSets> {
   const columns = Object.entries(queries).map(
-    ([name, query]) =>
-      sql`array_to_json(ARRAY(SELECT selected FROM (${query}) selected)) AS "${raw(name)}"`,
+    ([name, query]) => sql`${buildJsonRows(query)} AS "${raw(name)}"`,
   );
   const [rowSets] = await selectRows<RowSets>(sql`SELECT ${join(columns)}`);
   assert(rowSets);

@@ -1,3 +1,4 @@
+import { buildJsonRows } from '../../database/query.js';
 import type { Viewer } from '../../http/authentication.js';
 import { PAGE_SIZE } from '../../http/pagination.js';
 import { resolveCityArea } from '../cities/city-area.js';
@@ -10,7 +11,7 @@ import {
   buildTopVotedQuery,
   type RankedRow,
 } from './queries/lists.js';
-import { buildJsonRows, selectInCity } from './queries/select-in-city.js';
+import { selectInCity } from './queries/select-in-city.js';
 import { CITY_PRICE_SAMPLE } from './queries/statistics.js';
 import { listUnpricedRestaurants, presentPage } from './rankings.js';
 import type { Nearby, NearbyQuery } from './schemas.js';

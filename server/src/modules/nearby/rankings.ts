@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { buildJsonRows } from '../../database/query.js';
 import {
   createPage,
   decodeCursor,
@@ -16,7 +17,7 @@ import {
   buildUnverifiedQuery,
   type RankedRow,
 } from './queries/lists.js';
-import { buildJsonRows, selectInCity } from './queries/select-in-city.js';
+import { selectInCity } from './queries/select-in-city.js';
 import { hasMealFilter, type Scope } from './scope.js';
 
 type SummaryPage = Page<RestaurantSummary>;

@@ -7,11 +7,6 @@ import {
 import { buildCityIdAt } from '../../cities/position-queries.js';
 import type { Scope } from '../scope.js';
 
-/** The rows of `query` as one JSON value, which is faster to parse than their fields one by one. */
-export function buildJsonRows(query: Sql): Sql {
-  return sql`array_to_json(ARRAY(SELECT selected FROM (${query}) selected))`;
-}
-
 /** Evaluates `values` in one round trip. They can refer to `cities`, which is the scope's city. */
 export async function selectInCity<Result extends object>(
   { cityId, position }: Scope,
