@@ -215,6 +215,9 @@ dialog p {
   :is(.queue-item, .batch-bar) form > .button {
     width: 100%;
   }
+  .page-header .actions > .labels {
+    flex-basis: 100%;
+  }
   .form-row {
     row-gap: 12px;
   }

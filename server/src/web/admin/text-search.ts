@@ -33,12 +33,15 @@ export function buildContainsCondition(text: string) {
 export async function findSearchPage<Row extends Model & { id: string }>(
   model: ModelStatic<Row>,
   options: FindOptions<Attributes<Row>> & { where: WhereOptions },
-  exactCondition: WhereOptions,
+  {
+    nameAttribute,
+    exactCondition,
+  }: { nameAttribute: keyof Row & string; exactCondition: WhereOptions },
   pageNumber: number,
 ) {
   const findMatches = (where: WhereOptions) =>
     model.findAll({
-      attributes: ['id'],
+      attributes: ['id', nameAttribute],
       where,
       limit: MAX_MATCH_COUNT,
       raw: true,
@@ -48,21 +51,20 @@ export async function findSearchPage<Row extends Model & { id: string }>(
   const exactMatches = isTruncated
     ? await findMatches({ [Op.and]: [options.where, exactCondition] })
     : [];
-  const findByIds = (rows: Row[], moreOptions: FindOptions<Attributes<Row>>) =>
-    model.findAll({
-      ...moreOptions,
-      where: { id: rows.map(({ id }) => id) } as WhereOptions,
-    });
-  // With a LIMIT, the planner would walk the whole name index to reach matches that sort late.
-  const sortedMatches = await findByIds([...matches, ...exactMatches], {
-    attributes: ['id'],
-    order: options.order,
-    raw: true,
-  });
-  const page = await loadPage(
-    ({ limit, offset }) =>
-      findByIds(sortedMatches.slice(offset, offset + limit), options),
-    pageNumber,
+  // Sorted here, because PostgreSQL would walk the whole name index to reach matches that sort late.
+  const getName = (row: Row) => String(row[nameAttribute]).toLowerCase();
+  const sortedMatches = [...matches, ...exactMatches].sort(
+    (first, second) =>
+      getName(first).localeCompare(getName(second), 'en') ||
+      first.id.localeCompare(second.id),
   );
+  const ids = [...new Set(sortedMatches.map(({ id }) => id))];
+  const page = await loadPage(async ({ limit, offset }) => {
+    const where: WhereOptions = { id: ids.slice(offset, offset + limit) };
+    const rows = await model.findAll({ include: options.include, where });
+    return rows.sort(
+      (first, second) => ids.indexOf(first.id) - ids.indexOf(second.id),
+    );
+  }, pageNumber);
   return { ...page, isTruncated };
 }

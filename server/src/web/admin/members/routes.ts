@@ -53,7 +53,12 @@ async function searchUsers(
   };
   const isExact = where(fn('lower', col('username')), username.toLowerCase());
   return query
-    ? findSearchPage(GROUPS[group], options, isExact, pageNumber)
+    ? findSearchPage(
+        GROUPS[group],
+        options,
+        { nameAttribute: 'username', exactCondition: isExact },
+        pageNumber,
+      )
     : findPage(GROUPS[group], options, pageNumber);
 }
 

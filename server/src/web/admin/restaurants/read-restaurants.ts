@@ -72,7 +72,12 @@ export function searchRestaurants(
     order: ['searchText', 'id'],
   };
   return searchText
-    ? findSearchPage(Restaurant, options, { searchText }, pageNumber)
+    ? findSearchPage(
+        Restaurant,
+        options,
+        { nameAttribute: 'searchText', exactCondition: { searchText } },
+        pageNumber,
+      )
     : findPage(Restaurant, options, pageNumber);
 }
 
