@@ -28,6 +28,9 @@ const MAX_DIGIT_WIDTH_IN_HEIGHTS = 0.8;
 const MIN_TEXT_CONFIDENCE = 40;
 const MAX_NUMBER_GLYPHS = 8;
 const NUMBERS_PER_LINE = 12;
+/** What a number column may rightly hold besides: a word, a single digit or a quantity. */
+const COLUMN_TEXT_PATTERN =
+  /\p{L}{4}|\p{Lu}\p{Ll}{2}|^\p{Sc}?\d$|\d ?\p{L}{2}/u;
 /** Tesseract's errors change with small changes to the crop, whereas a right reading repeats. */
 const WIDE_STYLE: CropStyle = {
   ...DEFAULT_STYLE,
@@ -97,7 +100,77 @@ function needsRereading({ region, words }: Reading): boolean {
   );
 }
 
-/** Finds and reads the lines of a straightened page. Doubtful lines are read up to three times. */
+/**
+ * Reads the unclear members of number columns again, several to a line. A number alone is often
+ * read as letters, or loses a digit, and among other numbers it is not.
+ */
+async function rereadNumberColumns(
+  engine: Worker,
+  page: GreyImage,
+  readings: Reading[],
+): Promise<Map<Reading, WordBox[]>> {
+  const numbers = readings
+    .filter(({ words }) => isNumberText(words))
+    .map(({ region }) => region);
+  const unclearReadings = readings
+    .filter(
+      reading =>
+        !isClearNumber(reading) && isInNumberColumn(reading.region, numbers),
+    )
+    .sort((a, b) => a.region.baseline - b.region.baseline);
+  const secondReadings = new Map<Reading, WordBox[]>();
+  while (unclearReadings.length > 0) {
+    const batch = unclearReadings.splice(0, NUMBERS_PER_LINE);
+    const results = await readRegions(
+      engine,
+      page,
+      batch.map(({ region }) => region),
+      DEFAULT_STYLE,
+    );
+    batch.forEach((reading, index) =>
+      secondReadings.set(reading, results[index] ?? []),
+    );
+  }
+  return secondReadings;
+}
+
+/** Settles a member of a number column, reading it as digits only if nothing else gives a number. */
+async function resolveNumber(
+  engine: Worker,
+  page: GreyImage,
+  { region, words }: Reading,
+  secondWords: WordBox[],
+): Promise<WordBox[]> {
+  const attempts = [words, secondWords];
+  if (joinText(secondWords) !== joinText(words))
+    attempts.push(await readRegion(engine, page, region, WIDE_STYLE));
+  const combinedWords = combineReadings(attempts);
+  if (
+    attempts.some(isNumberText) ||
+    COLUMN_TEXT_PATTERN.test(joinText(combinedWords))
+  )
+    return combinedWords;
+  const digits = await readNumber(engine, page, region);
+  return isNumberText(digits)
+    ? digits.map(word => ({ ...word, otherReadings: attempts.map(joinText) }))
+    : combinedWords;
+}
+
+async function resolveText(
+  engine: Worker,
+  page: GreyImage,
+  reading: Reading,
+): Promise<WordBox[]> {
+  const { region, words } = reading;
+  if (!needsRereading(reading)) return words;
+  const secondWords = await readRegion(engine, page, region, TALL_STYLE);
+  const attempts = [words, secondWords];
+  if (joinText(secondWords) !== joinText(words) && hasDigit(words))
+    attempts.push(await readRegion(engine, page, region, WIDE_STYLE));
+  return combineReadings(attempts);
+}
+
+/** Finds and reads the lines of a straightened page. Doubtful lines are read several times. */
 export async function readPage(
   engine: Worker,
   page: GreyImage,
@@ -109,66 +182,15 @@ export async function readPage(
   const readings = allReadings.filter(
     reading => !isSuperseded(reading, allReadings),
   );
-  const numbers = readings
-    .filter(({ words }) => isNumberText(words))
-    .map(({ region }) => region);
-
-  const columnReadings = readings
-    .filter(
-      reading =>
-        !isClearNumber(reading) && isInNumberColumn(reading.region, numbers),
-    )
-    .sort((a, b) => a.region.baseline - b.region.baseline);
-  const secondReadings = new Map<Reading, WordBox[]>();
-  // A number alone is often read as letters, or loses a digit. Among other numbers it is not.
-  for (
-    let start = 0;
-    start < columnReadings.length;
-    start += NUMBERS_PER_LINE
-  ) {
-    const batch = columnReadings.slice(start, start + NUMBERS_PER_LINE);
-    const results = await readRegions(
-      engine,
-      page,
-      batch.map(({ region }) => region),
-      DEFAULT_STYLE,
-    );
-    batch.forEach((reading, index) =>
-      secondReadings.set(reading, results[index] ?? []),
-    );
-  }
+  const secondReadings = await rereadNumberColumns(engine, page, readings);
 
   const lines: TextLine[] = [];
   for (const reading of readings) {
-    const { region, words } = reading;
-    const isNumber = secondReadings.has(reading);
-    const attempts = [words];
-    if (isNumber || needsRereading(reading)) {
-      const second =
-        secondReadings.get(reading) ??
-        (await readRegion(engine, page, region, TALL_STYLE));
-      attempts.push(second);
-      if (joinText(second) !== joinText(words) && (isNumber || hasDigit(words)))
-        attempts.push(await readRegion(engine, page, region, WIDE_STYLE));
-    }
-    const combinedWords = combineReadings(attempts);
-    const isMisreadNumber =
-      isNumber &&
-      !attempts.some(isNumberText) &&
-      !/\p{L}{4}|\p{Lu}\p{Ll}{2}|^\p{Sc}?\d$|\d ?\p{L}{2}/u.test(
-        joinText(combinedWords),
-      );
-    const digits = isMisreadNumber
-      ? await readNumber(engine, page, region)
-      : [];
-    lines.push({
-      words: isNumberText(digits)
-        ? digits.map(word => ({
-            ...word,
-            otherReadings: attempts.map(joinText),
-          }))
-        : combinedWords,
-    });
+    const secondWords = secondReadings.get(reading);
+    const words = await (secondWords
+      ? resolveNumber(engine, page, reading, secondWords)
+      : resolveText(engine, page, reading));
+    if (words.length > 0) lines.push({ words });
   }
-  return lines.filter(line => line.words.length > 0);
+  return lines;
 }
