@@ -33,6 +33,7 @@ test('restaurant page', async ({ page, app, api }) => {
   await pressButton(page, 'Directions');
   await app.takeScreenshot('maps-app');
   await page.getByRole('radio', { name: 'Apple Maps' }).click();
+  await expect(page.getByRole('radio', { name: 'Apple Maps' })).toBeHidden();
 
   await pressButton(page, /^(Open|Closed)/);
   await app.takeScreenshot('hours');

@@ -65,6 +65,9 @@ export function removeSectionQualifier({
     : dishName;
 }
 
+/** With fewer ranking meals the typical one is the cheapest, and a page shows no figures. */
+export const MIN_MEAL_COUNT_FOR_FIGURES = 3;
+
 interface PricedDish {
   currentPrice: string;
   label: string;

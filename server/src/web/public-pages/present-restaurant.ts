@@ -4,6 +4,7 @@ import { formatShortPrice } from '../../domain/format-price.js';
 import type { IllustrationKind } from '../../domain/illustration-kinds.js';
 import {
   groupMenuSections,
+  MIN_MEAL_COUNT_FOR_FIGURES,
   removeSectionQualifier,
   summarizeMenu,
   type MenuSection,
@@ -123,7 +124,7 @@ export function presentRestaurantPage(restaurant: RestaurantDetail) {
     days: hours?.days.map(presentDay),
     areHoursDateDependent: hours?.isDateDependent,
     figures: summary &&
-      summary.rankingMealCount > 1 && {
+      summary.rankingMealCount >= MIN_MEAL_COUNT_FOR_FIGURES && {
         'Cheapest meal': formatShortPrice(
           summary.cheapestMeal.currentPrice,
           city,

@@ -4,7 +4,11 @@ import type { RestaurantDetail } from '../../../api/restaurants';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useIsLargeText } from '../../../components/useIsLargeText';
-import { formatShortPrice, summarizeMenu } from '../../../domain';
+import {
+  formatShortPrice,
+  MIN_MEAL_COUNT_FOR_FIGURES,
+  summarizeMenu,
+} from '../../../domain';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 
 interface FigureProps {
@@ -40,7 +44,6 @@ interface MenuFiguresProps {
   onMealPress: (mealId: string) => void;
 }
 
-/** Renders nothing for under two meals, whose figures would only repeat the list. */
 export function MenuFigures({
   restaurant: { meals, city },
   onMealPress,
@@ -49,7 +52,7 @@ export function MenuFigures({
   const { t } = useTranslation('restaurants');
   const isLargeText = useIsLargeText();
   const summary = summarizeMenu(meals);
-  if (!summary || summary.rankingMealCount < 2) {
+  if (!summary || summary.rankingMealCount < MIN_MEAL_COUNT_FOR_FIGURES) {
     return null;
   }
   const { cheapestMeal, typicalMeal, verifiedCount, dishCount } = summary;

@@ -57,6 +57,7 @@ describe('figures', () => {
   test('lead to the cheapest meal', async () => {
     await renderPage([
       createRestaurantMeal({ dishName: 'Steak', currentPrice: '14.00' }),
+      createRestaurantMeal({ dishName: 'Bowl', currentPrice: '9.00' }),
       createRestaurantMeal({ dishName: 'Wrap', currentPrice: '6.50' }),
     ]);
 
@@ -67,8 +68,8 @@ describe('figures', () => {
     );
   });
 
-  test('are omitted for a single meal', async () => {
-    await renderPage(createMenu(1));
+  test('are omitted for two meals', async () => {
+    await renderPage(createMenu(2));
 
     expect(screen.queryByText('Cheapest meal')).toBeNull();
   });
