@@ -3,13 +3,14 @@ import { createFieldError } from '../http/api-error.js';
 import { Photo } from '../models/photo.js';
 import { Restaurant } from '../models/restaurant.js';
 import { moveListItemsAndVotes } from '../modules/foodlists/move-list-items.js';
+import { moveMenuDrafts } from '../modules/menu-drafts/move-drafts.js';
 import { moveMeals } from '../modules/prices/merge-meals.js';
 import {
   changeRestaurantAsTeam,
   changeRestaurants,
 } from '../modules/restaurant-changes/change-restaurants.js';
 
-/** Removes a duplicate, and moves its prices, photos, votes and list items to an active restaurant of the same city. */
+/** Removes a duplicate, and moves its prices, menu drafts, photos, votes and list items to an active restaurant of the same city. */
 export async function mergeRestaurants(
   duplicateId: string,
   survivorId: string,
@@ -32,6 +33,7 @@ export async function mergeRestaurants(
           );
         }
         await moveMeals(duplicateId, survivorId, transaction);
+        await moveMenuDrafts(duplicateId, survivorId, transaction);
         await moveListItemsAndVotes(duplicateId, survivorId, transaction);
         await Photo.update(
           { restaurantId: survivorId },

@@ -131,9 +131,11 @@ export async function readWebsite(
     ),
   );
   const status = await runInTransaction(transaction =>
-    changeRestaurant(restaurantId, transaction, () =>
-      saveMenu(payload, content, transaction),
+    changeRestaurant(restaurantId, transaction, async ({ mergedIntoId }) =>
+      // A draft of a restaurant that was merged during the crawl could never be reviewed.
+      mergedIntoId ? null : saveMenu(payload, content, transaction),
     ),
   );
-  await saveReadingOutcome(restaurantId, status);
+  if (status) await saveReadingOutcome(restaurantId, status);
+  else await WebsiteReading.destroy({ where: { restaurantId } });
 }

@@ -13,7 +13,7 @@ export interface ReportSubject {
   authorId: string | null;
 }
 
-/** Null if the target does not exist or is not public. */
+/** Null if the target does not exist, or is an unapproved photo or an unpublished list. */
 export async function findReportSubject(
   report: NewReport,
   reporterId: string,

@@ -58,6 +58,15 @@ export async function deleteMeal(
   transaction: Transaction,
 ): Promise<void> {
   await changeMeal(mealId, transaction, async meal => {
+    const reports = await PriceReport.findAll({
+      attributes: ['id'],
+      where: { mealId },
+      transaction,
+    });
+    await eraseStoredResults(
+      reports.map(report => report.id),
+      transaction,
+    );
     await meal.destroy({ transaction });
     await refreshMenus([meal.restaurantId], transaction);
   });
