@@ -76,7 +76,7 @@ test("keeps the stored results of a menu's other lines", async () => {
   );
 });
 
-test('tells a retry that its report was deleted', async () => {
+test('responds to a retry with the outcome deleted', async () => {
   const { restaurant, maya } = await createScene();
   const report = await addPrice(maya, restaurant, { clientId: 'retried' });
   await undoPrice(maya, report);

@@ -73,7 +73,7 @@ beforeAll(async () => {
 const getMeal = (dishName: string) =>
   Meal.findOne({ where: { dishName }, rejectOnEmpty: true });
 
-test('merges the dishes that are now one, and pairs their reports', async () => {
+test('two spellings of a dish become one Verified meal', async () => {
   expect(
     await Meal.findAll({ where: { searchText: 'mac and cheese' } }),
   ).toMatchObject([{ dishName: 'Mac & cheese', label: 'verified' }]);

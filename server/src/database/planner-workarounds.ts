@@ -1,5 +1,5 @@
 // PostgreSQL plans a prepared statement once, for average parameters, unless it estimates that planning each execution
-// for its actual parameters is cheaper. Both estimates can be wrong, and these helpers correct them. Add one only if
+// for its actual parameters is cheaper. Both estimates can be wrong, and these functions correct them. Add one only if
 // it saves at least 20% of a route's time; docs/performance.md has the measurements.
 import sql, { raw, type Sql } from 'sql-template-tag';
 

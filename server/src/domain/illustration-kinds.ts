@@ -1,4 +1,4 @@
-/** The pictures that can stand for a dish. */
+/** The illustrations that can represent a dish. */
 export const ILLUSTRATION_KINDS = [
   'beer',
   'burger',

@@ -34,7 +34,7 @@ export async function createRestaurantWithWebsite(dependencies: Dependencies) {
     return compareDraft(draft, await getCity(city.id));
   }
 
-  /** Publishes what starts ticked. `names` rename lines. */
+  /** Publishes the default selection. `names` rename lines. */
   async function publish(draft: MenuDraft, names: Record<string, string> = {}) {
     const { lines, goneDishes } = await compare(draft);
     const decision = {

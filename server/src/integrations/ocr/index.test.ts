@@ -24,7 +24,7 @@ function listWords({ lines }: RecognizedPage) {
 }
 
 describe('createTextRecognizer', () => {
-  it('refuses a task when the queue is full, and finishes the accepted ones', async () => {
+  it('rejects only the task that overflows the queue', async () => {
     const recognizer = createRecognizer({ maxWaitingTasks: 1 });
     const accepted = Promise.all([
       recognizer.recognize(task),
@@ -55,9 +55,9 @@ describe('createTextRecognizer', () => {
     ]);
   });
 
-  it('replaces a worker that crashed, and runs the waiting task', async () => {
+  it('runs the waiting task after a worker crashes', async () => {
     const recognizer = createRecognizer({});
-    // A worker's first message says that it is ready, and the pool answers it with the task.
+    // A worker's first message signals that it is ready, and the pool responds with the task.
     process.once('worker', worker =>
       worker.once('message', () => void worker.terminate()),
     );

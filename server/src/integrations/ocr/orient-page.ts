@@ -20,7 +20,7 @@ export interface OrientedPage extends View {
 
 const SAMPLE_REGION_COUNT = 4;
 const MIN_LEGIBLE_CONFIDENCE = 70;
-/** So many legible characters settle the orientation without trying the others. */
+/** So many legible characters determine the orientation without trying the others. */
 const SUFFICIENT_LEGIBLE_COUNT = 20;
 const MIN_GLYPH_HEIGHT = 5;
 

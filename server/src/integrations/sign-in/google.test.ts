@@ -18,7 +18,7 @@ async function setUpGoogle(overrides: Partial<GoogleOptions> = {}) {
 }
 
 describe('createAuthorizationUrl', () => {
-  it('asks for the email only, with a state, a nonce and S256', async () => {
+  it('requests the email only, with a state, a nonce and S256', async () => {
     const { server, authorizationUrl } = await setUpGoogle();
 
     expect(

@@ -67,7 +67,7 @@ async function readBody(
   return Buffer.concat(chunks);
 }
 
-/** Fetches URLs from strangers. Requests to one host are serialized. */
+/** Fetches untrusted URLs. Requests to one host are serialized. */
 export function createWebFetcher({
   publicUrl,
   contactEmail,

@@ -29,7 +29,7 @@ const MIN_OTHER_CITY_SCORE = 4;
 /** Nearer sites belong to the same metropolitan area, where an independent restaurant may have a second site. */
 const MIN_OTHER_CITY_DISTANCE_METERS = 50_000;
 
-/** The OpenStreetMap tags that tell who runs a restaurant. */
+/** The OpenStreetMap tags that identify who runs a restaurant. */
 export interface OwnershipTags {
   brand?: string;
   branch?: string;

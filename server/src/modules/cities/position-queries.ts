@@ -98,15 +98,15 @@ export async function findRestaurantCity(
 ): Promise<CityResponse | undefined> {
   const point = buildPoint(position);
   const isInCountry = buildCountryCondition(position);
-  const hasCurrency = sql`cities.currency = ${chosenCity.currency}`;
+  const currencyCondition = sql`cities.currency = ${chosenCity.currency}`;
   const [row] = await selectRows<{ city: CityResponse }>(
     sql`SELECT ${CITY_JSON} AS city FROM cities WHERE id = COALESCE(
-      ${buildNearestListedCityId(point, MAX_DISTANCE_METERS, sql`${isInCountry} AND ${hasCurrency}`)},
+      ${buildNearestListedCityId(point, MAX_DISTANCE_METERS, sql`${isInCountry} AND ${currencyCondition}`)},
       (SELECT id FROM cities WHERE id = ANY(ARRAY[
           ${buildMappedCityId(position)},
           (SELECT COALESCE(parent_id, id) FROM cities
             WHERE id = ${chosenCity.id} AND ${isInCountry} AND to_cartesian(lat, lng) <-> ${point} <= ${MAX_DISTANCE_METERS})])
-        ORDER BY ${hasCurrency} DESC, population DESC, id = ${chosenCity.id} DESC LIMIT 1))`,
+        ORDER BY ${currencyCondition} DESC, population DESC, id = ${chosenCity.id} DESC LIMIT 1))`,
     transaction,
   );
   return row?.city;

@@ -94,7 +94,7 @@ describe('GET /cities', () => {
     });
   });
 
-  test('refuses a query of more than 100 characters', async () => {
+  test('rejects a query of more than 100 characters', async () => {
     const { body } = await request()
       .get('/cities')
       .query({ query: 'a'.repeat(101) })
@@ -117,7 +117,7 @@ describe('GET /cities/{id}', () => {
     });
   });
 
-  test('answers 404 for an unknown id', async () => {
+  test('responds with 404 for an unknown id', async () => {
     const { body } = await request().get('/cities/0').expect(404);
     expect(body.code).toBe('city_not_found');
   });

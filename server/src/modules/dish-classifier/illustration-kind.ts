@@ -6,7 +6,7 @@ import {
   parseName,
 } from './parse-name.js';
 
-/** The picture that stands for a dish, or null if its name and section suggest none. */
+/** The illustration that represents a dish, or null if its name and section suggest none. */
 export function getIllustrationKind(
   { dishName, section }: MenuDish,
   countryCode: string,

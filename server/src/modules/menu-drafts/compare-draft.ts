@@ -19,7 +19,7 @@ export interface ComparedLine extends DraftLine {
   conflict?: PriceReport;
   /** The name of a dish of the restaurant that this one nearly matches. */
   similarName?: string;
-  /** Whether the line starts ticked. */
+  /** Whether the line is selected by default. */
   isSelected: boolean;
 }
 

@@ -28,7 +28,7 @@ const MAX_DRAFT_ITEMS = 4 * MAX_DRAFT_LINES;
 const MAX_PAGE_TEXT_LENGTH = 60_000;
 const MAX_WARNINGS = 20;
 
-/** PostgreSQL stores neither NUL nor half of a surrogate pair, and a stranger's file can hold both. */
+/** PostgreSQL stores neither NUL nor half of a surrogate pair, and an untrusted file can hold both. */
 function makeStorable<Value>(value: Value): Value {
   return JSON.parse(
     JSON.stringify(value, (_key, field: unknown) =>

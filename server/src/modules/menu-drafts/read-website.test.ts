@@ -145,7 +145,7 @@ describe('a discarded menu', () => {
     expect(await (await createDiscardedFixture()).readWebsite()).toBeNull();
   });
 
-  test('makes a draft when the team asks for its restaurant', async () => {
+  test('makes a draft when the team requests a reading of its restaurant', async () => {
     const { restaurant } = await createDiscardedFixture();
 
     await runInTransaction(transaction =>

@@ -76,7 +76,7 @@ export async function requestRestaurantReading(
   return (await requestReadings({ id: restaurantId }, true, transaction)) > 0;
 }
 
-/** Queues the websites that were last read 60 days ago or more. A website that nobody asked to read never is. */
+/** Queues the websites that were last read 60 days ago or more. A website with no earlier reading is not queued. */
 export function requestDueReadings(): Promise<number> {
   return runInTransaction(async transaction => {
     const readings = await WebsiteReading.findAll({

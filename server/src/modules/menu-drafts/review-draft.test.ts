@@ -50,7 +50,7 @@ test.each([
   ['owner', 1, '9.25', true],
   ['owner', 1, '2.00', false],
 ] as const)(
-  'beside a %s price of %i days ago at %s, a line at 8.75 starts ticked: %s',
+  'beside a %s price of %i days ago at %s, a line at 8.75 is selected by default: %s',
   async (source, dayCount, price, isSelected) => {
     const { restaurant, readWebsite, compare } = await createFixture();
     const userId = source === 'user' ? (await createUser()).id : null;

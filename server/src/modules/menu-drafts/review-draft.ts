@@ -14,7 +14,7 @@ import type { LockedRestaurant } from '../restaurant-changes/queries.js';
 import { compareDraft, type DraftComparison } from './compare-draft.js';
 import { findCheapestMealId } from './queries.js';
 
-/** What the reviewer ticked and typed. */
+/** What the reviewer selected and typed. */
 export interface DraftDecision {
   /** `index` is that of the draft's line. */
   lines: {
@@ -59,7 +59,7 @@ async function changeDraft<Result>(
   });
 }
 
-/** Ends the review. The source's text and pictures served only the reviewer, so they are deleted. */
+/** Ends the review. The source's text and images served only the reviewer, so they are deleted. */
 async function closeDraft(
   draft: MenuDraft,
   publication: Publication | null,
@@ -88,7 +88,7 @@ function buildPriceLines(decision: DraftDecision, comparison: DraftComparison) {
       price: decided.price,
       section: line.section,
       sourceUrl: line.sourceUrl,
-      // A choice overrides the users' and the classifier's, so only a changed tick and a menu's mark make one.
+      // A choice overrides the users' and the classifier's, so only a changed checkbox and a menu's mark make one.
       isSideOrDrink:
         decided.isSideOrDrink === line.isSideOrDrink
           ? undefined

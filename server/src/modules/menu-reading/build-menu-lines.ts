@@ -52,7 +52,7 @@ function getDishKey(entry: Entry): string {
   return normalizeDishName(formatDish(entry));
 }
 
-/** In order of preference, what can tell two prices of one name apart. */
+/** In order of preference, what can distinguish two prices of one name. */
 const QUALIFIER_SOURCES: ((entry: Entry, index: number) => string | null)[] = [
   entry => entry.section,
   entry => formatName(entry.item.menuTitle ?? ''),

@@ -1,4 +1,4 @@
-/** The rotated rectangle of an image that holds an item. Its centre is measured from the image's, and lengths are fractions of the image's longer side. */
+/** The rotated rectangle of an image that holds an item. Its center is measured from the image's, and lengths are fractions of the image's longer side. */
 export interface ItemBox {
   centerX: number;
   centerY: number;

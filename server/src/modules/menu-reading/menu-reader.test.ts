@@ -28,7 +28,7 @@ function createLimitedReader(limits: Partial<ReaderLimits>) {
   return limitedReader;
 }
 
-test('a PDF gives its lines and a picture of each page', async () => {
+test('a PDF gives its lines and an image of each page', async () => {
   const pdf = await readFile(
     new URL(
       '../../../dev/websites/sites/olivethyme.example.com/menu.pdf',

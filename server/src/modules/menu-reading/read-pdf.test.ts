@@ -40,7 +40,7 @@ async function readPairs(texts: PdfText[]) {
 }
 
 describe('readPdfText', () => {
-  it('tells names from descriptions by the weight of their font, in two columns', async () => {
+  it('distinguishes names from descriptions by the weight of their font, in two columns', async () => {
     const pairs = await readPairs([
       ...drawDish('Reuben', 'Corned beef on rye', '12.00', 50, 100),
       ...drawDish('Patty melt', 'Grilled onions and cheddar', '11.00', 50, 140),

@@ -174,12 +174,12 @@ describe('reading a menu', () => {
   });
 });
 
-describe('refusing a scan', () => {
-  it('refuses a guest', async () => {
+describe('rejecting a scan', () => {
+  it('rejects a guest', async () => {
     await request().post('/menu-scans').expect(401);
   });
 
-  it('refuses a file that is not an image', async () => {
+  it('rejects a file that is not an image', async () => {
     const { scan } = await createScanner();
 
     expect(
@@ -187,7 +187,7 @@ describe('refusing a scan', () => {
     ).toBe('unsupported_image');
   });
 
-  it('refuses an unknown city', async () => {
+  it('rejects an unknown city', async () => {
     const response = await request(await createUser())
       .post('/menu-scans')
       .field('cityId', '0')
@@ -208,7 +208,7 @@ describe('refusing a scan', () => {
   it.each([
     ['queue_full', 429, 'menu_scan_busy'],
     ['timeout', 422, 'menu_scan_timeout'],
-  ] as const)('answers %s with %i %s', async (reason, status, code) => {
+  ] as const)('responds to %s with %i %s', async (reason, status, code) => {
     vi.spyOn(dependencies.textRecognizer, 'recognize').mockRejectedValue(
       new RecognitionError(reason, reason),
     );
@@ -219,7 +219,7 @@ describe('refusing a scan', () => {
 });
 
 describe('during a scan', () => {
-  it('answers other requests', async () => {
+  it('responds to other requests', async () => {
     const recognize = vi.spyOn(dependencies.textRecognizer, 'recognize');
     const { scan } = await createScanner();
     const scanResponse = scan().then(response => response);

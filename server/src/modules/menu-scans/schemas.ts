@@ -11,7 +11,7 @@ const boxSchema = z
   .meta({
     id: 'MenuLineBox',
     description:
-      "The rotated rectangle of the upright photo that holds a line. Its centre is measured from the photo's, and lengths are fractions of the photo's longer side.",
+      "The rotated rectangle of the upright photo that holds a line. Its center is measured from the photo's, and lengths are fractions of the photo's longer side.",
   });
 
 const menuLineSchema = z

@@ -27,7 +27,7 @@ async function createPair() {
 }
 
 describe('blocks', () => {
-  it('ends the follows both ways, and no others', async () => {
+  it('ends only the follows between the two users', async () => {
     const { blocker, blocked } = await createPair();
     const friend = await createUser();
     await Promise.all([

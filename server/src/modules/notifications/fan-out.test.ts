@@ -49,7 +49,7 @@ test('the next job notifies the remaining followers', async () => {
   expect(await countSent()).toBe(FOLLOWER_COUNT);
 });
 
-test('a batch that runs again after a kill notifies nobody twice', async () => {
+test('a batch that runs again after a kill notifies no user twice', async () => {
   await fixture.addRestaurant();
 
   await notifyListFollowers({ listId: fixture.list.id, changedAt: new Date() });

@@ -316,14 +316,14 @@ describe('the wrong city', () => {
     );
   });
 
-  test('a distant city is refused', async () => {
+  test('a distant city is rejected', async () => {
     const boise = await createCity({ name: 'Boise', lat: 43.6, lng: -116.2 });
     await expect(runImport([buildOsmNode(1)], boise.id)).rejects.toThrow(
       /more than 100 km[^]*\(austin\)/,
     );
   });
 
-  test("a borough among a larger city's restaurants is refused", async () => {
+  test("a borough among a larger city's restaurants is rejected", async () => {
     await createRestaurant(austin);
     const borough = await createCity({
       name: 'East Austin',

@@ -39,13 +39,13 @@ describe('Overpass JSON', () => {
     ).toMatchObject([{ position: null }]);
   });
 
-  test('refuses an unknown element type', () => {
+  test('rejects an unknown element type', () => {
     expect(() =>
       parseDocument({ elements: [{ type: 'Node', id: 1 }] }),
     ).toThrow('elements[0].type is "Node"');
   });
 
-  test('refuses the partial result of a query that timed out', () => {
+  test('rejects the partial result of a query that timed out', () => {
     expect(() =>
       parseDocument({ elements: [], remark: 'runtime error: Query timed out' }),
     ).toThrow(/incomplete.*timed out/);
@@ -116,13 +116,13 @@ test.each([
   ['XML', Buffer.from('<?xml version="1.0"?><osm/>')],
   ['truncated', Buffer.from('{"elements": [{"type": "no')],
   ['Latin-1', Buffer.from('{"elements": [], "name": "Café"}', 'latin1')],
-])('refuses a file that is %s', (_description, contents) => {
+])('rejects a file that is %s', (_description, contents) => {
   expect(() => parseOsmFile(contents)).toThrow(
     'The file is not complete UTF-8 JSON',
   );
 });
 
-test('refuses any other JSON with a message about the file', () => {
+test('rejects any other JSON with a message about the file', () => {
   const document = fc.oneof(
     fc.jsonValue(),
     fc.record({ elements: fc.array(fc.jsonValue(), { minLength: 1 }) }),

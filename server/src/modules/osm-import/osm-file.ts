@@ -140,7 +140,7 @@ function readOverpassElements({
   remark,
   elements,
 }: z.output<typeof overpassSchema>): OsmElement[] {
-  // A query that times out still answers with valid JSON, holding only part of the result.
+  // A query that times out still responds with valid JSON, holding only part of the result.
   if (remark?.includes('error')) {
     throw new Error(
       `The file is incomplete, because the Overpass query failed: ${remark}`,

@@ -14,7 +14,7 @@ export type RestaurantPhotoRow = Omit<RestaurantPhoto, 'url' | 'thumbnailUrl'>;
  * The `RestaurantPhotoRow`s that `viewer` may see, as an array, for a query that joins `restaurant_summaries AS
  * summaries`. The order is the viewer's pending photos, the cover, the rest with menus after the others, and the viewer's
  * rejected photos. The limit never drops the viewer's own, which they may want to delete. Only its author gets a
- * photo's time: with the restaurant, it tells where a named user was.
+ * photo's time: with the restaurant, it discloses where a named user was.
  */
 export function buildRestaurantPhotosArray(viewer: Viewer | null): Sql {
   const viewerId = viewer?.id ?? null;

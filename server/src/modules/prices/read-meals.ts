@@ -26,7 +26,7 @@ export async function listRestaurantMeals(
   );
 }
 
-/** Only its author gets a report's time: with the restaurant, it tells where a named user was. */
+/** Only its author gets a report's time: with the restaurant, it discloses where a named user was. */
 function presentHistoryEntry(
   { user, observedAt, ...report }: HistoryRow,
   timeZone: string,

@@ -94,7 +94,7 @@ describe('POST /price-reports', () => {
     expect(await Meal.findAll()).toMatchObject([{ label: 'verified' }]);
   });
 
-  test('answers a retry with the first result', async () => {
+  test('responds to a retry with the first result', async () => {
     const { restaurant, maya, theo } = await createScene();
     const first = await postPrice(maya, restaurant, { clientId: 'retried' });
     await postPrice(theo, restaurant);
@@ -157,7 +157,7 @@ describe('POST /price-reports', () => {
     [{ dishName: 'Call 512-555-0123' }, 'contact_details', 'dishName'],
     [{ section: 'See www.tacos.example' }, 'contact_details', 'section'],
     [{ dishName: 'Shit sandwich' }, 'offensive_text', 'dishName'],
-  ])('refuses %j with %s', async (fields, code, fieldName) => {
+  ])('rejects %j with %s', async (fields, code, fieldName) => {
     const { restaurant, maya } = await createScene();
     const { body } = await postPrice(maya, restaurant, fields).expect(422);
     expect(body).toMatchObject({
@@ -166,7 +166,7 @@ describe('POST /price-reports', () => {
     });
   });
 
-  test("refuses another user's pending restaurant", async () => {
+  test("rejects another user's pending restaurant", async () => {
     const { city, maya, theo } = await createScene();
     const restaurant = await createRestaurant(city, {
       status: 'pending',
@@ -177,7 +177,7 @@ describe('POST /price-reports', () => {
     );
   });
 
-  test('refuses a removed restaurant', async () => {
+  test('rejects a removed restaurant', async () => {
     const { city, maya } = await createScene();
     expect(
       (
@@ -203,7 +203,7 @@ describe('POST /price-reports', () => {
     ]);
   });
 
-  test('answers 429 with Retry-After past the rate limit', async () => {
+  test('responds with 429 and Retry-After past the rate limit', async () => {
     const { restaurant, maya } = await createScene();
     await priceRateLimit.consume(maya.id, 600);
     const response = await postPrice(maya, restaurant).expect(429);
@@ -254,7 +254,7 @@ describe('POST /price-reports/batch', () => {
     expect(await PriceReport.count()).toBe(0);
   });
 
-  test('refuses two lines with one name', async () => {
+  test('rejects two lines with one name', async () => {
     const { restaurant, maya } = await createScene();
     const { body } = await postMenu(maya, restaurant, [
       { dishName: 'Tacos', price: '5' },

@@ -65,7 +65,7 @@ export async function getTeamChoices(
   };
 }
 
-/** The team's name settles every suggestion, and is recorded so that the dish's only reporter cannot undo it. */
+/** The team's name resolves every suggestion, and is recorded so that the dish's only reporter cannot undo it. */
 async function saveTeamName(
   meal: Meal,
   dishName: string,
@@ -144,7 +144,7 @@ export async function applyCorrection(
   await correctMeal(mealId, corrections[type], transaction);
 }
 
-/** Deletes a user's correction, with their earlier ones that say the same. */
+/** Deletes a user's correction, with their earlier ones of the same type. */
 export function dismissCorrection(
   { id, mealId, userId, type }: MealCorrection,
   transaction: Transaction,

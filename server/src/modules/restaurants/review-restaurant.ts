@@ -76,7 +76,7 @@ async function getRestaurant(restaurantId: string, transaction: Transaction) {
   return restaurant;
 }
 
-/** Sets the status of each of `restaurantIds`, which answers any request for its review. */
+/** Sets the status of each of `restaurantIds`, which resolves any request for its review. */
 async function saveDecision(
   restaurantIds: string[],
   decision: Pick<Restaurant, 'status' | 'removalReason'>,

@@ -147,7 +147,7 @@ export const recommendationSchema = z
   .object({
     restaurant: restaurantListItemSchema,
     ...removalFields,
-    isAuthor: z.boolean().describe('Whether the member added the restaurant'),
+    isAuthor: z.boolean().describe('Whether the user added the restaurant'),
     createdAt: z.iso.datetime(),
   })
   .meta({ id: 'Recommendation' });

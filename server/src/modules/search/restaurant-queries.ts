@@ -26,7 +26,7 @@ function getMaxEntryCount(terms: SearchTerm[]): number | null {
   return isShort ? SHORT_QUERY_ENTRY_COUNT : null;
 }
 
-/** A table `lookups (term_bit, text)`. Each term has one bit, so that `bit_or` tells which terms a restaurant matches. */
+/** A table `lookups (term_bit, text)`. Each term has one bit, so that `bit_or` records which terms a restaurant matches. */
 function buildLookups(
   terms: SearchTerm[],
   listTexts: (term: SearchTerm) => string[],

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_NOTE_LENGTH } from '../../domain/limits.js';
 import { normalizeSearchText } from '../../domain/search-text.js';
 
-/** Collapses white space, and drops the invisible characters that pasting brings along. NUL stays, to be refused. */
+/** Collapses white space, and drops the invisible characters that pasting brings along. NUL stays, to be rejected. */
 export function cleanText(text: string): string {
   return text
     .normalize('NFC')

@@ -45,7 +45,7 @@ export function createMentionFinder(
         const start = words[index]!.index;
         const end = lastWord.index + lastWord[0].length;
         const name = normalizeName(sentence.slice(start, end));
-        // A restaurant can be named "Gyro" or "The Taco". Inside a sentence, only a capital tells it from the dish.
+        // A restaurant can be named "Gyro" or "The Taco". Inside a sentence, only a capital distinguishes it from the dish.
         const isCommonNoun =
           !name.includes(' ') && start > 0 && /^\p{Ll}/u.test(lastWord[0]);
         const mention =

@@ -70,7 +70,7 @@ describe('PATCH /me', () => {
     ).toBe('Maya');
   });
 
-  it('lets a user keep a username that nobody could choose', async () => {
+  it('lets a user keep a username that no user could choose', async () => {
     const user = await createUser({ username: 'fairplate_team' });
 
     await request(user)

@@ -47,7 +47,7 @@ test('links lead from the home page to the menu pages', async () => {
   expect((await crawl(site.url)).paths).toEqual(['/p/1', '/p/2']);
 });
 
-test('links that do not name a menu, and pages of other sites, are not requested', async () => {
+test('only the menu links of the same site are requested', async () => {
   const otherSite = await startWebsite({ '*': MENU });
   const site = await startWebsite({
     '/': `<a href="/about">About us</a><a href="${otherSite.url}/menu">Menu</a>`,

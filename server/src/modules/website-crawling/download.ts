@@ -20,7 +20,7 @@ type Robots = ReturnType<typeof robotsParser>;
 
 const MAX_REDIRECTS = 5;
 const MAX_SITE_BYTES = 60 * 1024 * 1024;
-/** RFC 9309 asks crawlers to read this much. */
+/** RFC 9309 requires crawlers to read this much. */
 const MAX_ROBOTS_BYTES = 500 * 1024;
 
 const FETCH_FAILURES: Record<

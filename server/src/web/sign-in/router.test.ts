@@ -118,7 +118,7 @@ describe('the email page', () => {
 });
 
 describe('POST /auth/exchange', () => {
-  it('asks for the emailed code before it signs anyone in', async () => {
+  it('requires the emailed code before sign-in', async () => {
     await register(await signInWithEmail());
 
     const response = await exchange(await startEmailSignIn());

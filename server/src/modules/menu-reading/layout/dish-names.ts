@@ -184,7 +184,7 @@ function joinName(cells: Cell[]): string {
     );
 }
 
-/** Returns the name of each dish, followed by its description where only that tells it from another of the section. */
+/** Returns the name of each dish, followed by its description where only that distinguishes it from another of the section. */
 export function listDistinctNames(dishes: Cell[][]): string[] {
   const names = dishes.map(joinName);
   const keys = names.map(name => name.replace(/^\P{L}+/u, ''));

@@ -37,7 +37,7 @@ export function overlapsInX(a: Span, b: Span, margin = 0): boolean {
   return a.left < b.right + margin && b.left < a.right + margin;
 }
 
-/** The vertical distance between `a` and `b` in text heights. Text of two sizes may share its baseline or its centre. */
+/** The vertical distance between `a` and `b` in text heights. Text of two sizes may share its baseline or its center. */
 export function getRowOffset(a: Span, b: Span): number {
   const baselineOffset = a.baseline - b.baseline;
   const centerOffset = baselineOffset - (a.height - b.height) / 2;
@@ -63,7 +63,7 @@ export function getPitch(a: Span, b: Span): number {
   return Math.abs(a.baseline - b.baseline) / ((a.height + b.height) / 2);
 }
 
-/** Whether `a` and `b` share their left edge or their centre. */
+/** Whether `a` and `b` share their left edge or their center. */
 export function isAligned(a: Span, b: Span): boolean {
   const tolerance = 1.2 * Math.max(a.height, b.height);
   return (

@@ -20,7 +20,7 @@ function shortenName({ text, cell }: Token): string {
   return runsOn ? head : name;
 }
 
-/** Returns the text of each token without its description, unless only that tells it from the next or previous dish. */
+/** Returns the text of each token without its description, unless only that distinguishes it from the next or previous dish. */
 export function shortenNames(tokens: Token[]): string[] {
   const names = tokens.map(shortenName);
   const keys = names.map(name => normalizeDishName(name.replace(/^\d+/, '')));

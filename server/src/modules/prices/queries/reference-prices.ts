@@ -43,15 +43,15 @@ export async function saveReferencePrices(
 
 /** The restaurants with a meal that may be on the wrong side of the limit that its city's reference price now sets. */
 export async function listRestaurantIdsAcrossLimit(): Promise<string[]> {
-  const isBelowLimit = sql`(current_price * ${MAX_RATIO_BELOW_REFERENCE} < ${REFERENCE_PRICE})`;
+  const lowPriceCondition = sql`(current_price * ${MAX_RATIO_BELOW_REFERENCE} < ${REFERENCE_PRICE})`;
   const rows = await selectRows<{ id: string }>(sql`
     SELECT summaries.restaurant_id AS id FROM restaurant_summaries summaries JOIN cities ON cities.id = summaries.city_id
     WHERE cheapest_price * ${MAX_RATIO_BELOW_REFERENCE} < ${REFERENCE_PRICE} AND EXISTS (
-      SELECT FROM meals WHERE restaurant_id = summaries.restaurant_id AND exclusion_reason IS NULL AND ${isBelowLimit}
+      SELECT FROM meals WHERE restaurant_id = summaries.restaurant_id AND exclusion_reason IS NULL AND ${lowPriceCondition}
         AND (trusted_at <= ${new Date()}) IS NOT TRUE)
     UNION
     SELECT restaurant_id FROM meals
     JOIN restaurants ON restaurants.id = restaurant_id JOIN cities ON cities.id = restaurants.city_id
-    WHERE exclusion_reason = 'low_price' AND ${isBelowLimit} IS NOT TRUE`);
+    WHERE exclusion_reason = 'low_price' AND ${lowPriceCondition} IS NOT TRUE`);
   return rows.map(row => row.id);
 }

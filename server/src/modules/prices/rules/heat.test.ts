@@ -31,7 +31,7 @@ test.each([
     [0, 2],
   ],
   [
-    "a team check verifies the member's price",
+    "a team check verifies the user's price",
     createHistory().add('A', 5).add('team', 5),
     [4, 0],
   ],
@@ -54,7 +54,7 @@ test.each([
     [1, 0, 1],
   ],
   [
-    'two users who take turns earn each reward once',
+    'two users who alternate earn each reward once',
     createHistory().add('A', 5).add('B', 5).add('A', 6).add('B', 6),
     [4, 2, 0, 0],
   ],

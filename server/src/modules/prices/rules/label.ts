@@ -4,7 +4,7 @@ import { getEstablishedAt } from '../../../domain/account-age.js';
 import { isUserReport, type MealRecord, type ReportRecord } from './records.js';
 
 export const VERIFIED_DAYS = 180;
-/** A meal with more reporters than this is treated as nobody's alone. */
+/** A meal with more reporters than this is never hidden by a block. */
 const MAX_LISTED_REPORTERS = 20;
 
 /** What a meal's standing reports add up to. It does not depend on the current time. */

@@ -32,7 +32,7 @@ async function createFixture(...lines: string[]) {
   };
 }
 
-test('only the ticked lines are published, as edited', async () => {
+test('only the selected lines are published, as edited', async () => {
   const { submit, listPrices } = await createFixture();
 
   await submit({

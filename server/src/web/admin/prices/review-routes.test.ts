@@ -45,7 +45,7 @@ test('verifying takes a held-back price off the list', async () => {
   expect(await readQueue()).toContain(EMPTY_TEXT);
 });
 
-test('Verify on a page that is out of date says that the price changed', async () => {
+test('Verify on a page that is out of date reports that the price changed', async () => {
   const { restaurant, maya, theo, browser } = await createFixture();
   await addPrice(maya, restaurant);
   const form = await browser.openForm('/prices?group=newest', '/verify');

@@ -174,7 +174,7 @@ test("choosing Automatic removes the team's choice", async () => {
   expect((await meal.reload()).isSideOrDrink).toBe(false);
 });
 
-test("a dish's page says that it is no longer served", async () => {
+test("a dish's page shows that it is no longer served", async () => {
   const { restaurant, browser } = await createFixture();
   const { meal } = await createPrice(restaurant);
   await browser.post(`/meals/${meal.id}/not-served`);

@@ -1,6 +1,7 @@
 import type { Transaction } from 'sequelize';
 import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
+import { preventFlattening } from '../../../database/planner-workarounds.js';
 import { selectRows } from '../../../database/query.js';
 import { idSchema } from '../../../http/validation.js';
 import { REPORT_TARGET_TYPES } from '../../../models/report.js';
@@ -31,11 +32,11 @@ export interface ReportedTarget extends ReportTargetKey {
   currentPrice: string | null;
 }
 
-/** The first open report of each target, the longest waiting first. OFFSET 0 keeps the subquery an index lookup per row. */
+/** The first open report of each target, the longest waiting first. */
 const OPEN_TARGETS = sql`SELECT target_type, target_id FROM reports first
-  WHERE status = 'open' AND NOT EXISTS (
+  WHERE status = 'open' AND NOT EXISTS (${preventFlattening(sql`
     SELECT FROM reports WHERE status = 'open' AND target_id = first.target_id AND target_type = first.target_type
-      AND (created_at, id) < (first.created_at, first.id) OFFSET 0)
+      AND (created_at, id) < (first.created_at, first.id)`)})
   ORDER BY created_at, id`;
 
 function buildUserJson(userId: Sql): Sql {

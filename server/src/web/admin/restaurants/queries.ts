@@ -1,4 +1,8 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
+import {
+  buildLiteralLimit,
+  preventFlattening,
+} from '../../../database/planner-workarounds.js';
 import { selectRows } from '../../../database/query.js';
 import { Restaurant } from '../../../models/restaurant.js';
 import { COUNT_LIMIT, loadPage } from '../paging.js';
@@ -12,25 +16,25 @@ const NAMESAKE_COUNT = 10;
 
 /** A condition for a query of the `Restaurant` model. */
 export const HAS_WEBSITE_AND_NO_PRICES = sql`"Restaurant".status = 'active' AND COALESCE(website, menu_url) IS NOT NULL
-  AND NOT EXISTS (SELECT FROM meals WHERE restaurant_id = "Restaurant".id AND NOT is_hidden OFFSET 0)`;
+  AND NOT EXISTS (${preventFlattening(sql`SELECT FROM meals WHERE restaurant_id = "Restaurant".id AND NOT is_hidden`)})`;
 
 const AUTHOR_NAME = sql`(SELECT username FROM users WHERE id = restaurants.created_by)`;
 
 /** The nearest listed restaurants and the city's adjacent names in alphabetical order, so that a check never reads the whole city. */
 const DUPLICATE_CANDIDATE_IDS = sql`ARRAY(
     SELECT restaurant_id FROM restaurant_summaries WHERE is_listed AND restaurants.lat IS NOT NULL
-    ORDER BY position <-> to_cartesian(restaurants.lat, restaurants.lng) LIMIT ${raw(String(NEIGHBOUR_COUNT))}
+    ORDER BY position <-> to_cartesian(restaurants.lat, restaurants.lng) LIMIT ${buildLiteralLimit(NEIGHBOUR_COUNT)}
   ) || ARRAY(
     SELECT id FROM restaurants next WHERE city_id = restaurants.city_id AND search_text >= restaurants.search_text
-    ORDER BY search_text LIMIT ${raw(String(NAMESAKE_COUNT))}
+    ORDER BY search_text LIMIT ${buildLiteralLimit(NAMESAKE_COUNT)}
   ) || ARRAY(
     SELECT id FROM restaurants previous WHERE city_id = restaurants.city_id AND search_text < restaurants.search_text
-    ORDER BY search_text DESC LIMIT ${raw(String(NAMESAKE_COUNT))})`;
+    ORDER BY search_text DESC LIMIT ${buildLiteralLimit(NAMESAKE_COUNT)})`;
 
 /** Up to three listed restaurants of the city with a similar name, and nearby if the position is known. */
 const POSSIBLE_DUPLICATES = sql`(SELECT COALESCE(json_agg(matches), '[]') FROM (
   SELECT id, name, address, round(distance) AS "distanceMeters"
-  FROM (SELECT * FROM restaurants candidate WHERE id = ANY(${DUPLICATE_CANDIDATE_IDS}) OFFSET 0) other,
+  FROM (${preventFlattening(sql`SELECT * FROM restaurants candidate WHERE id = ANY(${DUPLICATE_CANDIDATE_IDS})`)}) other,
     LATERAL (SELECT to_cartesian(other.lat, other.lng) <-> to_cartesian(restaurants.lat, restaurants.lng)) AS site (distance)
   WHERE other.city_id = restaurants.city_id AND other.status = 'active' AND other.id <> restaurants.id
     AND (distance IS NULL OR distance <= ${SIMILAR_NAME_RADIUS_METERS})
