@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { MINUTES_PER_DAY } from '../domain';
 import { TEST_POSITION } from '../test/createTestServices';
 import { createCity } from '../test/factories/nearby';
 import { renderWithProviders } from '../test/renderWithProviders';
@@ -37,6 +38,19 @@ test('shows the next opening of the same day', async () => {
   await renderAt('15:00');
 
   expect(screen.getByText('Opens 5 PM')).toBeOnTheScreen();
+});
+
+test('renders the status when the phone lacks the time zone of the city', async () => {
+  const schedule = {
+    timeZone: 'Not/A_Zone',
+    weeklyIntervals: [[0, 7 * MINUTES_PER_DAY]] as [number, number][],
+  };
+
+  await renderWithProviders(
+    <VisitDetails restaurant={{ ...restaurant, schedule }} />,
+  );
+
+  expect(screen.getByText('Open')).toBeOnTheScreen();
 });
 
 test('changes to Closed at closing time', async () => {

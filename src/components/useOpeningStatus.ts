@@ -1,5 +1,6 @@
 import type { Schema } from '../api/types';
 import { getOpeningStatus, type OpeningStatus } from '../domain';
+import { resolveTimeZone } from '../format';
 import { useCurrentMinute } from './useCurrentMinute';
 
 /** The status at this minute, also for a cached restaurant and while a screen stays open. */
@@ -8,6 +9,6 @@ export function useOpeningStatus(
 ): OpeningStatus {
   const now = new Date(useCurrentMinute());
   return schedule
-    ? getOpeningStatus(schedule, schedule.timeZone, now)
+    ? getOpeningStatus(schedule, resolveTimeZone(schedule.timeZone), now)
     : { state: 'unknown', nextChange: null };
 }

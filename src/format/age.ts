@@ -1,4 +1,5 @@
 import { i18n } from '../i18n';
+import { resolveTimeZone } from './timeZone';
 
 const DAY_MS = 86_400_000;
 const JUST_NOW_MS = 5 * 60_000;
@@ -20,20 +21,11 @@ export function formatAge(
 }
 
 // Constructing an Intl.DateTimeFormat is slow on Hermes, and lists format an age per row.
-const dateFormatters = new Map<string | undefined, Intl.DateTimeFormat>();
+const dateFormatters = new Map<string, Intl.DateTimeFormat>();
 
-function createDateFormatter(timeZone: string | undefined) {
-  try {
-    return new Intl.DateTimeFormat('en-US', { timeZone });
-  } catch {
-    // An old phone's database can lack a recently named time zone.
-    return new Intl.DateTimeFormat('en-US');
-  }
-}
-
-function getZonedDayNumber(date: Date, timeZone: string | undefined): number {
+function getZonedDayNumber(date: Date, timeZone: string): number {
   const formatter =
-    dateFormatters.get(timeZone) ?? createDateFormatter(timeZone);
+    dateFormatters.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { timeZone });
   dateFormatters.set(timeZone, formatter);
   const [month = 1, day = 1, year = 0] = formatter
     .format(date)
@@ -48,9 +40,8 @@ export function formatDayAge(
   city: { timeZone?: string },
   now = new Date(),
 ): string {
-  return formatDayCount(
-    getZonedDayNumber(now, city.timeZone) - Date.parse(day) / DAY_MS,
-  );
+  const today = getZonedDayNumber(now, resolveTimeZone(city.timeZone));
+  return formatDayCount(today - Date.parse(day) / DAY_MS);
 }
 
 /** Formats a `day` of the form YYYY-MM-DD as "3 Jan 2027". */

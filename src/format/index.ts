@@ -9,3 +9,4 @@ export * from './category';
 export * from './clockTime';
 export * from './details';
 export * from './distance';
+export * from './timeZone';

@@ -5,6 +5,7 @@ import type {
 } from '../../api/nearby';
 import type { Meal, Schema } from '../../api/types';
 import { getOpeningStatus } from '../../domain';
+import { resolveTimeZone } from '../../format';
 import { countActiveFilters } from './filters/filters';
 
 const LEADING_MEAL_COUNT = 3;
@@ -30,7 +31,7 @@ export function removeRepeats(
 function isOpen({ schedule }: Restaurant, now: Date): boolean {
   return (
     schedule !== null &&
-    getOpeningStatus(schedule, schedule.timeZone, now).state === 'open'
+    getOpeningStatus(schedule, resolveTimeZone(schedule.timeZone), now).state === 'open'
   );
 }
 

@@ -3,6 +3,7 @@ import {
   useNotificationSettings,
   useUpdateNotificationSettings,
 } from '../../api/notifications';
+import { getPhoneTimeZone } from '../../format';
 
 /** Saves the phone's time zone, in which the server applies quiet hours. */
 export function useTimeZoneSync(): void {
@@ -12,7 +13,7 @@ export function useTimeZoneSync(): void {
 
   // The settings refetch when the app returns to the foreground, so `dataUpdatedAt` repeats the check.
   useEffect(() => {
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+    const timeZone = getPhoneTimeZone();
     if (savedTimeZone && savedTimeZone !== timeZone) {
       mutate({ timeZone });
     }

@@ -12,6 +12,7 @@ import {
   MINUTES_PER_DAY,
   type OpeningStatus,
 } from '../../domain';
+import { resolveTimeZone } from '../../format';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import {
   formatNextChange,
@@ -104,7 +105,7 @@ export function WeeklyHoursTable({ hours, timeZone }: WeeklyHoursTableProps) {
   const styles = useStyles();
   const { t } = useTranslation('restaurants');
   const isLargeText = useIsLargeText();
-  const minuteOfWeek = getMinuteOfWeek(timeZone, new Date(useCurrentMinute()));
+  const minuteOfWeek = getMinuteOfWeek(resolveTimeZone(timeZone), new Date(useCurrentMinute()));
   const today = Math.floor(minuteOfWeek / MINUTES_PER_DAY) + 1;
   return (
     <View style={styles.week}>
