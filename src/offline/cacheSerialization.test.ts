@@ -67,6 +67,15 @@ test('Near me is kept ahead of newer queries', () => {
   expect(Object.keys(restored)).toEqual(['nearby']);
 });
 
+test('the nearest restaurants are kept when Near me would fill the cache', () => {
+  const restored = restoreQueries([
+    { key: 'nearestRestaurants', data: HALF_OF_LIMIT, ageMs: 2000 },
+    { key: 'nearby', data: HALF_OF_LIMIT, ageMs: 1000 },
+  ]);
+
+  expect(Object.keys(restored)).toEqual(['nearestRestaurants']);
+});
+
 test('one oversized query does not evict the rest', () => {
   const restored = restoreQueries([
     { key: 'oversized', data: 'x'.repeat(CACHE_MAX_LENGTH) },

@@ -4,8 +4,11 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 export const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 /** Android cannot read a stored value over about 2 MB, and a character takes up to 3 bytes. */
 export const CACHE_MAX_LENGTH = 600_000;
-/** What an offline cold start and an offline Add meal need. The newest queries of these names are dropped last. */
-const PRIORITY_NAMES = ['nearby', 'nearestRestaurants'];
+/**
+ * What an offline Add meal and an offline cold start need. The newest queries of these names are
+ * dropped last. `nearby` comes second, since two long lists alone can fill the cache.
+ */
+const PRIORITY_NAMES = ['nearestRestaurants', 'nearby'];
 const PRIORITY_QUERY_COUNT = 2;
 /** The lists whose later pages are kept too. */
 const DEEP_LIST_NAMES: unknown[] = ['nearby', 'nearbyFavourites'];
