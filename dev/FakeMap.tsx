@@ -42,7 +42,7 @@ function createProjection(
   });
 }
 
-/** Places pins by their coordinates on an invented backdrop. It does not pan or zoom. */
+/** Positions pins by their coordinates on an invented backdrop. It does not pan or zoom. */
 export function FakeMap({
   pins,
   renderPin,

@@ -110,7 +110,7 @@ test('swiping moves through the photos, on the page and full screen', async ({
   await expect(page.getByRole('heading', { name: 'Food · 3/3' })).toBeVisible();
 });
 
-test('a user recommends a new place and sees it waiting for review', async ({
+test('a user recommends a new restaurant and sees it waiting for review', async ({
   page,
   app,
   api,

@@ -12,7 +12,7 @@ const FONT_PATH = path.resolve(
 const SCAN_TIMEOUT_MS = 60_000;
 
 /** Renders a menu of `[dish, price]` rows as a JPEG, in a bundled font. */
-export async function renderMenuPhoto(page: Page, rows: string[][]) {
+async function renderMenuPhoto(page: Page, rows: string[][]) {
   const font = await readFile(FONT_PATH, 'base64');
   const menuPage = await page.context().newPage();
   await menuPage.setViewportSize({ width: 900, height: 1200 });

@@ -19,7 +19,7 @@ function FoodlistsWithDetail() {
   ) : null;
 }
 
-test('a removal refetches the lists once, but not the failed query', async () => {
+async function renderRemovedFoodlist() {
   await renderWithProviders(<FoodlistsWithDetail />, {
     api: {
       'GET /foodlists': { items: [], nextCursor: null },
@@ -27,7 +27,17 @@ test('a removal refetches the lists once, but not the failed query', async () =>
     },
   });
   await screen.findByText('Loaded');
+}
+
+test('a removal refetches the lists once', async () => {
+  await renderRemovedFoodlist();
 
   await waitFor(() => expect(getRequests('GET /foodlists')).toHaveLength(2));
+});
+
+test('a removal does not refetch the failed query', async () => {
+  await renderRemovedFoodlist();
+  await waitFor(() => expect(getRequests('GET /foodlists')).toHaveLength(2));
+
   expect(getRequests('GET /foodlists/list-1')).toHaveLength(1);
 });

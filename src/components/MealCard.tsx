@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Meal, Schema } from '../api/types';
 import { formatDayAge, type CurrencyFormat } from '../format';
 import { spacing } from '../theme';
@@ -10,9 +10,8 @@ import { PriceText } from './PriceText';
 import { RestaurantImage } from './RestaurantImage';
 import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 import { VisitDetails } from './VisitDetails';
-
-const MIN_WIDE_SCREEN_WIDTH = 360;
 
 type Restaurant = Schema<'RestaurantCard'>;
 
@@ -39,8 +38,7 @@ export function MealCard({
   onLabelPress,
 }: MealCardProps) {
   const isLargeText = useIsLargeText();
-  const hasSmallImage =
-    useWindowDimensions().width < MIN_WIDE_SCREEN_WIDTH || isLargeText;
+  const hasSmallImage = useIsNarrowWindow() || isLargeText;
   const Container = onPress ? PressableArea : View;
   return (
     <Card testID="meal-card">

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { MAX_QUERY_LENGTH } from '../domain';
 import { createThemedStyles } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
-const MAX_QUERY_LENGTH = 80;
 /** A placeholder cannot wrap, and at a larger scale it is cut off. */
 const MAX_QUERY_FONT_SCALE = 1.5;
 

@@ -53,7 +53,7 @@ export function showToast(
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** For a component that shows `message` itself: hides a toast that says the same. */
+/** For a component that shows `message` itself: hides a toast with the same text. */
 export function useHideDuplicateToast(message: string | undefined): void {
   useEffect(() => {
     if (message && message === lastMessage) {

@@ -25,7 +25,8 @@ const dateFormatters = new Map<string, Intl.DateTimeFormat>();
 
 function getZonedDayNumber(date: Date, timeZone: string): number {
   const formatter =
-    dateFormatters.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { timeZone });
+    dateFormatters.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone });
   dateFormatters.set(timeZone, formatter);
   const [month = 1, day = 1, year = 0] = formatter
     .format(date)

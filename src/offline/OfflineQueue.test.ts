@@ -59,7 +59,7 @@ describe('submit', () => {
     expect(queue.getEntries()).toEqual([]);
   });
 
-  test('persists the entry before its request leaves', async () => {
+  test('persists the entry before its request is sent', async () => {
     const { queue } = await openQueue();
     let storedAtRequest;
     mockApi({

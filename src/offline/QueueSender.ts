@@ -87,7 +87,7 @@ export class QueueSender {
       !entry.isPossiblySaved &&
       handler.isUndoable?.(payload)
     ) {
-      // Persisted before the request leaves. The loop then reads the entry again.
+      // Persisted before the request is sent. The loop then reads the entry again.
       await this.store.dispatch(clientId, { type: 'requestStarted' });
       return 'continue';
     }

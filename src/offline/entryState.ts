@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 
-/** A request for the entry has left the phone, so the server may have applied it. */
+/** A request for the entry has been sent, so the server may have applied it. */
 const isPossiblySaved = v.boolean();
 
 /** Part of the stored format: see payloadSchemas.ts. */
@@ -94,7 +94,7 @@ function mayBeSaved(state: EntryState): boolean {
   );
 }
 
-/** The queue's transition function. Null means that the entry leaves the queue. */
+/** The queue's transition function. Null means that the entry is removed from the queue. */
 export function getNextState(
   state: EntryState,
   event: EntryEvent,

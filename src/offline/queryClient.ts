@@ -19,7 +19,7 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: 'always',
         retry: shouldRetryQuery,
         staleTime: STALE_TIME_MS,
-        // A collected query leaves the persisted cache too, and 30 days overflows setTimeout.
+        // A collected query is also removed from the persisted cache, and 30 days overflows setTimeout.
         gcTime: Infinity,
       },
       mutations: { networkMode: 'always', gcTime: 0 },

@@ -10,3 +10,6 @@ export const MIN_USERNAME_LENGTH = 3;
 export const MAX_USERNAME_LENGTH = 20;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_QUERY_LENGTH = 100;
+export const MAX_PHONE_LENGTH = 40;
+export const VERIFICATION_CODE_LENGTH = 6;
+export const CODE_RESEND_INTERVAL_SECONDS = 30;

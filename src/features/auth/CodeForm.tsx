@@ -12,7 +12,8 @@ import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { VERIFICATION_CODE_LENGTH } from '../../domain';
+import { CodeInput } from './CodeInput';
 import { StepHeading } from './StepHeading';
 import { useCountdown } from './useCountdown';
 
@@ -75,7 +76,7 @@ export function CodeForm({
     }
     setCode(nextCode);
     setError(null);
-    if (nextCode.length === CODE_LENGTH && nextCode !== code) {
+    if (nextCode.length === VERIFICATION_CODE_LENGTH && nextCode !== code) {
       submission.mutate(nextCode);
     }
   }
@@ -86,7 +87,7 @@ export function CodeForm({
   ) : (
     <Button
       title={t('code.submit')}
-      disabled={code.length < CODE_LENGTH}
+      disabled={code.length < VERIFICATION_CODE_LENGTH}
       isLoading={submission.isPending}
       onPress={() => submission.mutate(code)}
     />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { Field } from '../../components/Field';
 import { Text } from '../../components/Text';
+import { VERIFICATION_CODE_LENGTH } from '../../domain';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
@@ -10,14 +11,18 @@ import {
   spacing,
 } from '../../theme';
 
-export const CODE_LENGTH = 6;
 /** Long enough for a pasted "123 456" or a whole message. */
 const MAX_PASTED_LENGTH = 200;
+const CODE_PATTERN = new RegExp(
+  `(?:^|\\D)(\\d{${VERIFICATION_CODE_LENGTH}})(?!\\d)`,
+);
 
 /** The code in typed or pasted text. */
 export function extractCode(text: string): string {
-  const wholeCode = /(?:^|\D)(\d{6})(?!\d)/.exec(text)?.[1];
-  return wholeCode ?? text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+  const wholeCode = CODE_PATTERN.exec(text)?.[1];
+  return (
+    wholeCode ?? text.replace(/\D/g, '').slice(0, VERIFICATION_CODE_LENGTH)
+  );
 }
 
 interface CodeInputProps {
@@ -35,7 +40,7 @@ export function CodeInput({ value, error, onChange }: CodeInputProps) {
         aria-label={t('code.label')}
         value={value}
         onChangeText={text => onChange(extractCode(text))}
-        cellCount={CODE_LENGTH}
+        cellCount={VERIFICATION_CODE_LENGTH}
         maxLength={MAX_PASTED_LENGTH}
         inputMode="numeric"
         textContentType="oneTimeCode"

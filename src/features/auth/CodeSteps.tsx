@@ -4,12 +4,10 @@ import {
   sendWhatsAppCode,
   signInWithWhatsApp,
 } from '../../api/auth';
+import { CODE_RESEND_INTERVAL_SECONDS } from '../../domain';
 import { CodeForm } from './CodeForm';
 import type { StepProps } from './signInSteps';
 import { useSignInActions } from './useSignInActions';
-
-/** The web page sent the first code a moment ago, so the server's whole interval remains. */
-const EMAIL_RESEND_SECONDS = 30;
 
 export function WhatsAppCodeStep({
   navigation,
@@ -40,7 +38,8 @@ export function EmailCodeStep({ navigation, route }: StepProps<'EmailCode'>) {
     <CodeForm
       introduction={t('code.sentByEmail')}
       address={email}
-      resendAfterSeconds={EMAIL_RESEND_SECONDS}
+      // The web page has just sent the first code, so the whole interval remains.
+      resendAfterSeconds={CODE_RESEND_INTERVAL_SECONDS}
       submitCode={code => exchangeGrant(grant, code)}
       resendCode={() => resendEmailCode(grant)}
       onStartAgain={() => navigation.popToTop()}

@@ -9,11 +9,10 @@ import { SelectField } from '../../components/SelectField';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useSelectedLocation } from '../../context/LocationContext';
+import { MAX_PHONE_LENGTH } from '../../domain';
 import { getFlagEmoji } from './countries';
 import type { StepProps } from './signInSteps';
 import { StepHeading } from './StepHeading';
-
-const MAX_PHONE_LENGTH = 40;
 
 export function PhoneStep({ navigation, route }: StepProps<'Phone'>) {
   const { t } = useTranslation('auth');

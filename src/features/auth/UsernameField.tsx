@@ -64,9 +64,9 @@ export function UsernameField({
   });
   const username = normalizeUsername(value);
   const errorKey = findUsernameError(username);
-  const isSettled = useDebouncedValue(username) === username;
+  const isDebounceComplete = useDebouncedValue(username) === username;
   const shouldCheck =
-    isSettled &&
+    isDebounceComplete &&
     fieldState.isDirty &&
     !errorKey &&
     username !== uncheckedUsername;

@@ -36,7 +36,7 @@ test("pairs the redirect's code with the verifier", () => {
   });
 });
 
-test("refuses a redirect with another request's state", () => {
+test("rejects a redirect with another request's state", () => {
   expect(() =>
     readRedirect(`${REDIRECT_PREFIX}?code=abc&state=other`, request),
   ).toThrow('state');

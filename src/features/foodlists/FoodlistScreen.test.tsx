@@ -131,7 +131,7 @@ describe('votes', () => {
     expect(getRequests(VOTE_ROUTE)).toMatchObject([{ body: { value: 0 } }]);
   });
 
-  test('wait offline, and only the last tap is sent', async () => {
+  test('send only the last tap that was made offline', async () => {
     const { services } = await renderScreen();
     await screen.findByText('Luz');
     act(() => services.connectivity.setConnected(false));

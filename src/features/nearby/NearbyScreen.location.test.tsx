@@ -121,7 +121,7 @@ test.each(['timeout', 'unavailable'] as const)(
   },
 );
 
-test('a chosen city never asks for the position', async () => {
+test('a chosen city never requests the position', async () => {
   const { services } = await renderWithProviders(<NearbyScreen />, {
     city: austin,
     api: { 'GET /nearby': respondByArea },

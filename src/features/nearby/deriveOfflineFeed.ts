@@ -34,7 +34,7 @@ function filterItems(
 
 /**
  * A list for `filters`, which were never requested, from the rows of the `feeds` that were. `feeds` is newest first, and
- * the newest version of a row wins. Undefined if there are no feeds.
+ * the newest version of a row takes precedence. Undefined if there are no feeds.
  */
 export function deriveOfflineFeed(
   feeds: CachedFeed[],

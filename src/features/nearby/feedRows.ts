@@ -31,7 +31,8 @@ export function removeRepeats(
 function isOpen({ schedule }: Restaurant, now: Date): boolean {
   return (
     schedule !== null &&
-    getOpeningStatus(schedule, resolveTimeZone(schedule.timeZone), now).state === 'open'
+    getOpeningStatus(schedule, resolveTimeZone(schedule.timeZone), now)
+      .state === 'open'
   );
 }
 

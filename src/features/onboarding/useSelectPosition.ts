@@ -30,7 +30,7 @@ async function findCity(queryClient: QueryClient, position: Coordinates) {
   }
 }
 
-/** Asks for the position and switches to it. */
+/** Requests the position and selects it. */
 export function useSelectPosition() {
   const { location } = useServices();
   const { dispatchLocation } = useSelectedLocation();

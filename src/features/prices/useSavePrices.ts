@@ -58,7 +58,7 @@ export function useSavePrices(
     }
   }
 
-  /** Asks for sign-in first if the session ended while the form was open. */
+  /** Prompts for sign-in first if the session ended while the form was open. */
   function savePrices(payload: PricesPayload) {
     requireUser(() => void submitPayload(payload), 'addPrice');
   }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { UserSummary } from '../../api/users';
 import { Avatar } from '../../components/Avatar';
 import { Gradient } from '../../components/Gradient';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
@@ -17,7 +18,6 @@ import { FoodFriendMascot } from './FoodFriendMascot';
 /** How far the first card reaches up into the gradient. */
 const CARD_OVERLAP = 36;
 const LONG_TITLE_LENGTH = 12;
-const NARROW_WINDOW_WIDTH = 360;
 
 interface ProfileLayoutProps {
   /** null for a guest. */
@@ -39,7 +39,7 @@ export function ProfileLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const isTitleLong = title.length > LONG_TITLE_LENGTH;
   const longTitleVariant = isNarrow ? 'heading' : 'section';
   const isCompact = isTitleLong || isNarrow || isLargeText;

@@ -105,7 +105,10 @@ export function WeeklyHoursTable({ hours, timeZone }: WeeklyHoursTableProps) {
   const styles = useStyles();
   const { t } = useTranslation('restaurants');
   const isLargeText = useIsLargeText();
-  const minuteOfWeek = getMinuteOfWeek(resolveTimeZone(timeZone), new Date(useCurrentMinute()));
+  const minuteOfWeek = getMinuteOfWeek(
+    resolveTimeZone(timeZone),
+    new Date(useCurrentMinute()),
+  );
   const today = Math.floor(minuteOfWeek / MINUTES_PER_DAY) + 1;
   return (
     <View style={styles.week}>

@@ -54,7 +54,7 @@ function typeQuery(query: string) {
   );
 }
 
-test('results are grouped, and a dish shows its price and label', async () => {
+test('results are grouped by kind, with the details of each row', async () => {
   await renderSearch({
     ...createDishResults('Beef phở'),
     restaurants: [restaurant],

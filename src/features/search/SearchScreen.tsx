@@ -7,7 +7,6 @@ import { SearchField } from '../../components/SearchField';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { useCurrentCity } from '../../context/LocationContext';
 import { useRecentItems } from '../../context/useRecentItems';
-import { MAX_QUERY_LENGTH } from '../../domain';
 import { spacing } from '../../theme';
 import { CategorySuggestions } from './CategorySuggestions';
 import { RecentSearches } from './RecentSearches';
@@ -38,7 +37,6 @@ export function SearchScreen() {
           label={t('fieldLabel')}
           placeholder={t('placeholder')}
           value={text}
-          maxLength={MAX_QUERY_LENGTH}
           onChangeText={setText}
           onSubmitEditing={addRecentQuery}
         />

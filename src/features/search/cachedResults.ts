@@ -14,6 +14,8 @@ import type {
 
 /** A card does not name its city, so its distance from the center decides. */
 const CITY_RADIUS_METERS = 50_000;
+// On Hermes, `localeCompare` constructs a collator for each comparison.
+const nameCollator = new Intl.Collator('en');
 
 type CachedRestaurant = RestaurantResult &
   Partial<
@@ -128,7 +130,7 @@ export function searchCachedResults(
     ).sort((a, b) =>
       position
         ? getDistance(a, position) - getDistance(b, position)
-        : a.name.localeCompare(b.name),
+        : nameCollator.compare(a.name, b.name),
     ),
     dishes: filterByQuery(
       cached.dishes,

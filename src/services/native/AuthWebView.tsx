@@ -2,7 +2,7 @@ import { WebView } from 'react-native-webview';
 import { useTheme } from '../../theme';
 import type { AuthWebViewProps } from '../signIn';
 
-/** The library hands any other scheme to the system and never asks the component. */
+/** The library opens any other scheme with `Linking`, without calling `onShouldStartLoadWithRequest`. */
 const ORIGIN_ALLOWLIST = ['https://*', 'http://*', 'fairplate://*'];
 
 export function AuthWebView({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_PHONE_LENGTH } from '../../domain/limits.js';
 import { PROVIDERS } from '../../models/identity.js';
 import { verificationCodeSchema } from './verification-codes.js';
 
@@ -18,7 +19,7 @@ export const phoneCountrySchema = z
   .meta({ id: 'PhoneCountry' });
 
 export const phoneFieldsSchema = z.object({
-  phone: z.string().max(40),
+  phone: z.string().max(MAX_PHONE_LENGTH),
   countryCode: z
     .string()
     .length(2)

@@ -4,6 +4,10 @@ import { Op, type Transaction } from 'sequelize';
 import { z } from 'zod';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.js';
 import { runInTransaction } from '../../database/connection.js';
+import {
+  CODE_RESEND_INTERVAL_SECONDS,
+  VERIFICATION_CODE_LENGTH,
+} from '../../domain/limits.js';
 import { ApiError } from '../../http/api-error.js';
 import { defineRateLimit, getNetworkKey } from '../../http/rate-limit.js';
 import type { CodeSender } from '../../integrations/sign-in/types.js';
@@ -12,7 +16,7 @@ import { DAY_MS, HOUR_MS } from '../../time.js';
 import { throwProviderError } from './providers.js';
 import { hashToken } from './secrets.js';
 
-const RESEND_INTERVAL_MS = 30_000;
+const RESEND_INTERVAL_MS = CODE_RESEND_INTERVAL_SECONDS * 1000;
 const CODE_LIFETIME_MS = 10 * 60_000;
 // A code accepts attempts until it expires, so it counts for 24 hours from then.
 const RETENTION_MS = DAY_MS + CODE_LIFETIME_MS;
@@ -37,7 +41,10 @@ const deriveKey = promisify<string, string, number, Buffer>(scrypt);
 export const verificationCodeSchema = z
   .string()
   .trim()
-  .regex(/^\d{6}$/, 'must be 6 digits');
+  .regex(
+    new RegExp(`^\\d{${VERIFICATION_CODE_LENGTH}}$`),
+    `must be ${VERIFICATION_CODE_LENGTH} digits`,
+  );
 
 interface CodeRequest {
   /** A lowercase email address or an E.164 phone number. */
@@ -55,7 +62,10 @@ export async function sendVerificationCode(
 ): Promise<{ resendAfterSeconds: number }> {
   await sendRateLimit.consume(getNetworkKey(ipAddress));
   const id = randomUUID();
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const code = String(randomInt(10 ** VERIFICATION_CODE_LENGTH)).padStart(
+    VERIFICATION_CODE_LENGTH,
+    '0',
+  );
   const codeHash = (await hashCode(code, id)).toString('hex');
 
   const record = await runInTransaction(async transaction => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_QUERY_LENGTH } from '../../domain/limits.js';
 import {
   createPage,
   cursorParameterSchema,
@@ -19,7 +20,7 @@ export const cityRoutes: Route[] = [
     summary: 'Search cities by name, or list those that have restaurants',
     access: 'public',
     query: z.object({
-      query: z.string().max(100).optional(),
+      query: z.string().max(MAX_QUERY_LENGTH).optional(),
       cursor: cursorParameterSchema,
     }),
     response: definePageSchema(citySchema),
