@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   MAX_ADDRESS_LENGTH,
+  MAX_QUERY_LENGTH,
   MAX_RESTAURANT_NAME_LENGTH,
 } from '../../domain/limits.js';
 import { cursorParameterSchema } from '../../http/pagination.js';
@@ -106,7 +107,7 @@ export const restaurantDetailSchema = z
 
 export const listRestaurantsQuerySchema = z.object({
   cityId: cityIdSchema,
-  query: z.string().trim().max(100).optional(),
+  query: z.string().trim().max(MAX_QUERY_LENGTH).optional(),
   ...positionParameters,
   cursor: cursorParameterSchema,
 });
