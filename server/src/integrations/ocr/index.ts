@@ -19,7 +19,7 @@ export interface RecognizerLimits {
   maxWaitingTasks: number;
   /** Covers the time in the queue as well. */
   timeoutMs: number;
-  /** A worker holds about 150 MB, so it stops when it has had no task for this long. */
+  /** A worker holds about 250 MB, so it stops when it has had no task for this long. */
   idleTimeoutMs: number;
 }
 
