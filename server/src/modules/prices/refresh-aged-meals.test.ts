@@ -15,6 +15,7 @@ async function runJobAfterVerifying(dayCount: number) {
   const city = await createCity();
   const restaurant = await createRestaurant(city);
   const now = new Date();
+  setCurrentTime(now);
   setCurrentTime(getDateDaysAgo(dayCount));
   await createPrice(restaurant, { source: 'team' });
   setCurrentTime(now);
