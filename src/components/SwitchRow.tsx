@@ -30,6 +30,7 @@ export function SwitchRow({
       style={[styles.row, style]}
       trailing={
         <Switch
+          accessible
           aria-label={title}
           trackColor={{ false: colors.textMuted, true: colors.primary }}
           thumbColor={colors.white}
