@@ -27,7 +27,7 @@ test('Approve in an outdated tab does not list a rejected chain', async ({
 }) => {
   const { id, name } = await createListedRestaurant(
     { api, database },
-    'Spokane',
+    'Laramie',
     'Falls Burger Stop',
   );
   await database.query(
@@ -51,7 +51,7 @@ test('Verify in an outdated tab does not bring back the old price', async ({
   api,
   database,
 }) => {
-  const { id } = await createListedRestaurant({ api, database }, 'Tacoma');
+  const { id } = await createListedRestaurant({ api, database }, 'Missoula');
   const dish = { restaurantId: id, dishName: 'Pozole' };
   await reportPrice(api, await api.createUser(), { ...dish, price: '7' });
   await signInToConsole({ page, api, database });
@@ -89,7 +89,7 @@ test('two tabs keep their typed text when the session expires', async ({
   api,
   database,
 }) => {
-  const { id } = await createListedRestaurant({ api, database }, 'Boise');
+  const { id } = await createListedRestaurant({ api, database }, 'Pocatello');
   const email = await signInToConsole({ page, api, database });
   await page.goto(`${api.url}/admin/restaurants/${id}`);
   const otherTab = await duplicateTab(page);

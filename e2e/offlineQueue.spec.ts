@@ -170,7 +170,7 @@ test('the author withdraws a pending restaurant', async ({
 });
 
 for (const [cityName, responseDelayMs] of [
-  ['Billings', 0],
+  ['Casper', 0],
   ['Bismarck', 800],
 ] as const) {
   test(`a double tap on Confirm shows the saved sheet after a ${responseDelayMs} ms response`, async ({

@@ -33,7 +33,7 @@ test('the text size control enlarges text', async ({ page }) => {
   await page.getByRole('button', { name: '200%' }).click();
 
   await expect(
-    page.frameLocator('iframe').getByText('Lowest price first').first(),
+    page.frameLocator('iframe').getByText('Lowest price').first(),
   ).toHaveCSS('font-size', /^2\dpx$/);
 });
 
