@@ -71,7 +71,7 @@ test('a second user’s scan verifies a dish that the first scan misread', async
   api,
   database,
 }) => {
-  const restaurant = await createListedRestaurant({ api, database }, 'Lubbock');
+  const restaurant = await createListedRestaurant({ api, database }, 'Abilene');
   await reportPrice(api, await api.createUser(), {
     restaurantId: restaurant.id,
     dishName: 'Pozole roja',

@@ -43,7 +43,9 @@ test('every page of Menus to review, wide and narrow', async ({
   await openSection(page, 'Menus to review');
   await followLink('Upload or paste');
   await takeScreenshot('upload');
-  await page.getByLabel('City').selectOption({ label: 'Fargo, United States' });
+  await page
+    .getByLabel('City')
+    .selectOption({ label: 'Fargo, North Dakota, US' });
   await page.getByLabel('Source').selectOption('owner');
   await page.getByLabel('Or paste the menu').fill('Tacos €3.50');
   await pressButton('Read the menu');
