@@ -86,7 +86,13 @@ test('Near me loading', async ({ app, page }) => {
 
 test('Near me failing', async ({ app, page }) => {
   await app.openApp();
-  await page.route('**/nearby?*', route => route.abort());
+  await page.route('**/nearby?*', route =>
+    route.fulfill({
+      status: 500,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code: 'internal_error', message: 'The request failed' },
+    }),
+  );
   await page.getByRole('checkbox', { name: 'Verified only' }).click();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await app.takeScreenshot('error');
